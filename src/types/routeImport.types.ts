@@ -75,7 +75,8 @@ export interface UnmappedRoute extends RouteLayout {
 }
 
 export type RouteRejection =
-  | { rejectionReason: 'no_valid_points'; hasOnlyTracks: boolean; skippedRows: SkippedRow[] }
+  /** `layout` lets the user retry with other columns or swapped axes. */
+  | { rejectionReason: 'no_valid_points'; hasOnlyTracks: boolean; skippedRows: SkippedRow[]; layout: RouteLayout }
   | { rejectionReason: 'too_many_points'; pointCount: number; maxPointCount: number }
   | { rejectionReason: 'too_many_rows'; maxRowCount: number }
   | { rejectionReason: 'too_many_columns'; maxColumnCount: number }

@@ -10,6 +10,7 @@ export interface ProjectedSystem {
   /** The same in French and English. */
   displayName: string;
   projDefinition: string;
+  utmZone?: number;
   /** Plausible coordinates in metres, with a margin around the official area of use. */
   bounds: { minX: number; maxX: number; minY: number; maxY: number };
 }
@@ -18,7 +19,7 @@ const LAMBERT_93: ProjectedSystem = {
   crs: 'EPSG:2154',
   displayName: 'Lambert-93',
   projDefinition: '+proj=lcc +lat_0=46.5 +lon_0=3 +lat_1=49 +lat_2=44 +x_0=700000 +y_0=6600000 +ellps=GRS80',
-  bounds: { minX: 0, maxX: 1_350_000, minY: 5_950_000, maxY: 7_200_000 },
+  bounds: { minX: 10_000, maxX: 1_350_000, minY: 5_950_000, maxY: 7_200_000 },
 };
 
 const createConicZone = (zone: number): ProjectedSystem => {
@@ -36,7 +37,8 @@ const createUtmZone = (zone: number, hemisphere: 'N' | 'S'): ProjectedSystem => 
   crs: `EPSG:${(hemisphere === 'N' ? 32600 : 32700) + zone}`,
   displayName: `UTM ${zone}${hemisphere}`,
   projDefinition: `+proj=utm +zone=${zone} +datum=WGS84${hemisphere === 'S' ? ' +south' : ''}`,
-  bounds: { minX: -200_000, maxX: 1_200_000, minY: 0, maxY: 10_000_000 },
+  utmZone: zone,
+  bounds: { minX: 10_000, maxX: 1_200_000, minY: 0, maxY: 10_000_000 },
 });
 
 const UTM_ZONES = Array.from({ length: 60 }, (_, index) => index + 1);

@@ -1,0 +1,108 @@
+import { isMetricPosition, isSourcePosition, type ParsedPosition } from './routeTable';
+
+interface CoordinateValue {
+  value: number;
+  /** Set when a hemisphere letter identifies the axis. */
+  axis?: 'x' | 'y';
+}
+
+// Bounds the backtracking of the patterns below.
+const MAX_COORDINATE_LENGTH = 60;
+
+const DECIMAL_PATTERN = /^[+-]?(?:\d+|\d*[.,](\d+))(?:e([+-]?\d{1,3}))?$/i;
+const GROUPED_DECIMAL_PATTERN = /^(\d{1,3}([\s'’.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+const HEMISPHERE_PATTERN = /^([NSEWO]?)\s*(.*?)\s*([NSEWO]?)$/;
+const DMS_PATTERN = /^([+-]?)([\d.]+)(?:[°D:\s]+(?:([\d.]+)(?:[':\s]+(?:([\d.]+)\s*(?:"|'')?)?)?)?)?$/;
+const WKT_PATTERN = /^(?:SRID=\d+;)?((?:MULTI)?(?:POINT|LINESTRING|POLYGON)|GEOMETRYCOLLECTION)\s?Z?M?\s?\(/i;
+/** Ways to write two coordinates in one cell, in order of precedence. A lone decimal comma matches none. */
+const PAIR_PATTERNS = [
+  /^([^;/|]+)[;/|]([^;/|]+)$/,
+  /^(.+),\s(.+)$/,
+  /^(?=.*[.°])([^,]+),([^,]+)$/,
+  /^([^,]+,\d+),([^,]+,\d+)$/,
+  /^(\d.*[NSEWO])[\s,]*(\d.*[NSEWO])$/i,
+  /^([NSEWO].+?)[\s,]*([NSEWO].+)$/i,
+  /^(\S+)\s+(\S+)$/,
+];
+
+const parseDecimal = (text: string): CoordinateValue | null => {
+  const match = DECIMAL_PATTERN.exec(text);
+  if (!match) return null;
+  // A spreadsheet's `6,52E+06` has lost kilometres of precision.
+  const hasLostDigits = match[2] !== undefined && Number(match[2]) > (match[1]?.length ?? 0) + 1;
+  return hasLostDigits ? null : { value: Number(text.replace(',', '.')) };
+};
+
+const parseGroupedDecimal = (text: string): CoordinateValue | null => {
+  const [, integerPart, , fractionPart = '0'] = GROUPED_DECIMAL_PATTERN.exec(text) ?? [];
+  return integerPart ? { value: Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`) } : null;
+};
+
+const normalizeAngleSymbols = (text: string): string =>
+  text
+    .toUpperCase()
+    .replace(/,/g, '.')
+    .replace(/[−–‑]/g, '-')
+    .replace(/[º˚]/g, '°')
+    .replace(/[′’‘´]/g, "'")
+    .replace(/[″”“]/g, '"');
+
+/** Parses degrees with optional minutes, seconds and hemisphere letter. `O` is the French for west. */
+const parseAngle = (text: string): CoordinateValue | null => {
+  const [, prefix = '', angleText = '', suffix = ''] = HEMISPHERE_PATTERN.exec(normalizeAngleSymbols(text)) ?? [];
+  const [, sign, ...componentTexts] = DMS_PATTERN.exec(angleText) ?? [];
+  const components = componentTexts.filter(Boolean).map(Number);
+  const [degrees = NaN, minutes = 0, seconds = 0] = components;
+  const magnitude = degrees + minutes / 60 + seconds / 3600;
+  const hemisphere = prefix + suffix;
+  if (Number.isNaN(magnitude) || hemisphere.length > 1 || minutes > 60 || seconds > 60) return null;
+  if (!components.slice(0, -1).every(Number.isInteger)) return null;
+
+  const value = sign === '-' || /[SWO]/.test(hemisphere) ? -magnitude : magnitude;
+  return hemisphere === '' ? { value } : { value, axis: /[NS]/.test(hemisphere) ? 'y' : 'x' };
+};
+
+const parseCoordinate = (text: string): CoordinateValue | null =>
+  text.length > MAX_COORDINATE_LENGTH ? null : (parseDecimal(text) ?? parseGroupedDecimal(text) ?? parseAngle(text));
+
+/** Alone, `706,760` is a decimal. Beside `6,519,720`, its separator groups thousands. */
+const removeSharedGroupSeparator = (xText: string, yText: string): string => {
+  const groupSeparator = /^\d([.,])\d{3}\1\d{3}/.exec(yText)?.[1];
+  return groupSeparator && /^\d{2,3}[.,]\d{3}$/.test(xText) ? xText.replace(groupSeparator, '') : xText;
+};
+
+/** Parses a longitude or X and a latitude or Y. Hemisphere letters on both values override the argument order. */
+export const parsePosition = (untrimmedXText = '', untrimmedYText = ''): ParsedPosition => {
+  const xText = untrimmedXText.trim();
+  const yText = untrimmedYText.trim();
+  if (xText === '' || yText === '') return 'missing_coordinate';
+  const x = parseCoordinate(removeSharedGroupSeparator(xText, yText));
+  const y = parseCoordinate(yText);
+  if (!x || !y) return 'invalid_coordinate';
+  if (x.axis === 'y' && y.axis === 'x') return { x: y.value, y: x.value };
+  return x.axis === 'y' || y.axis === 'x' ? 'invalid_coordinate' : { x: x.value, y: y.value };
+};
+
+/** Parses one cell with both coordinates. WKT and metres are in X, Y order; angles follow `isLonFirst`. */
+export const parsePositionPair = (text: string, isLonFirst: boolean): ParsedPosition => {
+  if (text === '') return 'missing_coordinate';
+  const [wktPrefix = '', geometryType] = WKT_PATTERN.exec(text) ?? [];
+  if (geometryType && geometryType.toUpperCase() !== 'POINT') return 'not_a_point';
+  if (text.length > 2 * MAX_COORDINATE_LENGTH) return 'invalid_coordinate';
+
+  const pairText = text
+    .slice(wktPrefix.length)
+    .replace(/^[([]|[)\]]$/g, '')
+    .trim();
+  if (geometryType) {
+    const [xText, yText] = pairText.split(/\s+/);
+    return parsePosition(xText, yText);
+  }
+  for (const pattern of PAIR_PATTERNS) {
+    const [, firstText, secondText] = pattern.exec(pairText) ?? [];
+    const position = parsePosition(firstText, secondText);
+    if (!isSourcePosition(position)) continue;
+    return isLonFirst || isMetricPosition(position) ? position : parsePosition(secondText, firstText);
+  }
+  return 'invalid_coordinate';
+};

@@ -1,0 +1,84 @@
+import { removeDiacritics } from '@/utils/text';
+
+export interface CoordinateColumns {
+  latColumnIndex: number;
+  lonColumnIndex: number;
+  /** True when other columns match equally well. */
+  isAmbiguous: boolean;
+}
+
+/** Words that give a coordinate's unit or system, but not its axis. */
+const QUALIFIER_PATTERN =
+  /^(wgs|rgf|epsg|lambert|l|cc|utm|gps|geo|dd|dms|d|m|en|in|dec(imale?s?|imaux)?|deg(ree?s?)?|coord\w*|point|pos(ition)?)$/;
+
+// Each list of patterns is in order of precedence.
+const AXIS_PATTERNS = [
+  { lat: /^latitude$/, lon: /^longitude$/ },
+  { lat: /^(y ?)?lat(t?itude)?( y| n)?$/, lon: /^(x ?)?(lon|long|lng|longitude)( x| e)?$/ },
+  { lat: /^(y|north(ing)?|nord)$/, lon: /^(x|east(ing)?|est)$/ },
+  { lat: /\blat(itude)?\b/, lon: /\b(lon|long|lng|longitude)\b/ },
+  { lat: /\b(y|ycoord|coordy|northing)\b/, lon: /\b(x|xcoord|coordx|easting)\b/ },
+];
+const PAIR_PATTERNS = [
+  /\blat(itude)? ?(lon|long|lng|longitude)\b|\b(lon|long|lng|longitude) ?lat(itude)?\b/,
+  /\b(coord(s|inates?|onnees?)?|gps|geo ?point|geoloc\w*|x ?y)\b|^position$/,
+  /^(wkt( geom)?|(the )?geom(etry|etrie)?)$/,
+];
+const NAME_PATTERNS = [
+  /^(name|nom)$/,
+  /^(point name|nom (du )?point)$/,
+  /^(label|libelle|title|titre|designation|intitule)$/,
+  /^(?!.*\b(commune|ville|rue|voie|city|street|file|fichier)\b).*\b(name|nom)\b/,
+  /^(ref|reference|repere|point|matricule)$/,
+  /^(id|ident|identifiant|code|numero|num|no|n)$/,
+  /\b(label|libelle|ref|reference|id|identifiant)\b/,
+];
+const MAX_HEADER_LENGTH = 100;
+
+/** Splits `Coordonnée_Y (L93)` into `coordonnee`, `y` and `l`. */
+const splitHeaderWords = (header: string): string[] =>
+  removeDiacritics(header.slice(0, MAX_HEADER_LENGTH))
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .match(/[a-z]+/g) ?? [];
+
+const normalizeHeader = (header: string): string => splitHeaderWords(header).join(' ');
+
+const findMatchingIndexes = (headers: string[], pattern: RegExp): number[] =>
+  [...headers.keys()].filter((index) => pattern.test(headers[index] ?? ''));
+
+export const findNameColumnIndex = (headers: string[]): number | null => {
+  const normalizedHeaders = headers.map(normalizeHeader);
+  return NAME_PATTERNS.flatMap((pattern) => findMatchingIndexes(normalizedHeaders, pattern))[0] ?? null;
+};
+
+export const findUtmZoneColumnIndex = (headers: string[]): number | null =>
+  findMatchingIndexes(headers.map(normalizeHeader), /^(utm ?zone|zone utm|fuseau( utm)?)$/)[0] ?? null;
+
+/** True when the header of a column with both coordinates names the longitude first. */
+export const isLonFirstHeader = (header: string): boolean =>
+  /\b(lon|long|lng|longitude) ?lat|\bx ?y\b/.test(normalizeHeader(header));
+
+/** Returns the columns that `headers` name as coordinates, best match first. */
+export const matchCoordinateColumns = (headers: string[]): CoordinateColumns[] => {
+  const headerWords = headers.map(splitHeaderWords);
+  const axisHeaders = headerWords.map((words) => words.filter((word) => !QUALIFIER_PATTERN.test(word)).join(' '));
+  const pairHeaders = headerWords.map((words) => words.join(' '));
+  const matches: CoordinateColumns[] = [];
+
+  for (const patterns of AXIS_PATTERNS) {
+    const [latColumnIndex, otherLatIndex] = findMatchingIndexes(axisHeaders, patterns.lat);
+    if (latColumnIndex === undefined) continue;
+    const [lonColumnIndex, otherLonIndex] = findMatchingIndexes(axisHeaders, patterns.lon);
+    if (lonColumnIndex === undefined) continue;
+    matches.push({ latColumnIndex, lonColumnIndex, isAmbiguous: (otherLatIndex ?? otherLonIndex) !== undefined });
+  }
+  for (const pattern of PAIR_PATTERNS) {
+    const indexes = findMatchingIndexes(pairHeaders, pattern);
+    const isAmbiguous = indexes.length > 1;
+    matches.push(
+      ...indexes.slice(0, 2).map((index) => ({ latColumnIndex: index, lonColumnIndex: index, isAmbiguous })),
+    );
+  }
+  return matches;
+};

@@ -16,7 +16,7 @@ const DMS_PATTERN = /^([+-]?)([\d.]+)(?:[°D:\s]+(?:([\d.]+)(?:[':\s]+(?:([\d.]+
 const WKT_PATTERN = /^(?:SRID=\d+;)?((?:MULTI)?(?:POINT|LINESTRING|POLYGON)|GEOMETRYCOLLECTION)\s?Z?M?\s?\(/i;
 /** Ways to write two coordinates in one cell, in order of precedence. A lone decimal comma matches none. */
 const PAIR_PATTERNS = [
-  /^([^;/|]+)[;/|]([^;/|]+)$/,
+  /^(?=.*(?:[.,°]|\d{4}))([^;/|]+)[;/|]([^;/|]+)$/,
   /^(.+),\s(.+)$/,
   /^(?=.*[.°])([^,]+),([^,]+)$/,
   /^([^,]+,\d+),([^,]+,\d+)$/,

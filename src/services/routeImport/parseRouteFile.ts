@@ -14,6 +14,7 @@ import { readXmlFeatures } from './xml/readXmlFeatures';
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const FORMAT_PREFIX_LENGTH = 1024;
+const BINARY_CONTENT_PATTERN = /^%PDF|[\x01-\x08]|(\0[^\0]){4}/;
 
 const hasSignature = (bytes: Uint8Array, signature: number[]): boolean =>
   signature.every((byte, index) => bytes[index] === byte);
@@ -28,7 +29,7 @@ const readRouteTable = async (
   const text = ensureString(bytes);
   const prefix = text.trimStart().slice(0, FORMAT_PREFIX_LENGTH);
   if (prefix === '') throw new RouteRejectionError({ rejectionReason: 'empty_file' });
-  if (prefix.includes('\0') || prefix.startsWith('%PDF')) {
+  if (BINARY_CONTENT_PATTERN.test(prefix)) {
     throw new RouteRejectionError({ rejectionReason: 'unrecognized_format' });
   }
   if (prefix.startsWith('<')) {

@@ -16,9 +16,14 @@ interface CsvSample {
   rows: CsvRow[];
 }
 
-interface HeaderCandidate extends CsvStructure {
-  headerRow: CsvRow;
+interface ColumnCandidate {
+  coordinateColumns: CoordinateColumns;
   positionCount: number;
+}
+
+interface HeaderCandidate extends ColumnCandidate {
+  delimiter: string;
+  headerRow: CsvRow;
 }
 
 // The comma is last, because it also appears in decimals and in text.
@@ -26,19 +31,29 @@ const DELIMITERS = ['\t', ';', '|', ','];
 
 const countValues = ({ cells }: CsvRow): number => cells.filter(Boolean).length;
 
-/** Lists each row that names coordinates, with the number of positions that it yields in the rows below. */
+const isSingleColumn = (columns: CoordinateColumns): boolean => columns.latColumnIndex === columns.lonColumnIndex;
+
+const evaluateColumns = (headerRow: CsvRow, dataRows: CsvRow[], columns: CoordinateColumns): ColumnCandidate => {
+  const readPosition = createPositionReader(headerRow.cells, columns);
+  // `[a, b]` is longitude first when copied from GeoJSON, and latitude first otherwise.
+  const hasArrayCell = dataRows.some(({ cells }) => cells[columns.latColumnIndex]?.startsWith('['));
+  return {
+    coordinateColumns: { ...columns, isAmbiguous: columns.isAmbiguous || (isSingleColumn(columns) && hasArrayCell) },
+    positionCount: dataRows.filter(({ cells }) => isSourcePosition(readPosition(cells))).length,
+  };
+};
+
+/** Lists each row that names coordinates, with its best-named columns that are not mostly empty. */
 const listHeaderCandidates = ({ delimiter, rows }: CsvSample): HeaderCandidate[] =>
-  rows.flatMap((headerRow, rowIndex) =>
-    matchCoordinateColumns(headerRow.cells).flatMap((coordinateColumns) => {
-      const readPosition = createPositionReader(headerRow.cells, coordinateColumns);
-      const positionCount = rows
-        .slice(rowIndex + 1)
-        .filter(({ cells }) => isSourcePosition(readPosition(cells))).length;
+  rows.flatMap((headerRow, rowIndex) => {
+    const candidates = matchCoordinateColumns(headerRow.cells)
+      .map((columns) => evaluateColumns(headerRow, rows.slice(rowIndex + 1), columns))
       // One cell such as "GPS survey" is a title unless positions follow it.
-      const isTitle = positionCount === 0 && coordinateColumns.latColumnIndex === coordinateColumns.lonColumnIndex;
-      return isTitle ? [] : [{ delimiter, headerRow, coordinateColumns, positionCount }];
-    }),
-  );
+      .filter(({ coordinateColumns, positionCount }) => positionCount > 0 || !isSingleColumn(coordinateColumns));
+    const maxPositionCount = Math.max(...candidates.map(({ positionCount }) => positionCount));
+    const candidate = candidates.find(({ positionCount }) => positionCount >= maxPositionCount / 2);
+    return candidate ? [{ delimiter, headerRow, ...candidate }] : [];
+  });
 
 /** Finds a cell, or two adjacent cells, whose values are precise enough to be a position. */
 const suggestCoordinateColumns = ({ cells }: CsvRow): CoordinateColumns | null => {

@@ -53,7 +53,8 @@ export const parseCsv = async (
   requestedMapping: ColumnMapping | undefined,
   reportProgress: ProgressReporter,
 ): Promise<RouteTable> => {
-  const normalizedText = fileText.replace(/\r\n?/g, '\n');
+  // Exports of dBASE tables pad text with NUL.
+  const normalizedText = fileText.replace(/\r\n?/g, '\n').replace(/\0/g, '');
   const [sepLine = '', declaredDelimiter] = SEP_LINE_PATTERN.exec(normalizedText) ?? [];
   const text = normalizedText.slice(sepLine.length);
 

@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { createRandom } from '@dev/createRandom';
+import { coordinatesArbitrary } from '@test/support/arbitraries';
+import { mutateBytes, MUTATION_COUNT } from '@test/support/mutateBytes';
+import { listRouteFixtures, parseRouteContent, readRouteFixture } from '@test/support/routeFiles';
+
+const nameArbitrary = fc
+  .string({ unit: fc.constantFrom(...'aZ09é’œ📍 ,;|"\'<>&/=\\'), maxLength: 12 })
+  .map((name) => name.trim())
+  .filter(Boolean);
+const pointArbitrary = fc.tuple(nameArbitrary, coordinatesArbitrary).map(([name, position]) => ({ name, ...position }));
+
+const formatNameElement = (name) => `<name>${name.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</name>`;
+const formatWaypoint = ({ name, lat, lon }) => `<wpt lat="${lat}" lon="${lon}">${formatNameElement(name)}</wpt>`;
+const formatPlacemark = ({ name, lat, lon }) =>
+  `<Placemark>${formatNameElement(name)}<Point><coordinates>${lon},${lat}</coordinates></Point></Placemark>`;
+const toFeature = ({ name, lat, lon }) => ({
+  properties: { name },
+  geometry: { type: 'Point', coordinates: [lon, lat] },
+});
+const toFrenchRow = ({ name, lat, lon }) => ({
+  Nom: name,
+  Latitude: String(lat).replace('.', ','),
+  Longitude: String(lon).replace('.', ','),
+});
+
+const isValidPoint = ({ name, lat, lon }) => name !== '' && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+
+const expectValidResult = async (bytes) => {
+  const { status, points = [] } = await parseRouteContent(bytes, { crs: 'EPSG:2154' });
+
+  expect(['imported', 'needsMapping', 'rejected']).toContain(status);
+  expect(points.filter((point) => !isValidPoint(point))).toEqual([]);
+};
+
+it.each([
+  ['CSV', (points) => Papa.unparse(points)],
+  ['French CSV', (points) => Papa.unparse(points.map(toFrenchRow), { delimiter: ';' })],
+  ['GPX', (points) => `<gpx>${points.map(formatWaypoint).join('')}</gpx>`],
+  ['KML', (points) => `<kml>${points.map(formatPlacemark).join('')}</kml>`],
+  ['GeoJSON', (points) => JSON.stringify({ type: 'FeatureCollection', features: points.map(toFeature) })],
+])('round-trips points through %s', async (_format, serializePoints) => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(pointArbitrary, { minLength: 1, maxLength: 5 }), async (points) => {
+      expect(await parseRouteContent(serializePoints(points))).toMatchObject({ points, skippedRows: [] });
+    }),
+    { numRuns: 50 },
+  );
+});
+
+it('returns a valid result for arbitrary bytes', async () => {
+  const prefixArbitrary = fc.constantFrom('', '<gpx>', '{"features":[', 'lat,lon\n', 'PK\x03\x04');
+
+  await fc.assert(
+    fc.asyncProperty(prefixArbitrary, fc.uint8Array({ maxLength: 100, size: 'max' }), (prefix, bytes) =>
+      expectValidResult(Buffer.concat([Buffer.from(prefix), bytes])),
+    ),
+  );
+});
+
+it('returns a valid result for mutated fixtures', async () => {
+  const fixtures = listRouteFixtures().map(readRouteFixture);
+  const random = createRandom(1);
+
+  for (let index = 0; index < MUTATION_COUNT; index += 1) {
+    await expectValidResult(mutateBytes(fixtures[index % fixtures.length], random));
+  }
+});

@@ -9,6 +9,7 @@ interface CoordinateValue {
 // Bounds the backtracking of the patterns below.
 const MAX_COORDINATE_LENGTH = 60;
 
+const PLAIN_ANGLE_PATTERN = /^-?\d{1,3}\.\d+$/;
 const DECIMAL_PATTERN = /^[+-]?(?:\d+|\d*[.,](\d+))(?:e([+-]?\d{1,3}))?$/i;
 const GROUPED_DECIMAL_PATTERN = /^(\d{1,3}([\s'’.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const HEMISPHERE_PATTERN = /^([NSEWO]?)\s*(.*?)\s*([NSEWO]?)$/;
@@ -73,6 +74,10 @@ const removeSharedGroupSeparator = (xText: string, yText: string): string => {
 
 /** Parses a longitude or X and a latitude or Y. Hemisphere letters on both values override the argument order. */
 export const parsePosition = (untrimmedXText = '', untrimmedYText = ''): ParsedPosition => {
+  // Fast path for the form that GPS tools write.
+  if (PLAIN_ANGLE_PATTERN.test(untrimmedXText) && PLAIN_ANGLE_PATTERN.test(untrimmedYText)) {
+    return { x: Number(untrimmedXText), y: Number(untrimmedYText) };
+  }
   const xText = untrimmedXText.trim();
   const yText = untrimmedYText.trim();
   if (xText === '' || yText === '') return 'missing_coordinate';

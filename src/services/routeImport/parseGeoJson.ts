@@ -81,10 +81,10 @@ export const parseGeoJson = async (text: string, reportProgress: ProgressReporte
   for (const [index, feature] of features.entries()) {
     if (index % PROGRESS_INTERVAL_FEATURE_COUNT === 0) await reportProgress(index / features.length);
     const { id, geometry, properties } = featureSchema.parse(feature);
-    const textProperties = Object.entries({ id, ...properties }).map(([name, value]): FeatureProperty => [
+    const textProperties = Object.entries({ id, ...properties }).map(([name, value]): FeatureProperty => ({
       name,
-      formatJsonValue(value),
-    ]);
+      text: formatJsonValue(value),
+    }));
     builder.addFeature(textProperties, readPointPosition(geometry));
   }
   return builder.buildTable('geojson', crs ? (crsSchema.safeParse(crs).data ?? formatJsonValue(crs)) : null);

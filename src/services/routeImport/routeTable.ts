@@ -31,7 +31,10 @@ export interface RouteTable {
   hasTracks: boolean;
 }
 
-export type FeatureProperty = [name: string, value: string];
+export interface FeatureProperty {
+  name: string;
+  text: string;
+}
 
 export interface FeatureTableBuilder {
   addFeature: (properties: FeatureProperty[], position: ParsedPosition) => void;
@@ -63,8 +66,8 @@ export const createFeatureTableBuilder = (): FeatureTableBuilder => {
   return {
     addFeature: (properties, position) => {
       const cells: RouteRow['cells'] = [];
-      for (const [header, untrimmedValue] of properties) {
-        const value = untrimmedValue.trim();
+      for (const { name: header, text } of properties) {
+        const value = text.trim();
         if (header === '' || value === '') continue;
         const columnIndex = columnIndexByHeader.get(header) ?? columnIndexByHeader.size;
         columnIndexByHeader.set(header, columnIndex);

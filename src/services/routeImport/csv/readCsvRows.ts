@@ -12,10 +12,12 @@ const CHUNK_LENGTH = 256 * 1024;
 const SAMPLE_LINE_COUNT = 500;
 const SAMPLE_ROW_COUNT = 50;
 
+const hasValue = (cell: string): boolean => cell.trim() !== '';
+
 const toNonBlankRows = (records: string[][], firstRowNumber: number): CsvRow[] =>
-  records
-    .map((cells, index) => ({ rowNumber: firstRowNumber + index, cells: cells.map((cell) => cell.trim()) }))
-    .filter(({ cells }) => cells.some(Boolean));
+  records.flatMap((cells, index) =>
+    cells.some(hasValue) ? [{ rowNumber: firstRowNumber + index, cells: cells.map((cell) => cell.trim()) }] : [],
+  );
 
 /** Returns the first non-blank rows. Ignores syntax errors, because `delimiter` is only a candidate. */
 export const readSampleRows = (text: string, delimiter: string): CsvRow[] => {

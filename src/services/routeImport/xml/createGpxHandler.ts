@@ -10,7 +10,7 @@ export const createGpxHandler = (builder: FeatureTableBuilder): XmlHandler => {
     handleOpenTag: (path, attributes) => {
       const tagName = path[path.length - 1];
       if (waypoint) {
-        if (tagName === 'link') waypoint.properties.push(['link', attributes.href ?? '']);
+        if (tagName === 'link') waypoint.properties.push({ name: 'link', text: attributes.href ?? '' });
       } else if (tagName === 'wpt' || tagName === 'rtept') {
         waypoint = { depth: path.length, position: parsePosition(attributes.lon, attributes.lat), properties: [] };
       } else if (tagName === 'trk') {
@@ -26,7 +26,7 @@ export const createGpxHandler = (builder: FeatureTableBuilder): XmlHandler => {
       }
       const tagName = path[path.length - 1] ?? '';
       const isNestedName = tagName === 'name' && path.length > waypoint.depth + 1;
-      waypoint.properties.push([isNestedName ? path.slice(-2).join('.') : tagName, text]);
+      waypoint.properties.push({ name: isNestedName ? path.slice(-2).join('.') : tagName, text });
     },
   };
 };

@@ -51,14 +51,14 @@ export const createKmlHandler = (builder: FeatureTableBuilder): XmlHandler => {
         case 'name':
         case 'address':
         case 'phoneNumber':
-          placemark.properties.push([relativePath, text]);
+          placemark.properties.push({ name: relativePath, text });
           break;
         case 'description':
-          placemark.properties.push([relativePath, removeHtmlTags(text)]);
+          placemark.properties.push({ name: relativePath, text: removeHtmlTags(text) });
           break;
         case 'ExtendedData/Data/value':
         case 'ExtendedData/SchemaData/SimpleData':
-          placemark.properties.push([dataName, text]);
+          placemark.properties.push({ name: dataName, text });
           break;
       }
     },

@@ -4,6 +4,7 @@ import { RouteRejectionError } from '../routeRejectionError';
 import type { FeatureTableBuilder } from '../routeTable';
 import { createGpxHandler } from './createGpxHandler';
 import { createKmlHandler } from './createKmlHandler';
+import { removeTrackPoints } from './removeTrackPoints';
 import type { XmlHandler } from './xmlHandler.types';
 
 type XmlFormat = 'gpx' | 'kml';
@@ -57,7 +58,8 @@ export const readXmlFeatures = async (
 
   for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
     await reportProgress(offset / text.length);
-    parser.write(text.slice(offset, offset + CHUNK_LENGTH));
+    const chunk = text.slice(offset, offset + CHUNK_LENGTH);
+    parser.write(path.includes('trkseg') ? removeTrackPoints(chunk) : chunk);
   }
   if (!root || path.length > 0) {
     // An unescaped `&` also leaves elements open, because the parser reads the rest as an entity name.

@@ -29,8 +29,8 @@ import {
 
 const SAMPLE_VALUE_COUNT = 3;
 
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.compile(z.number().min(-90).max(90));
+const longitudeSchema = z.compile(z.number().min(-180).max(180));
 
 const collectSampleValues = (rows: RouteRow[], columnIndex: number): string[] => {
   const sampleValues: string[] = [];
@@ -67,8 +67,8 @@ const validatePosition = ({ position, utmZone }: RouteRow, system: ProjectedSyst
     const isInOtherZone = utmZone !== undefined && system.utmZone !== undefined && utmZone !== system.utmZone;
     return isWithinSystemBounds(system, position) && !isInOtherZone ? position : 'outside_crs_bounds';
   }
-  if (!latitudeSchema.safeParse(position.y).success) return 'latitude_out_of_range';
-  return longitudeSchema.safeParse(position.x).success ? position : 'longitude_out_of_range';
+  if (!z.validate(latitudeSchema, position.y)) return 'latitude_out_of_range';
+  return z.validate(longitudeSchema, position.x) ? position : 'longitude_out_of_range';
 };
 
 const readName = ({ cells }: RouteRow, { nameColumnIndex }: ColumnMapping): string =>

@@ -7,8 +7,7 @@ export const createGpxHandler = (builder: FeatureTableBuilder): XmlHandler => {
   let waypoint: { depth: number; position: ParsedPosition; properties: FeatureProperty[] } | null = null;
 
   return {
-    handleOpenTag: (path, attributes) => {
-      const tagName = path[path.length - 1];
+    handleOpenTag: (tagName, path, attributes) => {
       if (waypoint) {
         if (tagName === 'link') waypoint.properties.push({ name: 'link', text: attributes.href ?? '' });
       } else if (tagName === 'wpt' || tagName === 'rtept') {
@@ -17,14 +16,13 @@ export const createGpxHandler = (builder: FeatureTableBuilder): XmlHandler => {
         builder.markTrack();
       }
     },
-    handleCloseTag: (path, text) => {
+    handleCloseTag: (tagName, path, text) => {
       if (!waypoint) return;
       if (path.length === waypoint.depth) {
         builder.addFeature(waypoint.properties, waypoint.position);
         waypoint = null;
         return;
       }
-      const tagName = path[path.length - 1] ?? '';
       const isNestedName = tagName === 'name' && path.length > waypoint.depth + 1;
       waypoint.properties.push({ name: isNestedName ? path.slice(-2).join('.') : tagName, text });
     },

@@ -27,8 +27,7 @@ export const createKmlHandler = (builder: FeatureTableBuilder): XmlHandler => {
   let dataName = '';
 
   return {
-    handleOpenTag: (path, attributes) => {
-      const tagName = path[path.length - 1];
+    handleOpenTag: (tagName, path, attributes) => {
       if (tagName === 'Placemark') {
         placemark = { depth: path.length, position: 'not_a_point', properties: [] };
       } else if (tagName === 'Point' && placemark?.depth === path.length - 1) {
@@ -37,7 +36,7 @@ export const createKmlHandler = (builder: FeatureTableBuilder): XmlHandler => {
         dataName = attributes.name === 'name' ? 'data.name' : (attributes.name ?? '');
       }
     },
-    handleCloseTag: (path, text) => {
+    handleCloseTag: (_tagName, path, text) => {
       if (!placemark) return;
       const relativePath = path.slice(placemark.depth).join('/');
       switch (relativePath) {

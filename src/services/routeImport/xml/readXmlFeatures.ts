@@ -40,18 +40,18 @@ export const readXmlFeatures = async (
   parser.on('cdata', appendText);
   parser.on('error', rejectMalformedFile);
   parser.on('opentag', ({ name, attributes }) => {
-    const localName = name.slice(name.indexOf(':') + 1);
+    const localName = name.includes(':') ? name.slice(name.indexOf(':') + 1) : name;
     if (!root) {
       const format = identifyFormat(localName);
       root = { name, format, handler: format === 'gpx' ? createGpxHandler(builder) : createKmlHandler(builder) };
     }
     path.push(localName);
     if (path.length > MAX_ELEMENT_DEPTH) rejectMalformedFile();
-    root.handler.handleOpenTag(path, attributes);
+    root.handler.handleOpenTag(localName, path, attributes);
     elementText = '';
   });
   parser.on('closetag', () => {
-    root?.handler.handleCloseTag(path, elementText);
+    root?.handler.handleCloseTag(path[path.length - 1] ?? '', path, elementText);
     path.pop();
     elementText = '';
   });

@@ -1,0 +1,4 @@
+// SKELETON
+export const backup = {
+  title: 'Backup',
+};

@@ -1,0 +1,4 @@
+// SKELETON
+export const dictation = {
+  title: 'Dictate',
+};

@@ -1,0 +1,4 @@
+// SKELETON
+export const exporting = {
+  title: 'Export',
+};

@@ -1,0 +1,4 @@
+// SKELETON
+export const map = {
+  title: 'Map',
+};

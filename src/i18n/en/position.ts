@@ -1,0 +1,14 @@
+export const position = {
+  accuracyClass: { good: 'Good', fair: 'Fair', poor: 'Poor', none: 'No fix' },
+  azimuthSuffix: { true: 'T', magnetic: 'M' },
+  azimuthReference: { true: 'true north', magnetic: 'magnetic north' },
+  externalAccuracy: '{{accuracy}} external',
+  gps: 'GPS',
+  externalGps: 'External GPS',
+  altitude: 'Altitude {{altitude}}',
+  searching: 'Searching for GPS…',
+  unavailable: 'No position',
+  locationOff: "Location off – photos won't be geotagged",
+  turnOnLocation: 'Turn on location',
+  approximate: 'Location is only approximate. Allow precise location for Jalon.',
+};

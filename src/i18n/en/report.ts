@@ -1,0 +1,4 @@
+// SKELETON
+export const report = {
+  title: 'Report',
+};

@@ -1,0 +1,4 @@
+// SKELETON
+export const routeImport = {
+  title: 'New mission',
+};

@@ -1,0 +1,21 @@
+export const settings = {
+  language: 'Language',
+  systemLanguage: 'System',
+  coordFormat: 'Coordinate format',
+  decimalDegrees: 'Decimal degrees',
+  dms: 'Degrees, minutes, seconds',
+  units: 'Units',
+  metres: 'Metres',
+  feet: 'Feet',
+  stampPosition: 'Stamp position',
+  bottom: 'Bottom',
+  top: 'Top',
+  stampHint: 'These settings apply to the stamp of photos taken or edited from now on.',
+  retention: 'Trash retention',
+  dayCount: '{{count}} days',
+  shortenRetentionTitle: 'Keep the trash for {{count}} days?',
+  shortenRetentionMessage:
+    'Photos that have been in the trash for longer will be deleted forever when Jalon next starts.',
+  shortenRetention: 'Keep {{count}} days',
+  privacy: 'Your photos, notes and positions stay on this phone until you share or export them.',
+};

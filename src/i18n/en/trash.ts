@@ -1,0 +1,4 @@
+// SKELETON
+export const trash = {
+  title: 'Trash',
+};

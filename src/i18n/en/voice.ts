@@ -1,0 +1,4 @@
+// SKELETON
+export const voice = {
+  title: 'Voice note',
+};

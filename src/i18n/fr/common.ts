@@ -1,0 +1,49 @@
+import type * as english from '../en/common';
+
+export const common: typeof english.common = {
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  delete: 'Supprimer',
+  discard: 'Abandonner',
+  loading: 'Chargement',
+  openSettings: 'Ouvrir les réglages',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  share: 'Partager',
+  undo: 'Annuler',
+  zoomIn: 'Zoomer',
+  zoomOut: 'Dézoomer',
+  yes: 'Oui',
+  no: 'Non',
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  megabytes: '{{size}} Mo',
+  gigabytes: '{{size}} Go',
+  photoCount_one: '{{count}} photo',
+  photoCount_other: '{{count}} photos',
+};
+
+export const tabs: typeof english.tabs = {
+  Capture: 'Photo',
+  Library: 'Galerie',
+  Map: 'Carte',
+  Missions: 'Missions',
+  Settings: 'Réglages',
+};
+
+export const errors: typeof english.errors = {
+  title: 'L’opération a échoué',
+  unexpected: 'Un problème inattendu est survenu. Votre travail enregistré est intact. Réessayez.',
+  storageFull: 'Le stockage du téléphone est plein. Libérez de l’espace, puis réessayez.',
+  notEnoughSpace:
+    'Il faut {{requiredSize}} et il ne reste que {{freeSize}} sur le téléphone. Libérez de l’espace, puis réessayez.',
+  unreadableImage:
+    'L’image de la photo {{photo}} est illisible. Son fichier et sa note sont conservés. Reprenez-la si possible.',
+  missingFile: 'Le fichier {{fileName}} de la photo {{photo}} est introuvable sur ce téléphone.',
+  loadFailedTitle: 'Affichage impossible',
+  crashTitle: 'Jalon a rencontré un problème',
+  startupTitle: 'Jalon ne peut pas ouvrir son carnet',
+  startupMessage:
+    'Vos photos sont intactes. Vérifiez qu’il reste de l’espace sur le téléphone, puis réessayez. Ne désinstallez pas Jalon : cela les effacerait.',
+};

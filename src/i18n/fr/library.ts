@@ -1,0 +1,6 @@
+// SKELETON
+import type * as english from '../en/library';
+
+export const library: typeof english.library = {
+  title: 'Galerie',
+};

@@ -1,0 +1,13 @@
+import type * as english from '../en/note';
+
+export const note: typeof english.note = {
+  title: 'Note',
+  label: 'Note',
+  placeholder: 'Que montre cette photo ?',
+  discardAction: 'Jeter',
+  unsavedTitle: 'Enregistrer avant de quitter ?',
+  unsavedPhotoMessage_one: 'Si vous abandonnez, la photo ira à la corbeille.',
+  unsavedPhotoMessage_other: 'Si vous abandonnez, les {{count}} photos iront à la corbeille.',
+  unsavedEditMessage: 'Si vous abandonnez, la photo restera telle qu’avant ces modifications.',
+  keepEditing: 'Continuer la saisie',
+};

@@ -1,0 +1,16 @@
+import type * as english from '../en/position';
+
+export const position: typeof english.position = {
+  accuracyClass: { good: 'Bon', fair: 'Moyen', poor: 'Faible', none: 'Sans position' },
+  azimuthSuffix: { true: 'NG', magnetic: 'NM' },
+  azimuthReference: { true: 'nord géographique', magnetic: 'nord magnétique' },
+  externalAccuracy: '{{accuracy}} externe',
+  gps: 'GPS',
+  externalGps: 'GPS externe',
+  altitude: 'Altitude {{altitude}}',
+  searching: 'Recherche du GPS…',
+  unavailable: 'Aucune position',
+  locationOff: 'Localisation désactivée – les photos ne seront pas géolocalisées',
+  turnOnLocation: 'Activer la localisation',
+  approximate: 'La position est approximative. Autorisez la position exacte pour Jalon.',
+};

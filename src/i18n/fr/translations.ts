@@ -1,0 +1,47 @@
+import { annotation } from './annotation';
+import { backup } from './backup';
+import { capture } from './capture';
+import { common, errors, tabs } from './common';
+import { compass } from './compass';
+import { dates } from './dates';
+import { dictation } from './dictation';
+import { exporting } from './exporting';
+import { library } from './library';
+import { map } from './map';
+import { missions } from './missions';
+import { note } from './note';
+import { photo } from './photo';
+import { position } from './position';
+import { report } from './report';
+import { routeImport } from './routeImport';
+import { scanner } from './scanner';
+import { settings } from './settings';
+import { templates } from './templates';
+import { trash } from './trash';
+import { voice } from './voice';
+
+export const frenchTranslations = {
+  annotation,
+  backup,
+  capture,
+  common,
+  compass,
+  dates,
+  dictation,
+  errors,
+  exporting,
+  library,
+  map,
+  missions,
+  note,
+  photo,
+  position,
+  report,
+  routeImport,
+  scanner,
+  settings,
+  tabs,
+  templates,
+  trash,
+  voice,
+};

@@ -1,0 +1,46 @@
+import type { ServiceAdapters } from '@/types/adapters.types';
+import type { SkiaModule } from '@/types/graphics.types';
+import type { Database } from '@/types/storage.types';
+import { createEmitter, type Emitter } from '@/utils/createEmitter';
+import { createAzimuthTracker, type AzimuthTracker } from './compass/createAzimuthTracker';
+import { createRenderQueue, type RenderQueue } from './photos/createRenderQueue';
+import { createPositionTracker, type PositionTracker } from './position/createPositionTracker';
+import { createGraphics, type Graphics } from './stamp/createGraphics';
+import { createTemporaryFiles, type TemporaryFiles } from './storage/createTemporaryFiles';
+
+export const CHANGE_TOPICS = ['photos', 'drafts', 'templates', 'missions', 'backups'] as const;
+
+export interface CoreServices extends ServiceAdapters {
+  database: Database;
+  /** Every write emits its topic after the commit, which refreshes the queries that provide it. */
+  changes: Emitter<(typeof CHANGE_TOPICS)[number]>;
+  graphics: Graphics;
+  temporaryFiles: TemporaryFiles;
+}
+
+/** The first parameter of every service function: the adapters and the state that lasts for one launch. */
+export interface Services extends CoreServices {
+  renderQueue: RenderQueue;
+  positionTracker: PositionTracker;
+  azimuthTracker: AzimuthTracker;
+}
+
+export const createServices = async (
+  adapters: ServiceAdapters,
+  database: Database,
+  skia: SkiaModule,
+): Promise<Services> => {
+  const coreServices: CoreServices = {
+    ...adapters,
+    database,
+    changes: createEmitter(),
+    graphics: createGraphics(skia, await adapters.readFont('stamp')),
+    temporaryFiles: createTemporaryFiles(adapters.fileStorage),
+  };
+  return {
+    ...coreServices,
+    renderQueue: createRenderQueue(coreServices),
+    positionTracker: createPositionTracker(adapters.location),
+    azimuthTracker: createAzimuthTracker(adapters.compassSensors),
+  };
+};

@@ -1,0 +1,132 @@
+import { createHash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
+import exifr from 'exifr';
+import { createTestServices } from '@test/support/createTestServices';
+import { listFilePaths } from '@test/support/files';
+import { captureDraftPhoto, createSavedPhoto, listPhotos } from '@test/support/records';
+import { editPhoto } from './editPhoto';
+import { getPhoto } from './photoQueries';
+import { deletePhotosForever, trashPhotos } from './trash';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+describe('ensureRendered', () => {
+  let photo;
+
+  beforeEach(async () => {
+    photo = await createSavedPhoto(services, { note: 'First' });
+  });
+
+  it('stores the size and checksums of the stamped JPEG', async () => {
+    const renderedPhoto = await services.renderQueue.ensureRendered(photo.id);
+
+    const jpeg = await services.fileStorage.readFile(renderedPhoto.stampedPath);
+    expect(renderedPhoto).toMatchObject({
+      stampedSize: jpeg.length,
+      stampedCrc32: crc32(jpeg),
+      stampedSha256: createHash('sha256').update(jpeg).digest('hex'),
+    });
+  });
+
+  it('renders a photo once for concurrent requests', async () => {
+    const [first, second] = await Promise.all([photo.id, photo.id].map(services.renderQueue.ensureRendered));
+
+    expect(second.stampedPath).toBe(first.stampedPath);
+  });
+
+  it('includes an edit made during the render', async () => {
+    const { readFile } = services.fileStorage;
+    jest.spyOn(services.fileStorage, 'readFile').mockImplementationOnce((path) => {
+      editPhoto(services.database, photo, { note: 'Second' });
+      return readFile(path);
+    });
+
+    const { stampedPath } = await services.renderQueue.ensureRendered(photo.id);
+
+    expect(await exifr.parse(await readFile(stampedPath))).toMatchObject({ ImageDescription: 'Second' });
+  });
+
+  it('deletes the superseded render', async () => {
+    editPhoto(services.database, await services.renderQueue.ensureRendered(photo.id), { note: 'Second' });
+
+    const { originalPath, stampedPath, thumbnailPath } = await services.renderQueue.ensureRendered(photo.id);
+
+    expect(listFilePaths(services.fileStorage)).toEqual([
+      `photos/${photo.id}/capture.json`,
+      originalPath,
+      stampedPath,
+      thumbnailPath,
+    ]);
+  });
+
+  it('replaces a truncated stamped JPEG', async () => {
+    const { stampedPath, stampedSize } = await services.renderQueue.ensureRendered(photo.id);
+    services.fileStorage.files.set(stampedPath, new Uint8Array(10));
+
+    const repairedPhoto = await services.renderQueue.ensureRendered(photo.id);
+
+    expect(services.fileStorage.getFileSize(repairedPhoto.stampedPath)).toBe(stampedSize);
+  });
+});
+
+describe('background processing', () => {
+  const runQueue = async () => {
+    jest.useFakeTimers();
+    const stopProcessing = services.renderQueue.startProcessing();
+    await jest.advanceTimersByTimeAsync(5000);
+    stopProcessing();
+    jest.useRealTimers();
+  };
+  const isRendered = ({ id }) => getPhoto(services.database, id).stampedPath !== null;
+
+  it('renders every pending photo', async () => {
+    const photos = [await createSavedPhoto(services), await createSavedPhoto(services)];
+
+    await runQueue();
+
+    expect(photos.map(isRendered)).toEqual([true, true]);
+  });
+
+  it('waits while a draft is open', async () => {
+    const photos = [await createSavedPhoto(services), await captureDraftPhoto(services)];
+
+    await runQueue();
+
+    expect(photos.map(isRendered)).toEqual([false, false]);
+  });
+
+  it('abandons the render in progress when it is paused', async () => {
+    const photo = await createSavedPhoto(services);
+    const { readFile } = services.fileStorage;
+    jest.spyOn(services.fileStorage, 'readFile').mockImplementationOnce((path) => {
+      services.renderQueue.pauseProcessing();
+      return readFile(path);
+    });
+
+    await runQueue();
+
+    expect(isRendered(photo)).toBe(false);
+  });
+
+  it('continues after an undecodable photo', async () => {
+    const photos = [await createSavedPhoto(services), await createSavedPhoto(services, { image: new Uint8Array(9) })];
+
+    await runQueue();
+
+    expect(photos.map(isRendered)).toEqual([true, false]);
+  });
+
+  it('removes the files and the row of a deleted photo', async () => {
+    const { id } = await createSavedPhoto(services, { hasVoiceNote: true });
+    trashPhotos(services, [id]);
+    deletePhotosForever(services, [id]);
+
+    await runQueue();
+
+    expect([...listPhotos(services), ...listFilePaths(services.fileStorage)]).toEqual([]);
+  });
+});

@@ -1,0 +1,44 @@
+import { v4 as createUuid } from 'uuid';
+import type { Photo } from '@/types/photo.types';
+import type { FileStorage } from '@/types/storage.types';
+import { UserFacingError } from '@/utils/errors';
+import { describePhoto } from '@/utils/photoLabels';
+
+export const PHOTOS_DIRECTORY = 'photos';
+export const ORIGINAL_FILE_NAME = 'original.jpg';
+export const CAPTURE_FILE_NAME = 'capture.json';
+
+const REVISED_FILE_EXTENSIONS = { stamped: 'jpg', thumbnail: 'jpg', voice: 'm4a' } as const;
+
+type RevisedFileKind = keyof typeof REVISED_FILE_EXTENSIONS;
+
+export const getPhotoDirectory = (photoId: string): string => `${PHOTOS_DIRECTORY}/${photoId}`;
+
+/** Returns a new path for each revision, so that no file is overwritten. */
+export const createRevisionPath = (photoId: string, kind: RevisedFileKind): string =>
+  `${getPhotoDirectory(photoId)}/${kind}-${createUuid()}.${REVISED_FILE_EXTENSIONS[kind]}`;
+
+/** Deletes the photo's files of `kind` other than `currentPath`, including those left by an interrupted write. */
+export const deleteSupersededFiles = (
+  fileStorage: FileStorage,
+  photoId: string,
+  kind: RevisedFileKind,
+  currentPath: string | null,
+): void => {
+  const directory = getPhotoDirectory(photoId);
+  for (const fileName of fileStorage.listDirectory(directory)) {
+    const path = `${directory}/${fileName}`;
+    if (fileName.startsWith(`${kind}-`) && path !== currentPath) fileStorage.deleteFile(path);
+  }
+};
+
+/** Reads one of the photo's files. If it is missing, the error names the file and the photo. */
+export const readPhotoFile = async (fileStorage: FileStorage, photo: Photo, path: string): Promise<Uint8Array> => {
+  if (fileStorage.getFileSize(path) === null) {
+    throw new UserFacingError(`File not found: path=${path}`, 'errors.missingFile', {
+      fileName: path.slice(path.lastIndexOf('/') + 1),
+      photo: describePhoto(photo),
+    });
+  }
+  return fileStorage.readFile(path);
+};

@@ -1,0 +1,20 @@
+import { desc, eq } from 'drizzle-orm';
+import { photos, voiceNotes } from '@/services/database/schema';
+import type { Photo, VoiceNote } from '@/types/photo.types';
+import type { Database } from '@/types/storage.types';
+
+export const findPhoto = (database: Database, photoId: string): Photo | null =>
+  database.select().from(photos).where(eq(photos.id, photoId)).all()[0] ?? null;
+
+export const getPhoto = (database: Database, photoId: string): Photo => {
+  const photo = findPhoto(database, photoId);
+  if (!photo) throw new Error(`Photo not found: photoId=${photoId}`);
+  return photo;
+};
+
+export const findLatestPhoto = (database: Database): Photo | null =>
+  database.select().from(photos).where(eq(photos.status, 'active')).orderBy(desc(photos.createdAt)).limit(1).all()[0] ??
+  null;
+
+export const findVoiceNote = (database: Database, photoId: string): VoiceNote | null =>
+  database.select().from(voiceNotes).where(eq(voiceNotes.photoId, photoId)).all()[0] ?? null;

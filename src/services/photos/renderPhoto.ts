@@ -1,0 +1,42 @@
+import { eq } from 'drizzle-orm';
+import type { CoreServices } from '@/services/createServices';
+import { photos } from '@/services/database/schema';
+import { renderStampedJpeg } from '@/services/stamp/renderStampedJpeg';
+import { computeCrc32 } from '@/services/storage/computeCrc32';
+import type { Photo, RenderedPhoto } from '@/types/photo.types';
+import type { FileStorage } from '@/types/storage.types';
+import { createRevisionPath, deleteSupersededFiles, readPhotoFile } from './photoFiles';
+
+/** Checks sizes too: without fsync, a power loss can truncate a file whose row is committed. */
+export const hasCurrentRender = (fileStorage: FileStorage, photo: Photo): photo is RenderedPhoto =>
+  photo.renderedRevision === photo.stampRevision &&
+  photo.stampedPath !== null &&
+  photo.thumbnailPath !== null &&
+  fileStorage.getFileSize(photo.stampedPath) === photo.stampedSize &&
+  Boolean(fileStorage.getFileSize(photo.thumbnailPath));
+
+/** The render job. It commits the revision that it started from, so an edit made meanwhile is rendered next. */
+export const renderPhoto = async (
+  { database, fileStorage, temporaryFiles, graphics, computeSha256 }: CoreServices,
+  photo: Photo,
+  yieldControl: () => Promise<void>,
+): Promise<void> => {
+  const originalBytes = await readPhotoFile(fileStorage, photo, photo.originalPath);
+  await yieldControl();
+  const { jpeg, thumbnail } = await renderStampedJpeg(graphics, originalBytes, photo, yieldControl);
+
+  const output = {
+    stampedPath: createRevisionPath(photo.id, 'stamped'),
+    thumbnailPath: createRevisionPath(photo.id, 'thumbnail'),
+    stampedSize: jpeg.length,
+    stampedCrc32: await computeCrc32(jpeg),
+    stampedSha256: await computeSha256(jpeg),
+    renderedRevision: photo.stampRevision,
+  };
+  await temporaryFiles.writeFileAtomically(output.stampedPath, jpeg);
+  await temporaryFiles.writeFileAtomically(output.thumbnailPath, thumbnail);
+  database.update(photos).set(output).where(eq(photos.id, photo.id)).run();
+
+  deleteSupersededFiles(fileStorage, photo.id, 'stamped', output.stampedPath);
+  deleteSupersededFiles(fileStorage, photo.id, 'thumbnail', output.thumbnailPath);
+};

@@ -1,0 +1,51 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
+import type { Services } from '@/services/createServices';
+import { isInList } from '@/services/database/conditions';
+import { photos } from '@/services/database/schema';
+import { applyDraft } from '@/services/drafts/applyDraft';
+import { listDraftEntries } from '@/services/drafts/draftQueries';
+import { readSettings } from '@/services/settings/storedSettings';
+import type { Database } from '@/types/storage.types';
+
+/** Runs inside the caller's transaction. Open drafts are applied first, so that a restore brings them back. */
+export const markPhotosTrashed = (transaction: Database, photoIds: string[]): void => {
+  for (const entry of listDraftEntries(transaction)) {
+    if (photoIds.includes(entry.photo.id)) applyDraft(transaction, entry);
+  }
+  transaction
+    .update(photos)
+    .set({ status: 'trashed', trashedAt: Date.now() })
+    .where(and(isInList(photos.id, photoIds), eq(photos.status, 'active')))
+    .run();
+};
+
+export const trashPhotos = ({ database, changes }: Services, photoIds: string[]): void => {
+  database.transaction((transaction) => markPhotosTrashed(transaction, photoIds));
+  changes.emit('photos');
+};
+
+const updateTrashedPhotos = (
+  { database, changes }: Services,
+  condition: SQL,
+  values: Pick<typeof photos.$inferInsert, 'status' | 'trashedAt'>,
+): void => {
+  database
+    .update(photos)
+    .set(values)
+    .where(and(condition, eq(photos.status, 'trashed')))
+    .run();
+  changes.emit('photos');
+};
+
+export const restorePhotos = (services: Services, photoIds: string[]): void =>
+  updateTrashedPhotos(services, isInList(photos.id, photoIds), { status: 'active', trashedAt: null });
+
+/** Marks trashed photos as deleted. The render queue then removes their files and rows. */
+export const deletePhotosForever = (services: Services, photoIds: string[]): void =>
+  updateTrashedPhotos(services, isInList(photos.id, photoIds), { status: 'deleted' });
+
+export const purgeExpiredPhotos = (services: Services): void => {
+  const expiryTime = Date.now() - readSettings(services.database).retentionDays * millisecondsInDay;
+  updateTrashedPhotos(services, lte(photos.trashedAt, expiryTime), { status: 'deleted' });
+};

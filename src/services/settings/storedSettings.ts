@@ -1,0 +1,37 @@
+import { getCurrentLanguage } from '@/i18n/i18n';
+import { appSettings } from '@/services/database/schema';
+import type { AppSettings } from '@/types/appSettings.types';
+import type { StampOptions } from '@/types/photo.types';
+import type { Database } from '@/types/storage.types';
+
+export const DEFAULT_SETTINGS: AppSettings = {
+  language: 'system',
+  coordFormat: 'dd',
+  units: 'm',
+  stampPosition: 'bottom',
+  retentionDays: 30,
+  azimuthRef: 'true',
+  fileNamePattern: '{pointName}_{photoIndex}_{photoStep}_{date}',
+};
+
+export const readSettings = (database: Database): AppSettings => {
+  const rows = database.select().from(appSettings).all();
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(rows.map(({ key, value }) => [key, value])) };
+};
+
+export const writeSetting = <Key extends keyof AppSettings>(
+  database: Database,
+  key: Key,
+  value: AppSettings[Key],
+): void => {
+  database
+    .insert(appSettings)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: appSettings.key, set: { value } })
+    .run();
+};
+
+export const readStampOptions = (database: Database): StampOptions => {
+  const { coordFormat, units, stampPosition } = readSettings(database);
+  return { language: getCurrentLanguage(), coordFormat, units, stampPosition };
+};

@@ -1,0 +1,45 @@
+import type { ComponentType } from 'react';
+import type { AudioAdapter } from './audio.types';
+import type { CameraPreviewProps } from './camera.types';
+import type { CompassSensors } from './compass.types';
+import type { DatePickerProps } from './datePicker.types';
+import type { DictationAdapter } from './dictation.types';
+import type { ExternalStorage } from './externalStorage.types';
+import type { BundledFont } from './graphics.types';
+import type { MapViewProps } from './mapView.types';
+import type { PermissionAdapter } from './permission.types';
+import type { LocationAdapter } from './position.types';
+import type { ScannerViewProps } from './scanner.types';
+import type { Database, FileStorage, PickedFile, PreferenceStorage, ShareRequest } from './storage.types';
+
+/** Adapters that do not depend on React. */
+export interface ServiceAdapters {
+  openDatabase: () => Database;
+  fileStorage: FileStorage;
+  externalStorage: ExternalStorage;
+  preferences: PreferenceStorage;
+  cameraPermission: PermissionAdapter;
+  location: LocationAdapter;
+  compassSensors: CompassSensors;
+  audio: AudioAdapter;
+  dictation: DictationAdapter;
+  /** Resolves to lowercase hexadecimal. */
+  computeSha256: (bytes: Uint8Array) => Promise<string>;
+  readFont: (font: BundledFont) => Promise<Uint8Array>;
+  /** Resolves to null if the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** The files must come from `createShareDirectoryPath`. Resolving does not imply delivery. */
+  shareFiles: (request: ShareRequest) => Promise<void>;
+  openSystemSettings: (page: 'app' | 'location') => Promise<void>;
+  /** Handles Android's back button until the returned function is called. */
+  interceptBackButton: (onPress: () => void) => () => void;
+}
+
+export interface ViewAdapters {
+  CameraPreview: ComponentType<CameraPreviewProps>;
+  ScannerView: ComponentType<ScannerViewProps>;
+  MapView: ComponentType<MapViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export type Adapters = ServiceAdapters & ViewAdapters;

@@ -1,0 +1,61 @@
+import type { TaskControl } from './task.types';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'contrast';
+
+export interface DialogChoice<Value> {
+  label: string;
+  value: Value;
+  variant: ButtonVariant;
+}
+
+export interface ChoiceRequest<Value> {
+  title: string;
+  message: string;
+  /** Technical cause, shown in small print. */
+  detail?: string;
+  choices: DialogChoice<Value>[];
+  cancelLabel?: string;
+}
+
+interface ConfirmationRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+export interface ToastRequest {
+  message: string;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export interface Feedback {
+  /** Resolves to the chosen value, or null if the user cancels. */
+  requestChoice: <const Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
+  requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
+  showToast: (request: ToastRequest) => void;
+  /** Starts `action` synchronously and shows the cause if it fails. Every user-triggered write goes through it. */
+  runAction: (action: () => unknown) => void;
+  /** Blocks the screen with a progress bar and Cancel until `task` settles. Call it inside `runAction`. */
+  runWithProgress: <Result>(title: string, task: (control: TaskControl) => Promise<Result>) => Promise<Result>;
+}
+
+export interface PendingChoice extends ChoiceRequest<unknown> {
+  onSelect: (value: unknown) => void;
+}
+
+export interface TaskProgress {
+  title: string;
+  fraction: number;
+  onCancel: () => void;
+}
+
+export interface FeedbackState {
+  choice: PendingChoice | undefined;
+  progress: TaskProgress | null;
+  toast: ToastRequest | null;
+  dismissToast: () => void;
+  /** The most recently mounted host, which is the one on top. */
+  activeHostId: string | undefined;
+  registerHost: (hostId: string) => () => void;
+}

@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ExportSource } from './export.types';
+
+export type MissionStackParamList = {
+  MissionList: undefined;
+  MissionDetail: { missionId: string };
+};
+
+export type TabParamList = {
+  Capture: undefined;
+  Library: undefined;
+  Map: undefined;
+  Missions: NavigatorScreenParams<MissionStackParamList> | undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  NoteEditor: { photoId: string };
+  PhotoDetail: { photoId: string };
+  Annotation: { photoId: string };
+  Compass: undefined;
+  Trash: undefined;
+  Templates: undefined;
+  TemplateEditor: { templateId: string | null };
+  TemplatePicker: undefined;
+  NewMission: undefined;
+  PointDetail: { pointId: string };
+  /** Selects Capture's point or, with `photoIds`, the point to move those photos to. */
+  PointPicker: { photoIds: string[] } | undefined;
+  Export: { source: ExportSource };
+  Backup: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;

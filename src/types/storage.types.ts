@@ -1,0 +1,57 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+
+/** A synchronous Drizzle connection or transaction. */
+export type Database = BaseSQLiteDatabase<'sync', unknown>;
+
+export interface FileWriter {
+  write: (bytes: Uint8Array) => void;
+  close: () => void;
+}
+
+/**
+ * The app's private files. Paths are relative, and those under `cache/` are in the system's cache directory.
+ * Writes create parent directories and fail if the target exists.
+ */
+export interface FileStorage {
+  getUri: (path: string) => string;
+  /** Returns null if there is no file at `path`. */
+  getFileSize: (path: string) => number | null;
+  /** Returns null if the system does not report it. */
+  getFreeBytes: () => number | null;
+  /** Returns entry names, or an empty array if there is no directory at `path`. */
+  listDirectory: (path: string) => string[];
+  readFile: (path: string) => Promise<Uint8Array>;
+  writeFile: (path: string, content: Uint8Array | string) => void;
+  openFileWriter: (path: string) => FileWriter;
+  /** Moves a file that the camera or the recorder wrote into the storage. */
+  importFile: (sourceUri: string, targetPath: string) => Promise<void>;
+  copyFile: (sourcePath: string, targetPath: string) => Promise<void>;
+  moveFile: (sourcePath: string, targetPath: string) => Promise<void>;
+  moveDirectory: (sourcePath: string, targetPath: string) => Promise<void>;
+  /** Does nothing if there is no file at `path`. */
+  deleteFile: (path: string) => void;
+  /** Recursive. Does nothing if there is no directory at `path`. */
+  deleteDirectory: (path: string) => void;
+}
+
+export interface PreferenceStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+}
+
+export interface PickedFile {
+  fileName: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export interface SharedFile {
+  uri: string;
+  fileName: string;
+}
+
+export interface ShareRequest {
+  files: SharedFile[];
+  mimeType: string;
+  message?: string;
+}

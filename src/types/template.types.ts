@@ -1,0 +1,31 @@
+export type TemplateFieldType = 'text' | 'number' | 'choice' | 'bool';
+
+export interface TemplateField {
+  id: string;
+  label: string;
+  type: TemplateFieldType;
+  required: boolean;
+  choices: string[];
+}
+
+/** The part of a template that a photo copies, so that its labels survive an edited or deleted template. */
+export interface TemplateDefinition {
+  name: string;
+  fields: TemplateField[];
+  /** Names of the photos to take at each point, in order. Empty for single photos. */
+  photoSteps: string[];
+}
+
+export interface Template extends TemplateDefinition {
+  id: string;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export type TemplateValue = string | number | boolean;
+
+/** Stored values by field id. A blank field has no entry. */
+export type TemplateValues = Record<string, TemplateValue>;
+
+/** Form input by field id. Numbers are text as typed, and a blank field is an empty string. */
+export type TemplateInputs = Record<string, string | boolean>;

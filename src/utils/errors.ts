@@ -1,0 +1,27 @@
+import type { ParseKeys } from 'i18next';
+
+/** A failure with a translated explanation. `message` stays technical. */
+export class UserFacingError extends Error {
+  readonly messageKey: ParseKeys;
+  readonly messageValues: Record<string, string | number>;
+
+  constructor(message: string, messageKey: ParseKeys, messageValues: Record<string, string | number> = {}) {
+    super(message);
+    this.messageKey = messageKey;
+    this.messageValues = messageValues;
+  }
+}
+
+/** Ends a cancelled operation. It is never shown to the user. */
+export class CancellationError extends Error {
+  constructor() {
+    super('Operation cancelled');
+  }
+}
+
+// React Native's AbortSignal has no throwIfAborted.
+export const throwIfAborted = (signal: AbortSignal): void => {
+  if (signal.aborted) throw new CancellationError();
+};
+
+export const getErrorMessage = (error: unknown): string => (error instanceof Error ? error.message : String(error));

@@ -1,0 +1,63 @@
+import { DarkTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type FC } from 'react';
+import { AnnotationScreen } from '@/app/screens/AnnotationScreen';
+import { CompassScreen } from '@/app/screens/CompassScreen';
+import { NoteEditorScreen } from '@/app/screens/NoteEditorScreen';
+import { PhotoDetailScreen } from '@/app/screens/PhotoDetailScreen';
+import { PointDetailScreen } from '@/app/screens/PointDetailScreen';
+import { PointPickerScreen } from '@/app/screens/PointPickerScreen';
+import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
+import { TemplatePickerScreen } from '@/app/screens/TemplatePickerScreen';
+import { TemplatesScreen } from '@/app/screens/TemplatesScreen';
+import { TrashScreen } from '@/app/screens/TrashScreen';
+import { useServices } from '@/contexts/ServicesContext';
+import { useBackgroundWork } from '@/hooks/useBackgroundWork';
+import { useLanguageSetting } from '@/hooks/useLanguageSetting';
+import { findInterruptedEdit } from '@/services/drafts/draftQueries';
+import { palette } from '@/theme/palette';
+import type { RootStackParamList } from '@/types/navigation.types';
+import type { Database } from '@/types/storage.types';
+import { loadBackupScreen, loadExportScreen, loadNewMissionScreen } from './deferredScreens';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.navy } };
+
+const buildInitialState = (database: Database): InitialState | undefined => {
+  const photoId = findInterruptedEdit(database)?.photo.id;
+  return photoId ? { routes: [{ name: 'Tabs' }, { name: 'NoteEditor', params: { photoId } }] } : undefined;
+};
+
+export const RootNavigator: FC = () => {
+  const { database, renderQueue } = useServices();
+  const [initialState] = useState(() => buildInitialState(database));
+  useLanguageSetting();
+  useBackgroundWork();
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={initialState}
+      onStateChange={renderQueue.deferProcessing}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+        <Stack.Screen name="PhotoDetail" component={PhotoDetailScreen} />
+        <Stack.Screen name="Annotation" component={AnnotationScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Compass" component={CompassScreen} />
+        <Stack.Screen name="Trash" component={TrashScreen} />
+        <Stack.Screen name="Templates" component={TemplatesScreen} />
+        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+        <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
+        <Stack.Screen name="PointDetail" component={PointDetailScreen} />
+        <Stack.Screen name="PointPicker" component={PointPickerScreen} />
+        <Stack.Screen name="NewMission" getComponent={loadNewMissionScreen} />
+        <Stack.Screen name="Export" getComponent={loadExportScreen} />
+        <Stack.Screen name="Backup" getComponent={loadBackupScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { FC } from 'react';
+import { CaptureScreen } from '@/app/screens/CaptureScreen';
+import { LibraryScreen } from '@/app/screens/LibraryScreen';
+import { MapScreen } from '@/app/screens/MapScreen';
+import { SettingsScreen } from '@/app/screens/SettingsScreen';
+import { TabBar } from '@/components/navigation/TabBar';
+import type { TabParamList } from '@/types/navigation.types';
+import { MissionNavigator } from './MissionNavigator';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export const TabNavigator: FC = () => (
+  <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Screen name="Capture" component={CaptureScreen} />
+    <Tab.Screen name="Library" component={LibraryScreen} />
+    <Tab.Screen name="Map" component={MapScreen} />
+    <Tab.Screen name="Missions" component={MissionNavigator} />
+    <Tab.Screen name="Settings" component={SettingsScreen} />
+  </Tab.Navigator>
+);

@@ -1,0 +1,5 @@
+// SKELETON
+import type { FC } from 'react';
+import { Screen } from '@/components/shared/Screen';
+
+export const MissionDetailScreen: FC = () => <Screen />;

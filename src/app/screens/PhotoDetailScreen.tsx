@@ -1,0 +1,34 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhotoActions } from '@/components/photo/PhotoActions';
+import { PhotoRecord } from '@/components/photo/PhotoRecord';
+import { MessageView } from '@/components/shared/MessageView';
+import { QueryView } from '@/components/shared/QueryView';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { useGetPhotoQuery } from '@/store/photoEndpoints';
+import type { RootScreenProps } from '@/types/navigation.types';
+
+export const PhotoDetailScreen: FC<RootScreenProps<'PhotoDetail'>> = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const query = useGetPhotoQuery(route.params.photoId);
+  return (
+    <Screen
+      tone="light"
+      header={<ScreenHeader title={query.data?.pointName ?? t('photo.title')} onBack={() => navigation.goBack()} />}
+    >
+      <QueryView query={query}>
+        {(photo) =>
+          photo ? (
+            <>
+              <PhotoRecord photo={photo} />
+              <PhotoActions photoId={photo.id} />
+            </>
+          ) : (
+            <MessageView icon="hide-image" title={t('photo.notFoundTitle')} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+};

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
+import { Touchable } from '@/components/shared/Touchable';
+import { useGetLatestPhotoQuery } from '@/store/photoEndpoints';
+import { sizes } from '@/theme/dimensions';
+
+export const LastPhotoButton: FC = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: photo } = useGetLatestPhotoQuery();
+  if (!photo) return null;
+  return (
+    <Touchable label={t('capture.lastPhoto')} onPress={() => navigation.navigate('PhotoDetail', { photoId: photo.id })}>
+      <PhotoThumbnail photo={photo} size={sizes.touchTarget} />
+    </Touchable>
+  );
+};

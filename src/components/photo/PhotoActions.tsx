@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '@/components/shared/ActionBar';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSharePhotos } from '@/hooks/photo/useSharePhotos';
+import { useTrashToast } from '@/hooks/photo/useTrashToast';
+import { openDraft } from '@/services/drafts/editDraft';
+import { trashPhotos } from '@/services/photos/trash';
+
+interface PhotoActionsProps {
+  photoId: string;
+}
+
+export const PhotoActions: FC<PhotoActionsProps> = ({ photoId }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const { runAction } = useFeedback();
+  const sharePhotos = useSharePhotos();
+  const showTrashToast = useTrashToast();
+
+  const handleEdit = (): void =>
+    runAction(() => {
+      openDraft(services, photoId);
+      navigation.navigate('NoteEditor', { photoId });
+    });
+
+  const handleTrash = (): void =>
+    runAction(() => {
+      trashPhotos(services, [photoId]);
+      showTrashToast([photoId]);
+      navigation.goBack();
+    });
+
+  return (
+    <ActionBar
+      actions={[
+        { icon: 'edit-note', label: t('photo.editNote'), onPress: handleEdit },
+        { icon: 'draw', label: t('photo.annotate'), onPress: () => navigation.navigate('Annotation', { photoId }) },
+        { icon: 'share', label: t('common.share'), onPress: () => sharePhotos([photoId]) },
+        {
+          icon: 'delete',
+          label: t('photo.trash'),
+          accessibilityLabel: t('photo.moveToTrash'),
+          isDestructive: true,
+          onPress: handleTrash,
+        },
+      ]}
+    />
+  );
+};

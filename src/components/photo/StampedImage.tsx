@@ -1,0 +1,45 @@
+import { useState, type FC, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { ModalView } from '@/components/shared/ModalView';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { Touchable } from '@/components/shared/Touchable';
+import type { Size } from '@/types/graphics.types';
+import type { Photo } from '@/types/photo.types';
+import { FittedImage } from './FittedImage';
+import { StampOverlay } from './StampOverlay';
+import { ZoomableView } from './ZoomableView';
+
+interface StampedImageProps {
+  photo: Photo;
+  /** The rendered JPEG. With null, the stamp is drawn over the original. */
+  stampedPath: string | null;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows the stamped photo. A tap opens it full screen, with zoom. */
+export const StampedImage: FC<StampedImageProps> = ({ photo, stampedPath, style }) => {
+  const { t } = useTranslation();
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const path = stampedPath ?? photo.originalPath;
+  const renderStamp = (size: Size): ReactNode => stampedPath === null && <StampOverlay content={photo} size={size} />;
+  const handleClose = (): void => setIsEnlarged(false);
+
+  return (
+    <>
+      <Touchable label={t('photo.enlarge')} style={style} onPress={() => setIsEnlarged(true)}>
+        <FittedImage path={path} renderOverlay={renderStamp} />
+      </Touchable>
+      {isEnlarged && (
+        <ModalView onClose={handleClose}>
+          <Screen header={<ScreenHeader title={photo.pointName ?? t('photo.title')} onBack={handleClose} />}>
+            <ZoomableView>
+              <FittedImage isFullResolution path={path} renderOverlay={renderStamp} />
+            </ZoomableView>
+          </Screen>
+        </ModalView>
+      )}
+    </>
+  );
+};

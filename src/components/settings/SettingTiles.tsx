@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { OptionTiles } from '@/components/shared/OptionTiles';
+import { Section } from '@/components/shared/Section';
+import { useUpdateSetting } from '@/hooks/useUpdateSetting';
+import { useAppSettings } from '@/store/storeHooks';
+import type { AppSettings } from '@/types/appSettings.types';
+
+interface SettingTilesProps<Key extends keyof AppSettings> {
+  settingKey: Key;
+  title: string;
+  options: { value: AppSettings[Key]; label: string; accessibilityLabel?: string }[];
+}
+
+export const SettingTiles = <Key extends keyof AppSettings>({
+  settingKey,
+  title,
+  options,
+}: SettingTilesProps<Key>): ReactNode => {
+  const value = useAppSettings()[settingKey];
+  const updateSetting = useUpdateSetting();
+  return (
+    <Section title={title}>
+      <OptionTiles
+        label={title}
+        options={options}
+        value={value}
+        onChange={(newValue) => updateSetting(settingKey, newValue)}
+      />
+    </Section>
+  );
+};

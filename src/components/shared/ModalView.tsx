@@ -1,0 +1,23 @@
+import type { FC, PropsWithChildren } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { FeedbackHost } from '@/components/feedback/FeedbackHost';
+
+interface ModalViewProps extends PropsWithChildren {
+  onClose: () => void;
+}
+
+/**
+ * Covers the app with a `DialogFrame` or a `Screen` for as long as it is mounted. iOS cannot present a modal while
+ * it dismisses another, so consecutive steps share one `ModalView` and swap its children.
+ */
+export const ModalView: FC<ModalViewProps> = ({ onClose, children }) => (
+  <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <GestureHandlerRootView>
+      <BottomTabBarHeightContext value={undefined}>
+        <FeedbackHost>{children}</FeedbackHost>
+      </BottomTabBarHeightContext>
+    </GestureHandlerRootView>
+  </Modal>
+);

@@ -1,0 +1,36 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type FC, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToneContext } from '@/contexts/ToneContext';
+import { palette, toneColors, type Tone } from '@/theme/palette';
+
+interface ScreenProps extends PropsWithChildren {
+  /** Drawn on navy, below the status bar. */
+  header?: ReactNode;
+  tone?: Tone;
+}
+
+/** Applies the background and the safe areas. Inside a tab, the tab bar covers the bottom inset. */
+export const Screen: FC<ScreenProps> = ({ header, tone = 'dark', children }) => {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View
+      style={[
+        styles.screen,
+        { backgroundColor: toneColors[tone].background, paddingBottom: hasTabBar ? 0 : insets.bottom },
+      ]}
+    >
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <ToneContext value="dark">{header}</ToneContext>
+      </View>
+      <ToneContext value={tone}>{children}</ToneContext>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { backgroundColor: palette.navy },
+});

@@ -1,0 +1,4 @@
+// SKELETON
+import type { FC } from 'react';
+
+export const TemplatesCard: FC = () => null;

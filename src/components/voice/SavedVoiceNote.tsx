@@ -1,0 +1,8 @@
+// SKELETON
+import type { FC } from 'react';
+
+interface SavedVoiceNoteProps {
+  photoId: string;
+}
+
+export const SavedVoiceNote: FC<SavedVoiceNoteProps> = () => null;

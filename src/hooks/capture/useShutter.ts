@@ -1,0 +1,81 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
+import { resolveCaptureTarget } from '@/services/capture/captureTarget';
+import { prepareCaptureStorage } from '@/services/capture/storeCapture';
+import { describeError } from '@/services/errors/describeError';
+import { setLockedAzimuth } from '@/store/captureSlice';
+import { useAppDispatch, useAppSelector, useAppSettings } from '@/store/storeHooks';
+import type { CameraHandle } from '@/types/camera.types';
+import type { CaptureRecord } from '@/types/photo.types';
+import { CancellationError, getErrorMessage, UserFacingError } from '@/utils/errors';
+
+interface Shutter {
+  isCapturing: boolean;
+  takePhoto: (camera: CameraHandle) => void;
+}
+
+/** The shutter workflow. `onStored` runs once the photo's files and row are committed. */
+export const useShutter = (photoStepIndex: number, onStored: (record: CaptureRecord) => void): Shutter => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { database, fileStorage, positionTracker, azimuthTracker, renderQueue } = services;
+  const { runAction, requestChoice } = useFeedback();
+  const dispatch = useAppDispatch();
+  const { azimuthRef } = useAppSettings();
+  const { selection, lockedAzimuth } = useAppSelector((state) => state.capture);
+  const [isCapturing, setIsCapturing] = useState(false);
+  // A second tap can arrive before the state has re-rendered the button.
+  const isCapturingRef = useRef(false);
+
+  const storeWithRetry = async (storeCapture: () => Promise<void>): Promise<void> => {
+    try {
+      await storeCapture();
+    } catch (error) {
+      // Retry is the default, so that the back button cannot discard the photo.
+      const shouldDiscard = await requestChoice({
+        title: t('capture.notStoredTitle'),
+        ...describeError(fileStorage, error),
+        choices: [{ label: t('capture.discardPhoto'), value: true, variant: 'danger' }],
+        cancelLabel: t('common.retry'),
+      });
+      if (shouldDiscard) throw new CancellationError();
+      await storeWithRetry(storeCapture);
+    }
+  };
+
+  const capturePhoto = async (camera: CameraHandle): Promise<void> => {
+    const reading = buildShutterReading(
+      positionTracker.readFix(),
+      lockedAzimuth ?? azimuthTracker.readAzimuth(azimuthRef),
+    );
+    const record = buildCaptureRecord(database, reading, resolveCaptureTarget(database, selection, photoStepIndex));
+    void impactAsync(ImpactFeedbackStyle.Heavy);
+
+    const imageUri = await camera.takePicture().catch((error) => {
+      throw new UserFacingError(`takePicture failed: ${getErrorMessage(error)}`, 'capture.pictureFailed');
+    });
+    await storeWithRetry(prepareCaptureStorage(services, record, imageUri));
+    dispatch(setLockedAzimuth(null));
+    onStored(record);
+  };
+
+  const takePhoto = (camera: CameraHandle): void => {
+    if (isCapturingRef.current) return;
+    isCapturingRef.current = true;
+    setIsCapturing(true);
+    const resumeProcessing = renderQueue.pauseProcessing();
+    runAction(() =>
+      capturePhoto(camera).finally(() => {
+        resumeProcessing();
+        isCapturingRef.current = false;
+        setIsCapturing(false);
+      }),
+    );
+  };
+
+  return { isCapturing, takePhoto };
+};

@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { findPhoto } from '@/services/photos/photoQueries';
+import { reconcileStorage } from '@/services/photos/reconcileStorage';
+import { describePhoto } from '@/utils/photoLabels';
+import { useIsAppInForeground } from './useAppLifecycle';
+
+/** Runs start-up maintenance and the render queue after the first frame, and drops the fix in the background. */
+export const useBackgroundWork = (): void => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { database, renderQueue, positionTracker } = services;
+  const { runAction, showToast } = useFeedback();
+  const isInForeground = useIsAppInForeground();
+
+  useEffect(() => runAction(() => reconcileStorage(services)), [runAction, services]);
+
+  useEffect(() => renderQueue.startProcessing(), [renderQueue]);
+
+  useEffect(() => {
+    if (isInForeground) return positionTracker.clearFix;
+  }, [positionTracker, isInForeground]);
+
+  useEffect(
+    () =>
+      renderQueue.subscribeToFailures((photoId) => {
+        const photo = findPhoto(database, photoId);
+        if (photo?.status !== 'active') return;
+        showToast({
+          message: t('photo.renderFailed', { photo: describePhoto(photo) }),
+          action: { label: t('common.retry'), onPress: () => renderQueue.ensureRendered(photoId) },
+        });
+      }),
+    [database, renderQueue, showToast, t],
+  );
+};

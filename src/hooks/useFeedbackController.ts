@@ -1,0 +1,87 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { i18n } from '@/i18n/i18n';
+import { describeError } from '@/services/errors/describeError';
+import type {
+  ChoiceRequest,
+  Feedback,
+  FeedbackState,
+  PendingChoice,
+  TaskProgress,
+  ToastRequest,
+} from '@/types/feedback.types';
+import { CancellationError } from '@/utils/errors';
+import { yieldToEventLoop } from '@/utils/scheduling';
+
+/** Holds the app-wide dialog queue, progress dialog and toast. `feedback` keeps its identity across renders. */
+export const useFeedbackController = (): { feedback: Feedback; state: FeedbackState } => {
+  const { fileStorage } = useServices();
+  const [choices, setChoices] = useState<PendingChoice[]>([]);
+  const [progress, setProgress] = useState<TaskProgress | null>(null);
+  const [toast, setToast] = useState<ToastRequest | null>(null);
+  const [hostIds, setHostIds] = useState<string[]>([]);
+
+  const feedback = useMemo((): Feedback => {
+    const requestChoice = <Value>(request: ChoiceRequest<Value>): Promise<Value | null> =>
+      new Promise((resolve) => {
+        const choice: PendingChoice = {
+          ...request,
+          onSelect: (value) => {
+            setChoices((queue) => queue.filter((queued) => queued !== choice));
+            resolve(value as Value | null);
+          },
+        };
+        setChoices((queue) => [...queue, choice]);
+      });
+
+    const runAndReportFailure = async (action: () => unknown): Promise<void> => {
+      try {
+        await action();
+      } catch (error) {
+        if (error instanceof CancellationError) return;
+        const description = describeError(fileStorage, error);
+        await requestChoice({
+          title: i18n.t('errors.title'),
+          ...description,
+          choices: [],
+          cancelLabel: i18n.t('common.close'),
+        });
+      }
+    };
+
+    return {
+      requestChoice,
+      requestConfirmation: async ({ title, message, confirmLabel, isDestructive }) => {
+        const variant = isDestructive ? 'danger' : 'primary';
+        return (
+          (await requestChoice({ title, message, choices: [{ label: confirmLabel, value: true, variant }] })) ?? false
+        );
+      },
+      showToast: setToast,
+      runAction: (action) => void runAndReportFailure(action),
+      runWithProgress: async (title, task) => {
+        const controller = new AbortController();
+        const showProgress = (fraction: number): void =>
+          setProgress({ title, fraction, onCancel: () => controller.abort() });
+        showProgress(0);
+        try {
+          await yieldToEventLoop();
+          return await task({ signal: controller.signal, onProgress: showProgress });
+        } finally {
+          setProgress(null);
+        }
+      },
+    };
+  }, [fileStorage]);
+
+  const dismissToast = useCallback(() => setToast(null), []);
+  const registerHost = useCallback((hostId: string) => {
+    setHostIds((ids) => [...ids, hostId]);
+    return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
+  }, []);
+
+  return {
+    feedback,
+    state: { choice: choices[0], progress, toast, dismissToast, activeHostId: hostIds.at(-1), registerHost },
+  };
+};

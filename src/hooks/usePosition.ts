@@ -1,0 +1,31 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import type { PositionFix } from '@/types/geo.types';
+import { useIsScreenVisible } from './useAppLifecycle';
+import { useIsPermissionGranted } from './usePermission';
+
+export type LocationProblem = 'denied' | 'disabled' | 'approximate';
+
+/** Runs the receiver while the screen is visible. Call it once for each screen. A new fix does not re-render it. */
+export const usePositionTracking = (): LocationProblem | null => {
+  const { location, positionTracker } = useServices();
+  const isVisible = useIsScreenVisible();
+  const isGranted = useIsPermissionGranted(location.permission);
+  const isEnabled = useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().isEnabled);
+  const isPrecise = useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().isPrecise);
+
+  useEffect(() => {
+    if (isGranted === false) positionTracker.clearFix();
+    if (isVisible && isGranted) return positionTracker.startTracking();
+  }, [positionTracker, isVisible, isGranted]);
+
+  if (isGranted === false) return 'denied';
+  if (!isEnabled) return 'disabled';
+  return isPrecise ? null : 'approximate';
+};
+
+/** Re-renders at each fix, so call it in the smallest component that shows the position. */
+export const useCurrentFix = (): PositionFix | null => {
+  const { positionTracker } = useServices();
+  return useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().fix);
+};

@@ -1,0 +1,47 @@
+import { CameraView } from 'expo-camera';
+import { useImperativeHandle, useRef, type FC } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import type { CameraPreviewProps } from '@/types/camera.types';
+import { rejectOnTimeout } from '@/utils/scheduling';
+
+// On Android, a capture never settles if the camera has been unbound.
+const CAPTURE_TIMEOUT_MS = 15_000;
+// Android selects the closest supported size. Its default is the largest, which can exceed 100 MP.
+const ANDROID_PICTURE_SIZE = '4160x3120';
+// iOS zoom is exponential up to a digital factor above 100, of which only the start is usable.
+const IOS_ZOOM_RANGE = 0.4;
+
+export const DeviceCameraPreview: FC<CameraPreviewProps> = ({ ref, isTorchOn, zoom, onReady, onError }) => {
+  const cameraRef = useRef<CameraView>(null);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      takePicture: async () => {
+        if (!cameraRef.current) throw new Error('CameraView is not mounted');
+        const picture = cameraRef.current.takePictureAsync({ quality: 0.92, exif: false });
+        return (await rejectOnTimeout(picture, CAPTURE_TIMEOUT_MS)).uri;
+      },
+    }),
+    [],
+  );
+
+  return (
+    <CameraView
+      ref={cameraRef}
+      facing="back"
+      ratio="4:3"
+      pictureSize={Platform.OS === 'android' ? ANDROID_PICTURE_SIZE : undefined}
+      responsiveOrientationWhenOrientationLocked
+      enableTorch={isTorchOn}
+      zoom={Platform.OS === 'ios' ? zoom * IOS_ZOOM_RANGE : zoom}
+      style={styles.camera}
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  camera: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Camera } from 'expo-camera';
+import type { Adapters } from '@/types/adapters.types';
+import { createDeviceAudio } from './createDeviceAudio';
+import { createPermissionAdapter } from './createPermissionAdapter';
+import { DeviceCameraPreview } from './DeviceCameraPreview';
+import { deviceCompassSensors } from './deviceCompassSensors';
+import { openDeviceDatabase } from './deviceDatabase';
+import { DeviceDatePicker } from './DeviceDatePicker';
+import { deviceDictation } from './deviceDictation';
+import { deviceExternalStorage } from './deviceExternalStorage';
+import { pickDeviceFile } from './deviceFilePicker';
+import { deviceFileStorage } from './deviceFileStorage';
+import { readDeviceFont } from './deviceFonts';
+import { computeDeviceSha256 } from './deviceHashing';
+import { deviceLocation } from './deviceLocation';
+import { DeviceMapView } from './DeviceMapView';
+import { DeviceScannerView } from './DeviceScannerView';
+import { shareDeviceFiles } from './deviceSharing';
+import { interceptDeviceBackButton, openDeviceSettings } from './deviceSystem';
+
+export const createDeviceAdapters = (): Adapters => ({
+  openDatabase: openDeviceDatabase,
+  fileStorage: deviceFileStorage,
+  externalStorage: deviceExternalStorage,
+  preferences: AsyncStorage,
+  cameraPermission: createPermissionAdapter(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
+  location: deviceLocation,
+  compassSensors: deviceCompassSensors,
+  audio: createDeviceAudio(),
+  dictation: deviceDictation,
+  computeSha256: computeDeviceSha256,
+  readFont: readDeviceFont,
+  pickFile: pickDeviceFile,
+  shareFiles: shareDeviceFiles,
+  openSystemSettings: openDeviceSettings,
+  interceptBackButton: interceptDeviceBackButton,
+  CameraPreview: DeviceCameraPreview,
+  ScannerView: DeviceScannerView,
+  MapView: DeviceMapView,
+  DatePicker: DeviceDatePicker,
+});

@@ -1,0 +1,4 @@
+// SKELETON
+import type { AudioAdapter } from '@/types/audio.types';
+
+export const createDeviceAudio = (): AudioAdapter => ({});

@@ -1,0 +1,4 @@
+// SKELETON
+import type { ExternalStorage } from '@/types/externalStorage.types';
+
+export const deviceExternalStorage: ExternalStorage = {};

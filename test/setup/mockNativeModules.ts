@@ -10,6 +10,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Skia's own Jest setup already runs the package on CanvasKit.
+jest.mock('../support/loadHeadlessSkia', () => ({
+  loadHeadlessSkia: async () => jest.requireMock('@shopify/react-native-skia'),
+}));
+
 // Jest has no layout engine. FlashList needs a viewport and an item size to virtualize.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 800 });

@@ -1,0 +1,59 @@
+import { toHex } from '@exodus/bytes/hex.js';
+import { Asset } from 'expo-asset';
+import { bundledFonts } from '@/assets/bundledFonts';
+import type { Adapters } from '@/types/adapters.types';
+import { updateSimulator } from '../simulator/simulatorState';
+import { createPreviewAudio } from './createPreviewAudio';
+import { createPreviewDatabase } from './createPreviewDatabase';
+import { createPreviewExternalStorage } from './createPreviewExternalStorage';
+import { createPreviewFileStorage } from './createPreviewFileStorage';
+import { createPreviewPermission } from './createPreviewPermission';
+import { PreviewCamera } from './PreviewCamera';
+import { previewCompassSensors } from './previewCompassSensors';
+import { PreviewDatePicker } from './PreviewDatePicker';
+import { previewDictation } from './previewDictation';
+import { pickPreviewFile, sharePreviewFiles } from './previewFileExchange';
+import { previewLocation } from './previewLocation';
+import { PreviewMapView } from './PreviewMapView';
+import { PreviewScannerView } from './PreviewScannerView';
+
+const interceptEscapeKey = (onPress: () => void): (() => void) => {
+  const handleKeyDown = (event: KeyboardEvent): void => {
+    if (event.key === 'Escape') onPress();
+  };
+  document.addEventListener('keydown', handleKeyDown);
+  return () => document.removeEventListener('keydown', handleKeyDown);
+};
+
+export const createPreviewAdapters = async (storageName: string): Promise<Adapters> => {
+  const [database, fileStorage] = await Promise.all([
+    createPreviewDatabase(storageName),
+    createPreviewFileStorage(storageName),
+  ]);
+  return {
+    openDatabase: () => database,
+    fileStorage,
+    externalStorage: await createPreviewExternalStorage(fileStorage),
+    preferences: {
+      getItem: (key) => Promise.resolve(localStorage.getItem(`${storageName}-${key}`)),
+      setItem: (key, value) => Promise.resolve(localStorage.setItem(`${storageName}-${key}`, value)),
+    },
+    cameraPermission: createPreviewPermission('camera'),
+    location: previewLocation,
+    compassSensors: previewCompassSensors,
+    audio: createPreviewAudio(fileStorage),
+    dictation: previewDictation,
+    computeSha256: async (bytes) =>
+      toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>))),
+    readFont: async (font) =>
+      new Uint8Array(await (await fetch(Asset.fromModule(bundledFonts[font]).uri)).arrayBuffer()),
+    pickFile: pickPreviewFile,
+    shareFiles: sharePreviewFiles,
+    openSystemSettings: () => Promise.resolve(updateSimulator({ isPanelOpen: true })),
+    interceptBackButton: interceptEscapeKey,
+    CameraPreview: (props) => <PreviewCamera {...props} fileStorage={fileStorage} />,
+    ScannerView: PreviewScannerView,
+    MapView: PreviewMapView,
+    DatePicker: PreviewDatePicker,
+  };
+};

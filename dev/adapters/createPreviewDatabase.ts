@@ -1,0 +1,28 @@
+import { drizzle } from 'drizzle-orm/sql-js';
+import { Asset } from 'expo-asset';
+import { get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
+import type { Database } from '@/types/storage.types';
+
+/** SQLite in memory, saved to IndexedDB after each synchronous run of writes. */
+export const createPreviewDatabase = async (storageName: string): Promise<Database> => {
+  const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
+  const connection = new sqlJs.Database(await get<Uint8Array>(storageName));
+  let isSavePending = false;
+
+  const saveDatabase = (): void => {
+    isSavePending = false;
+    void set(storageName, connection.export());
+    // export() reopens the connection, which resets its pragmas.
+    connection.run('PRAGMA foreign_keys = ON');
+  };
+
+  const logQuery = (query: string): void => {
+    if (isSavePending || /^\s*(select|with)\b/i.test(query)) return;
+    isSavePending = true;
+    queueMicrotask(saveDatabase);
+  };
+
+  return drizzle(connection, { logger: { logQuery } });
+};

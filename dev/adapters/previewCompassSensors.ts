@@ -1,0 +1,4 @@
+// SKELETON
+import type { CompassSensors } from '@/types/compass.types';
+
+export const previewCompassSensors: CompassSensors = {};

@@ -1,0 +1,4 @@
+// SKELETON
+import type { DictationAdapter } from '@/types/dictation.types';
+
+export const previewDictation: DictationAdapter = {};

@@ -1,0 +1,23 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile, ShareRequest } from '@/types/storage.types';
+import { updateSimulator } from '../simulator/simulatorState';
+
+const SHARED_CONTENT_DURATION_MS = 8000;
+
+let sharedContentTimer: ReturnType<typeof setTimeout> | undefined;
+
+export const pickPreviewFile = async (): Promise<PickedFile | null> => {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+  if (!file) return null;
+  return { fileName: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
+};
+
+/** Downloads the files and shows the text. */
+export const sharePreviewFiles = ({ files, message }: ShareRequest): Promise<void> => {
+  for (const { uri, fileName } of files)
+    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+  updateSimulator({ sharedContent: [...files.map((file) => file.fileName), message].join('\n') });
+  clearTimeout(sharedContentTimer);
+  sharedContentTimer = setTimeout(() => updateSimulator({ sharedContent: '' }), SHARED_CONTENT_DURATION_MS);
+  return Promise.resolve();
+};

@@ -1,0 +1,4 @@
+declare module '*.wasm' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}

@@ -1,0 +1,25 @@
+import type { Services } from '@/services/createServices';
+import { insertRows } from '@/services/database/insertRows';
+import { photos } from '@/services/database/schema';
+import { computeCrc32 } from '@/services/storage/computeCrc32';
+import { generatePhotoRows } from './generatePhotoRows';
+import { renderStreetScene } from './renderStreetScene';
+
+/** Adds `photoCount` photos that share one small image, to try the screens at scale. */
+export const loadBulkLibrary = async (
+  { database, fileStorage, graphics, computeSha256 }: Services,
+  photoCount: number,
+): Promise<void> => {
+  const image = renderStreetScene(graphics.skia, { width: 120, height: 160 }, 1);
+  const checksums = {
+    stampedSize: image.length,
+    stampedCrc32: await computeCrc32(image),
+    stampedSha256: await computeSha256(image),
+  };
+  const rows = generatePhotoRows(photoCount, 1).map((row) => ({ ...row, ...checksums }));
+
+  for (const { originalPath, stampedPath, thumbnailPath } of rows) {
+    for (const path of [originalPath, stampedPath, thumbnailPath]) fileStorage.writeFile(path, image);
+  }
+  database.transaction((transaction) => insertRows(transaction, photos, rows));
+};

@@ -1,0 +1,79 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { eq } from 'drizzle-orm';
+import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
+import { resolveCaptureTarget } from '@/services/capture/captureTarget';
+import { prepareCaptureStorage } from '@/services/capture/storeCapture';
+import type { Services } from '@/services/createServices';
+import { missionPoints, missions, templates } from '@/services/database/schema';
+import { saveDrafts } from '@/services/drafts/closeDraft';
+import type { MissionPoint } from '@/types/mission.types';
+import type { Template, TemplateField } from '@/types/template.types';
+import { MEMORY_URI_PREFIX } from '../adapters/createMemoryFileStorage';
+import { createSampleMissions } from './createSampleMissions';
+import { createSampleTemplates } from './createSampleTemplates';
+import { renderStreetScene } from './renderStreetScene';
+
+const SAMPLE_NOTES = [
+  'Slack guy wire, road side [REF:CAB-0043]',
+  '',
+  'Boîtier ouvert côté rue',
+  '',
+  'Duct 100% full',
+  'Élagage à prévoir',
+  '',
+];
+const SAMPLE_ACCURACIES_M = [4, 5, 3, 18, 6, 4, 42, 5];
+const SAMPLE_IMAGE_SIZE = { width: 600, height: 800 };
+
+const buildSampleInput = ({ type, choices }: TemplateField, { order }: MissionPoint): string | boolean =>
+  ({
+    text: `BX-${1200 + order}`,
+    number: String(7.5 + order),
+    choice: choices[order % choices.length] ?? '',
+    bool: order % 2 === 0,
+  })[type];
+
+const surveyPoint = async (
+  services: Services,
+  point: MissionPoint,
+  template: Template,
+  startTime: number,
+): Promise<void> => {
+  const { database, fileStorage, temporaryFiles, graphics, renderQueue } = services;
+  const notes: Record<string, string> = {};
+
+  for (let stepIndex = 0; stepIndex < Math.max(1, template.photoSteps.length); stepIndex += 1) {
+    const variant = point.order * 5 + stepIndex;
+    const accuracyM = SAMPLE_ACCURACIES_M[variant % SAMPLE_ACCURACIES_M.length] ?? 5;
+    const fix = { lat: point.lat - 0.00004, lon: point.lon, altitude: 396, accuracyM, isMocked: false, fixAgeMs: 400 };
+    const time = new Date(startTime + variant * millisecondsInMinute);
+    const reading = buildShutterReading(fix, { azimuthDeg: (variant * 47) % 360, azimuthRef: 'true' }, time);
+    const target = resolveCaptureTarget(database, { templateId: template.id, pointId: point.id }, stepIndex);
+    const record = buildCaptureRecord(database, reading, target);
+
+    const imagePath = temporaryFiles.createStagingPath();
+    fileStorage.writeFile(imagePath, renderStreetScene(graphics.skia, SAMPLE_IMAGE_SIZE, variant + 2));
+    await prepareCaptureStorage(services, record, MEMORY_URI_PREFIX + imagePath)();
+    notes[record.id] = SAMPLE_NOTES[variant % SAMPLE_NOTES.length] ?? '';
+  }
+
+  const templateInputs = Object.fromEntries(template.fields.map((field) => [field.id, buildSampleInput(field, point)]));
+  saveDrafts(services, { notes, templateInputs });
+  for (const photoId of Object.keys(notes)) await renderQueue.ensureRendered(photoId);
+};
+
+/** Creates the sample missions and templates, and photographs each visited point through the real services. */
+export const loadSampleData = async (services: Services): Promise<void> => {
+  const { database } = services;
+  createSampleTemplates(services);
+  createSampleMissions(services);
+
+  const sampleTemplates = database.select().from(templates).all();
+  for (const [index, mission] of database.select().from(missions).all().entries()) {
+    const template = sampleTemplates[index];
+    const startTime = Date.now() - index * millisecondsInDay - 60 * millisecondsInMinute;
+    for (const point of database.select().from(missionPoints).where(eq(missionPoints.missionId, mission.id)).all()) {
+      if (template && point.visitOutcome === 'done') await surveyPoint(services, point, template, startTime);
+    }
+  }
+};

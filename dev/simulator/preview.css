@@ -1,0 +1,102 @@
+.preview {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  min-height: 0;
+  background: #cfd8dc;
+  font:
+    14px system-ui,
+    sans-serif;
+}
+.phone {
+  display: flex;
+  flex: 1;
+  min-height: 0;
+  overflow: hidden;
+}
+.panel-toggle {
+  height: 20px;
+  padding: 0;
+  border: 0;
+  background: #023047;
+  color: #8dc9e5;
+  font-size: 12px;
+  cursor: pointer;
+}
+.panel {
+  display: none;
+  grid-template-columns: auto minmax(0, 1fr);
+  align-content: start;
+  align-items: center;
+  gap: 10px;
+  padding: 16px;
+  overflow: auto;
+  background: #fafaf8;
+}
+.panel h2,
+.panel p {
+  grid-column: 1 / -1;
+  margin: 0;
+}
+.panel [type='checkbox'] {
+  justify-self: start;
+}
+.shared-content {
+  position: fixed;
+  top: 24px;
+  right: 8px;
+  z-index: 10000;
+  max-width: 300px;
+  max-height: 40vh;
+  overflow: hidden;
+  padding: 12px;
+  border-radius: 8px;
+  background: #000d;
+  color: white;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+  pointer-events: none;
+}
+
+@media (width < 800px) {
+  body > div:not(#root):has([aria-modal]) {
+    position: fixed;
+    inset: 20px 0 0;
+    transform: translateY(0);
+  }
+  .panel-open .panel {
+    display: grid;
+    position: fixed;
+    inset: 20px 0 0;
+    z-index: 10000;
+  }
+}
+
+@media (width >= 800px) {
+  /* React Native for Web mounts each modal in its own child of the body. The transform confines it to the phone. */
+  .phone,
+  body > div:not(#root):has([aria-modal]) {
+    position: fixed;
+    top: 50%;
+    left: calc(50% - 380px);
+    width: 390px;
+    height: min(844px, 100vh);
+    overflow: hidden;
+    border-radius: 20px;
+    transform: translateY(-50%);
+  }
+  .panel {
+    display: grid;
+    position: fixed;
+    top: 50%;
+    left: calc(50% + 34px);
+    width: 314px;
+    max-height: calc(100vh - 32px);
+    border-radius: 10px;
+    transform: translateY(-50%);
+  }
+  .panel-toggle {
+    display: none;
+  }
+}

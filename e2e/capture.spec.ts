@@ -1,0 +1,25 @@
+import { expect, test } from '@playwright/test';
+import exifr from 'exifr';
+import { downloadSharedFile, getTextField, openPreview, pressButton, setSimulatorFields } from './support/preview';
+
+test.beforeEach(async ({ page }) => {
+  await openPreview(page, 'none');
+  await setSimulatorFields(page, { Latitude: -33.5, Longitude: -70.25 });
+  await pressButton(page, 'Take photo');
+  await getTextField(page, 'Note').fill('Pole 12');
+});
+
+test('shares a geotagged JPEG with its note', async ({ page }) => {
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Last photo');
+  const { bytes } = await downloadSharedFile(page, 'Share');
+
+  expect(await exifr.parse(bytes)).toMatchObject({ latitude: -33.5, longitude: -70.25, ImageDescription: 'Pole 12' });
+  await expect(page.getByRole('status', { name: 'Shared content' })).toContainText('Pole 12');
+});
+
+test('reopens the draft after a reload', async ({ page }) => {
+  await page.reload();
+
+  await expect(getTextField(page, 'Note')).toHaveValue('Pole 12');
+});

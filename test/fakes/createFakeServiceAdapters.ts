@@ -1,0 +1,61 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { drizzle } from 'drizzle-orm/sql-js';
+import initSqlJs from 'sql.js';
+import { createMemoryFileStorage } from '@dev/adapters/createMemoryFileStorage';
+import { createFakeAudio } from './createFakeAudio';
+import { createFakeCompassSensors } from './createFakeCompassSensors';
+import { createFakeDictation } from './createFakeDictation';
+import { createFakeExternalStorage } from './createFakeExternalStorage';
+import { createFakeLocation } from './createFakeLocation';
+import { createFakePermission } from './createFakePermission';
+
+const FONT_PATHS = {
+  stamp: 'roboto-condensed/500Medium/RobotoCondensed_500Medium.ttf',
+  regular: 'roboto-slab/400Regular/RobotoSlab_400Regular.ttf',
+  medium: 'roboto-slab/500Medium/RobotoSlab_500Medium.ttf',
+  bold: 'roboto-slab/700Bold/RobotoSlab_700Bold.ttf',
+};
+
+/** The adapters of one simulated phone, with real SQLite. They also run in plain Node, for the benchmarks. */
+export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
+  const connection = new (await initSqlJs()).Database(databaseBytes);
+  const database = drizzle(connection);
+  const preferenceValues = new Map();
+  // Tests set `freeBytes` and `pickedFile`, and read the rest.
+  const system = {
+    freeBytes: 50e9,
+    pickedFile: null,
+    shareRequests: [],
+    openedSettingsPages: [],
+    backHandlers: new Set(),
+  };
+  const fileStorage = { ...createMemoryFileStorage(), getFreeBytes: () => system.freeBytes };
+
+  return {
+    system,
+    connection,
+    database,
+    openDatabase: () => database,
+    fileStorage,
+    externalStorage: createFakeExternalStorage(fileStorage),
+    preferences: {
+      getItem: async (key) => preferenceValues.get(key) ?? null,
+      setItem: async (key, value) => void preferenceValues.set(key, value),
+    },
+    cameraPermission: createFakePermission(),
+    location: createFakeLocation(),
+    compassSensors: createFakeCompassSensors(),
+    audio: createFakeAudio(fileStorage),
+    dictation: createFakeDictation(),
+    computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+    readFont: async (font) => new Uint8Array(readFileSync(`node_modules/@expo-google-fonts/${FONT_PATHS[font]}`)),
+    pickFile: async () => system.pickedFile,
+    shareFiles: async (request) => void system.shareRequests.push(request),
+    openSystemSettings: async (page) => void system.openedSettingsPages.push(page),
+    interceptBackButton: (onPress) => {
+      system.backHandlers.add(onPress);
+      return () => void system.backHandlers.delete(onPress);
+    },
+  };
+};

@@ -1,0 +1,12 @@
+import { MEMORY_URI_PREFIX } from '@dev/adapters/createMemoryFileStorage';
+
+export const readFileAtUri = (fileStorage, uri) => fileStorage.files.get(uri.slice(MEMORY_URI_PREFIX.length));
+
+export const listFilePaths = (fileStorage, prefix = '') =>
+  [...fileStorage.files.keys()].filter((path) => path.startsWith(prefix)).sort();
+
+/** Returns a value for `system.pickedFile`. */
+export const createPickedFile = (fileName, content) => {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return { fileName, sizeBytes: bytes.length, readBytes: async () => bytes };
+};

@@ -1,5 +1,26 @@
-// SKELETON
+import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import type { FC } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ScannerViewProps } from '@/types/scanner.types';
 
-export const DeviceScannerView: FC<ScannerViewProps> = () => null;
+const EAN13_LENGTH = 13;
+// Android reports an EAN-13 code that starts with 0 as UPC-A.
+const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr', 'ean13', 'upc_a', 'code128', 'datamatrix'] };
+
+/** Android's `data` is a display value and `raw` is the payload. iOS omits `data` for a binary code. */
+const readPayload = ({ type, data, raw }: Partial<BarcodeScanningResult>): string => {
+  const payload = raw ?? data ?? '';
+  // Both platforms drop the leading zero of an EAN-13 code.
+  return payload !== '' && (type === 'ean13' || type === 'upc_a') ? payload.padStart(EAN13_LENGTH, '0') : payload;
+};
+
+export const DeviceScannerView: FC<ScannerViewProps> = ({ isTorchOn, onDetect, onError }) => (
+  <CameraView
+    facing="back"
+    enableTorch={isTorchOn}
+    barcodeScannerSettings={SCANNER_SETTINGS}
+    style={StyleSheet.absoluteFill}
+    onBarcodeScanned={(result) => onDetect(readPayload(result))}
+    onMountError={onError}
+  />
+);

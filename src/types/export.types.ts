@@ -1,3 +1,50 @@
+import type { DateRange } from './datePicker.types';
+import type { RenderedPhoto } from './photo.types';
+
 /** The photos that the Export screen was opened for. */
 export type ExportSource =
   { kind: 'library' } | { kind: 'mission'; missionId: string } | { kind: 'selection'; photoIds: string[] };
+
+/** A source, or a subset of the library that the Export screen offers. */
+export type ExportScope = ExportSource | { kind: 'notExported' } | { kind: 'dateRange'; range: DateRange };
+
+export interface ExportRequest {
+  scope: ExportScope;
+  includesOriginals: boolean;
+}
+
+export interface ExportSummary {
+  photoCount: number;
+  voiceNoteCount: number;
+  pointCount: number;
+  /** Estimated size of the archive. */
+  sizeBytes: number;
+  /** Estimated size of the stamped JPEGs that the export must render first. */
+  pendingRenderBytes: number;
+}
+
+/** A photo as it was archived. Paths are relative to the archive's root. */
+export interface ArchivedPhoto {
+  photo: RenderedPhoto;
+  baseName: string;
+  imagePath: string;
+  originalPath: string | null;
+  voiceNote: { path: string; durationSec: number } | null;
+}
+
+export interface ExportArchive {
+  path: string;
+  fileName: string;
+  photos: RenderedPhoto[];
+}
+
+export type CellValue = string | number | boolean | null;
+
+export interface TableColumn<Row> {
+  header: string;
+  /** Appended to `header` in parentheses if an earlier column has the same header. */
+  qualifier?: string;
+  /** Lets a spreadsheet convert the text to a date or a time. */
+  isTemporal?: boolean;
+  getValue: (row: Row) => CellValue;
+}

@@ -1,0 +1,69 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
+import { and, count, eq, gte, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { isInList } from '@/services/database/conditions';
+import { missionPoints, missions, photoDrafts, photos } from '@/services/database/schema';
+import type { DateRange } from '@/types/datePicker.types';
+import type { ExportScope } from '@/types/export.types';
+import type { Mission } from '@/types/mission.types';
+import type { Photo } from '@/types/photo.types';
+import type { Database } from '@/types/storage.types';
+
+const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
+  switch (scope.kind) {
+    case 'library':
+      return undefined;
+    case 'mission':
+      return eq(photos.missionId, scope.missionId);
+    case 'selection':
+      return isInList(photos.id, scope.photoIds);
+    case 'notExported':
+      return isNull(photos.exportedAt);
+    case 'dateRange':
+      return and(
+        scope.range.startDate === null ? undefined : gte(photos.localDate, scope.range.startDate),
+        scope.range.endDate === null ? undefined : lte(photos.localDate, scope.range.endDate),
+      );
+  }
+};
+
+/** Matches the active photos of `scope`, except new photos whose draft is still open. */
+export const buildExportCondition = (scope: ExportScope): SQL | undefined =>
+  and(
+    eq(photos.status, 'active'),
+    sql`${photos.id} not in (select ${photoDrafts.photoId} from ${photoDrafts} where ${photoDrafts.isNewPhoto})`,
+    buildScopeCondition(scope),
+  );
+
+/** Returns the finished, active photos of `scope`, oldest first. */
+export const listExportPhotos = (database: Database, scope: ExportScope): Photo[] =>
+  database.select().from(photos).where(buildExportCondition(scope)).orderBy(photos.createdAt, photos.id).all();
+
+export const countExportPhotos = (database: Database, scope: ExportScope): number =>
+  database.select({ photoCount: count() }).from(photos).where(buildExportCondition(scope)).all()[0]?.photoCount ?? 0;
+
+const buildVisitCondition = ({ startDate, endDate }: DateRange): SQL | undefined =>
+  and(
+    eq(missionPoints.visited, true),
+    startDate === null ? undefined : gte(missionPoints.visitedAt, parseISO(startDate).getTime()),
+    endDate === null ? undefined : lte(missionPoints.visitedAt, endOfDay(parseISO(endDate)).getTime()),
+  );
+
+const buildMissionCondition = (database: Database, scope: ExportScope): SQL | undefined => {
+  if (scope.kind === 'library') return undefined;
+  if (scope.kind === 'mission') return eq(missions.id, scope.missionId);
+
+  const photographedIds = database.select({ id: photos.missionId }).from(photos).where(buildExportCondition(scope));
+  if (scope.kind !== 'dateRange') return inArray(missions.id, photographedIds);
+
+  // An inaccessible point is a result of the day's work even though it has no photo.
+  const visitedIds = database
+    .select({ id: missionPoints.missionId })
+    .from(missionPoints)
+    .where(buildVisitCondition(scope.range));
+  return or(inArray(missions.id, photographedIds), inArray(missions.id, visitedIds));
+};
+
+/** Returns the missions whose points an export of `scope` lists, oldest first. */
+export const listExportMissions = (database: Database, scope: ExportScope): Mission[] =>
+  database.select().from(missions).where(buildMissionCondition(database, scope)).orderBy(missions.createdAt).all();

@@ -1,6 +1,10 @@
-// SKELETON
-import type { FC } from 'react';
+import { useEffect, useEffectEvent, useRef, type FC } from 'react';
+import { useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+import { spacing } from '@/theme/dimensions';
+import type { NoteFormValues } from '@/types/photo.types';
 import type { TemplateField } from '@/types/template.types';
+import { TemplateFieldInput } from './TemplateFieldInput';
 
 interface TemplateFieldListProps {
   fields: TemplateField[];
@@ -8,4 +12,21 @@ interface TemplateFieldListProps {
   onScrollRequest: (offsetY: number) => void;
 }
 
-export const TemplateFieldList: FC<TemplateFieldListProps> = () => null;
+/** The template's inputs in the note form. A blocked Save scrolls to the first invalid one. */
+export const TemplateFieldList: FC<TemplateFieldListProps> = ({ fields, onScrollRequest }) => {
+  const { errors, submitCount } = useFormState<NoteFormValues>();
+  const offsetsByFieldId = useRef(new Map<string, number>());
+
+  const scrollToFirstError = useEffectEvent(() => {
+    const invalidField = fields.find(({ id }) => errors.templateInputs?.[id]);
+    const offsetY = invalidField && offsetsByFieldId.current.get(invalidField.id);
+    if (offsetY !== undefined) onScrollRequest(offsetY - spacing.md);
+  });
+  useEffect(() => scrollToFirstError(), [submitCount]);
+
+  return fields.map((field) => (
+    <View key={field.id} onLayout={({ nativeEvent }) => offsetsByFieldId.current.set(field.id, nativeEvent.layout.y)}>
+      <TemplateFieldInput field={field} />
+    </View>
+  ));
+};

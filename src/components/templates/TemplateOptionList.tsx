@@ -1,0 +1,36 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollContent } from '@/components/shared/ScrollContent';
+import { useSelectedTemplate } from '@/hooks/templates/useSelectedTemplate';
+import { formatTemplateSummary } from '@/services/templates/formatTemplateSummary';
+import type { Template } from '@/types/template.types';
+import { TemplateOption } from './TemplateOption';
+
+interface TemplateOptionListProps {
+  templates: Template[];
+  onSelect: (templateId: string | null) => void;
+}
+
+export const TemplateOptionList: FC<TemplateOptionListProps> = ({ templates, onSelect }) => {
+  const { t } = useTranslation();
+  const selectedTemplate = useSelectedTemplate();
+  return (
+    <ScrollContent>
+      <TemplateOption
+        label={t('templates.none')}
+        caption={t('templates.noneCaption')}
+        isSelected={selectedTemplate === null}
+        onPress={() => onSelect(null)}
+      />
+      {templates.map((template) => (
+        <TemplateOption
+          key={template.id}
+          label={template.name}
+          caption={formatTemplateSummary(template)}
+          isSelected={template.id === selectedTemplate?.id}
+          onPress={() => onSelect(template.id)}
+        />
+      ))}
+    </ScrollContent>
+  );
+};

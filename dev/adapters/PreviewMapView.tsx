@@ -1,5 +1,8 @@
-// SKELETON
-import type { FC } from 'react';
+import { useEffect, type FC } from 'react';
 import type { MapViewProps } from '@/types/mapView.types';
 
-export const PreviewMapView: FC<MapViewProps> = () => null;
+/** The preview has no tiles, so the Map tab shows the offline grid. */
+export const PreviewMapView: FC<MapViewProps> = ({ onTileError }) => {
+  useEffect(() => onTileError(), [onTileError]);
+  return null;
+};

@@ -1,5 +1,5 @@
 import type { Coordinates, MercatorPosition } from '@/types/geo.types';
-import { toRadians } from './geodesy';
+import { normalizeDegrees, toDegrees, toRadians } from './geodesy';
 import { clampNumber } from './numbers';
 
 export const MERCATOR_WORLD_SIZE = 2 ** 30;
@@ -16,3 +16,11 @@ export const projectToMercator = ({ lat, lon }: Coordinates): MercatorPosition =
     mercatorY: toMercatorUnits(0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI)),
   };
 };
+
+/** Wraps `lon` into [-180, 180). */
+export const wrapLongitude = (lon: number): number => normalizeDegrees(lon + 180) - 180;
+
+export const unprojectFromMercator = ({ mercatorX, mercatorY }: MercatorPosition): Coordinates => ({
+  lat: toDegrees(Math.atan(Math.sinh((0.5 - mercatorY / MERCATOR_WORLD_SIZE) * 2 * Math.PI))),
+  lon: wrapLongitude((mercatorX / MERCATOR_WORLD_SIZE - 0.5) * 360),
+});

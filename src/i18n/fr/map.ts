@@ -1,6 +1,29 @@
-// SKELETON
 import type * as english from '../en/map';
 
 export const map: typeof english.map = {
-  title: 'Carte',
+  tilesUnavailable: 'Fond de carte indisponible hors ligne',
+  tilesLoading: 'Chargement du fond de carte…',
+  layers: 'Couches',
+  baseLayerTitle: 'Fond de carte',
+  baseLayer: { streets: 'Plan', satellite: 'Satellite', grid: 'Grille seule' },
+  markerLayersTitle: 'Afficher',
+  markerLayer: { photos: 'Photos', pendingPoints: 'Points à visiter', visitedPoints: 'Points visités' },
+  hiddenLayerCount_one: '{{count}} couche masquée',
+  hiddenLayerCount_other: '{{count}} couches masquées',
+  showAllLayers: 'Afficher toutes les couches',
+  recenter: 'Centrer sur ma position',
+  fitAll: 'Voir tous les repères',
+  ownPosition: 'Ma position',
+  noPosition: 'Pas encore de position. Vérifiez que la localisation est activée et placez-vous à découvert.',
+  scale: 'Échelle : {{distance}}',
+  pointCount_one: '{{count}} point',
+  pointCount_other: '{{count}} points',
+  pendingPointCount: '{{pendingPointCount}} à visiter',
+  untitledPhoto: 'Photo',
+  openPhoto: 'Ouvrir la photo {{photo}}',
+  openPoint: 'Ouvrir le point {{pointName}}',
+  empty: 'La carte est encore vide. Les photos géolocalisées et les points des missions s’afficheront ici.',
+  emptyLayers: 'Rien à afficher dans les couches choisies.',
+  openCapture: 'Prendre une photo',
+  markersFailed: 'Impossible d’afficher les repères.',
 };

@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { computeFittedRegion, computeStreetRegion, WORLD_REGION } from '@/services/map/mapFraming';
+import { findMapExtent } from '@/services/map/positionQueries';
+import { sizes } from '@/theme/dimensions';
+import type { MercatorPosition } from '@/types/geo.types';
+import type { Size } from '@/types/graphics.types';
+import type { MarkerLayer } from '@/types/mapCluster.types';
+import type { MapRegion, RegionSource } from '@/types/mapView.types';
+import { clampZoom, computeViewOffset, panRegion } from '@/utils/mapRegion';
+
+interface CameraState {
+  /** Null until the view is measured. */
+  region: MapRegion | null;
+  regionSource: RegionSource;
+  hasUserMoved: boolean;
+}
+
+export interface MapCamera extends CameraState {
+  setRegion: (region: MapRegion, source?: RegionSource) => void;
+  changeZoom: (zoomDelta: number) => void;
+  fitAllMarkers: () => void;
+  centerOnOwnPosition: () => void;
+  /** Pans, if necessary, so that the marker at `position` is above the lowest `coveredHeight` dp of the view. */
+  revealPosition: (position: MercatorPosition, coveredHeight: number) => void;
+}
+
+const INITIAL_STATE: CameraState = { region: null, regionSource: 'app', hasUserMoved: false };
+
+/** Holds the region that both maps share. Until the user moves it, it frames the markers, or else the own position. */
+export const useMapCamera = (size: Size, layers: MarkerLayer[]): MapCamera => {
+  const { t } = useTranslation();
+  const { database, positionTracker } = useServices();
+  const { runAction, showToast } = useFeedback();
+  const isFocused = useIsFocused();
+  const hasFix = useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().fix !== null);
+  const [state, setState] = useState(INITIAL_STATE);
+  const { region } = state;
+
+  const setRegion = useCallback(
+    (nextRegion: MapRegion, regionSource: RegionSource = 'app') =>
+      setState({ region: nextRegion, regionSource, hasUserMoved: true }),
+    [],
+  );
+
+  const computeDefaultRegion = (): MapRegion => {
+    const extent = findMapExtent(database, layers);
+    if (extent) return computeFittedRegion(extent, size);
+    const fix = positionTracker.readFix();
+    return fix ? computeStreetRegion(fix) : (region ?? WORLD_REGION);
+  };
+
+  const fitAllMarkers = (): void => runAction(() => setState({ ...INITIAL_STATE, region: computeDefaultRegion() }));
+
+  const refreshDefaultRegion = useEffectEvent(() => {
+    if (!state.hasUserMoved) fitAllMarkers();
+  });
+
+  useEffect(() => {
+    if (isFocused && size.width > 0) refreshDefaultRegion();
+  }, [isFocused, size.width, size.height, hasFix]);
+
+  return {
+    ...state,
+    setRegion,
+    fitAllMarkers,
+    changeZoom: (zoomDelta) => {
+      if (region) setRegion({ ...region, zoom: clampZoom(region.zoom + zoomDelta) });
+    },
+    centerOnOwnPosition: () => {
+      const fix = positionTracker.readFix();
+      if (fix) setRegion(computeStreetRegion(fix, region?.zoom));
+      else showToast({ message: t('map.noPosition') });
+    },
+    revealPosition: (position, coveredHeight) => {
+      if (!region) return;
+      const maxOffsetY = size.height / 2 - coveredHeight - sizes.touchTarget / 2;
+      const overflowDp = computeViewOffset(region, position).y - maxOffsetY;
+      if (overflowDp > 0) setRegion(panRegion(region, { x: 0, y: overflowDp }));
+    },
+  };
+};

@@ -1,0 +1,76 @@
+import { and, between, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { missionPoints, missions, photos } from '@/services/database/schema';
+import type { MarkerLayer, MercatorBounds } from '@/types/mapCluster.types';
+import type { MissionPoint } from '@/types/mission.types';
+import type { Photo } from '@/types/photo.types';
+import type { Database } from '@/types/storage.types';
+import { splitAtAntimeridian } from './mercatorBounds';
+
+const PHOTO_COLUMNS = {
+  id: photos.id,
+  originalPath: photos.originalPath,
+  thumbnailPath: photos.thumbnailPath,
+  pointName: photos.pointName,
+  photoStep: photos.photoStep,
+  note: photos.note,
+  createdAt: photos.createdAt,
+  utcOffsetMinutes: photos.utcOffsetMinutes,
+  accuracyM: photos.accuracyM,
+};
+
+const POINT_COLUMNS = {
+  id: missionPoints.id,
+  name: missionPoints.name,
+  visitOutcome: missionPoints.visitOutcome,
+  visitComment: missionPoints.visitComment,
+};
+
+export type ClusterPhoto = Pick<Photo, keyof typeof PHOTO_COLUMNS>;
+
+export type ClusterPoint = Pick<MissionPoint, keyof typeof POINT_COLUMNS> & { missionName: string };
+
+export interface ClusterMembers {
+  /** By mission, in route order. */
+  points: ClusterPoint[];
+  /** Newest first. */
+  photos: ClusterPhoto[];
+}
+
+export interface ClusterMemberQuery {
+  memberBounds: MercatorBounds[];
+  layers: MarkerLayer[];
+}
+
+const isInsideAny = (table: typeof photos | typeof missionPoints, boundsList: MercatorBounds[]): SQL | undefined =>
+  or(
+    ...boundsList
+      .flatMap(splitAtAntimeridian)
+      .map(({ minX, maxX, minY, maxY }) =>
+        and(between(table.mercatorX, minX, maxX), between(table.mercatorY, minY, maxY)),
+      ),
+  );
+
+const listMemberPoints = (database: Database, { memberBounds, layers }: ClusterMemberQuery): ClusterPoint[] => {
+  const visitedValues = layers.filter((layer) => layer !== 'photos').map((layer) => layer === 'visitedPoints');
+  return database
+    .select({ ...POINT_COLUMNS, missionName: missions.name })
+    .from(missionPoints)
+    .innerJoin(missions, eq(missions.id, missionPoints.missionId))
+    .where(and(inArray(missionPoints.visited, visitedValues), isInsideAny(missionPoints, memberBounds)))
+    .orderBy(desc(missions.createdAt), missionPoints.order)
+    .all();
+};
+
+const listMemberPhotos = (database: Database, memberBounds: MercatorBounds[]): ClusterPhoto[] =>
+  database
+    .select(PHOTO_COLUMNS)
+    .from(photos)
+    .where(and(eq(photos.status, 'active'), isInsideAny(photos, memberBounds)))
+    .all()
+    // With ORDER BY, SQLite would scan the whole time index instead of searching the position index.
+    .sort((a, b) => b.createdAt - a.createdAt);
+
+export const listClusterMembers = (database: Database, query: ClusterMemberQuery): ClusterMembers => ({
+  points: listMemberPoints(database, query),
+  photos: query.layers.includes('photos') ? listMemberPhotos(database, query.memberBounds) : [],
+});

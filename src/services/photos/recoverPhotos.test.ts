@@ -1,0 +1,27 @@
+import { createTestServices } from '@test/support/createTestServices';
+import { createSavedPhoto, listPhotos } from '@test/support/records';
+import { photos } from '@/services/database/schema';
+import { recoverPhotos } from './recoverPhotos';
+
+let services;
+let photo;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  photo = await createSavedPhoto(services);
+  services.database.delete(photos).run();
+});
+
+it('rebuilds a missing row from capture.json', async () => {
+  await recoverPhotos(services);
+
+  expect(listPhotos(services)).toEqual([photo]);
+});
+
+it('recovers the image without a position if capture.json is truncated', async () => {
+  services.fileStorage.files.set(`photos/${photo.id}/capture.json`, new Uint8Array());
+
+  await recoverPhotos(services);
+
+  expect(listPhotos(services)).toMatchObject([{ originalPath: photo.originalPath, lat: null }]);
+});

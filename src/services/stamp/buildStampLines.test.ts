@@ -1,0 +1,44 @@
+import { buildStampContent } from '@test/support/buildStampContent';
+import { buildStampLines } from './buildStampLines';
+
+const buildLines = (overrides) => buildStampLines(buildStampContent(overrides));
+
+it('lists the position, time, point and note', () => {
+  expect(
+    buildLines({
+      azimuthDeg: 247,
+      azimuthRef: 'true',
+      pointName: 'P-012',
+      missionName: 'Clermont nord',
+      photoStep: 'Head',
+      note: 'Pole 12',
+    }),
+  ).toEqual([
+    '45.777222, 3.087025 · ±5 m · Alt. 396 m',
+    '2027-01-07 14:32:05 · Az. 247° T',
+    'P-012 · Clermont nord · Head',
+    'Pole 12',
+  ]);
+});
+
+it.each([
+  ['omits a missing altitude', { altitude: null }, '45.777222, 3.087025 · ±5 m'],
+  ['rounds the accuracy up', { accuracyM: 4.1 }, '45.777222, 3.087025 · ±5 m · Alt. 396 m'],
+  ['labels a mock provider', { isMocked: true }, '45.777222, 3.087025 · ±5 m external · Alt. 396 m'],
+  [
+    'keeps the accuracy in metres with feet and DMS',
+    { stampOptions: { units: 'ft', coordFormat: 'dms' } },
+    '45°46′38.0″N 3°05′13.3″E · ±5 m · Alt. 1299 ft',
+  ],
+  ['uses the language of the photo', { lat: null, lon: null, stampOptions: { language: 'fr' } }, 'Sans position'],
+])('%s', (_title, overrides, expected) => {
+  expect(buildLines(overrides)[0]).toBe(expected);
+});
+
+it('truncates the note to 120 characters', () => {
+  expect(buildLines({ note: 'é'.repeat(121) }).at(-1)).toBe(`${'é'.repeat(120)}…`);
+});
+
+it('replaces line breaks in the note with spaces', () => {
+  expect(buildLines({ note: 'one\n\ntwo\nthree' }).at(-1)).toBe('one two three');
+});

@@ -1,0 +1,78 @@
+import exifr from 'exifr';
+import { buildStampContent } from '@test/support/buildStampContent';
+import { createTestServices } from '@test/support/createTestServices';
+import { inspectImage } from '@test/support/images';
+import { encodeJpeg, rasterizeImage } from './imageCodec';
+import { renderStampedJpeg } from './renderStampedJpeg';
+
+const SAMPLE_POINTS = {
+  'top left': [0.2, 0.3],
+  'top right': [0.8, 0.3],
+  'bottom left': [0.2, 0.7],
+  'bottom right': [0.8, 0.7],
+};
+
+let graphics;
+
+beforeAll(async () => {
+  ({ graphics } = await createTestServices());
+});
+
+/** A white 400 × 300 JPEG whose stored top-left quadrant is red. */
+const createOrientedJpeg = (orientation) => {
+  const { skia } = graphics;
+  const image = rasterizeImage(skia, { width: 400, height: 300 }, (canvas) => {
+    const paint = skia.Skia.Paint();
+    paint.setColor(skia.Skia.Color('red'));
+    canvas.clear(skia.Skia.Color('white'));
+    canvas.drawRect(skia.Skia.XYWHRect(0, 0, 200, 150), paint);
+  });
+  const header = `ffd8 ffe1 0022 457869660000 4d4d002a00000008 0001 0112 0003 00000001 000${orientation}0000 00000000`;
+  return new Uint8Array([
+    ...Buffer.from(header.replaceAll(' ', ''), 'hex'),
+    ...encodeJpeg(skia, image, 95).subarray(2),
+  ]);
+};
+
+const renderJpeg = async (orientation, overrides) =>
+  (await renderStampedJpeg(graphics, createOrientedJpeg(orientation), buildStampContent(overrides), async () => {}))
+    .jpeg;
+
+it.each([
+  [1, 400, 'top left'],
+  [2, 400, 'top right'],
+  [3, 400, 'bottom right'],
+  [4, 400, 'bottom left'],
+  [5, 300, 'top left'],
+  [6, 300, 'top right'],
+  [7, 300, 'bottom right'],
+  [8, 300, 'bottom left'],
+])('renders EXIF orientation %d upright', async (orientation, expectedWidth, expectedQuadrant) => {
+  const { width, readPixel } = inspectImage(graphics.skia, await renderJpeg(orientation));
+
+  const redQuadrants = Object.keys(SAMPLE_POINTS).filter((quadrant) => readPixel(...SAMPLE_POINTS[quadrant])[1] < 50);
+  expect({ width, redQuadrants }).toEqual({ width: expectedWidth, redQuadrants: [expectedQuadrant] });
+});
+
+it('resets the orientation tag of a rotated original', async () => {
+  expect(await exifr.orientation(await renderJpeg(6))).toBe(1);
+});
+
+it.each([
+  ['bottom', [false, true]],
+  ['top', [true, false]],
+])('draws a semi-transparent band at the %s', async (stampPosition, expected) => {
+  const { readPixel } = inspectImage(graphics.skia, await renderJpeg(1, { stampOptions: { stampPosition } }));
+
+  const isGrey = ([, green]) => green > 60 && green < 160;
+  expect([readPixel(0.95, 0.02), readPixel(0.95, 0.98)].map(isGrey)).toEqual(expected);
+});
+
+it('names the photo whose original cannot be decoded', async () => {
+  await expect(
+    renderStampedJpeg(graphics, new Uint8Array(9), buildStampContent(), async () => {}),
+  ).rejects.toMatchObject({
+    messageKey: 'errors.unreadableImage',
+    messageValues: { photo: '2027-01-07 14:32:05' },
+  });
+});

@@ -15,12 +15,13 @@ export const NoteEditorScreen: FC<RootScreenProps<'NoteEditor'>> = ({ navigation
   // Save deletes the drafts. The last entries keep the form on screen during the closing transition.
   const [entries, setEntries] = useState<DraftEntry[]>([]);
   if (query.data?.length && query.data !== entries) setEntries(query.data);
-  const selectedEntry = entries.find(({ photo }) => photo.id === route.params.photoId);
+  const [selectedPhotoId, setSelectedPhotoId] = useState(route.params.photoId);
+  const selectedEntry = entries.find(({ photo }) => photo.id === selectedPhotoId);
 
   return (
     <Screen tone="light" header={<ScreenHeader title={t('note.title')} onBack={() => navigation.goBack()} />}>
       {selectedEntry ? (
-        <NoteForm entries={entries} selectedEntry={selectedEntry} />
+        <NoteForm entries={entries} selectedEntry={selectedEntry} onSelectPhoto={setSelectedPhotoId} />
       ) : (
         <QueryView query={query}>{() => <MessageView icon="hide-image" title={t('photo.notFoundTitle')} />}</QueryView>
       )}

@@ -1,4 +1,4 @@
-import { useCallback, useState, type FC, type RefObject } from 'react';
+import { useCallback, useState, type FC, type PropsWithChildren, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
@@ -14,13 +14,13 @@ import { CameraGate } from './CameraGate';
 const PREVIEW_ASPECT_RATIO = 3 / 4;
 const ZOOM_STEP_COUNT = 4;
 
-interface ViewfinderProps {
+interface ViewfinderProps extends PropsWithChildren {
   cameraRef: RefObject<CameraHandle | null>;
   onReadyChange: (isReady: boolean) => void;
   onOpenCompass: () => void;
 }
 
-export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOpenCompass }) => {
+export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOpenCompass, children }) => {
   const { t } = useTranslation();
   const { CameraPreview } = useViewAdapters();
   const [bounds, handleLayout] = useLayoutSize();
@@ -75,6 +75,7 @@ export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOp
                 onPress={() => setZoomStep(zoomStep - 1)}
               />
             </OverlayColumn>
+            {children}
           </>
         )}
       </CameraGate>

@@ -12,6 +12,9 @@ import { useAppDispatch, useAppSelector, useAppSettings } from '@/store/storeHoo
 import type { CameraHandle } from '@/types/camera.types';
 import type { CaptureRecord } from '@/types/photo.types';
 import { CancellationError, getErrorMessage, UserFacingError } from '@/utils/errors';
+import { waitForDelay } from '@/utils/scheduling';
+
+const DOUBLE_TAP_WINDOW_MS = 400;
 
 interface Shutter {
   isCapturing: boolean;
@@ -68,13 +71,13 @@ export const useShutter = (photoStepIndex: number, onStored: (record: CaptureRec
     isCapturingRef.current = true;
     setIsCapturing(true);
     const resumeProcessing = renderQueue.pauseProcessing();
-    runAction(() =>
-      capturePhoto(camera).finally(() => {
-        resumeProcessing();
-        isCapturingRef.current = false;
-        setIsCapturing(false);
-      }),
-    );
+    const capture = capturePhoto(camera);
+    runAction(() => capture);
+    void Promise.allSettled([capture, waitForDelay(DOUBLE_TAP_WINDOW_MS)]).then(() => {
+      resumeProcessing();
+      isCapturingRef.current = false;
+      setIsCapturing(false);
+    });
   };
 
   return { isCapturing, takePhoto };

@@ -6,43 +6,47 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTrashToast } from '@/hooks/photo/useTrashToast';
 import { discardDrafts, hasUnsavedChanges, saveDrafts } from '@/services/drafts/closeDraft';
-import { setSavedPointId } from '@/store/captureSlice';
+import { resetSeries, setRetakeStepIndex, setSavedPointId } from '@/store/captureSlice';
 import { useAppDispatch } from '@/store/storeHooks';
 import type { DraftEntry, NoteFormValues } from '@/types/photo.types';
 
 interface EditorExit {
   saveAndClose: () => void;
   discardAndClose: () => void;
+  /** Returns to Capture at a step of the series, leaving the drafts open. */
+  returnToStep: (stepIndex: number) => void;
 }
 
-/**
- * Save, Discard and the question on Back. `finishPendingInput` runs first, and must resolve once input in progress,
- * such as a recording, is in the draft or the form.
- */
+/** The ways out of the editor. `runAfterPendingInput` first completes a recording or a dictation in progress. */
 export const useEditorExit = (
   form: UseFormReturn<NoteFormValues>,
   { photo, draft: { isNewPhoto } }: DraftEntry,
-  finishPendingInput: () => Promise<void>,
+  runAfterPendingInput: (action: () => unknown) => void,
 ): EditorExit => {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { runAction, requestChoice } = useFeedback();
+  const { requestChoice } = useFeedback();
   const showTrashToast = useTrashToast();
-  const [isClosed, setIsClosed] = useState(false);
+  const [destination, setDestination] = useState<'previous' | 'capture' | null>(null);
   const listPhotoIds = (): string[] => Object.keys(form.getValues('notes'));
+
+  const closeEditor = (): void => {
+    if (isNewPhoto) dispatch(resetSeries());
+    setDestination('previous');
+  };
 
   const saveForm = form.handleSubmit((values) => {
     saveDrafts(services, values);
     if (isNewPhoto) dispatch(setSavedPointId(photo.pointId));
-    setIsClosed(true);
+    closeEditor();
   });
 
   const discardForm = (): void => {
     discardDrafts(services, form.getValues());
     if (isNewPhoto) showTrashToast(listPhotoIds());
-    setIsClosed(true);
+    closeEditor();
   };
 
   const askBeforeClosing = async (): Promise<void> => {
@@ -61,17 +65,22 @@ export const useEditorExit = (
     await closeForm?.();
   };
 
-  const runAfterPendingInput = (action: () => unknown): void => runAction(() => finishPendingInput().then(action));
+  usePreventRemove(destination === null, () => runAfterPendingInput(askBeforeClosing));
 
-  usePreventRemove(!isClosed, () => runAfterPendingInput(askBeforeClosing));
-
+  // Navigation waits for the render that lifts the guard above.
   useEffect(() => {
-    if (isClosed) navigation.goBack();
-  }, [navigation, isClosed]);
+    if (destination === 'previous') navigation.goBack();
+    if (destination === 'capture') navigation.navigate('Tabs', { screen: 'Capture' }, { pop: true });
+  }, [navigation, destination]);
 
   return {
     saveAndClose: () => runAfterPendingInput(saveForm),
     // A discarded new photo can be restored from the trash. A discarded edit cannot, so it asks first.
     discardAndClose: () => runAfterPendingInput(isNewPhoto ? discardForm : askBeforeClosing),
+    returnToStep: (stepIndex) =>
+      runAfterPendingInput(() => {
+        dispatch(setRetakeStepIndex(stepIndex));
+        setDestination('capture');
+      }),
   };
 };

@@ -9,6 +9,12 @@ export const capture = {
   pictureFailed: 'The camera didn’t take the photo. Try again.',
   notStoredTitle: 'The photo isn’t saved yet',
   discardPhoto: 'Discard photo',
+  photoSteps: 'Photo steps',
+  skipStep: 'Skip',
+  keepPhoto: 'Keep',
+  stepNotTaken: 'No photo yet',
+  retakeHint: 'Taken. Tap to retake',
+  finishSeries: 'Finish the series',
   finishSeriesFirst: 'Finish the current photo series before changing point.',
   lowStorage: 'Storage is low: {{freeSize}} left. Export your photos, then free some space.',
 };

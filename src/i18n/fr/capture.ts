@@ -12,6 +12,12 @@ export const capture: typeof english.capture = {
   pictureFailed: 'L’appareil n’a pas pris la photo. Réessayez.',
   notStoredTitle: 'La photo n’est pas encore enregistrée',
   discardPhoto: 'Abandonner la photo',
+  photoSteps: 'Étapes photo',
+  skipStep: 'Passer',
+  keepPhoto: 'Garder',
+  stepNotTaken: 'Pas encore de photo',
+  retakeHint: 'Prise. Touchez pour refaire',
+  finishSeries: 'Terminer la série',
   finishSeriesFirst: 'Terminez la série de photos en cours avant de changer de point.',
-  lowStorage: 'Stockage presque plein : il reste {{freeSize}}. Exportez vos photos, puis libérez de l’espace.',
+  lowStorage: 'Stockage presque plein : il reste {{freeSize}}. Exportez vos photos, puis libérez de l’espace.',
 };

@@ -15,7 +15,7 @@ export const settings: typeof english.settings = {
   stampHint: 'Ces réglages s’appliquent au bandeau des photos prises ou modifiées à partir de maintenant.',
   retention: 'Conservation de la corbeille',
   dayCount: '{{count}} jours',
-  shortenRetentionTitle: 'Conserver la corbeille {{count}} jours ?',
+  shortenRetentionTitle: 'Conserver la corbeille {{count}} jours ?',
   shortenRetentionMessage:
     'Les photos qui y sont depuis plus longtemps seront supprimées définitivement au prochain démarrage de Jalon.',
   shortenRetention: 'Conserver {{count}} jours',

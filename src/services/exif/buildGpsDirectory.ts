@@ -3,8 +3,6 @@ import {
   createByteValue,
   createRationalValue,
   createTextValue,
-  createUndefinedValue,
-  encodeUtf8,
   type TiffDirectory,
   type TiffValue,
 } from './tiffEncoding';
@@ -21,7 +19,6 @@ const GPS_TAGS = {
   imageDirectionRef: 0x10,
   imageDirection: 0x11,
   mapDatum: 0x12,
-  processingMethod: 0x1b,
   dateStamp: 0x1d,
   horizontalError: 0x1f,
 } as const;
@@ -78,7 +75,5 @@ export const buildGpsDirectory = (reading: ShutterReading): TiffDirectory | null
   return {
     ...tags,
     [GPS_TAGS.versionId]: createByteValue([2, 3, 0, 0]),
-    // Validators require this tag. It is empty because the platforms do not report the method.
-    [GPS_TAGS.processingMethod]: createUndefinedValue(encodeUtf8('ASCII\0\0\0')),
   };
 };

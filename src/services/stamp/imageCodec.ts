@@ -38,7 +38,7 @@ export const encodeScaledJpeg = (skia: SkiaModule, image: SkImage, maxSidePx: nu
 
   const scaledImage = rasterizeImage(skia, scaledSize, (canvas) => {
     canvas.scale(scaledSize.width / width, scaledSize.height / height);
-    canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.None);
+    canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.Nearest);
   });
   try {
     return encodeJpeg(skia, scaledImage, quality);

@@ -29,3 +29,24 @@ export interface MissionPoint extends Coordinates, MercatorPosition {
   visitComment: string;
   importedAttributes: ImportedAttributes;
 }
+
+export interface MissionSummary extends Mission {
+  pointCount: number;
+  visitedCount: number;
+}
+
+/** The columns that lists and guidance need, without the imported attributes. */
+export type PointSummary = Pick<
+  MissionPoint,
+  'id' | 'missionId' | 'name' | 'lat' | 'lon' | 'visited' | 'visitedAt' | 'visitOutcome'
+>;
+
+export type PointVisit = Pick<MissionPoint, 'visited' | 'visitedAt' | 'visitOutcome' | 'visitComment'>;
+
+/** What a point's active photos provide and lack. */
+export interface PhotoCoverage {
+  photoCount: number;
+  noFixCount: number;
+  missingSteps: string[];
+  blankFieldLabels: string[];
+}

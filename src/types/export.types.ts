@@ -17,6 +17,7 @@ export interface ExportSummary {
   photoCount: number;
   voiceNoteCount: number;
   pointCount: number;
+  missionNames: string[];
   /** Estimated size of the archive. */
   sizeBytes: number;
   /** Estimated size of the stamped JPEGs that the export must render first. */

@@ -39,6 +39,26 @@ export const buildExportCondition = (scope: ExportScope): SQL | undefined =>
 export const listExportPhotos = (database: Database, scope: ExportScope): Photo[] =>
   database.select().from(photos).where(buildExportCondition(scope)).orderBy(photos.createdAt, photos.id).all();
 
+export const listExportPhotoIds = (database: Database, scope: ExportScope): string[] =>
+  database
+    .select({ id: photos.id })
+    .from(photos)
+    .where(buildExportCondition(scope))
+    .orderBy(photos.createdAt, photos.id)
+    .all()
+    .map(({ id }) => id);
+
+/** Counts the finished, active photos of the whole library by `pointId`. */
+export const countPhotosByPoint = (database: Database): Map<string | null, number> => {
+  const rows = database
+    .select({ pointId: photos.pointId, photoCount: count() })
+    .from(photos)
+    .where(buildExportCondition({ kind: 'library' }))
+    .groupBy(photos.pointId)
+    .all();
+  return new Map(rows.map(({ pointId, photoCount }) => [pointId, photoCount]));
+};
+
 export const countExportPhotos = (database: Database, scope: ExportScope): number =>
   database.select({ photoCount: count() }).from(photos).where(buildExportCondition(scope)).all()[0]?.photoCount ?? 0;
 

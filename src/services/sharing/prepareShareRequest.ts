@@ -1,28 +1,55 @@
 import type { Services } from '@/services/createServices';
+import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
 import { getPhoto } from '@/services/photos/photoQueries';
+import { assertFreeSpace } from '@/services/storage/freeSpace';
+import type { Photo } from '@/types/photo.types';
 import type { SharedFile, ShareRequest } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
-import { throwIfAborted } from '@/utils/errors';
+import { throwIfAborted, UserFacingError } from '@/utils/errors';
+import { estimateStampedSizes } from './estimateStampedSizes';
+import { populateShareDirectory } from './populateShareDirectory';
 
-/** Copies the current stamped JPEG of each active photo to a share directory, and collects the notes as text. */
-export const prepareShareRequest = async (
-  { database, fileStorage, temporaryFiles, renderQueue }: Services,
-  photoIds: string[],
+export const MAX_SHARED_PHOTO_COUNT = 100;
+
+const copyStampedFiles = async (
+  { database, fileStorage, renderQueue }: Services,
+  sharedPhotos: Photo[],
+  directory: string,
   { signal, onProgress }: TaskControl,
 ): Promise<ShareRequest> => {
-  const activePhotoIds = photoIds.filter((photoId) => getPhoto(database, photoId).status === 'active');
-  const directory = temporaryFiles.createShareDirectoryPath();
+  const photoIds = sharedPhotos.map(({ id }) => id);
+  const getBaseName = createPhotoNamer(database, photoIds);
   const files: SharedFile[] = [];
   const messageLines: string[] = [];
 
-  for (const photoId of activePhotoIds) {
+  for (const photoId of photoIds) {
     const photo = await renderQueue.ensureRendered(photoId);
-    throwIfAborted(signal);
-    const fileName = `${files.length + 1}_${photo.localDate}.jpg`;
+    const fileName = `${getBaseName(photoId)}.jpg`;
     await fileStorage.copyFile(photo.stampedPath, `${directory}/${fileName}`);
+    throwIfAborted(signal);
     files.push({ uri: fileStorage.getUri(`${directory}/${fileName}`), fileName });
-    if (photo.note !== '') messageLines.push(activePhotoIds.length === 1 ? photo.note : `${fileName}: ${photo.note}`);
-    onProgress(files.length / activePhotoIds.length);
+    if (photo.note !== '') messageLines.push(photoIds.length === 1 ? photo.note : `${fileName}: ${photo.note}`);
+    onProgress(files.length / photoIds.length);
   }
   return { files, mimeType: 'image/jpeg', message: messageLines.join('\n') };
+};
+
+/** Copies the current stamped JPEG of each active photo to a share directory, and collects the notes as text. */
+export const prepareShareRequest = async (
+  services: Services,
+  photoIds: string[],
+  control: TaskControl,
+): Promise<ShareRequest> => {
+  if (photoIds.length > MAX_SHARED_PHOTO_COUNT) {
+    throw new UserFacingError(
+      `Too many photos to share: photoCount=${photoIds.length}, maxCount=${MAX_SHARED_PHOTO_COUNT}`,
+      'exporting.tooManyToShare',
+      { photoCount: photoIds.length, maxCount: MAX_SHARED_PHOTO_COUNT },
+    );
+  }
+  const { database, fileStorage } = services;
+  const activePhotos = photoIds.map((id) => getPhoto(database, id)).filter(({ status }) => status === 'active');
+  const { stampedBytes, pendingRenderBytes } = estimateStampedSizes(fileStorage, activePhotos);
+  assertFreeSpace(fileStorage, stampedBytes + pendingRenderBytes);
+  return populateShareDirectory(services, (directory) => copyStampedFiles(services, activePhotos, directory, control));
 };

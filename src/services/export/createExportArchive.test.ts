@@ -1,0 +1,230 @@
+import { createHash } from 'node:crypto';
+import { createPhotoAt, createTaskControl, exportEntries, parseCsvRecords } from '@test/support/archives';
+import { createTestServices } from '@test/support/createTestServices';
+import { listFilePaths } from '@test/support/files';
+import { captureDraftPhoto, insertMission, listPhotos } from '@test/support/records';
+import { describeError } from '@/services/errors/describeError';
+import { editPhoto } from '@/services/photos/editPhoto';
+import { findVoiceNote, getPhoto } from '@/services/photos/photoQueries';
+import { trashPhotos } from '@/services/photos/trash';
+import { CancellationError } from '@/utils/errors';
+import { createExportArchive } from './createExportArchive';
+import { markPhotosExported } from './exportMarks';
+import { saveArchive } from './saveArchive';
+import { summarizeExport } from './summarizeExport';
+
+const LIBRARY_REQUEST = { scope: { kind: 'library' }, includesOriginals: false };
+const BASE_NAME = 'P-001_01_2027-01-07';
+
+let services;
+let mission;
+let photo;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  const inserted = insertMission(services);
+  mission = inserted.mission;
+  const pointId = inserted.points[0].id;
+  photo = await createPhotoAt(services, '2027-01-07 14:32:05', { pointId, note: 'Tête fendue', hasVoiceNote: true });
+});
+
+const createArchive = (control = createTaskControl()) => createExportArchive(services, LIBRARY_REQUEST, control);
+
+const listSharedPaths = () => listFilePaths(services.fileStorage, 'cache/share');
+
+const exportColumn = async (scope, path, header) =>
+  parseCsvRecords((await exportEntries(services, { scope }))[path]).map((record) => record[header]);
+
+const exportPhotoIds = (scope) => exportColumn(scope, 'photos.csv', 'Photo ID');
+
+describe('entries', () => {
+  it('holds the photo, its notes, the tables and the checksums', async () => {
+    expect(Object.keys(await exportEntries(services))).toEqual([
+      `photos/${BASE_NAME}.jpg`,
+      `notes/${BASE_NAME}.txt`,
+      `notes/${BASE_NAME}.m4a`,
+      'photos.csv',
+      'photos.geojson',
+      'photos.kml',
+      'points.csv',
+      'SHA256SUMS',
+    ]);
+  });
+
+  it('writes the content of the text and voice notes', async () => {
+    const entries = await exportEntries(services);
+
+    expect(entries[`notes/${BASE_NAME}.txt`].toString()).toBe('Tête fendue');
+    expect(entries[`notes/${BASE_NAME}.m4a`].toString()).toBe(`audio of ${photo.id}`);
+  });
+
+  it('adds the original on request', async () => {
+    const entries = await exportEntries(services, { includesOriginals: true });
+
+    expect(entries[`originals/${BASE_NAME}.jpg`].equals(services.fileStorage.files.get(photo.originalPath))).toBe(true);
+  });
+
+  it('lists the SHA-256 of every other entry', async () => {
+    const { SHA256SUMS, ...entries } = await exportEntries(services, { includesOriginals: true });
+
+    const expectedLines = Object.entries(entries).map(
+      ([path, bytes]) => `${createHash('sha256').update(bytes).digest('hex')}  ${path}\n`,
+    );
+    expect(SHA256SUMS.toString()).toBe(expectedLines.join(''));
+  });
+
+  it('renders a stale stamp before archiving it', async () => {
+    const stalePhoto = await services.renderQueue.ensureRendered(photo.id);
+    editPhoto(services.database, stalePhoto, { note: 'Replaced' });
+
+    const checksums = (await exportEntries(services)).SHA256SUMS.toString();
+
+    expect(checksums).not.toContain(stalePhoto.stampedSha256);
+    expect(checksums).toContain(getPhoto(services.database, photo.id).stampedSha256);
+  });
+
+  it('stays within the announced size', async () => {
+    const { path } = await createArchive();
+
+    const { sizeBytes } = summarizeExport(services, LIBRARY_REQUEST);
+
+    expect(services.fileStorage.getFileSize(path)).toBeLessThanOrEqual(sizeBytes);
+  });
+});
+
+describe('scopes', () => {
+  it('omits trashed photos and unsaved new photos', async () => {
+    trashPhotos(services, [(await createPhotoAt(services, '2027-01-07 15:00:00')).id]);
+    await captureDraftPhoto(services);
+
+    expect(await exportPhotoIds({ kind: 'library' })).toEqual([photo.id]);
+  });
+
+  it.each([
+    ['a mission', () => ({ kind: 'mission', missionId: mission.id })],
+    ['a selection', () => ({ kind: 'selection', photoIds: [photo.id] })],
+    ['a date range', () => ({ kind: 'dateRange', range: { startDate: '2027-01-07', endDate: '2027-01-07' } })],
+  ])('exports only the photos of %s', async (_name, buildScope) => {
+    await createPhotoAt(services, '2027-01-06 23:59:59');
+    await createPhotoAt(services, '2027-01-08 00:00:00');
+
+    expect(await exportPhotoIds(buildScope())).toEqual([photo.id]);
+  });
+
+  it('exports the points of a mission without photos', async () => {
+    const missionId = insertMission(services, { points: [{ name: 'B' }, { name: 'A' }] }).mission.id;
+
+    expect(await exportColumn({ kind: 'mission', missionId }, 'points.csv', 'Name')).toEqual(['B', 'A']);
+  });
+
+  it('lists the missions that were photographed or visited in a date range', async () => {
+    const createVisit = (localDateTime) => [{ visited: true, visitedAt: Date.parse(localDateTime) }];
+    insertMission(services, { name: 'Inside', points: createVisit('2027-01-07T23:00:00') });
+    insertMission(services, { name: 'Outside', points: createVisit('2027-01-08T00:00:00') });
+    const scope = { kind: 'dateRange', range: { startDate: null, endDate: '2027-01-07' } };
+
+    expect((await exportColumn(scope, 'points.csv', 'Mission')).sort()).toEqual(['Clermont nord', 'Inside']);
+  });
+});
+
+describe('export marks', () => {
+  it('omits a marked photo from the photos not yet exported', async () => {
+    markPhotosExported(services, (await createArchive()).photos);
+
+    expect(await exportPhotoIds({ kind: 'notExported' })).toEqual([]);
+  });
+
+  it('includes a marked photo again after an edit', async () => {
+    markPhotosExported(services, (await createArchive()).photos);
+    editPhoto(services.database, getPhoto(services.database, photo.id), { note: 'Replaced' });
+
+    expect(await exportPhotoIds({ kind: 'notExported' })).toEqual([photo.id]);
+  });
+
+  it('does not mark a photo that was edited after it was archived', async () => {
+    const { photos } = await createArchive();
+    editPhoto(services.database, photos[0], { templateValues: { height: 8 } });
+
+    markPhotosExported(services, photos);
+
+    expect(listPhotos(services)[0].exportedAt).toBeNull();
+  });
+});
+
+describe('failures and cleanup', () => {
+  it('refuses when the archive does not fit', async () => {
+    services.system.freeBytes = 1000;
+
+    await expect(createArchive()).rejects.toMatchObject({ messageKey: 'errors.notEnoughSpace' });
+  });
+
+  it('names a missing file and its photo', async () => {
+    services.fileStorage.deleteFile(findVoiceNote(services.database, photo.id).path);
+
+    const { message } = await createArchive().catch((error) => describeError(services.fileStorage, error));
+
+    expect(message).toMatch(/voice-.*\.m4a of photo P-001 · 2027-01-07 14:32:05/);
+  });
+
+  it('leaves no file when cancelled', async () => {
+    const controller = new AbortController();
+    const control = { signal: controller.signal, onProgress: () => controller.abort() };
+
+    await expect(createArchive(control)).rejects.toBeInstanceOf(CancellationError);
+
+    expect(listSharedPaths()).toEqual([]);
+  });
+
+  it('leaves no file when a write fails', async () => {
+    const { openFileWriter } = services.fileStorage;
+    services.fileStorage.openFileWriter = (path) => ({
+      ...openFileWriter(path),
+      write: () => {
+        throw new Error('ENOSPC');
+      },
+    });
+
+    await expect(createArchive()).rejects.toThrow('ENOSPC');
+
+    expect(listSharedPaths()).toEqual([]);
+  });
+
+  it('keeps only the latest archive', async () => {
+    await createArchive();
+
+    const { path } = await createArchive();
+
+    expect(listSharedPaths()).toEqual([path]);
+  });
+});
+
+describe('saveArchive', () => {
+  let archive;
+  let directory;
+
+  beforeEach(async () => {
+    archive = await createArchive();
+    directory = await services.externalStorage.pickDirectory();
+  });
+
+  it('moves the archive to the directory', async () => {
+    await saveArchive(services, archive, directory, createTaskControl().signal);
+
+    expect(listFilePaths(services.externalStorage.driveStorage)).toEqual([`USB/${archive.fileName}`]);
+    expect(listSharedPaths()).toEqual([]);
+  });
+
+  it('deletes the copy when cancelled', async () => {
+    await expect(saveArchive(services, archive, directory, AbortSignal.abort())).rejects.toThrow(CancellationError);
+
+    expect(listFilePaths(services.externalStorage.driveStorage)).toEqual([]);
+  });
+
+  it('explains a failed copy', async () => {
+    directory.copyFromStorage = () => Promise.reject(new Error('EFBIG'));
+
+    await expect(saveArchive(services, archive, directory, createTaskControl().signal)).rejects.toMatchObject({
+      messageKey: 'exporting.saveFailed',
+    });
+  });
+});

@@ -1,0 +1,226 @@
+import { kml } from '@tmcw/togeojson';
+import { DOMParser } from '@xmldom/xmldom';
+import fc from 'fast-check';
+import { SaxesParser } from 'saxes';
+import { coordinatesArbitrary } from '@test/support/arbitraries';
+import { createPhotoAt, exportEntries, parseCsvRecords } from '@test/support/archives';
+import { createTestServices } from '@test/support/createTestServices';
+import { insertMission, insertTemplate } from '@test/support/records';
+import { parseRouteContent } from '@test/support/routeFiles';
+import { i18n } from '@/i18n/i18n';
+import { listTableFiles } from './listTableFiles';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+afterEach(() => i18n.changeLanguage('en'));
+
+const createPhoto = (options) => createPhotoAt(services, '2027-01-07 14:32:05', options);
+
+const exportText = async (path) => (await exportEntries(services))[path].toString();
+
+const exportRecords = async (path, delimiter) => parseCsvRecords(await exportText(path), delimiter);
+
+const exportPlacemarks = async () =>
+  kml(new DOMParser().parseFromString(await exportText('photos.kml'), 'text/xml')).features;
+
+describe('photos.csv', () => {
+  it('has the capture values, the job and the template values', async () => {
+    const pointId = insertMission(services, { points: [{ lat: 47.2001, lon: -1.55 }] }).points[0].id;
+    const fields = [
+      { id: 'height', label: 'Height', type: 'number' },
+      { id: 'guyed', label: 'Guyed', type: 'bool' },
+    ];
+    const photo = await createPhoto({
+      pointId,
+      templateId: insertTemplate(services, { fields, photoSteps: ['Head'] }).id,
+      templateInputs: { height: '7,5', guyed: false },
+      fix: { lat: 47.2, lon: -1.55, altitude: 12.3456, accuracyM: 4.2 },
+      azimuth: { azimuthDeg: 247, azimuthRef: 'true' },
+      note: 'Slack "guy", road side\n[REF:A-1] [REF:B-2]',
+      hasVoiceNote: true,
+    });
+
+    expect(await exportRecords('photos.csv')).toEqual([
+      {
+        File: 'photos/P-001_01_Head_2027-01-07.jpg',
+        Date: '2027-01-07',
+        Time: '14:32:05',
+        Mission: 'Clermont nord',
+        Point: 'P-001',
+        Step: 'Head',
+        Note: photo.note,
+        'Scan references': 'A-1 | B-2',
+        Latitude: '47.2',
+        Longitude: '-1.55',
+        'Altitude (m)': '12.35',
+        'Accuracy (m)': '4.2',
+        'Accuracy class': 'Good',
+        'Age of fix (ms)': '200',
+        'External GPS': 'No',
+        'Azimuth (°)': '247',
+        'Azimuth reference': 'true north',
+        'Distance from point (m)': '11.12',
+        Annotated: 'No',
+        'Voice note': 'notes/P-001_01_Head_2027-01-07.m4a',
+        'Voice note length (s)': '18',
+        Original: '',
+        'Taken (ISO 8601)': '2027-01-07T14:32:05+01:00',
+        'Photo ID': photo.id,
+        Template: 'Pole survey',
+        Height: '7.5',
+        Guyed: 'No',
+      },
+    ]);
+  });
+
+  it('uses a byte order mark, semicolons and decimal commas in French', async () => {
+    await i18n.changeLanguage('fr');
+    await createPhoto({ fix: { lat: 47.2, lon: -1.55 }, note: 'Tête' });
+
+    expect(await exportText('photos.csv')).toMatch(/^\ufeffFichier;Date;.*\r\n.*;Tête;;47,2;-1,55;.*\r\n$/);
+  });
+
+  it('keeps a formula and a 13-digit reference as quoted text', async () => {
+    await createPhoto({ note: '=1+1 [REF:3017620422003]' });
+
+    expect(await exportText('photos.csv')).toContain(',"\t=1+1 [REF:3017620422003]","\t3017620422003",');
+  });
+
+  it('escapes a field label that is a formula', async () => {
+    await createPhoto({ templateId: insertTemplate(services, { fields: [{ label: '+/- height' }] }).id });
+
+    expect(await exportText('photos.csv')).toContain(',"\t+/- height"\r\n');
+  });
+
+  it('gives fields with the same label separate columns', async () => {
+    for (const name of ['Pole', 'Chamber']) {
+      const templateId = insertTemplate(services, { name, fields: [{ id: 'remark', label: 'note' }] }).id;
+      await createPhoto({ templateId, templateInputs: { remark: name }, note: 'Free text' });
+    }
+
+    expect(await exportRecords('photos.csv')).toContainEqual(
+      expect.objectContaining({ Note: 'Free text', 'note (Pole)': 'Pole', 'note (Chamber)': '' }),
+    );
+  });
+
+  it('adds X and Y in the projected system of the mission', async () => {
+    const pointId = insertMission(services, { crs: 'EPSG:2154' }).points[0].id;
+    await createPhoto({ pointId, fix: { lat: 46.5, lon: 3 } });
+
+    expect(await exportRecords('photos.csv')).toMatchObject([{ X: '700000', Y: '6600000', Projection: 'EPSG:2154' }]);
+  });
+});
+
+describe('photos.geojson', () => {
+  const exportFeature = async () => JSON.parse(await exportText('photos.geojson')).features[0];
+
+  it('has the columns of photos.csv', async () => {
+    await createPhoto({ templateId: insertTemplate(services).id });
+
+    const [record] = await exportRecords('photos.csv');
+
+    expect(Object.keys((await exportFeature()).properties)).toEqual(Object.keys(record));
+  });
+
+  it('has typed, unescaped values and the longitude first', async () => {
+    await createPhoto({ fix: { lat: 47.2, lon: -1.55 }, note: '=1+1' });
+
+    expect(await exportFeature()).toMatchObject({
+      geometry: { type: 'Point', coordinates: [-1.55, 47.2] },
+      properties: { Note: '=1+1', Longitude: -1.55, Annotated: false },
+    });
+  });
+
+  it('gives a photo without a fix no geometry', async () => {
+    await createPhoto({ fix: null });
+
+    expect(await exportFeature()).toMatchObject({ geometry: null, properties: { Latitude: null } });
+  });
+});
+
+describe('photos.kml', () => {
+  it('links the image from a placemark at the position of the photo', async () => {
+    await createPhoto({ fix: { lat: 47.2, lon: -1.55 } });
+
+    const [{ geometry, properties }] = await exportPlacemarks();
+
+    expect(geometry.coordinates).toEqual([-1.55, 47.2]);
+    expect(properties.description.value).toContain('<img src="photos/photo_143205_2027-01-07.jpg"');
+  });
+
+  it('keeps markup in a note as text', async () => {
+    await createPhoto({ note: '<b>R&D</b> ]]> 🚧' });
+
+    const [{ properties }] = await exportPlacemarks();
+
+    expect(properties.Note).toBe('<b>R&D</b> ]]> 🚧');
+    expect(properties.description.value).toContain('&lt;b&gt;R&amp;D&lt;/b&gt; ]]&gt; 🚧');
+  });
+
+  it('stays well-formed with a control character in a note', async () => {
+    await createPhoto({ note: 'Pasted\u000btext' });
+
+    const text = await exportText('photos.kml');
+
+    expect(() => new SaxesParser().write(text).close()).not.toThrow();
+  });
+});
+
+describe('points.csv', () => {
+  it('lists every point with its visit and its imported attributes', async () => {
+    const visit = { visited: true, visitedAt: Date.parse('2027-01-07T14:21:00'), visitOutcome: 'inaccessible' };
+    const { points } = insertMission(services, {
+      points: [{ ...visit, visitComment: 'Locked gate', importedAttributes: { constructor: 'Acme' } }, {}],
+    });
+    await createPhoto({ pointId: points[0].id });
+
+    expect(await exportRecords('points.csv')).toMatchObject([
+      {
+        Name: 'P-001',
+        Visited: 'Yes',
+        'Visited at': '2027-01-07 14:21:00',
+        'Visit outcome': 'Inaccessible',
+        'Visit comment': 'Locked gate',
+        Photos: '1',
+        constructor: 'Acme',
+      },
+      { Name: 'P-002', Visited: 'No', 'Visit outcome': '', Photos: '0', constructor: '' },
+    ]);
+  });
+
+  it.each(['en', 'fr'])('imports back with the same names and positions in %s', async (language) => {
+    await i18n.changeLanguage(language);
+    const nameArbitrary = fc.oneof(
+      fc.constantFrom('0747699', '3017620422003', '=A1', '-12', 'Tête; "nord", 2', '3-12', '1,5'),
+      fc.string({ unit: 'grapheme' }).map((name) => name.trim() || 'P'),
+    );
+    const attributesArbitrary = fc.dictionary(
+      fc.constantFrom('Name', 'nom', 'latitude', 'LONGITUDE_WGS84', 'lat', 'lon', 'X', 'Y', 'Hauteur; m'),
+      fc.oneof(nameArbitrary, fc.constant('45.5')),
+      { noNullPrototype: true },
+    );
+    const pointArbitrary = fc
+      .tuple(nameArbitrary, coordinatesArbitrary, attributesArbitrary)
+      .map(([name, coordinates, importedAttributes]) => ({ name, ...coordinates, importedAttributes }));
+    const missionArbitrary = fc.record({
+      points: fc.array(pointArbitrary, { minLength: 1 }),
+      crs: fc.constantFrom(null, 'EPSG:2154'),
+    });
+
+    await fc.assert(
+      fc.asyncProperty(missionArbitrary, async (values) => {
+        const scope = { kind: 'mission', missionId: insertMission(services, values).mission.id };
+        const file = listTableFiles(services.database, scope, []).find(({ path }) => path === 'points.csv');
+
+        expect(await parseRouteContent(file.formatContent())).toMatchObject({
+          status: 'imported',
+          points: values.points.map(({ name, lat, lon }) => ({ name, lat, lon })),
+        });
+      }),
+    );
+  });
+});

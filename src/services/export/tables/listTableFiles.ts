@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+import { missionPoints } from '@/services/database/schema';
+import type { ArchivedPhoto, ExportScope } from '@/types/export.types';
+import type { Database } from '@/types/storage.types';
+import { countPhotosByPoint, listExportMissions } from '../exportQueries';
+import { formatCsv } from '../formats/formatCsv';
+import { formatGeoJson } from '../formats/formatGeoJson';
+import { formatKml } from '../formats/formatKml';
+import { buildPhotoColumns } from './buildPhotoColumns';
+import { buildPointColumns } from './buildPointColumns';
+
+interface TableFile {
+  path: string;
+  /** Deferred, so that only one file's text is in memory at a time. */
+  formatContent: () => string;
+}
+
+export const listTableFiles = (database: Database, scope: ExportScope, photoRows: ArchivedPhoto[]): TableFile[] => {
+  const missions = listExportMissions(database, scope);
+  const points = missions.flatMap(({ id }) =>
+    database.select().from(missionPoints).where(eq(missionPoints.missionId, id)).orderBy(missionPoints.order).all(),
+  );
+  const photoColumns = buildPhotoColumns(photoRows, missions, points);
+  const pointColumns = buildPointColumns(missions, points, countPhotosByPoint(database));
+
+  return [
+    { path: 'photos.csv', formatContent: () => formatCsv(photoColumns, photoRows) },
+    { path: 'photos.geojson', formatContent: () => formatGeoJson(photoColumns, photoRows) },
+    { path: 'photos.kml', formatContent: () => formatKml(photoColumns, photoRows) },
+    { path: 'points.csv', formatContent: () => formatCsv(pointColumns, points) },
+  ];
+};

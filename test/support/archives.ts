@@ -1,0 +1,29 @@
+import JSZip from 'jszip';
+import Papa from 'papaparse';
+import { createExportArchive } from '@/services/export/createExportArchive';
+import { createSavedPhoto } from './records';
+
+export const createTaskControl = () => ({ signal: new AbortController().signal, onProgress: () => {} });
+
+/** Saves a photo taken at `localDateTime` (`YYYY-MM-DD HH:mm:ss`, UTC+1). Takes the options of `createSavedPhoto`. */
+export const createPhotoAt = (services, localDateTime, options = {}) =>
+  createSavedPhoto(services, {
+    ...options,
+    recordValues: { createdAt: Date.parse(`${localDateTime.replace(' ', 'T')}+01:00`), utcOffsetMinutes: 60 },
+  });
+
+/** Returns each entry's content by path. JSZip is an independent reader, and verifies every CRC-32. */
+export const readArchiveEntries = async (bytes) => {
+  const { files } = await JSZip.loadAsync(Buffer.from(bytes), { checkCRC32: true });
+  const entries = {};
+  for (const [path, file] of Object.entries(files)) entries[path] = await file.async('nodebuffer');
+  return entries;
+};
+
+export const exportEntries = async (services, { scope = { kind: 'library' }, includesOriginals = false } = {}) => {
+  const { path } = await createExportArchive(services, { scope, includesOriginals }, createTaskControl());
+  return readArchiveEntries(await services.fileStorage.readFile(path));
+};
+
+export const parseCsvRecords = (content, delimiter = ',') =>
+  Papa.parse(content.toString(), { header: true, delimiter, skipEmptyLines: true }).data;

@@ -1,4 +1,6 @@
-export type TemplateFieldType = 'text' | 'number' | 'choice' | 'bool';
+export const TEMPLATE_FIELD_TYPES = ['text', 'number', 'choice', 'bool'] as const;
+
+export type TemplateFieldType = (typeof TEMPLATE_FIELD_TYPES)[number];
 
 export interface TemplateField {
   id: string;
@@ -14,6 +16,13 @@ export interface TemplateDefinition {
   fields: TemplateField[];
   /** Names of the photos to take at each point, in order. Empty for single photos. */
   photoSteps: string[];
+}
+
+export type TemplateFieldContent = Omit<TemplateField, 'id'>;
+
+/** A template without the ids that one phone gives it: the content of a template file or of a starter. */
+export interface TemplateContent extends Omit<TemplateDefinition, 'fields'> {
+  fields: TemplateFieldContent[];
 }
 
 export interface Template extends TemplateDefinition {

@@ -2,8 +2,10 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { useSelectedTemplate } from '@/hooks/templates/useSelectedTemplate';
+import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
 import { formatTemplateSummary } from '@/services/templates/formatTemplateSummary';
 import type { Template } from '@/types/template.types';
+import { StarterList } from './StarterList';
 import { TemplateOption } from './TemplateOption';
 
 interface TemplateOptionListProps {
@@ -31,6 +33,7 @@ export const TemplateOptionList: FC<TemplateOptionListProps> = ({ templates, onS
           onPress={() => onSelect(template.id)}
         />
       ))}
+      {templates.length === 0 && <StarterList starters={buildStarterTemplates()} onAdd={onSelect} />}
     </ScrollContent>
   );
 };

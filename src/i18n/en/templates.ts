@@ -15,7 +15,6 @@ export const templates = {
   emptyTitle: 'No templates yet',
   emptyMessage:
     'A template lists the photos to take and the values to record. Start with one of these, or make your own.',
-  added: '“{{name}}” added',
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'Photos already taken with it keep their values.',
   deletedLabel: 'template deleted',
@@ -38,13 +37,13 @@ export const templates = {
     required: 'Required',
     addField: 'Add a field',
     removeField: 'Remove this field',
-    choices: 'Choices',
-    choice: 'Choice {{position}}',
-    addChoice: 'Add a choice',
-    photoSteps: 'Photo steps',
-    photoStepsHint: 'Name the photos to take in a row at each point. With no steps, the note opens after each photo.',
-    photoStep: 'Step {{position}}',
-    addPhotoStep: 'Add a step',
+    choices: { title: 'Choices', item: 'Choice {{position}}', add: 'Add a choice' },
+    photoSteps: {
+      title: 'Photo steps',
+      item: 'Step {{position}}',
+      add: 'Add a step',
+      hint: 'Name the photos to take in a row at each point. With no steps, the note opens after each photo.',
+    },
     moveUp: 'Move up: {{name}}',
     moveDown: 'Move down: {{name}}',
     remove: 'Remove: {{name}}',
@@ -62,7 +61,7 @@ export const templates = {
   },
   file: {
     import: 'Import',
-    importFile: 'Import a template',
+    added: '“{{name}}” added',
     alreadyPresent: 'You already have this template: “{{name}}”',
     conflictTitle: '“{{name}}” already exists',
     conflictMessage:
@@ -76,6 +75,8 @@ export const templates = {
     invalid: 'This template has a missing, repeated or invalid value ({{path}}). Ask for it to be shared again.',
   },
   starters: {
+    title: 'Ready-made templates',
+    add: 'Add “{{name}}”',
     condition: { label: 'Condition', good: 'Good', worn: 'Worn', damaged: 'Damaged' },
     pole: {
       name: 'Pole survey',
@@ -102,7 +103,7 @@ export const templates = {
       footway: 'Footway',
       road: 'Road',
       verge: 'Verge',
-      freeDucts: 'Free ducts',
+      depth: 'Depth (m)',
       flooded: 'Flooded',
     },
   },

@@ -16,7 +16,6 @@ export const templates: typeof english.templates = {
   actionsFor: 'Actions pour {{name}}',
   emptyTitle: 'Aucun modèle',
   emptyMessage: 'Un modèle liste les photos à prendre et les valeurs à relever. Partez d’un exemple ou créez le vôtre.',
-  added: 'Modèle « {{name}} » ajouté',
   deleteTitle: 'Supprimer « {{name}} » ?',
   deleteMessage: 'Les photos déjà prises avec ce modèle conservent leurs valeurs.',
   deletedLabel: 'modèle supprimé',
@@ -39,14 +38,13 @@ export const templates: typeof english.templates = {
     required: 'Obligatoire',
     addField: 'Ajouter un champ',
     removeField: 'Retirer ce champ',
-    choices: 'Choix proposés',
-    choice: 'Choix {{position}}',
-    addChoice: 'Ajouter un choix',
-    photoSteps: 'Étapes photo',
-    photoStepsHint:
-      'Nommez les photos à prendre à la suite sur chaque point. Sans étape, la note s’ouvre après chaque photo.',
-    photoStep: 'Étape {{position}}',
-    addPhotoStep: 'Ajouter une étape',
+    choices: { title: 'Choix proposés', item: 'Choix {{position}}', add: 'Ajouter un choix' },
+    photoSteps: {
+      title: 'Étapes photo',
+      item: 'Étape {{position}}',
+      add: 'Ajouter une étape',
+      hint: 'Nommez les photos à prendre à la suite sur chaque point. Sans étape, la note s’ouvre après chaque photo.',
+    },
     moveUp: 'Monter : {{name}}',
     moveDown: 'Descendre : {{name}}',
     remove: 'Retirer : {{name}}',
@@ -65,7 +63,7 @@ export const templates: typeof english.templates = {
   },
   file: {
     import: 'Importer',
-    importFile: 'Importer un modèle',
+    added: 'Modèle « {{name}} » ajouté',
     alreadyPresent: 'Vous avez déjà ce modèle : « {{name}} »',
     conflictTitle: '« {{name}} » existe déjà',
     conflictMessage:
@@ -81,6 +79,8 @@ export const templates: typeof english.templates = {
     invalid: 'Ce modèle contient une valeur manquante, en double ou incorrecte ({{path}}). Demandez un nouvel envoi.',
   },
   starters: {
+    title: 'Modèles prêts à l’emploi',
+    add: 'Ajouter « {{name}} »',
     condition: { label: 'État', good: 'Bon', worn: 'Usé', damaged: 'Dégradé' },
     pole: {
       name: 'Relevé de poteau',
@@ -107,7 +107,7 @@ export const templates: typeof english.templates = {
       footway: 'Trottoir',
       road: 'Chaussée',
       verge: 'Accotement',
-      freeDucts: 'Fourreaux libres',
+      depth: 'Profondeur (m)',
       flooded: 'Inondée',
     },
   },

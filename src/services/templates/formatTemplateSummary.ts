@@ -1,8 +1,8 @@
 import { i18n } from '@/i18n/i18n';
-import type { TemplateDefinition } from '@/types/template.types';
+import type { TemplateContent } from '@/types/template.types';
 
 /** Returns "4 photos · 5 fields" in the current language. The photo count is omitted without photo steps. */
-export const formatTemplateSummary = ({ fields, photoSteps }: TemplateDefinition): string => {
+export const formatTemplateSummary = ({ fields, photoSteps }: TemplateContent): string => {
   const fieldCount = i18n.t('templates.fieldCount', { count: fields.length });
   if (photoSteps.length === 0) return fieldCount;
   return `${i18n.t('common.photoCount', { count: photoSteps.length })} · ${fieldCount}`;

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import type { TemplateField, TemplateInputs, TemplateValues } from '@/types/template.types';
+import { formatTemplateValue } from '@/i18n/localizedFormats';
+import type { TemplateField, TemplateInputs, TemplateValue, TemplateValues } from '@/types/template.types';
 
 export type TemplateInputError = 'required' | 'invalidNumber';
 
-const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+// A double holds 15 integer digits exactly. A stored value below 1e-6 is formatted with a negative exponent.
+const DECIMAL_PATTERN = /^[+-]?(\d{1,15}([.,]\d*)?|[.,]\d+)(e-\d+)?$/;
 
 const parseDecimal = (text: string): number | null =>
   DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : null;
@@ -34,10 +36,12 @@ export const parseTemplateInputs = (fields: TemplateField[], inputs: TemplateInp
   return values;
 };
 
+const formatInput = ({ type, choices }: TemplateField, value: TemplateValue): string | boolean => {
+  if (type === 'bool') return typeof value === 'boolean' ? value : '';
+  if (type === 'choice') return choices.find((choice) => choice === value) ?? '';
+  return typeof value === 'boolean' ? '' : formatTemplateValue(value);
+};
+
+/** `values` can predate an edit of the template. One that its field can no longer show becomes blank. */
 export const formatTemplateInputs = (fields: TemplateField[], values: TemplateValues): TemplateInputs =>
-  Object.fromEntries(
-    fields.map(({ id }) => {
-      const value = values[id] ?? '';
-      return [id, typeof value === 'number' ? String(value) : value];
-    }),
-  );
+  Object.fromEntries(fields.map((field) => [field.id, formatInput(field, values[field.id] ?? '')]));

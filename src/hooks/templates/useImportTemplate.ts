@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { importTemplate, type ConflictResolver } from '@/services/templates/importTemplate';
+import { readTemplateFile } from '@/services/templates/templateFile';
+
+/** Returns the action that picks a template file and imports it. */
+export const useImportTemplate = (): (() => void) => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { runAction, requestChoice, showToast } = useFeedback();
+
+  const resolveConflict: ConflictResolver = ({ name }) =>
+    requestChoice({
+      title: t('templates.file.conflictTitle', { name }),
+      message: t('templates.file.conflictMessage'),
+      choices: [
+        { label: t('templates.file.keepBoth'), value: 'keepBoth', variant: 'primary' },
+        { label: t('templates.file.replace'), value: 'replace', variant: 'danger' },
+      ],
+    });
+
+  return () =>
+    runAction(async () => {
+      const file = await services.pickFile();
+      if (!file) return;
+      const { status, name } = await importTemplate(services, await readTemplateFile(file), resolveConflict);
+      showToast({ message: t(`templates.file.${status}`, { name }) });
+    });
+};

@@ -1,7 +1,7 @@
 import type { ExternalDirectory, ExternalFile, ExternalListing } from '@/types/externalStorage.types';
 import type { FileStorage } from '@/types/storage.types';
 
-export const DRIVE_NAME = 'USB';
+const DRIVE_NAME = 'USB';
 
 const getBaseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 

@@ -1,4 +1,4 @@
-import { Directory, type File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import type { ExternalDirectory, ExternalFile, ExternalListing, ExternalStorage } from '@/types/externalStorage.types';
 import { createParentDirectory, resolveFile } from './deviceFileStorage';
 
@@ -14,26 +14,27 @@ const isPickerCancellation = (error: unknown): boolean => {
 const getEntryName = (entry: Directory | File): string =>
   entry.uri.startsWith('content:') ? entry.name.replace(/^[^:]*:(?=.)|:$/, '') : entry.name;
 
-const sumFileSizes = (files: (Directory | File)[]): number => files.reduce((sum, file) => sum + (file.size ?? 0), 0);
+const findCompleteCopy = (source: File, candidates: File[]): File => {
+  const copy = candidates.find((candidate) => candidate.name.includes(source.name)) ?? candidates[0];
+  if (copy?.size === source.size) return copy;
+  throw new Error(`Incomplete copy: name=${source.name}, expectedBytes=${source.size}, copiedBytes=${copy?.size}`);
+};
 
 const copyFiles = async (sources: File[], directory: Directory): Promise<string[]> => {
-  // `copy` does not return the copy, and a provider may rename it, so copies are identified by their new URIs.
+  // `copy` does not return the copy, and a provider may append an extension to its name or expose only an opaque id.
   const existingUris = new Set(directory.list().map((entry) => entry.uri));
-  const listCopies = (): (Directory | File)[] =>
-    directory.list().filter((entry) => !(entry instanceof Directory) && !existingUris.has(entry.uri));
+  const listNewFiles = (): File[] =>
+    directory.list().filter((entry): entry is File => entry instanceof File && !existingUris.has(entry.uri));
 
   try {
     // The target is the directory, because Android cannot copy to the content URI of a file.
     for (const source of sources) await source.copy(directory);
-    const copies = listCopies();
-    const expectedBytes = sumFileSizes(sources);
-    const copiedBytes = sumFileSizes(copies);
-    if (copiedBytes !== expectedBytes) {
-      throw new Error(`Truncated copy: expectedBytes=${expectedBytes}, copiedBytes=${copiedBytes}`);
-    }
-    return copies.map(getEntryName);
+    const newFiles = listNewFiles();
+    return sources.map((source) => getEntryName(findCompleteCopy(source, newFiles)));
   } catch (error) {
-    listCopies().forEach((copy) => copy.delete());
+    // The name check protects a file that another app has written meanwhile.
+    const copies = listNewFiles().filter((file) => sources.some((source) => file.name.includes(source.name)));
+    copies.forEach((copy) => copy.delete());
     throw error;
   }
 };

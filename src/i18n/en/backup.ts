@@ -1,4 +1,97 @@
-// SKELETON
 export const backup = {
   title: 'Backup',
+  backUp: 'Back up now',
+  backUpHint:
+    'Choose a folder on a USB drive or an SD card, and keep Jalon open. Next time, choose the same folder: only what changed is copied.',
+  restore: 'Restore a backup',
+  restoreHint: 'Adds the photos, missions and templates that this phone doesn’t have. Nothing is replaced or deleted.',
+  status: {
+    none: 'No backup yet',
+    lastBackup: 'Last backup: {{time}}',
+    newPhotos_one: '{{count}} photo to back up',
+    newPhotos_other: '{{count}} photos to back up',
+    noNewPhotos: 'No photos taken since',
+  },
+  progress: {
+    backingUp: 'Backing up',
+    searching: 'Looking for backups',
+    checking: 'Checking the backup',
+    restoring: 'Restoring',
+  },
+  backupResult: {
+    title: 'Backup complete',
+    partialTitle: 'Backed up, with missing files',
+    content_one: 'The backup holds {{count}} photo, with your missions, templates and settings.',
+    content_other: 'The backup holds {{count}} photos, with your missions, templates and settings.',
+    copiedSize: 'Copied this time: {{size}}.',
+    ejectAdvice: 'If your phone offers to eject the drive, do so before you unplug it.',
+  },
+  choice: {
+    title: 'Which backup?',
+    message: 'This folder holds backups from several phones or installations of Jalon.',
+    thisPhone: 'This phone',
+    damaged: 'Damaged',
+    incomplete: 'Never finished',
+    newerFormat: 'Needs a newer Jalon',
+  },
+  plan: {
+    title: 'Restore this backup?',
+    confirm: 'Restore',
+    emptyTitle: 'Nothing to restore',
+    fallback:
+      'The latest backup is damaged ({{fileName}}). This is an earlier one, so it doesn’t have the most recent work.',
+    additions: 'This backup ({{time}}) adds:',
+    noAdditions: 'This backup ({{time}}) has nothing to add to this phone.',
+    mergeRule: 'It needs {{size}}. Photos deleted since the backup come back. Nothing on this phone is replaced.',
+    trashed_one: '{{count}} of these photos goes back to the trash. Take it out to keep it.',
+    trashed_other: '{{count}} of these photos go back to the trash. Take them out to keep them.',
+    locallyTrashed_one: '{{count}} photo of this backup is in this phone’s trash. Restore it from there.',
+    locallyTrashed_other: '{{count}} photos of this backup are in this phone’s trash. Restore them from there.',
+  },
+  additions: {
+    photos_one: '{{count}} photo',
+    photos_other: '{{count}} photos',
+    files_one: '{{count}} lost file of a photo on this phone',
+    files_other: '{{count}} lost files of photos on this phone',
+    missions_one: '{{count}} mission',
+    missions_other: '{{count}} missions',
+    points_one: '{{count}} point of a mission on this phone',
+    points_other: '{{count}} points of missions on this phone',
+    templates_one: '{{count}} template',
+    templates_other: '{{count}} templates',
+    settings_one: '{{count}} setting',
+    settings_other: '{{count}} settings',
+  },
+  restoreResult: {
+    title: 'Restore complete',
+    partialTitle: 'Restored, with missing files',
+    photos_one: '{{count}} photo was added.',
+    photos_other: '{{count}} photos were added.',
+    complete: 'You can unplug the drive. The backup stays on it.',
+    partial: 'Everything else was restored. If you have another copy of the backup, restore it to add what is missing.',
+  },
+  damagedFiles: {
+    onPhone_one: '{{count}} file is missing or damaged, and was not copied:',
+    onPhone_other: '{{count}} files are missing or damaged, and were not copied:',
+    inBackup_one: '{{count}} file is missing or damaged in the backup:',
+    inBackup_other: '{{count}} files are missing or damaged in the backup:',
+    item: '{{fileName}} of photo {{photo}}',
+    more_one: 'and {{count}} more',
+    more_other: 'and {{count}} more',
+  },
+  errors: {
+    writeFailed:
+      'The backup couldn’t be written. Check that the drive is connected, unlocked and not full, then try again. Earlier backups are intact.',
+    readFailed:
+      'The backup couldn’t be read. Check that the drive is connected, then restore again: it continues where it stopped.',
+    unverified: 'The new backup couldn’t be read back, so it can’t be trusted. Back up to another drive.',
+    unsupportedLocation:
+      'This location doesn’t keep file names, so the backup couldn’t be restored from it. Choose a folder on a USB drive or an SD card.',
+    otherInstallation: 'This folder is another phone’s backup. Choose the folder that contains it.',
+    notFound:
+      'There is no Jalon backup in this folder. On the USB drive or SD card, choose the folder whose name starts with “Jalon-backup”.',
+    incomplete: 'This backup was interrupted before it finished. Back up again from the phone that made it.',
+    damaged: 'This backup is damaged and can’t be restored. Nothing was changed on this phone. Try another copy.',
+    newerFormat: 'This backup was made by a newer version of Jalon. Update Jalon on this phone, then try again.',
+  },
 };

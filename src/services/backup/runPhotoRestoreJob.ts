@@ -1,0 +1,112 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, eq } from 'drizzle-orm';
+import type { Services } from '@/services/createServices';
+import { photos, voiceNotes } from '@/services/database/schema';
+import { applyDraft } from '@/services/drafts/applyDraft';
+import { getPhotoDirectory } from '@/services/photos/photoFiles';
+import { readSettings } from '@/services/settings/storedSettings';
+import { assertFreeSpace } from '@/services/storage/freeSpace';
+import type { PhotoRestoreJob, PhotoRows, RestorableFile, RestoreResult } from '@/types/backup.types';
+import type { Photo } from '@/types/photo.types';
+import type { Database, FileStorage } from '@/types/storage.types';
+import { includesImage, includesPath } from './photoPaths';
+
+const MIN_REMAINING_TRASH_DAYS = 3;
+
+/** Resolves to false if this file alone is unreadable. Rejects if the phone is full or the drive is disconnected. */
+const stageFile = async (
+  fileStorage: FileStorage,
+  { source, fileName, sizeBytes }: RestorableFile,
+  stagingDirectory: string,
+): Promise<boolean> => {
+  const stagingPath = `${stagingDirectory}/${fileName}`;
+  const [copy] = await Promise.allSettled([source.copyToStorage(stagingPath)]);
+  if (copy.status === 'fulfilled' && fileStorage.getFileSize(stagingPath) === sizeBytes) return true;
+
+  fileStorage.deleteFile(stagingPath);
+  assertFreeSpace(fileStorage, sizeBytes);
+  if (source.getSize() !== sizeBytes) throw new Error(`Source is no longer available: fileName=${fileName}`);
+  return false;
+};
+
+const isPurgeImminent = (database: Database, { trashedAt }: Photo): boolean =>
+  trashedAt !== null &&
+  (Date.now() - trashedAt) / millisecondsInDay > readSettings(database).retentionDays - MIN_REMAINING_TRASH_DAYS;
+
+const buildRestoredRow = (database: Database, photo: Photo, files: RestorableFile[]): Photo => {
+  const hasRenderFiles = includesPath(files, photo.stampedPath) && includesPath(files, photo.thumbnailPath);
+  const needsRender = !hasRenderFiles && includesPath(files, photo.originalPath);
+  return {
+    ...photo,
+    renderedRevision: needsRender ? 0 : photo.renderedRevision,
+    trashedAt: isPurgeImminent(database, photo) ? Date.now() : photo.trashedAt,
+  };
+};
+
+const insertPhotoRows = (transaction: Database, { photo, voiceNote, draft }: PhotoRows): void => {
+  // The render queue may not have removed the row of a deleted photo yet.
+  transaction
+    .delete(photos)
+    .where(and(eq(photos.id, photo.id), eq(photos.status, 'deleted')))
+    .run();
+  transaction.insert(photos).values(photo).run();
+  if (voiceNote) transaction.insert(voiceNotes).values(voiceNote).run();
+  if (draft) applyDraft(transaction, { photo, draft });
+};
+
+/**
+ * Commits the rows before it moves the directory. After a process kill between the two, the next restore adds the
+ * files. In the opposite order, start-up recovery would insert a row without its note, which no restore overwrites.
+ */
+const addStagedPhoto = async (
+  { database, fileStorage }: Services,
+  rows: PhotoRows,
+  stagingDirectory: string,
+): Promise<void> => {
+  const photoDirectory = getPhotoDirectory(rows.photo.id);
+  database.transaction((transaction) => insertPhotoRows(transaction, rows));
+  try {
+    fileStorage.deleteDirectory(photoDirectory);
+    await fileStorage.moveDirectory(stagingDirectory, photoDirectory);
+  } catch (error) {
+    database.update(photos).set({ status: 'deleted' }).where(eq(photos.id, rows.photo.id)).run();
+    throw error;
+  }
+};
+
+const repairPhotoFiles = async (fileStorage: FileStorage, photoId: string, stagingDirectory: string): Promise<void> => {
+  for (const fileName of fileStorage.listDirectory(stagingDirectory)) {
+    const targetPath = `${getPhotoDirectory(photoId)}/${fileName}`;
+    fileStorage.deleteFile(targetPath);
+    await fileStorage.moveFile(`${stagingDirectory}/${fileName}`, targetPath);
+  }
+};
+
+/** Copies the job's files to a staging directory, so that `photos/` only ever receives complete files. */
+export const runPhotoRestoreJob = async (
+  services: Services,
+  { rows, isNewPhoto, files }: PhotoRestoreJob,
+): Promise<RestoreResult> => {
+  const { database, fileStorage, temporaryFiles } = services;
+  const { photo } = rows;
+  const stagingDirectory = temporaryFiles.createStagingPath();
+  const stagedFiles: RestorableFile[] = [];
+  const result: RestoreResult = { photoCount: 0, damagedFiles: [] };
+
+  try {
+    for (const file of files) {
+      if (await stageFile(fileStorage, file, stagingDirectory)) stagedFiles.push(file);
+      else result.damagedFiles.push({ photo, fileName: file.fileName });
+    }
+    if (!isNewPhoto) {
+      await repairPhotoFiles(fileStorage, photo.id, stagingDirectory);
+    } else if (includesImage(stagedFiles, photo)) {
+      const restoredRows = { ...rows, photo: buildRestoredRow(database, photo, stagedFiles) };
+      await addStagedPhoto(services, restoredRows, stagingDirectory);
+      result.photoCount = 1;
+    }
+    return result;
+  } finally {
+    fileStorage.deleteDirectory(stagingDirectory);
+  }
+};

@@ -1,4 +1,12 @@
-// SKELETON
 export const annotation = {
   title: 'Annotate',
+  canvas: 'Photo to draw on',
+  color: 'Pen colour',
+  colors: { red: 'Red', yellow: 'Yellow', white: 'White' },
+  width: 'Pen width',
+  widths: { thin: 'Thin', medium: 'Medium', thick: 'Thick' },
+  undo: 'Undo',
+  clear: 'Clear',
+  unsavedTitle: 'Save the drawing?',
+  keepDrawing: 'Keep drawing',
 };

@@ -1,0 +1,180 @@
+import fc from 'fast-check';
+import { createTestServices } from '@test/support/createTestServices';
+import { inspectImage } from '@test/support/images';
+import { captureDraftPhoto, createSavedPhoto } from '@test/support/records';
+import { discardDrafts } from '@/services/drafts/closeDraft';
+import { autosaveForm, openDraft } from '@/services/drafts/editDraft';
+import { getPhoto } from '@/services/photos/photoQueries';
+import { writeSetting } from '@/services/settings/storedSettings';
+import { encodeJpeg, rasterizeImage } from '@/services/stamp/imageCodec';
+import { createStrokeRecorder } from './createStrokeRecorder';
+import { findPhotoToAnnotate, saveAnnotation } from './storedAnnotation';
+
+const PORTRAIT = { width: 750, height: 1000 };
+const LANDSCAPE = { width: 1000, height: 750 };
+const COLORS = { red: [255, 31, 31], yellow: [255, 230, 0], white: [255, 255, 255], grey: [128, 128, 128] };
+const JPEG_TOLERANCE = 30;
+// An APP1 segment with one tag, Orientation 6: the viewer rotates the pixels 90° clockwise.
+const ROTATION_SEGMENT = Buffer.from('ffe100224578696600004d4d002a00000008000101120003000000010006000000000000', 'hex');
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+const buildLine = (y, penValues = {}) => ({
+  color: 'red',
+  width: 'thick',
+  points: [
+    [0.1, y],
+    [0.4, y],
+  ],
+  ...penValues,
+});
+
+const createGreyJpeg = (size) => {
+  const { skia } = services.graphics;
+  return encodeJpeg(
+    skia,
+    rasterizeImage(skia, size, (canvas) => canvas.clear(skia.Skia.Color('#808080'))),
+    90,
+  );
+};
+
+const renderAnnotatedImage = async (strokes, image = createGreyJpeg(PORTRAIT)) => {
+  const { id } = await createSavedPhoto(services, { image });
+  saveAnnotation(services, id, strokes);
+  const photo = await services.renderQueue.ensureRendered(id);
+  const output = inspectImage(services.graphics.skia, await services.fileStorage.readFile(photo.stampedPath));
+  const readColorName = (x, y) =>
+    Object.keys(COLORS).find((name) =>
+      output.readPixel(x, y).every((channel, index) => Math.abs(channel - COLORS[name][index]) < JPEG_TOLERANCE),
+    );
+  return { ...output, photo, readColorName };
+};
+
+describe('strokes in the stamped JPEG', () => {
+  it.each([
+    ['portrait', () => createGreyJpeg(PORTRAIT), PORTRAIT],
+    ['landscape', () => createGreyJpeg(LANDSCAPE), LANDSCAPE],
+    [
+      'EXIF-rotated',
+      () => new Uint8Array([0xff, 0xd8, ...ROTATION_SEGMENT, ...createGreyJpeg(LANDSCAPE).subarray(2)]),
+      PORTRAIT,
+    ],
+  ])('cover only the drawn line: %s photo', async (_name, createImage, expectedSize) => {
+    const { readColorName, width, height } = await renderAnnotatedImage([buildLine(0.2)], createImage());
+
+    expect({ width, height }).toEqual(expectedSize);
+    expect([0.08, 0.1, 0.4, 0.42].map((x) => readColorName(x, 0.2))).toEqual(['grey', 'red', 'red', 'grey']);
+    expect([0.18, 0.2, 0.22].map((y) => readColorName(0.25, y))).toEqual(['grey', 'red', 'grey']);
+  });
+
+  it('have the colour of their pen', async () => {
+    const strokes = ['red', 'yellow', 'white'].map((color, index) => buildLine(0.1 * (index + 1), { color }));
+
+    const { readColorName } = await renderAnnotatedImage(strokes);
+
+    expect([0.1, 0.2, 0.3].map((y) => readColorName(0.25, y))).toEqual(['red', 'yellow', 'white']);
+  });
+
+  it.each([
+    ['thin', 4],
+    ['medium', 8],
+    ['thick', 16],
+  ])('drawn with the %s pen are %d px wide on a 1000 px photo', async (width, expectedRowCount) => {
+    const { readColorName, height } = await renderAnnotatedImage([buildLine(0.2, { color: 'white', width })]);
+
+    const column = Array.from({ length: height / 2 }, (_, rowIndex) => readColorName(0.25, (rowIndex + 0.5) / height));
+
+    expect(column.filter((name) => name === 'white')).toHaveLength(expectedRowCount);
+  });
+
+  it('show a single point as a dot', async () => {
+    const { readColorName } = await renderAnnotatedImage([{ color: 'red', width: 'thick', points: [[0.5, 0.5]] }]);
+
+    expect([0.48, 0.5, 0.52].map((x) => readColorName(x, 0.5))).toEqual(['grey', 'red', 'grey']);
+  });
+
+  it('lie under the band', async () => {
+    const { readPixel } = await renderAnnotatedImage([buildLine(0.995, { color: 'white' })]);
+
+    expect(readPixel(0.25, 0.995)[0]).toBeGreaterThan(readPixel(0.75, 0.995)[0] + JPEG_TOLERANCE);
+    expect(readPixel(0.25, 0.995)[0]).toBeLessThan(COLORS.grey[0]);
+  });
+
+  it('leave the original untouched', async () => {
+    const { photo } = await renderAnnotatedImage([buildLine(0.2)]);
+
+    expect(await services.fileStorage.readFile(photo.originalPath)).toEqual(createGreyJpeg(PORTRAIT));
+  });
+});
+
+describe('saveAnnotation', () => {
+  it('loses the strokes of a discarded edit', async () => {
+    const { id } = await createSavedPhoto(services);
+    openDraft(services, id);
+
+    saveAnnotation(services, id, [buildLine(0.2)]);
+    discardDrafts(services, { notes: { [id]: '' }, templateInputs: {} });
+
+    expect(getPhoto(services.database, id).annotationStrokes).toBeNull();
+  });
+
+  it('stores null for a cleared annotation', async () => {
+    const { id } = await createSavedPhoto(services);
+    saveAnnotation(services, id, [buildLine(0.2)]);
+
+    saveAnnotation(services, id, []);
+
+    expect(getPhoto(services.database, id).annotationStrokes).toBeNull();
+  });
+});
+
+describe('findPhotoToAnnotate', () => {
+  it('returns the note and strokes of the draft', async () => {
+    const { id } = await captureDraftPhoto(services);
+    autosaveForm(services.database, { notes: { [id]: 'Pole 12' }, templateInputs: {} });
+    saveAnnotation(services, id, [buildLine(0.2)]);
+
+    const photo = findPhotoToAnnotate(services.database, id);
+
+    expect(photo).toMatchObject({ note: 'Pole 12', annotationStrokes: [buildLine(0.2)] });
+  });
+
+  it('returns the stamp position that saving will apply', async () => {
+    const { id } = await createSavedPhoto(services);
+
+    writeSetting(services.database, 'stampPosition', 'top');
+
+    expect(findPhotoToAnnotate(services.database, id).stampOptions.stampPosition).toBe('top');
+  });
+});
+
+describe('createStrokeRecorder', () => {
+  const recordPoints = (touches, size) => {
+    const recorder = createStrokeRecorder();
+    touches.forEach((touch) => recorder.addTouch(touch, size, { color: 'red', width: 'thin' }));
+    return recorder.finishStroke().points;
+  };
+
+  it('stores a touch to within half a pixel of a 4000 px photo', () => {
+    const fractions = fc.double({ min: -0.5, max: 1.5, noNaN: true });
+    const extents = fc.integer({ min: 100, max: 1400 });
+
+    fc.assert(
+      fc.property(fractions, fractions, extents, extents, (x, y, width, height) => {
+        const [point] = recordPoints([{ x: x * width, y: y * height }], { width, height });
+
+        expect(Math.hypot(point[0] - x, point[1] - y) * 4000).toBeLessThan(0.5);
+      }),
+    );
+  });
+
+  it('ignores a touch within 2 dp of the last point', () => {
+    const touches = [100, 101].map((x) => ({ x, y: 100 }));
+
+    expect(recordPoints(touches, PORTRAIT)).toHaveLength(1);
+  });
+});

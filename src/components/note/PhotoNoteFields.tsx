@@ -1,18 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { useImperativeHandle, type FC, type Ref } from 'react';
-import { useController } from 'react-hook-form';
+import { useImperativeHandle, useState, type FC, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LiveTranscript } from '@/components/dictation/LiveTranscript';
 import { StampedImage } from '@/components/photo/StampedImage';
+import { ScannerModal } from '@/components/scanner/ScannerModal';
 import { Button } from '@/components/shared/Button';
 import { Section } from '@/components/shared/Section';
 import { TextField } from '@/components/shared/TextField';
+import { VoiceNoteField } from '@/components/voice/VoiceNoteField';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useDictation } from '@/hooks/dictation/useDictation';
+import { useNoteText } from '@/hooks/note/useNoteText';
+import { useAudioSession } from '@/hooks/voice/useAudioSession';
+import { useMicrophoneAccess } from '@/hooks/voice/useMicrophoneAccess';
 import { MAX_NOTE_LENGTH } from '@/services/drafts/editDraft';
 import { radii, spacing } from '@/theme/dimensions';
-import type { DraftEntry, NoteFormValues } from '@/types/photo.types';
+import type { DraftEntry } from '@/types/photo.types';
 
 export interface PhotoNoteHandle {
-  /** Stops a recording or a dictation, and resolves once its result is in the draft or the form. */
+  /**
+   * Stops a recording or a dictation, and resolves once its result is in the draft or the form.
+   * If that fails, the cause is shown and this rejects with `CancellationError`.
+   */
   finishPendingInput: () => Promise<void>;
 }
 
@@ -25,10 +35,21 @@ interface PhotoNoteFieldsProps {
 export const PhotoNoteFields: FC<PhotoNoteFieldsProps> = ({ entry: { photo, draft }, ref }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { value: note, onChange } = useController<NoteFormValues, `notes.${string}`>({
-    name: `notes.${photo.id}`,
-  }).field;
-  useImperativeHandle(ref, () => ({ finishPendingInput: () => Promise.resolve() }));
+  const { runAction } = useFeedback();
+  const { note, setNote, setCursorIndex, insertScanReference, insertTranscript } = useNoteText(photo.id);
+  const audioSession = useAudioSession();
+  const microphone = useMicrophoneAccess();
+  const { partialTranscript, startDictation } = useDictation(audioSession, microphone, insertTranscript);
+  const [isScannerOpen, setIsScannerOpen] = useState(false);
+  const isDictating = audioSession.activity === 'dictation';
+  useImperativeHandle(ref, () => ({ finishPendingInput: audioSession.finishActivity }));
+
+  const runAfterAudio = (action: () => void): void => runAction(() => audioSession.finishActivity().then(action));
+
+  const handleScan = (value: string): void => {
+    setIsScannerOpen(false);
+    runAction(() => insertScanReference(value));
+  };
 
   return (
     <>
@@ -41,13 +62,29 @@ export const PhotoNoteFields: FC<PhotoNoteFieldsProps> = ({ entry: { photo, draf
         <View style={styles.tools}>
           <Button
             variant="secondary"
+            icon="qr-code-scanner"
+            label={t('scanner.title')}
+            style={styles.tool}
+            onPress={() => runAfterAudio(() => setIsScannerOpen(true))}
+          />
+          <Button
+            variant="secondary"
             icon="draw"
             label={t('photo.annotate')}
             style={styles.tool}
-            onPress={() => navigation.navigate('Annotation', { photoId: photo.id })}
+            onPress={() => runAfterAudio(() => navigation.navigate('Annotation', { photoId: photo.id }))}
+          />
+          <Button
+            variant={isDictating ? 'primary' : 'secondary'}
+            icon={isDictating ? 'stop' : 'record-voice-over'}
+            label={isDictating ? t('dictation.stop') : t('dictation.title')}
+            disabled={microphone.isDenied}
+            style={styles.tool}
+            onPress={isDictating ? audioSession.stopActivity : startDictation}
           />
         </View>
       </View>
+      {isDictating && <LiveTranscript transcript={partialTranscript} />}
       <Section title={t('note.label')} aside={`${note.length} / ${MAX_NOTE_LENGTH}`}>
         <TextField
           multiline
@@ -55,9 +92,12 @@ export const PhotoNoteFields: FC<PhotoNoteFieldsProps> = ({ entry: { photo, draf
           placeholder={t('note.placeholder')}
           maxLength={MAX_NOTE_LENGTH}
           value={note}
-          onChangeText={onChange}
+          onChangeText={setNote}
+          onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
         />
       </Section>
+      <VoiceNoteField draft={draft} audioSession={audioSession} microphone={microphone} />
+      {isScannerOpen && <ScannerModal onScan={handleScan} onClose={() => setIsScannerOpen(false)} />}
     </>
   );
 };

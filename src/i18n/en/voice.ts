@@ -1,4 +1,20 @@
-// SKELETON
 export const voice = {
   title: 'Voice note',
+  holdToRecord: 'Hold to record',
+  holdToReplace: 'Hold to replace',
+  tapHint: 'or tap for hands-free',
+  stopRecording: 'Stop recording',
+  releaseToStop: 'Release to stop',
+  tapToStop: 'Tap to stop',
+  level: 'Microphone level',
+  play: 'Play voice note',
+  pause: 'Pause voice note',
+  delete: 'Delete voice note',
+  deleted: 'Voice note deleted',
+  replaced: 'Previous voice note replaced',
+  undo: 'Undo',
+  tooShort: 'Too short to keep. Hold the button while you speak, or tap to start and tap to stop.',
+  limitReached: 'Recording stopped at the {{minuteCount}}-minute limit. Your voice note is kept.',
+  microphoneDenied: 'Microphone off – allow it to record or dictate',
+  fileMissing: 'The audio file of this voice note is missing from this phone. Record it again if you can.',
 };

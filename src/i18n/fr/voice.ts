@@ -1,6 +1,22 @@
-// SKELETON
 import type * as english from '../en/voice';
 
 export const voice: typeof english.voice = {
   title: 'Note vocale',
+  holdToRecord: 'Maintenir pour parler',
+  holdToReplace: 'Maintenir pour remplacer',
+  tapHint: 'ou appui bref en mains libres',
+  stopRecording: 'Arrêter l’enregistrement',
+  releaseToStop: 'Relâcher pour arrêter',
+  tapToStop: 'Toucher pour arrêter',
+  level: 'Niveau du micro',
+  play: 'Écouter la note vocale',
+  pause: 'Mettre la note vocale en pause',
+  delete: 'Supprimer la note vocale',
+  deleted: 'Note vocale supprimée',
+  replaced: 'Note vocale précédente remplacée',
+  undo: 'Restaurer',
+  tooShort: 'Enregistrement trop court. Maintenez le bouton en parlant, ou touchez-le pour démarrer puis arrêter.',
+  limitReached: 'Enregistrement arrêté à la limite de {{minuteCount}} minutes. Votre note vocale est conservée.',
+  microphoneDenied: 'Micro désactivé – autorisez-le pour enregistrer ou dicter',
+  fileMissing: 'Le fichier de cette note vocale est introuvable sur ce téléphone. Réenregistrez-la si possible.',
 };

@@ -1,0 +1,69 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { Banner } from '@/components/shared/Banner';
+import { Button } from '@/components/shared/Button';
+import { IconButton } from '@/components/shared/IconButton';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import type { AudioSession } from '@/hooks/voice/useAudioSession';
+import type { MicrophoneAccess } from '@/hooks/voice/useMicrophoneAccess';
+import { useVoiceNoteEditor } from '@/hooks/voice/useVoiceNoteEditor';
+import { spacing } from '@/theme/dimensions';
+import type { PhotoDraft } from '@/types/photo.types';
+import { RecordButton } from './RecordButton';
+import { VoicePlayer } from './VoicePlayer';
+
+interface VoiceNoteFieldProps {
+  draft: PhotoDraft;
+  audioSession: AudioSession;
+  microphone: MicrophoneAccess;
+}
+
+export const VoiceNoteField: FC<VoiceNoteFieldProps> = ({ draft, audioSession, microphone }) => {
+  const { t } = useTranslation();
+  const { openSystemSettings } = useServices();
+  const { runAction } = useFeedback();
+  const editor = useVoiceNoteEditor(draft, audioSession, microphone);
+  const { voiceNote } = draft;
+  const isRecording = audioSession.activity === 'recording';
+
+  return (
+    <View style={styles.field}>
+      {microphone.isDenied && (
+        <Banner
+          icon="mic-off"
+          message={t('voice.microphoneDenied')}
+          action={{ label: t('common.openSettings'), onPress: () => runAction(() => openSystemSettings('app')) }}
+        />
+      )}
+      <RecordButton
+        progress={isRecording ? editor.progress : null}
+        hasVoiceNote={voiceNote !== null}
+        disabled={microphone.isDenied}
+        onStart={editor.startRecording}
+        onStop={audioSession.stopActivity}
+      />
+      {voiceNote && !isRecording && (
+        <VoicePlayer key={voiceNote.id} voiceNote={voiceNote} audioSession={audioSession}>
+          <IconButton variant="outlined" icon="delete" label={t('voice.delete')} onPress={editor.deleteVoiceNote} />
+        </VoicePlayer>
+      )}
+      {editor.canUndo && !isRecording && (
+        <View style={styles.undoRow}>
+          <AppText role="alert" variant="caption" color="caption" style={styles.undoMessage}>
+            {voiceNote ? t('voice.replaced') : t('voice.deleted')}
+          </AppText>
+          <Button variant="secondary" icon="undo" label={t('voice.undo')} onPress={editor.undoChange} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  undoRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  undoMessage: { flex: 1 },
+});

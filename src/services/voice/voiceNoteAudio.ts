@@ -1,0 +1,44 @@
+import { v4 as createUuid } from 'uuid';
+import type { Services } from '@/services/createServices';
+import { updateDraft } from '@/services/drafts/editDraft';
+import { createRevisionPath } from '@/services/photos/photoFiles';
+import type { PlaybackOutcome, PlaybackRequest, RecordingRequest } from '@/types/audio.types';
+import type { VoiceNote } from '@/types/photo.types';
+import { UserFacingError } from '@/utils/errors';
+
+export const MAX_VOICE_DURATION_SEC = 120;
+
+/**
+ * Records into the draft of `photoId`, or resolves to null if the recording was too short to keep.
+ * The previous recording's file stays until the draft is closed.
+ */
+export const recordVoiceNote = async (
+  services: Services,
+  photoId: string,
+  request: Omit<RecordingRequest, 'maxDurationSec'>,
+): Promise<VoiceNote | null> => {
+  const recording = await services.audio.recordAudio({ ...request, maxDurationSec: MAX_VOICE_DURATION_SEC });
+  if (!recording) return null;
+
+  const voiceNote: VoiceNote = {
+    id: createUuid(),
+    photoId,
+    path: createRevisionPath(photoId, 'voice'),
+    durationSec: Math.round(recording.durationSec),
+    createdAt: Date.now(),
+  };
+  await services.fileStorage.importFile(recording.uri, voiceNote.path);
+  updateDraft(services, photoId, { voiceNote });
+  return voiceNote;
+};
+
+export const playVoiceNote = async (
+  { audio, fileStorage }: Services,
+  { path }: VoiceNote,
+  request: Omit<PlaybackRequest, 'uri'>,
+): Promise<PlaybackOutcome> => {
+  if (fileStorage.getFileSize(path) === null) {
+    throw new UserFacingError(`File not found: path=${path}`, 'voice.fileMissing');
+  }
+  return audio.playAudio({ ...request, uri: fileStorage.getUri(path) });
+};

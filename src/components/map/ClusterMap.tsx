@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
 import { useClusterSelection } from '@/hooks/map/useClusterSelection';
 import type { MapCamera } from '@/hooks/map/useMapCamera';
@@ -48,16 +48,21 @@ export const ClusterMap: FC<ClusterMapProps> = ({
 }) => {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const [selectedCluster, setSelectedCluster] = useClusterSelection();
   const layers = choices.markerLayers;
   const bounds = computeRegionBounds(region, size, OVERSCAN_DP);
   const clustersQuery = useListClustersQuery(isFocused ? { bounds, zoom: region.zoom, layers } : skipToken);
+  const clusters = clustersQuery.data ?? [];
+  const [selectedCluster, setSelectedCluster] = useClusterSelection(clusters);
   const bottom = hasTiles ? PROVIDER_LOGO_HEIGHT : spacing.md;
 
   const handleClusterPress = (cluster: MapCluster): void => {
     const expansionRegion = computeExpansionRegion(cluster, region.zoom, size);
     if (expansionRegion) camera.setRegion(expansionRegion);
     setSelectedCluster(expansionRegion ? null : cluster);
+  };
+
+  const handleOverlayLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    if (selectedCluster) camera.revealPosition(selectedCluster, nativeEvent.layout.height + bottom);
   };
 
   const buildMarker = (cluster: MapCluster): MapMarker => {
@@ -79,13 +84,13 @@ export const ClusterMap: FC<ClusterMapProps> = ({
         regionSource={camera.regionSource}
         baseLayer={choices.baseLayer}
         hasTiles={hasTiles}
-        markers={clustersQuery.data?.map(buildMarker) ?? []}
+        markers={clusters.map(buildMarker)}
         renderOwnPosition={(Marker) => <OwnPositionMarker Marker={Marker} />}
         onRegionChange={camera.setRegion}
         onBackgroundPress={() => setSelectedCluster(null)}
         onTileStatusChange={onTileStatusChange}
       />
-      <View style={[styles.overlay, { bottom }]}>
+      <View key={selectedCluster?.id} style={[styles.overlay, { bottom }]} onLayout={handleOverlayLayout}>
         <ScaleBar region={region} />
         {clustersQuery.isError && (
           <Banner
@@ -96,10 +101,8 @@ export const ClusterMap: FC<ClusterMapProps> = ({
         )}
         {selectedCluster ? (
           <ClusterCard
-            key={selectedCluster.id}
             query={{ memberBounds: selectedCluster.memberBounds, layers }}
             maxHeight={size.height * MAX_CARD_HEIGHT_FRACTION}
-            onHeightChange={(height) => camera.revealPosition(selectedCluster, height + bottom)}
             onClose={() => setSelectedCluster(null)}
           />
         ) : (

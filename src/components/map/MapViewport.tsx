@@ -1,5 +1,5 @@
 import type { FC } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { LayerChoices } from '@/services/map/layerChoices';
@@ -19,8 +19,14 @@ interface MapViewportProps {
 export const MapViewport: FC<MapViewportProps> = (props) => {
   const [size, handleLayout] = useLayoutSize();
   const camera = useMapCamera(size, props.choices.markerLayers);
+
+  // A hidden tab can be measured as empty, which must not change the region.
+  const handleVisibleLayout = (event: LayoutChangeEvent): void => {
+    if (event.nativeEvent.layout.width > 0) handleLayout(event);
+  };
+
   return (
-    <View testID="mapViewport" style={styles.viewport} onLayout={handleLayout}>
+    <View testID="mapViewport" style={styles.viewport} onLayout={handleVisibleLayout}>
       {camera.region && <ClusterMap {...props} size={size} region={camera.region} camera={camera} />}
       <MapButtons camera={camera} choices={props.choices} onChoicesChange={props.onChoicesChange} />
     </View>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { cancelAnimation, Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { OVERSCAN_DP } from '@/services/map/mapFraming';
 import type { MapContentProps, MapRegion } from '@/types/mapView.types';
@@ -21,8 +21,7 @@ interface GridGestures {
 
 /** Pans and zooms the grid map on the UI thread, and animates it to a region that was set elsewhere. */
 export const useGridGestures = ({ size, region, regionSource, onRegionChange }: MapContentProps): GridGestures => {
-  // Reanimated animates an object in place, so this one is a copy.
-  const liveRegion = useSharedValue({ ...region });
+  const liveRegion = useSharedValue(region);
   const reportedRegion = useSharedValue(region);
 
   useEffect(() => {
@@ -41,7 +40,7 @@ export const useGridGestures = ({ size, region, regionSource, onRegionChange }: 
 
   const trackGesture = (nextRegion: MapRegion): void => {
     'worklet';
-    liveRegion.set({ ...nextRegion });
+    liveRegion.set(nextRegion);
     const { x, y } = computeViewOffset(nextRegion, reportedRegion.get());
     const zoomDelta = Math.abs(nextRegion.zoom - reportedRegion.get().zoom);
     if (Math.hypot(x, y) > REPORT_DISTANCE_DP || zoomDelta > REPORT_ZOOM_DELTA) reportRegion(nextRegion);
@@ -54,7 +53,7 @@ export const useGridGestures = ({ size, region, regionSource, onRegionChange }: 
     .onEnd(({ velocityX, velocityY }) => {
       const flingOffset = { x: -velocityX * FLING_DURATION_SEC, y: -velocityY * FLING_DURATION_SEC };
       const endRegion = panRegion(liveRegion.get(), flingOffset);
-      liveRegion.set(withTiming({ ...endRegion }, TIMING));
+      liveRegion.set(withTiming(endRegion, TIMING));
       reportRegion(endRegion);
     });
 
@@ -65,10 +64,9 @@ export const useGridGestures = ({ size, region, regionSource, onRegionChange }: 
       trackGesture(zoomRegion(liveRegion.get(), Math.log2(scaleChange), focus));
     })
     .onEnd(() => {
-      // Assigning the value cancels a fling that the simultaneous pan may have started.
-      const endRegion = { ...liveRegion.get() };
-      liveRegion.set({ ...endRegion });
-      reportRegion(endRegion);
+      // The simultaneous pan may have ended first and started a fling.
+      cancelAnimation(liveRegion);
+      reportRegion(liveRegion.get());
     });
 
   return { gesture: Gesture.Simultaneous(panGesture, pinchGesture), liveRegion };

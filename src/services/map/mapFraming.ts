@@ -12,15 +12,14 @@ export const OVERSCAN_DP = 160;
 
 export const WORLD_REGION: MapRegion = { ...projectToMercator({ lat: 20, lon: 0 }), zoom: 2 };
 
-const STREET_ZOOM = 17;
-/** At this zoom a marker covers about 25 m, the area in which one point is photographed. */
-const SITE_ZOOM = 18;
+/** At this zoom a marker covers about 25 m: a point's photos join its marker, and neighbouring poles do not. */
+const STREET_ZOOM = 18;
 /** One level under the maximum, since satellite imagery can limit the provider's zoom. */
 const MAX_EXPANDABLE_ZOOM = MAX_MAP_ZOOM - 1;
 /** Keeps fitted markers clear of the edges and of the two button columns. */
 const FIT_PADDING_DP = { x: 96, y: 56 };
 
-export const computeFittedRegion = (bounds: MercatorBounds, size: Size, maxZoom = SITE_ZOOM): MapRegion => {
+export const computeFittedRegion = (bounds: MercatorBounds, size: Size, maxZoom = STREET_ZOOM): MapRegion => {
   const computeAxisZoom = (spanUnits: number, lengthDp: number, paddingDp: number): number =>
     computeZoomForSpan(spanUnits, Math.max(lengthDp - 2 * paddingDp, MARKER_SPACING_DP));
   const widthZoom = computeAxisZoom(bounds.maxX - bounds.minX, size.width, FIT_PADDING_DP.x);
@@ -42,7 +41,7 @@ export const computeStreetRegion = (coordinates: Coordinates, currentZoom = STRE
 export const computeExpansionRegion = (cluster: MapCluster, currentZoom: number, size: Size): MapRegion | null => {
   const bounds = computeBoundsUnion(cluster.memberBounds);
   const spanUnits = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
-  const minSpanUnits = MARKER_SPACING_DP * computeUnitsPerDp(cluster.pointCount === 1 ? SITE_ZOOM : MAX_MAP_ZOOM);
+  const minSpanUnits = MARKER_SPACING_DP * computeUnitsPerDp(cluster.pointCount === 1 ? STREET_ZOOM : MAX_MAP_ZOOM);
   if (spanUnits < minSpanUnits || currentZoom >= MAX_EXPANDABLE_ZOOM) return null;
 
   const region = computeFittedRegion(bounds, size, MAX_MAP_ZOOM);

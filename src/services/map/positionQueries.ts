@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { MercatorPosition } from '@/types/geo.types';
 import type { MarkerLayer, MercatorBounds } from '@/types/mapCluster.types';
 import type { Database } from '@/types/storage.types';
@@ -11,7 +11,8 @@ export const STATUSES_BY_PRIORITY = ['done', 'notFound', 'inaccessible', 'pendin
 const PENDING_PRIORITY = STATUSES_BY_PRIORITY.indexOf('pending');
 const OUTCOME_CASES = STATUSES_BY_PRIORITY.map((status, priority) => `when '${status}' then ${priority}`).join(' ');
 
-// Constant SQL text: these run on every pan, and the query builder costs more than a street-level query.
+// These queries are plain SQL text, since they run during pans and building one with Drizzle takes longer than running
+// it at street level. They interpolate only numbers and constants.
 const LAYER_QUERIES: Record<MarkerLayer, string> = {
   photos: `select mercatorX x, mercatorY y, null priority from photos where status = 'active'`,
   pendingPoints: `select mercatorX x, mercatorY y, ${PENDING_PRIORITY} priority from missionPoints where visited = 0`,
@@ -20,8 +21,8 @@ const LAYER_QUERIES: Record<MarkerLayer, string> = {
 };
 
 /** Selects `x`, `y` and `priority`, which is null for a photo. `layers` must not be empty. */
-const selectPositions = (layers: MarkerLayer[]): SQL =>
-  sql.raw(layers.map((layer) => LAYER_QUERIES[layer]).join(' union all '));
+const selectPositions = (layers: MarkerLayer[]): string =>
+  layers.map((layer) => LAYER_QUERIES[layer]).join(' union all ');
 
 /** The content of one grid cell. Its position is the mean of its points or, if it has none, of its photos. */
 export interface GridCell extends MercatorPosition, MercatorBounds {
@@ -40,8 +41,8 @@ export const listGridCells = (
   cellSize: number,
 ): GridCell[] => {
   if (layers.length === 0) return [];
-  // The casts force an integer division, since a driver may bind any number as a real.
-  return database.all<GridCell>(sql`
+  const divisor = Math.ceil(cellSize);
+  const query = `
     select
       round(coalesce(avg(x) filter (where priority is not null), avg(x))) + ${offsetX} mercatorX,
       round(coalesce(avg(y) filter (where priority is not null), avg(y))) mercatorY,
@@ -52,25 +53,28 @@ export const listGridCells = (
       coalesce(max(priority), -1) statusPriority
     from (${selectPositions(layers)})
     where x between ${minX} and ${maxX} and y between ${minY} and ${maxY}
-    group by x / cast(${cellSize} as integer), y / cast(${cellSize} as integer)`);
+    group by x / ${divisor}, y / ${divisor}`;
+  return database.all<GridCell>(sql.raw(query));
 };
 
 export const hasMapContent = (database: Database, layers: MarkerLayer[]): boolean =>
   layers.length > 0 &&
-  database.all(sql`select 1 from (${selectPositions(layers)}) where x is not null limit 1`).length > 0;
+  database.all(sql.raw(`select 1 from (${selectPositions(layers)}) where x is not null limit 1`)).length > 0;
 
 /** Returns the bounds of all positions in `layers`, across the antimeridian if that is narrower. Null if none. */
 export const findMapExtent = (database: Database, layers: MarkerLayer[]): MercatorBounds | null => {
   if (layers.length === 0) return null;
-  const findBounds = (x: SQL): MercatorBounds | undefined =>
-    database.all<MercatorBounds>(sql`
-      select min(${x}) minX, max(${x}) maxX, min(y) minY, max(y) maxY
-      from (${selectPositions(layers)}) having minY is not null`)[0];
+  const findBounds = (xExpression: string): MercatorBounds | undefined => {
+    const query = `
+      select min(${xExpression}) minX, max(${xExpression}) maxX, min(y) minY, max(y) maxY
+      from (${selectPositions(layers)}) having minY is not null`;
+    return database.all<MercatorBounds>(sql.raw(query))[0];
+  };
   const getWidth = ({ minX, maxX }: MercatorBounds): number => maxX - minX;
 
-  const bounds = findBounds(sql`x`);
+  const bounds = findBounds('x');
   if (!bounds) return null;
   if (getWidth(bounds) <= MERCATOR_WORLD_SIZE / 2) return bounds;
-  const crossingBounds = findBounds(sql`iif(x < ${MERCATOR_WORLD_SIZE / 2}, x + ${MERCATOR_WORLD_SIZE}, x)`);
+  const crossingBounds = findBounds(`iif(x < ${MERCATOR_WORLD_SIZE / 2}, x + ${MERCATOR_WORLD_SIZE}, x)`);
   return crossingBounds && getWidth(crossingBounds) < getWidth(bounds) ? crossingBounds : bounds;
 };

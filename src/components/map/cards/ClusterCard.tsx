@@ -16,12 +16,11 @@ import { FloatingCard } from './FloatingCard';
 interface ClusterCardProps {
   query: ClusterMemberQuery;
   maxHeight: number;
-  onHeightChange: (height: number) => void;
   onClose: () => void;
 }
 
 /** The card of one photo or point, or the list of several with the points first. It closes once it is empty. */
-export const ClusterCard: FC<ClusterCardProps> = ({ query, maxHeight, onHeightChange, onClose }) => {
+export const ClusterCard: FC<ClusterCardProps> = ({ query, maxHeight, onClose }) => {
   const { t } = useTranslation();
   const membersQuery = useListClusterMembersQuery(query);
   const members = membersQuery.data && [...membersQuery.data.points, ...membersQuery.data.photos];
@@ -33,7 +32,7 @@ export const ClusterCard: FC<ClusterCardProps> = ({ query, maxHeight, onHeightCh
   }, [isEmpty, onClose]);
 
   return (
-    <FloatingCard style={{ maxHeight }} onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
+    <FloatingCard style={{ maxHeight }}>
       <QueryView query={membersQuery}>
         {({ points, photos }) => (
           <>

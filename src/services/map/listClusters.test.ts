@@ -1,0 +1,113 @@
+import { GOOD_FIX } from '@test/fakes/createFakeLocation';
+import { createTestServices } from '@test/support/createTestServices';
+import { insertGeotaggedPhotos } from '@test/support/mapRecords';
+import { createSavedPhoto, insertMission } from '@test/support/records';
+import { computeRegionBounds, MAX_MAP_ZOOM } from '@/utils/mapRegion';
+import { projectToMercator, unprojectFromMercator } from '@/utils/mercator';
+import { MARKER_LAYERS } from './layerChoices';
+import { listClusters } from './listClusters';
+import { computeExpansionRegion, computeFittedRegion } from './mapFraming';
+import { findMapExtent, hasMapContent } from './positionQueries';
+
+const VIEW_SIZE = { width: 390, height: 630 };
+const METRES_PER_DEGREE = 111_195;
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+const offsetNorth = (distanceM) => ({ lat: GOOD_FIX.lat + distanceM / METRES_PER_DEGREE, lon: GOOD_FIX.lon });
+
+const listRegionClusters = (region, layers = MARKER_LAYERS) =>
+  listClusters(services.database, { bounds: computeRegionBounds(region, VIEW_SIZE, 0), zoom: region.zoom, layers });
+
+const listClustersAtZoom = (zoom, layers?) => listRegionClusters({ ...projectToMercator(GOOD_FIX), zoom }, layers);
+
+describe('listClusters', () => {
+  it.each(['trashed', 'deleted'])('omits a %s photo', (status) => {
+    insertGeotaggedPhotos(services, [{ status }]);
+
+    expect(listClustersAtZoom(15)).toEqual([]);
+  });
+
+  it.each(['done', 'inaccessible', 'notFound'])('keeps the %s status of a point among its photos', (visitOutcome) => {
+    insertMission(services, { points: [{ visited: true, visitOutcome }] });
+    insertGeotaggedPhotos(services, [3, -4, 6].map(offsetNorth));
+
+    expect(listClustersAtZoom(18)).toMatchObject([{ pointCount: 1, photoCount: 3, pointStatus: visitOutcome }]);
+  });
+
+  it('keeps the position of a point among its photos', () => {
+    insertMission(services);
+    insertGeotaggedPhotos(services, [8, 9, 10].map(offsetNorth));
+
+    expect(listClustersAtZoom(18)).toMatchObject([projectToMercator(GOOD_FIX)]);
+  });
+
+  it('shows a cluster as pending while one of its points is', () => {
+    insertMission(services, { points: [{ visited: true }, {}, { visited: true }] });
+
+    expect(listClustersAtZoom(10)).toMatchObject([{ pointCount: 3, pendingPointCount: 1, pointStatus: 'pending' }]);
+  });
+
+  it.each([
+    [['photos'], [{ photoCount: 1, pointCount: 0 }]],
+    [['pendingPoints'], [{ photoCount: 0, pointCount: 2 }]],
+    [['visitedPoints'], [{ photoCount: 0, pointCount: 1 }]],
+    [[], []],
+  ])('counts only the layers %j', (layers, expected) => {
+    insertMission(services, { points: [{}, {}, { visited: true }] });
+    insertGeotaggedPhotos(services, [{}]);
+
+    expect(listClustersAtZoom(10, layers)).toMatchObject(expected);
+  });
+});
+
+describe('map extent', () => {
+  it('is empty when the only photo has no fix', async () => {
+    await createSavedPhoto(services, { fix: null });
+
+    expect(findMapExtent(services.database, MARKER_LAYERS)).toBeNull();
+    expect(hasMapContent(services.database, MARKER_LAYERS)).toBe(false);
+  });
+
+  it('crosses the antimeridian when that is narrower', () => {
+    insertGeotaggedPhotos(services, [{ lon: 179.99 }, { lon: -179.97 }]);
+
+    const region = computeFittedRegion(findMapExtent(services.database, MARKER_LAYERS), VIEW_SIZE);
+
+    expect(unprojectFromMercator(region).lon).toBeCloseTo(-179.99, 5);
+    expect(listRegionClusters(region)).toHaveLength(2);
+  });
+});
+
+describe('computeExpansionRegion', () => {
+  const expandClusterAtZoom = (zoom) => computeExpansionRegion(listClustersAtZoom(zoom)[0], zoom, VIEW_SIZE);
+
+  it('splits two photos 100 m apart in one step', () => {
+    insertGeotaggedPhotos(services, [0, 100].map(offsetNorth));
+
+    expect(listRegionClusters(expandClusterAtZoom(8))).toHaveLength(2);
+  });
+
+  it('is null for photos that are too close to split', () => {
+    insertGeotaggedPhotos(services, [0, 2].map(offsetNorth));
+
+    expect(expandClusterAtZoom(8)).toBeNull();
+  });
+
+  it('is null for a point with photos taken around it', () => {
+    insertMission(services);
+    insertGeotaggedPhotos(services, [-7, 8].map(offsetNorth));
+
+    expect(expandClusterAtZoom(15)).toBeNull();
+  });
+
+  it('is null for any cluster at the maximum zoom', () => {
+    insertGeotaggedPhotos(services, [0, 100].map(offsetNorth));
+
+    expect(computeExpansionRegion(listClustersAtZoom(8)[0], MAX_MAP_ZOOM, VIEW_SIZE)).toBeNull();
+  });
+});

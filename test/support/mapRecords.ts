@@ -1,0 +1,17 @@
+import { generatePhotoRows } from '@dev/sampleData/generatePhotoRows';
+import { insertRows } from '@/services/database/insertRows';
+import { photos } from '@/services/database/schema';
+import { projectToMercator } from '@/utils/mercator';
+import { GOOD_FIX } from '../fakes/createFakeLocation';
+
+/** Inserts rows without files. Each of `photoOverrides` overrides an active photo at `GOOD_FIX`. */
+export const insertGeotaggedPhotos = ({ database }, photoOverrides) => {
+  const rows = generatePhotoRows(photoOverrides.length, 1).map((row, index) => {
+    const photo = { ...row, lat: GOOD_FIX.lat, lon: GOOD_FIX.lon, ...photoOverrides[index] };
+    return { ...photo, ...projectToMercator(photo) };
+  });
+  insertRows(database, photos, rows);
+  return rows;
+};
+
+export const sumProperty = (items, propertyName) => items.reduce((total, item) => total + item[propertyName], 0);

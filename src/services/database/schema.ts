@@ -52,17 +52,23 @@ export const photos = sqliteTable(
     templateSnapshot: text({ mode: 'json' }).$type<TemplateDefinition>(),
     annotationStrokes: text({ mode: 'json' }).$type<Stroke[]>(),
   },
-  (table) => [
-    index('photosByTime').on(table.status, table.createdAt),
-    index('photosByPosition').on(table.status, table.mercatorX, table.mercatorY),
-    index('photosByMission').on(table.missionId, table.status, table.createdAt),
-    index('photosByPoint').on(table.pointId, table.status, table.createdAt),
-    index('photosBySeries').on(table.seriesId),
-    index('photosByExportTime').on(table.status, table.exportedAt),
-    index('photosPendingRender')
-      .on(table.createdAt)
-      .where(sql`renderedRevision < stampRevision`),
-  ],
+  (table) => {
+    // The Library's sort order, then the columns that it filters on, so that a search reads only the matching rows.
+    const libraryColumns = [table.localDate, table.createdAt, table.accuracyClass, table.voiceNoteId, table.searchText];
+    return [
+      index('photosByTime').on(table.status, table.createdAt),
+      index('photosByDay').on(table.status, ...libraryColumns, table.missionId, table.templateId),
+      index('photosByMission').on(table.missionId, table.status, ...libraryColumns, table.templateId),
+      index('photosByTemplate').on(table.templateId, table.status, ...libraryColumns, table.missionId),
+      index('photosByPosition').on(table.status, table.mercatorX, table.mercatorY),
+      index('photosByPoint').on(table.pointId, table.status, table.createdAt),
+      index('photosBySeries').on(table.seriesId),
+      index('photosByExportTime').on(table.status, table.exportedAt),
+      index('photosPendingRender')
+        .on(table.createdAt)
+        .where(sql`renderedRevision < stampRevision`),
+    ];
+  },
 );
 
 export const voiceNotes = sqliteTable('voiceNotes', {

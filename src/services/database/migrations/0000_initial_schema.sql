@@ -86,8 +86,10 @@ CREATE TABLE `photos` (
 );
 --> statement-breakpoint
 CREATE INDEX `photosByTime` ON `photos` (`status`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `photosByDay` ON `photos` (`status`,`localDate`,`createdAt`,`accuracyClass`,`voiceNoteId`,`searchText`,`missionId`,`templateId`);--> statement-breakpoint
+CREATE INDEX `photosByMission` ON `photos` (`missionId`,`status`,`localDate`,`createdAt`,`accuracyClass`,`voiceNoteId`,`searchText`,`templateId`);--> statement-breakpoint
+CREATE INDEX `photosByTemplate` ON `photos` (`templateId`,`status`,`localDate`,`createdAt`,`accuracyClass`,`voiceNoteId`,`searchText`,`missionId`);--> statement-breakpoint
 CREATE INDEX `photosByPosition` ON `photos` (`status`,`mercatorX`,`mercatorY`);--> statement-breakpoint
-CREATE INDEX `photosByMission` ON `photos` (`missionId`,`status`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `photosByPoint` ON `photos` (`pointId`,`status`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `photosBySeries` ON `photos` (`seriesId`);--> statement-breakpoint
 CREATE INDEX `photosByExportTime` ON `photos` (`status`,`exportedAt`);--> statement-breakpoint

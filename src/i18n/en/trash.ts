@@ -1,4 +1,20 @@
-// SKELETON
 export const trash = {
   title: 'Trash',
+  noPhotosTitle: 'The trash is empty',
+  backToLibrary: 'Back to the library',
+  retention_one: 'Photos are deleted forever after {{count}} day in the trash.',
+  retention_other: 'Photos are deleted forever after {{count}} days in the trash.',
+  remainingDays_one: '{{count}} day left',
+  remainingDays_other: '{{count}} days left',
+  expired: 'Deleted at next start',
+  selectAll: 'Select all',
+  restore: 'Restore',
+  restored_one: 'Photo restored',
+  restored_other: '{{count}} photos restored',
+  deleteForever: 'Delete forever',
+  deleteTitle: 'Delete forever?',
+  emptyTrash: 'Empty trash',
+  emptyTrashTitle: 'Empty the trash?',
+  deleteMessage_one: '{{count}} photo and its notes will be erased from this phone. This can’t be undone.',
+  deleteMessage_other: '{{count}} photos and their notes will be erased from this phone. This can’t be undone.',
 };

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, lte, type SQL } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
@@ -7,6 +7,7 @@ import { applyDraft } from '@/services/drafts/applyDraft';
 import { listDraftEntries } from '@/services/drafts/draftQueries';
 import { readSettings } from '@/services/settings/storedSettings';
 import type { Database } from '@/types/storage.types';
+import { isPhotoActive, isPhotoTrashed } from './photoConditions';
 
 /** Runs inside the caller's transaction. Open drafts are applied first, so that a restore brings them back. */
 export const markPhotosTrashed = (transaction: Database, photoIds: string[]): void => {
@@ -16,7 +17,7 @@ export const markPhotosTrashed = (transaction: Database, photoIds: string[]): vo
   transaction
     .update(photos)
     .set({ status: 'trashed', trashedAt: Date.now() })
-    .where(and(isInList(photos.id, photoIds), eq(photos.status, 'active')))
+    .where(and(isInList(photos.id, photoIds), isPhotoActive))
     .run();
 };
 
@@ -30,11 +31,7 @@ const updateTrashedPhotos = (
   condition: SQL,
   values: Pick<typeof photos.$inferInsert, 'status' | 'trashedAt'>,
 ): void => {
-  database
-    .update(photos)
-    .set(values)
-    .where(and(condition, eq(photos.status, 'trashed')))
-    .run();
+  database.update(photos).set(values).where(and(condition, isPhotoTrashed)).run();
   changes.emit('photos');
 };
 
@@ -45,7 +42,9 @@ export const restorePhotos = (services: Services, photoIds: string[]): void =>
 export const deletePhotosForever = (services: Services, photoIds: string[]): void =>
   updateTrashedPhotos(services, isInList(photos.id, photoIds), { status: 'deleted' });
 
-export const purgeExpiredPhotos = (services: Services): void => {
-  const expiryTime = Date.now() - readSettings(services.database).retentionDays * millisecondsInDay;
-  updateTrashedPhotos(services, lte(photos.trashedAt, expiryTime), { status: 'deleted' });
-};
+/** Returns the latest `trashedAt` for which the retention period has passed. */
+export const computeExpiryTime = (database: Database): number =>
+  Date.now() - readSettings(database).retentionDays * millisecondsInDay;
+
+export const purgeExpiredPhotos = (services: Services): void =>
+  updateTrashedPhotos(services, lte(photos.trashedAt, computeExpiryTime(services.database)), { status: 'deleted' });

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionBar } from '@/components/shared/ActionBar';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSelection } from '@/hooks/library/useSelection';
+import { useTrashActions } from '@/hooks/trash/useTrashActions';
+import { listAllTrashedPhotos } from '@/services/library/trashQueries';
+import { spacing } from '@/theme/dimensions';
+import type { TrashPage } from '@/types/library.types';
+import { TrashedPhotoCard } from './TrashedPhotoCard';
+import { TrashSummary } from './TrashSummary';
+
+interface TrashListProps {
+  page: TrashPage;
+  onLoadMore: (loadedRowCount: number) => void;
+}
+
+export const TrashList: FC<TrashListProps> = ({ page: { photos, totalCount }, onLoadMore }) => {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const { selectedItems, toggleItems, replaceItems } = useSelection();
+  const { restoreWithUndo, confirmAndDelete, confirmAndEmptyTrash } = useTrashActions(() => replaceItems([]));
+  const selectedIds = [...selectedItems.keys()];
+
+  return (
+    <>
+      <FlashList
+        data={photos}
+        renderItem={({ item: photo }) => (
+          <TrashedPhotoCard
+            photo={photo}
+            isSelected={selectedItems.has(photo.id)}
+            onToggle={() => toggleItems([photo])}
+          />
+        )}
+        keyExtractor={(photo) => photo.id}
+        ListHeaderComponent={
+          <TrashSummary
+            totalCount={totalCount}
+            selectedCount={selectedIds.length}
+            onToggleAll={() => toggleItems(listAllTrashedPhotos(database))}
+            onEmptyTrash={confirmAndEmptyTrash}
+          />
+        }
+        contentContainerStyle={styles.content}
+        onEndReached={photos.length < totalCount ? () => onLoadMore(photos.length) : undefined}
+      />
+      <ActionBar
+        disabled={selectedIds.length === 0}
+        actions={[
+          { icon: 'restore', label: t('trash.restore'), onPress: () => restoreWithUndo(selectedIds) },
+          {
+            icon: 'delete-forever',
+            label: t('trash.deleteForever'),
+            isDestructive: true,
+            onPress: () => confirmAndDelete(selectedIds),
+          },
+        ]}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+});

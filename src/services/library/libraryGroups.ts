@@ -1,0 +1,89 @@
+import { and, count, sql, type SQL } from 'drizzle-orm';
+import { isInList } from '@/services/database/conditions';
+import { missions, photos, templates } from '@/services/database/schema';
+import type {
+  Grouping,
+  GroupMember,
+  LibraryCounts,
+  LibraryCriteria,
+  NamedGroup,
+  NamedGrouping,
+} from '@/types/library.types';
+import type { Database } from '@/types/storage.types';
+import { buildFilterCondition, narrowFiltersToGroup, UNASSIGNED_KEY } from './libraryFilters';
+
+const GROUP_COLUMNS = { day: photos.localDate, mission: photos.missionId, template: photos.templateId };
+
+const NAME_SOURCES = {
+  mission: { table: missions, copiedName: photos.missionName },
+  template: { table: templates, copiedName: sql`json_extract(${photos.templateSnapshot}, '$.name')` },
+};
+
+interface GroupNameRow {
+  groupId: string | null;
+  currentName: string | null;
+  copiedName: string | null;
+}
+
+export const buildGroupKey = (grouping: Grouping): SQL<string> =>
+  sql<string>`coalesce(${GROUP_COLUMNS[grouping]}, ${UNASSIGNED_KEY})`;
+
+/** Returns the groups that have active photos, most recently photographed first and the unassigned group last. */
+export const listNamedGroups = (database: Database, grouping: NamedGrouping): NamedGroup[] => {
+  const column = GROUP_COLUMNS[grouping];
+  const { table, copiedName } = NAME_SOURCES[grouping];
+  // A loose index scan: one seek for each distinct id, whereas DISTINCT reads an entry for each photo.
+  // The recursion ends with a null id, which matches the unassigned photos.
+  const rows = database.all<GroupNameRow>(sql`
+    with recursive groupIds(groupId) as (
+      select min(${column}) from ${photos}
+      union all
+      select (select min(${column}) from ${photos} where ${column} > groupId) from groupIds where groupId is not null
+    )
+    select groupId, ${table.name} as currentName, ${copiedName} as copiedName
+    from groupIds
+    join ${photos} on ${photos}.rowid = (
+      select rowid from ${photos}
+      where ${column} is groupId and ${photos.status} = 'active'
+      order by ${photos.localDate} desc, ${photos.createdAt} desc
+      limit 1
+    )
+    left join ${table} on ${table.id} = groupId
+    order by groupId is null, ${photos.createdAt} desc
+  `);
+  return rows.map((row) => ({
+    groupKey: row.groupId ?? UNASSIGNED_KEY,
+    name: row.currentName ?? row.copiedName,
+    isDeleted: row.groupId !== null && row.currentName === null,
+  }));
+};
+
+/** Reads an index entry for each candidate photo, so it must not precede the first page. */
+export const countLibraryPhotos = (database: Database, { filters, grouping }: LibraryCriteria): LibraryCounts => {
+  const groups = database
+    .select({ groupKey: buildGroupKey(grouping), photoCount: count() })
+    .from(photos)
+    .where(buildFilterCondition(filters))
+    .groupBy(GROUP_COLUMNS[grouping])
+    .all();
+  return {
+    totalCount: groups.reduce((sum, { photoCount }) => sum + photoCount, 0),
+    countsByGroupKey: Object.fromEntries(groups.map(({ groupKey, photoCount }) => [groupKey, photoCount])),
+  };
+};
+
+const listMembers = (database: Database, grouping: Grouping, condition: SQL | undefined): GroupMember[] =>
+  database
+    .select({ id: photos.id, groupKey: buildGroupKey(grouping) })
+    .from(photos)
+    .where(condition)
+    .orderBy(photos.localDate, photos.createdAt)
+    .all();
+
+/** Returns every photo of the group `groupKey` that matches `criteria`, oldest first. */
+export const listGroupMembers = (database: Database, criteria: LibraryCriteria, groupKey: string): GroupMember[] =>
+  listMembers(database, criteria.grouping, buildFilterCondition(narrowFiltersToGroup(criteria, groupKey)));
+
+/** Returns those of `photoIds` that match `criteria`, oldest first, with their current group. */
+export const listMatchingMembers = (database: Database, criteria: LibraryCriteria, photoIds: string[]): GroupMember[] =>
+  listMembers(database, criteria.grouping, and(buildFilterCondition(criteria.filters), isInList(photos.id, photoIds)));

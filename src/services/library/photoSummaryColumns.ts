@@ -1,0 +1,13 @@
+import { photos } from '@/services/database/schema';
+
+/** Selects a `PhotoSummary`, which has no JSON column to parse. */
+export const photoSummaryColumns = {
+  id: photos.id,
+  createdAt: photos.createdAt,
+  utcOffsetMinutes: photos.utcOffsetMinutes,
+  pointName: photos.pointName,
+  photoStep: photos.photoStep,
+  note: photos.note,
+  thumbnailPath: photos.thumbnailPath,
+  originalPath: photos.originalPath,
+};

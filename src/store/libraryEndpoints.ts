@@ -1,0 +1,39 @@
+import { countLibraryPhotos, listNamedGroups } from '@/services/library/libraryGroups';
+import { readLibraryPage } from '@/services/library/readLibraryPage';
+import { readTrashPage } from '@/services/library/trashQueries';
+import type {
+  LibraryCounts,
+  LibraryCriteria,
+  LibraryPage,
+  NamedGroup,
+  NamedGrouping,
+  TrashPage,
+} from '@/types/library.types';
+import { yieldToEventLoop } from '@/utils/scheduling';
+import { serviceApi } from './serviceApi';
+
+export const { useGetLibraryPageQuery, useGetLibraryCountsQuery, useListNamedGroupsQuery, useGetTrashPageQuery } =
+  serviceApi.injectEndpoints({
+    endpoints: (build) => ({
+      getLibraryPage: build.query<LibraryPage, { criteria: LibraryCriteria; limit: number }>({
+        query: (request) => (services) => readLibraryPage(services.database, request.criteria, request.limit),
+        providesTags: ['photos', 'missions', 'templates'],
+      }),
+      getLibraryCounts: build.query<LibraryCounts, LibraryCriteria>({
+        query: (criteria) => async (services) => {
+          // The page is drawn before the count blocks the thread.
+          await yieldToEventLoop();
+          return countLibraryPhotos(services.database, criteria);
+        },
+        providesTags: ['photos'],
+      }),
+      listNamedGroups: build.query<NamedGroup[], NamedGrouping>({
+        query: (grouping) => (services) => listNamedGroups(services.database, grouping),
+        providesTags: ['photos', 'missions', 'templates'],
+      }),
+      getTrashPage: build.query<TrashPage, number>({
+        query: (limit) => (services) => readTrashPage(services.database, limit),
+        providesTags: ['photos'],
+      }),
+    }),
+  });

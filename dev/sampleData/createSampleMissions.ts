@@ -1,42 +1,116 @@
-import { v4 as createUuid } from 'uuid';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { Services } from '@/services/createServices';
-import { missionPoints, missions } from '@/services/database/schema';
-import { projectToMercator } from '@/utils/mercator';
+import { createMission } from '@/services/missions/editMission';
+import { listPointSummaries } from '@/services/missions/pointQueries';
+import { writeVisit } from '@/services/missions/pointVisits';
+import type { ImportedAttributes } from '@/types/mission.types';
+import type { RoutePoint } from '@/types/routeImport.types';
+import { toRadians } from '@/utils/geodesy';
+import { createRandom } from '../createRandom';
 import { SAMPLE_POSITION } from './samplePosition';
 
-/** Creates two missions near `SAMPLE_POSITION`. Each has about four visited points, which receive the sample photos. */
-export const createSampleMissions = ({ database }: Services): void => {
-  for (const [missionIndex, name] of ['Clermont nord', 'Rue Blatin'].entries()) {
-    const missionId = createUuid();
-    database
-      .insert(missions)
-      .values({ id: missionId, name, sourceFile: 'points.csv', createdAt: Date.now(), status: 'open' })
-      .run();
-    for (let order = 0; order < 24; order += 1) {
-      const position = {
-        lat: SAMPLE_POSITION.lat + (order - 4) * 0.0003 - missionIndex * 0.002,
-        lon: SAMPLE_POSITION.lon + (order - 4) * 0.0002 + missionIndex * 0.002,
-      };
-      const visited = order < 4;
-      const visit = {
-        visited,
-        visitedAt: visited ? Date.now() : null,
-        visitOutcome: visited ? ('done' as const) : null,
-        visitComment: '',
-      };
-      database
-        .insert(missionPoints)
-        .values({
-          id: createUuid(),
-          missionId,
-          name: `${missionIndex ? 'CH' : 'P'}-${String(order + 1).padStart(3, '0')}`,
-          order,
-          importedAttributes: {},
-          ...visit,
-          ...position,
-          ...projectToMercator(position),
-        })
-        .run();
+interface SampleMission {
+  name: string;
+  sourceFile: string;
+  namePrefix: string;
+  spacingM: number;
+  /** Offset of the first unvisited point from `SAMPLE_POSITION`. */
+  nextPointOffset: { eastM: number; northM: number };
+  streets: { name: string; bearingDeg: number; pointCount: number }[];
+  buildAttributes: (index: number) => ImportedAttributes;
+  inaccessibleComment: string;
+}
+
+const METRES_PER_DEGREE = 111_195;
+const DONE_POINT_COUNT = 4;
+const VISITED_POINT_COUNT = DONE_POINT_COUNT + 1;
+
+const SAMPLE_MISSIONS: SampleMission[] = [
+  {
+    name: 'Clermont nord',
+    sourceFile: 'appuis_clermont_nord.csv',
+    namePrefix: 'P',
+    spacingM: 42,
+    nextPointOffset: { eastM: 5, northM: 6 },
+    streets: [
+      { name: 'rue des Tilleuls', bearingDeg: 38, pointCount: 9 },
+      { name: 'rue de la Fontaine', bearingDeg: 122, pointCount: 7 },
+      { name: 'chemin des Vignes', bearingDeg: 25, pointCount: 8 },
+    ],
+    buildAttributes: (index) => ({
+      Matériau: index % 5 === 3 ? 'Béton' : 'Bois',
+      Hauteur: `${7 + (index % 3)} m`,
+      'N° appui': `0${747_699 + index}`,
+    }),
+    inaccessibleComment: 'Behind a locked gate. The owner is back on Monday.',
+  },
+  {
+    name: 'Rue Blatin',
+    sourceFile: 'chambres_blatin.geojson',
+    namePrefix: 'CH',
+    spacingM: 55,
+    nextPointOffset: { eastM: -520, northM: -110 },
+    streets: [
+      { name: 'rue Blatin', bearingDeg: 80, pointCount: 8 },
+      { name: 'rue des Jardins', bearingDeg: 172, pointCount: 6 },
+    ],
+    buildAttributes: (index) => ({
+      Type: index % 4 === 2 ? 'K2C' : 'L2T',
+      Implantation: index % 4 === 2 ? 'Chaussée' : 'Trottoir',
+    }),
+    inaccessibleComment: 'Véhicule stationné sur le tampon.',
+  },
+];
+
+const buildRoute = ({
+  namePrefix,
+  spacingM,
+  nextPointOffset,
+  streets,
+  buildAttributes,
+}: SampleMission): RoutePoint[] => {
+  const getRandom = createRandom(spacingM);
+  const offsets: { eastM: number; northM: number; address: string }[] = [];
+  for (const street of streets) {
+    for (let index = 0; index < street.pointCount; index += 1) {
+      const { eastM = 0, northM = 0 } = offsets.at(-1) ?? {};
+      const stepM = spacingM * (0.85 + 0.3 * getRandom());
+      const bearingRad = toRadians(street.bearingDeg + 8 * (getRandom() - 0.5));
+      offsets.push({
+        eastM: eastM + stepM * Math.sin(bearingRad),
+        northM: northM + stepM * Math.cos(bearingRad),
+        address: `${2 + index * 6} ${street.name}`,
+      });
+    }
+  }
+
+  const anchor = offsets[VISITED_POINT_COUNT] ?? nextPointOffset;
+  const metresPerLonDegree = METRES_PER_DEGREE * Math.cos(toRadians(SAMPLE_POSITION.lat));
+  return offsets.map(({ eastM, northM, address }, index) => ({
+    name: `${namePrefix}-${String(index + 1).padStart(3, '0')}`,
+    lat: SAMPLE_POSITION.lat + (northM - anchor.northM + nextPointOffset.northM) / METRES_PER_DEGREE,
+    lon: SAMPLE_POSITION.lon + (eastM - anchor.eastM + nextPointOffset.eastM) / metresPerLonDegree,
+    importedAttributes: { Adresse: address, ...buildAttributes(index) },
+  }));
+};
+
+/**
+ * Creates two missions along streets near `SAMPLE_POSITION`. Each starts with four done points, which receive the
+ * sample photos, and an inaccessible one.
+ */
+export const createSampleMissions = (services: Services): void => {
+  for (const [missionIndex, sample] of SAMPLE_MISSIONS.entries()) {
+    const { name, sourceFile, inaccessibleComment } = sample;
+    const missionId = createMission(services, { name, sourceFile, points: buildRoute(sample) });
+    const visitedPoints = listPointSummaries(services.database, missionId).slice(0, VISITED_POINT_COUNT);
+    for (const [index, point] of visitedPoints.entries()) {
+      const isDone = index < DONE_POINT_COUNT;
+      writeVisit(services, point.id, {
+        visited: true,
+        visitedAt: Date.now() - missionIndex * millisecondsInDay - (56 - index * 5) * millisecondsInMinute,
+        visitOutcome: isDone ? 'done' : 'inaccessible',
+        visitComment: isDone ? '' : inaccessibleComment,
+      });
     }
   }
 };

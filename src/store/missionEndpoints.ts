@@ -3,7 +3,7 @@ import { findMissionSummary, listMissionSummaries } from '@/services/missions/mi
 import { readPhotoCoverage, type CoverageScope } from '@/services/missions/photoCoverage';
 import { listPointPhotos } from '@/services/missions/pointPhotos';
 import { findPoint, listPointSummaries, listUnvisitedPointsInBand } from '@/services/missions/pointQueries';
-import type { MissionPoint, MissionSummary, PhotoCoverage, PointSummary } from '@/types/mission.types';
+import type { CoverageByPointId, MissionPoint, MissionSummary, PointSummary } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
 import { serviceApi } from './serviceApi';
 
@@ -45,7 +45,7 @@ export const {
       },
       providesTags: ['missions', 'photos'],
     }),
-    getPhotoCoverage: build.query<Record<string, PhotoCoverage>, CoverageScope>({
+    getPhotoCoverage: build.query<CoverageByPointId, CoverageScope>({
       query: (scope) => (services) => readPhotoCoverage(services.database, scope),
       providesTags: ['photos'],
     }),

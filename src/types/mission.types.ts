@@ -50,3 +50,6 @@ export interface PhotoCoverage {
   missingSteps: string[];
   blankFieldLabels: string[];
 }
+
+/** A point without an active photo has no entry. */
+export type CoverageByPointId = Record<string, PhotoCoverage>;

@@ -1,5 +1,47 @@
-// SKELETON
 import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoMissionsView } from '@/components/missions/NoMissionsView';
+import { PointOptionList } from '@/components/missions/PointOptionList';
+import { SelectedPointCard } from '@/components/missions/SelectedPointCard';
+import { Button } from '@/components/shared/Button';
+import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { usePointPicker } from '@/hooks/missions/usePointPicker';
+import { usePositionTracking } from '@/hooks/usePosition';
+import { useListMissionSummariesQuery } from '@/store/missionEndpoints';
+import type { RootScreenProps } from '@/types/navigation.types';
 
-export const PointPickerScreen: FC = () => <Screen />;
+export const PointPickerScreen: FC<RootScreenProps<'PointPicker'>> = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const photoIds = route.params?.photoIds;
+  const query = useListMissionSummariesQuery();
+  const { initialMissionId, pickPoint } = usePointPicker(photoIds);
+  usePositionTracking();
+
+  const title = photoIds ? t('missions.moveTitle', { count: photoIds.length }) : t('missions.choosePoint');
+  return (
+    <Screen header={<ScreenHeader title={title} onBack={() => navigation.goBack()} />}>
+      <QueryView query={query}>
+        {(missions) => {
+          const initialMission = missions.find(({ id }) => id === initialMissionId) ?? missions[0];
+          if (!initialMission) return <NoMissionsView />;
+          return (
+            <PointOptionList missions={missions} initialMission={initialMission} onPick={pickPoint}>
+              {photoIds ? (
+                <Button
+                  variant="secondary"
+                  icon="link-off"
+                  label={t('missions.noPoint')}
+                  onPress={() => pickPoint(null)}
+                />
+              ) : (
+                <SelectedPointCard onClear={() => pickPoint(null)} onReported={() => navigation.goBack()} />
+              )}
+            </PointOptionList>
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+};

@@ -13,16 +13,17 @@ const PROBLEM_OUTCOMES = ['inaccessible', 'notFound'] as const;
 
 interface ProblemDialogProps {
   point: PointSummary;
+  initialComment?: string;
   onClose: () => void;
   onReported?: () => void;
 }
 
 /** Reports a point inaccessible or not found, then selects the nearest unvisited one. */
-export const ProblemDialog: FC<ProblemDialogProps> = ({ point, onClose, onReported }) => {
+export const ProblemDialog: FC<ProblemDialogProps> = ({ point, initialComment = '', onClose, onReported }) => {
   const { t } = useTranslation();
   const { runAction } = useFeedback();
   const { markVisitedAndAdvance } = useVisitActions();
-  const [comment, setComment] = useState('');
+  const [comment, setComment] = useState(initialComment);
 
   const reportOutcome = (outcome: VisitOutcome): void => {
     markVisitedAndAdvance(point.id, outcome, comment);

@@ -1,4 +1,67 @@
-// SKELETON
 export const routeImport = {
   title: 'New mission',
+  chooseFile: 'Choose a file',
+  changeFile: 'Tap to change file',
+  chooseAnotherFile: 'Choose another file',
+  formats: 'CSV, GPX, GeoJSON, KML or KMZ',
+  createWithoutFile: 'Create without a file',
+  reading: 'Reading the file',
+  import: 'Import',
+  openMission: 'Open mission',
+
+  pointsFound_one: '{{count}} point found',
+  pointsFound_other: '{{count}} points found',
+  distanceHint: 'Too far from where they should be? The coordinates may be the wrong way round.',
+  swapAxes: 'Swap latitude and longitude',
+  columnsRequired: 'The headers don’t say where the coordinates are. Check the columns below against their values.',
+  crsRequired: 'These coordinates are in metres. Confirm their system.',
+  confirmMapping: 'Confirm',
+  crs: 'Coordinate system',
+  columns: {
+    nameColumnIndex: 'Name column',
+    latColumnIndex: 'Latitude or Y column',
+    lonColumnIndex: 'Longitude or X column',
+  },
+  emptyColumn: 'No values',
+  numberedNames: 'None: number the points',
+
+  importedCount_one: '{{count}} point imported',
+  importedCount_other: '{{count}} points imported',
+  skippedCount_one: '{{count}} skipped',
+  skippedCount_other: '{{count}} skipped',
+  unusableRows_one: '{{count}} row can’t be used',
+  unusableRows_other: '{{count}} rows can’t be used',
+  moreRows_one: 'and {{count}} more',
+  moreRows_other: 'and {{count}} more',
+  row: 'Row {{rowNumber}}',
+  skipReason: {
+    missing_coordinate: 'A coordinate is missing',
+    invalid_coordinate: 'A coordinate can’t be read',
+    latitude_out_of_range: 'Latitude is not between −90 and 90',
+    longitude_out_of_range: 'Longitude is not between −180 and 180',
+    outside_crs_bounds: 'Outside the area of the coordinate system',
+    extra_cells: 'More cells than headers: check for a stray separator',
+    not_a_point: 'Not a single point',
+  },
+
+  rejection: {
+    no_valid_points: 'This file has no valid point. Check the choices below, or correct the file.',
+    no_points: 'This file has no valid point. Ask for a file that lists the points to visit.',
+    only_tracks: 'This file has only tracks, and no point to visit. Export it again with waypoints.',
+    too_many_points:
+      'This file has {{pointCount}} points, and a mission holds at most {{maxPointCount}}. Split it into several files.',
+    too_many_rows: 'This file has more than {{maxRowCount}} rows. Keep only the points to visit.',
+    too_many_columns: 'This file has more than {{maxColumnCount}} columns. Keep only those needed on site.',
+    file_too_large: 'This file is {{size}}, and the limit is {{maxSize}}. Export only the points to visit.',
+    inflated_size_too_large:
+      'This KMZ unpacks to {{size}}, and the limit is {{maxSize}}. Export only the points to visit.',
+    unsupported_crs:
+      'This file uses the system {{crs}}, which Jalon can’t convert. Export it in WGS 84, Lambert-93, CC42 to CC50 or UTM.',
+    malformed_file: 'This file is damaged. Export it again.',
+    malformed_line: 'This file is damaged at line {{lineNumber}}. Export it again.',
+    empty_file: 'This file is empty. Download or export it again.',
+    truncated_file: 'This file is cut short. Download or export it again.',
+    workbook: 'This file is a workbook. Open it in your spreadsheet and save it as CSV.',
+    unrecognized_format: 'This file isn’t CSV, GPX, GeoJSON, KML or KMZ. Export the points in one of these formats.',
+  },
 };

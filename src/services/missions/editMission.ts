@@ -1,8 +1,8 @@
-import { count, eq, max } from 'drizzle-orm';
+import { and, count, eq, max, ne } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
 import { insertRows } from '@/services/database/insertRows';
-import { missionPoints, missions } from '@/services/database/schema';
+import { missionPoints, missions, photos } from '@/services/database/schema';
 import { MAX_MISSION_POINT_COUNT } from '@/services/routeImport/importLimits';
 import type { Coordinates } from '@/types/geo.types';
 import type { MissionPoint } from '@/types/mission.types';
@@ -10,6 +10,7 @@ import type { RoutePoint } from '@/types/routeImport.types';
 import { UserFacingError } from '@/utils/errors';
 import { projectToMercator } from '@/utils/mercator';
 import { nameSchema } from './missionInputs';
+import { getPoint } from './pointQueries';
 import { EMPTY_VISIT } from './pointVisits';
 import { updateMissionStatus } from './updateMissionStatus';
 
@@ -93,4 +94,18 @@ export const appendPoint = (
   });
   changes.emit('missions');
   return pointId;
+};
+
+/** Refuses a point that has photos, even trashed ones, since a mission's reports list photos under their point. */
+export const deletePoint = ({ database, changes }: Services, pointId: string): void => {
+  database.transaction((transaction) => {
+    const isLinked = and(eq(photos.pointId, pointId), ne(photos.status, 'deleted'));
+    if (transaction.select({ id: photos.id }).from(photos).where(isLinked).limit(1).all().length > 0) {
+      throw new UserFacingError(`Point has linked photos: pointId=${pointId}`, 'missions.pointHasPhotos');
+    }
+    const { missionId } = getPoint(transaction, pointId);
+    transaction.delete(missionPoints).where(eq(missionPoints.id, pointId)).run();
+    updateMissionStatus(transaction, missionId);
+  });
+  changes.emit('missions');
 };

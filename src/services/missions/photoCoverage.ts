@@ -1,6 +1,6 @@
 import { and, count, eq, max, sql } from 'drizzle-orm';
 import { photos } from '@/services/database/schema';
-import type { PhotoCoverage, PointSummary } from '@/types/mission.types';
+import type { CoverageByPointId, PhotoCoverage, PointSummary } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 
@@ -36,8 +36,7 @@ const summarizeGroups = (groups: PhotoGroup[]): PhotoCoverage => {
   return coverage;
 };
 
-/** Returns the coverage by point id. A point without an active photo has no entry. */
-export const readPhotoCoverage = (database: Database, scope: CoverageScope): Record<string, PhotoCoverage> => {
+export const readPhotoCoverage = (database: Database, scope: CoverageScope): CoverageByPointId => {
   const isInScope = 'pointId' in scope ? eq(photos.pointId, scope.pointId) : eq(photos.missionId, scope.missionId);
   const groups = database
     .select({

@@ -1,0 +1,24 @@
+import type { ComponentProps, FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { spacing } from '@/theme/dimensions';
+
+export type RowButton = Pick<ComponentProps<typeof Button>, 'variant' | 'icon' | 'label' | 'onPress'>;
+
+interface ButtonRowProps {
+  buttons: RowButton[];
+}
+
+/** Buttons of equal width. */
+export const ButtonRow: FC<ButtonRowProps> = ({ buttons }) => (
+  <View style={styles.row}>
+    {buttons.map((button) => (
+      <Button key={button.label} {...button} style={styles.button} />
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

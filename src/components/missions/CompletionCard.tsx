@@ -1,0 +1,34 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useExportMission } from '@/hooks/missions/useExportMission';
+import { palette } from '@/theme/palette';
+import { ActionCard } from './ActionCard';
+import type { RowButton } from './ButtonRow';
+
+interface CompletionCardProps {
+  missionId: string;
+  incompleteCount: number;
+  onReview: () => void;
+}
+
+/** Shown once every point is visited: it says whether anything is missing before the user leaves the site. */
+export const CompletionCard: FC<CompletionCardProps> = ({ missionId, incompleteCount, onReview }) => {
+  const { t } = useTranslation();
+  const exportMission = useExportMission(missionId);
+  const isComplete = incompleteCount === 0;
+  const reviewButton: RowButton = {
+    variant: 'secondary',
+    icon: 'rule',
+    label: t('missions.review'),
+    onPress: onReview,
+  };
+  const exportButton: RowButton = { icon: 'ios-share', label: t('missions.export'), onPress: exportMission };
+  return (
+    <ActionCard
+      caption={t('missions.everyPointVisited')}
+      title={isComplete ? t('missions.nothingMissingTitle') : t('missions.incompleteCount', { count: incompleteCount })}
+      borderColor={isComplete ? palette.good : palette.fair}
+      buttons={isComplete ? [exportButton] : [reviewButton, exportButton]}
+    />
+  );
+};

@@ -1,0 +1,54 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { DialogFrame } from '@/components/shared/DialogFrame';
+import { ModalView } from '@/components/shared/ModalView';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useNameForm } from '@/hooks/missions/useNameForm';
+import { NameField } from './NameField';
+
+interface NameDialogProps {
+  title: string;
+  fieldLabel: string;
+  initialName: string;
+  caption: string;
+  submitLabel: string;
+  isSubmitDisabled?: boolean;
+  /** The dialog stays open if this throws. */
+  onSubmit: (name: string) => void;
+  onClose: () => void;
+}
+
+export const NameDialog: FC<NameDialogProps> = ({
+  title,
+  fieldLabel,
+  initialName,
+  caption,
+  submitLabel,
+  isSubmitDisabled,
+  onSubmit,
+  onClose,
+}) => {
+  const { t } = useTranslation();
+  const { runAction } = useFeedback();
+  const form = useNameForm(initialName);
+
+  const submitForm = form.handleSubmit(({ name }) => {
+    onSubmit(name);
+    onClose();
+  });
+
+  return (
+    <ModalView onClose={onClose}>
+      <DialogFrame title={title}>
+        <NameField form={form} label={fieldLabel} />
+        <AppText variant="caption" color="caption">
+          {caption}
+        </AppText>
+        <Button label={submitLabel} disabled={isSubmitDisabled} onPress={() => runAction(submitForm)} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+      </DialogFrame>
+    </ModalView>
+  );
+};

@@ -1,0 +1,105 @@
+import { useMemo, useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/shared/Banner';
+import { IconButton } from '@/components/shared/IconButton';
+import { MessageView } from '@/components/shared/MessageView';
+import { usePointOrder } from '@/hooks/missions/usePointOrder';
+import { filterByName } from '@/services/missions/filterByName';
+import { isPointIncomplete } from '@/services/missions/photoCoverage';
+import type { CoverageByPointId, MissionSummary, PointSummary } from '@/types/mission.types';
+import { CardList } from './CardList';
+import { ChecklistRow } from './ChecklistRow';
+import { ChecklistToolbar } from './ChecklistToolbar';
+import { CompletionCard } from './CompletionCard';
+import { MissionProgress } from './MissionProgress';
+import { NextPointCard } from './NextPointCard';
+import { SearchField } from './SearchField';
+
+interface PointChecklistProps {
+  mission: MissionSummary;
+  points: PointSummary[];
+  coverage: CoverageByPointId;
+}
+
+export const PointChecklist: FC<PointChecklistProps> = ({ mission, points, coverage }) => {
+  const { t } = useTranslation();
+  const { sortedPoints, order, setOrder } = usePointOrder(points, 'route');
+  const [isIncompleteOnly, setIsIncompleteOnly] = useState(false);
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+
+  const incompletePoints = useMemo(
+    () => sortedPoints.filter((point) => isPointIncomplete(point, coverage[point.id])),
+    [sortedPoints, coverage],
+  );
+
+  // One of the two cards is always present, so reaching or ticking a point does not shift the rows.
+  const overview = (
+    <>
+      <MissionProgress mission={mission} />
+      {points.every(({ visited }) => visited) ? (
+        <CompletionCard
+          missionId={mission.id}
+          incompleteCount={incompletePoints.length}
+          onReview={() => setIsIncompleteOnly(true)}
+        />
+      ) : (
+        <NextPointCard points={points} />
+      )}
+    </>
+  );
+
+  // The search field replaces the rest of the header, which leaves room for results above the keyboard.
+  const header =
+    searchText === null ? (
+      <>
+        {!isIncompleteOnly && overview}
+        <ChecklistToolbar
+          order={order}
+          isIncompleteOnly={isIncompleteOnly}
+          onOrderChange={setOrder}
+          onIncompleteOnlyChange={setIsIncompleteOnly}
+          onSearch={() => setSearchText('')}
+        />
+      </>
+    ) : (
+      <SearchField
+        autoFocus
+        label={t('missions.searchPoints')}
+        value={searchText}
+        accessory={<IconButton icon="close" label={t('missions.closeSearch')} onPress={() => setSearchText(null)} />}
+        onChangeText={setSearchText}
+      />
+    );
+
+  const emptyView = searchText ? (
+    <MessageView icon="search-off" title={t('missions.noMatchTitle')} message={t('missions.noMatchMessage')} />
+  ) : (
+    <MessageView
+      icon="task-alt"
+      title={t('missions.nothingMissingTitle')}
+      message={t('missions.nothingMissingMessage')}
+    />
+  );
+
+  return (
+    <>
+      {isIncompleteOnly && incompletePoints.length > 0 && (
+        <Banner
+          icon="rule"
+          message={t('missions.incompleteCount', { count: incompletePoints.length })}
+          action={{ label: t('missions.showAll'), onPress: () => setIsIncompleteOnly(false) }}
+        />
+      )}
+      <CardList
+        items={filterByName(isIncompleteOnly ? incompletePoints : sortedPoints, searchText ?? '')}
+        getKey={({ id }) => id}
+        header={header}
+        emptyView={emptyView}
+        renderCard={(point) => (
+          <ChecklistRow point={point} coverage={coverage[point.id]} areMissingItemsListed={isIncompleteOnly} />
+        )}
+      />
+    </>
+  );
+};

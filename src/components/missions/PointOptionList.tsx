@@ -1,0 +1,95 @@
+import { useState, type FC, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MessageView } from '@/components/shared/MessageView';
+import { QueryView } from '@/components/shared/QueryView';
+import { usePointOrder } from '@/hooks/missions/usePointOrder';
+import { filterByName } from '@/services/missions/filterByName';
+import { useListPointSummariesQuery } from '@/store/missionEndpoints';
+import { spacing } from '@/theme/dimensions';
+import type { MissionSummary } from '@/types/mission.types';
+import { AddPointButton } from './AddPointButton';
+import { CardList } from './CardList';
+import { PointCard } from './PointCard';
+import { SearchField } from './SearchField';
+import { SelectField } from './SelectField';
+
+interface PointOptionListProps extends PropsWithChildren {
+  missions: MissionSummary[];
+  initialMission: MissionSummary;
+  onPick: (pointId: string) => void;
+}
+
+/** One mission's points, nearest first. Its children precede them, except during a search. */
+export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMission, onPick, children }) => {
+  const { t } = useTranslation();
+  const [missionId, setMissionId] = useState(initialMission.id);
+  const [searchText, setSearchText] = useState('');
+  const mission = missions.find(({ id }) => id === missionId) ?? initialMission;
+  const query = useListPointSummariesQuery(mission.id);
+  const { sortedPoints } = usePointOrder(query.data ?? [], 'nearest');
+
+  const missionOptions = missions.map(({ id, name, visitedCount, pointCount }) => ({
+    value: id,
+    name,
+    caption: t('missions.progress', { visitedCount, pointCount }),
+  }));
+  const header = (
+    <>
+      {children}
+      <SelectField
+        icon="flag"
+        label={t('missions.changeMission')}
+        options={missionOptions}
+        value={mission.id}
+        onChange={setMissionId}
+      />
+    </>
+  );
+  const emptyView =
+    mission.pointCount === 0 ? (
+      <MessageView
+        icon="add-location-alt"
+        title={t('missions.noPointsTitle')}
+        message={t('missions.noPointsMessage')}
+      />
+    ) : (
+      <MessageView icon="search-off" title={t('missions.noMatchTitle')} message={t('missions.noMatchMessage')} />
+    );
+
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <SearchField
+          label={t('missions.searchPoints')}
+          value={searchText}
+          style={styles.search}
+          onChangeText={setSearchText}
+        />
+        <AddPointButton isIconOnly mission={mission} onAdded={onPick} />
+      </View>
+      <QueryView query={query}>
+        {() => (
+          <CardList
+            items={filterByName(sortedPoints, searchText)}
+            getKey={({ id }) => id}
+            header={searchText === '' && header}
+            emptyView={emptyView}
+            renderCard={(point) => (
+              <PointCard
+                point={point}
+                caption={t(`missions.pointStatus.${point.visitOutcome ?? 'pending'}`)}
+                onPress={() => onPick(point.id)}
+              />
+            )}
+          />
+        )}
+      </QueryView>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  search: { flex: 1 },
+});

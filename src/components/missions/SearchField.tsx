@@ -1,0 +1,13 @@
+import type { ComponentProps, FC } from 'react';
+import { TextField } from '@/components/shared/TextField';
+
+export const SearchField: FC<ComponentProps<typeof TextField>> = (fieldProps) => (
+  <TextField
+    icon="search"
+    placeholder={fieldProps.label}
+    autoCapitalize="none"
+    autoCorrect={false}
+    returnKeyType="search"
+    {...fieldProps}
+  />
+);

@@ -1,0 +1,50 @@
+import { useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/shared/Button';
+import { DialogFrame } from '@/components/shared/DialogFrame';
+import { ModalView } from '@/components/shared/ModalView';
+import { OptionTiles } from '@/components/shared/OptionTiles';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useVisitActions } from '@/hooks/missions/useVisitActions';
+import type { MissionPoint, VisitOutcome } from '@/types/mission.types';
+import { VisitCommentField } from './VisitCommentField';
+
+type PointStatus = VisitOutcome | 'pending';
+
+const VISIT_OUTCOMES: VisitOutcome[] = ['done', 'inaccessible', 'notFound'];
+
+interface VisitDialogProps {
+  point: MissionPoint;
+  onClose: () => void;
+}
+
+export const VisitDialog: FC<VisitDialogProps> = ({ point, onClose }) => {
+  const { t } = useTranslation();
+  const { runAction } = useFeedback();
+  const { markVisited, markUnvisited } = useVisitActions();
+  const [status, setStatus] = useState<PointStatus>(point.visitOutcome ?? 'done');
+  const [comment, setComment] = useState(point.visitComment);
+  const statuses: PointStatus[] = point.visited ? [...VISIT_OUTCOMES, 'pending'] : VISIT_OUTCOMES;
+
+  const saveVisit = (): void => {
+    if (status === 'pending') markUnvisited(point.id);
+    else markVisited(point.id, status, comment);
+    onClose();
+  };
+
+  return (
+    <ModalView onClose={onClose}>
+      <DialogFrame title={t('missions.visitTitle', { name: point.name })}>
+        <OptionTiles
+          label={t('missions.outcome')}
+          options={statuses.map((value) => ({ value, label: t(`missions.pointStatus.${value}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+        {status !== 'pending' && <VisitCommentField value={comment} onChange={setComment} />}
+        <Button label={t('common.save')} onPress={() => runAction(saveVisit)} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+      </DialogFrame>
+    </ModalView>
+  );
+};

@@ -1,0 +1,28 @@
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import type { TFunction } from 'i18next';
+import { getDateLocale } from '@/i18n/i18n';
+import type { MissingItem } from '@/services/missions/photoCoverage';
+import type { PointSummary } from '@/types/mission.types';
+import { joinLabels } from '@/utils/photoLabels';
+
+/** Returns a row's caption, such as "4 photos · 14:21" or "Inaccessible · 6 Jan". */
+export const describePointProgress = (
+  { visitOutcome, visitedAt }: PointSummary,
+  photoCount: number,
+  t: TFunction,
+): string => {
+  const isProblem = visitOutcome !== null && visitOutcome !== 'done';
+  const photoText = photoCount > 0 ? t('common.photoCount', { count: photoCount }) : t('missions.noPhotos');
+  return joinLabels([
+    isProblem ? t(`missions.pointStatus.${visitOutcome}`) : photoText,
+    visitedAt !== null && format(visitedAt, isToday(visitedAt) ? 'HH:mm' : 'd MMM', { locale: getDateLocale() }),
+    isProblem && photoCount > 0 && photoText,
+  ]);
+};
+
+export const describeMissingItem = (item: MissingItem, t: TFunction): string => {
+  if (item.kind === 'photo') return t('missions.missing.photo');
+  if (item.kind === 'fix') return t('missions.missing.fix', { count: item.photoCount });
+  return t(`missions.missing.${item.kind}`, { count: item.labels.length, labels: item.labels.join(', ') });
+};

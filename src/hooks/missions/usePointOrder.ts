@@ -1,0 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { sortByDistance } from '@/services/missions/pointProximity';
+import type { PointSummary } from '@/types/mission.types';
+
+export type PointOrder = 'route' | 'nearest';
+
+interface PointOrdering {
+  sortedPoints: PointSummary[];
+  order: PointOrder;
+  setOrder: (order: PointOrder) => void;
+}
+
+/**
+ * Sorts `points`, which are in route order. `nearest` reads the position when it is set and when the screen regains
+ * focus, never at a new fix, so rows do not move during a touch.
+ */
+export const usePointOrder = (points: PointSummary[], initialOrder: PointOrder): PointOrdering => {
+  const { t } = useTranslation();
+  const { readFix } = useServices().positionTracker;
+  const { showToast } = useFeedback();
+  const [origin, setOrigin] = useState(() => (initialOrder === 'nearest' ? readFix() : null));
+
+  useFocusEffect(useCallback(() => setOrigin((previous) => previous && (readFix() ?? previous)), [readFix]));
+
+  const setOrder = (order: PointOrder): void => {
+    if (order === 'route') return setOrigin(null);
+    const fix = readFix();
+    if (fix) setOrigin(fix);
+    else showToast({ message: t('missions.needsPosition') });
+  };
+
+  const sortedPoints = useMemo(() => (origin ? sortByDistance(points, origin) : points), [points, origin]);
+  return { sortedPoints, order: origin ? 'nearest' : 'route', setOrder };
+};

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { readPointLink } from '@/services/capture/captureTarget';
+import { movePhotosToPoint, writePointLinks } from '@/services/missions/pointPhotos';
+import { findPhoto } from '@/services/photos/photoQueries';
+import { setPointId } from '@/store/captureSlice';
+import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
+
+interface PointPicker {
+  /** The mission of the first photo, or else of Capture's point. */
+  initialMissionId: string | null;
+  /** Applies the choice and closes the screen. Null means no point. */
+  pickPoint: (pointId: string | null) => void;
+}
+
+/** Selects Capture's point or, with `photoIds`, moves those photos and offers Undo. */
+export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { runAction, showToast } = useFeedback();
+  const selectedPointId = useAppSelector((state) => state.capture.selection.pointId);
+  const { database } = services;
+
+  const [initialMissionId] = useState(() => {
+    const firstPhoto = photoIds?.[0] === undefined ? null : findPhoto(database, photoIds[0]);
+    return firstPhoto?.missionId ?? readPointLink(database, selectedPointId).missionId;
+  });
+
+  const movePhotos = (movedPhotoIds: string[], pointId: string | null): void => {
+    const previousLinks = movePhotosToPoint(services, movedPhotoIds, pointId);
+    const { pointName: name } = readPointLink(database, pointId);
+    const count = movedPhotoIds.length;
+    showToast({
+      message: name === null ? t('missions.unlinked', { count }) : t('missions.moved', { count, name }),
+      action: { label: t('common.undo'), onPress: () => writePointLinks(services, previousLinks) },
+    });
+  };
+
+  return {
+    initialMissionId,
+    pickPoint: (pointId) =>
+      runAction(() => {
+        if (photoIds) movePhotos(photoIds, pointId);
+        else dispatch(setPointId(pointId));
+        navigation.goBack();
+      }),
+  };
+};

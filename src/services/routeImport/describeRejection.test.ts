@@ -1,0 +1,13 @@
+import { describeRejection } from './describeRejection';
+
+it.each([
+  [{ rejectionReason: 'no_valid_points', hasOnlyTracks: true, skippedRows: [] }, 'only tracks'],
+  [{ rejectionReason: 'no_valid_points', hasOnlyTracks: false, skippedRows: [] }, 'no valid point'],
+  [{ rejectionReason: 'too_many_points', pointCount: 2345, maxPointCount: 2000 }, /2345 points.*at most 2000/],
+  [{ rejectionReason: 'inflated_size_too_large', sizeBytes: 61e6, maxSizeBytes: 50e6 }, /61 MB.*50 MB/],
+  [{ rejectionReason: 'unsupported_crs', crs: 'EPSG:27572' }, 'EPSG:27572'],
+  [{ rejectionReason: 'malformed_file', lineNumber: 12 }, 'line 12'],
+  [{ rejectionReason: 'workbook' }, 'save it as CSV'],
+])('names the cause of %j', (rejection, expectedText) => {
+  expect(describeRejection(rejection)).toMatch(expectedText);
+});

@@ -1,4 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestPhone, launchApp, pressButton, relaunchApp, setAppState } from '@test/support/app';
 import { listFilePaths } from '@test/support/files';
 import { captureDraftPhoto, createSavedPhoto } from '@test/support/records';
@@ -14,10 +17,12 @@ beforeEach(async () => {
 });
 
 const findButton = (name, options) => screen.findByRole('button', { name, ...options });
-const fireButtonEvent = async (name, eventName) => {
-  const button = await findButton(name);
-  await act(async () => fireEvent(button, eventName));
+const changeHoldState = async (oldState, state) => {
+  const { handlerTag } = await waitFor(() => getByGestureTestId('record-hold'));
+  await act(async () => DeviceEventEmitter.emit('onGestureHandlerStateChange', { handlerTag, oldState, state }));
 };
+const holdRecordButton = () => changeHoldState(State.BEGAN, State.ACTIVE);
+const releaseRecordButton = () => changeHoldState(State.ACTIVE, State.END);
 const advanceAudioTime = (stepSec) => act(async () => phone.audio.advanceTime(stepSec));
 const getDraftVoiceNote = () => listDraftEntries(phone.database)[0].draft.voiceNote;
 const getSavedVoiceNote = () => findVoiceNote(phone.database, photoId);
@@ -36,7 +41,7 @@ const startRecording = async (elapsedSec) => {
 describe('acceptance 3: voice note', () => {
   beforeEach(async () => {
     await launchNewPhotoEditor();
-    await fireButtonEvent('Hold to record', 'longPress');
+    await holdRecordButton();
     await advanceAudioTime(130);
   });
 
@@ -61,16 +66,16 @@ describe('recording', () => {
   beforeEach(launchNewPhotoEditor);
 
   it('stops when the held button is released', async () => {
-    await fireButtonEvent('Hold to record', 'longPress');
+    await holdRecordButton();
     await advanceAudioTime(7);
-    await fireButtonEvent('Stop recording', 'pressOut');
+    await releaseRecordButton();
 
     expect(await screen.findByText('0:00 / 0:07')).toBeVisible();
   });
 
-  it('continues after a tap is released', async () => {
+  it('continues after a touch that is too short to be a hold', async () => {
     await startRecording(7);
-    await fireButtonEvent('Stop recording', 'pressOut');
+    await changeHoldState(State.BEGAN, State.FAILED);
 
     expect(phone.audio.isRecording).toBe(true);
   });

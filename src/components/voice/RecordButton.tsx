@@ -1,6 +1,7 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
@@ -12,6 +13,7 @@ import { RecordingMeter } from './RecordingMeter';
 
 // Starting on touch-down would also record when a scroll begins on the button.
 const HOLD_DELAY_MS = 300;
+const MAX_HOLD_DISTANCE_DP = 1000;
 
 interface RecordButtonProps {
   /** Null unless a recording is in progress. */
@@ -28,44 +30,55 @@ export const RecordButton: FC<RecordButtonProps> = ({ progress, hasVoiceNote, di
   const [isHeld, setIsHeld] = useState(false);
   const idleLabel = hasVoiceNote ? t('voice.holdToReplace') : t('voice.holdToRecord');
 
-  const handleLongPress = (): void => {
-    setIsHeld(true);
-    if (!progress) onStart();
-  };
-
-  const handlePressOut = (): void => {
-    setIsHeld(false);
-    if (isHeld) onStop();
-  };
+  // Unlike a Pressable's long press, this gesture is not cancelled by the scroll view when a gloved finger drifts.
+  const holdGesture = Gesture.LongPress()
+    .minDuration(HOLD_DELAY_MS)
+    .maxDistance(MAX_HOLD_DISTANCE_DP)
+    .shouldCancelWhenOutside(false)
+    .enabled(!disabled)
+    .runOnJS(true)
+    .withTestId('record-hold')
+    .onStart(() => {
+      setIsHeld(true);
+      if (!progress) onStart();
+    })
+    .onEnd(() => {
+      setIsHeld(false);
+      onStop();
+    });
 
   return (
     <ToneContext value="dark">
-      <View style={[styles.background, progress && styles.recording, disabled && styles.disabled]}>
-        <Touchable
-          label={progress ? t('voice.stopRecording') : idleLabel}
-          disabled={disabled}
-          delayLongPress={HOLD_DELAY_MS}
-          pressRetentionOffset={sizes.largeTouchTarget}
-          style={styles.button}
-          onPress={progress ? onStop : onStart}
-          onLongPress={handleLongPress}
-          onPressOut={handlePressOut}
+      <GestureDetector gesture={holdGesture}>
+        <View
+          collapsable={false}
+          style={[styles.background, progress && styles.recording, disabled && styles.disabled]}
         >
-          {progress ? (
-            <RecordingMeter progress={progress} hint={isHeld ? t('voice.releaseToStop') : t('voice.tapToStop')} />
-          ) : (
-            <>
-              <Icon name={disabled ? 'mic-off' : 'mic'} size={sizes.largeIcon} color={palette.accent} />
-              <View style={styles.labels}>
-                <AppText variant="control">{idleLabel}</AppText>
-                <AppText variant="small" color="caption">
-                  {t('voice.tapHint')}
-                </AppText>
-              </View>
-            </>
-          )}
-        </Touchable>
-      </View>
+          <Touchable
+            label={progress ? t('voice.stopRecording') : idleLabel}
+            disabled={disabled}
+            delayLongPress={HOLD_DELAY_MS}
+            style={styles.button}
+            onPress={progress ? onStop : onStart}
+            // Its presence keeps the end of a hold from also counting as a press.
+            onLongPress={() => undefined}
+          >
+            {progress ? (
+              <RecordingMeter progress={progress} hint={isHeld ? t('voice.releaseToStop') : t('voice.tapToStop')} />
+            ) : (
+              <>
+                <Icon name={disabled ? 'mic-off' : 'mic'} size={sizes.largeIcon} color={palette.accent} />
+                <View style={styles.labels}>
+                  <AppText variant="control">{idleLabel}</AppText>
+                  <AppText variant="small" color="caption">
+                    {t('voice.tapHint')}
+                  </AppText>
+                </View>
+              </>
+            )}
+          </Touchable>
+        </View>
+      </GestureDetector>
     </ToneContext>
   );
 };
@@ -83,6 +96,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.largeTouchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
+    // The children are replaced during a hold, so none of them may be the touch target.
+    pointerEvents: 'box-only',
   },
   labels: { flexShrink: 1 },
 });

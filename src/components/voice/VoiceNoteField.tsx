@@ -10,7 +10,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { AudioSession } from '@/hooks/voice/useAudioSession';
 import type { MicrophoneAccess } from '@/hooks/voice/useMicrophoneAccess';
 import { useVoiceNoteEditor } from '@/hooks/voice/useVoiceNoteEditor';
-import { spacing } from '@/theme/dimensions';
+import { opacities, spacing } from '@/theme/dimensions';
 import type { PhotoDraft } from '@/types/photo.types';
 import { RecordButton } from './RecordButton';
 import { VoicePlayer } from './VoicePlayer';
@@ -45,17 +45,22 @@ export const VoiceNoteField: FC<VoiceNoteFieldProps> = ({ draft, audioSession, m
         onStart={editor.startRecording}
         onStop={audioSession.stopActivity}
       />
-      {voiceNote && !isRecording && (
-        <VoicePlayer key={voiceNote.id} voiceNote={voiceNote} audioSession={audioSession}>
-          <IconButton variant="outlined" icon="delete" label={t('voice.delete')} onPress={editor.deleteVoiceNote} />
-        </VoicePlayer>
-      )}
-      {editor.canUndo && !isRecording && (
-        <View style={styles.undoRow}>
-          <AppText role="alert" variant="caption" color="caption" style={styles.undoMessage}>
-            {voiceNote ? t('voice.replaced') : t('voice.deleted')}
-          </AppText>
-          <Button variant="secondary" icon="undo" label={t('voice.undo')} onPress={editor.undoChange} />
+      {/* Stays in the layout during a recording, so that the held button does not move. */}
+      {(voiceNote !== null || editor.canUndo) && (
+        <View aria-hidden={isRecording} style={[styles.field, isRecording && styles.inactive]}>
+          {voiceNote && (
+            <VoicePlayer key={voiceNote.id} voiceNote={voiceNote} audioSession={audioSession}>
+              <IconButton variant="outlined" icon="delete" label={t('voice.delete')} onPress={editor.deleteVoiceNote} />
+            </VoicePlayer>
+          )}
+          {editor.canUndo && (
+            <View style={styles.undoRow}>
+              <AppText role="alert" variant="caption" color="caption" style={styles.undoMessage}>
+                {voiceNote ? t('voice.replaced') : t('voice.deleted')}
+              </AppText>
+              <Button variant="secondary" icon="undo" label={t('voice.undo')} onPress={editor.undoChange} />
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -64,6 +69,7 @@ export const VoiceNoteField: FC<VoiceNoteFieldProps> = ({ draft, audioSession, m
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  inactive: { opacity: opacities.disabled, pointerEvents: 'none' },
   undoRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   undoMessage: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestPhone, enterText, launchApp, pressButton, pressControl, setAppState } from '@test/support/app';
 import { captureDraftPhoto, listPhotos } from '@test/support/records';
+import { i18n } from '@/i18n/i18n';
 
 let phone;
 
@@ -102,6 +103,13 @@ describe('dictation', () => {
     await startDictation('slack guy');
 
     expect(screen.getByText('slack guy')).toBeVisible();
+  });
+
+  it('listens in the language of the app', async () => {
+    await act(() => i18n.changeLanguage('fr'));
+    await pressButton('Dicter');
+
+    expect(phone.dictation.recognition.locale).toBe('fr-FR');
   });
 
   it('inserts the transcript at the cursor', async () => {

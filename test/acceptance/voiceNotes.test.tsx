@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestPhone, launchApp, pressButton, relaunchApp, setAppState } from '@test/support/app';
 import { listFilePaths } from '@test/support/files';
-import { captureDraftPhoto, createSavedPhoto } from '@test/support/records';
+import { captureDraftPhoto, createSavedPhoto, insertTemplate } from '@test/support/records';
 import { listDraftEntries } from '@/services/drafts/draftQueries';
 import { openDraft } from '@/services/drafts/editDraft';
 import { findVoiceNote } from '@/services/photos/photoQueries';
@@ -28,8 +28,8 @@ const getDraftVoiceNote = () => listDraftEntries(phone.database)[0].draft.voiceN
 const getSavedVoiceNote = () => findVoiceNote(phone.database, photoId);
 const listVoiceFiles = () => listFilePaths(phone.fileStorage, `photos/${photoId}/voice-`);
 
-const launchNewPhotoEditor = async () => {
-  photoId = (await captureDraftPhoto(phone)).id;
+const launchNewPhotoEditor = async (captureOptions) => {
+  photoId = (await captureDraftPhoto(phone, captureOptions)).id;
   await launchApp(phone);
 };
 
@@ -63,7 +63,7 @@ describe('acceptance 3: voice note', () => {
 });
 
 describe('recording', () => {
-  beforeEach(launchNewPhotoEditor);
+  beforeEach(() => launchNewPhotoEditor());
 
   it('stops when the held button is released', async () => {
     await holdRecordButton();
@@ -87,12 +87,15 @@ describe('recording', () => {
     expect(screen.getByLabelText('Microphone level')).toHaveAccessibilityValue({ now: 60 });
   });
 
-  it.each(['Stop recording', 'Scan', 'Annotate', 'Dictate', 'Back'])('ends up in the draft after %s', async (label) => {
-    await startRecording(7);
-    await pressButton(label);
+  it.each(['Stop recording', 'Scan', 'Annotate', 'Dictate', 'Back'])(
+    'is stored in the draft after %s',
+    async (label) => {
+      await startRecording(7);
+      await pressButton(label);
 
-    await waitFor(() => expect(getDraftVoiceNote()).toMatchObject({ durationSec: 7 }));
-  });
+      await waitFor(() => expect(getDraftVoiceNote()).toMatchObject({ durationSec: 7 }));
+    },
+  );
 
   it.each(['Save', 'Discard'])('stays with the photo after %s', async (label) => {
     await startRecording(7);
@@ -101,7 +104,7 @@ describe('recording', () => {
     await waitFor(() => expect(getSavedVoiceNote()).toMatchObject({ durationSec: 7, path: listVoiceFiles()[0] }));
   });
 
-  it('ends up in the draft when the app goes to the background', async () => {
+  it('is stored in the draft when the app goes to the background', async () => {
     await startRecording(7);
     await setAppState('background');
 
@@ -123,6 +126,16 @@ describe('recording', () => {
 
     expect(await screen.findByText('stop failed')).toBeVisible();
     expect(listDraftEntries(phone.database)).toHaveLength(1);
+  });
+});
+
+describe('recording with a template', () => {
+  it('is stored in the draft when a field opens its scanner', async () => {
+    await launchNewPhotoEditor({ templateId: insertTemplate(phone).id });
+    await startRecording(7);
+    await pressButton(/^Scan.*Box ID/);
+
+    await waitFor(() => expect(getDraftVoiceNote()).toMatchObject({ durationSec: 7 }));
   });
 });
 

@@ -9,6 +9,7 @@ import { OverlayColumn } from '@/components/shared/OverlayColumn';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useViewAdapters } from '@/contexts/ViewAdaptersContext';
+import { stopAllAudioActivities } from '@/hooks/voice/useAudioSession';
 import { palette } from '@/theme/palette';
 import { normalizeScanPayload } from '@/utils/scanReference';
 import { AimingFrame } from './AimingFrame';
@@ -25,7 +26,10 @@ export const ScannerModal: FC<ScannerModalProps> = ({ onScan, onClose }) => {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasScanned = useRef(false);
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    stopAllAudioActivities();
+  }, []);
 
   const handleDetect = (payload: string): void => {
     const value = normalizeScanPayload(payload);

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useIsScreenVisible } from '@/hooks/useAppLifecycle';
 import { createExclusiveRunner, type StoppableTask } from '@/services/voice/createExclusiveRunner';
+import { createEmitter } from '@/utils/createEmitter';
 
 type AudioActivity = 'recording' | 'playback' | 'dictation';
 
@@ -14,6 +15,11 @@ export interface AudioSession {
   finishActivity: () => Promise<void>;
 }
 
+const stopRequests = createEmitter();
+
+/** For a modal that covers the audio controls while their screen keeps the focus. */
+export const stopAllAudioActivities = stopRequests.emit;
+
 /** Lets a screen run one audio activity at a time, and stops it when the screen is hidden or unmounted. */
 export const useAudioSession = (): AudioSession => {
   const { runAction } = useFeedback();
@@ -24,6 +30,8 @@ export const useAudioSession = (): AudioSession => {
   useEffect(() => {
     if (isVisible) return () => runAction(stopTask);
   }, [isVisible, runAction, stopTask]);
+
+  useEffect(() => stopRequests.subscribe(() => runAction(stopTask)), [runAction, stopTask]);
 
   return {
     activity,

@@ -11,7 +11,7 @@ export const voice = {
   pause: 'Pause voice note',
   delete: 'Delete voice note',
   deleted: 'Voice note deleted',
-  replaced: 'Previous voice note replaced',
+  replaced: 'Voice note replaced',
   undo: 'Undo',
   tooShort: 'Too short to keep. Hold the button while you speak, or tap to start and tap to stop.',
   limitReached: 'Recording stopped at the {{minuteCount}}-minute limit. Your voice note is kept.',

@@ -13,7 +13,7 @@ export const voice: typeof english.voice = {
   pause: 'Mettre la note vocale en pause',
   delete: 'Supprimer la note vocale',
   deleted: 'Note vocale supprimée',
-  replaced: 'Note vocale précédente remplacée',
+  replaced: 'Note vocale remplacée',
   undo: 'Restaurer',
   tooShort: 'Enregistrement trop court. Maintenez le bouton en parlant, ou touchez-le pour démarrer puis arrêter.',
   limitReached: 'Enregistrement arrêté à la limite de {{minuteCount}} minutes. Votre note vocale est conservée.',

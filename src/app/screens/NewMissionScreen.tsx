@@ -1,4 +1,4 @@
-import { useState, type FC } from 'react';
+import { useCallback, useEffect, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ImportResult } from '@/components/routeImport/ImportResult';
 import { NewMissionForm } from '@/components/routeImport/NewMissionForm';
@@ -8,26 +8,35 @@ import { usePositionTracking } from '@/hooks/usePosition';
 import type { RootScreenProps } from '@/types/navigation.types';
 import type { ImportedRoute } from '@/types/routeImport.types';
 
+interface CreatedMission {
+  missionId: string;
+  route: ImportedRoute | null;
+}
+
 export const NewMissionScreen: FC<RootScreenProps<'NewMission'>> = ({ navigation }) => {
   const { t } = useTranslation();
-  const [completedImport, setCompletedImport] = useState<{ missionId: string; route: ImportedRoute } | null>(null);
+  const [createdMission, setCreatedMission] = useState<CreatedMission | null>(null);
   usePositionTracking();
 
-  const openMission = (missionId: string): void =>
-    navigation.popTo('Tabs', {
-      screen: 'Missions',
-      params: { screen: 'MissionDetail', params: { missionId }, initial: false },
-    });
+  const openMission = useCallback(
+    ({ missionId }: CreatedMission) =>
+      navigation.popTo('Tabs', {
+        screen: 'Missions',
+        params: { screen: 'MissionDetail', params: { missionId }, initial: false },
+      }),
+    [navigation],
+  );
 
-  const handleCreated = (missionId: string, route: ImportedRoute | null): void =>
-    route ? setCompletedImport({ missionId, route }) : openMission(missionId);
+  // Without a file there is no result to show. The form must unmount first, since it intercepts navigation.
+  useEffect(() => {
+    if (createdMission?.route === null) openMission(createdMission);
+  }, [createdMission, openMission]);
 
   return (
     <Screen tone="light" header={<ScreenHeader title={t('routeImport.title')} onBack={() => navigation.goBack()} />}>
-      {completedImport ? (
-        <ImportResult route={completedImport.route} onOpenMission={() => openMission(completedImport.missionId)} />
-      ) : (
-        <NewMissionForm onCreated={handleCreated} />
+      {!createdMission && <NewMissionForm onCreated={(missionId, route) => setCreatedMission({ missionId, route })} />}
+      {createdMission?.route && (
+        <ImportResult route={createdMission.route} onOpenMission={() => openMission(createdMission)} />
       )}
     </Screen>
   );

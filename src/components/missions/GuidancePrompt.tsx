@@ -49,21 +49,7 @@ export const GuidancePrompt: FC<GuidancePromptProps> = ({
   if (!reachedPoint || reachedPoint.visited) return null;
   const { name } = reachedPoint;
 
-  if (!selectedPoint) {
-    return (
-      <GuidanceStrip message={t('missions.youAreAt', { name })}>
-        <IconButton
-          variant="outlined"
-          icon="check"
-          label={t('missions.markVisited')}
-          onPress={() => onMarkVisited(reachedPoint)}
-        />
-        <Button label={t('missions.shootHere')} onPress={() => onSelect(reachedPoint)} />
-      </GuidanceStrip>
-    );
-  }
-
-  if (reachedPoint.id !== selectedPoint.id) {
+  if (selectedPoint && selectedPoint.id !== reachedPoint.id) {
     return (
       <GuidanceStrip isWarning message={t('missions.youAreAtOther', { name, selectedName: selectedPoint.name })}>
         <Button
@@ -80,11 +66,20 @@ export const GuidancePrompt: FC<GuidancePromptProps> = ({
     <GuidanceStrip message={t('missions.youAreAt', { name })}>
       <IconButton
         variant="outlined"
-        icon="block"
-        label={t('missions.reportProblem')}
-        onPress={() => onReportProblem(reachedPoint)}
+        icon="check"
+        label={t('missions.markVisited')}
+        onPress={() => onMarkVisited(reachedPoint)}
       />
-      <Button variant="secondary" label={t('missions.markVisited')} onPress={() => onMarkVisited(reachedPoint)} />
+      {selectedPoint ? (
+        <Button
+          variant="secondary"
+          label={t('missions.problem')}
+          aria-label={t('missions.reportProblem')}
+          onPress={() => onReportProblem(reachedPoint)}
+        />
+      ) : (
+        <Button label={t('missions.shootHere')} onPress={() => onSelect(reachedPoint)} />
+      )}
     </GuidanceStrip>
   );
 };

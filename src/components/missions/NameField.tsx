@@ -18,7 +18,10 @@ export const NameField: FC<NameFieldProps> = ({ form, label }) => {
       control={form.control}
       name="name"
       render={({ field, fieldState: { error } }) => (
-        <Section title={label} errorMessage={error && t('missions.invalidName', { maxLength: MAX_NAME_LENGTH })}>
+        <Section
+          title={label}
+          errorMessage={error && t(error.type === 'too_big' ? 'missions.nameTooLong' : 'missions.nameRequired')}
+        >
           <TextField
             ref={field.ref}
             label={label}

@@ -11,7 +11,7 @@ import { useListPointPhotosQuery } from '@/store/missionEndpoints';
 import { spacing } from '@/theme/dimensions';
 import { describePhoto } from '@/utils/photoLabels';
 
-const THUMBNAIL_SIZE = 92;
+const THUMBNAIL_SIZE = 76;
 
 interface PointPhotosProps {
   pointId: string;

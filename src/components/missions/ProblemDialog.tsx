@@ -4,6 +4,7 @@ import { Button } from '@/components/shared/Button';
 import { DialogFrame } from '@/components/shared/DialogFrame';
 import { ModalView } from '@/components/shared/ModalView';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useDiscardConfirmation } from '@/hooks/missions/useDiscardConfirmation';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
 import { pointStatusStyles } from '@/theme/pointStatusStyles';
 import type { PointSummary, VisitOutcome } from '@/types/mission.types';
@@ -23,6 +24,7 @@ export const ProblemDialog: FC<ProblemDialogProps> = ({ point, initialComment = 
   const { t } = useTranslation();
   const { runAction } = useFeedback();
   const { markVisitedAndAdvance } = useVisitActions();
+  const confirmDiscard = useDiscardConfirmation();
   const [comment, setComment] = useState(initialComment);
 
   const reportOutcome = (outcome: VisitOutcome): void => {
@@ -31,8 +33,10 @@ export const ProblemDialog: FC<ProblemDialogProps> = ({ point, initialComment = 
     onReported?.();
   };
 
+  const handleCancel = (): void => (comment === initialComment ? onClose() : confirmDiscard(onClose));
+
   return (
-    <ModalView onClose={onClose}>
+    <ModalView onClose={handleCancel}>
       <DialogFrame title={t('missions.problemTitle', { name: point.name })}>
         <VisitCommentField value={comment} onChange={setComment} />
         {PROBLEM_OUTCOMES.map((outcome) => (
@@ -43,7 +47,7 @@ export const ProblemDialog: FC<ProblemDialogProps> = ({ point, initialComment = 
             onPress={() => runAction(() => reportOutcome(outcome))}
           />
         ))}
-        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={handleCancel} />
       </DialogFrame>
     </ModalView>
   );

@@ -5,6 +5,7 @@ import { DialogFrame } from '@/components/shared/DialogFrame';
 import { ModalView } from '@/components/shared/ModalView';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useDiscardConfirmation } from '@/hooks/missions/useDiscardConfirmation';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
 import type { MissionPoint, VisitOutcome } from '@/types/mission.types';
 import { VisitCommentField } from './VisitCommentField';
@@ -22,6 +23,7 @@ export const VisitDialog: FC<VisitDialogProps> = ({ point, onClose }) => {
   const { t } = useTranslation();
   const { runAction } = useFeedback();
   const { markVisited, markUnvisited } = useVisitActions();
+  const confirmDiscard = useDiscardConfirmation();
   const [status, setStatus] = useState<PointStatus>(point.visitOutcome ?? 'done');
   const [comment, setComment] = useState(point.visitComment);
   const statuses: PointStatus[] = point.visited ? [...VISIT_OUTCOMES, 'pending'] : VISIT_OUTCOMES;
@@ -32,8 +34,10 @@ export const VisitDialog: FC<VisitDialogProps> = ({ point, onClose }) => {
     onClose();
   };
 
+  const handleCancel = (): void => (comment === point.visitComment ? onClose() : confirmDiscard(onClose));
+
   return (
-    <ModalView onClose={onClose}>
+    <ModalView onClose={handleCancel}>
       <DialogFrame title={t('missions.visitTitle', { name: point.name })}>
         <OptionTiles
           label={t('missions.outcome')}
@@ -43,7 +47,7 @@ export const VisitDialog: FC<VisitDialogProps> = ({ point, onClose }) => {
         />
         {status !== 'pending' && <VisitCommentField value={comment} onChange={setComment} />}
         <Button label={t('common.save')} onPress={() => runAction(saveVisit)} />
-        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={handleCancel} />
       </DialogFrame>
     </ModalView>
   );

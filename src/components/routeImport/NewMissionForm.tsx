@@ -1,10 +1,13 @@
-import type { FC } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { NameField } from '@/components/missions/NameField';
 import { FormLayout } from '@/components/shared/FormLayout';
 import { NavigationCard } from '@/components/shared/NavigationCard';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useDiscardConfirmation } from '@/hooks/missions/useDiscardConfirmation';
 import { useNameForm } from '@/hooks/missions/useNameForm';
 import { useRouteFile, type MappingChoices } from '@/hooks/routeImport/useRouteFile';
 import { createMission } from '@/services/missions/editMission';
@@ -23,10 +26,21 @@ interface NewMissionFormProps {
 export const NewMissionForm: FC<NewMissionFormProps> = ({ onCreated }) => {
   const { t } = useTranslation();
   const services = useServices();
+  const navigation = useNavigation();
   const { runAction } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const { parsedFile, chooseFile, applyChoices } = useRouteFile();
   const form = useNameForm('');
   const { isDirty: isNameTyped, isSubmitting } = form.formState;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const parseStatus = parsedFile?.result.status;
+
+  usePreventRemove(isNameTyped, ({ data }) => confirmDiscard(() => navigation.dispatch(data.action)));
+
+  // The preview or the rejection appears above the fields that caused it.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [parseStatus]);
 
   const chooseFileAndPrefillName = async (): Promise<void> => {
     const chosenFile = await chooseFile();
@@ -45,6 +59,7 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ onCreated }) => {
 
   return (
     <FormLayout
+      scrollRef={scrollRef}
       actions={
         <ImportActionButton
           parsedFile={parsedFile}

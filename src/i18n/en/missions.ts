@@ -15,7 +15,10 @@ export const missions = {
   renameTitle: 'Rename mission',
   renameMessage: 'Photos already taken keep the name on their stamp.',
   missionName: 'Mission name',
-  invalidName: 'Enter a name of up to {{maxLength}} characters',
+  nameRequired: 'Enter a name',
+  nameTooLong: 'Shorten this name',
+  discardTitle: 'Leave without saving?',
+  discardMessage: 'What you typed will be lost.',
   deleteMission: 'Delete mission',
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'Its points, visits and comments will be deleted for good. Its photos stay in the library.',
@@ -49,7 +52,7 @@ export const missions = {
   nothingMissingMessage: 'Every point is visited and has what it needs.',
   missingSection: 'Missing',
   missing: {
-    photo: 'No photo taken',
+    photo: 'Needs at least one photo',
     steps_one: 'Step not taken: {{labels}}',
     steps_other: 'Steps not taken: {{labels}}',
     values_one: 'Blank value: {{labels}}',
@@ -97,6 +100,7 @@ export const missions = {
   youAreAtOther: 'You are at {{name}}, not {{selectedName}}',
   switch: 'Switch',
   switchTo: 'Switch to {{name}}',
+  problem: 'Problem',
   reportProblem: 'Report a problem',
   problemTitle: 'Can’t survey {{name}}?',
   marked: {

@@ -1,5 +1,6 @@
 import { and, count, eq, max, sql } from 'drizzle-orm';
 import { photos } from '@/services/database/schema';
+import { isPhotoActive } from '@/services/photos/photoConditions';
 import type { CoverageByPointId, PhotoCoverage, PointSummary } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
@@ -51,7 +52,7 @@ export const readPhotoCoverage = (database: Database, scope: CoverageScope): Cov
       ),
     })
     .from(photos)
-    .where(and(isInScope, eq(photos.status, 'active')))
+    .where(and(isInScope, isPhotoActive))
     .groupBy(photos.pointId, photos.templateId, photos.templateSnapshot, photos.templateValues)
     .orderBy(max(photos.createdAt))
     .all();

@@ -4,6 +4,7 @@ import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
 import { editPhoto } from '@/services/photos/editPhoto';
+import { isPhotoActive } from '@/services/photos/photoConditions';
 import type { Photo, PointLink } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 
@@ -14,7 +15,7 @@ export const listPointPhotos = (database: Database, pointId: string): Photo[] =>
   database
     .select()
     .from(photos)
-    .where(and(eq(photos.pointId, pointId), eq(photos.status, 'active')))
+    .where(and(eq(photos.pointId, pointId), isPhotoActive))
     .orderBy(photos.createdAt)
     .all();
 
@@ -22,7 +23,7 @@ export const listPointPhotos = (database: Database, pointId: string): Photo[] =>
 export const writePointLinks = ({ database, changes }: Services, links: LinksByPhotoId): LinksByPhotoId => {
   const previousLinks: LinksByPhotoId = {};
   database.transaction((transaction) => {
-    const isTarget = and(isInList(photos.id, Object.keys(links)), eq(photos.status, 'active'));
+    const isTarget = and(isInList(photos.id, Object.keys(links)), isPhotoActive);
     for (const photo of transaction.select().from(photos).where(isTarget).all()) {
       const { id, missionId, missionName, pointId, pointName } = photo;
       const link = links[id];

@@ -1,0 +1,26 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/contexts/FeedbackContext';
+
+/** Returns the function that asks before typed text is lost, and calls `onDiscard` if the user confirms. */
+export const useDiscardConfirmation = (): ((onDiscard: () => void) => void) => {
+  const { t } = useTranslation();
+  const { runAction, requestChoice } = useFeedback();
+  // Inside a modal, Android's back button repeats the request instead of closing the question.
+  const isAskingRef = useRef(false);
+
+  const askBeforeDiscarding = async (onDiscard: () => void): Promise<void> => {
+    if (isAskingRef.current) return;
+    isAskingRef.current = true;
+    const isConfirmed = await requestChoice({
+      title: t('missions.discardTitle'),
+      message: t('missions.discardMessage'),
+      choices: [{ label: t('common.discard'), value: true, variant: 'danger' }],
+      cancelLabel: t('note.keepEditing'),
+    });
+    isAskingRef.current = false;
+    if (isConfirmed) onDiscard();
+  };
+
+  return (onDiscard) => runAction(() => askBeforeDiscarding(onDiscard));
+};

@@ -1,6 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createTestPhone, enterText, launchApp, pressButton, pressControl, setAppState } from '@test/support/app';
-import { captureDraftPhoto, listPhotos } from '@test/support/records';
+import {
+  createTestPhone,
+  enterText,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  setAppState,
+} from '@test/support/app';
+import { captureDraftPhoto, createSavedPhoto, listPhotos } from '@test/support/records';
 import { i18n } from '@/i18n/i18n';
 
 let phone;
@@ -33,6 +41,16 @@ describe('acceptance 4: scanner', () => {
     await scanIntoNote('CAB-0043');
 
     expect(getNoteField()).toHaveDisplayValue('[REF:CAB-0043]');
+  });
+
+  it('lets a Library search find the photo', async () => {
+    await createSavedPhoto(phone, { note: '[REF:CAB-0044]' });
+    await scanIntoNote('CAB-0043');
+    await pressButton('Save');
+    await openTab('Library');
+    await enterText('Search', 'CAB-0043');
+
+    expect(await screen.findByText('1 photo found')).toBeVisible();
   });
 });
 

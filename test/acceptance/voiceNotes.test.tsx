@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createTestPhone, launchApp, pressButton, relaunchApp, setAppState } from '@test/support/app';
+import { createTestPhone, launchApp, pressButton, relaunchApp, selectOption, setAppState } from '@test/support/app';
 import { listFilePaths } from '@test/support/files';
 import { captureDraftPhoto, createSavedPhoto, insertTemplate } from '@test/support/records';
 import { listDraftEntries } from '@/services/drafts/draftQueries';
@@ -130,6 +130,20 @@ describe('recording', () => {
 });
 
 describe('recording with a template', () => {
+  it('stays with its own photo when another photo of the series is selected', async () => {
+    const templateId = insertTemplate(phone, { photoSteps: ['Head', 'Base'] }).id;
+    await captureDraftPhoto(phone, { templateId, photoStepIndex: 0 });
+    await launchNewPhotoEditor({ templateId, photoStepIndex: 1 });
+    await selectOption('Head');
+    await startRecording(7);
+    await selectOption('Base');
+
+    expect(listDraftEntries(phone.database).map(({ draft }) => draft.voiceNote)).toMatchObject([
+      { durationSec: 7 },
+      null,
+    ]);
+  });
+
   it('is stored in the draft when a field opens its scanner', async () => {
     await launchNewPhotoEditor({ templateId: insertTemplate(phone).id });
     await startRecording(7);

@@ -114,13 +114,17 @@ describe('template fields in the note editor', () => {
     expect(await saveAndListValues()).toEqual(['CAB-0043']);
   });
 
-  it('restores text that a scan replaced', async () => {
+  it.each([
+    ['Replace', 'CAB-0043'],
+    ['Add at the end', 'BX-12 CAB-0043'],
+    ['Cancel', 'BX-12'],
+  ])('offers "%s" for a scan into a field with text', async (answer, expectedText) => {
     await openNoteEditor([BOX_FIELD]);
     await enterText('Box ID', 'BX-12');
     await scanIntoBoxField('CAB-0043');
-    await pressButton('Undo');
+    await pressButton(answer);
 
-    expect(screen.getByLabelText('Box ID')).toHaveDisplayValue('BX-12');
+    expect(screen.getByLabelText('Box ID')).toHaveDisplayValue(expectedText);
   });
 
   it('refuses a scan that exceeds the length limit', async () => {

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar } from '@/components/shared/ActionBar';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/shared/Button';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -8,6 +9,7 @@ import { TemplateOptionList } from '@/components/templates/TemplateOptionList';
 import { setTemplateId } from '@/store/captureSlice';
 import { useAppDispatch } from '@/store/storeHooks';
 import { useListTemplatesQuery } from '@/store/templateEndpoints';
+import { spacing } from '@/theme/dimensions';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const TemplatePickerScreen: FC<RootScreenProps<'TemplatePicker'>> = ({ navigation }) => {
@@ -25,9 +27,17 @@ export const TemplatePickerScreen: FC<RootScreenProps<'TemplatePicker'>> = ({ na
       <QueryView query={query}>
         {(templates) => <TemplateOptionList templates={templates} onSelect={handleSelect} />}
       </QueryView>
-      <ActionBar
-        actions={[{ icon: 'edit', label: t('templates.manage'), onPress: () => navigation.navigate('Templates') }]}
+      <Button
+        variant="secondary"
+        icon="edit"
+        label={t('templates.manage')}
+        style={styles.manage}
+        onPress={() => navigation.navigate('Templates')}
       />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  manage: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
+});

@@ -17,10 +17,10 @@ interface ScannableTextFieldProps {
   onChangeText: (text: string) => void;
 }
 
-/** A scan becomes the whole value, since appending would join two references. Replaced text can be restored. */
+/** A scan fills a blank field. If the field has text, the user chooses to replace it or to append. */
 export const ScannableTextField: FC<ScannableTextFieldProps> = ({ label, value, hasError, onChangeText }) => {
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
+  const { runAction, requestChoice, showToast } = useFeedback();
   const [isScanning, setIsScanning] = useState(false);
 
   const handleScanPress = (): void => {
@@ -28,20 +28,29 @@ export const ScannableTextField: FC<ScannableTextFieldProps> = ({ label, value, 
     setIsScanning(true);
   };
 
-  const handleScan = (scannedValue: string): void => {
-    setIsScanning(false);
-    if (scannedValue.length > MAX_TEXT_LENGTH) {
-      showToast({ message: t('templates.input.scanTooLong', { maxLength: MAX_TEXT_LENGTH }) });
-      return;
-    }
-    onChangeText(scannedValue);
-    if (value !== '' && value !== scannedValue) {
-      showToast({
-        message: t('templates.input.scanReplaced', { text: truncateText(value, MAX_QUOTED_LENGTH) }),
-        action: { label: t('common.undo'), onPress: () => onChangeText(value) },
-      });
-    }
+  const mergeScannedValue = async (scannedValue: string): Promise<string | null> => {
+    if (value.trim() === '' || value === scannedValue) return scannedValue;
+    return requestChoice({
+      title: label,
+      message: t('templates.input.scanConflict', {
+        text: truncateText(value, MAX_QUOTED_LENGTH),
+        code: truncateText(scannedValue, MAX_QUOTED_LENGTH),
+      }),
+      choices: [
+        { label: t('templates.input.replaceText'), value: scannedValue, variant: 'primary' },
+        { label: t('templates.input.appendText'), value: `${value.trimEnd()} ${scannedValue}`, variant: 'secondary' },
+      ],
+    });
   };
+
+  const handleScan = (scannedValue: string): void =>
+    runAction(async () => {
+      setIsScanning(false);
+      const text = await mergeScannedValue(scannedValue);
+      if (text === null) return;
+      if (text.length <= MAX_TEXT_LENGTH) onChangeText(text);
+      else showToast({ message: t('templates.input.scanTooLong', { maxLength: MAX_TEXT_LENGTH }) });
+    });
 
   return (
     <>

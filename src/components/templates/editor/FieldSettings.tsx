@@ -40,11 +40,12 @@ export const FieldSettings: FC<FieldSettingsProps> = ({ index }) => {
           onChange={setType}
         />
       </Section>
+      {/* The name of a field array must not change while it is mounted, so a moved field remounts it. */}
       {type === 'choice' && <LabelListEditor key={index} name={`fields.${index}.choices`} />}
       <Button
         role="checkbox"
         aria-checked={isRequired}
-        variant={isRequired ? 'primary' : 'secondary'}
+        variant="secondary"
         icon={isRequired ? 'check-box' : 'check-box-outline-blank'}
         label={t('templates.editor.required')}
         onPress={() => setIsRequired(!isRequired)}

@@ -42,7 +42,7 @@ export const LabelListEditor: FC<LabelListEditorProps> = ({ name, hint }) => {
                   placeholder={itemName}
                   accessory={
                     <IconButton
-                      icon="close"
+                      icon="delete-outline"
                       label={t('templates.editor.remove', { name: itemName })}
                       disabled={items.length <= minCount}
                       onPress={() => remove(index)}

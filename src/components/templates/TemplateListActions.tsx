@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { useImportTemplate } from '@/hooks/templates/useImportTemplate';
+import { spacing } from '@/theme/dimensions';
+
+export const TemplateListActions: FC = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const importTemplateFile = useImportTemplate();
+  return (
+    <View style={styles.row}>
+      <Button variant="secondary" icon="file-open" label={t('templates.file.import')} onPress={importTemplateFile} />
+      <Button
+        icon="add"
+        label={t('templates.create')}
+        style={styles.create}
+        onPress={() => navigation.navigate('TemplateEditor', { templateId: null })}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  create: { flex: 1 },
+});

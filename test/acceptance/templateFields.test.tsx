@@ -145,6 +145,15 @@ describe('template selection', () => {
 
     expect(await screen.findByRole('button', { value: { text: 'Chamber inspection' } })).toBeOnTheScreen();
   });
+
+  it('shows the template of a series in progress after it is deleted', async () => {
+    const template = insertTemplate(phone, { name: 'Cabinet', photoSteps: ['Front', 'Inside'] });
+    await captureDraftPhoto(phone, { templateId: template.id });
+    deleteTemplate(phone, template.id);
+    await launchApp(phone);
+
+    expect(await screen.findByText('Cabinet')).toBeOnTheScreen();
+  });
 });
 
 describe('template values in Photo Detail', () => {

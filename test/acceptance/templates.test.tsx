@@ -81,6 +81,17 @@ describe('without templates', () => {
     expect(listTemplates(phone.database)).toEqual([]);
   });
 
+  it('collapses a field once a type change has removed its errors', async () => {
+    await pressButton('New template');
+    await enterText('Label of field 1', 'Height');
+    await selectOption('Choice');
+    await pressButton('Save');
+    await selectOption('Number');
+    await pressButton('Height');
+
+    expect(screen.getByRole('button', { name: 'Height' })).toBeCollapsed();
+  });
+
   it('explains a file that is not a template', async () => {
     phone.system.pickedFile = createPickedFile('points.csv', 'name,lat,lon');
     await pressButton('Import');

@@ -1,6 +1,5 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ScannerModal } from '@/components/scanner/ScannerModal';
 import { IconButton } from '@/components/shared/IconButton';
 import { TextField } from '@/components/shared/TextField';
@@ -22,11 +21,6 @@ export const ScannableTextField: FC<ScannableTextFieldProps> = ({ label, value, 
   const { t } = useTranslation();
   const { runAction, requestChoice, showToast } = useFeedback();
   const [isScanning, setIsScanning] = useState(false);
-
-  const handleScanPress = (): void => {
-    Keyboard.dismiss();
-    setIsScanning(true);
-  };
 
   const mergeScannedValue = async (scannedValue: string): Promise<string | null> => {
     if (value.trim() === '' || value === scannedValue) return scannedValue;
@@ -62,7 +56,11 @@ export const ScannableTextField: FC<ScannableTextFieldProps> = ({ label, value, 
         autoCorrect={false}
         enterKeyHint="done"
         accessory={
-          <IconButton icon="qr-code-scanner" label={t('templates.input.scan', { label })} onPress={handleScanPress} />
+          <IconButton
+            icon="qr-code-scanner"
+            label={t('templates.input.scan', { label })}
+            onPress={() => setIsScanning(true)}
+          />
         }
         onChangeText={onChangeText}
       />

@@ -12,7 +12,12 @@ export const TemplateListActions: FC = () => {
   const importTemplateFile = useImportTemplate();
   return (
     <View style={styles.row}>
-      <Button variant="secondary" icon="file-open" label={t('templates.file.import')} onPress={importTemplateFile} />
+      <Button
+        variant="secondary"
+        style={styles.import}
+        label={t('templates.file.import')}
+        onPress={importTemplateFile}
+      />
       <Button
         icon="add"
         label={t('templates.create')}
@@ -25,5 +30,6 @@ export const TemplateListActions: FC = () => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  import: { paddingHorizontal: spacing.lg },
   create: { flex: 1 },
 });

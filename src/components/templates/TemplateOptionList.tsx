@@ -1,9 +1,9 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollContent } from '@/components/shared/ScrollContent';
-import { useSelectedTemplate } from '@/hooks/templates/useSelectedTemplate';
 import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
 import { formatTemplateSummary } from '@/services/templates/formatTemplateSummary';
+import { useAppSelector } from '@/store/storeHooks';
 import type { Template } from '@/types/template.types';
 import { StarterList } from './StarterList';
 import { TemplateOption } from './TemplateOption';
@@ -15,13 +15,14 @@ interface TemplateOptionListProps {
 
 export const TemplateOptionList: FC<TemplateOptionListProps> = ({ templates, onSelect }) => {
   const { t } = useTranslation();
-  const selectedTemplate = useSelectedTemplate();
+  const templateId = useAppSelector((state) => state.capture.selection.templateId);
+  const selectedTemplate = templates.find(({ id }) => id === templateId);
   return (
     <ScrollContent>
       <TemplateOption
         label={t('templates.none')}
         caption={t('templates.noneCaption')}
-        isSelected={selectedTemplate === null}
+        isSelected={selectedTemplate === undefined}
         onPress={() => onSelect(null)}
       />
       {templates.map((template) => (

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderSelector } from '@/components/capture/HeaderSelector';
-import { useSelectedTemplate } from '@/hooks/templates/useSelectedTemplate';
+import { useAppSelector } from '@/store/storeHooks';
+import { useGetCaptureTemplateNameQuery } from '@/store/templateEndpoints';
 
 interface TemplateSelectorProps {
   isLocked: boolean;
@@ -11,12 +12,13 @@ interface TemplateSelectorProps {
 export const TemplateSelector: FC<TemplateSelectorProps> = ({ isLocked }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const template = useSelectedTemplate();
+  const selection = useAppSelector((state) => state.capture.selection);
+  const { data: templateName } = useGetCaptureTemplateNameQuery(selection);
   return (
     <HeaderSelector
       icon="assignment"
       label={t('templates.choose')}
-      value={template?.name ?? t('templates.none')}
+      value={templateName ?? t('templates.none')}
       isLocked={isLocked}
       onPress={() => navigation.navigate('TemplatePicker')}
     />

@@ -17,6 +17,8 @@ export const FieldSettings: FC<FieldSettingsProps> = ({ index }) => {
   const { t } = useTranslation();
   const { value: type, onChange: setType } = useController<TemplateFormValues, `fields.${number}.type`>({
     name: `fields.${index}.type`,
+    // The type decides whether the choices are validated.
+    rules: { deps: 'fields' },
   }).field;
   const { value: isRequired, onChange: setIsRequired } = useController<TemplateFormValues, `fields.${number}.required`>(
     {

@@ -43,7 +43,7 @@ export type CellValue = string | number | boolean | null;
 
 export interface TableColumn<Row> {
   header: string;
-  /** Appended to `header` in parentheses if an earlier column has the same header. */
+  /** Appended to `header` in parentheses when `header` alone is ambiguous. */
   qualifier?: string;
   /** Lets a spreadsheet convert the text to a date or a time. */
   isTemporal?: boolean;

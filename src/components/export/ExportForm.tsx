@@ -4,17 +4,20 @@ import { StyleSheet } from 'react-native';
 import { ReportButton } from '@/components/report/ReportButton';
 import { Button } from '@/components/shared/Button';
 import { FooterBar } from '@/components/shared/FooterBar';
+import { NavigationCard } from '@/components/shared/NavigationCard';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { QueryView } from '@/components/shared/QueryView';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { Section } from '@/components/shared/Section';
+import { useExampleFileName } from '@/hooks/export/useExampleFileName';
 import { useExportActions } from '@/hooks/export/useExportActions';
 import { isExportEmpty } from '@/services/export/summarizeExport';
 import { useGetExportSummaryQuery } from '@/store/exportEndpoints';
+import { useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import type { ExportScope, ExportSource } from '@/types/export.types';
 import { ExportSummaryCard } from './ExportSummaryCard';
-import { FileNameCard } from './FileNameCard';
+import { FileNameDialog } from './FileNameDialog';
 import { LibraryScopeField } from './LibraryScopeField';
 
 interface ExportFormProps {
@@ -25,6 +28,8 @@ export const ExportForm: FC<ExportFormProps> = ({ source }) => {
   const { t } = useTranslation();
   const [libraryScope, setLibraryScope] = useState<ExportScope>({ kind: 'library' });
   const [includesOriginals, setIncludesOriginals] = useState(false);
+  const [isEditingPattern, setIsEditingPattern] = useState(false);
+  const exampleFileName = useExampleFileName(useAppSettings().fileNamePattern);
   const scope = source.kind === 'library' ? libraryScope : source;
   const summaryQuery = useGetExportSummaryQuery({ scope, includesOriginals });
   const { shareExport, saveExport } = useExportActions({ scope, includesOriginals });
@@ -49,7 +54,12 @@ export const ExportForm: FC<ExportFormProps> = ({ source }) => {
             onChange={setIncludesOriginals}
           />
         </Section>
-        <FileNameCard />
+        <NavigationCard
+          icon="drive-file-rename-outline"
+          label={t('exporting.fileNames')}
+          caption={exampleFileName}
+          onPress={() => setIsEditingPattern(true)}
+        />
       </ScrollContent>
       <FooterBar style={styles.footer}>
         <Button
@@ -68,6 +78,7 @@ export const ExportForm: FC<ExportFormProps> = ({ source }) => {
           onPress={shareExport}
         />
       </FooterBar>
+      {isEditingPattern && <FileNameDialog onClose={() => setIsEditingPattern(false)} />}
     </>
   );
 };

@@ -34,7 +34,9 @@ export const LibraryScopeField: FC<LibraryScopeFieldProps> = ({ scope, onChange 
         />
       </Section>
       {scope.kind === 'dateRange' && (
-        <DateRangeField range={scope.range} onChange={(range) => onChange({ kind: 'dateRange', range })} />
+        <Section title={t('exporting.dates')}>
+          <DateRangeField range={scope.range} onChange={(range) => onChange({ kind: 'dateRange', range })} />
+        </Section>
       )}
     </>
   );

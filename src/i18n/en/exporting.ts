@@ -5,6 +5,7 @@ export const exporting = {
   unexported_other: '{{count}} photos not yet exported',
   scope: 'Photos to export',
   scopes: { library: 'Everything', notExported: 'Not yet exported', dateRange: 'Date range' },
+  dates: 'Date taken',
   missionCount_one: '{{count}} mission',
   missionCount_other: '{{count}} missions',
   pointCount_one: '{{count}} point',
@@ -99,6 +100,5 @@ export const exporting = {
     visitComment: 'Visit comment',
     photoCount: 'Photos',
   },
-  outcomes: { done: 'Done', inaccessible: 'Inaccessible', notFound: 'Not found' },
   importedQualifier: 'imported',
 };

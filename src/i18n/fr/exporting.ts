@@ -3,10 +3,11 @@ import type * as english from '../en/exporting';
 export const exporting: typeof english.exporting = {
   title: 'Export',
   unexported_zero: 'Aucune photo en attente d’export',
-  unexported_one: '{{count}} photo pas encore exportée',
-  unexported_other: '{{count}} photos pas encore exportées',
+  unexported_one: '{{count}} photo non exportée',
+  unexported_other: '{{count}} photos non exportées',
   scope: 'Photos à exporter',
-  scopes: { library: 'Toutes', notExported: 'Non exportées', dateRange: 'Période' },
+  scopes: { library: 'Tout', notExported: 'Non exportées', dateRange: 'Période' },
+  dates: 'Date de prise de vue',
   missionCount_one: '{{count}} mission',
   missionCount_other: '{{count}} missions',
   pointCount_one: '{{count}} point',
@@ -18,7 +19,7 @@ export const exporting: typeof english.exporting = {
   emptyTitle: 'Rien à exporter',
   emptyMessages: {
     library: 'Prenez d’abord une photo ou importez une mission.',
-    notExported: 'Aucune photo nouvelle ou modifiée. Choisissez « Toutes » ou une période pour refaire un export.',
+    notExported: 'Aucune photo nouvelle ou modifiée. Choisissez « Tout » ou une période pour refaire un export.',
     dateRange: 'Aucune photo n’a été prise à ces dates. Choisissez une autre période.',
     mission: 'Cette mission n’a encore ni point ni photo. Ajoutez d’abord un point.',
     selection: 'Ces photos sont dans la corbeille ou pas encore enregistrées. Sélectionnez-en d’autres.',
@@ -102,6 +103,5 @@ export const exporting: typeof english.exporting = {
     visitComment: 'Commentaire de visite',
     photoCount: 'Photos',
   },
-  outcomes: { done: 'Fait', inaccessible: 'Inaccessible', notFound: 'Introuvable' },
   importedQualifier: 'importé',
 };

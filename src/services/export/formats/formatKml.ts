@@ -1,7 +1,15 @@
 import { formatTemplateValue } from '@/i18n/localizedFormats';
+import { createNameAllocator } from '@/services/fileNames/createNameAllocator';
+import { sanitizeFileName } from '@/services/fileNames/sanitizeFileName';
 import type { ArchivedPhoto, TableColumn } from '@/types/export.types';
 
+interface KmlField extends Pick<TableColumn<ArchivedPhoto>, 'getValue'> {
+  dataName: string;
+  escapedHeader: string;
+}
+
 const BALLOON_IMAGE_WIDTH = 400;
+const MAX_DATA_NAME_LENGTH = 60;
 
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
@@ -9,17 +17,26 @@ const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;
 const escapeMarkup = (text: string): string =>
   text.replace(/[&<>"]|[^\t\n\r\u0020-\ufffd]/g, (character) => ENTITIES[character] ?? ' ');
 
-const formatPlacemark = (columns: TableColumn<ArchivedPhoto>[], row: ArchivedPhoto): string => {
+/** Data names are ASCII, because GDAL replaces each byte of an accented letter with an underscore. */
+const buildFields = (columns: TableColumn<ArchivedPhoto>[]): KmlField[] => {
+  const { allocateName } = createNameAllocator();
+  return columns.map(({ header, getValue }) => ({
+    dataName: allocateName(sanitizeFileName(header, MAX_DATA_NAME_LENGTH).replace(/-/g, '_') || 'field'),
+    escapedHeader: escapeMarkup(header),
+    getValue,
+  }));
+};
+
+const formatPlacemark = (fields: KmlField[], row: ArchivedPhoto): string => {
   const { photo, baseName, imagePath } = row;
   const balloonRows: string[] = [];
   const dataElements: string[] = [];
-  for (const { header, getValue } of columns) {
+  for (const { dataName, escapedHeader, getValue } of fields) {
     const value = getValue(row);
     if (value === null) continue;
-    const name = escapeMarkup(header);
     const text = typeof value === 'number' ? String(value) : escapeMarkup(formatTemplateValue(value));
-    balloonRows.push(`<tr><td>${name}</td><td>${text.replace(/\n/g, '<br>')}</td></tr>`);
-    dataElements.push(`<Data name="${name}"><value>${text}</value></Data>`);
+    balloonRows.push(`<tr><td>${escapedHeader}</td><td>${text.replace(/\n/g, '<br>')}</td></tr>`);
+    dataElements.push(`<Data name="${dataName}"><value>${text}</value></Data>`);
   }
   const image = `<a href="${imagePath}"><img src="${imagePath}" width="${BALLOON_IMAGE_WIDTH}"></a>`;
 
@@ -33,10 +50,12 @@ const formatPlacemark = (columns: TableColumn<ArchivedPhoto>[], row: ArchivedPho
 };
 
 /** Formats one placemark per photo, whose balloon links to the image by a relative path. */
-export const formatKml = (columns: TableColumn<ArchivedPhoto>[], rows: ArchivedPhoto[]): string =>
-  [
+export const formatKml = (columns: TableColumn<ArchivedPhoto>[], rows: ArchivedPhoto[]): string => {
+  const fields = buildFields(columns);
+  return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>photos</name>',
-    ...rows.map((row) => formatPlacemark(columns, row)),
+    ...rows.map((row) => formatPlacemark(fields, row)),
     '</Document></kml>\n',
   ].join('\n');
+};

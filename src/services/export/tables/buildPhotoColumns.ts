@@ -5,7 +5,7 @@ import type { Photo } from '@/types/photo.types';
 import { formatCaptureDateTime, formatUtcOffset } from '@/utils/captureTime';
 import { computeGreatCircleDistance } from '@/utils/geodesy';
 import { extractScanReferences } from '@/utils/scanReference';
-import { buildProjectedColumns, deduplicateHeaders, roundToHundredths } from './tableColumns';
+import { buildProjectedColumns, deduplicateHeaders, qualifyColumn, roundToHundredths } from './tableColumns';
 
 const formatIsoDateTime = (photo: Photo): string =>
   formatCaptureDateTime(photo).replace(' ', 'T') + formatUtcOffset(photo.utcOffsetMinutes);
@@ -23,7 +23,13 @@ const buildTemplateColumns = (rows: ArchivedPhoto[]): TableColumn<ArchivedPhoto>
       });
     }
   }
-  return [...columnsByField.values()];
+  const columns = [...columnsByField.values()];
+  // Every use of a shared label is qualified, so that a header's meaning does not depend on the order of `rows`.
+  return columns.map((column) =>
+    columns.some(({ header, qualifier }) => header === column.header && qualifier !== column.qualifier)
+      ? qualifyColumn(column)
+      : column,
+  );
 };
 
 /** The record definition shared by `photos.csv`, `photos.geojson` and `photos.kml`. */

@@ -3,24 +3,23 @@ import { i18n } from '@/i18n/i18n';
 import { matchCoordinateColumns } from '@/services/routeImport/headerMatching';
 import type { TableColumn } from '@/types/export.types';
 import type { Mission, MissionPoint } from '@/types/mission.types';
-import { buildProjectedColumns, deduplicateHeaders } from './tableColumns';
+import { buildProjectedColumns, deduplicateHeaders, qualifyColumn } from './tableColumns';
 
 /** True for a header such as `latitude_wgs84`, which route import could not tell from the point's own coordinate. */
 const isCoordinateHeader = (header: string): boolean =>
   matchCoordinateColumns(['latitude', 'longitude', header])[0]?.isAmbiguous ?? false;
 
-const buildAttributeColumns = (points: MissionPoint[]): TableColumn<MissionPoint>[] => {
-  const qualifier = i18n.t('exporting.importedQualifier');
-  const attributeNames = new Set(points.flatMap(({ importedAttributes }) => Object.keys(importedAttributes)));
-  return [...attributeNames].map((name) => ({
-    header: isCoordinateHeader(name) ? `${name} (${qualifier})` : name,
-    qualifier,
+const buildAttributeColumn = (name: string): TableColumn<MissionPoint> => {
+  const column: TableColumn<MissionPoint> = {
+    header: name,
+    qualifier: i18n.t('exporting.importedQualifier'),
     getValue: ({ importedAttributes }) => {
       const value = importedAttributes[name];
       // A name such as `constructor` also matches an inherited property.
       return typeof value === 'string' ? value : null;
     },
-  }));
+  };
+  return isCoordinateHeader(name) ? qualifyColumn(column) : column;
 };
 
 /** The columns of `points.csv`. Route import recognizes the first three headers in both languages. */
@@ -30,8 +29,9 @@ export const buildPointColumns = (
   photoCountsByPoint: Map<string | null, number>,
 ): TableColumn<MissionPoint>[] => {
   const headers = i18n.t('exporting.columns', { returnObjects: true });
-  const outcomeLabels = i18n.t('exporting.outcomes', { returnObjects: true });
+  const outcomeLabels = i18n.t('missions.pointStatus', { returnObjects: true });
   const missionNames = new Map(missions.map(({ id, name }) => [id, name]));
+  const attributeNames = new Set(points.flatMap(({ importedAttributes }) => Object.keys(importedAttributes)));
 
   return deduplicateHeaders<MissionPoint>([
     { header: headers.pointName, getValue: ({ name }) => name },
@@ -48,6 +48,6 @@ export const buildPointColumns = (
     { header: headers.visitOutcome, getValue: ({ visitOutcome }) => visitOutcome && outcomeLabels[visitOutcome] },
     { header: headers.visitComment, getValue: ({ visitComment }) => visitComment },
     { header: headers.photoCount, getValue: ({ id }) => photoCountsByPoint.get(id) ?? 0 },
-    ...buildAttributeColumns(points),
+    ...[...attributeNames].map(buildAttributeColumn),
   ]);
 };

@@ -98,13 +98,20 @@ describe('photos.csv', () => {
 
   it('gives fields with the same label separate columns', async () => {
     for (const name of ['Pole', 'Chamber']) {
-      const templateId = insertTemplate(services, { name, fields: [{ id: 'remark', label: 'note' }] }).id;
-      await createPhoto({ templateId, templateInputs: { remark: name }, note: 'Free text' });
+      const templateId = insertTemplate(services, { name, fields: [{ id: 'remark', label: 'State' }] }).id;
+      await createPhoto({ templateId, templateInputs: { remark: name } });
     }
 
     expect(await exportRecords('photos.csv')).toContainEqual(
-      expect.objectContaining({ Note: 'Free text', 'note (Pole)': 'Pole', 'note (Chamber)': '' }),
+      expect.objectContaining({ 'State (Pole)': 'Pole', 'State (Chamber)': '' }),
     );
+  });
+
+  it('keeps a built-in column when a field has its label', async () => {
+    const templateId = insertTemplate(services, { fields: [{ id: 'remark', label: 'note' }] }).id;
+    await createPhoto({ templateId, templateInputs: { remark: 'Field' }, note: 'Free text' });
+
+    expect(await exportRecords('photos.csv')).toMatchObject([{ Note: 'Free text', 'note (Pole survey)': 'Field' }]);
   });
 
   it('adds X and Y in the projected system of the mission', async () => {
@@ -150,6 +157,13 @@ describe('photos.kml', () => {
 
     expect(geometry.coordinates).toEqual([-1.55, 47.2]);
     expect(properties.description.value).toContain('<img src="photos/photo_143205_2027-01-07.jpg"');
+  });
+
+  it('has ASCII data names and decimal points in French', async () => {
+    await i18n.changeLanguage('fr');
+    await createPhoto({ fix: { accuracyM: 4.2 } });
+
+    expect(await exportPlacemarks()).toMatchObject([{ properties: { Precision_m: '4.2' } }]);
   });
 
   it('keeps markup in a note as text', async () => {

@@ -11,12 +11,15 @@ type MissionPosition = Pick<Photo, 'missionId' | 'lat' | 'lon'>;
 export const roundToHundredths = (value: number | null | undefined): number | null =>
   typeof value === 'number' ? Number(value.toFixed(2)) : null;
 
+export const qualifyColumn = <Row>({ qualifier, ...column }: TableColumn<Row>): TableColumn<Row> =>
+  qualifier === undefined ? column : { ...column, header: `${column.header} (${qualifier})` };
+
 /** Makes the headers unique ignoring case, as GIS layers require. */
 export const deduplicateHeaders = <Row>(columns: TableColumn<Row>[]): TableColumn<Row>[] => {
   const { isAllocated, allocateName } = createNameAllocator();
   return columns.map((column) => {
-    const { header, qualifier } = column;
-    return { ...column, header: allocateName(qualifier && isAllocated(header) ? `${header} (${qualifier})` : header) };
+    const { header } = isAllocated(column.header) ? qualifyColumn(column) : column;
+    return { ...column, header: allocateName(header) };
   });
 };
 

@@ -145,6 +145,14 @@ describe('region', () => {
     expect(mockAnimateCamera).not.toHaveBeenCalled();
   });
 
+  it('does not report the region that it was given', () => {
+    props.region = { ...projectToMercator({ lat: 0, lon: 10 }), zoom: 3 };
+    renderMap();
+    fireProviderEvent('regionChangeComplete', { latitude: 0, longitude: 10, latitudeDelta: 82, longitudeDelta: 90.1 });
+
+    expect(props.onRegionChange).not.toHaveBeenCalled();
+  });
+
   it('reports the projected centre and the zoom of a region across the antimeridian', () => {
     // From the equator to 66.51326° N, and from 150° E to 120° W.
     const longitudes = Platform.select({

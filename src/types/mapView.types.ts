@@ -4,9 +4,7 @@ import type { Size } from './graphics.types';
 import type { MapCluster } from './mapCluster.types';
 
 /** The centre of the view and its zoom level. The world is 256 × 2^zoom dp wide. */
-export interface MapRegion extends MercatorPosition {
-  zoom: number;
-}
+export type MapRegion = Record<keyof MercatorPosition | 'zoom', number>;
 
 /** What set a region: the app, or a gesture on one of the two maps. */
 export type RegionSource = 'app' | 'gridMap' | 'tileMap';

@@ -1,13 +1,20 @@
 import { useEffect, useEffectEvent, useRef, useState, type FC } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE, type MapPressEvent, type Region } from 'react-native-maps';
-import type { MapViewProps } from '@/types/mapView.types';
-import { MAX_MAP_ZOOM, REGION_ANIMATION_MS } from '@/utils/mapRegion';
+import type { MapRegion, MapViewProps } from '@/types/mapView.types';
+import { computeViewOffset, MAX_MAP_ZOOM, REGION_ANIMATION_MS } from '@/utils/mapRegion';
 import { toCamera, toMapRegion } from './cameraConversion';
 import { GoogleMarker } from './GoogleMarker';
 
 const TILE_LOAD_TIMEOUT_MS = 10_000;
 const MAP_TYPES = { streets: 'standard', satellite: 'hybrid' } as const;
+const POSITION_TOLERANCE_DP = 2;
+const ZOOM_TOLERANCE = 0.02;
+
+const areRegionsEquivalent = (first: MapRegion, second: MapRegion): boolean => {
+  const { x, y } = computeViewOffset(first, second);
+  return Math.hypot(x, y) < POSITION_TOLERANCE_DP && Math.abs(first.zoom - second.zoom) < ZOOM_TOLERANCE;
+};
 
 /** The library has no tile error event, so a load timeout stands for one. Tiles that arrive later still count. */
 export const GoogleTileMap: FC<MapViewProps> = ({
@@ -48,7 +55,10 @@ export const GoogleTileMap: FC<MapViewProps> = ({
 
   const handleRegionChange = (nativeRegion: Region): void => {
     // A view that is not laid out has an empty region.
-    if (nativeRegion.longitudeDelta !== 0) onRegionChange(toMapRegion(nativeRegion, size.width), 'tileMap');
+    if (nativeRegion.longitudeDelta === 0) return;
+    // The event also follows a camera command, whose region the app already has.
+    const nextRegion = toMapRegion(nativeRegion, size.width);
+    if (!areRegionsEquivalent(region, nextRegion)) onRegionChange(nextRegion, 'tileMap');
   };
 
   const handlePress = ({ nativeEvent }: MapPressEvent): void => {

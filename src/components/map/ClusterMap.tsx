@@ -117,5 +117,13 @@ export const ClusterMap: FC<ClusterMapProps> = ({
 };
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', left: spacing.md, right: spacing.md, gap: spacing.sm, pointerEvents: 'box-none' },
+  // On a short screen, a card covers the lowest buttons.
+  overlay: {
+    position: 'absolute',
+    zIndex: 1,
+    left: spacing.md,
+    right: spacing.md,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

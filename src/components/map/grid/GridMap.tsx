@@ -7,7 +7,7 @@ import { buildGraticule } from '@/services/map/buildGraticule';
 import { OVERSCAN_DP } from '@/services/map/mapFraming';
 import { useAppSettings } from '@/store/storeHooks';
 import { palette } from '@/theme/palette';
-import type { MapContentProps } from '@/types/mapView.types';
+import type { MapContentProps, MapMarker } from '@/types/mapView.types';
 import { computeRegionBounds } from '@/utils/mapRegion';
 import { GridLine } from './GridLine';
 import { GridMarker } from './GridMarker';
@@ -16,8 +16,13 @@ import { GridMarker } from './GridMarker';
 export const GridMap: FC<MapContentProps> = (props) => {
   const { size, region, markers, renderOwnPosition, onBackgroundPress } = props;
   const { coordFormat } = useAppSettings();
-  const { gesture, liveRegion } = useGridGestures(props);
+  const { gesture, liveRegion, isPanning } = useGridGestures(props);
   const lines = buildGraticule(computeRegionBounds(region, size, OVERSCAN_DP), region.zoom, coordFormat);
+
+  // A marker follows the finger during a pan, so releasing it is not a press.
+  const handleMarkerPress = ({ onPress }: MapMarker): void => {
+    if (!isPanning.get()) onPress?.();
+  };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -29,7 +34,7 @@ export const GridMap: FC<MapContentProps> = (props) => {
           ))}
           {renderOwnPosition(GridMarker)}
           {markers.map((marker) => (
-            <GridMarker key={marker.id} {...marker} />
+            <GridMarker key={marker.id} {...marker} onPress={() => handleMarkerPress(marker)} />
           ))}
         </LiveRegionContext>
       </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { HeaderSelector } from '@/components/capture/HeaderSelector';
 import { useSelectedPoint } from '@/hooks/missions/useSelectedPoint';
 import { InlineCourse } from './InlineCourse';
@@ -14,14 +15,21 @@ export const PointSelector: FC<PointSelectorProps> = ({ isLocked }) => {
   const navigation = useNavigation();
   const point = useSelectedPoint();
   return (
-    <HeaderSelector
-      icon="flag"
-      label={t('missions.choosePoint')}
-      value={point === null ? t('missions.noPoint') : (point?.name ?? '')}
-      isLocked={isLocked}
-      onPress={() => navigation.navigate('PointPicker')}
-    >
-      {point && <InlineCourse point={point} />}
-    </HeaderSelector>
+    <View style={styles.selector}>
+      <HeaderSelector
+        icon="flag"
+        label={t('missions.choosePoint')}
+        value={point === null ? t('missions.noPoint') : (point?.name ?? '')}
+        isLocked={isLocked}
+        onPress={() => navigation.navigate('PointPicker')}
+      >
+        {point && <InlineCourse point={point} />}
+      </HeaderSelector>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // Point names differ in their last characters, so the template's name is truncated first.
+  selector: { flexDirection: 'row', maxWidth: '64%' },
+});

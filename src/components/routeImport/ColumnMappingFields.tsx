@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/missions/SelectField';
 import type { SelectOption } from '@/components/missions/SelectModal';
 import { Section } from '@/components/shared/Section';
-import type { ColumnMapping, RouteLayout } from '@/types/routeImport.types';
+import type { ColumnMapping, RouteColumn, RouteLayout } from '@/types/routeImport.types';
 import { joinLabels } from '@/utils/photoLabels';
 import { collapseWhitespace, truncateText } from '@/utils/text';
 
 const MAX_SAMPLE_LENGTH = 24;
 const CSV_MAPPING_KEYS = ['latColumnIndex', 'lonColumnIndex', 'nameColumnIndex'] as const;
 const FEATURE_MAPPING_KEYS = ['nameColumnIndex'] as const;
+
+const formatSampleValues = ({ sampleValues }: RouteColumn): string =>
+  joinLabels(sampleValues.map((value) => truncateText(collapseWhitespace(value), MAX_SAMPLE_LENGTH)));
 
 interface ColumnMappingFieldsProps {
   layout: RouteLayout;
@@ -21,12 +24,10 @@ export const ColumnMappingFields: FC<ColumnMappingFieldsProps> = ({
   onChange,
 }) => {
   const { t } = useTranslation();
-  const columnOptions: SelectOption<number | null>[] = columns.map(({ header, sampleValues }, index) => ({
+  const columnOptions: SelectOption<number | null>[] = columns.map((column, index) => ({
     value: index,
-    name: header,
-    caption:
-      joinLabels(sampleValues.map((value) => truncateText(collapseWhitespace(value), MAX_SAMPLE_LENGTH))) ||
-      t('routeImport.emptyColumn'),
+    name: column.header,
+    caption: formatSampleValues(column) || t('routeImport.emptyColumn'),
   }));
   const nameOptions = [...columnOptions, { value: null, name: t('routeImport.numberedNames') }];
 

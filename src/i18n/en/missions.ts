@@ -26,7 +26,7 @@ export const missions = {
   sortOrder: 'Order of the points',
   routeOrder: 'Route order',
   nearest: 'Nearest',
-  needsPosition: 'No position yet. Wait for a GPS fix, then try again.',
+  needsPosition: 'No position yet. Check that location is on and wait for a GPS fix.',
   searchPoints: 'Search points',
   closeSearch: 'Close search',
   search: 'Search',

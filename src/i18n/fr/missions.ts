@@ -29,7 +29,7 @@ export const missions: typeof english.missions = {
   sortOrder: 'Ordre des points',
   routeOrder: 'Trajet',
   nearest: 'Proches',
-  needsPosition: 'Pas encore de position. Attendez le signal GPS, puis réessayez.',
+  needsPosition: 'Pas encore de position. Vérifiez que la localisation est activée et attendez le signal GPS.',
   searchPoints: 'Chercher un point',
   closeSearch: 'Fermer la recherche',
   search: 'Rechercher',

@@ -91,6 +91,16 @@ describe('strokes in the stamped JPEG', () => {
     expect(column.filter((name) => name === 'white')).toHaveLength(expectedRowCount);
   });
 
+  it.each(['thin', 'medium', 'thick'])('cover every point of a dense circle drawn with the %s pen', async (width) => {
+    const angles = Array.from({ length: 200 }, (_, index) => (index * Math.PI) / 100);
+    const points = angles.map((angle) => [0.5 + 0.2 * Math.cos(angle), 0.4 + 0.15 * Math.sin(angle)]);
+    const image = createGreyJpeg({ width: 1200, height: 1600 });
+
+    const { readColorName } = await renderAnnotatedImage([{ color: 'white', width, points }], image);
+
+    expect(points.filter(([x, y]) => readColorName(x, y) !== 'white')).toEqual([]);
+  });
+
   it('show a single point as a dot', async () => {
     const { readColorName } = await renderAnnotatedImage([{ color: 'red', width: 'thick', points: [[0.5, 0.5]] }]);
 

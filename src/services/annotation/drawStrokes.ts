@@ -3,34 +3,49 @@ import { penColors, penWidthRatios } from '@/theme/penStyles';
 import type { NormalizedPoint, Stroke } from '@/types/annotation.types';
 import type { Size, SkiaModule } from '@/types/graphics.types';
 
-/** Each point is the control point of a curve between two segment midpoints, which removes the corners. */
-const addSmoothContour = (builder: SkPathBuilder, { width, height }: Size, points: NormalizedPoint[]): void => {
-  points.forEach(([x, y], index) => {
-    const nextPoint = points[index + 1];
-    if (index === 0) builder.moveTo(x * width, y * height);
-    if (nextPoint) {
-      builder.quadTo(x * width, y * height, ((x + nextPoint[0]) / 2) * width, ((y + nextPoint[1]) / 2) * height);
-    } else {
-      // With a single point this line has zero length, and its round caps form a dot.
-      builder.lineTo(x * width, y * height);
-    }
+// Anti-aliasing doubles the drawing time. From this size up, the steps that it would hide show only under zoom.
+const MIN_ALIASED_SIDE_PX = 1600;
+// A fraction of the stroke width, which hides finer detail.
+const MIN_POINT_DISTANCE_RATIO = 0.75;
+
+/**
+ * Each point is the control point of a curve between two segment midpoints, which removes the corners.
+ * An inner point within `minDistance` of the previous one is skipped.
+ */
+const addSmoothContour = (builder: SkPathBuilder, size: Size, points: NormalizedPoint[], minDistance: number): void => {
+  let controlX = 0;
+  let controlY = 0;
+  points.forEach((point, index) => {
+    const x = point[0] * size.width;
+    const y = point[1] * size.height;
+    const isLast = index === points.length - 1;
+    if (index > 0 && !isLast && Math.hypot(x - controlX, y - controlY) < minDistance) return;
+
+    if (index === 0) builder.moveTo(x, y);
+    else builder.quadTo(controlX, controlY, (controlX + x) / 2, (controlY + y) / 2);
+    // With a single point this line has zero length, and its round caps form a dot.
+    if (isLast) builder.lineTo(x, y);
+    controlX = x;
+    controlY = y;
   });
 };
 
 /** Draws `strokes` in order on an upright image of `size`. Serves the screen and the JPEG. */
 export const drawStrokes = (skia: SkiaModule, canvas: SkCanvas, size: Size, strokes: Stroke[]): void => {
   const { Skia, PaintStyle, StrokeCap, StrokeJoin } = skia;
+  const longerSide = Math.max(size.width, size.height);
   const builder = Skia.PathBuilder.Make();
   const paint = Skia.Paint();
-  paint.setAntiAlias(true);
+  paint.setAntiAlias(longerSide < MIN_ALIASED_SIDE_PX);
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeCap(StrokeCap.Round);
   paint.setStrokeJoin(StrokeJoin.Round);
 
   for (const { color, width, points } of strokes) {
+    const strokeWidth = penWidthRatios[width] * longerSide;
     paint.setColor(Skia.Color(penColors[color]));
-    paint.setStrokeWidth(penWidthRatios[width] * Math.max(size.width, size.height));
-    addSmoothContour(builder, size, points);
+    paint.setStrokeWidth(strokeWidth);
+    addSmoothContour(builder, size, points, MIN_POINT_DISTANCE_RATIO * strokeWidth);
     const path = builder.detach();
     canvas.drawPath(path, paint);
     path.dispose();

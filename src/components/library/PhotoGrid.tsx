@@ -50,7 +50,7 @@ export const PhotoGrid: FC<PhotoGridProps> = ({ page, counts, selection, onLoadM
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={1}
       onEndReached={page.hasMore ? () => onLoadMore(page.photos.length) : undefined}
     />
   );

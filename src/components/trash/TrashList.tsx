@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { FC } from 'react';
+import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionBar } from '@/components/shared/ActionBar';
@@ -21,8 +21,15 @@ export const TrashList: FC<TrashListProps> = ({ page: { photos, totalCount }, on
   const { t } = useTranslation();
   const { database } = useServices();
   const { selectedItems, toggleItems, replaceItems } = useSelection();
-  const { restoreWithUndo, confirmAndDelete, confirmAndEmptyTrash } = useTrashActions(() => replaceItems([]));
+  const { restoreWithUndo, confirmAndDelete, confirmAndEmptyTrash } = useTrashActions();
   const selectedIds = [...selectedItems.keys()];
+
+  // A restore, a deletion or an Undo changes the count, and may have removed selected photos from the trash.
+  const [previousTotalCount, setPreviousTotalCount] = useState(totalCount);
+  if (totalCount !== previousTotalCount) {
+    setPreviousTotalCount(totalCount);
+    replaceItems([]);
+  }
 
   return (
     <>

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/shared/Touchable';
 import { sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { TrashedPhoto } from '@/types/library.types';
+import { formatCaptureDateTime } from '@/utils/captureTime';
 import { describePhoto, joinLabels } from '@/utils/photoLabels';
 
 const WARNING_THRESHOLD_DAYS = 3;
@@ -22,14 +23,14 @@ interface TrashedPhotoCardProps {
 export const TrashedPhotoCard: FC<TrashedPhotoCardProps> = ({ photo, isSelected, onToggle }) => {
   const { t } = useTranslation();
   const { remainingDays, note } = photo;
-  const title = describePhoto(photo);
+  const subject = joinLabels([photo.pointName, photo.photoStep]);
   const expiryText = remainingDays > 0 ? t('trash.remainingDays', { count: remainingDays }) : t('trash.expired');
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      label={title}
+      label={describePhoto(photo)}
       accessibilityHint={joinLabels([expiryText, note])}
       style={styles.row}
       onPress={onToggle}
@@ -38,7 +39,12 @@ export const TrashedPhotoCard: FC<TrashedPhotoCardProps> = ({ photo, isSelected,
         <SelectionMark isSelected={isSelected} />
         <PhotoThumbnail photo={photo} size={sizes.largeTouchTarget} />
         <View style={styles.texts}>
-          <AppText variant="badge">{title}</AppText>
+          {subject !== '' && (
+            <AppText variant="label" numberOfLines={2}>
+              {subject}
+            </AppText>
+          )}
+          <AppText variant="caption">{formatCaptureDateTime(photo)}</AppText>
           {note !== '' && (
             <AppText variant="caption" color="caption" numberOfLines={1}>
               {note}

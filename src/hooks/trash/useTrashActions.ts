@@ -10,8 +10,7 @@ interface TrashActions {
   confirmAndEmptyTrash: () => void;
 }
 
-/** `onComplete` runs after an action has removed photos from the trash. */
-export const useTrashActions = (onComplete: () => void): TrashActions => {
+export const useTrashActions = (): TrashActions => {
   const { t } = useTranslation();
   const services = useServices();
   const { runAction, requestConfirmation, showToast } = useFeedback();
@@ -23,16 +22,13 @@ export const useTrashActions = (onComplete: () => void): TrashActions => {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deletePhotosForever(services, photoIds);
-    onComplete();
+    if (isConfirmed) deletePhotosForever(services, photoIds);
   };
 
   return {
     restoreWithUndo: (photoIds) =>
       runAction(() => {
         restorePhotos(services, photoIds);
-        onComplete();
         showToast({
           message: t('trash.restored', { count: photoIds.length }),
           action: { label: t('common.undo'), onPress: () => trashPhotos(services, photoIds) },

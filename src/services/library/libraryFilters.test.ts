@@ -51,6 +51,7 @@ describe('search', () => {
 
         expect(findPhotoIds({ searchQuery })).toEqual([photo.id]);
       }),
+      { numRuns: 100 },
     );
   });
 

@@ -21,9 +21,8 @@ export const BackupStatusCard: FC<BackupStatusCardProps> = ({ status: { lastBack
     <Card>
       {lastBackup ? (
         <View>
-          <AppText variant="label">
-            {t('backup.status.lastBackup', { time: formatBackupTime(lastBackup.createdAt) })}
-          </AppText>
+          <AppText variant="label">{t('backup.status.lastBackupTitle')}</AppText>
+          <AppText>{formatBackupTime(lastBackup.createdAt)}</AppText>
           <AppText variant="caption" color="caption">
             {joinLabels([t('common.photoCount', { count: lastBackup.photoCount }), lastBackup.location])}
           </AppText>

@@ -7,6 +7,7 @@ export const backup = {
   restoreHint: 'Adds the photos, missions and templates that this phone doesn’t have. Nothing is replaced or deleted.',
   status: {
     none: 'No backup yet',
+    lastBackupTitle: 'Last backup',
     lastBackup: 'Last backup: {{time}}',
     newPhotos_one: '{{count}} photo to back up',
     newPhotos_other: '{{count}} photos to back up',

@@ -9,7 +9,8 @@ export const backup: typeof english.backup = {
   restoreHint: 'Ajoute les photos, missions et modèles absents de ce téléphone. Rien n’est remplacé ni supprimé.',
   status: {
     none: 'Aucune sauvegarde',
-    lastBackup: 'Dernière sauvegarde : {{time}}',
+    lastBackupTitle: 'Dernière sauvegarde',
+    lastBackup: 'Dernière : {{time}}',
     newPhotos_one: '{{count}} photo à sauvegarder',
     newPhotos_other: '{{count}} photos à sauvegarder',
     noNewPhotos: 'Aucune photo prise depuis',

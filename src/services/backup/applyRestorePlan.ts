@@ -1,7 +1,7 @@
 import type { Services } from '@/services/createServices';
-import { isInList } from '@/services/database/conditions';
 import { insertRows } from '@/services/database/insertRows';
 import { appSettings, missionPoints, missions, templates } from '@/services/database/schema';
+import { updateMissionStatus } from '@/services/missions/updateMissionStatus';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { RestorePlan, RestoreResult, StandaloneRows } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
@@ -18,9 +18,8 @@ const insertStandaloneRows = (transaction: Database, rows: StandaloneRows): void
   insertRows(transaction, missions, rows.missions);
   insertRows(transaction, missionPoints, rows.missionPoints);
 
-  // A mission that is completed on this phone reopens when it gains an unvisited point.
-  const openMissionIds = rows.missionPoints.filter(({ visited }) => !visited).map(({ missionId }) => missionId);
-  transaction.update(missions).set({ status: 'open' }).where(isInList(missions.id, openMissionIds)).run();
+  const changedMissionIds = new Set(rows.missionPoints.map(({ missionId }) => missionId));
+  changedMissionIds.forEach((missionId) => updateMissionStatus(transaction, missionId));
 };
 
 /** Commits one photo at a time, so a restore that is interrupted keeps its work and the next one adds the rest. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { AppSettings } from '@/types/appSettings.types';
 import type { Mission, MissionPoint } from '@/types/mission.types';
 import type { Photo, PhotoDraft, VoiceNote } from '@/types/photo.types';
-import type { Template } from '@/types/template.types';
+import { TEMPLATE_FIELD_TYPES, type Template } from '@/types/template.types';
 
 // zod outputs keys in schema order. JSON columns list theirs as the app writes them, because editPhoto compares text.
 
@@ -36,7 +36,7 @@ const templateDefinitionSchema = z.object({
     z.object({
       id: idSchema,
       label: z.string(),
-      type: z.enum(['text', 'number', 'choice', 'bool']),
+      type: z.enum(TEMPLATE_FIELD_TYPES),
       required: z.boolean(),
       choices: z.array(z.string()),
     }),

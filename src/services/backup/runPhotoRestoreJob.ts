@@ -4,7 +4,7 @@ import type { Services } from '@/services/createServices';
 import { photos, voiceNotes } from '@/services/database/schema';
 import { applyDraft } from '@/services/drafts/applyDraft';
 import { getPhotoDirectory } from '@/services/photos/photoFiles';
-import { readSettings } from '@/services/settings/storedSettings';
+import { computeExpiryTime } from '@/services/photos/trash';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { PhotoRestoreJob, PhotoRows, RestorableFile, RestoreResult } from '@/types/backup.types';
 import type { Photo } from '@/types/photo.types';
@@ -30,8 +30,7 @@ const stageFile = async (
 };
 
 const isPurgeImminent = (database: Database, { trashedAt }: Photo): boolean =>
-  trashedAt !== null &&
-  (Date.now() - trashedAt) / millisecondsInDay > readSettings(database).retentionDays - MIN_REMAINING_TRASH_DAYS;
+  trashedAt !== null && trashedAt < computeExpiryTime(database) + MIN_REMAINING_TRASH_DAYS * millisecondsInDay;
 
 const buildRestoredRow = (database: Database, photo: Photo, files: RestorableFile[]): Photo => {
   const hasRenderFiles = includesPath(files, photo.stampedPath) && includesPath(files, photo.thumbnailPath);

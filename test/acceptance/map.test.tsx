@@ -15,9 +15,10 @@ import {
 } from '@test/support/app';
 import { sumProperty } from '@test/support/mapRecords';
 import { createSavedPhoto, insertMission, listPhotos } from '@test/support/records';
-import { restorePhotos, trashPhotos } from '@/services/photos/trash';
+import { trashPhotos } from '@/services/photos/trash';
 import { computeViewOffset } from '@/utils/mapRegion';
 import { projectToMercator } from '@/utils/mercator';
+import { describePhoto } from '@/utils/photoLabels';
 
 const OFFLINE_NOTICE = 'Map tiles unavailable offline';
 
@@ -52,7 +53,10 @@ describe('acceptance 9: restore', () => {
     await screen.findByText(/^Nothing on the map yet/);
 
     await openTab('Library');
-    restorePhotos(phone, [photo.id]);
+    await pressButton('Trash');
+    await pressControl('checkbox', describePhoto(photo));
+    await pressButton('Restore');
+    await pressButton('Back to the library');
     await openTab('Map');
 
     expect(await screen.findByRole('button', { name: '1 photo' })).toBeVisible();

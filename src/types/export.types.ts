@@ -39,7 +39,7 @@ export interface ExportArchive {
   photos: RenderedPhoto[];
 }
 
-export type CellValue = string | number | boolean | null;
+type CellValue = string | number | boolean | null;
 
 export interface TableColumn<Row> {
   header: string;

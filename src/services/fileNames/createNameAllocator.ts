@@ -1,4 +1,4 @@
-export interface NameAllocator {
+interface NameAllocator {
   isAllocated: (name: string) => boolean;
   /** Returns `name` if it is unused, or else `name` with the lowest unused suffix, starting at `-2`. */
   allocateName: (name: string) => string;

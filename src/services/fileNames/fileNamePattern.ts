@@ -11,7 +11,7 @@ export const FILE_NAME_TOKENS = [
   'scanReference',
 ] as const;
 
-export type FileNameToken = (typeof FILE_NAME_TOKENS)[number];
+type FileNameToken = (typeof FILE_NAME_TOKENS)[number];
 
 export type FileNameValues = Record<FileNameToken, string>;
 

@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+import { i18n } from '@/i18n/i18n';
+import { missionPoints } from '@/services/database/schema';
+import { listExportMissions, listExportPhotos } from '@/services/export/exportQueries';
+import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
+import { readStampOptions } from '@/services/settings/storedSettings';
+import type { ExportSource } from '@/types/export.types';
+import type { ReportContent, ReportMission } from '@/types/report.types';
+import type { Database } from '@/types/storage.types';
+import { groupPhotosByKey } from './groupPhotos';
+
+export const readReportContent = (database: Database, source: ExportSource): ReportContent => {
+  const isSelection = source.kind !== 'mission';
+  const photos = listExportPhotos(database, source);
+  const photoIds = photos.map(({ id }) => id);
+  const photosByPointId = groupPhotosByKey(photos, ({ pointId }) => pointId);
+
+  const missions = listExportMissions(database, source).map(({ id, name }): ReportMission => {
+    const isInMission = eq(missionPoints.missionId, id);
+    const allPoints = database.select().from(missionPoints).where(isInMission).orderBy(missionPoints.order).all();
+    const listedPoints = allPoints
+      .filter((point) => !isSelection || photosByPointId.has(point.id))
+      .map((point) => ({ point, photos: photosByPointId.get(point.id) ?? [] }));
+    return { name, allPoints, listedPoints };
+  });
+  const assignedPhotos = new Set(missions.flatMap(({ listedPoints }) => listedPoints.flatMap((entry) => entry.photos)));
+
+  return {
+    title: isSelection ? i18n.t('report.selectionTitle') : (missions[0]?.name ?? ''),
+    createdAt: Date.now(),
+    isSelection,
+    photoCount: photos.length,
+    pointCount: missions.reduce((sum, { listedPoints }) => sum + listedPoints.length, 0),
+    missions,
+    unassignedPhotos: photos.filter((photo) => !assignedPhotos.has(photo)),
+    displayOptions: readStampOptions(database),
+    getBaseName: createPhotoNamer(database, photoIds),
+  };
+};

@@ -1,0 +1,73 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { i18n } from '@/i18n/i18n';
+import type { Services } from '@/services/createServices';
+import type { ReportContent } from '@/types/report.types';
+import type { TaskControl } from '@/types/task.types';
+import { createProgressTracker } from './createProgressTracker';
+import { encodeReportImage } from './encodeReportImage';
+import { createPageCanvas } from './layout/createPageCanvas';
+import { createPageFlow } from './layout/createPageFlow';
+import { embedReportFont } from './layout/embedReportFont';
+import { BLOCK_GAP, textStyles } from './layout/pageStyles';
+import { REPLACEMENT_CHARACTER } from './layout/wrapText';
+import { buildTextRow } from './sections/commonRows';
+import { drawFooters } from './sections/drawFooters';
+import { drawMissionProgress } from './sections/drawMissionProgress';
+import { drawPhotoSection } from './sections/drawPhotoSection';
+import { drawPointSections } from './sections/drawPointSections';
+import { drawPointTable } from './sections/drawPointTable';
+import { drawTitleBand } from './sections/drawTitleBand';
+import type { ReportContext } from './sections/reportContext.types';
+
+const drawSections = async (context: ReportContext): Promise<void> => {
+  const { canvas, flow, content } = context;
+  const { missions, unassignedPhotos } = content;
+
+  drawTitleBand(context);
+  for (const mission of missions) {
+    drawMissionProgress(context, mission);
+    await drawPointTable(context, mission.listedPoints);
+  }
+  for (const mission of missions) await drawPointSections(context, mission);
+  if (unassignedPhotos.length > 0) {
+    await drawPhotoSection(context, { title: i18n.t('report.withoutPoint'), detailRows: [], photos: unassignedPhotos });
+  }
+  if (canvas.hasReplacedGlyphs()) {
+    const notice = i18n.t('report.replacedGlyphs', { symbol: REPLACEMENT_CHARACTER });
+    flow.advanceCursor(BLOCK_GAP);
+    flow.drawRow(buildTextRow(canvas, notice, textStyles.caption));
+  }
+};
+
+/** Resolves to the bytes of the PDF file. */
+export const renderReport = async (
+  services: Services,
+  content: ReportContent,
+  control: TaskControl,
+): Promise<Uint8Array> => {
+  const document = await PDFDocument.create();
+  document.setTitle(content.title, { showInWindowTitleBar: true });
+  document.setCreator('Jalon');
+  document.setLanguage(content.displayOptions.language);
+  const canvas = createPageCanvas(document, {
+    regular: await embedReportFont(document, await services.readFont('regular')),
+    bold: await embedReportFont(document, await services.readFont('bold')),
+  });
+  const progress = createProgressTracker(control, content.photoCount, content.pointCount);
+  const context: ReportContext = {
+    database: services.database,
+    content,
+    canvas,
+    flow: createPageFlow(canvas),
+    embedPhoto: async (photoId) => {
+      const image = await document.embedJpg(await encodeReportImage(services, photoId));
+      await progress.advancePhotoProgress();
+      return image;
+    },
+    advancePointProgress: progress.advancePointProgress,
+  };
+
+  await drawSections(context);
+  drawFooters(context, document.getPageCount());
+  return document.save();
+};

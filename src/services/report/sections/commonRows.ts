@@ -1,0 +1,53 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { i18n } from '@/i18n/i18n';
+import type { PageCanvas } from '../layout/createPageCanvas';
+import type { Row } from '../layout/createPageFlow';
+import { CELL_PADDING, CONTENT_WIDTH, pageColors, textStyles, type TextStyle } from '../layout/pageStyles';
+
+const MAX_HEADING_LINE_COUNT = 2;
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+  style?: TextStyle;
+}
+
+export const formatTimestamp = (timestamp: number | null): string =>
+  timestamp === null ? '–' : lightFormat(timestamp, 'yyyy-MM-dd HH:mm');
+
+export const buildTextRow = (canvas: PageCanvas, text: string, style: TextStyle): Row => ({
+  cells: [{ x: 0, lines: canvas.layOutText(text, style, CONTENT_WIDTH) }],
+  verticalPadding: 4,
+});
+
+/** Builds a full-width bar of at most `MAX_HEADING_LINE_COUNT` lines. */
+export const buildBarRow = (
+  canvas: PageCanvas,
+  text: string,
+  style: TextStyle,
+  background = pageColors.surface,
+): Row => {
+  const lines = canvas.layOutText(text, style, CONTENT_WIDTH - 2 * CELL_PADDING, MAX_HEADING_LINE_COUNT);
+  return { cells: [{ x: CELL_PADDING, lines }], verticalPadding: 3, background };
+};
+
+export const buildContinuationRow = (canvas: PageCanvas, title: string): Row =>
+  buildBarRow(canvas, i18n.t('report.continued', { title }), textStyles.heading);
+
+/** Builds a grid with each label above its value. */
+export const buildValueRows = (canvas: PageCanvas, values: LabelledValue[], columnCount: number): Row[] => {
+  const columnWidth = CONTENT_WIDTH / columnCount;
+  const textWidth = columnWidth - 2 * CELL_PADDING;
+  const rows: Row[] = [];
+  for (let startIndex = 0; startIndex < values.length; startIndex += columnCount) {
+    const cells = values.slice(startIndex, startIndex + columnCount).map(({ label, value, style }, columnIndex) => ({
+      x: columnIndex * columnWidth + CELL_PADDING,
+      lines: [
+        ...canvas.layOutText(label, textStyles.caption, textWidth),
+        ...canvas.layOutText(value, style ?? textStyles.body, textWidth),
+      ],
+    }));
+    rows.push({ cells, verticalPadding: 2, hasDivider: true });
+  }
+  return rows;
+};

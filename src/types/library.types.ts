@@ -30,7 +30,7 @@ export interface GroupMember {
 }
 
 /** The columns that identify a photo in a list. */
-export type PhotoSummary = Pick<
+type PhotoSummary = Pick<
   Photo,
   'id' | 'createdAt' | 'utcOffsetMinutes' | 'pointName' | 'photoStep' | 'note' | 'thumbnailPath' | 'originalPath'
 >;

@@ -137,6 +137,28 @@ describe('Library selection', () => {
     await waitFor(() => expect(phone.system.shareRequests[0]?.files).toHaveLength(2));
   });
 
+  it('opens Export with the selected photos', async () => {
+    const [photo] = insertPhotoRows(phone, [{ stampedSize: 1000 }, { stampedSize: 1000 }]);
+    await openLibrary();
+    await longPressPhoto(photo);
+
+    await pressButton('Export');
+
+    expect(await screen.findByText(/^1 photo · /)).toBeOnTheScreen();
+  });
+
+  it('moves the selected photos to a point', async () => {
+    const { points } = insertMission(phone);
+    const [photo] = insertPhotoRows(phone, [{}, {}]);
+    await openLibrary();
+    await longPressPhoto(photo);
+
+    await pressButton('Move to a point');
+    await pressControl(/button|radio/, /P-001/);
+
+    await waitFor(() => expect(listPhotos(phone).map(({ pointId }) => pointId)).toEqual([null, points[0].id]));
+  });
+
   it('undoes a move to the trash', async () => {
     const rows = insertPhotoRows(phone, [{}, {}]);
     await openLibrary();

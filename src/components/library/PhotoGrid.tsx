@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type FC, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type FC, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LibrarySelection } from '@/hooks/library/useLibrarySelection';
 import { buildGridRows } from '@/services/library/buildGridRows';
@@ -17,13 +17,7 @@ interface PhotoGridProps {
 }
 
 export const PhotoGrid: FC<PhotoGridProps> = ({ page, counts, selection, onLoadMore }) => {
-  const listRef = useRef<FlashListRef<GridRow>>(null);
   const rows = useMemo(() => buildGridRows(page.photos), [page.photos]);
-  const criteriaKey = JSON.stringify(page.criteria);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [criteriaKey]);
 
   const renderRow = ({ item: row }: { item: GridRow }): ReactElement =>
     row.kind === 'header' ? (
@@ -39,7 +33,9 @@ export const PhotoGrid: FC<PhotoGridProps> = ({ page, counts, selection, onLoadM
 
   return (
     <FlashList
-      ref={listRef}
+      // New criteria get a new list, scrolled to the top. Reusing it while the user types can throw, because FlashList
+      // does not discard the pending layout events of removed rows (Shopify/flash-list#2291).
+      key={JSON.stringify(page.criteria)}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}

@@ -46,7 +46,7 @@ export const SimulatorPanel: FC = () => (
         id={key}
         type="number"
         step="any"
-        defaultValue={Number(value)}
+        defaultValue={Number.isNaN(value) ? '' : Number(value)}
         onChange={({ target }) => updateSimulator({ [key]: target.valueAsNumber })}
       />
     ))}

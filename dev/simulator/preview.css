@@ -15,6 +15,11 @@
   min-height: 0;
   overflow: hidden;
 }
+/* A hidden screen keeps its layout on a phone. With `display: none`, its lists would lose their scroll position. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 .panel-toggle {
   height: 20px;
   padding: 0;

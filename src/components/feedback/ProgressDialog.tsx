@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
@@ -12,6 +13,8 @@ interface ProgressDialogProps {
 
 export const ProgressDialog: FC<ProgressDialogProps> = ({ progress: { title, fraction, onCancel } }) => {
   const { t } = useTranslation();
+  // The screen lock would suspend the task.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { interceptBackButton } = useServices();
   useEffect(() => interceptBackButton(onCancel), [interceptBackButton, onCancel]);
 

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +21,8 @@ interface RecordingMeterProps {
 /** The content of the record button during a recording: the elapsed time and the input level. */
 export const RecordingMeter: FC<RecordingMeterProps> = ({ progress, hint }) => {
   const { t } = useTranslation();
+  // The screen lock would end a hands-free recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <>
       <Icon name="stop-circle" size={STOP_ICON_SIZE} color={palette.poor} />

@@ -2,7 +2,7 @@ import type { TaskControl } from './task.types';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'contrast';
 
-export interface DialogChoice<Value> {
+interface DialogChoice<Value> {
   label: string;
   value: Value;
   variant: ButtonVariant;

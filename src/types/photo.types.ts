@@ -53,7 +53,7 @@ export interface CaptureRecord extends ShutterReading, CaptureTarget {
   stampOptions: StampOptions;
 }
 
-export interface RenderOutput {
+interface RenderOutput {
   stampedPath: string;
   thumbnailPath: string;
   stampedSize: number;

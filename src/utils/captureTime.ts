@@ -10,6 +10,9 @@ export const formatCaptureDateTime = ({ createdAt, utcOffsetMinutes }: CaptureTi
 /** Returns `YYYY-MM-DD` in the capture's time zone. */
 export const formatCaptureDate = (captureTime: CaptureTime): string => formatCaptureDateTime(captureTime).slice(0, 10);
 
+/** Returns `HH:mm` in the capture's time zone. */
+export const formatCaptureTime = (captureTime: CaptureTime): string => formatCaptureDateTime(captureTime).slice(11, 16);
+
 /** Returns `+HH:mm` or `-HH:mm`. */
 export const formatUtcOffset = (utcOffsetMinutes: number): string => {
   const minutes = Math.abs(utcOffsetMinutes);

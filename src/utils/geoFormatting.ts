@@ -8,7 +8,8 @@ export const METRES_PER_FOOT = 0.3048;
 // The Number round trip turns "-0.000000" into "0.000000".
 const formatDecimalDegrees = (degrees: number): string => Number(degrees.toFixed(6)).toFixed(6);
 
-const formatDms = (degrees: number, positiveHemisphere: string, negativeHemisphere: string): string => {
+export const formatDms = (degrees: number, axis: keyof Coordinates): string => {
+  const [positiveHemisphere, negativeHemisphere] = axis === 'lat' ? ['N', 'S'] : ['E', 'W'];
   // Rounding before splitting carries 59.96″ into the minutes.
   const secondTenths = Math.round(Math.abs(degrees) * 36_000);
   const wholeDegrees = Math.floor(secondTenths / 36_000);
@@ -19,7 +20,7 @@ const formatDms = (degrees: number, positiveHemisphere: string, negativeHemisphe
 
 export const formatCoordinates = ({ lat, lon }: Coordinates, coordFormat: CoordinateFormat): string =>
   coordFormat === 'dms'
-    ? `${formatDms(lat, 'N', 'S')} ${formatDms(lon, 'E', 'W')}`
+    ? `${formatDms(lat, 'lat')} ${formatDms(lon, 'lon')}`
     : `${formatDecimalDegrees(lat)}, ${formatDecimalDegrees(lon)}`;
 
 /** Formats `lengthM` in whole metres or whole feet. */

@@ -126,10 +126,10 @@ describe('annotation from Photo Detail', () => {
     expect(await readStrokesAfterClose()).toEqual([SAVED_DOT]);
   });
 
-  it('keeps unsaved strokes on Keep drawing', async () => {
+  it('keeps unsaved strokes on Keep editing', async () => {
     await drawStroke([CENTRE_TOUCH]);
     await pressButton('Back');
-    await pressButton('Keep drawing');
+    await pressButton('Keep editing');
     await pressButton('Save');
 
     expect(await readStrokesAfterClose()).toEqual([SAVED_DOT, CENTRE_DOT]);

@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList } from '@/components/missions/CardList';
+import { CardList } from '@/components/shared/CardList';
 import { MissionCard } from '@/components/missions/MissionCard';
 import { NewMissionButton } from '@/components/missions/NewMissionButton';
 import { NoMissionsView } from '@/components/missions/NoMissionsView';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Section } from '@/components/shared/Section';
 import { spacing } from '@/theme/dimensions';
 import type { AccuracyClass } from '@/types/geo.types';
-import { CheckboxTile } from './CheckboxTile';
+import { CheckboxTile } from '@/components/shared/CheckboxTile';
 
 const ACCURACY_CLASSES: AccuracyClass[] = ['good', 'fair', 'poor', 'none'];
 

@@ -13,7 +13,7 @@ import { useGetLibraryCountsQuery } from '@/store/libraryEndpoints';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 import type { LibraryFilters } from '@/types/library.types';
 import { AccuracyFilter } from './AccuracyFilter';
-import { CheckboxTile } from './CheckboxTile';
+import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import { NamedGroupFilter } from './NamedGroupFilter';
 
 interface FilterModalProps {

@@ -9,7 +9,7 @@ import { radii, spacing } from '@/theme/dimensions';
 import { accuracyColors, palette } from '@/theme/palette';
 import type { AccuracyClass } from '@/types/geo.types';
 import type { LibraryPhoto } from '@/types/library.types';
-import { formatCaptureDateTime } from '@/utils/captureTime';
+import { formatCaptureTime } from '@/utils/captureTime';
 import { describePhoto, joinLabels } from '@/utils/photoLabels';
 import { SelectionMark } from './SelectionMark';
 
@@ -34,7 +34,7 @@ export const PhotoTile: FC<PhotoTileProps> = ({ photo, isSelecting, isSelected, 
   const { t } = useTranslation();
   const { accuracyClass } = photo;
   const hasVoiceNote = photo.voiceNoteId !== null;
-  const hoursAndMinutes = formatCaptureDateTime(photo).slice(11, 16);
+  const hoursAndMinutes = formatCaptureTime(photo);
   const accuracyText = t('library.accuracySummary', { classNames: t(`position.accuracyClass.${accuracyClass}`) });
 
   return (

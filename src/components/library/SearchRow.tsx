@@ -2,7 +2,7 @@ import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
-import { TextField } from '@/components/shared/TextField';
+import { SearchField } from '@/components/shared/SearchField';
 import { hasActiveFilters } from '@/services/library/libraryFilters';
 import { selectLibraryCriteria, updateFilters } from '@/store/filtersSlice';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
@@ -28,13 +28,9 @@ export const SearchRow: FC = () => {
 
   return (
     <View style={styles.row}>
-      <TextField
+      <SearchField
         label={t('library.search')}
         placeholder={t('library.searchPlaceholder')}
-        icon="search"
-        enterKeyHint="search"
-        autoCapitalize="none"
-        autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
         value={filters.searchQuery}
         accessory={

@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/shared/Button';
+import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import { DialogFrame } from '@/components/shared/DialogFrame';
 import { ModalView } from '@/components/shared/ModalView';
 import { OptionTiles } from '@/components/shared/OptionTiles';
@@ -40,15 +41,12 @@ export const LayersDialog: FC<LayersDialogProps> = ({ choices, onChange, onClose
         </Section>
         <Section title={t('map.markerLayersTitle')}>
           {MARKER_LAYERS.map((layer) => (
-            <Button
+            <CheckboxTile
               key={layer}
-              role="checkbox"
-              aria-checked={markerLayers.includes(layer)}
-              variant="secondary"
-              icon={markerLayers.includes(layer) ? 'check-box' : 'check-box-outline-blank'}
               label={t(`map.markerLayer.${layer}`)}
+              isChecked={markerLayers.includes(layer)}
               style={styles.checkbox}
-              onPress={() => toggleLayer(layer)}
+              onChange={() => toggleLayer(layer)}
             />
           ))}
         </Section>

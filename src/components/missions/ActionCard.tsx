@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { spacing } from '@/theme/dimensions';
-import { ButtonRow, type RowButton } from './ButtonRow';
+import { ButtonRow, type RowButton } from '@/components/shared/ButtonRow';
 
 interface ActionCardProps {
   caption: string;

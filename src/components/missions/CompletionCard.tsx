@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useExportMission } from '@/hooks/missions/useExportMission';
 import { palette } from '@/theme/palette';
 import { ActionCard } from './ActionCard';
-import type { RowButton } from './ButtonRow';
+import type { RowButton } from '@/components/shared/ButtonRow';
 
 interface CompletionCardProps {
   missionId: string;

@@ -9,7 +9,7 @@ import { findNearestUnvisitedPoint, isAtPoint } from '@/services/missions/pointP
 import { palette } from '@/theme/palette';
 import type { PointSummary } from '@/types/mission.types';
 import { ActionCard } from './ActionCard';
-import type { RowButton } from './ButtonRow';
+import type { RowButton } from '@/components/shared/ButtonRow';
 import { CourseIndicator } from './CourseIndicator';
 
 interface NextPointCardProps {

@@ -5,7 +5,7 @@ import { FooterBar } from '@/components/shared/FooterBar';
 import { useShootAtPoint } from '@/hooks/missions/useShootAtPoint';
 import { spacing } from '@/theme/dimensions';
 import type { MissionPoint } from '@/types/mission.types';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '@/components/shared/ButtonRow';
 import { VisitDialog } from './VisitDialog';
 
 interface PointActionsProps {

@@ -4,16 +4,16 @@ import { Banner } from '@/components/shared/Banner';
 import { IconButton } from '@/components/shared/IconButton';
 import { MessageView } from '@/components/shared/MessageView';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
-import { filterByName } from '@/services/missions/filterByName';
+import { filterByName } from '@/utils/filterByName';
 import { isPointIncomplete } from '@/services/missions/photoCoverage';
 import type { CoverageByPointId, MissionSummary, PointSummary } from '@/types/mission.types';
-import { CardList } from './CardList';
+import { CardList } from '@/components/shared/CardList';
 import { ChecklistRow } from './ChecklistRow';
 import { ChecklistToolbar } from './ChecklistToolbar';
 import { CompletionCard } from './CompletionCard';
 import { MissionProgress } from './MissionProgress';
 import { NextPointCard } from './NextPointCard';
-import { SearchField } from './SearchField';
+import { SearchField } from '@/components/shared/SearchField';
 
 interface PointChecklistProps {
   mission: MissionSummary;
@@ -73,7 +73,7 @@ export const PointChecklist: FC<PointChecklistProps> = ({ mission, points, cover
     );
 
   const emptyView = searchText ? (
-    <MessageView icon="search-off" title={t('missions.noMatchTitle')} message={t('missions.noMatchMessage')} />
+    <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
   ) : (
     <MessageView
       icon="task-alt"

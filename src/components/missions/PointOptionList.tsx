@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
-import { filterByName } from '@/services/missions/filterByName';
+import { filterByName } from '@/utils/filterByName';
 import { useListPointSummariesQuery } from '@/store/missionEndpoints';
 import { spacing } from '@/theme/dimensions';
 import type { MissionSummary } from '@/types/mission.types';
 import { AddPointButton } from './AddPointButton';
-import { CardList } from './CardList';
+import { CardList } from '@/components/shared/CardList';
 import { PointCard } from './PointCard';
-import { SearchField } from './SearchField';
-import { SelectField } from './SelectField';
+import { SearchField } from '@/components/shared/SearchField';
+import { SelectField } from '@/components/shared/SelectField';
 
 interface PointOptionListProps extends PropsWithChildren {
   missions: MissionSummary[];
@@ -54,7 +54,7 @@ export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMis
         message={t('missions.noPointsMessage')}
       />
     ) : (
-      <MessageView icon="search-off" title={t('missions.noMatchTitle')} message={t('missions.noMatchMessage')} />
+      <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
     );
 
   return (

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '@/components/missions/SelectField';
-import type { SelectOption } from '@/components/missions/SelectModal';
+import { SelectField } from '@/components/shared/SelectField';
+import type { SelectOption } from '@/components/shared/SelectModal';
 import { Section } from '@/components/shared/Section';
 import type { ColumnMapping, RouteColumn, RouteLayout } from '@/types/routeImport.types';
 import { joinLabels } from '@/utils/photoLabels';

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '@/components/missions/SelectField';
+import { SelectField } from '@/components/shared/SelectField';
 import { Section } from '@/components/shared/Section';
 import { PROJECTED_SYSTEMS } from '@/services/projection/projectedSystems';
 

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/shared/Button';
+import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import type { ColumnMapping } from '@/types/routeImport.types';
 
 interface SwapAxesButtonProps {
@@ -10,15 +10,11 @@ interface SwapAxesButtonProps {
 
 export const SwapAxesButton: FC<SwapAxesButtonProps> = ({ columnMapping, onChange }) => {
   const { t } = useTranslation();
-  const { areAxesSwapped } = columnMapping;
   return (
-    <Button
-      role="checkbox"
-      aria-checked={areAxesSwapped}
-      variant="secondary"
-      icon={areAxesSwapped ? 'check-box' : 'check-box-outline-blank'}
+    <CheckboxTile
       label={t('routeImport.swapAxes')}
-      onPress={() => onChange({ ...columnMapping, areAxesSwapped: !areAxesSwapped })}
+      isChecked={columnMapping.areAxesSwapped}
+      onChange={(areAxesSwapped) => onChange({ ...columnMapping, areAxesSwapped })}
     />
   );
 };

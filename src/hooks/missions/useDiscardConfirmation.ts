@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 
@@ -6,19 +5,14 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 export const useDiscardConfirmation = (): ((onDiscard: () => void) => void) => {
   const { t } = useTranslation();
   const { runAction, requestChoice } = useFeedback();
-  // Inside a modal, Android's back button repeats the request instead of closing the question.
-  const isAskingRef = useRef(false);
 
   const askBeforeDiscarding = async (onDiscard: () => void): Promise<void> => {
-    if (isAskingRef.current) return;
-    isAskingRef.current = true;
     const isConfirmed = await requestChoice({
       title: t('missions.discardTitle'),
       message: t('missions.discardMessage'),
       choices: [{ label: t('common.discard'), value: true, variant: 'danger' }],
-      cancelLabel: t('note.keepEditing'),
+      cancelLabel: t('common.keepEditing'),
     });
-    isAskingRef.current = false;
     if (isConfirmed) onDiscard();
   };
 

@@ -1,10 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTrashToast } from '@/hooks/photo/useTrashToast';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useSavePrompt } from '@/hooks/useSavePrompt';
 import { discardDrafts, hasUnsavedChanges, saveDrafts } from '@/services/drafts/closeDraft';
 import { resetSeries, setRetakeStepIndex, setSavedPointId } from '@/store/captureSlice';
 import { useAppDispatch } from '@/store/storeHooks';
@@ -25,16 +25,15 @@ export const useEditorExit = (
 ): EditorExit => {
   const { t } = useTranslation();
   const services = useServices();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { requestChoice } = useFeedback();
+  const promptToSave = useSavePrompt();
   const showTrashToast = useTrashToast();
-  const [destination, setDestination] = useState<'previous' | 'capture' | null>(null);
+  const { isClosed, closeScreen } = useCloseScreen();
   const listPhotoIds = (): string[] => Object.keys(form.getValues('notes'));
 
   const closeEditor = (): void => {
     if (isNewPhoto) dispatch(resetSeries());
-    setDestination('previous');
+    closeScreen();
   };
 
   const saveForm = form.handleSubmit((values) => {
@@ -49,29 +48,18 @@ export const useEditorExit = (
     closeEditor();
   };
 
-  const askBeforeClosing = async (): Promise<void> => {
+  const askBeforeClosing = (): void => {
     if (!isNewPhoto && !hasUnsavedChanges(services.database, form.getValues())) return discardForm();
-    const closeForm = await requestChoice<() => unknown>({
-      title: t('note.unsavedTitle'),
+    promptToSave({
       message: isNewPhoto
         ? t('note.unsavedPhotoMessage', { count: listPhotoIds().length })
         : t('note.unsavedEditMessage'),
-      choices: [
-        { label: t('common.save'), value: saveForm, variant: 'primary' },
-        { label: t('common.discard'), value: discardForm, variant: 'danger' },
-      ],
-      cancelLabel: t('note.keepEditing'),
+      onSave: saveForm,
+      onDiscard: discardForm,
     });
-    await closeForm?.();
   };
 
-  usePreventRemove(destination === null, () => runAfterPendingInput(askBeforeClosing));
-
-  // Navigation waits for the render that lifts the guard above.
-  useEffect(() => {
-    if (destination === 'previous') navigation.goBack();
-    if (destination === 'capture') navigation.navigate('Tabs', { screen: 'Capture' }, { pop: true });
-  }, [navigation, destination]);
+  usePreventRemove(!isClosed, () => runAfterPendingInput(askBeforeClosing));
 
   return {
     saveAndClose: () => runAfterPendingInput(saveForm),
@@ -80,7 +68,7 @@ export const useEditorExit = (
     returnToStep: (stepIndex) =>
       runAfterPendingInput(() => {
         dispatch(setRetakeStepIndex(stepIndex));
-        setDestination('capture');
+        closeScreen('capture');
       }),
   };
 };

@@ -1,10 +1,12 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useSavePrompt } from '@/hooks/useSavePrompt';
 import { createTemplate, updateTemplate } from '@/services/templates/editTemplates';
 import {
   createTemplateFormSchema,
@@ -24,9 +26,8 @@ interface TemplateFormController {
 export const useTemplateForm = (template: Template | null): TemplateFormController => {
   const { t } = useTranslation();
   const services = useServices();
-  const navigation = useNavigation();
-  const { runAction, requestChoice } = useFeedback();
-  const [isClosed, setIsClosed] = useState(false);
+  const { runAction } = useFeedback();
+  const promptToSave = useSavePrompt();
   const [formOptions] = useState(() => {
     const otherTemplates = listTemplates(services.database).filter(({ id }) => id !== template?.id);
     return {
@@ -36,32 +37,17 @@ export const useTemplateForm = (template: Template | null): TemplateFormControll
   });
   const form = useForm<TemplateFormValues>(formOptions);
   const { isDirty, isSubmitting } = form.formState;
+  const { isClosed, closeScreen } = useCloseScreen();
 
   const saveForm = form.handleSubmit((values) => {
     if (template) updateTemplate(services, template.id, toTemplateDefinition(values));
     else createTemplate(services, toTemplateDefinition(values));
-    setIsClosed(true);
+    closeScreen();
   });
 
-  const askBeforeClosing = async (): Promise<void> => {
-    const choice = await requestChoice({
-      title: t('note.unsavedTitle'),
-      message: t('templates.editor.unsavedMessage'),
-      choices: [
-        { label: t('common.save'), value: 'save', variant: 'primary' },
-        { label: t('common.discard'), value: 'discard', variant: 'danger' },
-      ],
-      cancelLabel: t('note.keepEditing'),
-    });
-    if (choice === 'save') await saveForm();
-    if (choice === 'discard') setIsClosed(true);
-  };
-
-  usePreventRemove(isDirty && !isClosed, () => runAction(askBeforeClosing));
-
-  useEffect(() => {
-    if (isClosed) navigation.goBack();
-  }, [navigation, isClosed]);
+  usePreventRemove(isDirty && !isClosed, () =>
+    promptToSave({ message: t('templates.editor.unsavedMessage'), onSave: saveForm, onDiscard: closeScreen }),
+  );
 
   return {
     form,

@@ -7,6 +7,4 @@ export const annotation = {
   widths: { thin: 'Thin', medium: 'Medium', thick: 'Thick' },
   undo: 'Undo',
   clear: 'Clear',
-  unsavedTitle: 'Save the drawing?',
-  keepDrawing: 'Keep drawing',
 };

@@ -18,6 +18,12 @@ export const common = {
   yesterday: 'Yesterday',
   megabytes: '{{size}} MB',
   gigabytes: '{{size}} GB',
+  unsavedTitle: 'Save before leaving?',
+  keepEditing: 'Keep editing',
+  search: 'Search',
+  choose: 'Choose…',
+  noMatchTitle: 'Nothing matches',
+  noMatchMessage: 'Check the name, or type only a part of it.',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
 };

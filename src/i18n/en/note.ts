@@ -3,7 +3,6 @@ export const note = {
   label: 'Note',
   placeholder: 'What does this photo show?',
   discardAction: 'Discard',
-  unsavedTitle: 'Save before leaving?',
   unsavedPhotoMessage_one: 'If you discard, the photo goes to the trash.',
   unsavedPhotoMessage_other: 'If you discard, the {{count}} photos go to the trash.',
   unsavedEditMessage: 'If you discard, the photo stays as it was before these changes.',
@@ -12,5 +11,4 @@ export const note = {
   missingSteps_one: 'Missing photo: {{steps}}',
   missingSteps_other: 'Missing photos: {{steps}}',
   takeMissingStep: 'Take now',
-  keepEditing: 'Keep editing',
 };

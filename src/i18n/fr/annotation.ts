@@ -9,6 +9,4 @@ export const annotation: typeof english.annotation = {
   widths: { thin: 'Fin', medium: 'Moyen', thick: 'Épais' },
   undo: 'Annuler la dernière action',
   clear: 'Tout effacer',
-  unsavedTitle: 'Enregistrer le dessin ?',
-  keepDrawing: 'Continuer le dessin',
 };

@@ -20,6 +20,12 @@ export const common: typeof english.common = {
   yesterday: 'Hier',
   megabytes: '{{size}} Mo',
   gigabytes: '{{size}} Go',
+  unsavedTitle: 'Enregistrer avant de quitter ?',
+  keepEditing: 'Continuer à modifier',
+  search: 'Rechercher',
+  choose: 'Choisir…',
+  noMatchTitle: 'Aucun résultat',
+  noMatchMessage: 'Vérifiez le nom, ou n’en saisissez qu’une partie.',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
 };

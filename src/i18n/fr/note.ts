@@ -5,7 +5,6 @@ export const note: typeof english.note = {
   label: 'Note',
   placeholder: 'Que montre cette photo ?',
   discardAction: 'Jeter',
-  unsavedTitle: 'Enregistrer avant de quitter ?',
   unsavedPhotoMessage_one: 'Si vous abandonnez, la photo ira à la corbeille.',
   unsavedPhotoMessage_other: 'Si vous abandonnez, les {{count}} photos iront à la corbeille.',
   unsavedEditMessage: 'Si vous abandonnez, la photo restera telle qu’avant ces modifications.',
@@ -14,5 +13,4 @@ export const note: typeof english.note = {
   missingSteps_one: 'Photo manquante : {{steps}}',
   missingSteps_other: 'Photos manquantes : {{steps}}',
   takeMissingStep: 'Compléter',
-  keepEditing: 'Continuer la saisie',
 };

@@ -1,7 +1,7 @@
 import type { CoordinateFormat } from '@/types/appSettings.types';
 import type { MercatorPosition } from '@/types/geo.types';
 import type { MercatorBounds } from '@/types/mapCluster.types';
-import { formatCoordinates } from '@/utils/geoFormatting';
+import { formatDms } from '@/utils/geoFormatting';
 import { computeUnitsPerDp } from '@/utils/mapRegion';
 import { MERCATOR_WORLD_SIZE, projectToMercator, unprojectFromMercator, wrapLongitude } from '@/utils/mercator';
 
@@ -31,10 +31,7 @@ export interface GraticuleLine extends MercatorPosition {
 const buildLine = (axis: Axis, degrees: number, stepDeg: number, coordFormat: CoordinateFormat): GraticuleLine => {
   const coordinates = axis === 'lat' ? { lat: degrees, lon: 0 } : { lat: 0, lon: wrapLongitude(degrees) };
   const line = { axis, ...projectToMercator(coordinates) };
-  if (coordFormat === 'dms') {
-    const [latLabel = '', lonLabel = ''] = formatCoordinates(coordinates, 'dms').split(' ');
-    return { ...line, label: axis === 'lat' ? latLabel : lonLabel };
-  }
+  if (coordFormat === 'dms') return { ...line, label: formatDms(coordinates[axis], axis) };
   const decimalCount = Math.max(0, Math.ceil(-Math.log10(stepDeg)));
   return { ...line, label: `${coordinates[axis].toFixed(decimalCount)}°` };
 };

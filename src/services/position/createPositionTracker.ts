@@ -5,7 +5,7 @@ import { shareSubscription } from '@/utils/shareSubscription';
 
 const MAX_FIX_AGE_MS = 30_000;
 
-export interface PositionState extends LocationAvailability {
+interface PositionState extends LocationAvailability {
   /** Null until the first fix, and once the last one is older than 30 s. */
   fix: PositionFix | null;
 }

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/shared/Touchable';
 import { formatDayLabel } from '@/i18n/localizedFormats';
 import type { ClusterPhoto } from '@/services/map/listClusterMembers';
 import { sizes, spacing } from '@/theme/dimensions';
-import { formatCaptureDate, formatCaptureDateTime } from '@/utils/captureTime';
+import { formatCaptureDate, formatCaptureTime } from '@/utils/captureTime';
 import { formatAccuracy } from '@/utils/geoFormatting';
 import { describePhoto, joinLabels } from '@/utils/photoLabels';
 
@@ -23,7 +23,7 @@ interface ClusterPhotoRowProps {
 export const ClusterPhotoRow: FC<ClusterPhotoRowProps> = ({ photo, isCompact }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hoursAndMinutes = formatCaptureDateTime(photo).slice(11, 16);
+  const hoursAndMinutes = formatCaptureTime(photo);
 
   return (
     <Touchable

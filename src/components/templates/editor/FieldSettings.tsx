@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/shared/Button';
+import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { Section } from '@/components/shared/Section';
 import type { TemplateFormValues } from '@/services/templates/templateForm';
@@ -44,14 +44,7 @@ export const FieldSettings: FC<FieldSettingsProps> = ({ index }) => {
       </Section>
       {/* The name of a field array must not change while it is mounted, so a moved field remounts it. */}
       {type === 'choice' && <LabelListEditor key={index} name={`fields.${index}.choices`} />}
-      <Button
-        role="checkbox"
-        aria-checked={isRequired}
-        variant="secondary"
-        icon={isRequired ? 'check-box' : 'check-box-outline-blank'}
-        label={t('templates.editor.required')}
-        onPress={() => setIsRequired(!isRequired)}
-      />
+      <CheckboxTile label={t('templates.editor.required')} isChecked={isRequired} onChange={setIsRequired} />
     </>
   );
 };

@@ -1,6 +1,6 @@
 import type { ComponentProps, FC } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/shared/Button';
+import { Button } from './Button';
 import { spacing } from '@/theme/dimensions';
 
 export type RowButton = Pick<ComponentProps<typeof Button>, 'variant' | 'icon' | 'label' | 'onPress'>;

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageView } from '@/components/shared/MessageView';
-import { ModalView } from '@/components/shared/ModalView';
-import { NavigationCard } from '@/components/shared/NavigationCard';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { filterByName } from '@/services/missions/filterByName';
+import { MessageView } from './MessageView';
+import { ModalView } from './ModalView';
+import { NavigationCard } from './NavigationCard';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { filterByName } from '@/utils/filterByName';
 import { CardList } from './CardList';
 import { SearchField } from './SearchField';
 
@@ -42,11 +42,11 @@ export const SelectModal = <Value,>({
           getKey={(option) => String(option.value)}
           header={
             options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
-              <SearchField label={t('missions.search')} value={searchText} onChangeText={setSearchText} />
+              <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
             )
           }
           emptyView={
-            <MessageView icon="search-off" title={t('missions.noMatchTitle')} message={t('missions.noMatchMessage')} />
+            <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
           }
           renderCard={(option) => (
             <NavigationCard

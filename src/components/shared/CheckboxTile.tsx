@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button } from '@/components/shared/Button';
+import { Button } from './Button';
 
 interface CheckboxTileProps {
   label: string;

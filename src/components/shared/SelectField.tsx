@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '@/components/shared/Icon';
-import { NavigationCard } from '@/components/shared/NavigationCard';
+import type { IconName } from './Icon';
+import { NavigationCard } from './NavigationCard';
 import { SelectModal, type SelectOption } from './SelectModal';
 
 interface SelectFieldProps<Value> {
@@ -18,7 +18,7 @@ export const SelectField = <Value,>({ icon, label, options, value, onChange }: S
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
-  const valueText = selectedOption?.name ?? t('missions.choose');
+  const valueText = selectedOption?.name ?? t('common.choose');
 
   const handleSelect = (selectedValue: Value): void => {
     setIsOpen(false);

@@ -1,5 +1,5 @@
 import type { ComponentProps, FC } from 'react';
-import { TextField } from '@/components/shared/TextField';
+import { TextField } from './TextField';
 
 export const SearchField: FC<ComponentProps<typeof TextField>> = (fieldProps) => (
   <TextField

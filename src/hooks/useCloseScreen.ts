@@ -9,8 +9,11 @@ export const useCloseScreen = (): { isClosed: boolean; closeScreen: (destination
   const [destination, setDestination] = useState<Destination | null>(null);
 
   useEffect(() => {
-    if (destination === 'previous') navigation.goBack();
-    if (destination === 'capture') navigation.navigate('Tabs', { screen: 'Capture' }, { pop: true });
+    // The guard updates in a later effect of the same commit.
+    queueMicrotask(() => {
+      if (destination === 'previous') navigation.goBack();
+      if (destination === 'capture') navigation.navigate('Tabs', { screen: 'Capture' }, { pop: true });
+    });
   }, [navigation, destination]);
 
   return {

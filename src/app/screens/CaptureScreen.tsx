@@ -4,7 +4,7 @@ import { CaptureHeader } from '@/components/capture/CaptureHeader';
 import { LowStorageBanner } from '@/components/capture/LowStorageBanner';
 import { ShutterRow } from '@/components/capture/ShutterRow';
 import { Viewfinder } from '@/components/capture/Viewfinder';
-import { PointGuidance } from '@/components/missions/PointGuidance';
+import { PointGuidance } from '@/components/missions/guidance/PointGuidance';
 import { LocationBanner } from '@/components/position/LocationBanner';
 import { PositionReadout } from '@/components/position/PositionReadout';
 import { SkipStepButton } from '@/components/series/SkipStepButton';

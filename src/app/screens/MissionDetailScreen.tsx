@@ -1,8 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MissionActions } from '@/components/missions/MissionActions';
-import { MissionPointList } from '@/components/missions/MissionPointList';
+import { MissionActions } from '@/components/missions/checklist/MissionActions';
+import { MissionPointList } from '@/components/missions/checklist/MissionPointList';
 import { LocationBanner } from '@/components/position/LocationBanner';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PointActions } from '@/components/missions/PointActions';
-import { PointRecord } from '@/components/missions/PointRecord';
+import { PointActions } from '@/components/missions/point/PointActions';
+import { PointRecord } from '@/components/missions/point/PointRecord';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PointSelector } from '@/components/missions/PointSelector';
+import { PointSelector } from '@/components/missions/guidance/PointSelector';
 import { TemplateSelector } from '@/components/templates/TemplateSelector';
 import { spacing } from '@/theme/dimensions';
 

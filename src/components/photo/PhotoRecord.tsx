@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MoveToPointButton } from '@/components/missions/MoveToPointButton';
+import { MoveToPointButton } from '@/components/missions/picker/MoveToPointButton';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
 import { TemplateValueDetails } from '@/components/templates/TemplateValueDetails';

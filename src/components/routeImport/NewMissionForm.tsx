@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { NameField } from '@/components/missions/NameField';
+import { NameField } from '@/components/missions/forms/NameField';
 import { FormLayout } from '@/components/shared/FormLayout';
 import { NavigationCard } from '@/components/shared/NavigationCard';
 import { useFeedback } from '@/contexts/FeedbackContext';

@@ -8,7 +8,7 @@ import { useGetMissionPointQuery } from '@/store/missionEndpoints';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 import type { PointSummary } from '@/types/mission.types';
 import { GuidancePrompt } from './GuidancePrompt';
-import { ProblemDialog } from './ProblemDialog';
+import { ProblemDialog } from '../forms/ProblemDialog';
 
 /** Capture's prompts to select, switch, close or report a point. None of them blocks the shutter. */
 export const PointGuidance: FC = () => {

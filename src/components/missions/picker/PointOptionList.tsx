@@ -8,9 +8,9 @@ import { filterByName } from '@/utils/filterByName';
 import { useListPointSummariesQuery } from '@/store/missionEndpoints';
 import { spacing } from '@/theme/dimensions';
 import type { MissionSummary } from '@/types/mission.types';
-import { AddPointButton } from './AddPointButton';
+import { AddPointButton } from '../forms/AddPointButton';
 import { CardList } from '@/components/shared/CardList';
-import { PointCard } from './PointCard';
+import { PointCard } from '../PointCard';
 import { SearchField } from '@/components/shared/SearchField';
 import { SelectField } from '@/components/shared/SelectField';
 

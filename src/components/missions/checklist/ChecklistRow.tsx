@@ -6,8 +6,8 @@ import { AppText } from '@/components/shared/AppText';
 import { listMissingItems } from '@/services/missions/photoCoverage';
 import { palette } from '@/theme/palette';
 import type { PhotoCoverage, PointSummary } from '@/types/mission.types';
-import { PointCard } from './PointCard';
-import { describeMissingItem, describePointProgress } from './pointLabels';
+import { PointCard } from '../PointCard';
+import { describeMissingItem, describePointProgress } from '../pointLabels';
 import { VisitCheckbox } from './VisitCheckbox';
 
 interface ChecklistRowProps {

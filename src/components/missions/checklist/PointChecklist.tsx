@@ -11,7 +11,7 @@ import { CardList } from '@/components/shared/CardList';
 import { ChecklistRow } from './ChecklistRow';
 import { ChecklistToolbar } from './ChecklistToolbar';
 import { CompletionCard } from './CompletionCard';
-import { MissionProgress } from './MissionProgress';
+import { MissionProgress } from '../MissionProgress';
 import { NextPointCard } from './NextPointCard';
 import { SearchField } from '@/components/shared/SearchField';
 

@@ -6,7 +6,7 @@ import { useShootAtPoint } from '@/hooks/missions/useShootAtPoint';
 import { spacing } from '@/theme/dimensions';
 import type { MissionPoint } from '@/types/mission.types';
 import { ButtonRow } from '@/components/shared/ButtonRow';
-import { VisitDialog } from './VisitDialog';
+import { VisitDialog } from '../forms/VisitDialog';
 
 interface PointActionsProps {
   point: MissionPoint;

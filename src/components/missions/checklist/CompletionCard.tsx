@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExportMission } from '@/hooks/missions/useExportMission';
 import { palette } from '@/theme/palette';
-import { ActionCard } from './ActionCard';
+import { ActionCard } from '../ActionCard';
 import type { RowButton } from '@/components/shared/ButtonRow';
 
 interface CompletionCardProps {

@@ -6,8 +6,8 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useExportMission } from '@/hooks/missions/useExportMission';
 import { deleteMission, renameMission } from '@/services/missions/editMission';
 import type { MissionSummary } from '@/types/mission.types';
-import { AddPointDialog } from './AddPointDialog';
-import { NameDialog } from './NameDialog';
+import { AddPointDialog } from '../forms/AddPointDialog';
+import { NameDialog } from '../forms/NameDialog';
 
 interface MissionActionsProps {
   mission: MissionSummary;

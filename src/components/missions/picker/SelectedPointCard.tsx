@@ -2,9 +2,9 @@ import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelectedPoint } from '@/hooks/missions/useSelectedPoint';
 import { palette } from '@/theme/palette';
-import { ActionCard } from './ActionCard';
-import { CourseIndicator } from './CourseIndicator';
-import { ProblemDialog } from './ProblemDialog';
+import { ActionCard } from '../ActionCard';
+import { CourseIndicator } from '../CourseIndicator';
+import { ProblemDialog } from '../forms/ProblemDialog';
 
 interface SelectedPointCardProps {
   onClear: () => void;

@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageView } from '@/components/shared/MessageView';
 import type { MissionSummary } from '@/types/mission.types';
-import { AddPointButton } from './AddPointButton';
+import { AddPointButton } from '../forms/AddPointButton';
 
 interface NoPointsViewProps {
   mission: MissionSummary;

@@ -10,7 +10,7 @@ import { useAppSettings } from '@/store/storeHooks';
 import type { MissionPoint } from '@/types/mission.types';
 import { formatCoordinates } from '@/utils/geoFormatting';
 import { DeletePointButton } from './DeletePointButton';
-import { describeMissingItem } from './pointLabels';
+import { describeMissingItem } from '../pointLabels';
 import { PointPhotos } from './PointPhotos';
 import { VisitSummary } from './VisitSummary';
 

@@ -8,7 +8,7 @@ import { StatusBadge } from '@/components/shared/StatusBadge';
 import { spacing } from '@/theme/dimensions';
 import { pointStatusStyles } from '@/theme/pointStatusStyles';
 import type { MissionPoint } from '@/types/mission.types';
-import { CourseIndicator } from './CourseIndicator';
+import { CourseIndicator } from '../CourseIndicator';
 
 interface VisitSummaryProps {
   point: MissionPoint;

@@ -8,9 +8,9 @@ import { useCurrentFix } from '@/hooks/usePosition';
 import { findNearestUnvisitedPoint, isAtPoint } from '@/services/missions/pointProximity';
 import { palette } from '@/theme/palette';
 import type { PointSummary } from '@/types/mission.types';
-import { ActionCard } from './ActionCard';
+import { ActionCard } from '../ActionCard';
 import type { RowButton } from '@/components/shared/ButtonRow';
-import { CourseIndicator } from './CourseIndicator';
+import { CourseIndicator } from '../CourseIndicator';
 
 interface NextPointCardProps {
   /** In route order. */

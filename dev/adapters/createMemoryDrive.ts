@@ -1,9 +1,8 @@
+import { getFileName } from '@/services/storage/getFileName';
 import type { ExternalDirectory, ExternalFile, ExternalListing } from '@/types/externalStorage.types';
 import type { FileStorage } from '@/types/storage.types';
 
 const DRIVE_NAME = 'USB';
-
-const getBaseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
 /** Returns the root of a simulated drive, whose files are those of `driveStorage` under `DRIVE_NAME`. */
 export const createMemoryDrive = (fileStorage: FileStorage, driveStorage: FileStorage): ExternalDirectory => {
@@ -15,7 +14,7 @@ export const createMemoryDrive = (fileStorage: FileStorage, driveStorage: FileSt
   });
 
   const openDirectory = (path: string): ExternalDirectory => ({
-    name: getBaseName(path),
+    name: getFileName(path),
     listEntries: () => {
       const listing: ExternalListing = { files: new Map(), directories: new Map() };
       for (const name of driveStorage.listDirectory(path)) {
@@ -28,9 +27,9 @@ export const createMemoryDrive = (fileStorage: FileStorage, driveStorage: FileSt
     createDirectory: (name) => openDirectory(`${path}/${name}`),
     copyFromStorage: async (sourcePaths) => {
       for (const sourcePath of sourcePaths) {
-        driveStorage.writeFile(`${path}/${getBaseName(sourcePath)}`, await fileStorage.readFile(sourcePath));
+        driveStorage.writeFile(`${path}/${getFileName(sourcePath)}`, await fileStorage.readFile(sourcePath));
       }
-      return sourcePaths.map(getBaseName);
+      return sourcePaths.map(getFileName);
     },
   });
 

@@ -74,9 +74,11 @@ export const createMemoryFileStorage = (
     copyFile: (sourcePath, targetPath) => runAsynchronously(() => createFile(targetPath, getFile(sourcePath))),
     moveFile: (sourcePath, targetPath) => runAsynchronously(() => renameFile(sourcePath, targetPath)),
     moveDirectory: (source, target) =>
-      runAsynchronously(() =>
-        listDescendants(source).forEach((path) => renameFile(`${source}/${path}`, `${target}/${path}`)),
-      ),
+      runAsynchronously(() => {
+        // On a phone, the source would end up inside an existing target.
+        if (listDescendants(target).length > 0) throw new Error(`Directory already exists: path=${target}`);
+        listDescendants(source).forEach((path) => renameFile(`${source}/${path}`, `${target}/${path}`));
+      }),
     deleteFile,
     deleteDirectory: (directory) => listDescendants(directory).forEach((path) => deleteFile(`${directory}/${path}`)),
   };

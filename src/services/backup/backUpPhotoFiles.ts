@@ -1,8 +1,9 @@
+import { getFileName } from '@/services/storage/getFileName';
 import type { DamagedFile, ManifestPhoto, PhotoRows } from '@/types/backup.types';
 import type { ExternalDirectory } from '@/types/externalStorage.types';
 import type { FileStorage } from '@/types/storage.types';
 import { assertNamesPreserved } from './backupLayout';
-import { getFileName, listIrreplaceablePaths, listPhotoPaths } from './photoPaths';
+import { listIrreplaceablePaths, listPhotoPaths } from './photoPaths';
 
 interface PhotoBackupResult extends Pick<ManifestPhoto, 'fileSizes'> {
   copiedBytes: number;
@@ -27,8 +28,8 @@ export const backUpPhotoFiles = async (
     const existingCopy = existingCopies.get(fileName);
     const localSize = fileStorage.getFileSize(path) ?? 0;
     const externalSize = existingCopy?.getSize() ?? 0;
-    // An earlier backup's copy stands in for a file that the phone has lost.
-    const expectedSize = localSize || externalSize;
+    // An earlier backup's copy stands in for a file that is missing or truncated on the phone.
+    const expectedSize = Math.max(localSize, externalSize);
 
     if (expectedSize > 0) result.fileSizes[fileName] = expectedSize;
     if (externalSize < expectedSize) {
@@ -37,7 +38,8 @@ export const backUpPhotoFiles = async (
       result.copiedBytes += expectedSize;
     }
     const isLost = expectedSize === 0 && listIrreplaceablePaths(rows).includes(path);
-    if (isLost || externalSize > expectedSize) result.damagedFiles.push({ photo: rows.photo, fileName });
+    const isTruncated = localSize > 0 && localSize < externalSize;
+    if (isLost || isTruncated) result.damagedFiles.push({ photo: rows.photo, fileName });
   }
 
   if (pathsToCopy.length > 0) {

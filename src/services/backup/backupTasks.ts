@@ -23,7 +23,7 @@ export const processWithProgress = async <Item>(
 };
 
 /**
- * Runs `task` with background renders paused, because a render replaces files. The platforms have no common code for a
+ * Runs `task` while no render or deletion runs, because both change files. The platforms have no common code for a
  * full, read-only or disconnected drive, so a failure without a known cause is explained by `failureKey`.
  */
 export const runDriveTask = async <Result>(
@@ -33,7 +33,7 @@ export const runDriveTask = async <Result>(
 ): Promise<Result> => {
   const resumeRenders = renderQueue.pauseProcessing();
   try {
-    return await task();
+    return await renderQueue.runExclusively(task);
   } catch (error) {
     const hasKnownCause =
       error instanceof UserFacingError || error instanceof CancellationError || isStorageFull(fileStorage);

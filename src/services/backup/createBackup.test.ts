@@ -13,7 +13,7 @@ import { createTestServices } from '@test/support/createTestServices';
 import { createSavedPhoto } from '@test/support/records';
 import { deletePhotosForever } from '@/services/photos/trash';
 import { readBackupStatus } from './backupStatus';
-import { getFileName } from './photoPaths';
+import { getFileName } from '@/services/storage/getFileName';
 
 let phone, drive, library, originalPath;
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { getPhotoDirectory, ORIGINAL_FILE_NAME } from '@/services/photos/photoFiles';
+import { getFileName } from '@/services/storage/getFileName';
 import type { BackupManifest, ManifestParseResult, PhotoRows } from '@/types/backup.types';
-import { getFileName, listPhotoPaths } from './photoPaths';
+import { listPhotoPaths } from './photoPaths';
 import {
   draftRowSchema,
   missionPointRowSchema,

@@ -1,8 +1,7 @@
 import { CAPTURE_FILE_NAME, getPhotoDirectory } from '@/services/photos/photoFiles';
+import { getFileName } from '@/services/storage/getFileName';
 import type { PhotoRows, RestorableFile } from '@/types/backup.types';
 import type { Photo } from '@/types/photo.types';
-
-export const getFileName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
 /** Returns the paths of the photo's files that the app cannot generate again. */
 export const listIrreplaceablePaths = ({ photo, voiceNote, draft }: PhotoRows): string[] =>

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/createServices';
 import { DEFAULT_SETTINGS } from '@/services/settings/storedSettings';
+import { getFileName } from '@/services/storage/getFileName';
 import type { AppSettings } from '@/types/appSettings.types';
 import type {
   DamagedFile,
@@ -16,7 +17,7 @@ import type { TaskControl } from '@/types/task.types';
 import { createDirectoryIndex, getPhotoSegments, type DirectoryIndex } from './backupLayout';
 import { listPhotoRows, readStandaloneRows } from './backupQueries';
 import { processWithProgress, runDriveTask } from './backupTasks';
-import { getFileName, includesImage, includesPath, listIrreplaceablePaths, listPhotoPaths } from './photoPaths';
+import { includesImage, includesPath, listIrreplaceablePaths, listPhotoPaths } from './photoPaths';
 
 const excludeLocalRows = <Row extends { id: string }>(backupRows: Row[], localRows: Row[]): Row[] => {
   const localIds = new Set(localRows.map(({ id }) => id));

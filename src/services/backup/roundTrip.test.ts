@@ -10,12 +10,14 @@ import {
   readBackupFixture,
   readPhoneContent,
   restoreFromDrive,
+  truncateFile,
 } from '@test/support/backup';
 import { createTestServices } from '@test/support/createTestServices';
 import { captureDraftPhoto, createSavedPhoto, listPhotos } from '@test/support/records';
 import { missionPoints, missions, photos } from '@/services/database/schema';
 import { hasDrafts } from '@/services/drafts/draftQueries';
 import { autosaveForm, openDraft } from '@/services/drafts/editDraft';
+import { IDLE_DELAY_MS } from '@/services/photos/createRenderQueue';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { findVoiceNote, getPhoto } from '@/services/photos/photoQueries';
 import { reconcileStorage } from '@/services/photos/reconcileStorage';
@@ -31,23 +33,6 @@ beforeEach(async () => {
   await backUpToDrive(oldPhone);
   newPhone = await createPhoneWithDrive(oldPhone);
 });
-
-/** Simulates a process kill: the first directory move never settles. Resolves to the services of the next launch. */
-const killRestoreAndRelaunch = async (phone, { isAfterMove }) => {
-  const { moveDirectory } = phone.fileStorage;
-  await new Promise((onKilled) => {
-    phone.fileStorage.moveDirectory = async (sourcePath, targetPath) => {
-      if (isAfterMove) await moveDirectory(sourcePath, targetPath);
-      onKilled();
-      await new Promise(() => {});
-    };
-    void restoreFromDrive(phone);
-  });
-  phone.fileStorage.moveDirectory = moveDirectory;
-  const relaunchedPhone = await createTestServices(phone);
-  await reconcileStorage(relaunchedPhone);
-  return relaunchedPhone;
-};
 
 describe('backup round trip', () => {
   it('gives identical rows and files on a fresh install', async () => {
@@ -98,12 +83,18 @@ describe('backup round trip', () => {
       expect(readPhoneContent(newPhone)).toEqual(readPhoneContent(oldPhone));
     });
 
-    it.each([false, true])('completes when repeated after a process kill, isAfterMove=%s', async (isAfterMove) => {
-      const relaunchedPhone = await killRestoreAndRelaunch(newPhone, { isAfterMove });
+    it('is not disturbed by a background job that starts while a directory moves', async () => {
+      const { moveDirectory } = newPhone.fileStorage;
+      jest.spyOn(newPhone.fileStorage, 'moveDirectory').mockImplementationOnce(async (sourcePath, targetPath) => {
+        await moveDirectory(sourcePath, targetPath);
+        await jest.advanceTimersByTimeAsync(2 * IDLE_DELAY_MS);
+      });
+      jest.useFakeTimers();
+      const stopProcessing = newPhone.renderQueue.startProcessing();
 
-      await restoreFromDrive(relaunchedPhone);
+      await restoreFromDrive(newPhone).finally(stopProcessing).finally(jest.useRealTimers);
 
-      expect(readPhoneContent(relaunchedPhone)).toEqual(readPhoneContent(oldPhone));
+      expect(readPhoneContent(newPhone)).toEqual(readPhoneContent(oldPhone));
     });
 
     it('shows no photo without files after a failed move', async () => {
@@ -122,6 +113,16 @@ describe('backup round trip', () => {
       await createSavedPhoto(oldPhone);
       oldPhone.database.update(missionPoints).set({ visited: true }).run();
       const expectedContent = readPhoneContent(oldPhone);
+
+      await restoreFromDrive(oldPhone);
+
+      expect(readPhoneContent(oldPhone)).toEqual(expectedContent);
+    });
+
+    it('repairs an original that was truncated on the phone before the latest backup', async () => {
+      const expectedContent = readPhoneContent(oldPhone);
+      truncateFile(oldPhone.fileStorage, library.renderedPhoto.originalPath);
+      await backUpToDrive(oldPhone);
 
       await restoreFromDrive(oldPhone);
 

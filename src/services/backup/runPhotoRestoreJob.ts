@@ -43,7 +43,7 @@ const buildRestoredRow = (database: Database, photo: Photo, files: RestorableFil
 };
 
 const insertPhotoRows = (transaction: Database, { photo, voiceNote, draft }: PhotoRows): void => {
-  // The render queue may not have removed the row of a deleted photo yet.
+  // Replaces the placeholder, or the row of a deleted photo that the render queue has not removed yet.
   transaction
     .delete(photos)
     .where(and(eq(photos.id, photo.id), eq(photos.status, 'deleted')))
@@ -54,8 +54,8 @@ const insertPhotoRows = (transaction: Database, { photo, voiceNote, draft }: Pho
 };
 
 /**
- * Commits the rows before it moves the directory. After a process kill between the two, the next restore adds the
- * files. In the opposite order, start-up recovery would insert a row without its note, which no restore overwrites.
+ * A `deleted` row stands in for the photo while its directory moves. After an interruption, the render queue removes
+ * both. Without that row, start-up recovery would insert one that has no note, which no restore overwrites.
  */
 const addStagedPhoto = async (
   { database, fileStorage }: Services,
@@ -63,14 +63,11 @@ const addStagedPhoto = async (
   stagingDirectory: string,
 ): Promise<void> => {
   const photoDirectory = getPhotoDirectory(rows.photo.id);
+  const placeholderRows: PhotoRows = { photo: { ...rows.photo, status: 'deleted' }, voiceNote: null, draft: null };
+  database.transaction((transaction) => insertPhotoRows(transaction, placeholderRows));
+  fileStorage.deleteDirectory(photoDirectory);
+  await fileStorage.moveDirectory(stagingDirectory, photoDirectory);
   database.transaction((transaction) => insertPhotoRows(transaction, rows));
-  try {
-    fileStorage.deleteDirectory(photoDirectory);
-    await fileStorage.moveDirectory(stagingDirectory, photoDirectory);
-  } catch (error) {
-    database.update(photos).set({ status: 'deleted' }).where(eq(photos.id, rows.photo.id)).run();
-    throw error;
-  }
 };
 
 const repairPhotoFiles = async (fileStorage: FileStorage, photoId: string, stagingDirectory: string): Promise<void> => {

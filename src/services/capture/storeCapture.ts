@@ -1,12 +1,13 @@
 import { and, desc, eq, ne } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { photoDrafts, photos } from '@/services/database/schema';
-import { listDraftEntries } from '@/services/drafts/draftQueries';
+import { isInOpenSeries, listDraftEntries } from '@/services/drafts/draftQueries';
 import { buildPhotoRow } from '@/services/photos/buildPhotoRow';
 import { CAPTURE_FILE_NAME, getPhotoDirectory, ORIGINAL_FILE_NAME } from '@/services/photos/photoFiles';
 import { markPhotosTrashed } from '@/services/photos/trash';
 import { formatTemplateInputs } from '@/services/templates/templateValues';
-import type { CaptureRecord } from '@/types/photo.types';
+import { copyVoiceNote } from '@/services/voice/voiceNoteAudio';
+import type { CaptureRecord, DraftEntry, VoiceNote } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import type { TemplateValues } from '@/types/template.types';
 
@@ -33,14 +34,16 @@ const readInitialValues = (
   return latestPhoto?.templateValues ?? {};
 };
 
-const insertPhotoWithDraft = (transaction: Database, record: CaptureRecord): void => {
-  const seriesEntries =
-    record.seriesId === null
-      ? []
-      : listDraftEntries(transaction).filter(({ photo }) => photo.seriesId === record.seriesId);
-  const retakenEntry = seriesEntries.find(({ photo }) => photo.photoStepIndex === record.photoStepIndex);
+const listSeriesEntries = (database: Database, { seriesId }: CaptureRecord): DraftEntry[] =>
+  listDraftEntries(database).filter((entry) => isInOpenSeries(entry) && entry.photo.seriesId === seriesId);
+
+const findRetakenEntry = (database: Database, record: CaptureRecord): DraftEntry | undefined =>
+  listSeriesEntries(database, record).find(({ photo }) => photo.photoStepIndex === record.photoStepIndex);
+
+const insertPhotoWithDraft = (transaction: Database, record: CaptureRecord, voiceNote: VoiceNote | null): void => {
+  const retakenEntry = findRetakenEntry(transaction, record);
   const templateInputs =
-    seriesEntries[0]?.draft.templateInputs ??
+    listSeriesEntries(transaction, record)[0]?.draft.templateInputs ??
     formatTemplateInputs(record.templateSnapshot?.fields ?? [], readInitialValues(transaction, record));
 
   if (retakenEntry) markPhotosTrashed(transaction, [retakenEntry.photo.id]);
@@ -48,36 +51,41 @@ const insertPhotoWithDraft = (transaction: Database, record: CaptureRecord): voi
   transaction.insert(photos).values(buildPhotoRow(record)).onConflictDoNothing().run();
   transaction
     .insert(photoDrafts)
-    .values({ photoId: record.id, isNewPhoto: true, note: retakenEntry?.draft.note ?? '', templateInputs })
+    .values({ photoId: record.id, isNewPhoto: true, note: retakenEntry?.draft.note ?? '', templateInputs, voiceNote })
     .run();
 };
 
 /**
  * Returns the operation that moves the camera's file into a complete photo directory, then commits the row and its
  * draft. After a failure, such as a full disk, calling it again resumes at the step that failed.
+ * A retake inherits the note and the voice note of the photo that it replaces.
  */
 export const prepareCaptureStorage = (
-  { database, fileStorage, temporaryFiles, changes }: Services,
+  services: Services,
   record: CaptureRecord,
   imageUri: string,
 ): (() => Promise<void>) => {
-  const stagingDirectory = temporaryFiles.createStagingPath();
-  const photoDirectory = getPhotoDirectory(record.id);
-  const hasOriginal = (directory: string): boolean =>
-    fileStorage.getFileSize(`${directory}/${ORIGINAL_FILE_NAME}`) !== null;
+  const { database, fileStorage, temporaryFiles, changes } = services;
+  const stagingDirectory = temporaryFiles.getJournalPath('capture', record.id);
+  let isStaged = false;
+  let isMoved = false;
 
   const stageFiles = async (): Promise<void> => {
+    // A failed attempt can leave truncated files.
     fileStorage.deleteDirectory(stagingDirectory);
     fileStorage.writeFile(`${stagingDirectory}/${CAPTURE_FILE_NAME}`, JSON.stringify(record));
     await fileStorage.importFile(imageUri, `${stagingDirectory}/${ORIGINAL_FILE_NAME}`);
   };
 
   return async () => {
-    if (!hasOriginal(photoDirectory)) {
-      if (!hasOriginal(stagingDirectory)) await stageFiles();
-      await fileStorage.moveDirectory(stagingDirectory, photoDirectory);
-    }
-    database.transaction((transaction) => insertPhotoWithDraft(transaction, record));
+    if (!isStaged) await stageFiles();
+    isStaged = true;
+    if (!isMoved) await fileStorage.moveDirectory(stagingDirectory, getPhotoDirectory(record.id));
+    isMoved = true;
+
+    const retakenVoiceNote = findRetakenEntry(database, record)?.draft.voiceNote;
+    const voiceNote = retakenVoiceNote ? await copyVoiceNote(services, retakenVoiceNote, record.id) : null;
+    database.transaction((transaction) => insertPhotoWithDraft(transaction, record, voiceNote));
     changes.emit('photos');
   };
 };

@@ -1,8 +1,11 @@
 import { createTestServices } from '@test/support/createTestServices';
 import { captureDraftPhoto, createSavedPhoto, insertTemplate, listPhotos } from '@test/support/records';
+import { getPhoto } from '@/services/photos/photoQueries';
+import { restorePhotos } from '@/services/photos/trash';
 import { writeSetting } from '@/services/settings/storedSettings';
 import { discardDrafts, saveDrafts } from './closeDraft';
-import { openDraft } from './editDraft';
+import { listDraftEntries } from './draftQueries';
+import { autosaveForm, openDraft, updateDraft } from './editDraft';
 
 let services;
 
@@ -32,6 +35,19 @@ describe('saveDrafts', () => {
     expect(listPhotos(services)).toEqual([photo]);
   });
 
+  it('succeeds if a superseded recording cannot be deleted', async () => {
+    const photo = await createSavedPhoto(services, { hasVoiceNote: true });
+    openDraft(services, photo.id);
+    updateDraft(services, photo.id, { voiceNote: null });
+    jest.spyOn(services.fileStorage, 'deleteFile').mockImplementation(() => {
+      throw new Error('EIO');
+    });
+
+    editSavedPhoto(photo, 'Second');
+
+    expect(listPhotos(services)).toMatchObject([{ note: 'Second', voiceNoteId: null }]);
+  });
+
   it('applies the current stamp settings to an edited photo', async () => {
     const photo = await createSavedPhoto(services);
     writeSetting(services.database, 'stampPosition', 'top');
@@ -53,6 +69,29 @@ describe('saveDrafts', () => {
     editSavedPhoto(head, '', { [field.id]: 'B' });
 
     expect(listPhotos(services).map((photo) => photo.templateValues[field.id])).toEqual(['B', 'B']);
+  });
+
+  it('keeps the values of a series that the edited photo lacks', async () => {
+    const { id: templateId, fields } = insertTemplate(services, { fields: [{}, {}], photoSteps: ['Head'] });
+    const replacedPhoto = await captureDraftPhoto(services, { templateId });
+    const retake = await createSavedPhoto(services, { templateId, templateInputs: { [fields[0].id]: 'A' } });
+    restorePhotos(services, [replacedPhoto.id]);
+
+    editSavedPhoto(replacedPhoto, '', { [fields[1].id]: 'B' });
+
+    expect(Object.values(getPhoto(services.database, retake.id).templateValues)).toEqual(['A', 'B']);
+  });
+
+  it('leaves a series in progress open when another photo is saved', async () => {
+    const photo = await createSavedPhoto(services);
+    const { id: templateId } = insertTemplate(services, { photoSteps: ['Head', 'Base'] });
+    const head = await captureDraftPhoto(services, { templateId });
+    autosaveForm(services.database, { notes: { [head.id]: 'Cracked' }, templateInputs: {} });
+    const expectedEntries = listDraftEntries(services.database);
+
+    editSavedPhoto(photo, 'Second');
+
+    expect(listDraftEntries(services.database)).toEqual(expectedEntries);
   });
 });
 

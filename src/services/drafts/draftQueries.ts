@@ -1,10 +1,14 @@
+import { eq } from 'drizzle-orm';
 import { photoDrafts } from '@/services/database/schema';
 import { getPhoto } from '@/services/photos/photoQueries';
-import type { DraftEntry, Photo } from '@/types/photo.types';
+import type { DraftEntry, Photo, PhotoDraft } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 
 export const hasDrafts = (database: Database): boolean =>
   database.select({ photoId: photoDrafts.photoId }).from(photoDrafts).limit(1).all().length > 0;
+
+export const findDraft = (database: Database, photoId: string): PhotoDraft | null =>
+  database.select().from(photoDrafts).where(eq(photoDrafts.photoId, photoId)).all()[0] ?? null;
 
 /** Returns every draft with its photo, in step order. */
 export const listDraftEntries = (database: Database): DraftEntry[] =>

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { photoDrafts } from '@/services/database/schema';
+import { scheduleCleanup } from '@/services/photos/fileCleanup';
 import { findVoiceNote, getPhoto } from '@/services/photos/photoQueries';
 import { formatTemplateInputs } from '@/services/templates/templateValues';
 import type { NoteFormValues, PhotoDraft } from '@/types/photo.types';
@@ -28,10 +29,12 @@ export const openDraft = ({ database, changes }: Services, photoId: string): voi
 };
 
 export const updateDraft = (
-  { database, changes }: Services,
+  services: Services,
   photoId: string,
   values: Partial<Pick<PhotoDraft, 'annotationStrokes' | 'voiceNote'>>,
 ): void => {
+  const { database, changes } = services;
+  if ('voiceNote' in values) scheduleCleanup(services, 'voice', photoId);
   database.update(photoDrafts).set(values).where(eq(photoDrafts.photoId, photoId)).run();
   changes.emit('drafts');
 };

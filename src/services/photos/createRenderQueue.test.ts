@@ -50,6 +50,18 @@ describe('ensureRendered', () => {
     expect(await exifr.parse(await readFile(stampedPath))).toMatchObject({ ImageDescription: 'Second' });
   });
 
+  it('includes an edit made from an outdated row', async () => {
+    editPhoto(services.database, photo, { note: 'Second' });
+    await services.renderQueue.ensureRendered(photo.id);
+    editPhoto(services.database, photo, { note: 'Third' });
+
+    const { stampedPath } = await services.renderQueue.ensureRendered(photo.id);
+
+    expect(await exifr.parse(await services.fileStorage.readFile(stampedPath))).toMatchObject({
+      ImageDescription: 'Third',
+    });
+  });
+
   it('deletes the superseded render', async () => {
     editPhoto(services.database, await services.renderQueue.ensureRendered(photo.id), { note: 'Second' });
 

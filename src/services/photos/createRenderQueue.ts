@@ -25,6 +25,8 @@ export interface RenderQueue {
   isPaused: () => boolean;
   /** Resolves once the stamped JPEG is current and intact, rendering it regardless of any pause. */
   ensureRendered: (photoId: string) => Promise<RenderedPhoto>;
+  /** Runs `job` while no render or deletion runs. `job` must not await `ensureRendered`, which would deadlock. */
+  runExclusively: <Result>(job: () => Promise<Result> | Result) => Promise<Result>;
   /** Reports background failures. The queue skips such a photo until `ensureRendered` or the next launch. */
   subscribeToFailures: Emitter<string>['subscribe'];
 }
@@ -38,7 +40,7 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
   let isStarted = false;
   let pauseCount = 0;
 
-  const enqueueJob = <Result>(job: () => Promise<Result>): Promise<Result> => {
+  const enqueueJob = <Result>(job: () => Promise<Result> | Result): Promise<Result> => {
     const result = lastJob.then(job);
     lastJob = Promise.allSettled([result]);
     return result;
@@ -117,6 +119,7 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
     },
     isPaused,
     ensureRendered: (photoId) => enqueueJob(() => renderUntilCurrent(photoId, yieldToEventLoop)),
+    runExclusively: enqueueJob,
     subscribeToFailures: failures.subscribe,
   };
 };

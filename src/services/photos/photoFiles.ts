@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { getFileName } from '@/services/storage/getFileName';
 import type { Photo } from '@/types/photo.types';
 import type { FileStorage } from '@/types/storage.types';
 import { UserFacingError } from '@/utils/errors';
@@ -18,25 +19,24 @@ export const getPhotoDirectory = (photoId: string): string => `${PHOTOS_DIRECTOR
 export const createRevisionPath = (photoId: string, kind: RevisedFileKind): string =>
   `${getPhotoDirectory(photoId)}/${kind}-${createUuid()}.${REVISED_FILE_EXTENSIONS[kind]}`;
 
-/** Deletes the photo's files of `kind` other than `currentPath`, including those left by an interrupted write. */
-export const deleteSupersededFiles = (
+/** Returns the paths of the photo's files of `kinds`, whether or not a row refers to them. */
+export const listRevisionPaths = (
   fileStorage: FileStorage,
   photoId: string,
-  kind: RevisedFileKind,
-  currentPath: string | null,
-): void => {
+  kinds: readonly RevisedFileKind[],
+): string[] => {
   const directory = getPhotoDirectory(photoId);
-  for (const fileName of fileStorage.listDirectory(directory)) {
-    const path = `${directory}/${fileName}`;
-    if (fileName.startsWith(`${kind}-`) && path !== currentPath) fileStorage.deleteFile(path);
-  }
+  return fileStorage
+    .listDirectory(directory)
+    .filter((fileName) => kinds.some((kind) => fileName.startsWith(`${kind}-`)))
+    .map((fileName) => `${directory}/${fileName}`);
 };
 
 /** Reads one of the photo's files. If it is missing, the error names the file and the photo. */
 export const readPhotoFile = async (fileStorage: FileStorage, photo: Photo, path: string): Promise<Uint8Array> => {
   if (fileStorage.getFileSize(path) === null) {
     throw new UserFacingError(`File not found: path=${path}`, 'errors.missingFile', {
-      fileName: path.slice(path.lastIndexOf('/') + 1),
+      fileName: getFileName(path),
       photo: describePhoto(photo),
     });
   }

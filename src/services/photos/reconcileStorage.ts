@@ -1,13 +1,30 @@
+import { recoverStagedCapture } from '@/services/capture/recoverStagedCapture';
 import type { Services } from '@/services/createServices';
+import { attemptEach } from '@/services/storage/attemptEach';
 import { yieldToEventLoop } from '@/utils/scheduling';
+import { deleteUnreferencedFiles } from './fileCleanup';
 import { recoverPhotos } from './recoverPhotos';
 import { purgeExpiredPhotos } from './trash';
 
-/** Start-up maintenance. The render queue resumes renders and deletions by itself. */
+/**
+ * Start-up maintenance. Runs every step, then rejects if one has failed.
+ * The render queue resumes renders and deletions by itself.
+ */
 export const reconcileStorage = async (services: Services): Promise<void> => {
+  const { fileStorage, renderQueue } = services;
+  const { deleteStaleFiles, replayJournal } = services.temporaryFiles;
+  const deleteUnreferencedRenders = (photoId: string): Promise<void> =>
+    renderQueue.runExclusively(() => deleteUnreferencedFiles(services, 'render', photoId));
+
+  const steps = [
+    // First, because it frees space for the other steps.
+    deleteStaleFiles,
+    () => replayJournal('voice', (photoId) => deleteUnreferencedFiles(services, 'voice', photoId)),
+    () => replayJournal('capture', (photoId, entryPath) => recoverStagedCapture(fileStorage, photoId, entryPath)),
+    () => purgeExpiredPhotos(services),
+    () => recoverPhotos(services),
+    () => replayJournal('render', deleteUnreferencedRenders),
+  ];
   await yieldToEventLoop();
-  services.temporaryFiles.deleteStaleFiles();
-  purgeExpiredPhotos(services);
-  await yieldToEventLoop();
-  await recoverPhotos(services);
+  await attemptEach(steps, (runStep) => runStep());
 };

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { buildCaptureRecord, buildShutterReading, EMPTY_CAPTURE_TARGET } from '@/services/capture/captureRecord';
 import type { Services } from '@/services/createServices';
 import { photos } from '@/services/database/schema';
+import { attemptEach } from '@/services/storage/attemptEach';
 import type { CaptureRecord } from '@/types/photo.types';
 import { yieldToEventLoop } from '@/utils/scheduling';
 import { buildPhotoRow } from './buildPhotoRow';
@@ -31,12 +32,14 @@ const recoverPhoto = async (services: Services, photoId: string): Promise<void> 
 /** Inserts a row for each directory that has an original but no row. */
 export const recoverPhotos = async (services: Services): Promise<void> => {
   const directoryNames = services.fileStorage.listDirectory(PHOTOS_DIRECTORY);
+  const orphanIds: string[] = [];
   for (let offset = 0; offset < directoryNames.length; offset += BATCH_SIZE) {
+    await yieldToEventLoop();
     const batch = JSON.stringify(directoryNames.slice(offset, offset + BATCH_SIZE));
     const orphans = services.database.all<{ id: string }>(
       sql`select value as id from json_each(${batch}) where value not in (select ${photos.id} from ${photos})`,
     );
-    for (const { id } of orphans) await recoverPhoto(services, id);
-    await yieldToEventLoop();
+    orphanIds.push(...orphans.map(({ id }) => id));
   }
+  await attemptEach(orphanIds, (photoId) => recoverPhoto(services, photoId));
 };

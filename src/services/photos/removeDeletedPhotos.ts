@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { CoreServices } from '@/services/createServices';
 import { photos } from '@/services/database/schema';
 import { yieldToEventLoop } from '@/utils/scheduling';
@@ -6,18 +6,10 @@ import { getPhotoDirectory } from './photoFiles';
 
 /** Removes the directory of each photo marked `deleted`, and its row last, so that an interrupted run resumes. */
 export const removeDeletedPhotos = async ({ database, fileStorage }: CoreServices): Promise<void> => {
-  const isDeleted = eq(photos.status, 'deleted');
-  for (const { id } of database.select({ id: photos.id }).from(photos).where(isDeleted).all()) {
+  for (const { id } of database.select({ id: photos.id }).from(photos).where(eq(photos.status, 'deleted')).all()) {
     try {
-      database.transaction((transaction) => {
-        // The status is read again because a backup restore can reactivate the photo between iterations.
-        const removedRows = transaction
-          .delete(photos)
-          .where(and(eq(photos.id, id), isDeleted))
-          .returning({ id: photos.id })
-          .all();
-        if (removedRows.length > 0) fileStorage.deleteDirectory(getPhotoDirectory(id));
-      });
+      fileStorage.deleteDirectory(getPhotoDirectory(id));
+      database.delete(photos).where(eq(photos.id, id)).run();
     } catch {
       // The row stays hidden, and the next run retries. One failure must not block the other jobs.
     }

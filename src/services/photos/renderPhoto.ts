@@ -5,7 +5,8 @@ import { renderStampedJpeg } from '@/services/stamp/renderStampedJpeg';
 import { computeCrc32 } from '@/services/storage/computeCrc32';
 import type { Photo, RenderedPhoto } from '@/types/photo.types';
 import type { FileStorage } from '@/types/storage.types';
-import { createRevisionPath, deleteSupersededFiles, readPhotoFile } from './photoFiles';
+import { completeCleanup, scheduleCleanup } from './fileCleanup';
+import { createRevisionPath, readPhotoFile } from './photoFiles';
 
 /** Checks sizes too: without fsync, a power loss can truncate a file whose row is committed. */
 export const hasCurrentRender = (fileStorage: FileStorage, photo: Photo): photo is RenderedPhoto =>
@@ -17,10 +18,11 @@ export const hasCurrentRender = (fileStorage: FileStorage, photo: Photo): photo 
 
 /** The render job. It commits the revision that it started from, so an edit made meanwhile is rendered next. */
 export const renderPhoto = async (
-  { database, fileStorage, temporaryFiles, graphics, computeSha256 }: CoreServices,
+  services: CoreServices,
   photo: Photo,
   yieldControl: () => Promise<void>,
 ): Promise<void> => {
+  const { database, fileStorage, temporaryFiles, graphics, computeSha256 } = services;
   const originalBytes = await readPhotoFile(fileStorage, photo, photo.originalPath);
   await yieldControl();
   const { jpeg, thumbnail } = await renderStampedJpeg(graphics, originalBytes, photo, yieldControl);
@@ -33,10 +35,12 @@ export const renderPhoto = async (
     stampedSha256: await computeSha256(jpeg),
     renderedRevision: photo.stampRevision,
   };
-  await temporaryFiles.writeFileAtomically(output.stampedPath, jpeg);
-  await temporaryFiles.writeFileAtomically(output.thumbnailPath, thumbnail);
-  database.update(photos).set(output).where(eq(photos.id, photo.id)).run();
-
-  deleteSupersededFiles(fileStorage, photo.id, 'stamped', output.stampedPath);
-  deleteSupersededFiles(fileStorage, photo.id, 'thumbnail', output.thumbnailPath);
+  scheduleCleanup(services, 'render', photo.id);
+  try {
+    await temporaryFiles.writeFileAtomically(output.stampedPath, jpeg);
+    await temporaryFiles.writeFileAtomically(output.thumbnailPath, thumbnail);
+    database.update(photos).set(output).where(eq(photos.id, photo.id)).run();
+  } finally {
+    completeCleanup(services, 'render', photo.id);
+  }
 };

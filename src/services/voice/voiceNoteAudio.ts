@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
 import { updateDraft } from '@/services/drafts/editDraft';
+import { scheduleCleanup } from '@/services/photos/fileCleanup';
 import { createRevisionPath } from '@/services/photos/photoFiles';
 import type { PlaybackOutcome, PlaybackRequest, RecordingRequest } from '@/types/audio.types';
 import type { VoiceNote } from '@/types/photo.types';
@@ -27,8 +28,23 @@ export const recordVoiceNote = async (
     durationSec: Math.round(recording.durationSec),
     createdAt: Date.now(),
   };
+  scheduleCleanup(services, 'voice', photoId);
   await services.fileStorage.importFile(recording.uri, voiceNote.path);
   updateDraft(services, photoId, { voiceNote });
+  return voiceNote;
+};
+
+/** Copies the audio of `source` to the directory of `photoId`. Resolves to null if the file is missing. */
+export const copyVoiceNote = async (
+  services: Services,
+  source: VoiceNote,
+  photoId: string,
+): Promise<VoiceNote | null> => {
+  if (services.fileStorage.getFileSize(source.path) === null) return null;
+
+  const voiceNote = { ...source, id: createUuid(), photoId, path: createRevisionPath(photoId, 'voice') };
+  scheduleCleanup(services, 'voice', photoId);
+  await services.fileStorage.copyFile(source.path, voiceNote.path);
   return voiceNote;
 };
 

@@ -1,0 +1,20 @@
+import { getPhotoDirectory, ORIGINAL_FILE_NAME } from '@/services/photos/photoFiles';
+import type { FileStorage } from '@/types/storage.types';
+
+const hasEndOfImageMarker = (jpeg: Uint8Array): boolean => jpeg.at(-2) === 0xff && jpeg.at(-1) === 0xd9;
+
+/**
+ * Moves a capture that an earlier launch staged into `photos/`, where `recoverPhotos` finds it. The image can be
+ * truncated, because Android copies the camera's file if it cannot rename it.
+ */
+export const recoverStagedCapture = async (
+  fileStorage: FileStorage,
+  photoId: string,
+  stagingDirectory: string,
+): Promise<void> => {
+  const imagePath = `${stagingDirectory}/${ORIGINAL_FILE_NAME}`;
+  if (fileStorage.getFileSize(imagePath) === null) return;
+  if (hasEndOfImageMarker(await fileStorage.readFile(imagePath))) {
+    await fileStorage.moveDirectory(stagingDirectory, getPhotoDirectory(photoId));
+  }
+};

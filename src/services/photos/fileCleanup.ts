@@ -1,0 +1,50 @@
+import type { CoreServices } from '@/services/createServices';
+import { findDraft } from '@/services/drafts/draftQueries';
+import type { Database } from '@/types/storage.types';
+import { listRevisionPaths } from './photoFiles';
+import { findPhoto, findVoiceNote } from './photoQueries';
+
+// Each operation deletes only its own kinds, because the other may have written a file that it has not committed yet.
+const FILE_KINDS_BY_OPERATION = { render: ['stamped', 'thumbnail'], voice: ['voice'] } as const;
+
+type RevisingOperation = keyof typeof FILE_KINDS_BY_OPERATION;
+
+const listReferencedPaths = (database: Database, photoId: string): (string | null | undefined)[] => {
+  const photo = findPhoto(database, photoId);
+  const voiceNotes = [findVoiceNote(database, photoId), findDraft(database, photoId)?.voiceNote];
+  return [photo?.stampedPath, photo?.thumbnailPath, ...voiceNotes.map((voiceNote) => voiceNote?.path)];
+};
+
+/** Deletes the files of `operation` that no row refers to: superseded revisions and uncommitted writes. */
+export const deleteUnreferencedFiles = (
+  { database, fileStorage }: CoreServices,
+  operation: RevisingOperation,
+  photoId: string,
+): void => {
+  const referencedPaths = listReferencedPaths(database, photoId);
+  for (const path of listRevisionPaths(fileStorage, photoId, FILE_KINDS_BY_OPERATION[operation])) {
+    if (!referencedPaths.includes(path)) fileStorage.deleteFile(path);
+  }
+};
+
+/**
+ * Precedes any write that can leave a file unreferenced. Unless `completeCleanup` follows, the next launch cleans up
+ * this photo, so it never has to list the directories of the whole library.
+ */
+export const scheduleCleanup = (
+  { fileStorage, temporaryFiles }: CoreServices,
+  operation: RevisingOperation,
+  photoId: string,
+): void => {
+  const entryPath = temporaryFiles.getJournalPath(operation, photoId);
+  if (fileStorage.getFileSize(entryPath) === null) fileStorage.writeFile(entryPath, '');
+};
+
+export const completeCleanup = (services: CoreServices, operation: RevisingOperation, photoId: string): void => {
+  try {
+    deleteUnreferencedFiles(services, operation, photoId);
+    services.fileStorage.deleteFile(services.temporaryFiles.getJournalPath(operation, photoId));
+  } catch {
+    // The journal entry remains, so the next launch retries. A committed operation must not be reported as failed.
+  }
+};

@@ -1,0 +1,1 @@
+export const getFileName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);

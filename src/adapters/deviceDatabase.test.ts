@@ -1,0 +1,83 @@
+import { sql } from 'drizzle-orm';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import initSqlJs from 'sql.js';
+import { createFakeExpoSqlite } from '@test/fakes/createFakeExpoSqlite';
+
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
+
+const notes = sqliteTable('notes', {
+  content: text(),
+  createdAt: integer(),
+  isRead: integer({ mode: 'boolean' }),
+});
+const NOTE = { content: 'Poteau é 🚧', createdAt: 1_799_332_325_123, isRead: true };
+
+let connection;
+let database;
+
+const nativeModule = createFakeExpoSqlite(() => connection);
+globalThis.expo.modules.ExpoSQLite = nativeModule;
+const { openDeviceDatabase } = jest.requireActual('./deviceDatabase');
+
+beforeEach(async () => {
+  connection = new (await initSqlJs()).Database();
+  database = openDeviceDatabase();
+  database.run(sql`create table notes (content text unique, createdAt integer, isRead integer)`);
+});
+
+it('reads back text, a millisecond timestamp and a boolean', () => {
+  database.insert(notes).values(NOTE).run();
+
+  expect(database.select().from(notes).all()).toEqual([NOTE]);
+});
+
+it('returns the rows of a raw query as objects', () => {
+  expect(database.all(sql`select value from json_each(${'["a","b"]'})`)).toEqual([{ value: 'a' }, { value: 'b' }]);
+});
+
+it('finalizes every statement of a transaction', () => {
+  database.transaction((transaction) => {
+    transaction.insert(notes).values(NOTE).run();
+    transaction.select().from(notes).all();
+  });
+
+  expect(nativeModule.openStatements.size).toBe(0);
+});
+
+it('finalizes a statement that fails', () => {
+  expect(() => database.insert(notes).values([NOTE, NOTE]).run()).toThrow('UNIQUE constraint failed');
+  expect(nativeModule.openStatements.size).toBe(0);
+});
+
+it('commits after `run` on a statement that returns rows', () => {
+  database.transaction((transaction) => transaction.insert(notes).values(NOTE).returning().run());
+
+  expect(database.select().from(notes).all()).toEqual([NOTE]);
+});
+
+it('rolls back a transaction that throws', () => {
+  const insertThenThrow = (transaction) => {
+    transaction.insert(notes).values(NOTE).run();
+    throw new Error('Callback failed');
+  };
+
+  expect(() => database.transaction(insertThenThrow)).toThrow('Callback failed');
+  expect(database.select().from(notes).all()).toEqual([]);
+});
+
+it('reports a full disk and not the rollback that follows it', () => {
+  database.all(sql`PRAGMA max_page_count = 4`);
+  const insertLargeNote = (transaction) =>
+    transaction
+      .insert(notes)
+      .values({ content: 'x'.repeat(100_000) })
+      .run();
+
+  expect(() => database.transaction(insertLargeNote)).toThrow('database or disk is full');
+});
+
+it('keeps the text that follows a NUL', () => {
+  database.insert(notes).values({ content: 'Pole\0 12' }).run();
+
+  expect(database.select().from(notes).all()[0].content).toBe('Pole 12');
+});

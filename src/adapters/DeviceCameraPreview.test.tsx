@@ -28,6 +28,12 @@ it('resolves to the URI of the picture', async () => {
   expect(await cameraRef.current.takePicture()).toBe('file:///cache/Camera/1.jpg');
 });
 
+it('rejects a picture that was not written', async () => {
+  getCameraView().instance.takePictureAsync = async () => ({ width: 3024, height: 4032, format: 'jpg' });
+
+  await expect(cameraRef.current.takePicture()).rejects.toThrow('no uri');
+});
+
 it('rejects a capture that never settles', async () => {
   getCameraView().instance.takePictureAsync = () => new Promise(() => {});
   const picture = cameraRef.current.takePicture();

@@ -20,7 +20,10 @@ export const DeviceCameraPreview: FC<CameraPreviewProps> = ({ ref, isTorchOn, zo
       takePicture: async () => {
         if (!cameraRef.current) throw new Error('CameraView is not mounted');
         const picture = cameraRef.current.takePictureAsync({ quality: 0.92, exif: false });
-        return (await rejectOnTimeout(picture, CAPTURE_TIMEOUT_MS)).uri;
+        const { uri } = await rejectOnTimeout(picture, CAPTURE_TIMEOUT_MS);
+        // iOS resolves without a URI if it cannot write the file.
+        if (!uri) throw new Error('Picture has no uri');
+        return uri;
       },
     }),
     [],

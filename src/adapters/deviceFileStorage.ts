@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileStorage } from '@/types/storage.types';
+import type { FileStorage, FileWriter } from '@/types/storage.types';
 
 const CACHE_PREFIX = 'cache/';
 // modules/backup-exclusion uses the same name.
@@ -20,10 +20,21 @@ export const createParentDirectory = <Target extends File | Directory>(target: T
   return target;
 };
 
-const createFile = (path: string): File => {
+const openFileWriter = (path: string): FileWriter => {
   const file = createParentDirectory(resolveFile(path));
   file.create();
-  return file;
+  const handle = file.open();
+  return { write: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
+};
+
+/** Uses a handle, because `File.write` on Android ignores the partial write that a full disk causes. */
+const writeFile: FileStorage['writeFile'] = (path, content) => {
+  const writer = openFileWriter(path);
+  try {
+    writer.write(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+  } finally {
+    writer.close();
+  }
 };
 
 export const deviceFileStorage: FileStorage = {
@@ -39,11 +50,8 @@ export const deviceFileStorage: FileStorage = {
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
   readFile: (path) => resolveFile(path).bytes(),
-  writeFile: (path, content) => createFile(path).write(content),
-  openFileWriter: (path) => {
-    const handle = createFile(path).open();
-    return { write: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
-  },
+  writeFile,
+  openFileWriter,
   importFile: (sourceUri, targetPath) => new File(sourceUri).move(createParentDirectory(resolveFile(targetPath))),
   copyFile: (sourcePath, targetPath) => resolveFile(sourcePath).copy(createParentDirectory(resolveFile(targetPath))),
   moveFile: (sourcePath, targetPath) => resolveFile(sourcePath).move(createParentDirectory(resolveFile(targetPath))),

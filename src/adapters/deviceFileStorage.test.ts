@@ -1,0 +1,87 @@
+import { File, Paths } from 'expo-file-system';
+import { mockDirectoryMove } from '@test/fakes/mockDirectoryMove';
+import { deviceFileStorage as storage } from './deviceFileStorage';
+
+const BYTES = Uint8Array.of(1, 2, 3, 4);
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  [...Paths.document.list(), ...Paths.cache.list()].forEach((entry) => entry.delete());
+});
+
+it('stores photos in the directory that is excluded from backups', () => {
+  expect(storage.getUri('photos/1/original.jpg')).toBe(`${Paths.document.uri}media/photos/1/original.jpg`);
+});
+
+it('stores shared files in the cache directory', () => {
+  expect(storage.getUri('cache/share/1/P-012.jpg')).toBe(`${Paths.cache.uri}share/1/P-012.jpg`);
+});
+
+it('creates the parent directories of a new file', async () => {
+  storage.writeFile('tmp/1/2/file', BYTES);
+
+  expect(await storage.readFile('tmp/1/2/file')).toEqual(BYTES);
+});
+
+it('writes text as UTF-8', async () => {
+  storage.writeFile('tmp/file', 'é');
+
+  expect([...(await storage.readFile('tmp/file'))]).toEqual([0xc3, 0xa9]);
+});
+
+it('refuses to overwrite a file', () => {
+  storage.writeFile('tmp/file', BYTES);
+
+  expect(() => storage.writeFile('tmp/file', 'text')).toThrow('already exists');
+});
+
+it('throws if the disk fills during a write', () => {
+  // On Android, only the handle reports the error. `File.write` returns normally after a partial write.
+  jest.spyOn(File.prototype, 'write').mockReturnValue(undefined);
+  const writeBytes = () => {
+    throw new Error('ENOSPC');
+  };
+  jest.spyOn(File.prototype, 'open').mockReturnValue({ writeBytes, close: jest.fn() });
+
+  expect(() => storage.writeFile('tmp/file', BYTES)).toThrow('ENOSPC');
+});
+
+it('concatenates the chunks of a writer', async () => {
+  const writer = storage.openFileWriter('cache/share/export.zip');
+  writer.write(BYTES.subarray(0, 1));
+  writer.write(BYTES.subarray(1));
+  writer.close();
+
+  expect(await storage.readFile('cache/share/export.zip')).toEqual(BYTES);
+});
+
+it('moves an imported file out of the cache', async () => {
+  const picture = new File(Paths.cache, 'picture.jpg');
+  picture.write(BYTES);
+
+  await storage.importFile(picture.uri, 'tmp/1/original.jpg');
+
+  expect(storage.getFileSize('tmp/1/original.jpg')).toBe(BYTES.length);
+  expect(picture.exists).toBe(false);
+});
+
+it('renames a directory instead of nesting it in the target', async () => {
+  mockDirectoryMove();
+  storage.writeFile('tmp/staging/original.jpg', BYTES);
+
+  await storage.moveDirectory('tmp/staging', 'photos/1');
+
+  expect(storage.listDirectory('photos/1')).toEqual(['original.jpg']);
+});
+
+it('has no size for a missing file', () => {
+  expect(storage.getFileSize('photos/missing.jpg')).toBeNull();
+});
+
+it('lists a missing directory as empty', () => {
+  expect(storage.listDirectory('photos')).toEqual([]);
+});
+
+it.each(['deleteFile', 'deleteDirectory'])('ignores a missing path in %s', (method) => {
+  expect(() => storage[method]('photos/missing')).not.toThrow();
+});

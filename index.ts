@@ -5,9 +5,11 @@ import './src/polyfills';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { createDeviceAdapters } from './src/adapters/createDeviceAdapters';
+import { deleteAbandonedMedia } from './src/adapters/deleteAbandonedMedia';
 import { App } from './src/app/App';
 
 void preventAutoHideAsync();
+deleteAbandonedMedia();
 
 const adapters = createDeviceAdapters();
 registerRootComponent(() => createElement(App, { adapters }));

@@ -3,8 +3,12 @@ import { File } from 'expo-file-system';
 import type { PickedFile } from '@/types/storage.types';
 
 export const pickDeviceFile = async (): Promise<PickedFile | null> => {
-  // The platforms disagree on the MIME types of GPX, GeoJSON and CSV, so the parsers inspect the content instead.
-  const { assets } = await getDocumentAsync({ type: '*/*' });
+  const { assets } = await getDocumentAsync({
+    // The platforms disagree on the MIME types of GPX, GeoJSON and CSV, so the parsers inspect the content instead.
+    type: '*/*',
+    // The library would copy a file of any size on the UI thread, and never delete the copy.
+    copyToCacheDirectory: false,
+  });
   if (!assets?.[0]) return null;
 
   const file = new File(assets[0].uri);

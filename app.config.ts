@@ -20,11 +20,13 @@ const config: ExpoConfig = {
   locales: { en: './src/i18n/en/permissionPrompts.json', fr: './src/i18n/fr/permissionPrompts.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...englishPrompts.ios, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     adaptiveIcon: { foregroundImage: LOGO_PATH, backgroundColor: NAVY },
     allowBackup: false,
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
@@ -38,7 +40,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-audio', { enableBackgroundPlayback: false }],
     'expo-camera',
-    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    ['expo-localization', { supportedLocales: ['en', 'fr'], supportsRTL: false }],
     ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     'expo-speech-recognition',
     ['expo-splash-screen', { image: LOGO_PATH, imageWidth: 280, backgroundColor: NAVY }],

@@ -33,6 +33,32 @@ const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NETWORK_METHODS = ['sendBeacon', 'downloadFileAsync', 'createDownloadTask', 'upload', 'createUploadTask'];
 const NETWORK_MESSAGE = 'Network APIs are forbidden in src/.';
 
+// Node and Chromium have these, so neither the tests nor the preview would fail.
+const UNSUPPORTED_GLOBALS = [
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'DOMParser',
+  'FinalizationRegistry',
+  'Iterator',
+  'SharedArrayBuffer',
+  'WebAssembly',
+  'Worker',
+  'crypto',
+  'document',
+  'localStorage',
+];
+const UNSUPPORTED_METHODS = ['throwIfAborted', 'toSorted'];
+const UNSUPPORTED_STATIC_MEMBERS = {
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const UNSUPPORTED_MESSAGE = 'Hermes and React Native do not implement this API.';
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'src/services/database/migrations']),
   expoConfig,
@@ -75,10 +101,18 @@ module.exports = defineConfig([
           ],
         },
       ],
-      'no-restricted-globals': ['error', ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE }))],
+      'no-restricted-globals': [
+        'error',
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
+        ...UNSUPPORTED_GLOBALS.map((name) => ({ name, message: UNSUPPORTED_MESSAGE })),
+      ],
       'no-restricted-properties': [
         'error',
         ...[...NETWORK_GLOBALS, ...NETWORK_METHODS].map((property) => ({ property, message: NETWORK_MESSAGE })),
+        ...UNSUPPORTED_METHODS.map((property) => ({ property, message: UNSUPPORTED_MESSAGE })),
+        ...Object.entries(UNSUPPORTED_STATIC_MEMBERS).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: UNSUPPORTED_MESSAGE })),
+        ),
       ],
       'no-restricted-syntax': [
         'error',

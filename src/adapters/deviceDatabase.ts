@@ -1,5 +1,11 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
-import { openDatabaseSync, type SQLiteBindValue, type SQLiteDatabase, type SQLiteExecuteSyncResult } from 'expo-sqlite';
+import {
+  openDatabaseSync,
+  type SQLiteBindValue,
+  type SQLiteDatabase,
+  type SQLiteExecuteSyncResult,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 import type { Database } from '@/types/storage.types';
 
 type ExecuteMethod = 'executeSync' | 'executeForRawResultSync';
@@ -22,7 +28,7 @@ const createDriverStatement = (connection: SQLiteDatabase, source: string): Driv
     // SQLite rolls back by itself on a full disk. A second rollback would fail and replace the original error.
     if (/^rollback$/i.test(source) && !connection.isInTransactionSync()) return EMPTY_RESULT;
 
-    const statement = connection.prepareSync(source);
+    const statement: DriverStatement & Pick<SQLiteStatement, 'finalizeSync'> = connection.prepareSync(source);
     try {
       const result = statement[method](parameters.map(removeNulCharacters));
       const rows = result.getAllSync();

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomFillSync } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
@@ -72,6 +72,8 @@ export const installFakeNativeModules = ({ connection, coords, pictureBytes }) =
   const { requireNativeModule, requireNativeViewManager } = expoCore;
   expoCore.requireNativeModule = (name) => expoModules[name] ?? requireNativeModule(name);
   expoCore.requireNativeViewManager = (name) => expoViews[name] ?? requireNativeViewManager(name);
+  // react-native-get-random-values reads this module from the global object.
+  globalThis.expo.modules.ExpoCrypto = { getRandomValues: randomFillSync };
   mockAssetDownload();
   mockDirectoryMove();
 
@@ -82,7 +84,6 @@ export const installFakeNativeModules = ({ connection, coords, pictureBytes }) =
     RNCMaterialDatePicker: {},
     RNCMaterialTimePicker: {},
     RNCTimePicker: {},
-    RNGetRandomValues: { getRandomBase64: (byteLength) => randomBytes(byteLength).toString('base64') },
     RNMapsAirModule: {},
     RNShare: {
       getConstants: () => ({}),

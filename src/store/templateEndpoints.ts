@@ -1,4 +1,4 @@
-import { resolveCaptureTarget, type CaptureSelection } from '@/services/capture/captureTarget';
+import { readCaptureJob, type CaptureSelection } from '@/services/capture/captureTarget';
 import { findTemplate, listTemplates } from '@/services/templates/templateQueries';
 import type { Template } from '@/types/template.types';
 import { serviceApi } from './serviceApi';
@@ -16,8 +16,7 @@ export const { useListTemplatesQuery, useGetTemplateQuery, useGetCaptureTemplate
       }),
       // A series in progress keeps its template, even if that has since been renamed or deleted.
       getCaptureTemplateName: build.query<string | null, CaptureSelection>({
-        query: (selection) => (services) =>
-          resolveCaptureTarget(services.database, selection, 0).templateSnapshot?.name ?? null,
+        query: (selection) => (services) => readCaptureJob(services.database, selection).templateSnapshot?.name ?? null,
         providesTags: ['templates', 'photos'],
       }),
     }),

@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import type { DateRange } from './datePicker.types';
 import type { RenderedPhoto } from './photo.types';
 
@@ -33,9 +34,15 @@ export interface ArchivedPhoto {
   voiceNote: { path: string; durationSec: number } | null;
 }
 
-export interface ExportArchive {
+/** An archive or a report in a share directory. */
+export interface ExportFile {
   path: string;
   fileName: string;
+  /** Explains a failed copy to an external directory. */
+  saveFailureKey: ParseKeys;
+}
+
+export interface ExportArchive extends ExportFile {
   photos: RenderedPhoto[];
 }
 

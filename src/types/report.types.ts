@@ -27,8 +27,3 @@ export interface ReportContent {
   displayOptions: StampOptions;
   getBaseName: (photoId: string) => string;
 }
-
-export interface ReportFile {
-  path: string;
-  fileName: string;
-}

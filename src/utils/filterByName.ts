@@ -1,12 +1,11 @@
-import { normalizeSearchText } from '@/utils/text';
+import { normalizeSearchText, splitSearchTerms } from './text';
 
-/** Keeps the items whose name contains every word of `searchText`, ignoring case and accents. */
+/** Keeps the items whose name contains every term of `searchText`, ignoring case and accents. */
 export const filterByName = <Item extends { name: string }>(items: Item[], searchText: string): Item[] => {
-  const query = normalizeSearchText(searchText);
-  if (query === '') return items;
-  const words = query.split(' ');
+  const terms = splitSearchTerms(searchText);
+  if (terms.length === 0) return items;
   return items.filter((item) => {
     const name = normalizeSearchText(item.name);
-    return words.every((word) => name.includes(word));
+    return terms.every((term) => name.includes(term));
   });
 };

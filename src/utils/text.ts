@@ -15,6 +15,9 @@ export const collapseWhitespace = (text: string): string => text.replace(/\s+/g,
 export const normalizeSearchText = (text: string): string =>
   collapseWhitespace(removeDiacritics(text.toLowerCase()).replace(/[‘’ʼ]/g, "'"));
 
+export const splitSearchTerms = (searchQuery: string): string[] =>
+  normalizeSearchText(searchQuery).split(' ').filter(Boolean);
+
 /** Keeps the first `maxLength` grapheme clusters of `text`, and appends an ellipsis if any were removed. */
 export const truncateText = (text: string, maxLength: number): string => {
   const graphemes = [...splitGraphemes(text)];

@@ -1,16 +1,12 @@
-import { format } from 'date-fns/format';
 import type { Services } from '@/services/createServices';
 import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
-import { MAX_TOKEN_VALUE_LENGTH } from '@/services/fileNames/fileNamePattern';
-import { sanitizeFileName } from '@/services/fileNames/sanitizeFileName';
 import { populateShareDirectory } from '@/services/sharing/populateShareDirectory';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
-import type { ArchivedPhoto, ExportArchive, ExportRequest, ExportScope } from '@/types/export.types';
-import type { Database } from '@/types/storage.types';
+import type { ArchivedPhoto, ExportArchive, ExportRequest } from '@/types/export.types';
 import type { TaskControl } from '@/types/task.types';
-import { throwIfAborted } from '@/utils/errors';
-import { yieldToEventLoop } from '@/utils/scheduling';
+import { createProgressReporter } from '@/utils/createProgressReporter';
 import { archivePhoto } from './archivePhoto';
+import { buildExportName } from './buildExportName';
 import { createArchiveWriter, type ArchiveWriter } from './createArchiveWriter';
 import { listExportMissions, listExportPhotoIds } from './exportQueries';
 import { summarizeExport } from './summarizeExport';
@@ -21,22 +17,13 @@ const PHOTOS_PROGRESS_FRACTION = 0.95;
 // The receiving app reads a shared archive after the share sheet closes, so it is kept until the next export.
 const previousArchivePaths = new WeakMap<Services, string>();
 
-const buildArchiveName = (database: Database, scope: ExportScope): string => {
-  const [mission] = scope.kind === 'mission' ? listExportMissions(database, scope) : [];
-  const missionName = sanitizeFileName(mission?.name ?? '', MAX_TOKEN_VALUE_LENGTH);
-  return `${['Jalon', missionName, format(Date.now(), 'yyyy-MM-dd_HHmmss')].filter(Boolean).join('_')}.zip`;
-};
-
 const writeEntries = async (
   services: Services,
   archive: ArchiveWriter,
   { scope, includesOriginals }: ExportRequest,
-  { signal, onProgress }: TaskControl,
+  control: TaskControl,
 ): Promise<ArchivedPhoto[]> => {
-  const yieldOrCancel = async (): Promise<void> => {
-    await yieldToEventLoop();
-    throwIfAborted(signal);
-  };
+  const reportProgress = createProgressReporter(control);
   const photoIds = listExportPhotoIds(services.database, scope);
   const getBaseName = createPhotoNamer(services.database, photoIds);
   const archivedPhotos: ArchivedPhoto[] = [];
@@ -44,15 +31,14 @@ const writeEntries = async (
   for (const photoId of photoIds) {
     const entryRequest = { photoId, baseName: getBaseName(photoId), includesOriginal: includesOriginals };
     archivedPhotos.push(await archivePhoto(services, archive, entryRequest));
-    onProgress((PHOTOS_PROGRESS_FRACTION * archivedPhotos.length) / photoIds.length);
-    await yieldOrCancel();
+    await reportProgress((PHOTOS_PROGRESS_FRACTION * archivedPhotos.length) / photoIds.length);
   }
   for (const { path, formatContent } of listTableFiles(services.database, scope, archivedPhotos)) {
     await archive.addText(path, formatContent());
-    await yieldOrCancel();
+    await reportProgress(PHOTOS_PROGRESS_FRACTION);
   }
   await archive.finalizeArchive();
-  onProgress(1);
+  await reportProgress(1);
   return archivedPhotos;
 };
 
@@ -70,13 +56,14 @@ export const createExportArchive = async (
   assertFreeSpace(fileStorage, sizeBytes + pendingRenderBytes);
 
   return populateShareDirectory(services, async (directory) => {
-    const fileName = buildArchiveName(database, request.scope);
+    const fileName = `${buildExportName(database, request.scope, 'Jalon')}.zip`;
     const path = `${directory}/${fileName}`;
     previousArchivePaths.set(services, path);
     const output = fileStorage.openFileWriter(path);
     try {
       const archivedPhotos = await writeEntries(services, createArchiveWriter(services, output), request, control);
-      return { path, fileName, photos: archivedPhotos.map(({ photo }) => photo) };
+      const photos = archivedPhotos.map(({ photo }) => photo);
+      return { path, fileName, saveFailureKey: 'exporting.saveFailed', photos };
     } finally {
       output.close();
     }

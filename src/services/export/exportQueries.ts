@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { and, count, eq, gte, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
 import { missionPoints, missions, photoDrafts, photos } from '@/services/database/schema';
+import { isPhotoActive } from '@/services/photos/photoConditions';
 import type { DateRange } from '@/types/datePicker.types';
 import type { ExportScope } from '@/types/export.types';
 import type { Mission } from '@/types/mission.types';
@@ -30,7 +31,7 @@ const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
 /** Matches the active photos of `scope`, except new photos whose draft is still open. */
 export const buildExportCondition = (scope: ExportScope): SQL | undefined =>
   and(
-    eq(photos.status, 'active'),
+    isPhotoActive,
     sql`${photos.id} not in (select ${photoDrafts.photoId} from ${photoDrafts} where ${photoDrafts.isNewPhoto})`,
     buildScopeCondition(scope),
   );
@@ -48,12 +49,12 @@ export const listExportPhotoIds = (database: Database, scope: ExportScope): stri
     .all()
     .map(({ id }) => id);
 
-/** Counts the finished, active photos of the whole library by `pointId`. */
-export const countPhotosByPoint = (database: Database): Map<string | null, number> => {
+/** Counts the finished, active photos of `missionIds` by `pointId`. */
+export const countPhotosByPoint = (database: Database, missionIds: string[]): Map<string | null, number> => {
   const rows = database
     .select({ pointId: photos.pointId, photoCount: count() })
     .from(photos)
-    .where(buildExportCondition({ kind: 'library' }))
+    .where(and(isInList(photos.missionId, missionIds), buildExportCondition({ kind: 'library' })))
     .groupBy(photos.pointId)
     .all();
   return new Map(rows.map(({ pointId, photoCount }) => [pointId, photoCount]));

@@ -3,7 +3,7 @@ import { photos } from '@/services/database/schema';
 import { isPhotoActive } from '@/services/photos/photoConditions';
 import type { LibraryCriteria, LibraryFilters } from '@/types/library.types';
 import { UNBOUNDED_DATE_RANGE } from '@/utils/dateRange';
-import { normalizeSearchText } from '@/utils/text';
+import { splitSearchTerms } from '@/utils/text';
 
 /** The group key and filter value of the photos that have no mission, or no template. */
 export const UNASSIGNED_KEY = 'unassigned';
@@ -22,10 +22,7 @@ export const GROUP_ID_FIELDS = { mission: 'missionId', template: 'templateId' } 
 
 // Unlike LIKE, instr has no wildcards to escape.
 const buildSearchConditions = (searchQuery: string): SQL[] =>
-  normalizeSearchText(searchQuery)
-    .split(' ')
-    .filter((term) => term !== '')
-    .map((term) => sql`instr(${photos.searchText}, ${term}) > 0`);
+  splitSearchTerms(searchQuery).map((term) => sql`instr(${photos.searchText}, ${term}) > 0`);
 
 const buildIdCondition = (column: SQLWrapper, id: string): SQL =>
   id === UNASSIGNED_KEY ? isNull(column) : eq(column, id);

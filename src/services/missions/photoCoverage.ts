@@ -4,6 +4,7 @@ import { isPhotoActive } from '@/services/photos/photoConditions';
 import type { CoverageByPointId, PhotoCoverage, PointSummary } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
+import { groupByKey } from '@/utils/groupByKey';
 
 /** Photos of one point that share a template version and its values, typically one series. */
 interface PhotoGroup extends Pick<Photo, 'templateId' | 'templateSnapshot' | 'templateValues'> {
@@ -57,13 +58,11 @@ export const readPhotoCoverage = (database: Database, scope: CoverageScope): Cov
     .orderBy(max(photos.createdAt))
     .all();
 
-  const groupsByPointId: Record<string, PhotoGroup[]> = {};
-  for (const group of groups) {
-    if (group.pointId !== null) (groupsByPointId[group.pointId] ??= []).push(group);
-  }
-  return Object.fromEntries(
-    Object.entries(groupsByPointId).map(([pointId, pointGroups]) => [pointId, summarizeGroups(pointGroups)]),
-  );
+  const coverageByPointId: CoverageByPointId = {};
+  groupByKey(groups, ({ pointId }) => pointId).forEach((pointGroups, pointId) => {
+    if (pointId !== null) coverageByPointId[pointId] = summarizeGroups(pointGroups);
+  });
+  return coverageByPointId;
 };
 
 /** Lists what a point lacks, other than its visit. An inaccessible or not found point needs no photo or step. */

@@ -26,6 +26,15 @@ export const getPoint = (database: Database, pointId: string): MissionPoint => {
 };
 
 /** Returns the points in route order. */
+export const listMissionPoints = (database: Database, missionId: string): MissionPoint[] =>
+  database
+    .select()
+    .from(missionPoints)
+    .where(eq(missionPoints.missionId, missionId))
+    .orderBy(missionPoints.order)
+    .all();
+
+/** Like `listMissionPoints`, with no JSON column to parse. */
 export const listPointSummaries = (database: Database, missionId: string): PointSummary[] =>
   selectSummaries(database, eq(missionPoints.missionId, missionId));
 

@@ -1,35 +1,21 @@
+import type { ReportContent } from '@/types/report.types';
 import type { TaskControl } from '@/types/task.types';
-import { throwIfAborted } from '@/utils/errors';
-import { yieldToEventLoop } from '@/utils/scheduling';
+import { createProgressReporter } from '@/utils/createProgressReporter';
 
-/** The cost of one photo, relative to one table row or one point's details. */
-const PHOTO_COST = 50;
+/** Relative durations. Each point counts twice: once in the table, and once for its section. */
+const ITEM_COSTS = { photo: 50, point: 1 };
 /** Serialization takes the rest and reports no progress. */
 const DRAWING_PROGRESS_FRACTION = 0.95;
 
-interface ProgressTracker {
-  advancePhotoProgress: () => Promise<void>;
-  advancePointProgress: () => Promise<void>;
-}
+/** Counts one drawn item. Rejects if the report is cancelled. */
+export type ProgressTracker = (itemKind: keyof typeof ITEM_COSTS) => Promise<void>;
 
-/** Reports progress, yields and checks for cancellation after each photo, or an equivalent number of points. */
-export const createProgressTracker = (
-  { signal, onProgress }: TaskControl,
-  photoCount: number,
-  pointCount: number,
-): ProgressTracker => {
-  const totalCost = photoCount * PHOTO_COST + 2 * pointCount;
+export const createProgressTracker = (control: TaskControl, content: ReportContent): ProgressTracker => {
+  const reportProgress = createProgressReporter(control);
+  const totalCost = content.photoCount * ITEM_COSTS.photo + 2 * content.pointCount * ITEM_COSTS.point;
   let completedCost = 0;
-  let reportedCost = 0;
-
-  const advanceProgress = async (cost: number): Promise<void> => {
-    completedCost += cost;
-    if (completedCost - reportedCost < PHOTO_COST) return;
-    reportedCost = completedCost;
-    onProgress((DRAWING_PROGRESS_FRACTION * completedCost) / totalCost);
-    await yieldToEventLoop();
-    throwIfAborted(signal);
+  return (itemKind) => {
+    completedCost += ITEM_COSTS[itemKind];
+    return reportProgress((DRAWING_PROGRESS_FRACTION * completedCost) / totalCost);
   };
-
-  return { advancePhotoProgress: () => advanceProgress(PHOTO_COST), advancePointProgress: () => advanceProgress(1) };
 };

@@ -1,14 +1,10 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
-import { countExportPhotos } from '@/services/export/exportQueries';
+import { buildExportName } from '@/services/export/buildExportName';
 import { summarizeExport } from '@/services/export/summarizeExport';
-import { MAX_TOKEN_VALUE_LENGTH } from '@/services/fileNames/fileNamePattern';
-import { sanitizeFileName } from '@/services/fileNames/sanitizeFileName';
 import { populateShareDirectory } from '@/services/sharing/populateShareDirectory';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
-import type { ExportSource } from '@/types/export.types';
-import type { ReportContent, ReportFile } from '@/types/report.types';
+import type { ExportFile, ExportSource } from '@/types/export.types';
 import type { FileStorage } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { throwIfAborted } from '@/utils/errors';
@@ -20,12 +16,6 @@ import { assertReportPhotoCount, MAX_IMAGE_BYTES } from './reportLimits';
 const TEXT_BYTES_PER_POINT = 2000;
 /** Bounds the native copy that each write makes. */
 const WRITE_CHUNK_BYTES = 4_000_000;
-
-const buildReportName = ({ title, isSelection, createdAt }: ReportContent): string => {
-  const missionName = isSelection ? '' : sanitizeFileName(title, MAX_TOKEN_VALUE_LENGTH);
-  const parts = [i18n.t('report.fileNamePrefix'), missionName, lightFormat(createdAt, 'yyyy-MM-dd_HHmmss')];
-  return `${parts.filter(Boolean).join('_')}.pdf`;
-};
 
 const writeChunks = async (
   fileStorage: FileStorage,
@@ -50,20 +40,19 @@ export const createReport = async (
   services: Services,
   source: ExportSource,
   control: TaskControl,
-): Promise<ReportFile> => {
+): Promise<ExportFile> => {
   const { database, fileStorage } = services;
-  assertReportPhotoCount(countExportPhotos(database, source));
   const summary = summarizeExport(services, { scope: source, includesOriginals: false });
+  assertReportPhotoCount(summary.photoCount);
   const reportBytes = summary.photoCount * MAX_IMAGE_BYTES + summary.pointCount * TEXT_BYTES_PER_POINT;
   assertFreeSpace(fileStorage, reportBytes + summary.pendingRenderBytes);
 
-  const content = readReportContent(database, source);
-  const bytes = await renderReport(services, content, control);
+  const bytes = await renderReport(services, readReportContent(database, source), control);
   return populateShareDirectory(services, async (directory) => {
-    const fileName = buildReportName(content);
+    const fileName = `${buildExportName(database, source, i18n.t('report.fileNamePrefix'))}.pdf`;
     const path = `${directory}/${fileName}`;
     await writeChunks(fileStorage, path, bytes, control.signal);
     control.onProgress(1);
-    return { path, fileName };
+    return { path, fileName, saveFailureKey: 'report.saveFailed' };
   });
 };

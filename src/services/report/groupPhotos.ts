@@ -1,23 +1,13 @@
 import type { Photo } from '@/types/photo.types';
+import { groupByKey } from '@/utils/groupByKey';
 
 export interface ValueGroup extends Pick<Photo, 'templateSnapshot' | 'templateValues'> {
   photos: Photo[];
 }
 
-export const groupPhotosByKey = <Key>(photos: Photo[], getKey: (photo: Photo) => Key): Map<Key, Photo[]> => {
-  const groups = new Map<Key, Photo[]>();
-  for (const photo of photos) {
-    const key = getKey(photo);
-    const group = groups.get(key) ?? [];
-    group.push(photo);
-    groups.set(key, group);
-  }
-  return groups;
-};
-
 /** Keeps capture order, except that a series is in step order even after a retake. */
 const sortSeriesSteps = (photos: Photo[]): Photo[] =>
-  [...groupPhotosByKey(photos, ({ id, seriesId }) => seriesId ?? id).values()].flatMap((series) =>
+  [...groupByKey(photos, ({ id, seriesId }) => seriesId ?? id).values()].flatMap((series) =>
     series.sort((first, second) => (first.photoStepIndex ?? 0) - (second.photoStepIndex ?? 0)),
   );
 

@@ -1,23 +1,21 @@
-import { eq } from 'drizzle-orm';
 import { i18n } from '@/i18n/i18n';
-import { missionPoints } from '@/services/database/schema';
 import { listExportMissions, listExportPhotos } from '@/services/export/exportQueries';
 import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
+import { listMissionPoints } from '@/services/missions/pointQueries';
 import { readStampOptions } from '@/services/settings/storedSettings';
 import type { ExportSource } from '@/types/export.types';
 import type { ReportContent, ReportMission } from '@/types/report.types';
 import type { Database } from '@/types/storage.types';
-import { groupPhotosByKey } from './groupPhotos';
+import { groupByKey } from '@/utils/groupByKey';
 
 export const readReportContent = (database: Database, source: ExportSource): ReportContent => {
   const isSelection = source.kind !== 'mission';
   const photos = listExportPhotos(database, source);
   const photoIds = photos.map(({ id }) => id);
-  const photosByPointId = groupPhotosByKey(photos, ({ pointId }) => pointId);
+  const photosByPointId = groupByKey(photos, ({ pointId }) => pointId);
 
   const missions = listExportMissions(database, source).map(({ id, name }): ReportMission => {
-    const isInMission = eq(missionPoints.missionId, id);
-    const allPoints = database.select().from(missionPoints).where(isInMission).orderBy(missionPoints.order).all();
+    const allPoints = listMissionPoints(database, id);
     const listedPoints = allPoints
       .filter((point) => !isSelection || photosByPointId.has(point.id))
       .map((point) => ({ point, photos: photosByPointId.get(point.id) ?? [] }));

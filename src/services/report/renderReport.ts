@@ -53,18 +53,13 @@ export const renderReport = async (
     regular: await embedReportFont(document, await services.readFont('regular')),
     bold: await embedReportFont(document, await services.readFont('bold')),
   });
-  const progress = createProgressTracker(control, content.photoCount, content.pointCount);
   const context: ReportContext = {
     database: services.database,
     content,
     canvas,
     flow: createPageFlow(canvas),
-    embedPhoto: async (photoId) => {
-      const image = await document.embedJpg(await encodeReportImage(services, photoId));
-      await progress.advancePhotoProgress();
-      return image;
-    },
-    advancePointProgress: progress.advancePointProgress,
+    embedPhoto: async (photoId) => document.embedJpg(await encodeReportImage(services, photoId)),
+    advanceProgress: createProgressTracker(control, content),
   };
 
   await drawSections(context);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { parsePosition } from './coordinateText';
-import type { ProgressReporter } from './progressReporter';
 import { RouteRejectionError } from './routeRejectionError';
 import { createFeatureTableBuilder, type FeatureProperty, type ParsedPosition, type RouteTable } from './routeTable';
 

@@ -1,8 +1,8 @@
 import { ensureString } from 'ensure-string';
 import { type UnzipFileInfo, unzipSync } from 'fflate';
 import { WGS_84_CRS } from '@/services/projection/normalizeCrsName';
+import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { MAX_KMZ_INFLATED_SIZE_BYTES } from './importLimits';
-import type { ProgressReporter } from './progressReporter';
 import { RouteRejectionError } from './routeRejectionError';
 import { createFeatureTableBuilder, type RouteTable } from './routeTable';
 import { readXmlFeatures } from './xml/readXmlFeatures';

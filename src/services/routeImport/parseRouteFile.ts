@@ -1,12 +1,13 @@
 import { ensureString } from 'ensure-string';
 import { WGS_84_CRS } from '@/services/projection/normalizeCrsName';
 import type { RejectedRoute, RouteParseRequest, RouteParseResult } from '@/types/routeImport.types';
+import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { CancellationError } from '@/utils/errors';
 import { convertRouteTable } from './convertRouteTable';
 import { parseCsv } from './csv/parseCsv';
 import { MAX_ROUTE_FILE_SIZE_BYTES } from './importLimits';
 import { parseGeoJson } from './parseGeoJson';
 import { parseKmz } from './parseKmz';
-import { createProgressReporter, ParseCancelledError, type ProgressReporter } from './progressReporter';
 import { RouteRejectionError } from './routeRejectionError';
 import { createFeatureTableBuilder, type RouteTable } from './routeTable';
 import { readXmlFeatures } from './xml/readXmlFeatures';
@@ -58,7 +59,7 @@ export const parseRouteFile = async (request: RouteParseRequest): Promise<RouteP
     return convertRouteTable(table, request);
   } catch (error) {
     if (error instanceof RouteRejectionError) return { status: 'rejected', ...error.rejection };
-    if (error instanceof ParseCancelledError) return { status: 'cancelled' };
+    if (error instanceof CancellationError) return { status: 'cancelled' };
     throw error;
   }
 };

@@ -1,9 +1,10 @@
 import { i18n } from '@/i18n/i18n';
 import type { TemplateContent } from '@/types/template.types';
+import { joinLabels } from '@/utils/photoLabels';
 
 /** Returns "4 photos · 5 fields" in the current language. The photo count is omitted without photo steps. */
-export const formatTemplateSummary = ({ fields, photoSteps }: TemplateContent): string => {
-  const fieldCount = i18n.t('templates.fieldCount', { count: fields.length });
-  if (photoSteps.length === 0) return fieldCount;
-  return `${i18n.t('common.photoCount', { count: photoSteps.length })} · ${fieldCount}`;
-};
+export const formatTemplateSummary = ({ fields, photoSteps }: TemplateContent): string =>
+  joinLabels([
+    photoSteps.length > 0 && i18n.t('common.photoCount', { count: photoSteps.length }),
+    i18n.t('templates.fieldCount', { count: fields.length }),
+  ]);

@@ -1,5 +1,4 @@
-import { eq } from 'drizzle-orm';
-import { missionPoints } from '@/services/database/schema';
+import { listMissionPoints } from '@/services/missions/pointQueries';
 import type { ArchivedPhoto, ExportScope } from '@/types/export.types';
 import type { Database } from '@/types/storage.types';
 import { countPhotosByPoint, listExportMissions } from '../exportQueries';
@@ -17,15 +16,14 @@ interface TableFile {
 
 export const listTableFiles = (database: Database, scope: ExportScope, photoRows: ArchivedPhoto[]): TableFile[] => {
   const missions = listExportMissions(database, scope);
-  const points = missions.flatMap(({ id }) =>
-    database.select().from(missionPoints).where(eq(missionPoints.missionId, id)).orderBy(missionPoints.order).all(),
-  );
+  const missionIds = missions.map(({ id }) => id);
+  const points = missionIds.flatMap((missionId) => listMissionPoints(database, missionId));
   const photoColumns = buildPhotoColumns(photoRows, missions, points);
-  const pointColumns = buildPointColumns(missions, points, countPhotosByPoint(database));
+  const pointColumns = buildPointColumns(missions, points, countPhotosByPoint(database, missionIds));
 
   return [
     { path: 'photos.csv', formatContent: () => formatCsv(photoColumns, photoRows) },
-    { path: 'photos.geojson', formatContent: () => formatGeoJson(photoColumns, photoRows) },
+    { path: 'photos.geojson', formatContent: () => formatGeoJson(photoColumns, photoRows, ({ photo }) => photo) },
     { path: 'photos.kml', formatContent: () => formatKml(photoColumns, photoRows) },
     { path: 'points.csv', formatContent: () => formatCsv(pointColumns, points) },
   ];

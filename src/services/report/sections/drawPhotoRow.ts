@@ -52,9 +52,12 @@ export const estimatePhotoRowHeight = (context: ReportContext, photos: Photo[]):
 
 /** Draws up to `PHOTOS_PER_ROW` uncropped photos side by side, above their captions and notes. */
 export const drawPhotoRow = async (context: ReportContext, photos: Photo[]): Promise<void> => {
-  const { canvas, flow, embedPhoto } = context;
+  const { canvas, flow, embedPhoto, advanceProgress } = context;
   const images: PDFImage[] = [];
-  for (const { id } of photos) images.push(await embedPhoto(id));
+  for (const { id } of photos) {
+    images.push(await embedPhoto(id));
+    await advanceProgress('photo');
+  }
   const frameHeight = Math.max(...images.map((image) => fitImage(image).height));
   const captionRow = buildCaptionRow(context, photos);
 

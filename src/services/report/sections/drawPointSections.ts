@@ -30,6 +30,6 @@ export const drawPointSections = async (context: ReportContext, mission: ReportM
       const title = joinLabels([point.name, hasSeveralMissions && mission.name]);
       await drawPhotoSection(context, { title, detailRows: buildVisitRows(context, point), photos });
     }
-    await context.advancePointProgress();
+    await context.advanceProgress('point');
   }
 };

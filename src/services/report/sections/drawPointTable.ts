@@ -54,7 +54,7 @@ const buildPointRow = ({ canvas, content }: ReportContext, { point, photos }: Re
 };
 
 export const drawPointTable = async (context: ReportContext, points: ReportPoint[]): Promise<void> => {
-  const { canvas, flow, advancePointProgress } = context;
+  const { canvas, flow, advanceProgress } = context;
   const [firstPoint] = points;
   if (!firstPoint) return;
 
@@ -64,7 +64,7 @@ export const drawPointTable = async (context: ReportContext, points: ReportPoint
   flow.setRepeatedRow(headerRow);
   for (const point of points) {
     flow.drawRow(buildPointRow(context, point));
-    await advancePointProgress();
+    await advanceProgress('point');
   }
   flow.setRepeatedRow(null);
 };

@@ -1,7 +1,7 @@
 import type { ColumnMapping } from '@/types/routeImport.types';
+import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { collapseWhitespace } from '@/utils/text';
 import { type CoordinateColumns, findNameColumnIndex, findUtmZoneColumnIndex } from '../headerMatching';
-import type { ProgressReporter } from '../progressReporter';
 import type { RouteTable } from '../routeTable';
 import { createPositionReader } from './createPositionReader';
 import { detectCsvStructure } from './detectCsvStructure';

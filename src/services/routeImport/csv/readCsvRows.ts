@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { ProgressReporter } from '../progressReporter';
+import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { RouteRejectionError } from '../routeRejectionError';
 import { assertTableSize } from '../routeTable';
 

@@ -1,5 +1,5 @@
 import { SaxesParser } from 'saxes';
-import type { ProgressReporter } from '../progressReporter';
+import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { RouteRejectionError } from '../routeRejectionError';
 import type { FeatureTableBuilder } from '../routeTable';
 import { createGpxHandler } from './createGpxHandler';

@@ -1,0 +1,21 @@
+import type { TaskControl } from '@/types/task.types';
+import { throwIfAborted } from './errors';
+import { yieldToEventLoop } from './scheduling';
+
+// A React Native timer can take a whole frame, so yielding after every item would dominate a loop of short items.
+const YIELD_INTERVAL_MS = 50;
+
+/** A long loop awaits this between items. It rejects with `CancellationError` once `signal` is aborted. */
+export type ProgressReporter = (fraction: number) => Promise<void>;
+
+export const createProgressReporter = ({ onProgress, signal }: Partial<TaskControl>): ProgressReporter => {
+  let lastYieldTime = Date.now();
+  return async (fraction) => {
+    onProgress?.(fraction);
+    if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
+      await yieldToEventLoop();
+      lastYieldTime = Date.now();
+    }
+    if (signal) throwIfAborted(signal);
+  };
+};

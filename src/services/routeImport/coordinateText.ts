@@ -15,6 +15,7 @@ const GROUPED_DECIMAL_PATTERN = /^(\d{1,3}([\s'’.,])\d{3}(?:\2\d{3})*)(?:(?!\2
 const HEMISPHERE_PATTERN = /^([NSEWO]?)\s*(.*?)\s*([NSEWO]?)$/;
 const DMS_PATTERN = /^([+-]?)([\d.]+)(?:[°D:\s]+(?:([\d.]+)(?:[':\s]+(?:([\d.]+)\s*(?:"|'')?)?)?)?)?$/;
 const WKT_PATTERN = /^(?:SRID=\d+;)?((?:MULTI)?(?:POINT|LINESTRING|POLYGON)|GEOMETRYCOLLECTION)\s?Z?M?\s?\(/i;
+const SINGLE_MULTIPOINT_PATTERN = /^(?:SRID=\d+;)?MULTI(POINT\s?Z?M?\s?)\({1,2}([^(),]+)\){1,2}$/i;
 /** Ways to write two coordinates in one cell, in order of precedence. A lone decimal comma matches none. */
 const PAIR_PATTERNS = [
   /^(?=.*(?:[.,°]|\d{4}))([^;/|]+)[;/|]([^;/|]+)$/,
@@ -89,8 +90,9 @@ export const parsePosition = (untrimmedXText = '', untrimmedYText = ''): ParsedP
 };
 
 /** Parses one cell with both coordinates. WKT and metres are in X, Y order; angles follow `isLonFirst`. */
-export const parsePositionPair = (text: string, isLonFirst: boolean): ParsedPosition => {
-  if (text === '') return 'missing_coordinate';
+export const parsePositionPair = (cellText: string, isLonFirst: boolean): ParsedPosition => {
+  if (cellText === '') return 'missing_coordinate';
+  const text = cellText.replace(SINGLE_MULTIPOINT_PATTERN, '$1($2)');
   const [wktPrefix = '', geometryType] = WKT_PATTERN.exec(text) ?? [];
   if (geometryType && geometryType.toUpperCase() !== 'POINT') return 'not_a_point';
   if (text.length > 2 * MAX_COORDINATE_LENGTH) return 'invalid_coordinate';

@@ -32,6 +32,7 @@ const NAME_PATTERNS = [
   /^(ref|reference|repere|point|matricule)$/,
   /^(id|ident|identifiant|code|numero|num|no|n)$/,
   /\b(label|libelle|ref|reference|id|identifiant)\b/,
+  /^(?!.*\b(insee|postal|commune|rue|voie|zip|street|phone)\b)(n |no |.*\b(num|numero|number|code)\b)/,
 ];
 const MAX_HEADER_LENGTH = 100;
 
@@ -47,9 +48,10 @@ const normalizeHeader = (header: string): string => splitHeaderWords(header).joi
 const findMatchingIndexes = (headers: string[], pattern: RegExp): number[] =>
   [...headers.keys()].filter((index) => pattern.test(headers[index] ?? ''));
 
-export const findNameColumnIndex = (headers: string[]): number | null => {
+/** Returns the columns whose header suggests a point name, best match first. */
+export const listNameColumnIndexes = (headers: string[]): number[] => {
   const normalizedHeaders = headers.map(normalizeHeader);
-  return NAME_PATTERNS.flatMap((pattern) => findMatchingIndexes(normalizedHeaders, pattern))[0] ?? null;
+  return NAME_PATTERNS.flatMap((pattern) => findMatchingIndexes(normalizedHeaders, pattern));
 };
 
 export const findUtmZoneColumnIndex = (headers: string[]): number | null =>
@@ -58,6 +60,13 @@ export const findUtmZoneColumnIndex = (headers: string[]): number | null =>
 /** True when the header of a column with both coordinates names the longitude first. */
 export const isLonFirstHeader = (header: string): boolean =>
   /\b(lon|long|lng|longitude) ?lat|\bx ?y\b/.test(normalizeHeader(header));
+
+/** Returns `S` or `W` for a header such as `Latitude Sud`, whose unsigned values are negative. Empty otherwise. */
+export const findHeaderHemisphere = (header: string): string => {
+  const normalizedHeader = normalizeHeader(header);
+  if (/\blat(itude)? (s|south|sud)$/.test(normalizedHeader)) return 'S';
+  return /\blon(g|gitude)? (w|o|west|ouest)$/.test(normalizedHeader) ? 'W' : '';
+};
 
 /** Returns the columns that `headers` name as coordinates, best match first. */
 export const matchCoordinateColumns = (headers: string[]): CoordinateColumns[] => {

@@ -16,7 +16,10 @@ const crsSchema = z.union([
 ]);
 const rootSchema = z.looseObject({ features: z.custom<unknown[]>(Array.isArray).optional() });
 const pointSchema = z.object({
-  type: z.string().regex(/^point$/i),
+  type: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['point', 'multipoint'])),
   coordinates: z.custom<unknown[]>(Array.isArray).catch([]),
 });
 const featureSchema = z
@@ -62,7 +65,7 @@ const formatJsonValue = (value: unknown): string => {
 };
 
 /** Accepts a feature collection, an array of features, one feature or one geometry. */
-const toFeatureCollection = (json: unknown): { features: unknown[]; crs?: unknown } => {
+const readFeatureCollection = (json: unknown): { features: unknown[]; crs?: unknown } => {
   if (Array.isArray(json) && rootSchema.safeParse(json[0]).data?.type === 'Feature') return { features: json };
   const root = rootSchema.safeParse(json).data;
   if (root?.features) return { features: root.features, crs: root.crs };
@@ -71,11 +74,24 @@ const toFeatureCollection = (json: unknown): { features: unknown[]; crs?: unknow
   throw new RouteRejectionError({ rejectionReason: 'unrecognized_format' });
 };
 
-const readPointPosition = (point: z.infer<typeof pointSchema> | null): ParsedPosition =>
-  point ? parsePosition(formatJsonValue(point.coordinates[0]), formatJsonValue(point.coordinates[1])) : 'not_a_point';
+/** QGIS writes every feature of a multipoint layer as a MultiPoint, although each usually has one position. */
+const isMultiPointLayer = (features: unknown[]): boolean =>
+  features.every((feature) => featureSchema.parse(feature).geometry?.type !== 'point');
+
+const readPointPosition = (
+  geometry: z.infer<typeof pointSchema> | null,
+  acceptsMultiPoint: boolean,
+): ParsedPosition => {
+  if (!geometry || (geometry.type === 'multipoint' && !acceptsMultiPoint)) return 'not_a_point';
+  const positions = geometry.type === 'point' ? [geometry.coordinates] : geometry.coordinates;
+  const [position] = positions;
+  if (positions.length > 1 || !Array.isArray(position)) return 'not_a_point';
+  return parsePosition(formatJsonValue(position[0]), formatJsonValue(position[1]));
+};
 
 export const parseGeoJson = async (text: string, reportProgress: ProgressReporter): Promise<RouteTable> => {
-  const { features, crs } = toFeatureCollection(parseJson(text));
+  const { features, crs } = readFeatureCollection(parseJson(text));
+  const acceptsMultiPoint = isMultiPointLayer(features);
   const builder = createFeatureTableBuilder();
 
   for (const [index, feature] of features.entries()) {
@@ -85,7 +101,7 @@ export const parseGeoJson = async (text: string, reportProgress: ProgressReporte
       name,
       text: formatJsonValue(value),
     }));
-    builder.addFeature(textProperties, readPointPosition(geometry));
+    builder.addFeature(textProperties, readPointPosition(geometry, acceptsMultiPoint));
   }
   return builder.buildTable('geojson', crs ? (crsSchema.safeParse(crs).data ?? formatJsonValue(crs)) : null);
 };

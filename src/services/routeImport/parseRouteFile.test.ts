@@ -55,6 +55,31 @@ describe('imported files', () => {
     expect(result.points).toMatchObject([{ lat: -17.5, lon: -149.5 }]);
   });
 
+  it.each([
+    '{"type":"MultiPoint","coordinates":[[3,45]]}',
+    '<Placemark><MultiGeometry><Point><coordinates>3,45</coordinates></Point></MultiGeometry></Placemark>',
+  ])('imports the single position of %s', async (text) => {
+    expect((await parseRouteContent(text)).points).toMatchObject([{ lat: 45, lon: 3 }]);
+  });
+
+  it('omits the routing data of a Garmin route point', async () => {
+    const extension = '<x:RoutePointExtension><x:Subclass>00FF</x:Subclass></x:RoutePointExtension>';
+
+    const { points } = await parseRouteContent(`<gpx><rtept lat="45" lon="3">${extension}</rtept></gpx>`);
+
+    expect(points[0].importedAttributes).toEqual({});
+  });
+
+  it('decodes the HTML entities of a KML description', async () => {
+    const description = '<description><![CDATA[l&#39;appui &gt; 8 m]]></description>';
+
+    const { points } = await parseRouteContent(
+      `<Placemark>${description}<Point><coordinates>3,45</coordinates></Point></Placemark>`,
+    );
+
+    expect(points[0].importedAttributes).toEqual({ description: "l'appui > 8 m" });
+  });
+
   it('numbers an unnamed point', async () => {
     const { points } = await parseRouteContent('name,lat,lon\nA,45.1,3.1\n,45.2,3.2');
 
@@ -89,6 +114,11 @@ describe('skipped features', () => {
     ['<gpx><wpt lat="north" lon="3"/></gpx>', 'invalid_coordinate'],
     ['<Placemark><LineString><coordinates>3,45 4,46</coordinates></LineString></Placemark>', 'not_a_point'],
     ['<Placemark><Point><coordinates>3,08,45,77</coordinates></Point></Placemark>', 'invalid_coordinate'],
+    [
+      '<Placemark><MultiGeometry><Point><coordinates>3,45</coordinates></Point><LineString/></MultiGeometry></Placemark>',
+      'not_a_point',
+    ],
+    ['{"type":"MultiPoint","coordinates":[[3,45],[4,46]]}', 'not_a_point'],
     ['{"type":"Feature","geometry":null}', 'not_a_point'],
     ['{"type":"Point","coordinates":[null,45]}', 'missing_coordinate'],
   ])('reports %s as %s', async (text, skipReason) => {

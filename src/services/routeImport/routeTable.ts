@@ -1,5 +1,5 @@
 import type { ColumnMapping, RouteFormat, SkipReason } from '@/types/routeImport.types';
-import { findNameColumnIndex } from './headerMatching';
+import { findNameColumnIndex } from './findNameColumnIndex';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './importLimits';
 import { RouteRejectionError } from './routeRejectionError';
 
@@ -83,7 +83,7 @@ export const createFeatureTableBuilder = (): FeatureTableBuilder => {
     buildTable: (format, declaredCrs) => {
       const headers = [...columnIndexByHeader.keys()];
       const detectedMapping = {
-        nameColumnIndex: findNameColumnIndex(headers),
+        nameColumnIndex: findNameColumnIndex(headers, rows),
         latColumnIndex: null,
         lonColumnIndex: null,
         areAxesSwapped: false,

@@ -14,6 +14,9 @@ describe('column detection', () => {
     ['one "lat, lon" column', 'name,"lat, lon"\nP1,"45.777, 3.087"'],
     ['one "lon, lat" column', 'name,"lon, lat"\nP1,"3.087, 45.777"'],
     ['a WKT column', 'WKT,name\nPOINT (3.087 45.777),P1'],
+    ['a WKT multipoint of one position', 'WKT,name\nMULTIPOINT ((3.087 45.777)),P1'],
+    ['a name written as a text formula', 'name;lat;lon\n="P1";45,777;3,087'],
+    ['a number after each coordinate', 'name;lat;ele;lon;hdop\nP1;45,777;12;3,087;2'],
     ['mixed line endings', 'name,lat,lon\rP1,45.777,3.087\r\n\n'],
   ])('reads a file with %s', async (_description, text) => {
     expect(await parseRouteContent(text)).toMatchObject({ points: [POINT], skippedRows: [] });
@@ -29,6 +32,49 @@ describe('column detection', () => {
     const { points } = await parseRouteContent('name,lat,lon,note,note,,__proto__\nP1,45.777,3.087,a,b,c,d');
 
     expect(JSON.stringify(points[0].importedAttributes)).toBe('{"note":"a","note (E)":"b","F":"c","__proto__":"d"}');
+  });
+});
+
+describe('name column', () => {
+  it.each([
+    ['a technician', 'Nom du technicien;N° appui'],
+    ['a town', 'Commune;Appui'],
+    ['a network', 'nom_sro;pt_code'],
+  ])('is not the repeated name of %s', async (_description, headers) => {
+    const { points } = await parseRouteContent(`${headers};Lat;Lon\nRiom;0747699;45,1;3,1\nRiom;0747700;45,2;3,2`);
+
+    expect(points).toMatchObject([{ name: '0747699' }, { name: '0747700' }]);
+  });
+
+  it('is the one headed Name even if its values repeat', async () => {
+    const { points } = await parseRouteContent('id,Name,lat,lon\n1,Pole,45.1,3.1\n2,Pole,45.2,3.2');
+
+    expect(points).toMatchObject([{ name: 'Pole' }, { name: 'Pole' }]);
+  });
+});
+
+describe('angles that span more than one cell', () => {
+  it.each([
+    ['hemisphere columns', 'Latitude,N/S,Longitude,E/W\n17.5,S,149.25,W'],
+    ['hemispheres in the headers', 'Latitude Sud;Longitude (°W)\n17,5;149,25'],
+    ['minute and second columns', 'Lat deg;Lat min;Lat sec;Lon deg;Lon min;Lon sec\n-17;30;0;-149;15;0'],
+    ['merged header cells', 'Latitude;;;;Longitude;;;\n17;30;0;S;149;15;0;O'],
+  ])('reads %s', async (_description, text) => {
+    expect((await parseRouteContent(text)).points).toMatchObject([{ lat: -17.5, lon: -149.25 }]);
+  });
+});
+
+describe('stacked tables', () => {
+  it('skips a table whose coordinates are in other columns', async () => {
+    const { points } = await parseRouteContent(
+      'name,lat,lon,ele\nP1,45.777,3.087,\n\nname,rteID,lat,lon\nP2,1,45.1,3.1',
+    );
+
+    expect(points).toMatchObject([POINT]);
+  });
+
+  it('reads a table under a repeated header', async () => {
+    expect((await parseRouteContent('name,lat,lon\nP1,45.777,3.087\n'.repeat(2))).points).toMatchObject([POINT, POINT]);
   });
 });
 

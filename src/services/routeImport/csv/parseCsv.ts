@@ -1,9 +1,10 @@
 import type { ColumnMapping } from '@/types/routeImport.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { collapseWhitespace } from '@/utils/text';
-import { type CoordinateColumns, findNameColumnIndex, findUtmZoneColumnIndex } from '../headerMatching';
+import { findNameColumnIndex } from '../findNameColumnIndex';
+import type { CoordinateColumns } from '../headerMatching';
 import type { RouteTable } from '../routeTable';
-import { createPositionReader } from './createPositionReader';
+import { buildRouteRows } from './buildRouteRows';
 import { detectCsvStructure } from './detectCsvStructure';
 import { type CsvRow, readCsvRows } from './readCsvRows';
 
@@ -33,17 +34,18 @@ const buildHeaders = (headerCells: string[], rows: CsvRow[]): string[] => {
 
 const detectMapping = (
   headerCells: string[],
-  firstCells: string[],
+  dataRows: CsvRow[],
   coordinateColumns: CoordinateColumns | null,
 ): ColumnMapping => {
   const { latColumnIndex = null, lonColumnIndex = null } = coordinateColumns ?? {};
   const clearCoordinateCells = (cells: string[]): string[] =>
     cells.map((cell, index) => (index === latColumnIndex || index === lonColumnIndex ? '' : cell));
-  const firstOtherIndex = clearCoordinateCells(firstCells).findIndex(Boolean);
+  const firstCells = clearCoordinateCells(dataRows[0]?.cells ?? []);
   // A number after the coordinates is usually an altitude.
-  const isPlausibleName = firstOtherIndex === 0 || /[^\d\s.,+-]/.test(firstCells[firstOtherIndex] ?? '');
-  const nameColumnIndex =
-    findNameColumnIndex(clearCoordinateCells(headerCells)) ?? (isPlausibleName ? firstOtherIndex : null);
+  const isPlausibleName = (cell: string, index: number): boolean =>
+    index < (latColumnIndex ?? 1) ? cell !== '' : /[^\d\s.,+-]/.test(cell);
+  const fallbackIndexes = firstCells.flatMap((cell, index) => (isPlausibleName(cell, index) ? [index] : []));
+  const nameColumnIndex = findNameColumnIndex(clearCoordinateCells(headerCells), dataRows, fallbackIndexes);
   return { nameColumnIndex, latColumnIndex, lonColumnIndex, areAxesSwapped: false };
 };
 
@@ -63,16 +65,12 @@ export const parseCsv = async (
   const allRows = await readCsvRows(text, delimiter, reportProgress);
   const dataRows = allRows.filter(({ rowNumber }) => rowNumber > headerRowNumber);
 
-  const detectedMapping = detectMapping(headerCells, dataRows[0]?.cells ?? [], coordinateColumns);
-  const readPosition = createPositionReader(headerCells, requestedMapping ?? detectedMapping);
-  const zoneColumnIndex = findUtmZoneColumnIndex(headerCells);
-  const readUtmZone = (cells: string[]): number | undefined =>
-    zoneColumnIndex === null ? undefined : Number.parseInt(cells[zoneColumnIndex] ?? '', 10) || undefined;
+  const detectedMapping = detectMapping(headerCells, dataRows, coordinateColumns);
 
   return {
     format: 'csv',
     headers: buildHeaders(headerCells, dataRows),
-    rows: dataRows.map((row) => ({ ...row, position: readPosition(row.cells), utmZone: readUtmZone(row.cells) })),
+    rows: buildRouteRows(headerCells, dataRows, requestedMapping ?? detectedMapping),
     detectedMapping,
     isMappingAmbiguous: requestedMapping
       ? requestedMapping.latColumnIndex === null || requestedMapping.lonColumnIndex === null

@@ -14,16 +14,19 @@ const SAMPLE_ROW_COUNT = 50;
 
 const hasValue = (cell: string): boolean => cell.trim() !== '';
 
-const toNonBlankRows = (records: string[][], firstRowNumber: number): CsvRow[] =>
+/** Tools that export for Excel write `="0747699"` to keep a leading zero. */
+const normalizeCell = (cell: string): string => cell.trim().replace(/^="([^"]*)"$/, '$1');
+
+const listNonBlankRows = (records: string[][], firstRowNumber: number): CsvRow[] =>
   records.flatMap((cells, index) =>
-    cells.some(hasValue) ? [{ rowNumber: firstRowNumber + index, cells: cells.map((cell) => cell.trim()) }] : [],
+    cells.some(hasValue) ? [{ rowNumber: firstRowNumber + index, cells: cells.map(normalizeCell) }] : [],
   );
 
 /** Returns the first non-blank rows. Ignores syntax errors, because `delimiter` is only a candidate. */
 export const readSampleRows = (text: string, delimiter: string): CsvRow[] => {
   const options = { delimiter, newline: '\n' as const, preview: SAMPLE_LINE_COUNT };
   const { data } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), options);
-  return toNonBlankRows(data, 1).slice(0, SAMPLE_ROW_COUNT);
+  return listNonBlankRows(data, 1).slice(0, SAMPLE_ROW_COUNT);
 };
 
 /** A misplaced quote merges the rows after it, so it rejects the whole file. */
@@ -53,7 +56,7 @@ export const readCsvRows = (text: string, delimiter: string, reportProgress: Pro
 
     const appendChunk = async (chunk: Papa.ParseResult<string[]>): Promise<void> => {
       assertValidChunk(chunk, text, rowOffset);
-      for (const row of toNonBlankRows(chunk.data, rowOffset + 1)) {
+      for (const row of listNonBlankRows(chunk.data, rowOffset + 1)) {
         assertTableSize(rows.length, row.cells.length);
         rows.push(row);
       }

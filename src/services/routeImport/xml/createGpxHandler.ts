@@ -23,6 +23,8 @@ export const createGpxHandler = (builder: FeatureTableBuilder): XmlHandler => {
         waypoint = null;
         return;
       }
+      // Garmin stores the calculated road to the next route point here.
+      if (path.includes('RoutePointExtension')) return;
       const isNestedName = tagName === 'name' && path.length > waypoint.depth + 1;
       waypoint.properties.push({ name: isNestedName ? path.slice(-2).join('.') : tagName, text });
     },

@@ -124,6 +124,24 @@ describe('purge at start', () => {
     expect(getStatus()).toBe('active');
   });
 
+  it('keeps the retention period of a photo while the clock is set back', async () => {
+    setElapsedTime(-TRASHED_AT);
+    await runStartupMaintenance();
+
+    expect(getPhoto(services.database, photo.id)).toMatchObject({ status: 'trashed', trashedAt: TRASHED_AT });
+  });
+
+  it('restarts the retention period of a photo trashed while the clock was unset', async () => {
+    restorePhotos(services, [photo.id]);
+    setElapsedTime(-TRASHED_AT);
+    trashPhotos(services, [photo.id]);
+
+    setElapsedTime(0);
+    await runStartupMaintenance();
+
+    expect(getPhoto(services.database, photo.id)).toMatchObject({ status: 'trashed', trashedAt: TRASHED_AT });
+  });
+
   describe('when the directory deletion is interrupted', () => {
     beforeEach(async () => {
       const { database, fileStorage } = services;

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, lte, type SQL } from 'drizzle-orm';
+import { and, lt, lte, type SQL } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
@@ -8,6 +8,9 @@ import { listDraftEntries } from '@/services/drafts/draftQueries';
 import { readSettings } from '@/services/settings/storedSettings';
 import type { Database } from '@/types/storage.types';
 import { isPhotoActive, isPhotoTrashed } from './photoConditions';
+
+// A phone that loses its clock while offline can restart at a date such as 1970 or 2000.
+const MIN_VALID_TIMESTAMP = Date.UTC(2020, 0);
 
 /** Runs inside the caller's transaction. Open drafts are applied first, so that a restore brings them back. */
 export const markPhotosTrashed = (transaction: Database, photoIds: string[]): void => {
@@ -29,7 +32,7 @@ export const trashPhotos = ({ database, changes }: Services, photoIds: string[])
 const updateTrashedPhotos = (
   { database, changes }: Services,
   condition: SQL,
-  values: Pick<typeof photos.$inferInsert, 'status' | 'trashedAt'>,
+  values: Partial<Pick<typeof photos.$inferInsert, 'status' | 'trashedAt'>>,
 ): void => {
   database.update(photos).set(values).where(and(condition, isPhotoTrashed)).run();
   changes.emit('photos');
@@ -46,5 +49,8 @@ export const deletePhotosForever = (services: Services, photoIds: string[]): voi
 export const computeExpiryTime = (database: Database): number =>
   Date.now() - readSettings(database).retentionDays * millisecondsInDay;
 
-export const purgeExpiredPhotos = (services: Services): void =>
+/** A photo that was trashed while the clock was unset starts its retention period again. */
+export const purgeExpiredPhotos = (services: Services): void => {
+  updateTrashedPhotos(services, lt(photos.trashedAt, MIN_VALID_TIMESTAMP), { trashedAt: Date.now() });
   updateTrashedPhotos(services, lte(photos.trashedAt, computeExpiryTime(services.database)), { status: 'deleted' });
+};

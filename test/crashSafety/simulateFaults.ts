@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters';
 import { createTestServices } from '@test/support/createTestServices';
 import { describeError } from '@/services/errors/describeError';
@@ -64,7 +65,12 @@ export const simulateKills = async ({ createOperation }, { context, initialSnaps
   for (let faultIndex = 0; ; faultIndex++) {
     const services = await openSnapshot(initialSnapshot);
     const runOperation = createOperation(services, context);
-    const onFault = ({ label }) => runs.push({ label: `${faultIndex}: ${label}`, snapshot: takeSnapshot(services) });
+    const onFault = ({ label }) => {
+      const snapshot = takeSnapshot(services);
+      // Consecutive kills, such as those inside one transaction, can leave identical storage.
+      if (!isDeepStrictEqual(snapshot, runs.at(-1)?.snapshot))
+        runs.push({ label: `${faultIndex}: ${label}`, snapshot });
+    };
     const fault = injectFault(services, { faultIndex, onFault, canFail: () => true });
     await Promise.allSettled([runOperation()]);
     if (!fault.failedPoint) return runs;

@@ -1,13 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
 import { backUpToDrive, createPhoneWithDrive, readPhoneContent, restoreFromDrive } from '@test/support/backup';
+import { i18n } from '@/i18n/i18n';
 import { reconcileStorage } from '@/services/photos/reconcileStorage';
 import { collectViolations, inspectStorage, listLostValues } from './inspectStorage';
 import { SCENARIOS } from './scenarios';
-import { openSnapshot, relaunchApp, runBaseline, simulateKills, takeSnapshot } from './simulateFaults';
+import {
+  openSnapshot,
+  relaunchApp,
+  runBaseline,
+  simulateFullDisks,
+  simulateKills,
+  takeSnapshot,
+} from './simulateFaults';
 
-const resultsByName = new Map();
+const killResultsByName = new Map();
 
-const runScenario = async (scenario) => {
+const runKillScenario = async (scenario) => {
   const baseline = await runBaseline(scenario);
   const runs = [];
   for (const { label, snapshot } of await simulateKills(scenario, baseline)) {
@@ -17,9 +25,9 @@ const runScenario = async (scenario) => {
   return { baseline, runs };
 };
 
-const getResult = async (name) => {
-  if (!resultsByName.has(name)) resultsByName.set(name, await runScenario(SCENARIOS[name]));
-  return resultsByName.get(name);
+const getKillResult = async (name) => {
+  if (!killResultsByName.has(name)) killResultsByName.set(name, await runKillScenario(SCENARIOS[name]));
+  return killResultsByName.get(name);
 };
 
 const restoreOnNewPhone = async (services) => {
@@ -33,7 +41,7 @@ describe('crash safety', () => {
     let baseline, runs;
 
     beforeAll(async () => {
-      ({ baseline, runs } = await getResult(name));
+      ({ baseline, runs } = await getKillResult(name));
       expect(runs).not.toHaveLength(0);
     });
 
@@ -73,7 +81,7 @@ describe('crash safety', () => {
       expect(records[record.id]).toMatchObject({ status: 'active', createdAt: record.createdAt, lat: record.lat });
 
     beforeAll(async () => {
-      const result = await getResult(name);
+      const result = await getKillResult(name);
       record = result.baseline.context.record;
       runs = result.runs.filter(isImported);
       expect(runs).not.toHaveLength(0);
@@ -94,7 +102,7 @@ describe('crash safety', () => {
   });
 
   it('saves either no photo or every photo of a series', async () => {
-    const { baseline, runs } = await getResult('series save');
+    const { baseline, runs } = await getKillResult('series save');
 
     for (const { state } of runs) {
       expect([baseline.initialState.records, baseline.finalState.records]).toContainEqual(state.records);
@@ -102,7 +110,7 @@ describe('crash safety', () => {
   });
 
   it('keeps the previous backup restorable after a killed backup', async () => {
-    const { baseline, runs } = await getResult('backup');
+    const { baseline, runs } = await getKillResult('backup');
 
     for (const { snapshot } of runs) {
       const newPhone = await restoreOnNewPhone(await openSnapshot(snapshot));
@@ -112,7 +120,7 @@ describe('crash safety', () => {
   });
 
   it('completes a killed backup when it is repeated', async () => {
-    for (const { relaunchSnapshot } of (await getResult('backup')).runs) {
+    for (const { relaunchSnapshot } of (await getKillResult('backup')).runs) {
       const services = await openSnapshot(relaunchSnapshot);
 
       await backUpToDrive(services);
@@ -122,7 +130,7 @@ describe('crash safety', () => {
   });
 
   it('completes a killed restore when it is repeated', async () => {
-    const { baseline, runs } = await getResult('restore');
+    const { baseline, runs } = await getKillResult('restore');
     const expectedContent = readPhoneContent(await openSnapshot(baseline.finalSnapshot));
 
     for (const { relaunchSnapshot } of runs) {
@@ -132,5 +140,43 @@ describe('crash safety', () => {
 
       expect(readPhoneContent(services)).toEqual(expectedContent);
     }
+  });
+
+  describe.each(Object.keys(SCENARIOS))('%s, with a full disk at each write', (name) => {
+    let baseline, runs;
+
+    beforeAll(async () => {
+      ({ baseline } = await getKillResult(name));
+      runs = await simulateFullDisks(SCENARIOS[name], baseline);
+      for (const run of runs) run.retryState = inspectStorage(await relaunchApp(run.retrySnapshot));
+      expect(runs).not.toHaveLength(0);
+    });
+
+    it('names the cause unless the operation completes', () => {
+      const expectedTexts = { phone: 'Free some space, then try again.', drive: i18n.t('backup.errors.writeFailed') };
+
+      for (const { message, volume, state } of runs) {
+        if (message === null) expect(state.records).toEqual(baseline.finalState.records);
+        else expect(message).toContain(expectedTexts[volume]);
+      }
+    });
+
+    it('keeps every note', () => {
+      expect(collectViolations(runs, ({ state }) => listLostValues('notes', state, baseline))).toEqual([]);
+    });
+
+    it('leaves no visible row without its files', () => {
+      const listDamagedPaths = ({ state, retryState }) => [...state.damagedPaths, ...retryState.damagedPaths];
+
+      expect(collectViolations(runs, listDamagedPaths)).toEqual([]);
+    });
+
+    it('gives the uninterrupted result on a retry', () => {
+      runs.forEach(({ retryState }) => expect(retryState.records).toEqual(baseline.finalState.records));
+    });
+
+    it('leaves no temporary or unreferenced file', () => {
+      expect(collectViolations(runs, ({ retryState }) => retryState.unreferencedPaths)).toEqual([]);
+    });
   });
 });

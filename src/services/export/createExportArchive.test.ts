@@ -47,6 +47,7 @@ describe('entries', () => {
       'photos.geojson',
       'photos.kml',
       'points.csv',
+      'points.geojson',
       'SHA256SUMS',
     ]);
   });

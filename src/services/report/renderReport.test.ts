@@ -4,6 +4,7 @@ import { readPdfPages } from '@test/support/pdf';
 import { captureDraftPhoto, createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
 import { i18n } from '@/i18n/i18n';
 import { saveDrafts } from '@/services/drafts/closeDraft';
+import { deleteMission } from '@/services/missions/editMission';
 import { writeSetting } from '@/services/settings/storedSettings';
 import { readReportContent } from './readReportContent';
 import { renderReport } from './renderReport';
@@ -127,6 +128,14 @@ describe('photo caption', () => {
     const photo = await createSavedPhoto(services, { note: 'Fallen branch' });
 
     expect(joinText(await renderSelection(photo))).toMatch(/Photos without a point.*Fallen branch/);
+  });
+
+  it('names the point of a deleted mission', async () => {
+    const { mission, points } = insertMission(services);
+    const photo = await createSavedPhoto(services, { pointId: points[0].id });
+    deleteMission(services, mission.id);
+
+    expect(joinText(await renderSelection(photo))).toContain('P-001 · Clermont nord');
   });
 
   it('explains the symbol that replaces an emoji', async () => {

@@ -13,14 +13,16 @@ const CONVERTIBLE_PATTERNS = [
 // Excel shows longer numbers rounded or in scientific notation.
 const MAX_EXACT_NUMBER_LENGTH = 11;
 
-const isUnchangedAsNumber = (text: string): boolean =>
-  text.length <= MAX_EXACT_NUMBER_LENGTH && formatDecimal(Number(text.replace(',', '.'))) === text;
+const isUnchangedAsNumber = (text: string): boolean => {
+  const value = Number(text.replace(',', '.'));
+  return text.length <= MAX_EXACT_NUMBER_LENGTH && Number.isFinite(value) && formatDecimal(value) === text;
+};
 
 /**
  * Prefixes a tab to text that a spreadsheet would evaluate or alter. Unlike an apostrophe, the tab is invisible in
  * the cell, and route import trims it.
  */
 export const escapeSpreadsheetText = (text: string): string => {
-  const isAltered = CONVERTIBLE_PATTERNS.some((pattern) => pattern.test(text)) && !isUnchangedAsNumber(text);
-  return isAltered || FORMULA_PATTERN.test(text) ? `\t${text}` : text;
+  const isInterpreted = FORMULA_PATTERN.test(text) || CONVERTIBLE_PATTERNS.some((pattern) => pattern.test(text));
+  return isInterpreted && !isUnchangedAsNumber(text) ? `\t${text}` : text;
 };

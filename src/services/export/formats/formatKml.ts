@@ -10,6 +10,9 @@ interface KmlField extends Pick<TableColumn<ArchivedPhoto>, 'getValue'> {
 
 const BALLOON_IMAGE_WIDTH = 400;
 const MAX_DATA_NAME_LENGTH = 60;
+/** GDAL reads data with one of these names into the placemark's own field, replacing its value. */
+const RESERVED_DATA_NAMES =
+  'name description timestamp begin end altitudeMode tessellate extrude visibility drawOrder icon snippet'.split(' ');
 
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
@@ -20,6 +23,7 @@ const escapeMarkup = (text: string): string =>
 /** Data names are ASCII, because GDAL replaces each byte of an accented letter with an underscore. */
 const buildFields = (columns: TableColumn<ArchivedPhoto>[]): KmlField[] => {
   const { allocateName } = createNameAllocator();
+  RESERVED_DATA_NAMES.forEach(allocateName);
   return columns.map(({ header, getValue }) => ({
     dataName: allocateName(sanitizeFileName(header, MAX_DATA_NAME_LENGTH).replace(/-/g, '_') || 'field'),
     escapedHeader: escapeMarkup(header),

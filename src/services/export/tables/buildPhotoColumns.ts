@@ -42,6 +42,11 @@ export const buildPhotoColumns = (
   const accuracyLabels = i18n.t('position.accuracyClass', { returnObjects: true });
   const northLabels = i18n.t('position.azimuthReference', { returnObjects: true });
   const pointsById = new Map(points.map((point) => [point.id, point]));
+  const missionsById = new Map(missions.map((mission) => [mission.id, mission]));
+
+  // The current name, as in the point tables. The photo's copy predates a rename, but survives a deletion.
+  const getMissionName = ({ missionId, missionName }: Photo): string | null =>
+    missionsById.get(missionId ?? '')?.name ?? missionName;
 
   const computePointDistance = ({ pointId, lat, lon }: Photo): number | null => {
     const point = pointsById.get(pointId ?? '');
@@ -52,7 +57,7 @@ export const buildPhotoColumns = (
     { header: headers.file, getValue: ({ imagePath }) => imagePath },
     { header: headers.date, isTemporal: true, getValue: ({ photo }) => photo.localDate },
     { header: headers.time, isTemporal: true, getValue: ({ photo }) => formatCaptureDateTime(photo).slice(-8) },
-    { header: headers.mission, getValue: ({ photo }) => photo.missionName },
+    { header: headers.mission, getValue: ({ photo }) => getMissionName(photo) },
     { header: headers.point, getValue: ({ photo }) => photo.pointName },
     { header: headers.photoStep, getValue: ({ photo }) => photo.photoStep },
     { header: headers.note, getValue: ({ photo }) => photo.note || null },

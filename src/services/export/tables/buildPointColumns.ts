@@ -22,7 +22,7 @@ const buildAttributeColumn = (name: string): TableColumn<MissionPoint> => {
   return isCoordinateHeader(name) ? qualifyColumn(column) : column;
 };
 
-/** The columns of `points.csv`. Route import recognizes the first three headers in both languages. */
+/** The columns of `points.csv` and `points.geojson`. Route import recognizes the first three headers. */
 export const buildPointColumns = (
   missions: Mission[],
   points: MissionPoint[],

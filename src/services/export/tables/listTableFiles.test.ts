@@ -8,6 +8,7 @@ import { createTestServices } from '@test/support/createTestServices';
 import { insertMission, insertTemplate } from '@test/support/records';
 import { parseRouteContent } from '@test/support/routeFiles';
 import { i18n } from '@/i18n/i18n';
+import { renameMission } from '@/services/missions/editMission';
 import { listTableFiles } from './listTableFiles';
 
 let services;
@@ -114,6 +115,14 @@ describe('photos.csv', () => {
     expect(await exportRecords('photos.csv')).toMatchObject([{ Note: 'Free text', 'note (Pole survey)': 'Field' }]);
   });
 
+  it('has the current name of a renamed mission', async () => {
+    const { mission, points } = insertMission(services);
+    await createPhoto({ pointId: points[0].id });
+    renameMission(services, mission.id, 'Lot 3');
+
+    expect(await exportRecords('photos.csv')).toMatchObject([{ Mission: 'Lot 3' }]);
+  });
+
   it('adds X and Y in the projected system of the mission', async () => {
     const pointId = insertMission(services, { crs: 'EPSG:2154' }).points[0].id;
     await createPhoto({ pointId, fix: { lat: 46.5, lon: 3 } });
@@ -164,6 +173,13 @@ describe('photos.kml', () => {
     await createPhoto({ fix: { accuracyM: 4.2 } });
 
     expect(await exportPlacemarks()).toMatchObject([{ properties: { Precision_m: '4.2' } }]);
+  });
+
+  it('renames a field that has the name of a placemark element', async () => {
+    const templateId = insertTemplate(services, { fields: [{ id: 'remark', label: 'Description' }] }).id;
+    await createPhoto({ templateId, templateInputs: { remark: 'Split' } });
+
+    expect(await exportPlacemarks()).toMatchObject([{ properties: { 'Description-2': 'Split' } }]);
   });
 
   it('keeps markup in a note as text', async () => {
@@ -236,5 +252,15 @@ describe('points.csv', () => {
         });
       }),
     );
+  });
+});
+
+describe('points.geojson', () => {
+  it('has each point with its unescaped name, for joins', async () => {
+    insertMission(services, { points: [{ name: '0747699', lat: 47.2, lon: -1.55 }] });
+
+    expect(JSON.parse(await exportText('points.geojson')).features).toMatchObject([
+      { geometry: { coordinates: [-1.55, 47.2] }, properties: { Name: '0747699', Visited: false } },
+    ]);
   });
 });

@@ -26,5 +26,6 @@ export const listTableFiles = (database: Database, scope: ExportScope, photoRows
     { path: 'photos.geojson', formatContent: () => formatGeoJson(photoColumns, photoRows, ({ photo }) => photo) },
     { path: 'photos.kml', formatContent: () => formatKml(photoColumns, photoRows) },
     { path: 'points.csv', formatContent: () => formatCsv(pointColumns, points) },
+    { path: 'points.geojson', formatContent: () => formatGeoJson(pointColumns, points, (point) => point) },
   ];
 };

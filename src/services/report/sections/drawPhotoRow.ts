@@ -25,7 +25,7 @@ const buildCaptionLines = ({ canvas, content, database }: ReportContext, photo: 
   const details = [
     positionLine,
     // A photo keeps the names of a deleted mission and its point.
-    photo.pointId === null ? joinLabels([photo.pointName, photo.missionName]) : '',
+    content.unassignedPhotos.includes(photo) ? joinLabels([photo.pointName, photo.missionName]) : '',
     joinLabels([
       `${content.getBaseName(photo.id)}.jpg`,
       voiceNote && i18n.t('report.voiceNote', { duration: formatAudioTime(voiceNote.durationSec) }),

@@ -19,7 +19,8 @@ const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
     case 'selection':
       return isInList(photos.id, scope.photoIds);
     case 'notExported':
-      return isNull(photos.exportedAt);
+      // Without `unlikely`, the query planner scans the table instead of photosByExportTime.
+      return sql`unlikely(${isNull(photos.exportedAt)})`;
     case 'dateRange':
       return and(
         scope.range.startDate === null ? undefined : gte(photos.localDate, scope.range.startDate),

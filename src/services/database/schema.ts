@@ -136,6 +136,12 @@ export const missionPoints = sqliteTable(
   ],
 );
 
+/** Numbers the photos of a point, or those with equal file names. No id is removed, so no number is used twice. */
+export const photoSequences = sqliteTable('photoSequences', {
+  id: text().primaryKey(),
+  photoIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+});
+
 /** One row for each setting that the user has changed. */
 export const appSettings = sqliteTable('appSettings', {
   key: text().primaryKey(),

@@ -8,7 +8,7 @@ import { createProgressReporter } from '@/utils/createProgressReporter';
 import { archivePhoto } from './archivePhoto';
 import { buildExportName } from './buildExportName';
 import { createArchiveWriter, type ArchiveWriter } from './createArchiveWriter';
-import { listExportMissions, listExportPhotoIds } from './exportQueries';
+import { listExportPhotoIds } from './exportQueries';
 import { summarizeExport } from './summarizeExport';
 import { listTableFiles } from './tables/listTableFiles';
 

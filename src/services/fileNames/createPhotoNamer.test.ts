@@ -1,7 +1,9 @@
 import { createPhotoAt } from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
 import { insertMission, insertTemplate } from '@test/support/records';
-import { trashPhotos } from '@/services/photos/trash';
+import { movePhotosToPoint } from '@/services/missions/pointPhotos';
+import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
+import { deletePhotosForever, trashPhotos } from '@/services/photos/trash';
 import { writeSetting } from '@/services/settings/storedSettings';
 import { createPhotoNamer } from './createPhotoNamer';
 
@@ -43,10 +45,54 @@ it('counts the earlier photos of the point that are not exported with it', async
   expect(getBaseName(photo)).toBe('P-001_02_2027-01-07');
 });
 
-it('does not reuse the index of a trashed photo', async () => {
+it('leaves no gap for a photo that was trashed before it had a name', async () => {
   trashPhotos(services, [(await createPhotoAt(services, '2027-01-07 09:00:00', { pointId })).id]);
 
-  expect(getBaseName(await createPhotoAt(services, '2027-01-07 10:00:00', { pointId }))).toBe('P-001_02_2027-01-07');
+  expect(getBaseName(await createPhotoAt(services, '2027-01-07 10:00:00', { pointId }))).toBe('P-001_01_2027-01-07');
+});
+
+describe.each(['{pointName}_{photoIndex}', '{pointName}'])('named photos with the pattern %s', (pattern) => {
+  let photos;
+  let baseNames;
+
+  beforeEach(async () => {
+    writeSetting(services.database, 'fileNamePattern', pattern);
+    photos = [
+      await createPhotoAt(services, '2027-01-07 09:00:00', { pointId }),
+      await createPhotoAt(services, '2027-01-07 10:00:00', { pointId }),
+    ];
+    baseNames = photos.map(getBaseName);
+  });
+
+  const deletePhoto = async ({ id }) => {
+    trashPhotos(services, [id]);
+    deletePhotosForever(services, [id]);
+    await removeDeletedPhotos(services);
+  };
+
+  it('keep their name when an earlier photo is deleted', async () => {
+    await deletePhoto(photos[0]);
+
+    expect(getBaseName(photos[1])).toBe(baseNames[1]);
+  });
+
+  it('keep their name when an earlier photo leaves the point', () => {
+    movePhotosToPoint(services, [photos[0].id], null);
+
+    expect(getBaseName(photos[1])).toBe(baseNames[1]);
+  });
+
+  it('keep their name when an earlier photo joins the point', async () => {
+    movePhotosToPoint(services, [(await createPhotoAt(services, '2027-01-07 08:00:00')).id], pointId);
+
+    expect(photos.map(getBaseName)).toEqual(baseNames);
+  });
+
+  it('do not pass their name to a new photo once deleted', async () => {
+    await deletePhoto(photos[1]);
+
+    expect(baseNames).not.toContain(getBaseName(await createPhotoAt(services, '2027-01-07 11:00:00', { pointId })));
+  });
 });
 
 it('distinguishes points of two missions whose names differ only by case', async () => {
@@ -56,5 +102,5 @@ it('distinguishes points of two missions whose names differ only by case', async
     await createPhotoAt(services, '2027-01-07 10:00:00', { pointId: otherPointId }),
   ];
 
-  expect(photos.map(getBaseName)).toEqual(['P-001_01_2027-01-07', 'p-001_01_2027-01-07-2']);
+  expect(photos.map(getBaseName)).toEqual(['P-001_01_2027-01-07', 'p-001_01_2027-01-07--2']);
 });

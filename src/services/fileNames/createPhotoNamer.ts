@@ -1,58 +1,43 @@
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { and, inArray, or, sql } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
+import { isPhotoActive } from '@/services/photos/photoConditions';
 import { readSettings } from '@/services/settings/storedSettings';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import { formatCaptureDateTime } from '@/utils/captureTime';
 import { padTwoDigits } from '@/utils/numbers';
 import { extractScanReferences } from '@/utils/scanReference';
-import { createNameAllocator } from './createNameAllocator';
-import { FALLBACK_NAME, formatBaseName, hasPatternToken, type FileNameValues } from './fileNamePattern';
+import { assignSequenceNumbers } from './assignSequenceNumbers';
+import { FALLBACK_NAME, formatBaseName, type FileNameValues } from './fileNamePattern';
 
-type NamingField = 'id' | 'createdAt' | 'utcOffsetMinutes' | 'missionName' | 'pointName' | 'photoStep' | 'note';
+type NamingField =
+  'id' | 'createdAt' | 'utcOffsetMinutes' | 'missionName' | 'pointId' | 'pointName' | 'photoStep' | 'note';
 
-interface NamingRow extends Pick<Photo, NamingField> {
-  templateName: string | null;
-  /** One-based among the photos of the same point, or 0 without a point. */
-  indexAtPoint: number;
-}
+type NamingRow = Pick<Photo, NamingField> & { templateName: string | null };
 
-/** Returns the photos of `photoIds` and every photo whose name could collide with theirs, oldest first. */
-const listNamingRows = (database: Database, photoIds: string[], pattern: string): NamingRow[] => {
-  const sibling = alias(photos, 'sibling');
-  const isNotLater = sql`(${sibling.createdAt}, ${sibling.id}) <= (${photos.createdAt}, ${photos.id})`;
-  const indexAtPoint = database
-    .select({ siblingCount: count() })
-    .from(sibling)
-    .where(and(eq(sibling.pointId, photos.pointId), isNotLater));
-  const captureDates = database.select({ date: photos.localDate }).from(photos).where(isInList(photos.id, photoIds));
+// formatBaseName never outputs two consecutive separators, so a suffixed name cannot equal an unsuffixed one.
+const SUFFIX_SEPARATOR = '--';
 
+/** Returns the photos of `photoIds` and the other active photos of their points, oldest first. */
+const listNamingRows = (database: Database, photoIds: string[]): NamingRow[] => {
+  const { id, createdAt, utcOffsetMinutes, missionName, pointId, pointName, photoStep, note } = photos;
+  const templateName = sql<string | null>`json_extract(${photos.templateSnapshot}, '$.name')`;
+  const isRequested = isInList(id, photoIds);
+  const requestedPointIds = database.select({ pointId }).from(photos).where(isRequested);
   return database
-    .select({
-      id: photos.id,
-      createdAt: photos.createdAt,
-      utcOffsetMinutes: photos.utcOffsetMinutes,
-      missionName: photos.missionName,
-      pointName: photos.pointName,
-      photoStep: photos.photoStep,
-      note: photos.note,
-      templateName: sql<string | null>`json_extract(${photos.templateSnapshot}, '$.name')`,
-      indexAtPoint: sql<number>`${indexAtPoint}`,
-    })
+    .select({ id, createdAt, utcOffsetMinutes, missionName, pointId, pointName, photoStep, note, templateName })
     .from(photos)
-    .where(hasPatternToken(pattern, 'date') ? inArray(photos.localDate, captureDates) : undefined)
-    .orderBy(photos.createdAt, photos.id)
+    .where(or(isRequested, and(inArray(pointId, requestedPointIds), isPhotoActive)))
+    .orderBy(createdAt, id)
     .all();
 };
 
-const buildFileNameValues = (row: NamingRow): FileNameValues => {
+const buildFileNameValues = (row: NamingRow, numberAtPoint: number | undefined): FileNameValues => {
   const [date = '', time = ''] = formatCaptureDateTime(row).replace(/:/g, '').split(' ');
   return {
     pointName: row.pointName ?? FALLBACK_NAME,
-    // Unlike a counter, the time does not restart when the user empties the library.
-    photoIndex: row.indexAtPoint === 0 ? time : padTwoDigits(row.indexAtPoint),
+    photoIndex: numberAtPoint === undefined ? time : padTwoDigits(numberAtPoint),
     photoStep: row.photoStep ?? '',
     date,
     time,
@@ -62,18 +47,35 @@ const buildFileNameValues = (row: NamingRow): FileNameValues => {
   };
 };
 
+const reserveBaseNames = (transaction: Database, photoIds: string[]): Map<string, string> => {
+  const { fileNamePattern } = readSettings(transaction);
+  const rows = listNamingRows(transaction, photoIds);
+
+  const pointMembers = rows.flatMap(({ id, pointId }) =>
+    pointId === null ? [] : [{ photoId: id, sequenceId: `point/${pointId}` }],
+  );
+  const numbersAtPoint = assignSequenceNumbers(transaction, pointMembers);
+
+  const nameMembers = rows.map((row) => {
+    const name = formatBaseName(fileNamePattern, buildFileNameValues(row, numbersAtPoint.get(row.id)));
+    return { photoId: row.id, sequenceId: `name/${name.toLowerCase()}`, name };
+  });
+  const suffixes = assignSequenceNumbers(transaction, nameMembers);
+
+  return new Map(
+    nameMembers.map(({ photoId, name }) => {
+      const suffix = suffixes.get(photoId);
+      return [photoId, suffix === 1 ? name : `${name}${SUFFIX_SEPARATOR}${suffix}`];
+    }),
+  );
+};
+
 /**
- * Returns a function that gives the unique base name of each photo in `photoIds`. Indexes and suffixes follow capture
- * order in the whole library, trash included, so that a name does not depend on which photos are exported with it.
+ * Reserves a base name for each photo in `photoIds`, and returns the function that gives it. Indexes and suffixes are
+ * stored, so no other photo gets the name, even after this one is moved or deleted.
  */
 export const createPhotoNamer = (database: Database, photoIds: string[]): ((photoId: string) => string) => {
-  const { fileNamePattern } = readSettings(database);
-  const { allocateName } = createNameAllocator();
-  const baseNames = new Map<string, string>();
-  for (const row of listNamingRows(database, photoIds, fileNamePattern)) {
-    baseNames.set(row.id, allocateName(formatBaseName(fileNamePattern, buildFileNameValues(row))));
-  }
-
+  const baseNames = database.transaction((transaction) => reserveBaseNames(transaction, photoIds));
   return (photoId) => {
     const baseName = baseNames.get(photoId);
     if (baseName === undefined) throw new Error(`Photo has no base name: photoId=${photoId}`);

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '@/services/settings/storedSettings';
-import { createNameAllocator } from './createNameAllocator';
 import { FILE_NAME_TOKENS, findPatternError, formatBaseName, togglePatternToken } from './fileNamePattern';
 
 const VALUES = { pointName: 'P-012', photoIndex: '02', photoStep: '', date: '2027-01-07' };
@@ -63,17 +62,5 @@ describe('togglePatternToken', () => {
     ['{date}_{time}_{pointName}', '{date}_{pointName}'],
   ])('changes "%s" to "%s"', (pattern, expectedPattern) => {
     expect(togglePatternToken(pattern, 'time')).toBe(expectedPattern);
-  });
-});
-
-describe('createNameAllocator', () => {
-  it('allocates names that are unique ignoring case', () => {
-    fc.assert(
-      fc.property(fc.array(fc.constantFrom('a', 'A', 'a-2', 'A-3', 'a-2-2')), (names) => {
-        const { allocateName } = createNameAllocator();
-
-        expect(new Set(names.map((name) => allocateName(name).toLowerCase())).size).toBe(names.length);
-      }),
-    );
   });
 });

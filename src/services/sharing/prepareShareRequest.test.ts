@@ -35,9 +35,9 @@ it('labels the notes of several photos with their file names', async () => {
 it('omits a trashed photo', async () => {
   trashPhotos(services, [photoIds[0]]);
 
-  const { files } = await prepareShareRequest(services, photoIds, createTaskControl());
+  const request = await prepareShareRequest(services, photoIds, createTaskControl());
 
-  expect(files).toMatchObject([{ fileName: 'P-001_02_2027-01-07.jpg' }]);
+  expect(request).toMatchObject({ files: [{ fileName: 'P-001_01_2027-01-07.jpg' }], message: 'Head' });
 });
 
 it('refuses more photos than the limit', async () => {

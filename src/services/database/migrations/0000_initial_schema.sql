@@ -41,6 +41,11 @@ CREATE TABLE `photoDrafts` (
 	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `photoSequences` (
+	`id` text PRIMARY KEY NOT NULL,
+	`photoIds` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`status` text NOT NULL,

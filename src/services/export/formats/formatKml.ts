@@ -1,7 +1,7 @@
 import { formatTemplateValue } from '@/i18n/localizedFormats';
-import { createNameAllocator } from '@/services/fileNames/createNameAllocator';
 import { sanitizeFileName } from '@/services/fileNames/sanitizeFileName';
 import type { ArchivedPhoto, TableColumn } from '@/types/export.types';
+import { createNameAllocator } from '../createNameAllocator';
 
 interface KmlField extends Pick<TableColumn<ArchivedPhoto>, 'getValue'> {
   dataName: string;

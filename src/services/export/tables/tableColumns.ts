@@ -1,10 +1,10 @@
 import { i18n } from '@/i18n/i18n';
-import { createNameAllocator } from '@/services/fileNames/createNameAllocator';
 import { createProjection } from '@/services/projection/createProjection';
 import { findProjectedSystem, type ProjectedPosition } from '@/services/projection/projectedSystems';
 import type { TableColumn } from '@/types/export.types';
 import type { Mission } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
+import { createNameAllocator } from '../createNameAllocator';
 
 type MissionPosition = Pick<Photo, 'missionId' | 'lat' | 'lon'>;
 

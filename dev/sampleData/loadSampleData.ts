@@ -1,14 +1,20 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
+import { v4 as createUuid } from 'uuid';
 import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
 import { resolveCaptureTarget } from '@/services/capture/captureTarget';
 import { prepareCaptureStorage } from '@/services/capture/storeCapture';
 import type { Services } from '@/services/createServices';
 import { missionPoints, missions, templates } from '@/services/database/schema';
 import { saveDrafts } from '@/services/drafts/closeDraft';
+import { updateDraft } from '@/services/drafts/editDraft';
+import { createRevisionPath } from '@/services/photos/photoFiles';
+import type { Stroke } from '@/types/annotation.types';
 import type { MissionPoint } from '@/types/mission.types';
+import type { CaptureRecord } from '@/types/photo.types';
 import type { Template, TemplateField } from '@/types/template.types';
 import { MEMORY_URI_PREFIX } from '../adapters/createMemoryFileStorage';
+import { encodeToneWav } from '../adapters/encodeToneWav';
 import { createSampleMissions } from './createSampleMissions';
 import { createSampleTemplates } from './createSampleTemplates';
 import { renderStreetScene } from './renderStreetScene';
@@ -24,6 +30,23 @@ const SAMPLE_NOTES = [
 ];
 const SAMPLE_ACCURACIES_M = [4, 5, 3, 18, 6, 4, 42, 5];
 const SAMPLE_IMAGE_SIZE = { width: 600, height: 800 };
+const SAMPLE_VOICE_DURATION_SEC = 8;
+const SAMPLE_CIRCLE: Stroke = {
+  color: 'red',
+  width: 'medium',
+  points: Array.from({ length: 27 }, (_, index) => [
+    0.5 + 0.28 * Math.cos(index / 4),
+    0.25 + 0.15 * Math.sin(index / 4),
+  ]),
+};
+
+const addSampleVoiceNote = (services: Services, { id: photoId, createdAt }: CaptureRecord): void => {
+  const path = createRevisionPath(photoId, 'voice');
+  services.fileStorage.writeFile(path, encodeToneWav(SAMPLE_VOICE_DURATION_SEC));
+  updateDraft(services, photoId, {
+    voiceNote: { id: createUuid(), photoId, path, durationSec: SAMPLE_VOICE_DURATION_SEC, createdAt },
+  });
+};
 
 const buildSampleInput = ({ type, choices }: TemplateField, { order }: MissionPoint): string | boolean =>
   ({
@@ -54,6 +77,8 @@ const surveyPoint = async (
     const imagePath = temporaryFiles.createStagingPath();
     fileStorage.writeFile(imagePath, renderStreetScene(graphics.skia, SAMPLE_IMAGE_SIZE, variant + 2));
     await prepareCaptureStorage(services, record, MEMORY_URI_PREFIX + imagePath)();
+    if (variant % 4 === 0) addSampleVoiceNote(services, record);
+    if (variant % 6 === 0) updateDraft(services, record.id, { annotationStrokes: [SAMPLE_CIRCLE] });
     notes[record.id] = SAMPLE_NOTES[variant % SAMPLE_NOTES.length] ?? '';
   }
 

@@ -13,7 +13,8 @@
   display: flex;
   flex: 1;
   min-height: 0;
-  overflow: hidden;
+  overflow: clip;
+  user-select: none;
 }
 /* A hidden screen keeps its layout on a phone. With `display: none`, its lists would lose their scroll position. */
 .phone [aria-hidden='true'][style*='display: none'] {
@@ -87,7 +88,7 @@
     left: calc(50% - 380px);
     width: 390px;
     height: min(844px, 100vh);
-    overflow: hidden;
+    overflow: clip;
     border-radius: 20px;
     transform: translateY(-50%);
   }

@@ -27,23 +27,19 @@ export const NoteForm: FC<NoteFormProps> = ({ entries, selectedEntry, onSelectPh
   const photoNoteRef = useRef<PhotoNoteHandle>(null);
   const form = useNoteForm(entries);
 
-  const runAfterPendingInput = (action: () => unknown): void =>
-    runAction(async () => {
-      await photoNoteRef.current?.finishPendingInput();
-      await action();
-    });
-
-  const { saveAndClose, discardAndClose, returnToStep } = useEditorExit(form, selectedEntry, runAfterPendingInput);
+  const finishPendingInput = async (): Promise<void> => photoNoteRef.current?.finishPendingInput();
   const { photo, draft } = selectedEntry;
   const { fields = [], photoSteps = [] } = photo.templateSnapshot ?? {};
   const photos = entries.map((entry) => entry.photo);
   const isSeries = isInOpenSeries(selectedEntry);
+  const steps = isSeries ? buildSeriesSteps(photoSteps, photos) : [];
+  const { saveAndClose, discardAndClose, returnToStep } = useEditorExit(form, selectedEntry, steps, finishPendingInput);
   const noteFields = <PhotoNoteFields key={photo.id} ref={photoNoteRef} entry={selectedEntry} />;
 
   // After a series the template values are the main task, so they come first.
   return (
     <FormProvider {...form}>
-      {isSeries && <MissingStepsBanner steps={buildSeriesSteps(photoSteps, photos)} onTakeStep={returnToStep} />}
+      <MissingStepsBanner steps={steps} onTakeStep={returnToStep} />
       <FormLayout
         scrollRef={scrollRef}
         actions={<NoteActions isNewPhoto={draft.isNewPhoto} onDiscard={discardAndClose} onSave={saveAndClose} />}
@@ -57,7 +53,7 @@ export const NoteForm: FC<NoteFormProps> = ({ entries, selectedEntry, onSelectPh
             <SeriesPhotoPicker
               photos={photos}
               selectedPhoto={photo}
-              onSelect={(photoId) => runAfterPendingInput(() => onSelectPhoto(photoId))}
+              onSelect={(photoId) => runAction(() => finishPendingInput().then(() => onSelectPhoto(photoId)))}
               onRetake={returnToStep}
             />
             {noteFields}

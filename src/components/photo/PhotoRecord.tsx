@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,6 +9,7 @@ import { Banner } from '@/components/shared/Banner';
 import { TemplateValueDetails } from '@/components/templates/TemplateValueDetails';
 import { SavedVoiceNote } from '@/components/voice/SavedVoiceNote';
 import { useStampedFile } from '@/hooks/photo/useStampedFile';
+import { useGetSeriesDraftQuery } from '@/store/draftEndpoints';
 import { spacing } from '@/theme/dimensions';
 import type { Photo } from '@/types/photo.types';
 import { CaptureDetails } from './CaptureDetails';
@@ -20,6 +23,9 @@ interface PhotoRecordProps {
 export const PhotoRecord: FC<PhotoRecordProps> = ({ photo }) => {
   const { t } = useTranslation();
   const { stampedPath, errorMessage, retryRender } = useStampedFile(photo);
+  // Autosave emits no change, so the draft is read again on return from the editor.
+  const { data: seriesDraft } = useGetSeriesDraftQuery(useIsFocused() ? photo.id : skipToken);
+  const { note, annotationStrokes } = seriesDraft ?? photo;
   return (
     <ScrollView>
       {errorMessage !== null && (
@@ -29,14 +35,19 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ photo }) => {
           action={{ label: t('common.retry'), onPress: retryRender }}
         />
       )}
-      <StampedImage photo={photo} stampedPath={stampedPath} style={styles.image} />
+      {seriesDraft && <Banner icon="burst-mode" message={t('photo.seriesInProgress')} />}
+      <StampedImage
+        photo={{ ...photo, note, annotationStrokes }}
+        stampedPath={seriesDraft ? null : stampedPath}
+        style={styles.image}
+      />
       <View style={styles.details}>
-        {photo.note !== '' && <AppText selectable>{photo.note}</AppText>}
+        {note !== '' && <AppText selectable>{note}</AppText>}
         {photo.voiceNoteId !== null && <SavedVoiceNote photoId={photo.id} />}
         <TemplateValueDetails photo={photo} />
         <PositionDetails photo={photo} />
         <CaptureDetails photo={photo} />
-        <MoveToPointButton photoId={photo.id} />
+        {!seriesDraft && <MoveToPointButton photoId={photo.id} />}
       </View>
     </ScrollView>
   );

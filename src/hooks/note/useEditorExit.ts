@@ -1,10 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTrashToast } from '@/hooks/photo/useTrashToast';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSavePrompt } from '@/hooks/useSavePrompt';
+import { findNextStepIndex, type SeriesStep } from '@/services/capture/seriesSteps';
 import { discardDrafts, hasUnsavedChanges, saveDrafts } from '@/services/drafts/closeDraft';
 import { resetSeries, setRetakeStepIndex, setSavedPointId } from '@/store/captureSlice';
 import { useAppDispatch } from '@/store/storeHooks';
@@ -17,18 +20,36 @@ interface EditorExit {
   returnToStep: (stepIndex: number) => void;
 }
 
-/** The ways out of the editor. `runAfterPendingInput` first completes a recording or a dictation in progress. */
+/** The actions that close the editor. Each awaits `finishPendingInput` first. `steps` is empty outside a series. */
 export const useEditorExit = (
   form: UseFormReturn<NoteFormValues>,
   { photo, draft: { isNewPhoto } }: DraftEntry,
-  runAfterPendingInput: (action: () => unknown) => void,
+  steps: SeriesStep[],
+  finishPendingInput: () => Promise<void>,
 ): EditorExit => {
   const { t } = useTranslation();
   const services = useServices();
   const dispatch = useAppDispatch();
+  const { runAction } = useFeedback();
   const promptToSave = useSavePrompt();
   const showTrashToast = useTrashToast();
   const { isClosed, closeScreen } = useCloseScreen();
+  const isExitPendingRef = useRef(false);
+
+  // Storing a recording takes time, during which the buttons can be pressed again.
+  const runExit = (exit: () => unknown): void => {
+    if (isExitPendingRef.current || isClosed) return;
+    isExitPendingRef.current = true;
+    runAction(async () => {
+      try {
+        await finishPendingInput();
+        await exit();
+      } finally {
+        isExitPendingRef.current = false;
+      }
+    });
+  };
+
   const listPhotoIds = (): string[] => Object.keys(form.getValues('notes'));
 
   const closeEditor = (): void => {
@@ -59,14 +80,16 @@ export const useEditorExit = (
     });
   };
 
-  usePreventRemove(!isClosed, () => runAfterPendingInput(askBeforeClosing));
+  // Back resumes a series that has steps left. Its drafts stay open, so there is nothing to ask.
+  const hasStepsLeft = findNextStepIndex(steps) < steps.length;
+  usePreventRemove(!isClosed, () => runExit(hasStepsLeft ? closeScreen : askBeforeClosing));
 
   return {
-    saveAndClose: () => runAfterPendingInput(saveForm),
+    saveAndClose: () => runExit(saveForm),
     // A discarded new photo can be restored from the trash. A discarded edit cannot, so it asks first.
-    discardAndClose: () => runAfterPendingInput(isNewPhoto ? discardForm : askBeforeClosing),
+    discardAndClose: () => runExit(isNewPhoto ? discardForm : askBeforeClosing),
     returnToStep: (stepIndex) =>
-      runAfterPendingInput(() => {
+      runExit(() => {
         dispatch(setRetakeStepIndex(stepIndex));
         closeScreen('capture');
       }),

@@ -3,6 +3,7 @@ export const photo = {
   enlarge: 'Enlarge photo',
   unreadable: 'This image can’t be displayed',
   notFoundTitle: 'This photo is no longer in the library',
+  seriesInProgress: 'Series in progress. Its notes and values are saved when you finish it.',
   editNote: 'Edit note',
   annotate: 'Annotate',
   trash: 'Trash',

@@ -5,6 +5,7 @@ export const photo: typeof english.photo = {
   enlarge: 'Agrandir la photo',
   unreadable: 'Impossible d’afficher cette image',
   notFoundTitle: 'Cette photo n’est plus dans la galerie',
+  seriesInProgress: 'Série en cours. Ses notes et valeurs seront enregistrées à la fin.',
   editNote: 'Modifier',
   annotate: 'Annoter',
   trash: 'Corbeille',

@@ -2,23 +2,17 @@ import { useCallback, useMemo, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { i18n } from '@/i18n/i18n';
 import { describeError } from '@/services/errors/describeError';
-import type {
-  ChoiceRequest,
-  Feedback,
-  FeedbackState,
-  PendingChoice,
-  TaskProgress,
-  ToastRequest,
-} from '@/types/feedback.types';
+import type { ChoiceRequest, Feedback, FeedbackState, PendingChoice, TaskProgress } from '@/types/feedback.types';
 import { CancellationError } from '@/utils/errors';
 import { yieldToEventLoop } from '@/utils/scheduling';
+import { useToastController } from './useToastController';
 
 /** Holds the app-wide dialog queue, progress dialog and toast. `feedback` keeps its identity across renders. */
 export const useFeedbackController = (): { feedback: Feedback; state: FeedbackState } => {
   const { fileStorage } = useServices();
   const [choices, setChoices] = useState<PendingChoice[]>([]);
   const [progress, setProgress] = useState<TaskProgress | null>(null);
-  const [toast, setToast] = useState<ToastRequest | null>(null);
+  const { showToast, ...toastState } = useToastController();
   const [hostIds, setHostIds] = useState<string[]>([]);
 
   const feedback = useMemo((): Feedback => {
@@ -57,7 +51,7 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
           (await requestChoice({ title, message, choices: [{ label: confirmLabel, value: true, variant }] })) ?? false
         );
       },
-      showToast: setToast,
+      showToast,
       runAction: (action) => void runAndReportFailure(action),
       runWithProgress: async (title, task) => {
         const controller = new AbortController();
@@ -72,9 +66,8 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
         }
       },
     };
-  }, [fileStorage]);
+  }, [fileStorage, showToast]);
 
-  const dismissToast = useCallback(() => setToast(null), []);
   const registerHost = useCallback((hostId: string) => {
     setHostIds((ids) => [...ids, hostId]);
     return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
@@ -82,6 +75,6 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
 
   return {
     feedback,
-    state: { choice: choices[0], progress, toast, dismissToast, activeHostId: hostIds.at(-1), registerHost },
+    state: { ...toastState, choice: choices[0], progress, activeHostId: hostIds.at(-1), registerHost },
   };
 };

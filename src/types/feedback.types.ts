@@ -50,11 +50,17 @@ export interface TaskProgress {
   onCancel: () => void;
 }
 
-export interface FeedbackState {
-  choice: PendingChoice | undefined;
-  progress: TaskProgress | null;
+export interface ToastState {
   toast: ToastRequest | null;
   dismissToast: () => void;
+  /** True while the focused screen draws the toast itself. */
+  hasToastOutlet: boolean;
+  registerToastOutlet: () => () => void;
+}
+
+export interface FeedbackState extends ToastState {
+  choice: PendingChoice | undefined;
+  progress: TaskProgress | null;
   /** The most recently mounted host, which is the one on top. */
   activeHostId: string | undefined;
   registerHost: (hostId: string) => () => void;

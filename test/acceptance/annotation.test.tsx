@@ -1,8 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createTestPhone, launchApp, pressButton, selectOption } from '@test/support/app';
+import { createTestPhone, launchApp, layOutFittedImage, pressButton, selectOption } from '@test/support/app';
 import { createSavedPhoto, listPhotos } from '@test/support/records';
+import * as penGesture from '@/hooks/annotation/usePenGesture';
 import { saveAnnotation } from '@/services/annotation/storedAnnotation';
 
 const CENTRE_TOUCH = { x: 150, y: 200 };
@@ -15,15 +17,10 @@ beforeEach(async () => {
   phone = await createTestPhone();
 });
 
-/** Opens Annotation, with the image displayed at 300 × 400. */
 const openAnnotation = async () => {
   await pressButton('Annotate');
   await screen.findByRole('radio', { name: 'Red' });
-  await act(async () => {
-    const layout = { width: 300, height: 600 };
-    fireEvent(screen.getByTestId('fitted-image-bounds'), 'layout', { nativeEvent: { layout } });
-    fireEvent(screen.getByTestId('fitted-image'), 'load', { nativeEvent: { source: { width: 90, height: 120 } } });
-  });
+  await layOutFittedImage();
   await screen.findByLabelText('Photo to draw on');
 };
 
@@ -85,6 +82,24 @@ describe('annotation from Photo Detail', () => {
     await pressButton('Save');
 
     expect(await readStrokesAfterClose()).toEqual([SAVED_DOT, CENTRE_DOT]);
+  });
+
+  it('repaints each touch point without a React render', async () => {
+    const usePenGesture = jest.spyOn(penGesture, 'usePenGesture');
+    await selectOption('Yellow');
+    const { picture } = usePenGesture.mock.results.at(-1).value;
+    const { handlerTag } = getByGestureTestId('pen');
+    usePenGesture.mockClear();
+
+    const pictures = new Set();
+    for (const x of [10, 50, 90]) {
+      const touch = { handlerTag, state: State.ACTIVE, x, y: 100 };
+      await act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', touch));
+      pictures.add(picture.get());
+    }
+
+    expect(pictures.size).toBe(3);
+    expect(usePenGesture).toHaveBeenCalledTimes(0);
   });
 
   it('undoes a stroke that was saved earlier', async () => {

@@ -3,6 +3,7 @@ import {
   createTestPhone,
   enterText,
   launchApp,
+  layOutFittedImage,
   openTab,
   pressButton,
   pressControl,
@@ -14,6 +15,7 @@ import {
 } from '@test/support/app';
 import { createSavedPhoto, listPhotos } from '@test/support/records';
 import { readSettings } from '@/services/settings/storedSettings';
+import * as stampDrawing from '@/services/stamp/drawStamp';
 
 const STORAGE_FULL_MESSAGE = /storage is full/;
 
@@ -63,12 +65,14 @@ describe('Capture', () => {
     expect(CameraPreview).not.toHaveBeenCalled();
   });
 
-  it('passes the torch and the zoom to the camera', async () => {
+  it.each([
+    ['Torch', 'switch', { isTorchOn: true }],
+    ['Zoom in', 'button', { zoom: 0.25 }],
+  ])('passes %s to the camera', async (label, role, expectedProps) => {
     await launchApp(phone);
-    await pressControl('switch', 'Torch');
-    await pressButton('Zoom in');
+    await pressControl(role, label);
 
-    expect(screen.getByTestId('camera-preview').props).toMatchObject({ isTorchOn: true, zoom: 0.25 });
+    expect(screen.getByTestId('camera-preview').props).toMatchObject(expectedProps);
   });
 
   it('stops the receiver on a screen that does not need it', async () => {
@@ -170,6 +174,23 @@ describe('Note Editor', () => {
     await pressButton('Undo');
 
     expect(listPhotos(phone)).toMatchObject([{ note: 'Pole 12', status: 'active' }]);
+  });
+
+  it('ignores Discard while Save is in progress', async () => {
+    const buttons = ['Save', 'Discard'].map((name) => screen.getByRole('button', { name }));
+
+    await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+
+    expect(listPhotos(phone)).toMatchObject([{ note: 'Pole 12', status: 'active' }]);
+  });
+
+  it('redraws the stamp only for the stamped part of the note', async () => {
+    await layOutFittedImage();
+    const drawStamp = jest.spyOn(stampDrawing, 'drawStamp');
+
+    for (const noteLength of [130, 131, 132]) await enterText('Note', 'a'.repeat(noteLength));
+
+    expect(drawStamp).toHaveBeenCalledTimes(1);
   });
 
   it('keeps a note typed on a full disk for the next Save', async () => {

@@ -57,10 +57,15 @@ describe('acceptance 5: template required field', () => {
     expect(listPhotos(phone)[0].note).toBe('');
   });
 
-  it('clears the error on edit and then saves', async () => {
+  it('clears the error on edit', async () => {
     await screen.findByText('Box ID is required');
     await enterText('Box ID', 'BX-12');
+
     await waitUntilAbsent('Box ID is required');
+  });
+
+  it('saves once the field is filled in', async () => {
+    await enterText('Box ID', 'BX-12');
 
     expect(await saveAndListValues()).toEqual(['BX-12']);
   });

@@ -74,6 +74,14 @@ export const enterText = async (label, text) => {
   await act(async () => fireEvent.changeText(field, text));
 };
 
+/** Displays the screen's photo at 300 × 400, since Jest neither lays out views nor loads images. */
+export const layOutFittedImage = () =>
+  act(async () => {
+    const layout = { width: 300, height: 600 };
+    fireEvent(screen.getByTestId('fitted-image-bounds'), 'layout', { nativeEvent: { layout } });
+    fireEvent(screen.getByTestId('fitted-image'), 'load', { nativeEvent: { source: { width: 90, height: 120 } } });
+  });
+
 export const waitUntilAbsent = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Takes a photo from Capture, saves it with `note` and waits for the return to Capture. */

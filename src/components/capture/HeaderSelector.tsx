@@ -20,7 +20,8 @@ export const HeaderSelector: FC<HeaderSelectorProps> = ({ icon, label, value, is
   const content = (
     <>
       <Icon name={icon} size={20} color={palette.accent} />
-      <AppText variant="control" numberOfLines={1} style={styles.value}>
+      {/* Point names share a prefix and differ in their last characters. */}
+      <AppText variant="control" numberOfLines={1} ellipsizeMode="middle" style={styles.value}>
         {value}
       </AppText>
       {children}

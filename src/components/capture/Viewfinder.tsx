@@ -1,18 +1,23 @@
 import { useCallback, useState, type FC, type PropsWithChildren, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ToastOutlet } from '@/components/feedback/ToastOutlet';
 import { IconButton } from '@/components/shared/IconButton';
 import { OverlayColumn } from '@/components/shared/OverlayColumn';
 import { useViewAdapters } from '@/contexts/ViewAdaptersContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { CameraHandle } from '@/types/camera.types';
 import { fitSize } from '@/utils/fitSize';
 import { CameraGate } from './CameraGate';
+import { TorchButton } from './TorchButton';
 
 // iOS crops the photo to the preview, so the preview is letterboxed and never cropped.
 const PREVIEW_ASPECT_RATIO = 3 / 4;
 const ZOOM_STEP_COUNT = 4;
+// Above the step indicator.
+const TOAST_BOTTOM = sizes.touchTarget + 2 * spacing.sm;
 
 interface ViewfinderProps extends PropsWithChildren {
   cameraRef: RefObject<CameraHandle | null>;
@@ -50,13 +55,7 @@ export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOp
               />
             </View>
             <OverlayColumn side="left">
-              <IconButton
-                variant="overlay"
-                icon="flashlight-on"
-                label={t('capture.torch')}
-                isOn={isTorchOn}
-                onPress={() => setIsTorchOn(!isTorchOn)}
-              />
+              <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
               <IconButton variant="overlay" icon="explore" label={t('compass.title')} onPress={onOpenCompass} />
             </OverlayColumn>
             <OverlayColumn side="right">
@@ -79,6 +78,7 @@ export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOp
           </>
         )}
       </CameraGate>
+      <ToastOutlet bottom={TOAST_BOTTOM} />
     </View>
   );
 };

@@ -1,36 +1,25 @@
-import { useEffect, type FC } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
 import { Touchable } from '@/components/shared/Touchable';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { ToneContext } from '@/contexts/ToneContext';
-import { overlayShadow, radii, sizes, spacing } from '@/theme/dimensions';
+import { overlayShadow, radii, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { ToastRequest } from '@/types/feedback.types';
 
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 8000;
-
 interface ToastProps {
   toast: ToastRequest;
+  position: { top: number } | { bottom: number };
   onDismiss: () => void;
 }
 
-/** Sits below the header, where it covers neither the shutter nor a form's actions. */
-export const Toast: FC<ToastProps> = ({ toast, onDismiss }) => {
+export const Toast: FC<ToastProps> = ({ toast, position, onDismiss }) => {
   const { t } = useTranslation();
   const { runAction } = useFeedback();
-  const insets = useSafeAreaInsets();
   const { message, action } = toast;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(onDismiss, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast, onDismiss]);
 
   const handleActionPress = (): void => {
     onDismiss();
@@ -39,7 +28,7 @@ export const Toast: FC<ToastProps> = ({ toast, onDismiss }) => {
 
   return (
     <ToneContext value="light">
-      <View style={[styles.toast, { top: insets.top + sizes.touchTarget + spacing.sm }]}>
+      <View style={[styles.toast, position]}>
         <AppText role="alert" variant="caption" style={styles.message}>
           {message}
         </AppText>

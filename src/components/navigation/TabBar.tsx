@@ -3,6 +3,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
+import { FocusTapGuard } from '@/components/shared/FocusTapGuard';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { radii, spacing } from '@/theme/dimensions';
@@ -51,6 +52,7 @@ export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
           </Touchable>
         );
       })}
+      <FocusTapGuard />
     </View>
   );
 };

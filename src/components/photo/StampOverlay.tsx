@@ -1,7 +1,8 @@
 import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
-import { useMemo, type FC } from 'react';
+import { memo, type FC } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useServices } from '@/contexts/ServicesContext';
-import type { StampContent } from '@/services/stamp/buildStampLines';
+import { buildStampLines, type StampContent } from '@/services/stamp/buildStampLines';
 import { drawStamp } from '@/services/stamp/drawStamp';
 import type { Size } from '@/types/graphics.types';
 
@@ -10,15 +11,24 @@ interface StampOverlayProps {
   size: Size;
 }
 
-export const StampOverlay: FC<StampOverlayProps> = ({ content, size: { width, height } }) => {
+const listDrawnValues = ({ content, size }: StampOverlayProps): unknown[] => [
+  size.width,
+  size.height,
+  content.annotationStrokes,
+  content.stampOptions.stampPosition,
+  ...buildStampLines(content),
+];
+
+const StampCanvas: FC<StampOverlayProps> = ({ content, size }) => {
   const { graphics } = useServices();
-  const picture = useMemo(
-    () => createPicture((canvas) => drawStamp(graphics, canvas, { width, height }, content), { width, height }),
-    [graphics, content, width, height],
-  );
   return (
-    <Canvas style={{ width, height, pointerEvents: 'none' }}>
-      <Picture picture={picture} />
+    <Canvas style={{ ...size, pointerEvents: 'none' }}>
+      <Picture picture={createPicture((canvas) => drawStamp(graphics, canvas, size, content), size)} />
     </Canvas>
   );
 };
+
+/** Draws again only when the stamp changes, which text past the stamped part of the note does not do. */
+export const StampOverlay = memo(StampCanvas, (previous, next) =>
+  shallowEqual(listDrawnValues(previous), listDrawnValues(next)),
+);

@@ -13,7 +13,7 @@ interface AccuracyBadgeProps {
 export const AccuracyBadge: FC<AccuracyBadgeProps> = ({ accuracyM, caption }) => {
   const { t } = useTranslation();
   const accuracyClass = classifyAccuracy(accuracyM);
-  const className = t(`position.accuracyClass.${accuracyClass}`);
-  const text = accuracyM === null ? className : `${className} ${formatAccuracy(accuracyM)}`;
+  const classLabel = t(`position.accuracyClass.${accuracyClass}`);
+  const text = accuracyM === null ? classLabel : `${classLabel} ${formatAccuracy(accuracyM)}`;
   return <StatusBadge caption={caption} text={text} color={accuracyColors[accuracyClass]} />;
 };

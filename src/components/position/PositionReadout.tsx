@@ -32,11 +32,13 @@ export const PositionReadout: FC<PositionReadoutProps> = ({ locationProblem }) =
           </AppText>
         )}
       </View>
-      <AzimuthBadge />
-      <AccuracyBadge
-        caption={t(fix?.isMocked ? 'position.externalGps' : 'position.gps')}
-        accuracyM={fix?.accuracyM ?? null}
-      />
+      <View style={styles.badges}>
+        <AzimuthBadge />
+        <AccuracyBadge
+          caption={t(fix?.isMocked ? 'position.externalGps' : 'position.gps')}
+          accuracyM={fix?.accuracyM ?? null}
+        />
+      </View>
     </View>
   );
 };
@@ -44,10 +46,14 @@ export const PositionReadout: FC<PositionReadoutProps> = ({ locationProblem }) =
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  position: { flex: 1 },
+  // Fits a DMS longitude in large text. With less room, the badges wrap below.
+  position: { flex: 1, minWidth: 130 },
+  badges: { flexDirection: 'row', gap: spacing.xs },
 });

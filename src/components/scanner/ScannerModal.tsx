@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CameraGate } from '@/components/capture/CameraGate';
-import { IconButton } from '@/components/shared/IconButton';
+import { TorchButton } from '@/components/capture/TorchButton';
 import { ModalView } from '@/components/shared/ModalView';
 import { OverlayColumn } from '@/components/shared/OverlayColumn';
 import { Screen } from '@/components/shared/Screen';
@@ -48,13 +48,7 @@ export const ScannerModal: FC<ScannerModalProps> = ({ onScan, onClose }) => {
               <ScannerView isTorchOn={isTorchOn} onDetect={handleDetect} onError={handleError} />
               <AimingFrame />
               <OverlayColumn side="left">
-                <IconButton
-                  variant="overlay"
-                  icon="flashlight-on"
-                  label={t('capture.torch')}
-                  isOn={isTorchOn}
-                  onPress={() => setIsTorchOn(!isTorchOn)}
-                />
+                <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
               </OverlayColumn>
             </View>
           )}

@@ -38,6 +38,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.navy,
     backgroundColor: palette.fair,
   },
   message: { flex: 1, paddingVertical: spacing.xs },

@@ -25,7 +25,7 @@ export const Button: FC<ButtonProps> = ({ variant = 'primary', icon, style, ...t
   return (
     <Touchable {...touchableProps} style={[styles.button, frameColors, style]}>
       {icon && <Icon name={icon} color={color} />}
-      <AppText variant="control" style={[styles.label, { color }]}>
+      <AppText variant="control" style={[styles.label, !icon && styles.centered, { color }]}>
         {touchableProps.label}
       </AppText>
     </Touchable>
@@ -43,5 +43,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.card,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
+  // A wrapped label fills the button, so centring its lines would separate them from the icon.
+  centered: { textAlign: 'center' },
 });

@@ -9,22 +9,23 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface IconButtonProps extends TouchableProps {
   icon: IconName;
   /** `overlay` is for use over a camera, a map or a photo. */
-  variant?: 'plain' | 'outlined' | 'overlay';
+  variant?: 'plain' | 'outlined' | 'overlay' | 'primary';
   /** Makes the button a switch. */
   isOn?: boolean;
 }
 
 export const IconButton: FC<IconButtonProps> = ({ icon, variant = 'plain', isOn, style, ...touchableProps }) => {
   const colors = useToneColors();
-  const offColor = variant === 'overlay' ? palette.navy : colors.text;
+  const appearance = isOn ? 'primary' : variant;
+  const iconColors = { plain: colors.text, outlined: colors.text, overlay: palette.navy, primary: palette.white };
   return (
     <Touchable
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       {...touchableProps}
-      style={[styles.button, { borderColor: colors.controlBorder }, styles[variant], isOn && styles.on, style]}
+      style={[styles.button, { borderColor: colors.controlBorder }, styles[appearance], style]}
     >
-      <Icon name={icon} size={sizes.largeIcon} color={isOn ? palette.white : offColor} />
+      <Icon name={icon} size={sizes.largeIcon} color={iconColors[appearance]} />
     </Touchable>
   );
 };
@@ -34,5 +35,5 @@ const styles = StyleSheet.create({
   plain: {},
   outlined: { borderWidth: 1 },
   overlay: { backgroundColor: palette.offWhite, boxShadow: overlayShadow },
-  on: { backgroundColor: palette.primary, borderColor: palette.primary },
+  primary: { backgroundColor: palette.primary },
 });

@@ -11,7 +11,7 @@ interface OptionTilesProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice. Tiles share a row and wrap when their labels do not fit. */
+/** A single choice, in two or three equal columns. A tile whose label is too long for a column takes more. */
 export const OptionTiles = <const Value extends string | number | boolean>({
   label,
   options,
@@ -20,21 +20,29 @@ export const OptionTiles = <const Value extends string | number | boolean>({
 }: OptionTilesProps<Value>): ReactNode => (
   <View role="radiogroup" aria-label={label} style={styles.group}>
     {options.map((option) => (
-      <Button
+      <View
         key={String(option.value)}
-        role="radio"
-        label={option.label}
-        aria-label={option.accessibilityLabel ?? option.label}
-        aria-checked={option.value === value}
-        variant={option.value === value ? 'primary' : 'secondary'}
-        style={styles.tile}
-        onPress={() => onChange(option.value)}
-      />
+        style={[styles.cell, [2, 4].includes(options.length) ? styles.halfWidth : styles.thirdWidth]}
+      >
+        <Button
+          role="radio"
+          label={option.label}
+          aria-label={option.accessibilityLabel ?? option.label}
+          aria-checked={option.value === value}
+          variant={option.value === value ? 'primary' : 'secondary'}
+          style={styles.tile}
+          onPress={() => onChange(option.value)}
+        />
+      </View>
     ))}
   </View>
 );
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: 88, maxWidth: '100%' },
+  // Percentage widths ignore `gap`, so the cells are padded instead.
+  group: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: spacing.xs },
+  halfWidth: { minWidth: '49.9%' },
+  thirdWidth: { minWidth: '33.3%' },
+  tile: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
 import { useContext, type FC, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToneContext } from '@/contexts/ToneContext';
 import { palette, toneColors, type Tone } from '@/theme/palette';
+import { FocusTapGuard } from './FocusTapGuard';
 
 interface ScreenProps extends PropsWithChildren {
   /** Drawn on navy, below the status bar. */
@@ -15,6 +17,7 @@ interface ScreenProps extends PropsWithChildren {
 export const Screen: FC<ScreenProps> = ({ header, tone = 'dark', children }) => {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInNavigator = useContext(NavigationContext) !== undefined;
   return (
     <View
       style={[
@@ -26,6 +29,7 @@ export const Screen: FC<ScreenProps> = ({ header, tone = 'dark', children }) => 
         <ToneContext value="dark">{header}</ToneContext>
       </View>
       <ToneContext value={tone}>{children}</ToneContext>
+      {isInNavigator && <FocusTapGuard />}
     </View>
   );
 };

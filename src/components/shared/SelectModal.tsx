@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageView } from './MessageView';
-import { ModalView } from './ModalView';
-import { NavigationCard } from './NavigationCard';
-import { Screen } from './Screen';
-import { ScreenHeader } from './ScreenHeader';
 import { filterByName } from '@/utils/filterByName';
 import { CardList } from './CardList';
+import { MessageView } from './MessageView';
+import { ModalView } from './ModalView';
+import { RadioCard } from './RadioCard';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 import { SearchField } from './SearchField';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
@@ -49,13 +49,10 @@ export const SelectModal = <Value,>({
             <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
           }
           renderCard={(option) => (
-            <NavigationCard
-              role="radio"
-              aria-checked={option.value === value}
-              icon={option.value === value ? 'radio-button-checked' : 'radio-button-unchecked'}
+            <RadioCard
               label={option.name}
               caption={option.caption}
-              trailingIcon={null}
+              isSelected={option.value === value}
               onPress={() => onSelect(option.value)}
             />
           )}

@@ -1,12 +1,12 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RadioCard } from '@/components/shared/RadioCard';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
 import { formatTemplateSummary } from '@/services/templates/formatTemplateSummary';
 import { useAppSelector } from '@/store/storeHooks';
 import type { Template } from '@/types/template.types';
 import { StarterList } from './StarterList';
-import { TemplateOption } from './TemplateOption';
 
 interface TemplateOptionListProps {
   templates: Template[];
@@ -19,14 +19,14 @@ export const TemplateOptionList: FC<TemplateOptionListProps> = ({ templates, onS
   const selectedTemplate = templates.find(({ id }) => id === templateId);
   return (
     <ScrollContent>
-      <TemplateOption
+      <RadioCard
         label={t('templates.none')}
         caption={t('templates.noneCaption')}
         isSelected={selectedTemplate === undefined}
         onPress={() => onSelect(null)}
       />
       {templates.map((template) => (
-        <TemplateOption
+        <RadioCard
           key={template.id}
           label={template.name}
           caption={formatTemplateSummary(template)}

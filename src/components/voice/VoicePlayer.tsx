@@ -1,14 +1,12 @@
 import { useState, type FC, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/shared/Icon';
+import { IconButton } from '@/components/shared/IconButton';
 import { ProgressBar } from '@/components/shared/ProgressBar';
-import { Touchable } from '@/components/shared/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
 import type { AudioSession } from '@/hooks/voice/useAudioSession';
 import { playVoiceNote } from '@/services/voice/voiceNoteAudio';
-import { radii, sizes, spacing } from '@/theme/dimensions';
-import { palette } from '@/theme/palette';
+import { spacing } from '@/theme/dimensions';
 import type { VoiceNote } from '@/types/photo.types';
 import { AudioTime } from './AudioTime';
 
@@ -32,13 +30,12 @@ export const VoicePlayer: FC<VoicePlayerProps> = ({ voiceNote, audioSession, chi
 
   return (
     <View style={styles.player}>
-      <Touchable
+      <IconButton
+        variant="primary"
+        icon={isPlaying ? 'pause' : 'play-arrow'}
         label={isPlaying ? t('voice.pause') : t('voice.play')}
-        style={styles.playButton}
         onPress={isPlaying ? audioSession.stopActivity : startPlayback}
-      >
-        <Icon name={isPlaying ? 'pause' : 'play-arrow'} size={sizes.largeIcon} color={palette.white} />
-      </Touchable>
+      />
       <View style={styles.progress}>
         <ProgressBar label={t('voice.title')} fraction={Math.min(positionSec / voiceNote.durationSec, 1)} />
       </View>
@@ -50,11 +47,5 @@ export const VoicePlayer: FC<VoicePlayerProps> = ({ voiceNote, audioSession, chi
 
 const styles = StyleSheet.create({
   player: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  playButton: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.card,
-    backgroundColor: palette.primary,
-  },
   progress: { flex: 1 },
 });

@@ -9,12 +9,11 @@ import { prepareCaptureStorage } from '@/services/capture/storeCapture';
 import { describeError } from '@/services/errors/describeError';
 import { setLockedAzimuth } from '@/store/captureSlice';
 import { useAppDispatch, useAppSelector, useAppSettings } from '@/store/storeHooks';
+import { DOUBLE_TAP_WINDOW_MS } from '@/theme/timing';
 import type { CameraHandle } from '@/types/camera.types';
 import type { CaptureRecord } from '@/types/photo.types';
 import { CancellationError, getErrorMessage, UserFacingError } from '@/utils/errors';
 import { waitForDelay } from '@/utils/scheduling';
-
-const DOUBLE_TAP_WINDOW_MS = 400;
 
 interface Shutter {
   isCapturing: boolean;

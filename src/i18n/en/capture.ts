@@ -12,6 +12,7 @@ export const capture = {
   photoSteps: 'Photo steps',
   skipStep: 'Skip',
   keepPhoto: 'Keep',
+  nextPhoto: 'Next photo',
   stepNotTaken: 'No photo yet',
   retakeHint: 'Taken. Tap to retake',
   finishSeries: 'Finish the series',

@@ -4,7 +4,7 @@ export const voice: typeof english.voice = {
   title: 'Note vocale',
   holdToRecord: 'Maintenir pour parler',
   holdToReplace: 'Maintenir pour remplacer',
-  tapHint: 'ou appui bref en mains libres',
+  tapHint: 'ou toucher une fois (mains libres)',
   stopRecording: 'Arrêter l’enregistrement',
   releaseToStop: 'Relâcher pour arrêter',
   tapToStop: 'Toucher pour arrêter',

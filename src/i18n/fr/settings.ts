@@ -14,11 +14,11 @@ export const settings: typeof english.settings = {
   top: 'En haut',
   stampHint: 'Ces réglages s’appliquent au bandeau des photos prises ou modifiées à partir de maintenant.',
   retention: 'Conservation de la corbeille',
-  dayCount: '{{count}} jours',
-  shortenRetentionTitle: 'Conserver la corbeille {{count}} jours ?',
+  dayCount: '{{count}} jours',
+  shortenRetentionTitle: 'Conserver la corbeille {{count}} jours ?',
   shortenRetentionMessage:
     'Les photos qui y sont depuis plus longtemps seront supprimées définitivement au prochain démarrage de Jalon.',
-  shortenRetention: 'Conserver {{count}} jours',
+  shortenRetention: 'Conserver {{count}} jours',
   privacy:
     'Vos photos, notes et positions restent sur ce téléphone jusqu’à ce que vous les partagiez ou les exportiez.',
 };

@@ -2,14 +2,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage, FileWriter } from '@/types/storage.types';
 
 const CACHE_PREFIX = 'cache/';
-// modules/backup-exclusion uses the same name.
-const MEDIA_DIRECTORY_NAME = 'media';
+// Stored paths are relative to these roots, because the iOS container path changes across updates.
+const CACHE_ROOT_URI = Paths.cache.uri;
+// modules/backup-exclusion uses the same directory name.
+const MEDIA_ROOT_URI = new Directory(Paths.document, 'media').uri;
 
-// Resolved on each use, because the iOS container path changes across updates.
-const resolveSegments = (path: string): (Directory | string)[] =>
-  path.startsWith(CACHE_PREFIX)
-    ? [Paths.cache, path.slice(CACHE_PREFIX.length)]
-    : [Paths.document, MEDIA_DIRECTORY_NAME, path];
+const resolveSegments = (path: string): string[] =>
+  path.startsWith(CACHE_PREFIX) ? [CACHE_ROOT_URI, path.slice(CACHE_PREFIX.length)] : [MEDIA_ROOT_URI, path];
 
 export const resolveFile = (path: string): File => new File(...resolveSegments(path));
 

@@ -52,11 +52,12 @@ describe('entries', () => {
     ]);
   });
 
-  it('writes the content of the text and voice notes', async () => {
-    const entries = await exportEntries(services);
+  it('writes the text note', async () => {
+    expect((await exportEntries(services))[`notes/${BASE_NAME}.txt`].toString()).toBe('Tête fendue');
+  });
 
-    expect(entries[`notes/${BASE_NAME}.txt`].toString()).toBe('Tête fendue');
-    expect(entries[`notes/${BASE_NAME}.m4a`].toString()).toBe(`audio of ${photo.id}`);
+  it('writes the voice note', async () => {
+    expect((await exportEntries(services))[`notes/${BASE_NAME}.m4a`].toString()).toBe(`audio of ${photo.id}`);
   });
 
   it('adds the original on request', async () => {

@@ -159,12 +159,17 @@ describe('photos.geojson', () => {
 });
 
 describe('photos.kml', () => {
-  it('links the image from a placemark at the position of the photo', async () => {
+  it('has a placemark at the position of the photo', async () => {
     await createPhoto({ fix: { lat: 47.2, lon: -1.55 } });
 
-    const [{ geometry, properties }] = await exportPlacemarks();
+    expect(await exportPlacemarks()).toMatchObject([{ geometry: { coordinates: [-1.55, 47.2] } }]);
+  });
 
-    expect(geometry.coordinates).toEqual([-1.55, 47.2]);
+  it('links the image from the placemark', async () => {
+    await createPhoto();
+
+    const [{ properties }] = await exportPlacemarks();
+
     expect(properties.description.value).toContain('<img src="photos/photo_143205_2027-01-07.jpg"');
   });
 

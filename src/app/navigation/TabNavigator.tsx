@@ -3,10 +3,9 @@ import type { FC } from 'react';
 import { CaptureScreen } from '@/app/screens/CaptureScreen';
 import { LibraryScreen } from '@/app/screens/LibraryScreen';
 import { MapScreen } from '@/app/screens/MapScreen';
-import { SettingsScreen } from '@/app/screens/SettingsScreen';
 import { TabBar } from '@/components/navigation/TabBar';
 import type { TabParamList } from '@/types/navigation.types';
-import { MissionNavigator } from './MissionNavigator';
+import { loadMissionNavigator, loadSettingsScreen } from './deferredScreens';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -15,7 +14,7 @@ export const TabNavigator: FC = () => (
     <Tab.Screen name="Capture" component={CaptureScreen} />
     <Tab.Screen name="Library" component={LibraryScreen} />
     <Tab.Screen name="Map" component={MapScreen} />
-    <Tab.Screen name="Missions" component={MissionNavigator} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
+    <Tab.Screen name="Missions" getComponent={loadMissionNavigator} />
+    <Tab.Screen name="Settings" getComponent={loadSettingsScreen} />
   </Tab.Navigator>
 );

@@ -1,8 +1,16 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- React Navigation's getComponent must be synchronous. */
-// These screens depend on parsers, projections, archives and PDF, which must not load at start-up.
+// These screens depend on the import, projection, export, report and backup modules, which must not load at start-up.
+type MissionNavigatorModule = typeof import('./MissionNavigator');
+type SettingsModule = typeof import('@/app/screens/SettingsScreen');
 type NewMissionModule = typeof import('@/app/screens/NewMissionScreen');
 type ExportModule = typeof import('@/app/screens/ExportScreen');
 type BackupModule = typeof import('@/app/screens/BackupScreen');
+
+export const loadMissionNavigator = (): MissionNavigatorModule['MissionNavigator'] =>
+  (require('./MissionNavigator') as MissionNavigatorModule).MissionNavigator;
+
+export const loadSettingsScreen = (): SettingsModule['SettingsScreen'] =>
+  (require('@/app/screens/SettingsScreen') as SettingsModule).SettingsScreen;
 
 export const loadNewMissionScreen = (): NewMissionModule['NewMissionScreen'] =>
   (require('@/app/screens/NewMissionScreen') as NewMissionModule).NewMissionScreen;

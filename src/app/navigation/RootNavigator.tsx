@@ -5,8 +5,6 @@ import { AnnotationScreen } from '@/app/screens/AnnotationScreen';
 import { CompassScreen } from '@/app/screens/CompassScreen';
 import { NoteEditorScreen } from '@/app/screens/NoteEditorScreen';
 import { PhotoDetailScreen } from '@/app/screens/PhotoDetailScreen';
-import { PointDetailScreen } from '@/app/screens/PointDetailScreen';
-import { PointPickerScreen } from '@/app/screens/PointPickerScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
 import { TemplatePickerScreen } from '@/app/screens/TemplatePickerScreen';
 import { TemplatesScreen } from '@/app/screens/TemplatesScreen';
@@ -18,7 +16,13 @@ import { findInterruptedEdit } from '@/services/drafts/draftQueries';
 import { palette } from '@/theme/palette';
 import type { RootStackParamList } from '@/types/navigation.types';
 import type { Database } from '@/types/storage.types';
-import { loadBackupScreen, loadExportScreen, loadNewMissionScreen } from './deferredScreens';
+import {
+  loadBackupScreen,
+  loadExportScreen,
+  loadNewMissionScreen,
+  loadPointDetailScreen,
+  loadPointPickerScreen,
+} from './deferredScreens';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -52,8 +56,8 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="Templates" component={TemplatesScreen} />
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
-        <Stack.Screen name="PointDetail" component={PointDetailScreen} />
-        <Stack.Screen name="PointPicker" component={PointPickerScreen} />
+        <Stack.Screen name="PointDetail" getComponent={loadPointDetailScreen} />
+        <Stack.Screen name="PointPicker" getComponent={loadPointPickerScreen} />
         <Stack.Screen name="NewMission" getComponent={loadNewMissionScreen} />
         <Stack.Screen name="Export" getComponent={loadExportScreen} />
         <Stack.Screen name="Backup" getComponent={loadBackupScreen} />

@@ -2,6 +2,8 @@
 // These screens depend on the import, projection, export, report and backup modules, which must not load at start-up.
 type MissionNavigatorModule = typeof import('./MissionNavigator');
 type SettingsModule = typeof import('@/app/screens/SettingsScreen');
+type PointDetailModule = typeof import('@/app/screens/PointDetailScreen');
+type PointPickerModule = typeof import('@/app/screens/PointPickerScreen');
 type NewMissionModule = typeof import('@/app/screens/NewMissionScreen');
 type ExportModule = typeof import('@/app/screens/ExportScreen');
 type BackupModule = typeof import('@/app/screens/BackupScreen');
@@ -11,6 +13,12 @@ export const loadMissionNavigator = (): MissionNavigatorModule['MissionNavigator
 
 export const loadSettingsScreen = (): SettingsModule['SettingsScreen'] =>
   (require('@/app/screens/SettingsScreen') as SettingsModule).SettingsScreen;
+
+export const loadPointDetailScreen = (): PointDetailModule['PointDetailScreen'] =>
+  (require('@/app/screens/PointDetailScreen') as PointDetailModule).PointDetailScreen;
+
+export const loadPointPickerScreen = (): PointPickerModule['PointPickerScreen'] =>
+  (require('@/app/screens/PointPickerScreen') as PointPickerModule).PointPickerScreen;
 
 export const loadNewMissionScreen = (): NewMissionModule['NewMissionScreen'] =>
   (require('@/app/screens/NewMissionScreen') as NewMissionModule).NewMissionScreen;

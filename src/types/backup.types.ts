@@ -23,6 +23,7 @@ export interface StandaloneRows {
   templates: Template[];
   missions: Mission[];
   missionPoints: MissionPoint[];
+  photoSequences: { id: string; photoIds: string[] }[];
 }
 
 export interface BackupManifest extends StandaloneRows {

@@ -3,7 +3,7 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { createExportArchive } from '@/services/export/createExportArchive';
 import { clearExportMarks, markPhotosExported } from '@/services/export/exportMarks';
-import { saveArchive } from '@/services/export/saveArchive';
+import { saveExportFile } from '@/services/export/saveExportFile';
 import type { ExportRequest } from '@/types/export.types';
 
 // The native copy that follows reports no progress.
@@ -44,7 +44,7 @@ export const useExportActions = (request: ExportRequest): ExportActions => {
         signal,
         onProgress: (fraction) => onProgress(fraction * ARCHIVE_PROGRESS_FRACTION),
       });
-      const savedName = await saveArchive(services, archive, directory, signal);
+      const savedName = await saveExportFile(services, archive, directory, signal);
       markPhotosExported(services, archive.photos);
       return savedName;
     });

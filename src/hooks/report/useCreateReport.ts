@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { countExportPhotos } from '@/services/export/exportQueries';
+import { saveExportFile } from '@/services/export/saveExportFile';
 import { createReport } from '@/services/report/createReport';
 import { assertReportPhotoCount } from '@/services/report/reportLimits';
-import { saveReport } from '@/services/report/saveReport';
 import type { ExportSource } from '@/types/export.types';
 
 /** Returns the action that asks for a destination, then builds the report and delivers it there. */
@@ -23,7 +23,7 @@ export const useCreateReport = (source: ExportSource): (() => void) => {
     const directory = await services.externalStorage.pickDirectory();
     if (!directory) return;
     const fileName = await runWithProgress(t('report.preparing'), async (control) =>
-      saveReport(services, await createReport(services, source, control), directory, control.signal),
+      saveExportFile(services, await createReport(services, source, control), directory, control.signal),
     );
     showToast({ message: t('exporting.saved', { fileName, directoryName: directory.name }) });
   };

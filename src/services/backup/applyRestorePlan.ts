@@ -1,6 +1,6 @@
 import type { Services } from '@/services/createServices';
 import { insertRows } from '@/services/database/insertRows';
-import { appSettings, missionPoints, missions, templates } from '@/services/database/schema';
+import { appSettings, missionPoints, missions, photoSequences, templates } from '@/services/database/schema';
 import { updateMissionStatus } from '@/services/missions/updateMissionStatus';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { RestorePlan, RestoreResult, StandaloneRows } from '@/types/backup.types';
@@ -17,6 +17,7 @@ const insertStandaloneRows = (transaction: Database, rows: StandaloneRows): void
   insertRows(transaction, templates, rows.templates);
   insertRows(transaction, missions, rows.missions);
   insertRows(transaction, missionPoints, rows.missionPoints);
+  insertRows(transaction, photoSequences, rows.photoSequences);
 
   const changedMissionIds = new Set(rows.missionPoints.map(({ missionId }) => missionId));
   changedMissionIds.forEach((missionId) => updateMissionStatus(transaction, missionId));

@@ -5,6 +5,7 @@ import {
   missions,
   photoDrafts,
   photos,
+  photoSequences,
   templates,
   voiceNotes,
 } from '@/services/database/schema';
@@ -19,6 +20,7 @@ export const readStandaloneRows = (database: Database): StandaloneRows => {
     templates: database.select().from(templates).all(),
     missions: database.select().from(missions).all(),
     missionPoints: database.select().from(missionPoints).all(),
+    photoSequences: database.select().from(photoSequences).all(),
   };
 };
 

@@ -8,6 +8,7 @@ import {
   missionPointRowSchema,
   missionRowSchema,
   photoRowSchema,
+  photoSequenceRowSchema,
   settingsSchema,
   templateRowSchema,
   timestampSchema,
@@ -28,10 +29,10 @@ const hasOnlyOwnPaths = (rows: PhotoRows): boolean => {
 const hasOnlyOwnRows = ({ photo, voiceNote, draft }: PhotoRows): boolean =>
   [voiceNote, draft, draft?.voiceNote].every((row) => !row || row.photoId === photo.id);
 
-const hasUniqueIds = ({ templates, missions, missionPoints, photos }: BackupManifest): boolean => {
+const hasUniqueIds = ({ templates, missions, missionPoints, photoSequences, photos }: BackupManifest): boolean => {
   const photoRows = photos.map(({ photo }) => photo);
   const voiceNoteRows = photos.flatMap(({ voiceNote, draft }) => voiceNote ?? draft?.voiceNote ?? []);
-  return [templates, missions, missionPoints, photoRows, voiceNoteRows].every(
+  return [templates, missions, missionPoints, photoSequences, photoRows, voiceNoteRows].every(
     (rows) => new Set(rows.map(({ id }) => id)).size === rows.length,
   );
 };
@@ -59,6 +60,7 @@ const manifestSchema: z.ZodType<BackupManifest> = z
     templates: z.array(templateRowSchema),
     missions: z.array(missionRowSchema),
     missionPoints: z.array(missionPointRowSchema),
+    photoSequences: z.array(photoSequenceRowSchema),
     photos: z.array(manifestPhotoSchema),
   })
   .refine(hasUniqueIds)

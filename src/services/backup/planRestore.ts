@@ -37,6 +37,7 @@ const selectNewRows = (backup: StandaloneRows, local: StandaloneRows, hasLocalTr
     templates: excludeLocalRows(backup.templates, local.templates),
     missions: excludeLocalRows(backup.missions, local.missions),
     missionPoints: excludeLocalRows(backup.missionPoints, local.missionPoints),
+    photoSequences: excludeLocalRows(backup.photoSequences, local.photoSequences),
   };
 };
 

@@ -82,6 +82,8 @@ export const missionPointRowSchema: z.ZodType<MissionPoint> = z.object({
   importedAttributes: z.record(z.string(), z.string()),
 });
 
+export const photoSequenceRowSchema = z.object({ id: idSchema, photoIds: z.array(photoIdSchema) });
+
 export const voiceNoteRowSchema: z.ZodType<VoiceNote> = z.object({
   id: idSchema,
   photoId: photoIdSchema,

@@ -10,7 +10,7 @@ import { trashPhotos } from '@/services/photos/trash';
 import { CancellationError } from '@/utils/errors';
 import { createExportArchive } from './createExportArchive';
 import { markPhotosExported } from './exportMarks';
-import { saveArchive } from './saveArchive';
+import { saveExportFile } from './saveExportFile';
 import { summarizeExport } from './summarizeExport';
 
 const LIBRARY_REQUEST = { scope: { kind: 'library' }, includesOriginals: false };
@@ -200,7 +200,7 @@ describe('failures and cleanup', () => {
   });
 });
 
-describe('saveArchive', () => {
+describe('saveExportFile', () => {
   let archive;
   let directory;
 
@@ -210,14 +210,14 @@ describe('saveArchive', () => {
   });
 
   it('moves the archive to the directory', async () => {
-    await saveArchive(services, archive, directory, createTaskControl().signal);
+    await saveExportFile(services, archive, directory, createTaskControl().signal);
 
     expect(listFilePaths(services.externalStorage.driveStorage)).toEqual([`USB/${archive.fileName}`]);
     expect(listSharedPaths()).toEqual([]);
   });
 
   it('deletes the copy when cancelled', async () => {
-    await expect(saveArchive(services, archive, directory, AbortSignal.abort())).rejects.toThrow(CancellationError);
+    await expect(saveExportFile(services, archive, directory, AbortSignal.abort())).rejects.toThrow(CancellationError);
 
     expect(listFilePaths(services.externalStorage.driveStorage)).toEqual([]);
   });
@@ -225,7 +225,7 @@ describe('saveArchive', () => {
   it('explains a failed copy', async () => {
     directory.copyFromStorage = () => Promise.reject(new Error('EFBIG'));
 
-    await expect(saveArchive(services, archive, directory, createTaskControl().signal)).rejects.toMatchObject({
+    await expect(saveExportFile(services, archive, directory, createTaskControl().signal)).rejects.toMatchObject({
       messageKey: 'exporting.saveFailed',
     });
   });

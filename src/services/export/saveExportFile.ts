@@ -7,7 +7,7 @@ import { CancellationError, getErrorMessage, UserFacingError } from '@/utils/err
  * Moves `file` into `directory` and resolves to its name there. A native copy cannot be interrupted, so `signal`
  * takes effect when the copy ends, by deleting it.
  */
-export const saveArchive = async (
+export const saveExportFile = async (
   { fileStorage }: Services,
   file: ExportFile,
   directory: ExternalDirectory,

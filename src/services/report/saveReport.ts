@@ -1,1 +1,0 @@
-export { saveArchive as saveReport } from '@/services/export/saveArchive';

@@ -36,6 +36,9 @@ export const createMemoryFileStorage = (
     [...files.keys()]
       .filter((path) => path.startsWith(`${directory}/`))
       .map((path) => path.slice(directory.length + 1));
+  const listDirectory = (directory: string): string[] => [
+    ...new Set(listDescendants(directory).map((path) => path.replace(/\/.*/, ''))),
+  ];
   const runAsynchronously = <Result>(operation: () => Result): Promise<Result> => Promise.resolve().then(operation);
 
   return {
@@ -48,7 +51,8 @@ export const createMemoryFileStorage = (
     getUri: (path) => MEMORY_URI_PREFIX + path,
     getFileSize: (path) => files.get(path)?.length ?? null,
     getFreeBytes: () => null,
-    listDirectory: (directory) => [...new Set(listDescendants(directory).map((path) => path.replace(/\/.*/, '')))],
+    listDirectory,
+    listDirectoryAsync: (directory) => runAsynchronously(() => listDirectory(directory)),
     readFile: (path) => runAsynchronously(() => getFile(path)),
     writeFile: (path, content) =>
       createFile(path, typeof content === 'string' ? new TextEncoder().encode(content) : content),

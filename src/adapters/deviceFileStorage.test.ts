@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { mockDirectoryMove } from '@test/fakes/mockDirectoryMove';
 import { deviceFileStorage as storage } from './deviceFileStorage';
 
@@ -80,6 +81,18 @@ it('has no size for a missing file', () => {
 
 it('lists a missing directory as empty', () => {
   expect(storage.listDirectory('photos')).toEqual([]);
+});
+
+it('lists a directory asynchronously through the legacy API', async () => {
+  storage.writeFile('photos/1/original.jpg', BYTES);
+  readDirectoryAsync.mockResolvedValue(['1']);
+
+  expect(await storage.listDirectoryAsync('photos')).toEqual(['1']);
+  expect(readDirectoryAsync).toHaveBeenCalledWith(`${Paths.document.uri}media/photos`);
+});
+
+it('lists a missing directory asynchronously as empty', async () => {
+  expect(await storage.listDirectoryAsync('photos')).toEqual([]);
 });
 
 it.each(['deleteFile', 'deleteDirectory'])('ignores a missing path in %s', (method) => {

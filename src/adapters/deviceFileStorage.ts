@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import type { FileStorage, FileWriter } from '@/types/storage.types';
 
 const CACHE_PREFIX = 'cache/';
@@ -47,6 +48,11 @@ export const deviceFileStorage: FileStorage = {
   listDirectory: (path) => {
     const directory = resolveDirectory(path);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+  // `Directory.list` is synchronous and creates a native object for each entry. Only the legacy API returns plain names.
+  listDirectoryAsync: async (path) => {
+    const directory = resolveDirectory(path);
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
   readFile: (path) => resolveFile(path).bytes(),
   writeFile,

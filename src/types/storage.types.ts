@@ -20,6 +20,8 @@ export interface FileStorage {
   getFreeBytes: () => number | null;
   /** Returns entry names, or an empty array if there is no directory at `path`. */
   listDirectory: (path: string) => string[];
+  /** Like `listDirectory`, without blocking the JavaScript thread. For a directory of thousands of entries. */
+  listDirectoryAsync: (path: string) => Promise<string[]>;
   readFile: (path: string) => Promise<Uint8Array>;
   writeFile: (path: string, content: Uint8Array | string) => void;
   openFileWriter: (path: string) => FileWriter;

@@ -31,7 +31,7 @@ const recoverPhoto = async (services: Services, photoId: string): Promise<void> 
 
 /** Inserts a row for each directory that has an original but no row. */
 export const recoverPhotos = async (services: Services): Promise<void> => {
-  const directoryNames = services.fileStorage.listDirectory(PHOTOS_DIRECTORY);
+  const directoryNames = await services.fileStorage.listDirectoryAsync(PHOTOS_DIRECTORY);
   const orphanIds: string[] = [];
   for (let offset = 0; offset < directoryNames.length; offset += BATCH_SIZE) {
     await yieldToEventLoop();

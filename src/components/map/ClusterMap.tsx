@@ -24,6 +24,7 @@ import { ScaleBar } from './ScaleBar';
 
 /** The provider's terms require its logo, at the bottom left, to stay visible. */
 const PROVIDER_LOGO_HEIGHT = 36;
+const GRID_LABEL_HEIGHT = 22;
 const MAX_CARD_HEIGHT_FRACTION = 0.48;
 
 interface ClusterMapProps {
@@ -53,7 +54,7 @@ export const ClusterMap: FC<ClusterMapProps> = ({
   const clustersQuery = useListClustersQuery(isFocused ? { bounds, zoom: region.zoom, layers } : skipToken);
   const clusters = clustersQuery.data ?? [];
   const [selectedCluster, setSelectedCluster] = useClusterSelection(clusters);
-  const bottom = hasTiles ? PROVIDER_LOGO_HEIGHT : spacing.md;
+  const bottom = hasTiles ? PROVIDER_LOGO_HEIGHT : GRID_LABEL_HEIGHT;
 
   const handleClusterPress = (cluster: MapCluster): void => {
     const expansionRegion = computeExpansionRegion(cluster, region.zoom, size);

@@ -31,7 +31,7 @@ export const ScaleBar: FC<ScaleBarProps> = ({ region }) => {
 
 const styles = StyleSheet.create({
   // The translucent fill keeps the text legible over markers and satellite imagery.
-  scale: { alignSelf: 'flex-start', backgroundColor: `${palette.divider}D9`, pointerEvents: 'none' },
+  scale: { alignSelf: 'flex-end', backgroundColor: `${palette.divider}D9`, pointerEvents: 'none' },
   distance: { marginBottom: -spacing.xs, paddingHorizontal: 6 },
   bar: { height: spacing.sm, borderWidth: 2, borderTopWidth: 0, borderColor: palette.navy },
 });

@@ -1,22 +1,13 @@
 import { and, between, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { missionPoints, missions, photos } from '@/services/database/schema';
+import { photoSummaryColumns } from '@/services/library/photoSummaryColumns';
 import type { MarkerLayer, MercatorBounds } from '@/types/mapCluster.types';
 import type { MissionPoint } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import { splitAtAntimeridian } from './mercatorBounds';
 
-const PHOTO_COLUMNS = {
-  id: photos.id,
-  originalPath: photos.originalPath,
-  thumbnailPath: photos.thumbnailPath,
-  pointName: photos.pointName,
-  photoStep: photos.photoStep,
-  note: photos.note,
-  createdAt: photos.createdAt,
-  utcOffsetMinutes: photos.utcOffsetMinutes,
-  accuracyM: photos.accuracyM,
-};
+const PHOTO_COLUMNS = { ...photoSummaryColumns, accuracyM: photos.accuracyM };
 
 const POINT_COLUMNS = {
   id: missionPoints.id,

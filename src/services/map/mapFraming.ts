@@ -1,8 +1,9 @@
+import { sizes, spacing } from '@/theme/dimensions';
 import type { Coordinates } from '@/types/geo.types';
 import type { Size } from '@/types/graphics.types';
 import type { MapCluster, MercatorBounds } from '@/types/mapCluster.types';
 import type { MapRegion } from '@/types/mapView.types';
-import { clampZoom, computeUnitsPerDp, computeZoomForSpan, MAX_MAP_ZOOM } from '@/utils/mapRegion';
+import { clampZoom, computeUnitsPerDp, computeZoomForSpan, MAX_MAP_ZOOM, panRegion } from '@/utils/mapRegion';
 import { projectToMercator } from '@/utils/mercator';
 import { MARKER_SPACING_DP } from './listClusters';
 import { computeBoundsUnion } from './mercatorBounds';
@@ -16,19 +17,33 @@ export const WORLD_REGION: MapRegion = { ...projectToMercator({ lat: 20, lon: 0 
 const STREET_ZOOM = 18;
 /** One level under the maximum, since satellite imagery can limit the provider's zoom. */
 const MAX_EXPANDABLE_ZOOM = MAX_MAP_ZOOM - 1;
-/** Keeps fitted markers clear of the edges and of the two button columns. */
-const FIT_PADDING_DP = { x: 96, y: 56 };
+/** The extent of the left button column, which is the taller one, from the top left corner of the view. */
+export const BUTTON_COLUMN_SIZE: Size = {
+  width: spacing.md + sizes.touchTarget,
+  height: spacing.md + 3 * sizes.touchTarget + 2 * spacing.sm,
+};
 
+/** A marker's radius and a margin. */
+const FIT_PADDING_DP = MARKER_SPACING_DP / 2 + spacing.xs;
+/** Also clears the scale bar. */
+const FIT_BOTTOM_PADDING_DP = 2 * FIT_PADDING_DP;
+
+/** Fits `bounds` between the two button columns or below them, whichever gives the higher zoom. */
 export const computeFittedRegion = (bounds: MercatorBounds, size: Size, maxZoom = STREET_ZOOM): MapRegion => {
-  const computeAxisZoom = (spanUnits: number, lengthDp: number, paddingDp: number): number =>
-    computeZoomForSpan(spanUnits, Math.max(lengthDp - 2 * paddingDp, MARKER_SPACING_DP));
-  const widthZoom = computeAxisZoom(bounds.maxX - bounds.minX, size.width, FIT_PADDING_DP.x);
-  const heightZoom = computeAxisZoom(bounds.maxY - bounds.minY, size.height, FIT_PADDING_DP.y);
-  return {
-    mercatorX: (bounds.minX + bounds.maxX) / 2,
-    mercatorY: (bounds.minY + bounds.maxY) / 2,
-    zoom: clampZoom(Math.min(widthZoom, heightZoom, maxZoom)),
+  const center = { mercatorX: (bounds.minX + bounds.maxX) / 2, mercatorY: (bounds.minY + bounds.maxY) / 2 };
+  const computeAxisZoom = (spanUnits: number, spanDp: number): number =>
+    computeZoomForSpan(spanUnits, Math.max(spanDp, MARKER_SPACING_DP));
+
+  const fitWithPadding = (sideDp: number, topDp: number): MapRegion => {
+    const widthZoom = computeAxisZoom(bounds.maxX - bounds.minX, size.width - 2 * sideDp);
+    const heightZoom = computeAxisZoom(bounds.maxY - bounds.minY, size.height - topDp - FIT_BOTTOM_PADDING_DP);
+    const zoom = clampZoom(Math.min(widthZoom, heightZoom, maxZoom));
+    return panRegion({ ...center, zoom }, { x: 0, y: (FIT_BOTTOM_PADDING_DP - topDp) / 2 });
   };
+
+  const regionBetween = fitWithPadding(BUTTON_COLUMN_SIZE.width + FIT_PADDING_DP, FIT_BOTTOM_PADDING_DP);
+  const regionBelow = fitWithPadding(FIT_PADDING_DP, BUTTON_COLUMN_SIZE.height + FIT_PADDING_DP);
+  return regionBelow.zoom > regionBetween.zoom ? regionBelow : regionBetween;
 };
 
 /** Returns a region centred on `coordinates`, at street level or at `currentZoom` if that is closer. */

@@ -23,7 +23,6 @@ interface ClusterPhotoRowProps {
 export const ClusterPhotoRow: FC<ClusterPhotoRowProps> = ({ photo, isCompact }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hoursAndMinutes = formatCaptureTime(photo);
 
   return (
     <Touchable
@@ -34,7 +33,7 @@ export const ClusterPhotoRow: FC<ClusterPhotoRowProps> = ({ photo, isCompact }) 
     >
       <PhotoThumbnail photo={photo} size={isCompact ? sizes.touchTarget : LARGE_THUMBNAIL_SIZE} />
       <View style={styles.texts}>
-        <AppText variant={isCompact ? 'label' : 'heading'} numberOfLines={1}>
+        <AppText variant={isCompact ? 'label' : 'heading'} numberOfLines={1} ellipsizeMode="middle">
           {joinLabels([photo.pointName, photo.photoStep]) || t('map.untitledPhoto')}
         </AppText>
         {photo.note !== '' && (
@@ -44,7 +43,7 @@ export const ClusterPhotoRow: FC<ClusterPhotoRowProps> = ({ photo, isCompact }) 
         )}
         <AppText variant="small" color="caption">
           {joinLabels([
-            `${formatDayLabel(formatCaptureDate(photo))} ${hoursAndMinutes}`,
+            `${formatDayLabel(formatCaptureDate(photo))} ${formatCaptureTime(photo)}`,
             photo.accuracyM !== null && formatAccuracy(photo.accuracyM),
           ])}
         </AppText>

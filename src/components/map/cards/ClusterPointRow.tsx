@@ -34,7 +34,7 @@ export const ClusterPointRow: FC<ClusterPointRowProps> = ({ point }) => {
         onPress={() => navigation.navigate('PointDetail', { pointId: point.id })}
       >
         <View style={styles.nameRow}>
-          <AppText variant="heading" numberOfLines={1} style={styles.name}>
+          <AppText variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
             {point.name}
           </AppText>
           <Icon name="chevron-right" />

@@ -8,7 +8,7 @@ import { OVERSCAN_DP } from '@/services/map/mapFraming';
 import { useAppSettings } from '@/store/storeHooks';
 import { palette } from '@/theme/palette';
 import type { MapContentProps, MapMarker } from '@/types/mapView.types';
-import { computeRegionBounds } from '@/utils/mapRegion';
+import { computeRegionBounds, computeViewOffset } from '@/utils/mapRegion';
 import { GridLine } from './GridLine';
 import { GridMarker } from './GridMarker';
 
@@ -27,10 +27,20 @@ export const GridMap: FC<MapContentProps> = (props) => {
   return (
     <GestureDetector gesture={gesture}>
       <View testID="gridMap" collapsable={false} style={styles.base}>
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onBackgroundPress} />
+        <Pressable
+          testID="mapBackground"
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onBackgroundPress}
+        />
         <LiveRegionContext value={liveRegion}>
           {lines.map((line) => (
-            <GridLine key={`${line.axis}:${line.label}`} line={line} />
+            <GridLine
+              key={`${line.axis}:${line.label}`}
+              line={line}
+              offsetTop={size.height / 2 + computeViewOffset(region, line).y}
+            />
           ))}
           {renderOwnPosition(GridMarker)}
           {markers.map((marker) => (

@@ -7,7 +7,9 @@ import type { MapCluster } from '@/types/mapCluster.types';
 import { MarkerCount } from './MarkerCount';
 import { MarkerDisc } from './MarkerDisc';
 
-const DIAMETERS = { single: 38, cluster: 46, mixedCluster: 52 };
+const DIAMETERS = { single: 38, cluster: 46, largeCluster: 52 };
+/** A larger count and its icon overflow the `cluster` diameter. */
+const MAX_REGULAR_POINT_COUNT = 99;
 const ICON_SIZE = 20;
 
 interface ClusterSymbolProps {
@@ -46,18 +48,14 @@ export const ClusterSymbol: FC<ClusterSymbolProps> = ({ cluster, isSelected }) =
     );
   }
 
+  const isLarge = photoCount > 0 || pointCount > MAX_REGULAR_POINT_COUNT;
   return (
     <MarkerDisc
-      diameter={photoCountView ? DIAMETERS.mixedCluster : DIAMETERS.cluster}
+      diameter={isLarge ? DIAMETERS.largeCluster : DIAMETERS.cluster}
       color={palette.navy}
       haloColor={haloColor}
     >
-      <MarkerCount
-        count={pointCount}
-        variant={photoCountView ? 'small' : 'badge'}
-        icon="flag"
-        iconColor={statusStyle.color}
-      />
+      <MarkerCount count={pointCount} variant={isLarge ? 'small' : 'badge'} icon="flag" iconColor={statusStyle.color} />
       {photoCountView}
     </MarkerDisc>
   );

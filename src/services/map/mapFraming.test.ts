@@ -1,0 +1,43 @@
+import fc from 'fast-check';
+import { computeViewOffset } from '@/utils/mapRegion';
+import { projectToMercator } from '@/utils/mercator';
+import { BUTTON_COLUMN_SIZE, computeFittedRegion } from './mapFraming';
+
+const VIEW_SIZE = { width: 360, height: 460 };
+
+/** Fits a rectangle of the given spans, and returns its distance in dp from three edges of the view. */
+const computeFittedInsets = (latSpanDeg, lonSpanDeg) => {
+  const northWest = projectToMercator({ lat: 45 + latSpanDeg, lon: 3 });
+  const southEast = projectToMercator({ lat: 45, lon: 3 + lonSpanDeg });
+  const region = computeFittedRegion(
+    { minX: northWest.mercatorX, maxX: southEast.mercatorX, minY: northWest.mercatorY, maxY: southEast.mercatorY },
+    VIEW_SIZE,
+  );
+  return {
+    left: VIEW_SIZE.width / 2 + computeViewOffset(region, northWest).x,
+    top: VIEW_SIZE.height / 2 + computeViewOffset(region, northWest).y,
+    bottom: VIEW_SIZE.height / 2 - computeViewOffset(region, southEast).y,
+  };
+};
+
+const spanArbitrary = fc.integer({ min: 0, max: 1000 }).map((step) => step / 10_000);
+const insetsArbitrary = fc.tuple(spanArbitrary, spanArbitrary).map((spans) => computeFittedInsets(...spans));
+
+describe('computeFittedRegion', () => {
+  it('keeps the bounds inside the view', () => {
+    fc.assert(fc.property(insetsArbitrary, ({ left, top, bottom }) => Math.min(left, top, bottom) > 0));
+  });
+
+  it('keeps the bounds clear of the buttons', () => {
+    fc.assert(
+      fc.property(
+        insetsArbitrary,
+        ({ left, top }) => left > BUTTON_COLUMN_SIZE.width || top > BUTTON_COLUMN_SIZE.height,
+      ),
+    );
+  });
+
+  it('uses the width under the buttons for an east-west route', () => {
+    expect(computeFittedInsets(0.001, 0.02).left).toBeLessThan(BUTTON_COLUMN_SIZE.width);
+  });
+});

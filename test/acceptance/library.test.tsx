@@ -89,6 +89,13 @@ describe('Library', () => {
     await expectLoadedPhotos([expectedPhoto]);
   });
 
+  it('names the step of a series photo on its tile', async () => {
+    insertPhotoRows(phone, [{ photoStep: 'Head' }]);
+    await openLibrary();
+
+    expect(await screen.findByText('Head')).toBeOnTheScreen();
+  });
+
   it('groups by mission, with counts', async () => {
     const missionId = insertMission(phone).mission.id;
     insertPhotoRows(phone, [{}, { missionId }, { missionId }]);

@@ -34,7 +34,6 @@ export const PhotoTile: FC<PhotoTileProps> = ({ photo, isSelecting, isSelected, 
   const { t } = useTranslation();
   const { accuracyClass } = photo;
   const hasVoiceNote = photo.voiceNoteId !== null;
-  const hoursAndMinutes = formatCaptureTime(photo);
   const accuracyText = t('library.accuracySummary', { classNames: t(`position.accuracyClass.${accuracyClass}`) });
 
   return (
@@ -49,11 +48,18 @@ export const PhotoTile: FC<PhotoTileProps> = ({ photo, isSelecting, isSelected, 
     >
       <PhotoThumbnail photo={photo} size="100%" />
       <View style={styles.caption}>
-        <Icon name={ACCURACY_ICONS[accuracyClass]} size={CAPTION_ICON_SIZE} color={accuracyColors[accuracyClass]} />
-        <AppText variant="small" numberOfLines={1} ellipsizeMode="middle" style={styles.captionText}>
-          {photo.pointName ?? hoursAndMinutes}
-        </AppText>
-        {hasVoiceNote && <Icon name="mic" size={CAPTION_ICON_SIZE} />}
+        {photo.photoStep !== null && (
+          <AppText variant="small" numberOfLines={1} style={styles.step}>
+            {photo.photoStep}
+          </AppText>
+        )}
+        <View style={styles.captionRow}>
+          <Icon name={ACCURACY_ICONS[accuracyClass]} size={CAPTION_ICON_SIZE} color={accuracyColors[accuracyClass]} />
+          <AppText variant="small" numberOfLines={1} ellipsizeMode="middle" style={styles.captionText}>
+            {photo.pointName ?? formatCaptureTime(photo)}
+          </AppText>
+          {hasVoiceNote && <Icon name="mic" size={CAPTION_ICON_SIZE} />}
+        </View>
       </View>
       {isSelected && <View style={styles.selectedOutline} />}
       {isSelecting && <SelectionMark isSelected={isSelected} style={styles.mark} />}
@@ -63,11 +69,9 @@ export const PhotoTile: FC<PhotoTileProps> = ({ photo, isSelecting, isSelected, 
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radii.card, overflow: 'hidden' },
-  caption: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
+  caption: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  step: { alignSelf: 'flex-start', paddingHorizontal: 6, backgroundColor: palette.backdrop },
+  captionRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -3,6 +3,7 @@ import { findMissionSummary, listMissionSummaries } from '@/services/missions/mi
 import { readPhotoCoverage, type CoverageScope } from '@/services/missions/photoCoverage';
 import { listPointPhotos } from '@/services/missions/pointPhotos';
 import { findPoint, listPointSummaries, listUnvisitedPointsInBand } from '@/services/missions/pointQueries';
+import { readPointSearchIndex, type PointSearchIndex } from '@/services/missions/pointSearch';
 import type { CoverageByPointId, MissionPoint, MissionSummary, PointSummary } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
 import { serviceApi } from './serviceApi';
@@ -11,6 +12,7 @@ export const {
   useListMissionSummariesQuery,
   useGetMissionSummaryQuery,
   useListPointSummariesQuery,
+  useGetPointSearchIndexQuery,
   useListUnvisitedPointsInBandQuery,
   useGetMissionPointQuery,
   useGetSelectedPointQuery,
@@ -28,6 +30,10 @@ export const {
     }),
     listPointSummaries: build.query<PointSummary[], string>({
       query: (missionId) => (services) => listPointSummaries(services.database, missionId),
+      providesTags: ['missions'],
+    }),
+    getPointSearchIndex: build.query<PointSearchIndex, string>({
+      query: (missionId) => (services) => readPointSearchIndex(services.database, missionId),
       providesTags: ['missions'],
     }),
     listUnvisitedPointsInBand: build.query<PointSummary[], number>({

@@ -53,6 +53,14 @@ describe('ZIP export', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
+  it('asks before an edited pattern is lost', async () => {
+    await pressButton('File names');
+    await enterText('Pattern', '{date}');
+    await pressButton('Cancel');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
   it('has no photo left to export after a share', async () => {
     await selectOption('Not yet exported');
     await shareArchive();

@@ -112,6 +112,12 @@ describe('new mission', () => {
     await expectText('-22.200000, 166.400000');
   });
 
+  it('numbers a skipped waypoint as an item, since it is not a row of the file', async () => {
+    await chooseFile('<gpx><wpt lat="45" lon="3"/><wpt lat="95" lon="3"/></gpx>');
+
+    await expectText(/^Item 2/);
+  });
+
   it('rejects a file over 20 MB without reading it', async () => {
     const readBytes = jest.fn();
     await chooseFile('', { sizeBytes: 25e6, readBytes });
@@ -185,12 +191,31 @@ describe('Mission Detail', () => {
     expect(listRowNames()).toEqual(['P-001', 'P-002']);
   });
 
-  it('searches names regardless of case and accents', async () => {
-    await openMission({ points: [{}, { name: 'Église' }] });
+  it('finds a point by its imported address, and shows that address', async () => {
+    await openMission({ points: [{}, { importedAttributes: { Address: 'Place de l’Église' } }] });
     await pressButton('Search points');
     await enterText('Search points', 'eGLi');
 
-    expect(listRowNames()).toEqual(['Église']);
+    await expectText('Place de l’Église');
+    expect(listRowNames()).toEqual(['P-002']);
+  });
+
+  it('undoes the confirmation of the suggested point', async () => {
+    const [point] = await openMission();
+    await pressButton('Mark visited');
+    await pressButton('Undo');
+
+    expect(getPoint(phone.database, point.id)).toEqual(point);
+  });
+
+  it('asks before an edited name is lost', async () => {
+    await openMission();
+    await pressButton('More actions');
+    await pressButton('Rename');
+    await enterText('Mission name', 'Sector 4');
+    await pressButton('Cancel');
+
+    await expectText('Leave without saving?');
   });
 
   it('lists only the incomplete points', async () => {

@@ -21,6 +21,8 @@ beforeEach(async () => {
   ({ points } = insertMission(phone, { points: [{}, { lat: 46 }, {}] }));
 });
 
+afterEach(() => jest.useRealTimers());
+
 const readFirstPoint = () => getPoint(phone.database, points[0].id);
 
 const emitFix = (changes) => act(async () => phone.location.emitFix(changes));
@@ -46,10 +48,27 @@ describe('Capture without a selected point', () => {
     expect(readFirstPoint().visited).toBe(true);
   });
 
-  it('suggests no point with a fair fix', async () => {
-    await emitFix({ accuracyM: 11 });
+  it.each([{ accuracyM: 11 }, { lat: 45.77746 }])('drops the suggestion after 3 s of the fix %j', async (fix) => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'] });
+    await emitFix(fix);
+    await act(() => jest.advanceTimersByTimeAsync(3000));
 
-    expect(screen.queryByText('You are at P-001')).toBeNull();
+    expect(screen.queryAllByText('You are at P-001').length).toBe(0);
+  });
+
+  it('keeps the suggestion through one fix beyond 25 m', async () => {
+    await emitFix({ lat: 45.77746 });
+
+    expect(screen.getByText('You are at P-001')).toBeOnTheScreen();
+  });
+
+  it('keeps the end of a long point name in the prompt', async () => {
+    await pressButton('Choose a point');
+    await pressButton('Add a point here');
+    await enterText('Point name', 'Shared pole, Acacia estate, E000757/63041');
+    await pressButton('Add');
+
+    expect(await screen.findByText('You are at Share…0757/63041')).toBeOnTheScreen();
   });
 
   it('selects an unlisted point added from the picker', async () => {
@@ -84,6 +103,12 @@ describe('Capture with a selected point', () => {
 
     await expectSelectedPoint('P-001');
     expect(readFirstPoint()).toEqual(points[0]);
+  });
+
+  it('keeps a prompt, and so the size of the viewfinder, away from the selected point', async () => {
+    await pressButton('Mark visited');
+
+    expect(await screen.findByText('Photos go to P-003')).toBeOnTheScreen();
   });
 
   it('offers to switch to the point that the user has reached', async () => {

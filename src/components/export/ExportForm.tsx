@@ -1,7 +1,7 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ReportButton } from '@/components/report/ReportButton';
+import { ReportCard } from '@/components/report/ReportCard';
 import { Button } from '@/components/shared/Button';
 import { FooterBar } from '@/components/shared/FooterBar';
 import { NavigationCard } from '@/components/shared/NavigationCard';
@@ -42,7 +42,7 @@ export const ExportForm: FC<ExportFormProps> = ({ source }) => {
         <QueryView query={summaryQuery}>
           {(summary) => <ExportSummaryCard scopeKind={scope.kind} summary={summary} />}
         </QueryView>
-        {source.kind !== 'library' && <ReportButton source={source} />}
+        {source.kind !== 'library' && !isDisabled && <ReportCard source={source} />}
         <Section title={t('exporting.originals')}>
           <OptionTiles
             label={t('exporting.originals')}
@@ -63,20 +63,13 @@ export const ExportForm: FC<ExportFormProps> = ({ source }) => {
       </ScrollContent>
       <FooterBar style={styles.footer}>
         <Button
-          icon="folder-open"
           label={t('exporting.save')}
           variant="secondary"
           disabled={isDisabled}
           style={styles.action}
           onPress={saveExport}
         />
-        <Button
-          icon="share"
-          label={t('exporting.share')}
-          disabled={isDisabled}
-          style={styles.action}
-          onPress={shareExport}
-        />
+        <Button label={t('exporting.share')} disabled={isDisabled} style={styles.action} onPress={shareExport} />
       </FooterBar>
       {isEditingPattern && <FileNameDialog onClose={() => setIsEditingPattern(false)} />}
     </>

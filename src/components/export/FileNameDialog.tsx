@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { Section } from '@/components/shared/Section';
 import { TextField } from '@/components/shared/TextField';
 import { useExampleFileName } from '@/hooks/export/useExampleFileName';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useUpdateSetting } from '@/hooks/useUpdateSetting';
 import { findPatternError, MAX_PATTERN_LENGTH } from '@/services/fileNames/fileNamePattern';
 import { DEFAULT_SETTINGS } from '@/services/settings/storedSettings';
@@ -23,7 +24,9 @@ interface FileNameDialogProps {
 export const FileNameDialog: FC<FileNameDialogProps> = ({ onClose }) => {
   const { t } = useTranslation();
   const updateSetting = useUpdateSetting();
-  const [pattern, setPattern] = useState(useAppSettings().fileNamePattern);
+  const confirmDiscard = useDiscardConfirmation();
+  const { fileNamePattern: savedPattern } = useAppSettings();
+  const [pattern, setPattern] = useState(savedPattern);
   const exampleFileName = useExampleFileName(pattern);
   const error = findPatternError(pattern);
 
@@ -32,13 +35,15 @@ export const FileNameDialog: FC<FileNameDialogProps> = ({ onClose }) => {
     onClose();
   };
 
+  const handleCancel = (): void => (pattern === savedPattern ? onClose() : confirmDiscard(onClose));
+
   return (
-    <ModalView onClose={onClose}>
-      <Screen tone="light" header={<ScreenHeader title={t('exporting.fileNames')} />}>
+    <ModalView onClose={handleCancel}>
+      <Screen tone="light" header={<ScreenHeader title={t('exporting.fileNames')} onBack={handleCancel} />}>
         <FormLayout
           actions={
             <>
-              <Button label={t('common.cancel')} variant="secondary" style={styles.action} onPress={onClose} />
+              <Button label={t('common.cancel')} variant="secondary" style={styles.action} onPress={handleCancel} />
               <Button label={t('common.save')} disabled={error !== null} style={styles.action} onPress={handleSave} />
             </>
           }

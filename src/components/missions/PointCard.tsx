@@ -8,10 +8,12 @@ import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { PointSummary } from '@/types/mission.types';
 import { CourseIndicator } from './CourseIndicator';
+import { MatchingAttributes } from './MatchingAttributes';
 
 interface PointCardProps extends PropsWithChildren {
   point: PointSummary;
   caption: string;
+  searchText: string;
   hasWarning?: boolean;
   /** A separate control before the name. */
   leadingControl?: ReactNode;
@@ -19,7 +21,15 @@ interface PointCardProps extends PropsWithChildren {
 }
 
 /** A point's row in a list. Its children follow the caption. */
-export const PointCard: FC<PointCardProps> = ({ point, caption, hasWarning, leadingControl, onPress, children }) => (
+export const PointCard: FC<PointCardProps> = ({
+  point,
+  caption,
+  searchText,
+  hasWarning,
+  leadingControl,
+  onPress,
+  children,
+}) => (
   <Card style={styles.card}>
     {leadingControl}
     <Touchable
@@ -31,7 +41,7 @@ export const PointCard: FC<PointCardProps> = ({ point, caption, hasWarning, lead
       <View style={styles.row}>
         <View style={styles.texts}>
           <View style={styles.row}>
-            <AppText variant="heading" numberOfLines={2} style={styles.name}>
+            <AppText variant="heading" numberOfLines={5} style={styles.name}>
               {point.name}
             </AppText>
             {hasWarning && <Icon name="warning" size={18} color={palette.fair} />}
@@ -42,6 +52,7 @@ export const PointCard: FC<PointCardProps> = ({ point, caption, hasWarning, lead
         </View>
         <CourseIndicator point={point} />
       </View>
+      {searchText !== '' && <MatchingAttributes pointId={point.id} searchText={searchText} />}
       {children}
     </Touchable>
   </Card>

@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import type { MappingChoices, ParsedRouteFile } from '@/hooks/routeImport/useRouteFile';
 import { describeRejection } from '@/services/routeImport/describeRejection';
 import { findRouteLayout } from '@/services/routeImport/findRouteLayout';
@@ -8,7 +9,6 @@ import { CrsField } from './CrsField';
 import { ImportNotice } from './ImportNotice';
 import { RoutePreview } from './RoutePreview';
 import { SkippedRowsPreview } from './SkippedRowsPreview';
-import { SwapAxesButton } from './SwapAxesButton';
 
 interface RouteFileReviewProps {
   parsedFile: ParsedRouteFile;
@@ -35,12 +35,15 @@ export const RouteFileReview: FC<RouteFileReviewProps> = ({ parsedFile: { reques
         />
       )}
       {layout && !unmappedRoute && (
-        <SwapAxesButton
-          columnMapping={layout.columnMapping}
-          onChange={(columnMapping) => onChange({ columnMapping })}
+        <CheckboxTile
+          label={t('routeImport.swapAxes')}
+          isChecked={layout.columnMapping.areAxesSwapped}
+          onChange={(areAxesSwapped) => onChange({ columnMapping: { ...layout.columnMapping, areAxesSwapped } })}
         />
       )}
-      {'skippedRows' in result && <SkippedRowsPreview skippedRows={result.skippedRows} />}
+      {layout && 'skippedRows' in result && (
+        <SkippedRowsPreview format={layout.format} skippedRows={result.skippedRows} />
+      )}
       {isCrsEditable && <CrsField crs={crs} onChange={(chosenCrs) => onChange({ crs: chosenCrs })} />}
       {layout && <ColumnMappingFields layout={layout} onChange={(columnMapping) => onChange({ columnMapping })} />}
     </>

@@ -29,7 +29,7 @@ export const RoutePreview: FC<RoutePreviewProps> = ({ route: { points, crs } }) 
       {points.slice(0, PREVIEW_POINT_COUNT).map((point, index) => (
         <View key={index} style={styles.point}>
           <View style={styles.texts}>
-            <AppText variant="control" numberOfLines={2}>
+            <AppText variant="control" numberOfLines={4}>
               {point.name}
             </AppText>
             <AppText variant="caption" color="caption">

@@ -22,8 +22,8 @@ export const backup = {
   backupResult: {
     title: 'Backup complete',
     partialTitle: 'Backed up, with missing files',
-    content_one: 'The backup holds {{count}} photo, with your missions, templates and settings.',
-    content_other: 'The backup holds {{count}} photos, with your missions, templates and settings.',
+    content_one: 'The backup holds {{count}} photo (trash included), with your missions, templates and settings.',
+    content_other: 'The backup holds {{count}} photos (trash included), with your missions, templates and settings.',
     copiedSize: 'Copied this time: {{size}}.',
     ejectAdvice: 'If your phone offers to eject the drive, do so before you unplug it.',
   },

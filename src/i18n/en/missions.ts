@@ -28,6 +28,7 @@ export const missions = {
   nearest: 'Nearest',
   needsPosition: 'No position yet. Check that location is on and wait for a GPS fix.',
   searchPoints: 'Search points',
+  searchPlaceholder: 'Name, address…',
   closeSearch: 'Close search',
   noPointsTitle: 'No points yet',
   noPointsMessage: 'Stand at the first point and add it.',
@@ -90,8 +91,10 @@ export const missions = {
   unlinked_other: '{{count}} photos removed from their point',
 
   markVisited: 'Mark visited',
+  visited: 'Visited',
   savedAt: 'Saved at {{name}}',
   savedAtPrevious: '{{name}} isn’t marked visited',
+  photosFor: 'Photos go to {{name}}',
   youAreAt: 'You are at {{name}}',
   youAreAtOther: 'You are at {{name}}, not {{selectedName}}',
   switch: 'Switch',

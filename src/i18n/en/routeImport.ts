@@ -31,9 +31,12 @@ export const routeImport = {
   skippedCount_other: '{{count}} skipped',
   unusableRows_one: '{{count}} row can’t be used',
   unusableRows_other: '{{count}} rows can’t be used',
+  unusableFeatures_one: '{{count}} item can’t be used',
+  unusableFeatures_other: '{{count}} items can’t be used',
   moreRows_one: 'and {{count}} more',
   moreRows_other: 'and {{count}} more',
   row: 'Row {{rowNumber}}',
+  feature: 'Item {{rowNumber}}',
   skipReason: {
     missing_coordinate: 'A coordinate is missing',
     invalid_coordinate: 'A coordinate can’t be read',

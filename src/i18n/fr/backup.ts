@@ -24,8 +24,10 @@ export const backup: typeof english.backup = {
   backupResult: {
     title: 'Sauvegarde terminée',
     partialTitle: 'Sauvegarde partielle',
-    content_one: 'La sauvegarde contient {{count}} photo, ainsi que vos missions, modèles et réglages.',
-    content_other: 'La sauvegarde contient {{count}} photos, ainsi que vos missions, modèles et réglages.',
+    content_one:
+      'La sauvegarde contient {{count}} photo (corbeille comprise), ainsi que vos missions, modèles et réglages.',
+    content_other:
+      'La sauvegarde contient {{count}} photos (corbeille comprise), ainsi que vos missions, modèles et réglages.',
     copiedSize: 'Copié cette fois : {{size}}.',
     ejectAdvice: 'Si le téléphone propose d’éjecter le support, faites-le avant de le débrancher.',
   },

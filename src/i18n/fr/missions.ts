@@ -31,6 +31,7 @@ export const missions: typeof english.missions = {
   nearest: 'Proches',
   needsPosition: 'Pas encore de position. Vérifiez que la localisation est activée et attendez le signal GPS.',
   searchPoints: 'Chercher un point',
+  searchPlaceholder: 'Nom, adresse…',
   closeSearch: 'Fermer la recherche',
   noPointsTitle: 'Pas encore de point',
   noPointsMessage: 'Rendez-vous au premier point pour l’ajouter à la mission.',
@@ -68,7 +69,7 @@ export const missions: typeof english.missions = {
   deletePointMessage:
     'Il sera retiré définitivement de la mission et de ses exports. Pour signaler au bureau qu’il n’existe pas, notez-le plutôt introuvable.',
   pointHasPhotos:
-    'Ce point a encore des photos, dans la galerie ou la corbeille. Déplacez-les ou supprimez-les d’abord définitivement.',
+    'Ce point a encore des photos, dans la galerie ou la corbeille. Rattachez-les d’abord à un autre point ou supprimez-les définitivement.',
   pointLimitReached: 'Une mission compte {{maxPointCount}} points au plus. Ajoutez celui-ci à une nouvelle mission.',
 
   pointNotFoundTitle: 'Ce point a été supprimé',
@@ -94,15 +95,17 @@ export const missions: typeof english.missions = {
   unlinked_other: '{{count}} photos détachées de leur point',
 
   markVisited: 'Marquer visité',
-  savedAt: 'Enregistré à {{name}}',
+  visited: 'Visité',
+  savedAt: 'Relevé de {{name}} enregistré',
   savedAtPrevious: '{{name}} reste à valider',
+  photosFor: 'Photos pour {{name}}',
   youAreAt: 'Vous êtes à {{name}}',
   youAreAtOther: 'Vous êtes à {{name}}, pas à {{selectedName}}',
   switch: 'Changer',
   switchTo: 'Changer pour {{name}}',
   problem: 'Problème',
   reportProblem: 'Signaler un problème',
-  problemTitle: 'Relevé impossible à {{name}} ?',
+  problemTitle: '{{name}} : relevé impossible ?',
   marked: {
     pending: '{{name}} est de nouveau à visiter.',
     done: '{{name}} visité.',

@@ -16,7 +16,7 @@ export const routeImport: typeof english.routeImport = {
   distanceHint: 'Trop loin de l’endroit prévu ? Les coordonnées sont peut-être inversées.',
   swapAxes: 'Inverser latitude et longitude',
   columnsRequired: 'Les en-têtes n’indiquent pas les coordonnées. Vérifiez les colonnes d’après leurs valeurs.',
-  crsRequired: 'Ces coordonnées sont en mètres. Confirmez leur projection.',
+  crsRequired: 'Ces coordonnées sont en mètres. Indiquez leur projection.',
   confirmMapping: 'Confirmer',
   crs: 'Projection',
   columns: {
@@ -33,9 +33,12 @@ export const routeImport: typeof english.routeImport = {
   skippedCount_other: '{{count}} ignorés',
   unusableRows_one: '{{count}} ligne inutilisable',
   unusableRows_other: '{{count}} lignes inutilisables',
+  unusableFeatures_one: '{{count}} élément inutilisable',
+  unusableFeatures_other: '{{count}} éléments inutilisables',
   moreRows_one: 'et {{count}} autre',
   moreRows_other: 'et {{count}} autres',
   row: 'Ligne {{rowNumber}}',
+  feature: 'Élément {{rowNumber}}',
   skipReason: {
     missing_coordinate: 'Il manque une coordonnée',
     invalid_coordinate: 'Une coordonnée est illisible',
@@ -43,7 +46,7 @@ export const routeImport: typeof english.routeImport = {
     longitude_out_of_range: 'La longitude n’est pas entre −180 et 180',
     outside_crs_bounds: 'Hors de la zone de la projection',
     extra_cells: 'Plus de cellules que d’en-têtes : cherchez un séparateur en trop',
-    not_a_point: 'Ce n’est pas un point unique',
+    not_a_point: 'Sa géométrie n’est pas un point',
   },
 
   rejection: {

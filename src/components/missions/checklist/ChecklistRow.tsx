@@ -13,10 +13,11 @@ import { VisitCheckbox } from './VisitCheckbox';
 interface ChecklistRowProps {
   point: PointSummary;
   coverage: PhotoCoverage | undefined;
+  searchText: string;
   areMissingItemsListed: boolean;
 }
 
-export const ChecklistRow: FC<ChecklistRowProps> = ({ point, coverage, areMissingItemsListed }) => {
+export const ChecklistRow: FC<ChecklistRowProps> = ({ point, coverage, searchText, areMissingItemsListed }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const missingItems = listMissingItems(point, coverage);
@@ -24,6 +25,7 @@ export const ChecklistRow: FC<ChecklistRowProps> = ({ point, coverage, areMissin
     <PointCard
       point={point}
       caption={describePointProgress(point, coverage?.photoCount ?? 0, t)}
+      searchText={searchText}
       hasWarning={missingItems.length > 0}
       leadingControl={<VisitCheckbox point={point} />}
       onPress={() => navigation.navigate('PointDetail', { pointId: point.id })}

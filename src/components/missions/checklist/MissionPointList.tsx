@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { QueryView } from '@/components/shared/QueryView';
-import { useMissionCoverage } from '@/hooks/missions/useMissionCoverage';
-import { useListPointSummariesQuery } from '@/store/missionEndpoints';
+import { useGetPhotoCoverageQuery, useListPointSummariesQuery } from '@/store/missionEndpoints';
 import type { MissionSummary } from '@/types/mission.types';
 import { NoPointsView } from './NoPointsView';
 import { PointChecklist } from './PointChecklist';
@@ -13,7 +14,7 @@ interface MissionPointListProps {
 /** Loads a mission's points and their photo coverage. */
 export const MissionPointList: FC<MissionPointListProps> = ({ mission }) => {
   const pointsQuery = useListPointSummariesQuery(mission.id);
-  const coverageQuery = useMissionCoverage(mission.id);
+  const coverageQuery = useGetPhotoCoverageQuery(useIsFocused() ? { missionId: mission.id } : skipToken);
   if (mission.pointCount === 0) return <NoPointsView mission={mission} />;
   return (
     <QueryView query={pointsQuery}>

@@ -22,7 +22,7 @@ export const NextPointCard: FC<NextPointCardProps> = ({ points }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runAction } = useFeedback();
-  const { markVisited } = useVisitActions();
+  const { markDoneWithUndo } = useVisitActions();
   const shootAtPoint = useShootAtPoint();
   const fix = useCurrentFix();
   const point = fix ? findNearestUnvisitedPoint(points, fix) : points.find(({ visited }) => !visited);
@@ -31,7 +31,7 @@ export const NextPointCard: FC<NextPointCardProps> = ({ points }) => {
   const isReached = isAtPoint(fix, point);
   const distantCaption = fix ? t('missions.nearestToVisit') : t('missions.nextToVisit');
   const secondaryButton: RowButton = isReached
-    ? { icon: 'check', label: t('missions.markVisited'), onPress: () => runAction(() => markVisited(point.id, 'done')) }
+    ? { icon: 'check', label: t('missions.markVisited'), onPress: () => runAction(() => markDoneWithUndo(point.id)) }
     : {
         icon: 'info-outline',
         label: t('missions.details'),

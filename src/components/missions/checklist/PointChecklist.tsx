@@ -1,11 +1,13 @@
 import { useMemo, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
 import { IconButton } from '@/components/shared/IconButton';
 import { MessageView } from '@/components/shared/MessageView';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
-import { filterByName } from '@/utils/filterByName';
+import { usePointSearch } from '@/hooks/missions/usePointSearch';
 import { isPointIncomplete } from '@/services/missions/photoCoverage';
+import { spacing } from '@/theme/dimensions';
 import type { CoverageByPointId, MissionSummary, PointSummary } from '@/types/mission.types';
 import { CardList } from '@/components/shared/CardList';
 import { ChecklistRow } from './ChecklistRow';
@@ -25,13 +27,19 @@ export const PointChecklist: FC<PointChecklistProps> = ({ mission, points, cover
   const { t } = useTranslation();
   const { sortedPoints, order, setOrder } = usePointOrder(points, 'route');
   const [isIncompleteOnly, setIsIncompleteOnly] = useState(false);
-  // Null while the search field is closed.
-  const [searchText, setSearchText] = useState<string | null>(null);
+  const [isSearching, setIsSearching] = useState(false);
+  const [searchText, setSearchText] = useState('');
 
   const incompletePoints = useMemo(
     () => sortedPoints.filter((point) => isPointIncomplete(point, coverage[point.id])),
     [sortedPoints, coverage],
   );
+  const listedPoints = usePointSearch(mission.id, isIncompleteOnly ? incompletePoints : sortedPoints, searchText);
+
+  const closeSearch = (): void => {
+    setIsSearching(false);
+    setSearchText('');
+  };
 
   // One of the two cards is always present, so reaching or ticking a point does not shift the rows.
   const overview = (
@@ -49,28 +57,18 @@ export const PointChecklist: FC<PointChecklistProps> = ({ mission, points, cover
     </>
   );
 
-  // The search field replaces the rest of the header, which leaves room for results above the keyboard.
-  const header =
-    searchText === null ? (
-      <>
-        {!isIncompleteOnly && overview}
-        <ChecklistToolbar
-          order={order}
-          isIncompleteOnly={isIncompleteOnly}
-          onOrderChange={setOrder}
-          onIncompleteOnlyChange={setIsIncompleteOnly}
-          onSearch={() => setSearchText('')}
-        />
-      </>
-    ) : (
-      <SearchField
-        autoFocus
-        label={t('missions.searchPoints')}
-        value={searchText}
-        accessory={<IconButton icon="close" label={t('missions.closeSearch')} onPress={() => setSearchText(null)} />}
-        onChangeText={setSearchText}
+  const header = (
+    <>
+      {!isIncompleteOnly && overview}
+      <ChecklistToolbar
+        order={order}
+        isIncompleteOnly={isIncompleteOnly}
+        onOrderChange={setOrder}
+        onIncompleteOnlyChange={setIsIncompleteOnly}
+        onSearch={() => setIsSearching(true)}
       />
-    );
+    </>
+  );
 
   const emptyView = searchText ? (
     <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
@@ -91,15 +89,38 @@ export const PointChecklist: FC<PointChecklistProps> = ({ mission, points, cover
           action={{ label: t('missions.showAll'), onPress: () => setIsIncompleteOnly(false) }}
         />
       )}
+      {isSearching && (
+        <SearchField
+          autoFocus
+          label={t('missions.searchPoints')}
+          placeholder={t('missions.searchPlaceholder')}
+          value={searchText}
+          accessory={<IconButton icon="close" label={t('missions.closeSearch')} onPress={closeSearch} />}
+          style={styles.search}
+          onChangeText={setSearchText}
+        />
+      )}
       <CardList
-        items={filterByName(isIncompleteOnly ? incompletePoints : sortedPoints, searchText ?? '')}
+        // A new result gets a new list, scrolled to the top. See PhotoGrid.
+        key={`${isIncompleteOnly}:${searchText}`}
+        items={listedPoints}
         getKey={({ id }) => id}
-        header={header}
+        // A search hides the header, which leaves room for results above the keyboard.
+        header={!isSearching && header}
         emptyView={emptyView}
         renderCard={(point) => (
-          <ChecklistRow point={point} coverage={coverage[point.id]} areMissingItemsListed={isIncompleteOnly} />
+          <ChecklistRow
+            point={point}
+            coverage={coverage[point.id]}
+            searchText={searchText}
+            areMissingItemsListed={isIncompleteOnly}
+          />
         )}
       />
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
+});

@@ -6,6 +6,7 @@ import { DialogFrame } from '@/components/shared/DialogFrame';
 import { ModalView } from '@/components/shared/ModalView';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useNameForm } from '@/hooks/missions/useNameForm';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { NameField } from './NameField';
 
 interface NameDialogProps {
@@ -32,22 +33,26 @@ export const NameDialog: FC<NameDialogProps> = ({
 }) => {
   const { t } = useTranslation();
   const { runAction } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const form = useNameForm(initialName);
+  const { isDirty } = form.formState;
 
   const submitForm = form.handleSubmit(({ name }) => {
     onSubmit(name);
     onClose();
   });
 
+  const handleCancel = (): void => (isDirty ? confirmDiscard(onClose) : onClose());
+
   return (
-    <ModalView onClose={onClose}>
+    <ModalView onClose={handleCancel}>
       <DialogFrame title={title}>
         <NameField form={form} label={fieldLabel} />
         <AppText variant="caption" color="caption">
           {caption}
         </AppText>
         <Button label={submitLabel} disabled={isSubmitDisabled} onPress={() => runAction(submitForm)} />
-        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={handleCancel} />
       </DialogFrame>
     </ModalView>
   );

@@ -5,8 +5,8 @@ import { DialogFrame } from '@/components/shared/DialogFrame';
 import { ModalView } from '@/components/shared/ModalView';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { useFeedback } from '@/contexts/FeedbackContext';
-import { useDiscardConfirmation } from '@/hooks/missions/useDiscardConfirmation';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import type { MissionPoint, VisitOutcome } from '@/types/mission.types';
 import { VisitCommentField } from './VisitCommentField';
 

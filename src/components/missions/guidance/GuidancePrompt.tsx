@@ -1,10 +1,12 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
-import { IconButton } from '@/components/shared/IconButton';
 import { useReachedPoint } from '@/hooks/missions/useReachedPoint';
+import { palette } from '@/theme/palette';
 import type { PointSummary } from '@/types/mission.types';
+import { abbreviatePointName } from '../pointLabels';
 import { GuidanceStrip } from './GuidanceStrip';
+import { VisitedButton } from './VisitedButton';
 
 interface GuidancePromptProps {
   selectedPoint: PointSummary | null;
@@ -15,7 +17,10 @@ interface GuidancePromptProps {
   onReportProblem: (point: PointSummary) => void;
 }
 
-/** Shows the first prompt that applies to the current position, or nothing. */
+/**
+ * Shows the first prompt that applies to the current position. An unvisited `selectedPoint` always has one, so a new
+ * fix does not resize the viewfinder while the user frames that point.
+ */
 export const GuidancePrompt: FC<GuidancePromptProps> = ({
   selectedPoint,
   savedPoint,
@@ -28,30 +33,43 @@ export const GuidancePrompt: FC<GuidancePromptProps> = ({
 
   if (savedPoint && !savedPoint.visited) {
     const isAtOtherPoint = reachedPoint !== null && reachedPoint.id !== savedPoint.id;
-    const message = isAtOtherPoint
-      ? t('missions.savedAtPrevious', { name: savedPoint.name })
-      : t('missions.savedAt', { name: savedPoint.name });
+    const message = t(isAtOtherPoint ? 'missions.savedAtPrevious' : 'missions.savedAt', {
+      name: abbreviatePointName(savedPoint.name),
+    });
     return (
-      <GuidanceStrip message={message} isWarning={isAtOtherPoint}>
+      <GuidanceStrip message={message} color={isAtOtherPoint ? palette.fair : palette.good}>
         {isAtOtherPoint && (
-          <IconButton
-            variant="outlined"
-            icon="swap-horiz"
-            label={t('missions.switchTo', { name: reachedPoint.name })}
+          <Button
+            variant="secondary"
+            label={t('missions.switch')}
+            aria-label={t('missions.switchTo', { name: abbreviatePointName(reachedPoint.name) })}
             onPress={() => onSelect(reachedPoint)}
           />
         )}
-        <Button label={t('missions.markVisited')} onPress={() => onMarkVisited(savedPoint)} />
+        <VisitedButton variant="primary" onPress={() => onMarkVisited(savedPoint)} />
       </GuidanceStrip>
     );
   }
 
-  if (!reachedPoint || reachedPoint.visited) return null;
-  const { name } = reachedPoint;
-
-  if (selectedPoint && selectedPoint.id !== reachedPoint.id) {
+  if (!selectedPoint) {
     return (
-      <GuidanceStrip isWarning message={t('missions.youAreAtOther', { name, selectedName: selectedPoint.name })}>
+      reachedPoint && (
+        <GuidanceStrip
+          message={t('missions.youAreAt', { name: abbreviatePointName(reachedPoint.name) })}
+          color={palette.good}
+        >
+          <VisitedButton variant="secondary" onPress={() => onMarkVisited(reachedPoint)} />
+          <Button label={t('missions.shootHere')} onPress={() => onSelect(reachedPoint)} />
+        </GuidanceStrip>
+      )
+    );
+  }
+
+  if (reachedPoint && reachedPoint.id !== selectedPoint.id) {
+    const name = abbreviatePointName(reachedPoint.name);
+    const selectedName = abbreviatePointName(selectedPoint.name);
+    return (
+      <GuidanceStrip message={t('missions.youAreAtOther', { name, selectedName })} color={palette.fair}>
         <Button
           icon="swap-horiz"
           label={t('missions.switch')}
@@ -62,24 +80,22 @@ export const GuidancePrompt: FC<GuidancePromptProps> = ({
     );
   }
 
+  if (selectedPoint.visited) return null;
+
   return (
-    <GuidanceStrip message={t('missions.youAreAt', { name })}>
-      <IconButton
-        variant="outlined"
-        icon="check"
-        label={t('missions.markVisited')}
-        onPress={() => onMarkVisited(reachedPoint)}
+    <GuidanceStrip
+      message={t(reachedPoint ? 'missions.youAreAt' : 'missions.photosFor', {
+        name: abbreviatePointName(selectedPoint.name),
+      })}
+      color={reachedPoint ? palette.good : palette.accent}
+    >
+      {reachedPoint && <VisitedButton variant="secondary" onPress={() => onMarkVisited(reachedPoint)} />}
+      <Button
+        variant="secondary"
+        label={t('missions.problem')}
+        aria-label={t('missions.reportProblem')}
+        onPress={() => onReportProblem(selectedPoint)}
       />
-      {selectedPoint ? (
-        <Button
-          variant="secondary"
-          label={t('missions.problem')}
-          aria-label={t('missions.reportProblem')}
-          onPress={() => onReportProblem(reachedPoint)}
-        />
-      ) : (
-        <Button label={t('missions.shootHere')} onPress={() => onSelect(reachedPoint)} />
-      )}
     </GuidanceStrip>
   );
 };

@@ -6,18 +6,13 @@ import { palette } from '@/theme/palette';
 
 interface GuidanceStripProps extends PropsWithChildren {
   message: string;
-  isWarning?: boolean;
+  color: string;
 }
 
 /** One row under Capture's header. Its children are the actions. */
-export const GuidanceStrip: FC<GuidanceStripProps> = ({ message, isWarning, children }) => (
+export const GuidanceStrip: FC<GuidanceStripProps> = ({ message, color, children }) => (
   <View style={styles.strip}>
-    <AppText
-      aria-live="polite"
-      variant="badge"
-      numberOfLines={3}
-      style={[styles.message, { color: isWarning ? palette.fair : palette.good }]}
-    >
+    <AppText aria-live="polite" variant="badge" numberOfLines={3} style={[styles.message, { color }]}>
       {message}
     </AppText>
     <View style={styles.actions}>{children}</View>

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { Touchable } from '@/components/shared/Touchable';
 import { formatDayLabel } from '@/i18n/localizedFormats';
 import { spacing } from '@/theme/dimensions';
 import type { MissionSummary } from '@/types/mission.types';
+import { formatLocalDate } from '@/utils/dateRange';
 import { joinLabels } from '@/utils/photoLabels';
 import { MissionProgress } from '../MissionProgress';
 
@@ -26,7 +26,7 @@ export const MissionCard: FC<MissionCardProps> = ({ mission, onPress }) => {
           {name}
         </AppText>
         <AppText variant="caption" color="caption" numberOfLines={1}>
-          {joinLabels([formatDayLabel(format(createdAt, 'yyyy-MM-dd')), sourceFile || t('missions.withoutFile')])}
+          {joinLabels([formatDayLabel(formatLocalDate(createdAt)), sourceFile || t('missions.withoutFile')])}
         </AppText>
         <MissionProgress mission={mission} />
       </Card>

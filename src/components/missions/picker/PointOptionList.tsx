@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
-import { filterByName } from '@/utils/filterByName';
+import { usePointSearch } from '@/hooks/missions/usePointSearch';
 import { useListPointSummariesQuery } from '@/store/missionEndpoints';
 import { spacing } from '@/theme/dimensions';
 import type { MissionSummary } from '@/types/mission.types';
@@ -28,6 +28,7 @@ export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMis
   const mission = missions.find(({ id }) => id === missionId) ?? initialMission;
   const query = useListPointSummariesQuery(mission.id);
   const { sortedPoints } = usePointOrder(query.data ?? [], 'nearest');
+  const listedPoints = usePointSearch(mission.id, sortedPoints, searchText);
 
   const missionOptions = missions.map(({ id, name, visitedCount, pointCount }) => ({
     value: id,
@@ -62,6 +63,7 @@ export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMis
       <View style={styles.toolbar}>
         <SearchField
           label={t('missions.searchPoints')}
+          placeholder={t('missions.searchPlaceholder')}
           value={searchText}
           style={styles.search}
           onChangeText={setSearchText}
@@ -71,7 +73,9 @@ export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMis
       <QueryView query={query}>
         {() => (
           <CardList
-            items={filterByName(sortedPoints, searchText)}
+            // A new result gets a new list, scrolled to the top. See PhotoGrid.
+            key={searchText}
+            items={listedPoints}
             getKey={({ id }) => id}
             header={searchText === '' && header}
             emptyView={emptyView}
@@ -79,6 +83,7 @@ export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMis
               <PointCard
                 point={point}
                 caption={t(`missions.pointStatus.${point.visitOutcome ?? 'pending'}`)}
+                searchText={searchText}
                 onPress={() => onPick(point.id)}
               />
             )}

@@ -40,6 +40,7 @@ export const PointRecord: FC<PointRecordProps> = ({ point }) => {
       <PointPhotos pointId={point.id} />
       <Section title={t('photo.positionSection')}>
         <DetailRow label={t('photo.coordinates')} value={formatCoordinates(point, coordFormat)} />
+        <DetailRow label={t('photo.point')} value={point.name} />
         <DetailRow label={t('photo.mission')} value={mission?.name} />
       </Section>
       {attributes.length > 0 && (

@@ -1,0 +1,34 @@
+import { eq } from 'drizzle-orm';
+import { missionPoints } from '@/services/database/schema';
+import type { Database } from '@/types/storage.types';
+import type { ImportedAttributes, PointSummary } from '@/types/mission.types';
+import { filterByName } from '@/utils/filterByName';
+import { normalizeSearchText } from '@/utils/text';
+
+/** Each point's normalized name and attribute values, by point id. */
+export type PointSearchIndex = Record<string, string>;
+
+const splitSearchTerms = (searchText: string): string[] => normalizeSearchText(searchText).split(' ').filter(Boolean);
+
+export const readPointSearchIndex = (database: Database, missionId: string): PointSearchIndex =>
+  Object.fromEntries(
+    database
+      .select({ id: missionPoints.id, name: missionPoints.name, attributes: missionPoints.importedAttributes })
+      .from(missionPoints)
+      .where(eq(missionPoints.missionId, missionId))
+      .all()
+      .map(({ id, name, attributes }) => [id, normalizeSearchText([name, ...Object.values(attributes)].join(' '))]),
+  );
+
+/** Returns the points that contain every term of `searchText`. Those that match by name alone come first. */
+export const searchPoints = (points: PointSummary[], index: PointSearchIndex, searchText: string): PointSummary[] => {
+  const terms = splitSearchTerms(searchText);
+  const matchingPoints = points.filter(({ id }) => terms.every((term) => index[id]?.includes(term)));
+  return [...new Set([...filterByName(points, searchText), ...matchingPoints])];
+};
+
+/** Returns the values of `attributes` that contain a term of `searchText`. */
+export const listMatchingValues = (attributes: ImportedAttributes, searchText: string): string[] => {
+  const terms = splitSearchTerms(searchText);
+  return Object.values(attributes).filter((value) => terms.some((term) => normalizeSearchText(value).includes(term)));
+};

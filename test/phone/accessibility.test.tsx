@@ -1,0 +1,112 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Pressable, Switch, Text, TextInput } from 'react-native';
+import { createTestPhone, launchApp } from '@test/support/app';
+import { listInaccessibleControls } from '@test/support/controls';
+import { createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
+import { trashPhotos } from '@/services/photos/trash';
+
+// Screen readers skip it on purpose: it fills the map, and a tap on it only closes the open card.
+const MAP_BACKGROUND_TEST_ID = 'mapBackground';
+const NAVIGATOR_ROUTE_NAMES = ['Tabs', 'Missions'];
+
+const measureMap = async () => {
+  const viewport = await screen.findByTestId('mapViewport');
+  await act(async () => fireEvent(viewport, 'layout', { nativeEvent: { layout: { width: 390, height: 630 } } }));
+};
+
+const SERIES_STEPS = ['Choose a template', 'Pole survey'];
+const EDITOR_STEPS = ['Last photo', 'Edit note'];
+const MAP_STEPS = ['Map', measureMap];
+const MISSION_STEPS = ['Missions', 'Clermont nord'];
+const IMPORT_STEPS = ['Missions', 'New mission', 'Choose a file'];
+
+/** Route name, state, the labels to press or functions to run, and a label that appears once the state has loaded. */
+const CASES = [
+  ['Capture', 'problem dialog', ['Shoot here', 'Report a problem'], 'Comment'],
+  ['Capture', 'photo steps', [...SERIES_STEPS, 'Take photo', 'Photo steps'], 'Finish the series'],
+  ['Compass', 'dial', ['Compass'], 'Back'],
+  ['TemplatePicker', 'list', ['Choose a template'], 'Pole survey'],
+  ['PointPicker', 'new point dialog', ['Shoot here', 'Choose a point', 'Add a point here'], 'Point name'],
+  ['NoteEditor', 'series', [...SERIES_STEPS, 'Take photo', 'Skip'], 'Note'],
+  ['NoteEditor', 'voice note and scanner', [...EDITOR_STEPS, 'Scan'], 'Torch'],
+  ['PhotoDetail', 'enlarged photo', ['Last photo', 'Enlarge photo'], 'Zoom in'],
+  ['Annotation', 'pen toolbar', ['Last photo', 'Annotate'], 'Yellow'],
+  ['Library', 'filters', ['Library', 'Filters', 'Today'], 'Any mission'],
+  ['Library', 'selection', ['Library', 'Select photos'], 'Today'],
+  ['Library', 'toast', ['Library', 'Select photos', 'Today', 'Move to trash'], 'Undo'],
+  ['Trash', 'confirmation', ['Library', 'Trash', 'Empty trash'], 'Delete'],
+  ['Map', 'cluster card', [...MAP_STEPS, /^1 point · 1 photo/], /^Open photo/],
+  ['Map', 'layers', [...MAP_STEPS, 'Layers'], 'Satellite'],
+  ['MissionList', 'list', ['Missions'], 'Clermont nord'],
+  ['MissionDetail', 'menu', [...MISSION_STEPS, 'More actions'], 'Rename'],
+  ['MissionDetail', 'search', [...MISSION_STEPS, 'Search points'], 'Close search'],
+  ['PointDetail', 'visit dialog', [...MISSION_STEPS, 'P-001', 'Record visit'], 'Comment'],
+  ['NewMission', 'column list', [...IMPORT_STEPS, 'Name column'], 'nom'],
+  ['NewMission', 'result', [...IMPORT_STEPS, 'Confirm', 'Import'], 'Open mission'],
+  ['Settings', 'list', ['Settings'], 'Backup'],
+  ['Templates', 'menu', ['Settings', 'Templates', 'Actions for Pole survey'], 'Duplicate'],
+  ['TemplateEditor', 'choice field', ['Settings', 'Templates', 'Pole survey', 'Material'], 'Add a choice'],
+  ['Export', 'date range and file names', ['Settings', 'Export', 'Date range', 'File names'], 'Pattern'],
+  ['Export', 'report', [...MISSION_STEPS, 'Export mission'], 'PDF report'],
+  ['Backup', 'status', ['Settings', 'Backup'], 'Restore a backup'],
+];
+
+const launchWithData = async () => {
+  const phone = await createTestPhone();
+  const { points } = insertMission(phone, { points: [{}, { visited: true }] });
+  const template = insertTemplate(phone, {
+    fields: [
+      { label: 'Box ID' },
+      { label: 'Height', type: 'number' },
+      { label: 'Material', type: 'choice', choices: ['Wood', 'Metal'] },
+      { label: 'Guy wire', type: 'bool' },
+    ],
+    photoSteps: ['Overview', 'Head'],
+  });
+  trashPhotos(phone, [(await createSavedPhoto(phone)).id]);
+  await createSavedPhoto(phone, { pointId: points[0].id, templateId: template.id, hasVoiceNote: true });
+  const bytes = new Uint8Array(Buffer.from('nom;X;Y\nA;706762,5;6519718,3\n'));
+  phone.system.pickedFile = { fileName: 'east.csv', sizeBytes: bytes.length, readBytes: async () => bytes };
+  await launchApp(phone);
+};
+
+const pressLabel = async (label) => {
+  const control = await screen.findByRole(/button|tab|radio|checkbox/, { name: label, disabled: false });
+  await act(async () => fireEvent.press(control));
+};
+
+const listMountedScreens = () =>
+  screen.UNSAFE_root.findAll(({ props }) => props.route && props.navigation).map(({ props }) => props);
+
+describe('every control has a role and a label', () => {
+  beforeEach(launchWithData);
+
+  it.each(CASES)('%s: %s', async (routeName, _state, steps, expectedLabel) => {
+    for (const step of steps) await (typeof step === 'function' ? step() : pressLabel(step));
+    await screen.findAllByLabelText(expectedLabel);
+
+    expect(listMountedScreens().map(({ route }) => route.name)).toContain(routeName);
+    expect(listInaccessibleControls().filter((name) => name !== MAP_BACKGROUND_TEST_ID)).toEqual([]);
+  });
+
+  it('has a case for every registered route', async () => {
+    await pressLabel('Missions');
+
+    const routeNames = listMountedScreens().flatMap(({ navigation }) => navigation.getState().routeNames);
+    expect(new Set([...CASES.map(([routeName]) => routeName), ...NAVIGATOR_ROUTE_NAMES])).toEqual(new Set(routeNames));
+  });
+});
+
+describe('listInaccessibleControls', () => {
+  it.each([
+    ['a Pressable without a role', Pressable, { 'aria-label': 'Save', onPress: jest.fn() }],
+    ['a Pressable without a label', Pressable, { role: 'button', onPress: jest.fn() }],
+    ['a pressable Text', Text, { onPress: jest.fn() }],
+    ['a TextInput without a label', TextInput, { onChangeText: jest.fn() }],
+    ['a Switch without a label', Switch, { onValueChange: jest.fn() }],
+  ])('reports %s', (_description, Control, props) => {
+    render(<Control testID="control" {...props} />);
+
+    expect(listInaccessibleControls()).toEqual(['control']);
+  });
+});

@@ -1,6 +1,6 @@
 import { drizzle } from 'drizzle-orm/sql-js';
 import { Asset } from 'expo-asset';
-import { get, set } from 'idb-keyval';
+import { createStore, get } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { Database } from '@/types/storage.types';
@@ -8,12 +8,18 @@ import type { Database } from '@/types/storage.types';
 /** SQLite in memory, saved to IndexedDB after each synchronous run of writes. */
 export const createPreviewDatabase = async (storageName: string): Promise<Database> => {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
-  const connection = new sqlJs.Database(await get<Uint8Array>(storageName));
+  const store = createStore(`${storageName}-database`, 'database');
+  const connection = new sqlJs.Database(await get<Uint8Array>(storageName, store));
   let isSavePending = false;
 
   const saveDatabase = (): void => {
     isSavePending = false;
-    void set(storageName, connection.export());
+    const bytes = connection.export();
+    void store('readwrite', (objectStore) => {
+      objectStore.put(bytes, storageName);
+      // A reload aborts a transaction that is left to commit automatically.
+      objectStore.transaction.commit();
+    });
     // export() reopens the connection, which resets its pragmas.
     connection.run('PRAGMA foreign_keys = ON');
   };

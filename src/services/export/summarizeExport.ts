@@ -11,6 +11,10 @@ import { buildExportCondition, listExportMissions } from './exportQueries';
 // Allowances for table rows, the text note, checksums and ZIP headers.
 const METADATA_BYTES_PER_PHOTO = 8000;
 const METADATA_BYTES_PER_POINT = 500;
+// The camera encodes at a higher quality than the stamp renderer.
+const ORIGINAL_TO_STAMPED_SIZE_RATIO = 1.25;
+// AAC at 64 kbit/s.
+const VOICE_BYTES_PER_SECOND = 8000;
 
 const countExportPoints = (database: Database, missions: Mission[]): number => {
   const missionIds = missions.map(({ id }) => id);
@@ -25,28 +29,30 @@ export const summarizeExport = (
   { scope, includesOriginals }: ExportRequest,
 ): ExportSummary => {
   const rows = database
-    .select({ stampedSize: photos.stampedSize, originalPath: photos.originalPath, voicePath: voiceNotes.path })
+    .select({
+      stampedSize: photos.stampedSize,
+      originalPath: photos.originalPath,
+      voiceDurationSec: voiceNotes.durationSec,
+    })
     .from(photos)
     .leftJoin(voiceNotes, eq(voiceNotes.photoId, photos.id))
     .where(buildExportCondition(scope))
     .all();
   const missions = listExportMissions(database, scope);
   const pointCount = countExportPoints(database, missions);
-  const voicePaths = rows.flatMap(({ voicePath }) => voicePath ?? []);
-  const originalPaths = includesOriginals ? rows.map(({ originalPath }) => originalPath) : [];
+  const voiceDurationsSec = rows.flatMap(({ voiceDurationSec }) => voiceDurationSec ?? []);
 
   const { stampedBytes, pendingRenderBytes } = estimateStampedSizes(fileStorage, rows);
-  const attachmentBytes = [...voicePaths, ...originalPaths].reduce(
-    (sum, path) => sum + (fileStorage.getFileSize(path) ?? 0),
-    0,
-  );
+  // Estimates: measuring each file would take thousands of synchronous native calls.
+  const originalBytes = includesOriginals ? stampedBytes * ORIGINAL_TO_STAMPED_SIZE_RATIO : 0;
+  const voiceBytes = voiceDurationsSec.reduce((sum, durationSec) => sum + durationSec * VOICE_BYTES_PER_SECOND, 0);
   const metadataBytes = rows.length * METADATA_BYTES_PER_PHOTO + pointCount * METADATA_BYTES_PER_POINT;
   return {
     photoCount: rows.length,
-    voiceNoteCount: voicePaths.length,
+    voiceNoteCount: voiceDurationsSec.length,
     pointCount,
     missionNames: missions.map(({ name }) => name),
-    sizeBytes: stampedBytes + attachmentBytes + metadataBytes,
+    sizeBytes: stampedBytes + originalBytes + voiceBytes + metadataBytes,
     pendingRenderBytes,
   };
 };

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { rejoinOpenSeries } from '@/services/capture/rejoinOpenSeries';
 import { restorePhotos } from '@/services/photos/trash';
 
 /** Returns the function that confirms a move to the trash and offers Undo. */
@@ -10,14 +9,9 @@ export const useTrashToast = (): ((photoIds: string[]) => void) => {
   const services = useServices();
   const { showToast } = useFeedback();
 
-  const undoTrash = (photoIds: string[]): void => {
-    restorePhotos(services, photoIds);
-    rejoinOpenSeries(services, photoIds);
-  };
-
   return (photoIds) =>
     showToast({
       message: t('photo.trashed', { count: photoIds.length }),
-      action: { label: t('common.undo'), onPress: () => undoTrash(photoIds) },
+      action: { label: t('common.undo'), onPress: () => restorePhotos(services, photoIds) },
     });
 };

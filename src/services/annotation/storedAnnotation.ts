@@ -1,15 +1,12 @@
 import type { Services } from '@/services/createServices';
-import { listEditorEntries } from '@/services/drafts/draftQueries';
+import { findDraft } from '@/services/drafts/draftQueries';
 import { updateDraft } from '@/services/drafts/editDraft';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { findPhoto, getPhoto } from '@/services/photos/photoQueries';
 import { readStampOptions } from '@/services/settings/storedSettings';
 import type { Stroke } from '@/types/annotation.types';
-import type { Photo, PhotoDraft } from '@/types/photo.types';
+import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
-
-const findDraft = (database: Database, photoId: string): PhotoDraft | undefined =>
-  listEditorEntries(database, photoId).find(({ photo }) => photo.id === photoId)?.draft;
 
 /** Returns the photo as an edit would stamp it: with the current stamp settings, and its draft's note and strokes. */
 export const findPhotoToAnnotate = (database: Database, photoId: string): Photo | null => {

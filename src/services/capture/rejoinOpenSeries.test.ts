@@ -2,7 +2,6 @@ import { createTestServices } from '@test/support/createTestServices';
 import { captureDraftPhoto, createSavedPhoto, insertTemplate } from '@test/support/records';
 import { listSeriesPhotos } from '@/services/drafts/draftQueries';
 import { restorePhotos, trashPhotos } from '@/services/photos/trash';
-import { rejoinOpenSeries } from './rejoinOpenSeries';
 
 let services;
 let templateId;
@@ -14,7 +13,6 @@ beforeEach(async () => {
 
 const restoreAndListSeries = (photoId) => {
   restorePhotos(services, [photoId]);
-  rejoinOpenSeries(services, [photoId]);
   return listSeriesPhotos(services.database).map(({ id }) => id);
 };
 

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, lt, lte, type SQL } from 'drizzle-orm';
+import { rejoinOpenSeries } from '@/services/capture/rejoinOpenSeries';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
@@ -38,8 +39,10 @@ const updateTrashedPhotos = (
   changes.emit('photos');
 };
 
-export const restorePhotos = (services: Services, photoIds: string[]): void =>
+export const restorePhotos = (services: Services, photoIds: string[]): void => {
   updateTrashedPhotos(services, isInList(photos.id, photoIds), { status: 'active', trashedAt: null });
+  rejoinOpenSeries(services, photoIds);
+};
 
 /** Marks trashed photos as deleted. The render queue then removes their files and rows. */
 export const deletePhotosForever = (services: Services, photoIds: string[]): void =>

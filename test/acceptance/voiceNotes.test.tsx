@@ -3,7 +3,7 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestPhone, launchApp, pressButton, relaunchApp, selectOption, setAppState } from '@test/support/app';
-import { listFilePaths } from '@test/support/files';
+import { listFilePaths, setStorageFull } from '@test/support/files';
 import { captureDraftPhoto, createSavedPhoto, insertTemplate } from '@test/support/records';
 import { listDraftEntries } from '@/services/drafts/draftQueries';
 import { openDraft } from '@/services/drafts/editDraft';
@@ -117,6 +117,17 @@ describe('recording', () => {
     await relaunchApp(phone);
 
     expect(await screen.findByText('0:00 / 0:07')).toBeVisible();
+  });
+
+  it('is stored on retry after a full disk', async () => {
+    await startRecording(7);
+    setStorageFull(phone, true);
+    await pressButton('Save');
+    await screen.findByText('The recording isn’t saved yet');
+    setStorageFull(phone, false);
+    await pressButton('Try again');
+
+    await waitFor(() => expect(getSavedVoiceNote()).toMatchObject({ durationSec: 7 }));
   });
 
   it('keeps the editor open when it fails during Save', async () => {

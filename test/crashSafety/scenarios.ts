@@ -23,12 +23,12 @@ import { recordVoiceNote } from '@/services/voice/voiceNoteAudio';
 // More than one INSERT statement holds.
 const ROUTE_POINT_COUNT = 120;
 
-const recordAudio = (services, photoId, durationSec) => {
+const recordAudio = async (services, photoId, durationSec) => {
   const controller = new AbortController();
   const request = { stopSignal: controller.signal, onStart: () => {}, onProgress: () => controller.abort() };
   const recording = recordVoiceNote(services, photoId, request);
   services.audio.advanceTime(durationSec);
-  return recording;
+  await (await recording).storeVoiceNote();
 };
 
 const createCaptureOperation = (services, { record }) =>

@@ -10,3 +10,9 @@ export const createPickedFile = (fileName, content) => {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   return { fileName, sizeBytes: bytes.length, readBytes: async () => bytes };
 };
+
+/** Reports no free space and fails every database write. */
+export const setStorageFull = (phone, isFull) => {
+  phone.system.freeBytes = isFull ? 0 : 50e9;
+  phone.connection.run(`PRAGMA query_only = ${isFull}`);
+};

@@ -3,16 +3,16 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useStoreWithRetry } from '@/hooks/useStoreWithRetry';
 import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
 import { resolveCaptureTarget } from '@/services/capture/captureTarget';
-import { prepareCaptureStorage } from '@/services/capture/storeCapture';
-import { describeError } from '@/services/errors/describeError';
+import { deleteUnstoredCapture, prepareCaptureStorage } from '@/services/capture/storeCapture';
 import { setLockedAzimuth } from '@/store/captureSlice';
 import { useAppDispatch, useAppSelector, useAppSettings } from '@/store/storeHooks';
 import { DOUBLE_TAP_WINDOW_MS } from '@/theme/timing';
 import type { CameraHandle } from '@/types/camera.types';
 import type { CaptureRecord } from '@/types/photo.types';
-import { CancellationError, getErrorMessage, UserFacingError } from '@/utils/errors';
+import { getErrorMessage, UserFacingError } from '@/utils/errors';
 import { waitForDelay } from '@/utils/scheduling';
 
 interface Shutter {
@@ -24,30 +24,15 @@ interface Shutter {
 export const useShutter = (photoStepIndex: number, onStored: (record: CaptureRecord) => void): Shutter => {
   const { t } = useTranslation();
   const services = useServices();
-  const { database, fileStorage, positionTracker, azimuthTracker, renderQueue } = services;
-  const { runAction, requestChoice } = useFeedback();
+  const { database, positionTracker, azimuthTracker, renderQueue } = services;
+  const { runAction } = useFeedback();
+  const storeWithRetry = useStoreWithRetry(t('capture.notStoredTitle'));
   const dispatch = useAppDispatch();
   const { azimuthRef } = useAppSettings();
   const { selection, lockedAzimuth } = useAppSelector((state) => state.capture);
   const [isCapturing, setIsCapturing] = useState(false);
   // A second tap can arrive before the state has re-rendered the button.
   const isCapturingRef = useRef(false);
-
-  const storeWithRetry = async (storeCapture: () => Promise<void>): Promise<void> => {
-    try {
-      await storeCapture();
-    } catch (error) {
-      // Retry is the default, so that the back button cannot discard the photo.
-      const shouldDiscard = await requestChoice({
-        title: t('capture.notStoredTitle'),
-        ...describeError(fileStorage, error),
-        choices: [{ label: t('capture.discardPhoto'), value: true, variant: 'danger' }],
-        cancelLabel: t('common.retry'),
-      });
-      if (shouldDiscard) throw new CancellationError();
-      await storeWithRetry(storeCapture);
-    }
-  };
 
   const capturePhoto = async (camera: CameraHandle): Promise<void> => {
     const reading = buildShutterReading(
@@ -60,7 +45,8 @@ export const useShutter = (photoStepIndex: number, onStored: (record: CaptureRec
     const imageUri = await camera.takePicture().catch((error) => {
       throw new UserFacingError(`takePicture failed: ${getErrorMessage(error)}`, 'capture.pictureFailed');
     });
-    await storeWithRetry(prepareCaptureStorage(services, record, imageUri));
+    const isStored = await storeWithRetry(prepareCaptureStorage(services, record, imageUri));
+    if (!isStored) return deleteUnstoredCapture(services, record.id);
     dispatch(setLockedAzimuth(null));
     onStored(record);
   };

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useStoreWithRetry } from '@/hooks/useStoreWithRetry';
 import { updateDraft } from '@/services/drafts/editDraft';
 import { MAX_VOICE_DURATION_SEC, recordVoiceNote } from '@/services/voice/voiceNoteAudio';
 import type { RecordingProgress } from '@/types/audio.types';
@@ -32,6 +33,7 @@ export const useVoiceNoteEditor = (
   const { t } = useTranslation();
   const services = useServices();
   const { runAction, showToast } = useFeedback();
+  const storeWithRetry = useStoreWithRetry(t('voice.notStoredTitle'));
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [previousVoiceNote, setPreviousVoiceNote] = useState<VoiceNote | null>(null);
 
@@ -40,12 +42,13 @@ export const useVoiceNoteEditor = (
     if (!(await microphone.ensureAccess()) || stopSignal.aborted) return;
 
     const request = { stopSignal, onStart: triggerHaptic, onProgress: setProgress };
-    const newVoiceNote = await recordVoiceNote(services, photoId, request);
-    if (!newVoiceNote) return showToast({ message: t('voice.tooShort') });
+    const recording = await recordVoiceNote(services, photoId, request);
+    if (!recording) return showToast({ message: t('voice.tooShort') });
+    if (!(await storeWithRetry(recording.storeVoiceNote))) return;
 
     triggerHaptic();
     setPreviousVoiceNote(voiceNote);
-    if (newVoiceNote.durationSec === MAX_VOICE_DURATION_SEC) {
+    if (recording.voiceNote.durationSec === MAX_VOICE_DURATION_SEC) {
       showToast({ message: t('voice.limitReached', { minuteCount: MAX_VOICE_DURATION_SEC / 60 }) });
     }
   };

@@ -8,7 +8,6 @@ export const capture = {
   cameraFailedMessage: 'Another app may be using it. Close that app, then try again.',
   pictureFailed: 'The camera didn’t take the photo. Try again.',
   notStoredTitle: 'The photo isn’t saved yet',
-  discardPhoto: 'Discard photo',
   photoSteps: 'Photo steps',
   skipStep: 'Skip',
   keepPhoto: 'Keep',

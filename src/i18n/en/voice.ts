@@ -13,6 +13,7 @@ export const voice = {
   deleted: 'Voice note deleted',
   replaced: 'Voice note replaced',
   undo: 'Undo',
+  notStoredTitle: 'The recording isn’t saved yet',
   tooShort: 'Too short to keep. Hold the button while you speak, or tap to start and tap to stop.',
   limitReached: 'Recording stopped at the {{minuteCount}}-minute limit. Your voice note is kept.',
   microphoneDenied: 'Microphone off – allow it to record or dictate',

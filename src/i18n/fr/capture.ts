@@ -11,7 +11,6 @@ export const capture: typeof english.capture = {
   cameraFailedMessage: 'Une autre application l’utilise peut-être. Fermez-la, puis réessayez.',
   pictureFailed: 'L’appareil n’a pas pris la photo. Réessayez.',
   notStoredTitle: 'La photo n’est pas encore enregistrée',
-  discardPhoto: 'Abandonner la photo',
   photoSteps: 'Étapes photo',
   skipStep: 'Passer',
   keepPhoto: 'Garder',

@@ -15,6 +15,7 @@ export const voice: typeof english.voice = {
   deleted: 'Note vocale supprimée',
   replaced: 'Note vocale remplacée',
   undo: 'Restaurer',
+  notStoredTitle: 'La note vocale n’est pas encore enregistrée',
   tooShort: 'Enregistrement trop court. Maintenez le bouton en parlant, ou touchez-le pour démarrer puis arrêter.',
   limitReached: 'Enregistrement arrêté à la limite de {{minuteCount}} minutes. Votre note vocale est conservée.',
   microphoneDenied: 'Micro désactivé – autorisez-le pour enregistrer ou dicter',

@@ -4,6 +4,7 @@ import { photoDrafts, photos } from '@/services/database/schema';
 import { isInOpenSeries, listDraftEntries } from '@/services/drafts/draftQueries';
 import { buildPhotoRow } from '@/services/photos/buildPhotoRow';
 import { CAPTURE_FILE_NAME, getPhotoDirectory, ORIGINAL_FILE_NAME } from '@/services/photos/photoFiles';
+import { findPhoto } from '@/services/photos/photoQueries';
 import { markPhotosTrashed } from '@/services/photos/trash';
 import { formatTemplateInputs } from '@/services/templates/templateValues';
 import { copyVoiceNote } from '@/services/voice/voiceNoteAudio';
@@ -88,4 +89,10 @@ export const prepareCaptureStorage = (
     database.transaction((transaction) => insertPhotoWithDraft(transaction, record, voiceNote));
     changes.emit('photos');
   };
+};
+
+/** Deletes what a failed storage operation left, which start-up recovery would otherwise bring back. */
+export const deleteUnstoredCapture = ({ database, fileStorage, temporaryFiles }: Services, photoId: string): void => {
+  fileStorage.deleteDirectory(temporaryFiles.getJournalPath('capture', photoId));
+  if (!findPhoto(database, photoId)) fileStorage.deleteDirectory(getPhotoDirectory(photoId));
 };

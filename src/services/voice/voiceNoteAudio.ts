@@ -9,15 +9,18 @@ import { UserFacingError } from '@/utils/errors';
 
 export const MAX_VOICE_DURATION_SEC = 120;
 
-/**
- * Records into the draft of `photoId`, or resolves to null if the recording was too short to keep.
- * The previous recording's file stays until the draft is closed.
- */
+interface PendingVoiceNote {
+  voiceNote: VoiceNote;
+  /** Moves the recording into the draft. It can be called again after a failure. */
+  storeVoiceNote: () => Promise<void>;
+}
+
+/** Resolves to null if the recording was too short to keep. The previous one's file stays until the draft closes. */
 export const recordVoiceNote = async (
   services: Services,
   photoId: string,
   request: Omit<RecordingRequest, 'maxDurationSec'>,
-): Promise<VoiceNote | null> => {
+): Promise<PendingVoiceNote | null> => {
   const recording = await services.audio.recordAudio({ ...request, maxDurationSec: MAX_VOICE_DURATION_SEC });
   if (!recording) return null;
 
@@ -28,10 +31,18 @@ export const recordVoiceNote = async (
     durationSec: Math.round(recording.durationSec),
     createdAt: Date.now(),
   };
-  scheduleCleanup(services, 'voice', photoId);
-  await services.fileStorage.importFile(recording.uri, voiceNote.path);
-  updateDraft(services, photoId, { voiceNote });
-  return voiceNote;
+  let isImported = false;
+  const storeVoiceNote = async (): Promise<void> => {
+    if (!isImported) {
+      scheduleCleanup(services, 'voice', photoId);
+      // A failed attempt can leave a truncated file.
+      services.fileStorage.deleteFile(voiceNote.path);
+      await services.fileStorage.importFile(recording.uri, voiceNote.path);
+      isImported = true;
+    }
+    updateDraft(services, photoId, { voiceNote });
+  };
+  return { voiceNote, storeVoiceNote };
 };
 
 /** Copies the audio of `source` to the directory of `photoId`. Resolves to null if the file is missing. */

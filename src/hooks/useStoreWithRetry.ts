@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { describeError } from '@/services/errors/describeError';
+
+/**
+ * For a photo or a recording, which a failed write must not lose. The returned function repeats `storeMedia` until it
+ * succeeds, and resolves to false if the user discards the media instead.
+ */
+export const useStoreWithRetry = (title: string): ((storeMedia: () => Promise<void>) => Promise<boolean>) => {
+  const { t } = useTranslation();
+  const { fileStorage } = useServices();
+  const { requestChoice } = useFeedback();
+
+  return async (storeMedia) => {
+    for (;;) {
+      try {
+        await storeMedia();
+        return true;
+      } catch (error) {
+        // Retry is the default, so that the back button cannot discard the media.
+        const shouldDiscard = await requestChoice({
+          title,
+          ...describeError(fileStorage, error),
+          choices: [{ label: t('common.discard'), value: true, variant: 'danger' }],
+          cancelLabel: t('common.retry'),
+        });
+        if (shouldDiscard) return false;
+      }
+    }
+  };
+};

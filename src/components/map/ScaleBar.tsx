@@ -30,8 +30,9 @@ export const ScaleBar: FC<ScaleBarProps> = ({ region }) => {
 };
 
 const styles = StyleSheet.create({
+  // It is centred, so that it passes between the button columns when a card raises it.
   // The translucent fill keeps the text legible over markers and satellite imagery.
-  scale: { alignSelf: 'flex-end', backgroundColor: `${palette.divider}D9`, pointerEvents: 'none' },
+  scale: { alignSelf: 'center', backgroundColor: `${palette.divider}D9`, pointerEvents: 'none' },
   distance: { marginBottom: -spacing.xs, paddingHorizontal: 6 },
   bar: { height: spacing.sm, borderWidth: 2, borderTopWidth: 0, borderColor: palette.navy },
 });

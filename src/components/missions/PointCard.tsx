@@ -40,15 +40,15 @@ export const PointCard: FC<PointCardProps> = ({
     >
       <View style={styles.row}>
         <View style={styles.texts}>
-          <View style={styles.row}>
-            <AppText variant="heading" numberOfLines={5} style={styles.name}>
-              {point.name}
-            </AppText>
-            {hasWarning && <Icon name="warning" size={18} color={palette.fair} />}
-          </View>
-          <AppText variant="caption" color="caption" numberOfLines={1}>
-            {caption}
+          <AppText variant="heading" numberOfLines={5}>
+            {point.name}
           </AppText>
+          <View style={styles.captionRow}>
+            {hasWarning && <Icon name="warning" size={18} color={palette.fair} />}
+            <AppText variant="caption" color="caption" numberOfLines={1} style={styles.texts}>
+              {caption}
+            </AppText>
+          </View>
         </View>
         <CourseIndicator point={point} />
       </View>
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   withoutControl: { paddingLeft: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
-  name: { flexShrink: 1 },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { useFeedback } from '@/contexts/FeedbackContext';
@@ -20,22 +21,25 @@ export const VisitCheckbox: FC<VisitCheckboxProps> = ({ point: { id, name, visit
   const { markVisited, markUnvisited } = useVisitActions();
   const outcomeStyle = visitOutcome && pointStatusStyles[visitOutcome];
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={visited}
-      label={t('missions.visitedCheckbox', { name })}
-      style={styles.target}
-      onPress={() => runAction(() => (visited ? markUnvisited(id) : markVisited(id, 'done')))}
-    >
-      <View style={[styles.box, outcomeStyle ? { backgroundColor: outcomeStyle.color } : styles.unchecked]}>
-        {outcomeStyle && <Icon name={outcomeStyle.icon} size={20} color={palette.navy} />}
-      </View>
-    </Touchable>
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-checked={visited}
+        label={t('missions.visitedCheckbox', { name })}
+        style={styles.target}
+        onPress={() => runAction(() => (visited ? markUnvisited(id) : markVisited(id, 'done')))}
+      >
+        <View style={[styles.box, outcomeStyle ? { backgroundColor: outcomeStyle.color } : styles.unchecked]}>
+          {outcomeStyle && <Icon name={outcomeStyle.icon} size={20} color={palette.navy} />}
+        </View>
+      </Touchable>
+      <DoubleTapGuard key={String(visited)} />
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center', justifyContent: 'center' },
+  target: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   box: {
     width: sizes.icon,
     height: sizes.icon,

@@ -78,8 +78,9 @@ export const useMapCamera = (size: Size, layers: MarkerLayer[]): MapCamera => {
     revealPosition: (position, coveredHeight) => {
       if (!region) return;
       const maxOffsetY = size.height / 2 - coveredHeight - sizes.touchTarget / 2;
-      const overflowDp = computeViewOffset(region, position).y - maxOffsetY;
-      if (overflowDp > 0) setRegion(panRegion(region, { x: 0, y: overflowDp }));
+      const { x, y } = computeViewOffset(region, position);
+      // The marker is also centred horizontally, so that it does not move under the buttons.
+      if (y > maxOffsetY) setRegion(panRegion(region, { x, y: y - maxOffsetY }));
     },
   };
 };

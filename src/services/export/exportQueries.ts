@@ -33,7 +33,10 @@ const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
 export const buildExportCondition = (scope: ExportScope): SQL | undefined =>
   and(
     isPhotoActive,
-    sql`${photos.id} not in (select ${photoDrafts.photoId} from ${photoDrafts} where ${photoDrafts.isNewPhoto})`,
+    // Every index holds the rowid, whereas comparing ids would read each row.
+    sql`${photos}.rowid not in (
+      select rowid from ${photos} where id in (select photoId from ${photoDrafts} where isNewPhoto)
+    )`,
     buildScopeCondition(scope),
   );
 

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/theme/dimensions';
 import { filterByName } from '@/utils/filterByName';
 import { CardList } from './CardList';
 import { MessageView } from './MessageView';
@@ -37,14 +39,19 @@ export const SelectModal = <Value,>({
   return (
     <ModalView onClose={onClose}>
       <Screen header={<ScreenHeader title={title} onBack={onClose} />}>
+        {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+          <SearchField
+            label={t('common.search')}
+            value={searchText}
+            style={styles.search}
+            onChangeText={setSearchText}
+          />
+        )}
+        {/* FlashList can throw when its data shrinks during typing, so each query has its own list. */}
         <CardList
+          key={searchText}
           items={filterByName(options, searchText)}
           getKey={(option) => String(option.value)}
-          header={
-            options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
-              <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
-            )
-          }
           emptyView={
             <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
           }
@@ -61,3 +68,7 @@ export const SelectModal = <Value,>({
     </ModalView>
   );
 };
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
+});

@@ -4,22 +4,19 @@ import { createStore, get } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { Database } from '@/types/storage.types';
+import { createStoreWriter } from './createStoreWriter';
 
 /** SQLite in memory, saved to IndexedDB after each synchronous run of writes. */
 export const createPreviewDatabase = async (storageName: string): Promise<Database> => {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
   const store = createStore(`${storageName}-database`, 'database');
+  const writeEntry = createStoreWriter(store);
   const connection = new sqlJs.Database(await get<Uint8Array>(storageName, store));
   let isSavePending = false;
 
   const saveDatabase = (): void => {
     isSavePending = false;
-    const bytes = connection.export();
-    void store('readwrite', (objectStore) => {
-      objectStore.put(bytes, storageName);
-      // A reload aborts a transaction that is left to commit automatically.
-      objectStore.transaction.commit();
-    });
+    writeEntry(storageName, connection.export());
     // export() reopens the connection, which resets its pragmas.
     connection.run('PRAGMA foreign_keys = ON');
   };

@@ -1,7 +1,8 @@
-import { createStore, del, entries, set } from 'idb-keyval';
+import { createStore, entries } from 'idb-keyval';
 import { BYTES_PER_MEGABYTE } from '@/services/storage/freeSpace';
 import { getSimulatorState } from '../simulator/simulatorState';
 import { createMemoryFileStorage, type MemoryFileStorage } from './createMemoryFileStorage';
+import { createStoreWriter } from './createStoreWriter';
 
 const getFreeBytes = (): number => getSimulatorState().freeMegabytes * BYTES_PER_MEGABYTE;
 
@@ -9,10 +10,7 @@ const getFreeBytes = (): number => getSimulatorState().freeMegabytes * BYTES_PER
 export const createPreviewFileStorage = async (storageName: string): Promise<MemoryFileStorage> => {
   const store = createStore(`${storageName}-files`, 'files');
   const files = new Map(await entries<string, Uint8Array>(store));
-  const storage = createMemoryFileStorage(
-    files,
-    (path, bytes) => void (bytes ? set(path, bytes, store) : del(path, store)),
-  );
+  const storage = createMemoryFileStorage(files, createStoreWriter(store));
   const objectUrls = new WeakMap<Uint8Array, string>();
 
   return {

@@ -11,6 +11,7 @@ export const photo = {
   moveToPoint: 'Move to a point',
   trashed_one: 'Photo moved to the trash',
   trashed_other: '{{count}} photos moved to the trash',
+  finishSeriesToShare: 'Finish the current photo series before sharing its photos.',
   preparingShare: 'Preparing to share',
   renderFailed: 'Photo {{photo}} could not be stamped.',
   positionSection: 'Position',

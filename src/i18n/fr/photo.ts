@@ -13,6 +13,7 @@ export const photo: typeof english.photo = {
   moveToPoint: 'Rattacher à un point',
   trashed_one: 'Photo mise à la corbeille',
   trashed_other: '{{count}} photos mises à la corbeille',
+  finishSeriesToShare: 'Terminez la série en cours avant de partager ses photos.',
   preparingShare: 'Préparation du partage',
   renderFailed: 'Le bandeau de la photo {{photo}} n’a pas pu être incrusté.',
   positionSection: 'Position',

@@ -1,5 +1,5 @@
 import { createTestServices } from '@test/support/createTestServices';
-import { createSavedPhoto, insertMission, listPhotos } from '@test/support/records';
+import { captureDraftPhoto, createSavedPhoto, insertMission, insertTemplate, listPhotos } from '@test/support/records';
 import { markPhotosTrashed } from '@/services/photos/trash';
 import { listPointPhotos, movePhotosToPoint, writePointLinks } from './pointPhotos';
 
@@ -38,6 +38,13 @@ it('reverts a move with the returned links', () => {
   writePointLinks(services, movePhotosToPoint(services, [photo.id], target.id));
 
   expect(listPhotos(services)).toMatchObject([{ pointId: photo.pointId, missionName: 'Clermont nord' }]);
+});
+
+it('refuses to move a photo of the series in progress', async () => {
+  const templateId = insertTemplate(services, { photoSteps: ['Head', 'Base'] }).id;
+  const { id } = await captureDraftPhoto(services, { templateId, pointId: photo.pointId });
+
+  expect(() => movePhotosToPoint(services, [id], target.id)).toThrow('open series');
 });
 
 it('does not list trashed photos', () => {

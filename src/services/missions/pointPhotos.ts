@@ -3,6 +3,7 @@ import { readPointLink } from '@/services/capture/captureTarget';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
+import { assertNotInOpenSeries } from '@/services/drafts/assertNotInOpenSeries';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { isPhotoActive } from '@/services/photos/photoConditions';
 import type { Photo, PointLink } from '@/types/photo.types';
@@ -38,6 +39,8 @@ export const writePointLinks = ({ database, changes }: Services, links: LinksByP
 
 /** A null `pointId` unlinks the photos. Passing the result to `writePointLinks` reverts the move. */
 export const movePhotosToPoint = (services: Services, photoIds: string[], pointId: string | null): LinksByPhotoId => {
+  // The remaining steps of a series take their point from its first photo.
+  assertNotInOpenSeries(services.database, photoIds, 'capture.finishSeriesFirst');
   const link = readPointLink(services.database, pointId);
   return writePointLinks(services, Object.fromEntries(photoIds.map((photoId) => [photoId, link])));
 };

@@ -1,7 +1,7 @@
 import { createPhotoAt, createTaskControl, exportEntries } from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
 import { listFilePaths, readFileAtUri } from '@test/support/files';
-import { insertMission } from '@test/support/records';
+import { captureDraftPhoto, insertMission, insertTemplate } from '@test/support/records';
 import { trashPhotos } from '@/services/photos/trash';
 import { CancellationError } from '@/utils/errors';
 import { MAX_SHARED_PHOTO_COUNT, prepareShareRequest } from './prepareShareRequest';
@@ -38,6 +38,15 @@ it('omits a trashed photo', async () => {
   const request = await prepareShareRequest(services, photoIds, createTaskControl());
 
   expect(request).toMatchObject({ files: [{ fileName: 'P-001_01_2027-01-07.jpg' }], message: 'Head' });
+});
+
+it('refuses a photo of the series in progress, whose note is still a draft', async () => {
+  const templateId = insertTemplate(services, { photoSteps: ['Head', 'Base'] }).id;
+  const { id } = await captureDraftPhoto(services, { templateId });
+
+  await expect(prepareShareRequest(services, [id], createTaskControl())).rejects.toMatchObject({
+    messageKey: 'photo.finishSeriesToShare',
+  });
 });
 
 it('refuses more photos than the limit', async () => {

@@ -1,4 +1,5 @@
 import type { Services } from '@/services/createServices';
+import { assertNotInOpenSeries } from '@/services/drafts/assertNotInOpenSeries';
 import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
 import { getPhoto } from '@/services/photos/photoQueries';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
@@ -48,6 +49,8 @@ export const prepareShareRequest = async (
     );
   }
   const { database, fileStorage } = services;
+  // Photo Detail shows the note and the annotation of a series draft, which its stamped JPEG would lack.
+  assertNotInOpenSeries(database, photoIds, 'photo.finishSeriesToShare');
   const activePhotos = photoIds.map((id) => getPhoto(database, id)).filter(({ status }) => status === 'active');
   const { stampedBytes, pendingRenderBytes } = estimateStampedSizes(fileStorage, activePhotos);
   assertFreeSpace(fileStorage, stampedBytes + pendingRenderBytes);

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/createServices';
 import { DEFAULT_SETTINGS } from '@/services/settings/storedSettings';
 import { getFileName } from '@/services/storage/getFileName';
+import { findUnusedName } from '@/services/templates/templateNames';
 import type { AppSettings } from '@/types/appSettings.types';
 import type {
   DamagedFile,
@@ -14,6 +15,7 @@ import type {
 } from '@/types/backup.types';
 import type { FileStorage } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
+import type { Template } from '@/types/template.types';
 import { createDirectoryIndex, getPhotoSegments, type DirectoryIndex } from './backupLayout';
 import { listPhotoRows, readStandaloneRows } from './backupQueries';
 import { processWithProgress, runDriveTask } from './backupTasks';
@@ -22,6 +24,15 @@ import { includesImage, includesPath, listIrreplaceablePaths, listPhotoPaths } f
 const excludeLocalRows = <Row extends { id: string }>(backupRows: Row[], localRows: Row[]): Row[] => {
   const localIds = new Set(localRows.map(({ id }) => id));
   return backupRows.filter(({ id }) => !localIds.has(id));
+};
+
+/** A name that is in use gets a copy number, because the template editor refuses a duplicate. */
+const selectNewTemplates = (backupTemplates: Template[], localTemplates: Template[]): Template[] => {
+  const newTemplates: Template[] = [];
+  for (const template of excludeLocalRows(backupTemplates, localTemplates)) {
+    newTemplates.push({ ...template, name: findUnusedName([...localTemplates, ...newTemplates], template.name) });
+  }
+  return newTemplates;
 };
 
 const selectNewRows = (backup: StandaloneRows, local: StandaloneRows, hasLocalTrash: boolean): StandaloneRows => {
@@ -34,7 +45,7 @@ const selectNewRows = (backup: StandaloneRows, local: StandaloneRows, hasLocalTr
   }
   return {
     settings,
-    templates: excludeLocalRows(backup.templates, local.templates),
+    templates: selectNewTemplates(backup.templates, local.templates),
     missions: excludeLocalRows(backup.missions, local.missions),
     missionPoints: excludeLocalRows(backup.missionPoints, local.missionPoints),
     photoSequences: excludeLocalRows(backup.photoSequences, local.photoSequences),

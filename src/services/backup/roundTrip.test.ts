@@ -13,7 +13,7 @@ import {
   truncateFile,
 } from '@test/support/backup';
 import { createTestServices } from '@test/support/createTestServices';
-import { captureDraftPhoto, createSavedPhoto, listPhotos } from '@test/support/records';
+import { captureDraftPhoto, createSavedPhoto, insertTemplate, listPhotos } from '@test/support/records';
 import { missionPoints, missions, photos } from '@/services/database/schema';
 import { hasDrafts } from '@/services/drafts/draftQueries';
 import { autosaveForm, openDraft } from '@/services/drafts/editDraft';
@@ -24,6 +24,7 @@ import { reconcileStorage } from '@/services/photos/reconcileStorage';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
 import { deletePhotosForever, trashPhotos } from '@/services/photos/trash';
 import { readSettings, writeSetting } from '@/services/settings/storedSettings';
+import { listTemplates } from '@/services/templates/templateQueries';
 
 let oldPhone, newPhone, library;
 
@@ -148,6 +149,14 @@ describe('backup round trip', () => {
       await restoreFromDrive(oldPhone);
 
       expect(oldPhone.database.select().from(missions).all()).toMatchObject([{ status: 'open' }]);
+    });
+
+    it('gives a copy number to a template whose name is in use', async () => {
+      insertTemplate(newPhone, { name: 'Pole survey' });
+
+      await restoreFromDrive(newPhone);
+
+      expect(listTemplates(newPhone.database).map(({ name }) => name)).toEqual(['Pole survey', 'Pole survey (2)']);
     });
 
     it('restores only the settings that the user has not set', async () => {

@@ -1,4 +1,5 @@
 import type { AudioAdapter, PlaybackOutcome, PlaybackRequest, RecordingRequest } from '@/types/audio.types';
+import { waitForDelay } from '@/utils/scheduling';
 import { waitForAbort } from '@/utils/waitForAbort';
 import type { MemoryFileStorage } from './createMemoryFileStorage';
 import { createPreviewPermission } from './createPreviewPermission';
@@ -20,7 +21,7 @@ const simulateMicrophone = async ({
   while (!stopSignal.aborted && getElapsedSec() < maxDurationSec) {
     const elapsedSec = getElapsedSec();
     onProgress({ elapsedSec, level: 0.5 + 0.3 * Math.sin(elapsedSec * 7) * Math.cos(elapsedSec * 3) });
-    await new Promise((resolve) => setTimeout(resolve, PROGRESS_INTERVAL_MS));
+    await waitForDelay(PROGRESS_INTERVAL_MS);
   }
   return getElapsedSec();
 };

@@ -1,4 +1,5 @@
 import type { DictationAdapter } from '@/types/dictation.types';
+import { waitForDelay } from '@/utils/scheduling';
 import { getSimulatorState } from '../simulator/simulatorState';
 
 const WORD_INTERVAL_MS = 350;
@@ -15,7 +16,7 @@ export const previewDictation: DictationAdapter = {
     const words = getSimulatorState().dictatedText.trim().split(/\s+/);
     for (let wordCount = 1; wordCount <= words.length && !stopSignal.aborted; wordCount++) {
       onTranscript(words.slice(0, wordCount).join(' '));
-      await new Promise((resolve) => setTimeout(resolve, WORD_INTERVAL_MS));
+      await waitForDelay(WORD_INTERVAL_MS);
     }
   },
 };

@@ -18,6 +18,9 @@ const PRESET_AGES = {
 /** Returns `YYYY-MM-DD` in the device's time zone. */
 export const formatLocalDate = (date: Date | number): string => lightFormat(date, 'yyyy-MM-dd');
 
+/** Returns `YYYY-MM-DD HH:mm` in the device's time zone. */
+export const formatLocalDateTime = (timestamp: number): string => lightFormat(timestamp, 'yyyy-MM-dd HH:mm');
+
 export const resolveDatePreset = (preset: DatePreset): DateRange => {
   if (preset === 'any') return UNBOUNDED_DATE_RANGE;
   const { startAgeDays, endAgeDays } = PRESET_AGES[preset];

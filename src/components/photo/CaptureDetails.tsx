@@ -1,10 +1,10 @@
-import { format } from 'date-fns/format';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { Section } from '@/components/shared/Section';
 import type { Photo } from '@/types/photo.types';
 import { formatCaptureDateTime, formatUtcOffset } from '@/utils/captureTime';
+import { formatLocalDateTime } from '@/utils/dateRange';
 
 interface CaptureDetailsProps {
   photo: Photo;
@@ -24,7 +24,7 @@ export const CaptureDetails: FC<CaptureDetailsProps> = ({ photo }) => {
       <DetailRow label={t('photo.photoStep')} value={photo.photoStep} />
       <DetailRow
         label={t('photo.exportedAt')}
-        value={exportedAt === null ? t('photo.notExported') : format(exportedAt, 'yyyy-MM-dd HH:mm')}
+        value={exportedAt === null ? t('photo.notExported') : formatLocalDateTime(exportedAt)}
       />
     </Section>
   );

@@ -1,7 +1,8 @@
-import { and, count, eq, gt } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
 import { photos } from '@/services/database/schema';
+import { countPhotos } from '@/services/photos/photoQueries';
 import type { BackupStatus, LastBackup } from '@/types/backup.types';
 
 // These are preferences and not rows, so that a restore never gives a phone the identity or the history of another.
@@ -28,10 +29,6 @@ export const writeLastBackup = async ({ preferences, changes }: Services, lastBa
 export const readBackupStatus = async ({ preferences, database }: Services): Promise<BackupStatus> => {
   const storedBackup = await preferences.getItem(LAST_BACKUP_KEY);
   const lastBackup = storedBackup === null ? null : (JSON.parse(storedBackup) as LastBackup);
-  const [newPhotos] = database
-    .select({ photoCount: count() })
-    .from(photos)
-    .where(and(eq(photos.status, 'active'), gt(photos.createdAt, lastBackup?.createdAt ?? 0)))
-    .all();
-  return { lastBackup, newPhotoCount: newPhotos?.photoCount ?? 0 };
+  const isNewPhoto = and(eq(photos.status, 'active'), gt(photos.createdAt, lastBackup?.createdAt ?? 0));
+  return { lastBackup, newPhotoCount: countPhotos(database, isNewPhoto) };
 };

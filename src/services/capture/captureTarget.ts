@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
-import { missionPoints, missions, templates } from '@/services/database/schema';
+import { missionPoints, missions } from '@/services/database/schema';
 import { listSeriesPhotos } from '@/services/drafts/draftQueries';
+import { findTemplate } from '@/services/templates/templateQueries';
 import type { CaptureTarget, PointLink } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import { EMPTY_CAPTURE_TARGET, EMPTY_POINT_LINK } from './captureRecord';
@@ -46,10 +47,7 @@ export const readCaptureJob = (database: Database, selection: CaptureSelection):
     };
   }
 
-  const [template] =
-    selection.templateId === null
-      ? []
-      : database.select().from(templates).where(eq(templates.id, selection.templateId)).all();
+  const template = selection.templateId === null ? null : findTemplate(database, selection.templateId);
   return {
     ...EMPTY_CAPTURE_TARGET,
     ...readPointLink(database, selection.pointId),

@@ -3,7 +3,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { and, count, eq, gte, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
 import { missionPoints, missions, photoDrafts, photos } from '@/services/database/schema';
-import { isPhotoActive } from '@/services/photos/photoConditions';
+import { buildDateRangeCondition, isPhotoActive } from '@/services/photos/photoConditions';
+import { countPhotos } from '@/services/photos/photoQueries';
 import type { DateRange } from '@/types/datePicker.types';
 import type { ExportScope } from '@/types/export.types';
 import type { Mission } from '@/types/mission.types';
@@ -22,10 +23,7 @@ const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
       // Without `unlikely`, the query planner scans the table instead of photosByExportTime.
       return sql`unlikely(${isNull(photos.exportedAt)})`;
     case 'dateRange':
-      return and(
-        scope.range.startDate === null ? undefined : gte(photos.localDate, scope.range.startDate),
-        scope.range.endDate === null ? undefined : lte(photos.localDate, scope.range.endDate),
-      );
+      return buildDateRangeCondition(scope.range);
   }
 };
 
@@ -65,7 +63,7 @@ export const countPhotosByPoint = (database: Database, missionIds: string[]): Ma
 };
 
 export const countExportPhotos = (database: Database, scope: ExportScope): number =>
-  database.select({ photoCount: count() }).from(photos).where(buildExportCondition(scope)).all()[0]?.photoCount ?? 0;
+  countPhotos(database, buildExportCondition(scope));
 
 const buildVisitCondition = ({ startDate, endDate }: DateRange): SQL | undefined =>
   and(

@@ -1,6 +1,6 @@
-import { and, eq, gte, inArray, isNotNull, isNull, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { photos } from '@/services/database/schema';
-import { isPhotoActive } from '@/services/photos/photoConditions';
+import { buildDateRangeCondition, isPhotoActive } from '@/services/photos/photoConditions';
 import type { LibraryCriteria, LibraryFilters } from '@/types/library.types';
 import { UNBOUNDED_DATE_RANGE } from '@/utils/dateRange';
 import { splitSearchTerms } from '@/utils/text';
@@ -32,9 +32,9 @@ const listFilterConditions = (filters: LibraryFilters): SQL[] => {
   // The unary plus excludes photosByTemplate from the query plan, since photosByMission is more selective.
   const templateColumn = missionId === null ? photos.templateId : sql`+${photos.templateId}`;
 
+  const dateCondition = buildDateRangeCondition(dateRange);
   const conditions: SQL[] = [];
-  if (dateRange.startDate !== null) conditions.push(gte(photos.localDate, dateRange.startDate));
-  if (dateRange.endDate !== null) conditions.push(lte(photos.localDate, dateRange.endDate));
+  if (dateCondition) conditions.push(dateCondition);
   if (missionId !== null) conditions.push(buildIdCondition(photos.missionId, missionId));
   if (templateId !== null) conditions.push(buildIdCondition(templateColumn, templateId));
   if (accuracyClasses.length > 0) conditions.push(inArray(photos.accuracyClass, accuracyClasses));

@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { count, desc } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import { photos } from '@/services/database/schema';
 import { isPhotoTrashed } from '@/services/photos/photoConditions';
+import { countPhotos } from '@/services/photos/photoQueries';
 import { computeExpiryTime } from '@/services/photos/trash';
 import type { TrashPage } from '@/types/library.types';
 import type { Photo } from '@/types/photo.types';
@@ -23,7 +24,7 @@ export const readTrashPage = (database: Database, limit: number): TrashPage => {
       ...summary,
       remainingDays: Math.max(0, Math.ceil(((trashedAt ?? 0) - expiryTime) / millisecondsInDay)),
     })),
-    totalCount: database.select({ photoCount: count() }).from(photos).where(isPhotoTrashed).all()[0]?.photoCount ?? 0,
+    totalCount: countPhotos(database, isPhotoTrashed),
   };
 };
 

@@ -3,12 +3,10 @@ import { missionPoints } from '@/services/database/schema';
 import type { Database } from '@/types/storage.types';
 import type { ImportedAttributes, PointSummary } from '@/types/mission.types';
 import { filterByName } from '@/utils/filterByName';
-import { normalizeSearchText } from '@/utils/text';
+import { normalizeSearchText, splitSearchTerms } from '@/utils/text';
 
 /** Each point's normalized name and attribute values, by point id. */
 export type PointSearchIndex = Record<string, string>;
-
-const splitSearchTerms = (searchText: string): string[] => normalizeSearchText(searchText).split(' ').filter(Boolean);
 
 export const readPointSearchIndex = (database: Database, missionId: string): PointSearchIndex =>
   Object.fromEntries(

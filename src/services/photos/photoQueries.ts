@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm';
+import { count, desc, eq, type SQL } from 'drizzle-orm';
 import { photos, voiceNotes } from '@/services/database/schema';
 import type { Photo, VoiceNote } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
@@ -15,6 +15,9 @@ export const getPhoto = (database: Database, photoId: string): Photo => {
 export const findLatestPhoto = (database: Database): Photo | null =>
   database.select().from(photos).where(eq(photos.status, 'active')).orderBy(desc(photos.createdAt)).limit(1).all()[0] ??
   null;
+
+export const countPhotos = (database: Database, condition: SQL | undefined): number =>
+  database.select({ photoCount: count() }).from(photos).where(condition).all()[0]?.photoCount ?? 0;
 
 export const findVoiceNote = (database: Database, photoId: string): VoiceNote | null =>
   database.select().from(voiceNotes).where(eq(voiceNotes.photoId, photoId)).all()[0] ?? null;

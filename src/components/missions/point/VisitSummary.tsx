@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { StatusBadge } from '@/components/shared/StatusBadge';
 import { spacing } from '@/theme/dimensions';
 import { pointStatusStyles } from '@/theme/pointStatusStyles';
 import type { MissionPoint } from '@/types/mission.types';
+import { formatLocalDateTime } from '@/utils/dateRange';
 import { CourseIndicator } from '../CourseIndicator';
 
 interface VisitSummaryProps {
@@ -24,7 +24,7 @@ export const VisitSummary: FC<VisitSummaryProps> = ({ point }) => {
           <StatusBadge text={t(`missions.pointStatus.${status}`)} {...pointStatusStyles[status]} />
           {point.visitedAt !== null && (
             <AppText variant="caption" color="caption">
-              {format(point.visitedAt, 'yyyy-MM-dd HH:mm')}
+              {formatLocalDateTime(point.visitedAt)}
             </AppText>
           )}
         </View>

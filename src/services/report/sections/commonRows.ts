@@ -1,5 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { i18n } from '@/i18n/i18n';
+import { formatLocalDateTime } from '@/utils/dateRange';
 import type { PageCanvas } from '../layout/createPageCanvas';
 import type { Row } from '../layout/createPageFlow';
 import { CELL_PADDING, CONTENT_WIDTH, pageColors, textStyles, type TextStyle } from '../layout/pageStyles';
@@ -13,7 +13,7 @@ export interface LabelledValue {
 }
 
 export const formatTimestamp = (timestamp: number | null): string =>
-  timestamp === null ? '–' : lightFormat(timestamp, 'yyyy-MM-dd HH:mm');
+  timestamp === null ? '–' : formatLocalDateTime(timestamp);
 
 export const buildTextRow = (canvas: PageCanvas, text: string, style: TextStyle): Row => ({
   cells: [{ x: 0, lines: canvas.layOutText(text, style, CONTENT_WIDTH) }],

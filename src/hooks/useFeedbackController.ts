@@ -2,7 +2,14 @@ import { useCallback, useMemo, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { i18n } from '@/i18n/i18n';
 import { describeError } from '@/services/errors/describeError';
-import type { ChoiceRequest, Feedback, FeedbackState, PendingChoice, TaskProgress } from '@/types/feedback.types';
+import type {
+  ChoiceRequest,
+  Feedback,
+  FeedbackState,
+  NoticeRequest,
+  PendingChoice,
+  TaskProgress,
+} from '@/types/feedback.types';
 import { CancellationError } from '@/utils/errors';
 import { yieldToEventLoop } from '@/utils/scheduling';
 import { useToastController } from './useToastController';
@@ -28,18 +35,16 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
         setChoices((queue) => [...queue, choice]);
       });
 
+    const showNotice = async (request: NoticeRequest): Promise<void> => {
+      await requestChoice({ ...request, choices: [], cancelLabel: i18n.t('common.close') });
+    };
+
     const runAndReportFailure = async (action: () => unknown): Promise<void> => {
       try {
         await action();
       } catch (error) {
         if (error instanceof CancellationError) return;
-        const description = describeError(fileStorage, error);
-        await requestChoice({
-          title: i18n.t('errors.title'),
-          ...description,
-          choices: [],
-          cancelLabel: i18n.t('common.close'),
-        });
+        await showNotice({ title: i18n.t('errors.title'), ...describeError(fileStorage, error) });
       }
     };
 
@@ -51,6 +56,7 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
           (await requestChoice({ title, message, choices: [{ label: confirmLabel, value: true, variant }] })) ?? false
         );
       },
+      showNotice,
       showToast,
       runAction: (action) => void runAndReportFailure(action),
       runWithProgress: async (title, task) => {

@@ -8,11 +8,14 @@ interface DialogChoice<Value> {
   variant: ButtonVariant;
 }
 
-export interface ChoiceRequest<Value> {
+export interface NoticeRequest {
   title: string;
   message: string;
   /** Technical cause, shown in small print. */
   detail?: string;
+}
+
+export interface ChoiceRequest<Value> extends NoticeRequest {
   choices: DialogChoice<Value>[];
   cancelLabel?: string;
 }
@@ -33,6 +36,8 @@ export interface Feedback {
   /** Resolves to the chosen value, or null if the user cancels. */
   requestChoice: <const Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
   requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
+  /** Resolves once the user closes the dialog. */
+  showNotice: (request: NoticeRequest) => Promise<void>;
   showToast: (request: ToastRequest) => void;
   /** Starts `action` synchronously and shows the cause if it fails. Every user-triggered write goes through it. */
   runAction: (action: () => unknown) => void;

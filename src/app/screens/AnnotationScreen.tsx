@@ -1,7 +1,7 @@
 import { useEffect, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnnotationEditor } from '@/components/annotation/AnnotationEditor';
-import { MessageView } from '@/components/shared/MessageView';
+import { PhotoNotFoundView } from '@/components/photo/PhotoNotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -19,13 +19,7 @@ export const AnnotationScreen: FC<RootScreenProps<'Annotation'>> = ({ navigation
   return (
     <Screen header={<ScreenHeader title={t('annotation.title')} onBack={() => navigation.goBack()} />}>
       <QueryView query={query}>
-        {(photo) =>
-          photo ? (
-            <AnnotationEditor photo={photo} />
-          ) : (
-            <MessageView icon="hide-image" title={t('photo.notFoundTitle')} />
-          )
-        }
+        {(photo) => (photo ? <AnnotationEditor photo={photo} /> : <PhotoNotFoundView />)}
       </QueryView>
     </Screen>
   );

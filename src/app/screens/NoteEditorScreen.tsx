@@ -1,7 +1,7 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoteForm } from '@/components/note/NoteForm';
-import { MessageView } from '@/components/shared/MessageView';
+import { PhotoNotFoundView } from '@/components/photo/PhotoNotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -23,7 +23,7 @@ export const NoteEditorScreen: FC<RootScreenProps<'NoteEditor'>> = ({ navigation
       {selectedEntry ? (
         <NoteForm entries={entries} selectedEntry={selectedEntry} onSelectPhoto={setSelectedPhotoId} />
       ) : (
-        <QueryView query={query}>{() => <MessageView icon="hide-image" title={t('photo.notFoundTitle')} />}</QueryView>
+        <QueryView query={query}>{() => <PhotoNotFoundView />}</QueryView>
       )}
     </Screen>
   );

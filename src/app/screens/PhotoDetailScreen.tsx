@@ -1,8 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoActions } from '@/components/photo/PhotoActions';
+import { PhotoNotFoundView } from '@/components/photo/PhotoNotFoundView';
 import { PhotoRecord } from '@/components/photo/PhotoRecord';
-import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -25,7 +25,7 @@ export const PhotoDetailScreen: FC<RootScreenProps<'PhotoDetail'>> = ({ navigati
               <PhotoActions photoId={photo.id} />
             </>
           ) : (
-            <MessageView icon="hide-image" title={t('photo.notFoundTitle')} />
+            <PhotoNotFoundView />
           )
         }
       </QueryView>

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/dimensions';
 import { filterByName } from '@/utils/filterByName';
 import { CardList } from './CardList';
-import { MessageView } from './MessageView';
 import { ModalView } from './ModalView';
+import { NoMatchView } from './NoMatchView';
 import { RadioCard } from './RadioCard';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
@@ -52,9 +52,7 @@ export const SelectModal = <Value,>({
           key={searchText}
           items={filterByName(options, searchText)}
           getKey={(option) => String(option.value)}
-          emptyView={
-            <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
-          }
+          emptyView={<NoMatchView />}
           renderCard={(option) => (
             <RadioCard
               label={option.name}

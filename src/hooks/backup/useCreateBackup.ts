@@ -8,7 +8,7 @@ import { createBackup } from '@/services/backup/createBackup';
 export const useCreateBackup = (): (() => void) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { runAction, runWithProgress, requestChoice } = useFeedback();
+  const { runAction, runWithProgress, showNotice } = useFeedback();
 
   return () =>
     runAction(async () => {
@@ -18,11 +18,9 @@ export const useCreateBackup = (): (() => void) => {
       const result = await runWithProgress(t('backup.progress.backingUp'), (control) =>
         createBackup(services, directory, control),
       );
-      await requestChoice({
+      await showNotice({
         title: t(result.damagedFiles.length > 0 ? 'backup.backupResult.partialTitle' : 'backup.backupResult.title'),
         message: describeBackupResult(result),
-        choices: [],
-        cancelLabel: t('common.close'),
       });
     });
 };

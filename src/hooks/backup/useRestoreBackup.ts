@@ -24,10 +24,7 @@ import type { FoundBackup, RestorePlan, ValidBackup } from '@/types/backup.types
 export const useRestoreBackup = (): (() => void) => {
   const services = useServices();
   const dispatch = useAppDispatch();
-  const { runAction, runWithProgress, requestChoice, requestConfirmation } = useFeedback();
-
-  const showNotice = (title: string, message: string): Promise<unknown> =>
-    requestChoice({ title, message, choices: [], cancelLabel: i18n.t('common.close') });
+  const { runAction, runWithProgress, requestChoice, requestConfirmation, showNotice } = useFeedback();
 
   const selectBackup = async (): Promise<FoundBackup | null> => {
     const directory = await services.externalStorage.pickDirectory();
@@ -53,7 +50,7 @@ export const useRestoreBackup = (): (() => void) => {
   const confirmPlan = async (backup: ValidBackup, plan: RestorePlan): Promise<boolean> => {
     const message = describeRestorePlan(backup, plan);
     if (listPlanAdditions(plan).length === 0) {
-      await showNotice(i18n.t('backup.plan.emptyTitle'), message);
+      await showNotice({ title: i18n.t('backup.plan.emptyTitle'), message });
       return false;
     }
     return requestConfirmation({
@@ -83,9 +80,11 @@ export const useRestoreBackup = (): (() => void) => {
       const result = await runWithProgress(i18n.t('backup.progress.restoring'), (control) =>
         applyRestorePlan(services, plan, control),
       ).finally(reloadSettings);
-      await showNotice(
-        i18n.t(result.damagedFiles.length > 0 ? 'backup.restoreResult.partialTitle' : 'backup.restoreResult.title'),
-        describeRestoreResult(result),
-      );
+      await showNotice({
+        title: i18n.t(
+          result.damagedFiles.length > 0 ? 'backup.restoreResult.partialTitle' : 'backup.restoreResult.title',
+        ),
+        message: describeRestoreResult(result),
+      });
     });
 };

@@ -22,15 +22,13 @@ export const useDictation = (
 ): Dictation => {
   const { t } = useTranslation();
   const { dictation } = useServices();
-  const { requestChoice, showToast } = useFeedback();
+  const { showNotice, showToast } = useFeedback();
   const [partialTranscript, setPartialTranscript] = useState('');
 
   const explainUnavailability = (reason: DictationUnavailableReason): void =>
-    void requestChoice({
+    void showNotice({
       title: t('dictation.unavailableTitle'),
       message: `${t(`dictation.unavailable.${reason}`)}\n\n${t('dictation.privacyNotice')}`,
-      choices: [],
-      cancelLabel: t('common.close'),
     });
 
   const transcribeSpeech = async (locale: string, stopSignal: AbortSignal): Promise<void> => {

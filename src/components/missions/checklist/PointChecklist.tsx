@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
 import { IconButton } from '@/components/shared/IconButton';
 import { MessageView } from '@/components/shared/MessageView';
+import { NoMatchView } from '@/components/shared/NoMatchView';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
 import { usePointSearch } from '@/hooks/missions/usePointSearch';
 import { isPointIncomplete } from '@/services/missions/photoCoverage';
@@ -71,7 +72,7 @@ export const PointChecklist: FC<PointChecklistProps> = ({ mission, points, cover
   );
 
   const emptyView = searchText ? (
-    <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
+    <NoMatchView />
   ) : (
     <MessageView
       icon="task-alt"

@@ -2,6 +2,7 @@ import { useState, type FC, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MessageView } from '@/components/shared/MessageView';
+import { NoMatchView } from '@/components/shared/NoMatchView';
 import { QueryView } from '@/components/shared/QueryView';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
 import { usePointSearch } from '@/hooks/missions/usePointSearch';
@@ -55,7 +56,7 @@ export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMis
         message={t('missions.noPointsMessage')}
       />
     ) : (
-      <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
+      <NoMatchView />
     );
 
   return (

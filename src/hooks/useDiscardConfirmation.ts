@@ -8,8 +8,8 @@ export const useDiscardConfirmation = (): ((onDiscard: () => void) => void) => {
 
   const askBeforeDiscarding = async (onDiscard: () => void): Promise<void> => {
     const isConfirmed = await requestChoice({
-      title: t('missions.discardTitle'),
-      message: t('missions.discardMessage'),
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
       choices: [{ label: t('common.discard'), value: true, variant: 'danger' }],
       cancelLabel: t('common.keepEditing'),
     });

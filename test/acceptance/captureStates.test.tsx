@@ -150,7 +150,7 @@ describe('Capture', () => {
     await launchApp(phone);
     await takeAndSavePhoto();
 
-    expect(await screen.findByText(/^Photo \d{4}-.* could not be stamped/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Photo \d{4}-.* couldn’t be stamped/)).toBeOnTheScreen();
   });
 });
 

@@ -11,7 +11,7 @@ export const EmptyLibraryMessage: FC = () => {
     <MessageView icon="photo-library" title={t('library.noPhotosTitle')}>
       <Button
         icon="photo-camera"
-        label={t('library.openCamera')}
+        label={t('common.openCamera')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Capture' })}
       />
     </MessageView>

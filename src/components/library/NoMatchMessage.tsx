@@ -9,7 +9,7 @@ export const NoMatchMessage: FC = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
-    <MessageView icon="search-off" title={t('library.noMatchTitle')} message={t('library.noMatchMessage')}>
+    <MessageView icon="search-off" title={t('common.noMatchTitle')} message={t('library.noMatchMessage')}>
       <Button label={t('library.showAll')} onPress={() => dispatch(clearFilters())} />
     </MessageView>
   );

@@ -73,7 +73,7 @@ export const useMapCamera = (size: Size, layers: MarkerLayer[]): MapCamera => {
     centerOnOwnPosition: () => {
       const fix = positionTracker.readFix();
       if (fix) setRegion(computeStreetRegion(fix, region?.zoom));
-      else showToast({ message: t('map.noPosition') });
+      else showToast({ message: t('position.noFixYet') });
     },
     revealPosition: (position, coveredHeight) => {
       if (!region) return;

@@ -30,7 +30,7 @@ export const usePointOrder = (points: PointSummary[], initialOrder: PointOrder):
     if (order === 'route') return setOrigin(null);
     const fix = readFix();
     if (fix) setOrigin(fix);
-    else showToast({ message: t('missions.needsPosition') });
+    else showToast({ message: t('position.noFixYet') });
   };
 
   const sortedPoints = useMemo(() => (origin ? sortByDistance(points, origin) : points), [points, origin]);

@@ -33,7 +33,7 @@ export const exporting = {
   marked_other: '{{count}} photos marked as exported',
   saved: '{{fileName}} saved in “{{directoryName}}”',
   saveFailed:
-    'The ZIP file could not be saved in “{{directoryName}}”. Check that the drive is connected and has enough space, or choose another folder. Some USB drives and SD cards refuse files over 4 GB.',
+    'The ZIP file couldn’t be saved in “{{directoryName}}”. Check that the drive is connected and has enough space, or choose another folder. Some USB drives and SD cards refuse files over 4 GB.',
   tooManyToShare:
     'You can share up to {{maxCount}} photos at a time, and {{photoCount}} are selected. Select fewer, or export them as a ZIP file.',
   fileNames: 'File names',

@@ -19,8 +19,6 @@ export const library = {
   unassignedGroup: { mission: 'No mission', template: 'No template' },
   deletedGroup: { mission: '{{name}} (mission deleted)', template: '{{name}} (template deleted)' },
   noPhotosTitle: 'No photos yet – take your first shot',
-  openCamera: 'Open the camera',
-  noMatchTitle: 'No match',
   noMatchMessage: 'Try fewer words or remove a filter. Photos in the trash are not searched.',
   showAll: 'Show all photos',
   select: 'Select photos',

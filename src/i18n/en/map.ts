@@ -12,7 +12,6 @@ export const map = {
   recenter: 'Centre on my position',
   fitAll: 'Fit all markers',
   ownPosition: 'My position',
-  noPosition: 'No position yet. Check that location is on, and move into the open.',
   scale: 'Scale: {{distance}}',
   pointCount_one: '{{count}} point',
   pointCount_other: '{{count}} points',
@@ -22,6 +21,5 @@ export const map = {
   openPoint: 'Open point {{pointName}}',
   empty: 'Nothing on the map yet. Geotagged photos and mission points appear here.',
   emptyLayers: 'Nothing to show in the selected layers.',
-  openCapture: 'Take a photo',
   markersFailed: 'The markers can’t be shown.',
 };

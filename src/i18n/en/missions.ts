@@ -17,16 +17,13 @@ export const missions = {
   missionName: 'Mission name',
   nameRequired: 'Enter a name',
   nameTooLong: 'Shorten this name',
-  discardTitle: 'Leave without saving?',
-  discardMessage: 'What you typed will be lost.',
   deleteMission: 'Delete mission',
   deleteTitle: 'Delete “{{name}}”?',
-  deleteMessage: 'Its points, visits and comments will be deleted for good. Its photos stay in the library.',
+  deleteMessage: 'Its points, visits and comments will be deleted forever. Its photos stay in the library.',
 
   sortOrder: 'Order of the points',
   routeOrder: 'Route order',
   nearest: 'Nearest',
-  needsPosition: 'No position yet. Check that location is on and wait for a GPS fix.',
   searchPoints: 'Search points',
   searchPlaceholder: 'Name, address…',
   closeSearch: 'Close search',
@@ -64,8 +61,8 @@ export const missions = {
   numberedPointName: 'Point {{number}}',
   deletePoint: 'Delete point',
   deletePointMessage:
-    'It will leave the mission and its exports for good. To tell the office that it doesn’t exist, record it as not found instead.',
-  pointHasPhotos: 'This point still has photos, in the library or the trash. Move them or delete them for good first.',
+    'It will be deleted forever from the mission and its exports. To tell the office that it doesn’t exist, record it as not found instead.',
+  pointHasPhotos: 'This point still has photos, in the library or the trash. Move them or delete them forever first.',
   pointLimitReached: 'A mission holds at most {{maxPointCount}} points. Add this one to a new mission.',
 
   pointNotFoundTitle: 'This point has been deleted',

@@ -13,7 +13,7 @@ export const photo = {
   trashed_other: '{{count}} photos moved to the trash',
   finishSeriesToShare: 'Finish the current photo series before sharing its photos.',
   preparingShare: 'Preparing to share',
-  renderFailed: 'Photo {{photo}} could not be stamped.',
+  renderFailed: 'Photo {{photo}} couldn’t be stamped.',
   positionSection: 'Position',
   captureSection: 'Capture',
   coordinates: 'Coordinates',

@@ -8,6 +8,7 @@ export const position = {
   altitude: 'Altitude {{altitude}}',
   searching: 'Searching for GPS…',
   unavailable: 'No position',
+  noFixYet: 'No position yet. Check that location is on, and move into the open.',
   locationOff: "Location off – photos won't be geotagged",
   turnOnLocation: 'Turn on location',
   approximate: 'Location is only approximate. Allow precise location for Jalon.',

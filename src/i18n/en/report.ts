@@ -6,9 +6,9 @@ export const report = {
   save: 'Save PDF to folder',
   preparing: 'Preparing the report',
   tooManyPhotos:
-    'A report holds up to {{maxCount}} photos, and this one would have {{photoCount}}. Select fewer in the Library, one day at a time for example, or export them as a ZIP file.',
+    'A report holds up to {{maxCount}} photos, and this one would have {{photoCount}}. Select fewer in the library, one day at a time for example, or export them as a ZIP file.',
   saveFailed:
-    'The report could not be saved in “{{directoryName}}”. Check that the drive is connected and has enough space, or choose another folder.',
+    'The report couldn’t be saved in “{{directoryName}}”. Check that the drive is connected and has enough space, or choose another folder.',
 
   fileNamePrefix: 'Report',
   missionReport: 'Mission report',
@@ -28,7 +28,6 @@ export const report = {
   },
   continued: '{{title}} (continued)',
   withoutPoint: 'Photos without a point',
-  noTemplate: 'No template',
   voiceNote: 'Voice note {{duration}}',
   replacedGlyphs:
     '{{symbol}} stands for a character that this report can’t print. The ZIP export has the original text.',

@@ -51,7 +51,7 @@ export const templates = {
     remove: 'Remove: {{name}}',
     existingPhotosHint: 'Changes apply to new photos. Photos already taken keep their labels and values.',
     unsavedMessage: 'If you discard, your changes to this template are lost.',
-    notFound: 'This template no longer exists',
+    notFound: 'This template has been deleted',
   },
   errors: {
     blank: 'Fill this in',

@@ -21,8 +21,6 @@ export const library: typeof english.library = {
   unassignedGroup: { mission: 'Sans mission', template: 'Sans modèle' },
   deletedGroup: { mission: '{{name}} (mission supprimée)', template: '{{name}} (modèle supprimé)' },
   noPhotosTitle: 'Aucune photo pour l’instant – prenez la première',
-  openCamera: 'Ouvrir l’appareil photo',
-  noMatchTitle: 'Aucun résultat',
   noMatchMessage: 'Essayez moins de mots ou retirez un filtre. La recherche ignore la corbeille.',
   showAll: 'Voir toutes les photos',
   select: 'Sélectionner des photos',

@@ -14,7 +14,6 @@ export const map: typeof english.map = {
   recenter: 'Centrer sur ma position',
   fitAll: 'Voir tous les repères',
   ownPosition: 'Ma position',
-  noPosition: 'Pas encore de position. Vérifiez que la localisation est activée et placez-vous à découvert.',
   scale: 'Échelle : {{distance}}',
   pointCount_one: '{{count}} point',
   pointCount_other: '{{count}} points',
@@ -24,6 +23,5 @@ export const map: typeof english.map = {
   openPoint: 'Ouvrir le point {{pointName}}',
   empty: 'La carte est encore vide. Les photos géolocalisées et les points des missions s’afficheront ici.',
   emptyLayers: 'Rien à afficher dans les couches choisies.',
-  openCapture: 'Prendre une photo',
   markersFailed: 'Impossible d’afficher les repères.',
 };

@@ -19,8 +19,6 @@ export const missions: typeof english.missions = {
   missionName: 'Nom de la mission',
   nameRequired: 'Saisissez un nom',
   nameTooLong: 'Raccourcissez ce nom',
-  discardTitle: 'Quitter sans enregistrer ?',
-  discardMessage: 'Votre saisie sera perdue.',
   deleteMission: 'Supprimer la mission',
   deleteTitle: 'Supprimer « {{name}} » ?',
   deleteMessage:
@@ -29,8 +27,7 @@ export const missions: typeof english.missions = {
   sortOrder: 'Ordre des points',
   routeOrder: 'Trajet',
   nearest: 'Proches',
-  needsPosition: 'Pas encore de position. Vérifiez que la localisation est activée et attendez le signal GPS.',
-  searchPoints: 'Chercher un point',
+  searchPoints: 'Rechercher un point',
   searchPlaceholder: 'Nom, adresse…',
   closeSearch: 'Fermer la recherche',
   noPointsTitle: 'Pas encore de point',

@@ -22,7 +22,7 @@ export const photo: typeof english.photo = {
   accuracy: 'Précision',
   altitude: 'Altitude',
   azimuth: 'Azimut',
-  fixAge: 'Âge de la mesure',
+  fixAge: 'Âge de la position',
   source: 'Source',
   takenAt: 'Date',
   mission: 'Mission',

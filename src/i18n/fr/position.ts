@@ -10,6 +10,7 @@ export const position: typeof english.position = {
   altitude: 'Altitude {{altitude}}',
   searching: 'Recherche du GPS…',
   unavailable: 'Aucune position',
+  noFixYet: 'Pas encore de position. Vérifiez que la localisation est activée et placez-vous à découvert.',
   locationOff: 'Localisation désactivée – les photos ne seront pas géolocalisées',
   turnOnLocation: 'Activer la localisation',
   approximate: 'La position est approximative. Autorisez la position exacte pour Jalon.',

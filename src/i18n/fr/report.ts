@@ -8,7 +8,7 @@ export const report: typeof english.report = {
   save: 'Enregistrer le PDF',
   preparing: 'Préparation du rapport',
   tooManyPhotos:
-    'Un rapport contient jusqu’à {{maxCount}} photos, et celui-ci en aurait {{photoCount}}. Sélectionnez-en moins dans la Galerie, par exemple une journée à la fois, ou exportez-les dans un fichier ZIP.',
+    'Un rapport contient jusqu’à {{maxCount}} photos, et celui-ci en aurait {{photoCount}}. Sélectionnez-en moins dans la galerie, par exemple une journée à la fois, ou exportez-les dans un fichier ZIP.',
   saveFailed:
     'Le rapport n’a pas pu être enregistré dans « {{directoryName}} ». Vérifiez que le support est branché et qu’il a assez d’espace, ou choisissez un autre dossier.',
 
@@ -30,7 +30,6 @@ export const report: typeof english.report = {
   },
   continued: '{{title}} (suite)',
   withoutPoint: 'Photos sans point',
-  noTemplate: 'Sans modèle',
   voiceNote: 'Note vocale {{duration}}',
   replacedGlyphs:
     '{{symbol}} remplace un caractère que ce rapport ne peut pas imprimer. L’export ZIP contient le texte d’origine.',

@@ -61,7 +61,7 @@ export const routeImport: typeof english.routeImport = {
     inflated_size_too_large:
       'Décompressé, ce KMZ pèse {{size}} et la limite est de {{maxSize}}. N’exportez que les points à visiter.',
     unsupported_crs:
-      'Ce fichier utilise le système {{crs}}, que Jalon ne convertit pas. Exportez-le en WGS 84, Lambert-93, CC42 à CC50 ou UTM.',
+      'Ce fichier utilise la projection {{crs}}, que Jalon ne convertit pas. Exportez-le en WGS 84, Lambert-93, CC42 à CC50 ou UTM.',
     malformed_file: 'Ce fichier est endommagé. Exportez-le de nouveau.',
     malformed_line: 'Ce fichier est endommagé à la ligne {{lineNumber}}. Exportez-le de nouveau.',
     empty_file: 'Ce fichier est vide. Téléchargez-le ou exportez-le de nouveau.',

@@ -53,7 +53,7 @@ export const templates: typeof english.templates = {
     existingPhotosHint:
       'Les modifications valent pour les prochaines photos. Celles déjà prises conservent leurs libellés et leurs valeurs.',
     unsavedMessage: 'Si vous abandonnez, les modifications de ce modèle seront perdues.',
-    notFound: 'Ce modèle n’existe plus',
+    notFound: 'Ce modèle a été supprimé',
   },
   errors: {
     blank: 'À renseigner',

@@ -31,7 +31,7 @@ export const EmptyMapCard: FC<EmptyMapCardProps> = ({ layers, onShowAllLayers })
       ) : (
         <Button
           icon="photo-camera"
-          label={t('map.openCapture')}
+          label={t('common.openCamera')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Capture' })}
         />
       )}

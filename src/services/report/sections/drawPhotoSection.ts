@@ -64,7 +64,7 @@ export const drawPhotoSection = async (
     flow.reserveHeight(BLOCK_GAP + estimateLeadingHeight(context, group));
     flow.advanceCursor(BLOCK_GAP);
     // Without a bar, the previous group's values would seem to apply to these photos.
-    if (!group.templateSnapshot) flow.drawRow(buildBarRow(canvas, i18n.t('report.noTemplate'), textStyles.strong));
+    if (!group.templateSnapshot) flow.drawRow(buildBarRow(canvas, i18n.t('templates.none'), textStyles.strong));
     await drawValueGroup(context, group);
   }
   flow.setRepeatedRow(null);

@@ -26,7 +26,7 @@ export interface ExternalDirectory {
   /**
    * Copies files of the `FileStorage` natively into this directory under their own names, which must be unused.
    * Resolves to the names of the copies, which a provider may have changed. If a copy fails or is truncated, it deletes
-   * the copies and rejects. It lists the directory for each file.
+   * the copies and rejects. Each call lists the directory twice.
    */
   copyFromStorage: (sourcePaths: string[]) => Promise<string[]>;
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, FC } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from './Button';
 import { spacing } from '@/theme/dimensions';
+import { Button } from './Button';
 
 export type RowButton = Pick<ComponentProps<typeof Button>, 'variant' | 'icon' | 'label' | 'onPress'>;
 

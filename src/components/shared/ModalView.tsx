@@ -1,7 +1,7 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { FC, PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { FeedbackHost } from '@/components/feedback/FeedbackHost';
 import { useFeedbackState } from '@/contexts/FeedbackContext';
 

@@ -52,7 +52,7 @@ export const serializeTemplate = ({ name, photoSteps, fields }: TemplateContent)
 /** Rejects with a `UserFacingError` unless `file` is a valid template. An oversized file is not read. */
 export const readTemplateFile = async (file: PickedFile): Promise<TemplateContent> => {
   if (file.sizeBytes > MAX_FILE_SIZE_BYTES) {
-    throw new UserFacingError(`sizeBytes ${file.sizeBytes} exceeds ${MAX_FILE_SIZE_BYTES}`, 'templates.file.tooLarge', {
+    throw new UserFacingError(`Template file too large: sizeBytes=${file.sizeBytes}`, 'templates.file.tooLarge', {
       maxSizeKb: MAX_FILE_SIZE_BYTES / 1000,
     });
   }
@@ -60,16 +60,16 @@ export const readTemplateFile = async (file: PickedFile): Promise<TemplateConten
 
   const { data: header } = headerSchema.safeParse(document);
   if (!header) {
-    throw new UserFacingError(`${file.fileName} is not a ${FORMAT_NAME} document`, 'templates.file.notTemplate');
+    throw new UserFacingError(`Invalid template header: fileName=${file.fileName}`, 'templates.file.notTemplate');
   }
   if (header.version > FORMAT_VERSION) {
-    throw new UserFacingError(`version ${header.version} exceeds ${FORMAT_VERSION}`, 'templates.file.newerVersion');
+    throw new UserFacingError(`Unsupported template format: version=${header.version}`, 'templates.file.newerVersion');
   }
 
   const content = contentSchema.safeParse(document);
   if (!content.success) {
     const path = z.core.toDotPath(content.error.issues[0]?.path ?? []);
-    throw new UserFacingError(`Invalid template value at ${path}`, 'templates.file.invalid', { path });
+    throw new UserFacingError(`Invalid template value: path=${path}`, 'templates.file.invalid', { path });
   }
   return content.data;
 };

@@ -1,14 +1,11 @@
-import { expect, test, type Page } from '@playwright/test';
-import { openPreview, pressButton } from './support/preview';
-
-const doubleTapButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).dblclick({ delay: 30 });
+import { expect, test } from '@playwright/test';
+import { doubleTapControl, openPreview, pressButton } from './support/preview';
 
 test.beforeEach(({ page }) => openPreview(page, 'none'));
 
 test('stays on Capture after a double tap on Save', async ({ page }) => {
   await pressButton(page, 'Take photo');
-  await doubleTapButton(page, 'Save');
+  await doubleTapControl(page, 'button', 'Save');
 
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Capture');
 });
@@ -16,7 +13,7 @@ test('stays on Capture after a double tap on Save', async ({ page }) => {
 test('skips one step for a double tap on Skip', async ({ page }) => {
   await pressButton(page, 'Choose a template');
   await pressButton(page, /^Add .Pole survey/);
-  await doubleTapButton(page, 'Skip');
+  await doubleTapControl(page, 'button', 'Skip');
 
   await expect(page.getByRole('button', { name: 'Photo steps' })).toContainText('2/4');
 });

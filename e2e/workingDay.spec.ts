@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import {
+  chooseRouteCsv,
   downloadSharedFile,
   getTextField,
   openPreview,
@@ -22,12 +23,7 @@ const prepareMission = async (page: Page) => {
   await pressButton(page, 'Add “Pole survey”');
   await openTab(page, 'Missions');
   await page.getByRole('button', { name: 'New mission' }).first().click();
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a file')]);
-  await fileChooser.setFiles({
-    name: 'North sector.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(ROUTE_CSV, 'latin1'),
-  });
+  await chooseRouteCsv(page, 'North sector.csv', Buffer.from(ROUTE_CSV, 'latin1'));
   await pressButton(page, 'Import');
   await pressButton(page, 'Open mission');
   await pressButton(page, 'Shoot here');

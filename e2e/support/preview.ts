@@ -12,6 +12,9 @@ export const openPreview = async (page: Page, seed: string) => {
 export const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
+export const doubleTapControl = (page: Page, role: 'button' | 'checkbox', name: string) =>
+  page.getByRole(role, { name, exact: true }).dblclick({ delay: 30 });
+
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 export const getTextField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -23,6 +26,11 @@ export const setSimulatorFields = async (page: Page, values: Record<string, stri
     await page.getByRole('complementary').getByLabel(label, { exact: true }).fill(String(value));
   }
   await pressButton(page, 'Simulator');
+};
+
+export const chooseRouteCsv = async (page: Page, fileName: string, buffer: Buffer) => {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a file')]);
+  await fileChooser.setFiles({ name: fileName, mimeType: 'text/csv', buffer });
 };
 
 /** Presses a button that shares one file, and returns the downloaded file. */

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { GOOD_FIX } from '@test/fakes/createFakeLocation';
 import {
   createTestPhone,
   launchApp,
+  layOutMap,
   openTab,
   pressButton,
   pressControl,
@@ -30,8 +31,7 @@ beforeEach(async () => {
 
 const openMap = async () => {
   await openTab('Map');
-  const viewport = await screen.findByTestId('mapViewport');
-  await act(async () => fireEvent(viewport, 'layout', { nativeEvent: { layout: { width: 390, height: 630 } } }));
+  await layOutMap();
 };
 
 const launchOfflineMap = async () => {

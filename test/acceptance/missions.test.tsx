@@ -2,12 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestPhone,
   enterText,
+  expectText,
   launchApp,
   openTab,
   pressButton,
   pressControl,
   selectOption,
 } from '@test/support/app';
+import { createPickedFile } from '@test/support/files';
 import { createSavedPhoto, insertMission } from '@test/support/records';
 import { listMissionSummaries } from '@/services/missions/missionQueries';
 import { getPoint } from '@/services/missions/pointQueries';
@@ -35,13 +37,7 @@ const openMission = async (missionValues) => {
 };
 
 const chooseFile = async (text, fileValues = {}) => {
-  const bytes = new Uint8Array(Buffer.from(text));
-  phone.system.pickedFile = {
-    fileName: 'east.csv',
-    sizeBytes: bytes.length,
-    readBytes: async () => bytes,
-    ...fileValues,
-  };
+  phone.system.pickedFile = { ...createPickedFile('east.csv', text), ...fileValues };
   await pressButton('Choose a file');
 };
 
@@ -53,8 +49,6 @@ const listRowNames = () =>
     .queryAllByRole('checkbox')
     .sort((first, second) => getCellIndex(first) - getCellIndex(second))
     .map(({ props }) => props.accessibilityLabel.replace(/ visited$/, ''));
-
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 describe('acceptance 6: route import', () => {
   beforeEach(async () => {

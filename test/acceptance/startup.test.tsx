@@ -1,9 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { createElement } from 'react';
-import { AppRegistry, AppState } from 'react-native';
 import initSqlJs from 'sql.js';
 import { installFakeNativeModules } from '@test/fakes/installFakeNativeModules';
+import { mountEntryPoint } from '@test/support/mountEntryPoint';
 import * as deferredScreens from '@/app/navigation/deferredScreens';
 
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
@@ -36,15 +35,9 @@ describe('modules loaded by index.ts', () => {
 
   beforeAll(async () => {
     installFakeNativeModules({ connection: new (await initSqlJs()).Database(), coords: COORDS });
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    AppState.currentState = 'active';
     // The app hides the splash screen once it has committed its first frame.
     hideSplashScreen.mockImplementation(() => (firstFramePaths = listLoadedModulePaths()));
-    const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-
-    jest.requireActual('../../index');
-    const [, getRootComponent] = registerComponent.mock.calls.findLast(([appKey]) => appKey === 'main');
-    render(createElement(getRootComponent()));
+    mountEntryPoint();
 
     await screen.findByText('Good ±5 m', {}, { timeout: 60_000 });
     for (const loadScreen of Object.values(deferredScreens)) loadScreen();

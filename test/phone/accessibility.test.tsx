@@ -1,7 +1,8 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Pressable, Switch, Text, TextInput } from 'react-native';
-import { createTestPhone, launchApp } from '@test/support/app';
+import { createTestPhone, launchApp, layOutMap } from '@test/support/app';
 import { listInaccessibleControls } from '@test/support/controls';
+import { createPickedFile } from '@test/support/files';
 import { createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
 import { trashPhotos } from '@/services/photos/trash';
 
@@ -9,14 +10,9 @@ import { trashPhotos } from '@/services/photos/trash';
 const MAP_BACKGROUND_TEST_ID = 'mapBackground';
 const NAVIGATOR_ROUTE_NAMES = ['Tabs', 'Missions'];
 
-const measureMap = async () => {
-  const viewport = await screen.findByTestId('mapViewport');
-  await act(async () => fireEvent(viewport, 'layout', { nativeEvent: { layout: { width: 390, height: 630 } } }));
-};
-
 const SERIES_STEPS = ['Choose a template', 'Pole survey'];
 const EDITOR_STEPS = ['Last photo', 'Edit note'];
-const MAP_STEPS = ['Map', measureMap];
+const MAP_STEPS = ['Map', layOutMap];
 const MISSION_STEPS = ['Missions', 'Clermont nord'];
 const IMPORT_STEPS = ['Missions', 'New mission', 'Choose a file'];
 
@@ -65,8 +61,7 @@ const launchWithData = async () => {
   });
   trashPhotos(phone, [(await createSavedPhoto(phone)).id]);
   await createSavedPhoto(phone, { pointId: points[0].id, templateId: template.id, hasVoiceNote: true });
-  const bytes = new Uint8Array(Buffer.from('nom;X;Y\nA;706762,5;6519718,3\n'));
-  phone.system.pickedFile = { fileName: 'east.csv', sizeBytes: bytes.length, readBytes: async () => bytes };
+  phone.system.pickedFile = createPickedFile('east.csv', 'nom;X;Y\nA;706762,5;6519718,3\n');
   await launchApp(phone);
 };
 

@@ -82,6 +82,13 @@ export const layOutFittedImage = () =>
     fireEvent(screen.getByTestId('fitted-image'), 'load', { nativeEvent: { source: { width: 90, height: 120 } } });
   });
 
+export const layOutMap = async () => {
+  const viewport = await screen.findByTestId('mapViewport');
+  await act(async () => fireEvent(viewport, 'layout', { nativeEvent: { layout: { width: 390, height: 630 } } }));
+};
+
+export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
 export const waitUntilAbsent = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Takes a photo from Capture, saves it with `note` and waits for the return to Capture. */

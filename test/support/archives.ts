@@ -2,8 +2,7 @@ import JSZip from 'jszip';
 import Papa from 'papaparse';
 import { createExportArchive } from '@/services/export/createExportArchive';
 import { createSavedPhoto } from './records';
-
-export const createTaskControl = () => ({ signal: new AbortController().signal, onProgress: () => {} });
+import { createTaskControl } from './taskControls';
 
 /** Saves a photo taken at `localDateTime` (`YYYY-MM-DD HH:mm:ss`, UTC+1). Takes the options of `createSavedPhoto`. */
 export const createPhotoAt = (services, localDateTime, options = {}) =>

@@ -10,9 +10,9 @@ import { writeSetting } from '@/services/settings/storedSettings';
 import { createTestServices } from './createTestServices';
 import { listFilePaths } from './files';
 import { createSavedPhoto, insertMission, insertTemplate } from './records';
+import { createTaskControl } from './taskControls';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/formats/backup-v1';
-const DEFAULT_CONTROL = { signal: new AbortController().signal, onProgress: () => {} };
 const STROKE = {
   color: 'red',
   width: 'thin',
@@ -53,28 +53,17 @@ export const createPhoneWithDrive = async (services) => {
   return phone;
 };
 
-/** Returns a control that cancels its task after `itemCount` items. */
-export const createCancellingControl = (itemCount) => {
-  const controller = new AbortController();
-  let processedCount = 0;
-  const onProgress = () => {
-    processedCount += 1;
-    if (processedCount === itemCount) controller.abort();
-  };
-  return { signal: controller.signal, onProgress };
-};
-
-export const backUpToDrive = async (services, { control = DEFAULT_CONTROL, directory = undefined } = {}) =>
+export const backUpToDrive = async (services, { control = createTaskControl(), directory = undefined } = {}) =>
   createBackup(services, directory ?? (await services.externalStorage.pickDirectory()), control);
 
 export const findDriveBackups = async (services, directory?) =>
-  findBackups(services, directory ?? (await services.externalStorage.pickDirectory()), DEFAULT_CONTROL);
+  findBackups(services, directory ?? (await services.externalStorage.pickDirectory()), createTaskControl());
 
 /** Plans the restore of the drive's newest backup. */
 export const planDriveRestore = async (services) =>
-  planRestore(services, requireValidBackup((await findDriveBackups(services))[0]), DEFAULT_CONTROL);
+  planRestore(services, requireValidBackup((await findDriveBackups(services))[0]), createTaskControl());
 
-export const restoreFromDrive = async (services, { control = DEFAULT_CONTROL, plan = undefined } = {}) =>
+export const restoreFromDrive = async (services, { control = createTaskControl(), plan = undefined } = {}) =>
   applyRestorePlan(services, plan ?? (await planDriveRestore(services)), control);
 
 /** Reads the tables from SQLite's catalogue, so that a table that the backup omits fails a comparison. */

@@ -16,3 +16,14 @@ export const setStorageFull = (phone, isFull) => {
   phone.system.freeBytes = isFull ? 0 : 50e9;
   phone.connection.run(`PRAGMA query_only = ${isFull}`);
 };
+
+/** Makes each file writer fail as on a full disk. */
+export const failFileWriters = (fileStorage) => {
+  const { openFileWriter } = fileStorage;
+  fileStorage.openFileWriter = (path) => ({
+    ...openFileWriter(path),
+    write: () => {
+      throw new Error('ENOSPC');
+    },
+  });
+};

@@ -1,6 +1,5 @@
 import {
   backUpToDrive,
-  createCancellingControl,
   createPhoneWithDrive,
   createSampleLibrary,
   findDriveBackups,
@@ -11,6 +10,7 @@ import {
 } from '@test/support/backup';
 import { createTestServices } from '@test/support/createTestServices';
 import { createSavedPhoto } from '@test/support/records';
+import { createCancellingControl } from '@test/support/taskControls';
 import { deletePhotosForever } from '@/services/photos/trash';
 import { readBackupStatus } from './backupStatus';
 import { getFileName } from '@/services/storage/getFileName';

@@ -3,7 +3,6 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import {
   backUpToDrive,
-  createCancellingControl,
   createPhoneWithDrive,
   createSampleLibrary,
   planDriveRestore,
@@ -14,6 +13,7 @@ import {
 } from '@test/support/backup';
 import { createTestServices } from '@test/support/createTestServices';
 import { captureDraftPhoto, createSavedPhoto, insertTemplate, listPhotos } from '@test/support/records';
+import { createCancellingControl } from '@test/support/taskControls';
 import { missionPoints, missions, photos } from '@/services/database/schema';
 import { hasDrafts } from '@/services/drafts/draftQueries';
 import { autosaveForm, openDraft } from '@/services/drafts/editDraft';

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
-import { createPhotoAt, createTaskControl, exportEntries, parseCsvRecords } from '@test/support/archives';
+import { createPhotoAt, exportEntries, parseCsvRecords } from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
-import { listFilePaths } from '@test/support/files';
+import { failFileWriters, listFilePaths } from '@test/support/files';
 import { captureDraftPhoto, insertMission, listPhotos } from '@test/support/records';
+import { createCancellingControl, createTaskControl } from '@test/support/taskControls';
 import { describeError } from '@/services/errors/describeError';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { findVoiceNote, getPhoto } from '@/services/photos/photoQueries';
@@ -169,8 +170,7 @@ describe('failures and cleanup', () => {
   });
 
   it('leaves no file when cancelled', async () => {
-    const controller = new AbortController();
-    const control = { signal: controller.signal, onProgress: () => controller.abort() };
+    const control = createCancellingControl(1);
 
     await expect(createArchive(control)).rejects.toBeInstanceOf(CancellationError);
 
@@ -178,13 +178,7 @@ describe('failures and cleanup', () => {
   });
 
   it('leaves no file when a write fails', async () => {
-    const { openFileWriter } = services.fileStorage;
-    services.fileStorage.openFileWriter = (path) => ({
-      ...openFileWriter(path),
-      write: () => {
-        throw new Error('ENOSPC');
-      },
-    });
+    failFileWriters(services.fileStorage);
 
     await expect(createArchive()).rejects.toThrow('ENOSPC');
 

@@ -1,9 +1,9 @@
 import { createRandom } from '@dev/createRandom';
-import { createTaskControl } from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
-import { listFilePaths } from '@test/support/files';
+import { failFileWriters, listFilePaths } from '@test/support/files';
 import { readPdfPages } from '@test/support/pdf';
 import { createSavedPhoto, insertMission } from '@test/support/records';
+import { createCancellingControl, createTaskControl } from '@test/support/taskControls';
 import { insertRows } from '@/services/database/insertRows';
 import { photos } from '@/services/database/schema';
 import { encodeJpeg } from '@/services/stamp/imageCodec';
@@ -83,22 +83,15 @@ describe('createReport', () => {
 
   it('leaves no file when cancelled', async () => {
     await createSavedPhoto(services, { pointId });
-    const controller = new AbortController();
 
-    const report = createMissionReport({ signal: controller.signal, onProgress: () => controller.abort() });
+    const report = createMissionReport(createCancellingControl(1));
 
     await expect(report).rejects.toThrow(CancellationError);
     expect(listSharedPaths()).toEqual([]);
   });
 
   it('leaves no file when a write fails', async () => {
-    const { openFileWriter } = services.fileStorage;
-    services.fileStorage.openFileWriter = (path) => ({
-      ...openFileWriter(path),
-      write: () => {
-        throw new Error('ENOSPC');
-      },
-    });
+    failFileWriters(services.fileStorage);
 
     await expect(createMissionReport()).rejects.toThrow('ENOSPC');
     expect(listSharedPaths()).toEqual([]);

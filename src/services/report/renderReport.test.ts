@@ -1,7 +1,8 @@
-import { createPhotoAt, createTaskControl } from '@test/support/archives';
+import { createPhotoAt } from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
 import { readPdfPages } from '@test/support/pdf';
 import { captureDraftPhoto, createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
+import { createTaskControl } from '@test/support/taskControls';
 import { i18n } from '@/i18n/i18n';
 import { saveDrafts } from '@/services/drafts/closeDraft';
 import { deleteMission } from '@/services/missions/editMission';

@@ -1,7 +1,8 @@
-import { createPhotoAt, createTaskControl, exportEntries } from '@test/support/archives';
+import { createPhotoAt, exportEntries } from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
 import { listFilePaths, readFileAtUri } from '@test/support/files';
 import { captureDraftPhoto, insertMission, insertTemplate } from '@test/support/records';
+import { createCancellingControl, createTaskControl } from '@test/support/taskControls';
 import { trashPhotos } from '@/services/photos/trash';
 import { CancellationError } from '@/utils/errors';
 import { MAX_SHARED_PHOTO_COUNT, prepareShareRequest } from './prepareShareRequest';
@@ -66,8 +67,7 @@ it('refuses when the copies do not fit', async () => {
 });
 
 it('deletes its copies when cancelled', async () => {
-  const controller = new AbortController();
-  const control = { signal: controller.signal, onProgress: () => controller.abort() };
+  const control = createCancellingControl(1);
 
   await expect(prepareShareRequest(services, photoIds, control)).rejects.toBeInstanceOf(CancellationError);
 

@@ -13,7 +13,7 @@ const resolveSegments = (path: string): string[] =>
 
 export const resolveFile = (path: string): File => new File(...resolveSegments(path));
 
-export const resolveDirectory = (path: string): Directory => new Directory(...resolveSegments(path));
+const resolveDirectory = (path: string): Directory => new Directory(...resolveSegments(path));
 
 export const createParentDirectory = <Target extends File | Directory>(target: Target): Target => {
   target.parentDirectory.create({ intermediates: true, idempotent: true });

@@ -61,6 +61,8 @@ module.exports = {
   testTimeout: 180_000,
   // The default reserves a core for the main process, which is idle while the workers run.
   maxWorkers: '100%',
+  // Jest retains each test file's modules. A worker that has grown large takes too long to exit.
+  workerIdleMemoryLimit: '400MB',
   testSequencer: './test/setup/TransformCacheSequencer.js',
   projects: [
     // Services and utilities do not import React Native, so their tests skip its setup.

@@ -35,6 +35,8 @@ export const TrashList: FC<TrashListProps> = ({ page: { photos, totalCount }, on
     <>
       <FlashList
         data={photos}
+        // By default, Undo would insert the first row above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: photo }) => (
           <TrashedPhotoCard
             photo={photo}

@@ -29,7 +29,7 @@ export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summa
 
   const details = joinLabels([
     missionNames.length > 1 ? t('exporting.missionCount', { count: missionNames.length }) : missionNames[0],
-    pointCount > 0 && t('exporting.pointCount', { count: pointCount }),
+    pointCount > 0 && t('common.pointCount', { count: pointCount }),
     voiceNoteCount > 0 && t('exporting.voiceNoteCount', { count: voiceNoteCount }),
   ]);
   return (

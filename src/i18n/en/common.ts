@@ -29,6 +29,8 @@ export const common = {
   noMatchMessage: 'Check the name, or type only a part of it.',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
+  pointCount_one: '{{count}} point',
+  pointCount_other: '{{count}} points',
 };
 
 export const tabs = {

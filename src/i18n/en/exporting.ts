@@ -8,8 +8,6 @@ export const exporting = {
   dates: 'Date taken',
   missionCount_one: '{{count}} mission',
   missionCount_other: '{{count}} missions',
-  pointCount_one: '{{count}} point',
-  pointCount_other: '{{count}} points',
   voiceNoteCount_one: '{{count}} voice note',
   voiceNoteCount_other: '{{count}} voice notes',
   contents: 'One ZIP file with the stamped photos, their notes, and tables for Excel, QGIS and Google Earth.',

@@ -13,8 +13,6 @@ export const map = {
   fitAll: 'Fit all markers',
   ownPosition: 'My position',
   scale: 'Scale: {{distance}}',
-  pointCount_one: '{{count}} point',
-  pointCount_other: '{{count}} points',
   pendingPointCount: '{{pendingPointCount}} to visit',
   untitledPhoto: 'Photo',
   openPhoto: 'Open photo {{photo}}',

@@ -31,6 +31,8 @@ export const common: typeof english.common = {
   noMatchMessage: 'Vérifiez le nom, ou n’en saisissez qu’une partie.',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
+  pointCount_one: '{{count}} point',
+  pointCount_other: '{{count}} points',
 };
 
 export const tabs: typeof english.tabs = {

@@ -10,8 +10,6 @@ export const exporting: typeof english.exporting = {
   dates: 'Date de prise de vue',
   missionCount_one: '{{count}} mission',
   missionCount_other: '{{count}} missions',
-  pointCount_one: '{{count}} point',
-  pointCount_other: '{{count}} points',
   voiceNoteCount_one: '{{count}} note vocale',
   voiceNoteCount_other: '{{count}} notes vocales',
   contents: 'Un fichier ZIP : photos avec bandeau, notes et tableaux pour Excel, QGIS et Google Earth.',

@@ -15,8 +15,6 @@ export const map: typeof english.map = {
   fitAll: 'Voir tous les repères',
   ownPosition: 'Ma position',
   scale: 'Échelle : {{distance}}',
-  pointCount_one: '{{count}} point',
-  pointCount_other: '{{count}} points',
   pendingPointCount: '{{pendingPointCount}} à visiter',
   untitledPhoto: 'Photo',
   openPhoto: 'Ouvrir la photo {{photo}}',

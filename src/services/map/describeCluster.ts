@@ -5,7 +5,7 @@ import { joinLabels } from '@/utils/photoLabels';
 /** Returns a text such as "2 points · 5 photos", without the counts that are 0. */
 export const describeCounts = (pointCount: number, photoCount: number, t: TFunction): string =>
   joinLabels([
-    pointCount > 0 && t('map.pointCount', { count: pointCount }),
+    pointCount > 0 && t('common.pointCount', { count: pointCount }),
     photoCount > 0 && t('common.photoCount', { count: photoCount }),
   ]);
 

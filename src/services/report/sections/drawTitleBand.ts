@@ -15,7 +15,7 @@ const MAX_TITLE_LINE_COUNT = 4;
 export const drawTitleBand = ({ canvas, flow, content }: ReportContext): void => {
   const { title, createdAt, isSelection, photoCount, pointCount } = content;
   const details = joinLabels([
-    pointCount > 0 && i18n.t('exporting.pointCount', { count: pointCount }),
+    pointCount > 0 && i18n.t('common.pointCount', { count: pointCount }),
     i18n.t('common.photoCount', { count: photoCount }),
     i18n.t('report.createdAt', { dateTime: formatTimestamp(createdAt) }),
   ]);

@@ -2,12 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '@/components/shared/ActionBar';
-import { useFeedback } from '@/contexts/FeedbackContext';
-import { useServices } from '@/contexts/ServicesContext';
 import type { LibrarySelection } from '@/hooks/library/useLibrarySelection';
 import { useSharePhotos } from '@/hooks/photo/useSharePhotos';
-import { useTrashToast } from '@/hooks/photo/useTrashToast';
-import { trashPhotos } from '@/services/photos/trash';
+import { useTrashPhotos } from '@/hooks/photo/useTrashPhotos';
 
 interface SelectionActionsProps {
   selection: LibrarySelection;
@@ -16,18 +13,9 @@ interface SelectionActionsProps {
 export const SelectionActions: FC<SelectionActionsProps> = ({ selection }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const services = useServices();
-  const { runAction } = useFeedback();
   const sharePhotos = useSharePhotos();
-  const showTrashToast = useTrashToast();
+  const trashPhotos = useTrashPhotos(selection.endSelection);
   const photoIds = [...selection.selectedPhotos.keys()];
-
-  const handleTrash = (): void =>
-    runAction(() => {
-      trashPhotos(services, photoIds);
-      showTrashToast(photoIds);
-      selection.endSelection();
-    });
 
   return (
     <ActionBar
@@ -50,7 +38,7 @@ export const SelectionActions: FC<SelectionActionsProps> = ({ selection }) => {
           label: t('photo.trash'),
           accessibilityLabel: t('photo.moveToTrash'),
           isDestructive: true,
-          onPress: handleTrash,
+          onPress: () => trashPhotos(photoIds),
         },
       ]}
     />

@@ -5,9 +5,8 @@ import { ActionBar } from '@/components/shared/ActionBar';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSharePhotos } from '@/hooks/photo/useSharePhotos';
-import { useTrashToast } from '@/hooks/photo/useTrashToast';
+import { useTrashPhotos } from '@/hooks/photo/useTrashPhotos';
 import { openDraft } from '@/services/drafts/editDraft';
-import { trashPhotos } from '@/services/photos/trash';
 
 interface PhotoActionsProps {
   photoId: string;
@@ -19,19 +18,12 @@ export const PhotoActions: FC<PhotoActionsProps> = ({ photoId }) => {
   const services = useServices();
   const { runAction } = useFeedback();
   const sharePhotos = useSharePhotos();
-  const showTrashToast = useTrashToast();
+  const trashPhotos = useTrashPhotos(() => navigation.goBack());
 
   const handleEdit = (): void =>
     runAction(() => {
       openDraft(services, photoId);
       navigation.navigate('NoteEditor', { photoId });
-    });
-
-  const handleTrash = (): void =>
-    runAction(() => {
-      trashPhotos(services, [photoId]);
-      showTrashToast([photoId]);
-      navigation.goBack();
     });
 
   return (
@@ -45,7 +37,7 @@ export const PhotoActions: FC<PhotoActionsProps> = ({ photoId }) => {
           label: t('photo.trash'),
           accessibilityLabel: t('photo.moveToTrash'),
           isDestructive: true,
-          onPress: handleTrash,
+          onPress: () => trashPhotos([photoId]),
         },
       ]}
     />

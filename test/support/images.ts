@@ -30,3 +30,9 @@ export const recognizeStampText = async (jpeg, { width, height }, lineCount) => 
     await worker.terminate();
   }
 };
+
+/** Returns `jpeg` with an EXIF segment that holds only `orientation`, from 1 to 8. */
+export const insertOrientationTag = (jpeg, orientation) => {
+  const header = `ffd8 ffe1 0022 457869660000 4d4d002a00000008 0001 0112 0003 00000001 000${orientation}0000 00000000`;
+  return new Uint8Array([...Buffer.from(header.replaceAll(' ', ''), 'hex'), ...jpeg.subarray(2)]);
+};

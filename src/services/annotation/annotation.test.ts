@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createTestServices } from '@test/support/createTestServices';
-import { inspectImage } from '@test/support/images';
+import { insertOrientationTag, inspectImage } from '@test/support/images';
 import { captureDraftPhoto, createSavedPhoto } from '@test/support/records';
 import { discardDrafts } from '@/services/drafts/closeDraft';
 import { autosaveForm, openDraft } from '@/services/drafts/editDraft';
@@ -14,8 +14,7 @@ const PORTRAIT = { width: 750, height: 1000 };
 const LANDSCAPE = { width: 1000, height: 750 };
 const COLORS = { red: [255, 31, 31], yellow: [255, 230, 0], white: [255, 255, 255], grey: [128, 128, 128] };
 const JPEG_TOLERANCE = 30;
-// An APP1 segment with one tag, Orientation 6: the viewer rotates the pixels 90° clockwise.
-const ROTATION_SEGMENT = Buffer.from('ffe100224578696600004d4d002a00000008000101120003000000010006000000000000', 'hex');
+const ROTATE_90_ORIENTATION = 6;
 
 let services;
 
@@ -58,11 +57,7 @@ describe('strokes in the stamped JPEG', () => {
   it.each([
     ['portrait', () => createGreyJpeg(PORTRAIT), PORTRAIT],
     ['landscape', () => createGreyJpeg(LANDSCAPE), LANDSCAPE],
-    [
-      'EXIF-rotated',
-      () => new Uint8Array([0xff, 0xd8, ...ROTATION_SEGMENT, ...createGreyJpeg(LANDSCAPE).subarray(2)]),
-      PORTRAIT,
-    ],
+    ['EXIF-rotated', () => insertOrientationTag(createGreyJpeg(LANDSCAPE), ROTATE_90_ORIENTATION), PORTRAIT],
   ])('cover only the drawn line: %s photo', async (_name, createImage, expectedSize) => {
     const { readColorName, width, height } = await renderAnnotatedImage([buildLine(0.2)], createImage());
 

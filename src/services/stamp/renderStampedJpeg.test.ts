@@ -1,7 +1,7 @@
 import exifr from 'exifr';
 import { buildStampContent } from '@test/support/buildStampContent';
 import { createTestServices } from '@test/support/createTestServices';
-import { inspectImage } from '@test/support/images';
+import { insertOrientationTag, inspectImage } from '@test/support/images';
 import { encodeJpeg, rasterizeImage } from './imageCodec';
 import { renderStampedJpeg } from './renderStampedJpeg';
 
@@ -27,11 +27,7 @@ const createOrientedJpeg = (orientation) => {
     canvas.clear(skia.Skia.Color('white'));
     canvas.drawRect(skia.Skia.XYWHRect(0, 0, 200, 150), paint);
   });
-  const header = `ffd8 ffe1 0022 457869660000 4d4d002a00000008 0001 0112 0003 00000001 000${orientation}0000 00000000`;
-  return new Uint8Array([
-    ...Buffer.from(header.replaceAll(' ', ''), 'hex'),
-    ...encodeJpeg(skia, image, 95).subarray(2),
-  ]);
+  return insertOrientationTag(encodeJpeg(skia, image, 95), orientation);
 };
 
 const renderJpeg = async (orientation, overrides) =>

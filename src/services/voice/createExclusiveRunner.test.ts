@@ -14,7 +14,7 @@ it('never overlaps two tasks, whatever the order of starts, stops and completion
     fc.asyncProperty(fc.scheduler(), fc.array(fc.constantFrom('runTask', 'stopTask')), async (scheduler, commands) => {
       const runner = createExclusiveRunner();
       const events = [];
-      const task = async (stopSignal) => {
+      const recordEvents = async (stopSignal) => {
         events.push('start');
         await waitForAbort(stopSignal);
         await scheduler.schedule(Promise.resolve());
@@ -22,7 +22,7 @@ it('never overlaps two tasks, whatever the order of starts, stops and completion
       };
 
       const calls = commands.map((command) =>
-        scheduler.schedule(Promise.resolve()).then(() => void runner[command](task)),
+        scheduler.schedule(Promise.resolve()).then(() => void runner[command](recordEvents)),
       );
       await scheduler.waitFor(Promise.all(calls).then(runner.stopTask));
 

@@ -50,7 +50,7 @@ export const createMemoryFileStorage = (
     },
     getUri: (path) => MEMORY_URI_PREFIX + path,
     getFileSize: (path) => files.get(path)?.length ?? null,
-    getFreeBytes: () => null,
+    getFreeBytes: () => Promise.resolve(Infinity),
     listDirectory,
     listDirectoryAsync: (directory) => runAsynchronously(() => listDirectory(directory)),
     readFile: (path) => runAsynchronously(() => getFile(path)),
@@ -82,6 +82,12 @@ export const createMemoryFileStorage = (
         // On a phone, the source would end up inside an existing target.
         if (listDescendants(target).length > 0) throw new Error(`Directory already exists: path=${target}`);
         listDescendants(source).forEach((path) => renameFile(`${source}/${path}`, `${target}/${path}`));
+      }),
+    syncPaths: (paths) =>
+      runAsynchronously(() => {
+        // The empty path is the root, which always exists.
+        const missingPath = paths.find((path) => path && !files.has(path) && listDescendants(path).length === 0);
+        if (missingPath) throw new Error(`No such file or directory: path=${missingPath}`);
       }),
     deleteFile,
     deleteDirectory: (directory) => listDescendants(directory).forEach((path) => deleteFile(`${directory}/${path}`)),

@@ -15,7 +15,7 @@ export const createPreviewFileStorage = async (storageName: string): Promise<Mem
 
   return {
     ...storage,
-    getFreeBytes,
+    getFreeBytes: () => Promise.resolve(getFreeBytes()),
     getUri: (path) => {
       const bytes = files.get(path) ?? new Uint8Array();
       const objectUrl = objectUrls.get(bytes) ?? URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>]));

@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { readDirectoryAsync } from 'expo-file-system/legacy';
+import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { mockDirectoryMove } from '@test/fakes/mockDirectoryMove';
 import { deviceFileStorage as storage } from './deviceFileStorage';
 
@@ -93,6 +93,28 @@ it('lists a directory asynchronously through the legacy API', async () => {
 
 it('lists a missing directory asynchronously as empty', async () => {
   expect(await storage.listDirectoryAsync('photos')).toEqual([]);
+});
+
+it('reports the space that the app can use, from the legacy API', async () => {
+  getFreeDiskStorageAsync.mockResolvedValueOnce(123_000_000);
+
+  expect(await storage.getFreeBytes()).toBe(123_000_000);
+});
+
+it('reports unlimited space if iOS cannot determine the capacity', async () => {
+  getFreeDiskStorageAsync.mockRejectedValueOnce(new Error('Unable to determine free disk storage capacity'));
+
+  expect(await storage.getFreeBytes()).toBe(Infinity);
+});
+
+it('passes the URIs of files and directories to the native flush, in order', async () => {
+  const syncPaths = jest.fn(async () => {});
+  jest.spyOn(jest.requireMock('expo-modules-core'), 'requireNativeModule').mockReturnValue({ syncPaths });
+
+  await storage.syncPaths(['photos/1/original.jpg', 'photos/1']);
+
+  const directoryUri = `${Paths.document.uri}media/photos/1`;
+  expect(syncPaths).toHaveBeenCalledWith([`${directoryUri}/original.jpg`, directoryUri]);
 });
 
 it.each(['deleteFile', 'deleteDirectory'])('ignores a missing path in %s', (method) => {

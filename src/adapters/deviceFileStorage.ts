@@ -1,6 +1,12 @@
+import { requireNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
-import { readDirectoryAsync } from 'expo-file-system/legacy';
+import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import type { FileStorage, FileWriter } from '@/types/storage.types';
+
+/** Implemented in modules/file-sync. */
+interface FileSyncModule {
+  syncPaths: (uris: string[]) => Promise<void>;
+}
 
 const CACHE_PREFIX = 'cache/';
 // Stored paths are relative to these roots, because the iOS container path changes across updates.
@@ -43,8 +49,8 @@ export const deviceFileStorage: FileStorage = {
     const file = resolveFile(path);
     return file.exists ? file.size : null;
   },
-  // iOS returns null despite the declared type.
-  getFreeBytes: () => Paths.availableDiskSpace ?? null,
+  // `Paths.availableDiskSpace` includes reserved blocks on Android and omits purgeable space on iOS.
+  getFreeBytes: () => getFreeDiskStorageAsync().catch(() => Infinity),
   listDirectory: (path) => {
     const directory = resolveDirectory(path);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
@@ -62,6 +68,10 @@ export const deviceFileStorage: FileStorage = {
   moveFile: (sourcePath, targetPath) => resolveFile(sourcePath).move(createParentDirectory(resolveFile(targetPath))),
   moveDirectory: (sourcePath, targetPath) =>
     resolveDirectory(sourcePath).move(createParentDirectory(resolveDirectory(targetPath))),
+  syncPaths: (paths) =>
+    requireNativeModule<FileSyncModule>('FileSync').syncPaths(
+      paths.map((path) => Paths.join(...resolveSegments(path))),
+    ),
   deleteFile: (path) => {
     const file = resolveFile(path);
     if (file.exists) file.delete();

@@ -44,7 +44,7 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
         await action();
       } catch (error) {
         if (error instanceof CancellationError) return;
-        await showNotice({ title: i18n.t('errors.title'), ...describeError(fileStorage, error) });
+        await showNotice({ title: i18n.t('errors.title'), ...(await describeError(fileStorage, error)) });
       }
     };
 

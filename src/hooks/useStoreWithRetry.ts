@@ -21,7 +21,7 @@ export const useStoreWithRetry = (title: string): ((storeMedia: () => Promise<vo
         // Retry is the default, so that the back button cannot discard the media.
         const shouldDiscard = await requestChoice({
           title,
-          ...describeError(fileStorage, error),
+          ...(await describeError(fileStorage, error)),
           choices: [{ label: t('common.discard'), value: true, variant: 'danger' }],
           cancelLabel: t('common.retry'),
         });

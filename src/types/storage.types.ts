@@ -16,8 +16,8 @@ export interface FileStorage {
   getUri: (path: string) => string;
   /** Returns null if there is no file at `path`. */
   getFileSize: (path: string) => number | null;
-  /** Returns null if the system does not report it. */
-  getFreeBytes: () => number | null;
+  /** Resolves to the bytes that the app can still write, or to `Infinity` if the system does not report them. */
+  getFreeBytes: () => Promise<number>;
   /** Returns entry names, or an empty array if there is no directory at `path`. */
   listDirectory: (path: string) => string[];
   /** Like `listDirectory`, without blocking the JavaScript thread. For a directory of thousands of entries. */
@@ -30,6 +30,11 @@ export interface FileStorage {
   copyFile: (sourcePath: string, targetPath: string) => Promise<void>;
   moveFile: (sourcePath: string, targetPath: string) => Promise<void>;
   moveDirectory: (sourcePath: string, targetPath: string) => Promise<void>;
+  /**
+   * Flushes files and directories to the storage device, in order, so that they survive a power loss. A new or moved
+   * entry is durable once its parent directory is flushed too. Rejects if a path does not exist.
+   */
+  syncPaths: (paths: string[]) => Promise<void>;
   /** Does nothing if there is no file at `path`. */
   deleteFile: (path: string) => void;
   /** Recursive. Does nothing if there is no directory at `path`. */

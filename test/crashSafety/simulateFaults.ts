@@ -92,7 +92,7 @@ export const simulateFullDisks = async ({ createOperation }, { context, initialS
     const [{ reason: error }] = await Promise.allSettled([runOperation()]);
     if (!fault.failedPoint) return runs;
 
-    const message = error ? describeError(services.fileStorage, error).message : null;
+    const message = error ? (await describeError(services.fileStorage, error)).message : null;
     const state = inspectStorage(services);
     fault.isCleared = true;
     services.system.freeBytes = freeBytes;

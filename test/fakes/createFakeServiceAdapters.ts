@@ -30,7 +30,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     openedSettingsPages: [],
     backHandlers: new Set(),
   };
-  const fileStorage = { ...createMemoryFileStorage(), getFreeBytes: () => system.freeBytes };
+  const fileStorage = { ...createMemoryFileStorage(), getFreeBytes: async () => system.freeBytes };
 
   return {
     system,

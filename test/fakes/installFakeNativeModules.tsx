@@ -65,6 +65,7 @@ export const installFakeNativeModules = ({ connection, coords, pictureBytes }) =
       getSupportedLocales: async () => ({ locales: [], installedLocales: [] }),
     },
     ExpoSQLite: createFakeExpoSqlite(() => connection),
+    FileSync: { syncPaths: async () => {} },
   };
   const expoViews = { ExpoCamera: createCameraView(pictureBytes) };
 

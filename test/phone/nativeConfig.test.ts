@@ -110,4 +110,8 @@ const describeIosProject = () => {
   });
 };
 
+it('links the module that flushes files', () => {
+  expect(autolinkedModules).toContain('file-sync');
+});
+
 describe('native configuration', Platform.select({ android: describeAndroidManifest, ios: describeIosProject }));

@@ -10,6 +10,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The mock of jest-expo lacks `getFreeDiskStorageAsync`.
+jest.requireMock('expo-file-system/legacy').getFreeDiskStorageAsync = jest.fn(async () => 50e9);
+
 // Skia's own Jest setup already runs the package on CanvasKit.
 jest.mock('../support/loadHeadlessSkia', () => ({
   loadHeadlessSkia: async () => jest.requireMock('@shopify/react-native-skia'),

@@ -13,10 +13,10 @@ export const useLowStorage = (): number | null => {
   useFocusEffect(
     useCallback(() => {
       if (!isInForeground) return;
-      const measureFreeSpace = (): void => {
-        const freeBytes = fileStorage.getFreeBytes() ?? Infinity;
-        setLowFreeBytes(freeBytes < LOW_STORAGE_BYTES ? freeBytes : null);
-      };
+      const measureFreeSpace = (): void =>
+        void fileStorage
+          .getFreeBytes()
+          .then((freeBytes) => setLowFreeBytes(freeBytes < LOW_STORAGE_BYTES ? freeBytes : null));
       measureFreeSpace();
       return changes.subscribe(measureFreeSpace);
     }, [fileStorage, changes, isInForeground]),

@@ -28,7 +28,9 @@ export const useStampedFile = (photo: Photo): StampedFile => {
     if (!needsRender) return;
     const timer = setTimeout(() => {
       if (renderQueue.isPaused()) return;
-      renderQueue.ensureRendered(photo.id).catch((error) => setErrorMessage(describeError(fileStorage, error).message));
+      renderQueue
+        .ensureRendered(photo.id)
+        .catch(async (error) => setErrorMessage((await describeError(fileStorage, error)).message));
     }, IDLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [fileStorage, renderQueue, photo.id, needsRender]);

@@ -27,7 +27,7 @@ const insertStandaloneRows = (transaction: Database, rows: StandaloneRows): void
 export const applyRestorePlan = (services: Services, plan: RestorePlan, control: TaskControl): Promise<RestoreResult> =>
   runDriveTask(services, 'backup.errors.readFailed', async () => {
     const { database, fileStorage, changes } = services;
-    assertFreeSpace(fileStorage, plan.sizeBytes);
+    await assertFreeSpace(fileStorage, plan.sizeBytes);
     database.transaction((transaction) => insertStandaloneRows(transaction, plan));
 
     const result: RestoreResult = { photoCount: 0, damagedFiles: [...plan.damagedFiles] };

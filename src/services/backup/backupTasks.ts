@@ -36,7 +36,7 @@ export const runDriveTask = async <Result>(
     return await renderQueue.runExclusively(task);
   } catch (error) {
     const hasKnownCause =
-      error instanceof UserFacingError || error instanceof CancellationError || isStorageFull(fileStorage);
+      error instanceof UserFacingError || error instanceof CancellationError || (await isStorageFull(fileStorage));
     throw hasKnownCause ? error : new UserFacingError(getErrorMessage(error), failureKey);
   } finally {
     resumeRenders();

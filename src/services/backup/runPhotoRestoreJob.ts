@@ -24,7 +24,7 @@ const stageFile = async (
   if (copy.status === 'fulfilled' && fileStorage.getFileSize(stagingPath) === sizeBytes) return true;
 
   fileStorage.deleteFile(stagingPath);
-  assertFreeSpace(fileStorage, sizeBytes);
+  await assertFreeSpace(fileStorage, sizeBytes);
   if (source.getSize() !== sizeBytes) throw new Error(`Source is no longer available: fileName=${fileName}`);
   return false;
 };

@@ -53,7 +53,7 @@ export const createExportArchive = async (
   if (previousPath !== undefined) fileStorage.deleteFile(previousPath);
 
   const { sizeBytes, pendingRenderBytes } = summarizeExport(services, request);
-  assertFreeSpace(fileStorage, sizeBytes + pendingRenderBytes);
+  await assertFreeSpace(fileStorage, sizeBytes + pendingRenderBytes);
 
   return populateShareDirectory(services, async (directory) => {
     const fileName = `${buildExportName(database, request.scope, 'Jalon')}.zip`;

@@ -45,7 +45,7 @@ export const createReport = async (
   const summary = summarizeExport(services, { scope: source, includesOriginals: false });
   assertReportPhotoCount(summary.photoCount);
   const reportBytes = summary.photoCount * MAX_IMAGE_BYTES + summary.pointCount * TEXT_BYTES_PER_POINT;
-  assertFreeSpace(fileStorage, reportBytes + summary.pendingRenderBytes);
+  await assertFreeSpace(fileStorage, reportBytes + summary.pendingRenderBytes);
 
   const bytes = await renderReport(services, readReportContent(database, source), control);
   return populateShareDirectory(services, async (directory) => {

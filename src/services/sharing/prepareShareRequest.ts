@@ -53,6 +53,6 @@ export const prepareShareRequest = async (
   assertNotInOpenSeries(database, photoIds, 'photo.finishSeriesToShare');
   const activePhotos = photoIds.map((id) => getPhoto(database, id)).filter(({ status }) => status === 'active');
   const { stampedBytes, pendingRenderBytes } = estimateStampedSizes(fileStorage, activePhotos);
-  assertFreeSpace(fileStorage, stampedBytes + pendingRenderBytes);
+  await assertFreeSpace(fileStorage, stampedBytes + pendingRenderBytes);
   return populateShareDirectory(services, (directory) => copyStampedFiles(services, activePhotos, directory, control));
 };

@@ -8,12 +8,12 @@ export const LOW_STORAGE_BYTES = 200 * BYTES_PER_MEGABYTE;
 const FULL_STORAGE_BYTES = 20 * BYTES_PER_MEGABYTE;
 
 /** Explains a failed write. The platforms' error messages are localized and have no common code. */
-export const isStorageFull = (fileStorage: FileStorage): boolean =>
-  (fileStorage.getFreeBytes() ?? Infinity) < FULL_STORAGE_BYTES;
+export const isStorageFull = async (fileStorage: FileStorage): Promise<boolean> =>
+  (await fileStorage.getFreeBytes()) < FULL_STORAGE_BYTES;
 
-/** Throws unless `sizeBytes` can be written without filling the storage. */
-export const assertFreeSpace = (fileStorage: FileStorage, sizeBytes: number): void => {
-  const freeBytes = fileStorage.getFreeBytes() ?? Infinity;
+/** Rejects unless `sizeBytes` can be written without filling the storage. */
+export const assertFreeSpace = async (fileStorage: FileStorage, sizeBytes: number): Promise<void> => {
+  const freeBytes = await fileStorage.getFreeBytes();
   const requiredBytes = sizeBytes + FULL_STORAGE_BYTES;
   if (freeBytes >= requiredBytes) return;
   throw new UserFacingError(

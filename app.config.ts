@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '@maplibre/maplibre-react-native',
     ['expo-audio', { enableBackgroundPlayback: false }],
     'expo-camera',
     ['expo-localization', { supportedLocales: ['en', 'fr'], supportsRTL: false }],

@@ -14,6 +14,7 @@ const layerZones = [...LAYERS.slice(1), BASE_LAYER].map((layer, index) => ({
 }));
 
 const ADAPTER_ONLY_MODULES = [
+  '@maplibre/maplibre-react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
   'expo-audio',

@@ -50,6 +50,9 @@ export const createPreviewAdapters = async (storageName: string): Promise<Adapte
     pickFile: pickPreviewFile,
     shareFiles: sharePreviewFiles,
     openSystemSettings: () => Promise.resolve(updateSimulator({ isPanelOpen: true })),
+    openNavigationApp: async ({ lat, lon }) => {
+      await sharePreviewFiles({ files: [], mimeType: 'text/plain', message: `Navigation app: ${lat}, ${lon}` });
+    },
     interceptBackButton: interceptEscapeKey,
     CameraPreview: (props) => <PreviewCamera {...props} fileStorage={fileStorage} />,
     ScannerView: PreviewScannerView,

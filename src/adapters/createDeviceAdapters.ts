@@ -15,6 +15,7 @@ import { readDeviceFont } from './deviceFonts';
 import { computeDeviceSha256 } from './deviceHashing';
 import { deviceLocation } from './deviceLocation';
 import { DeviceMapView } from './DeviceMapView';
+import { openDeviceNavigationApp } from './deviceNavigationApp';
 import { DeviceScannerView } from './DeviceScannerView';
 import { shareDeviceFiles } from './deviceSharing';
 import { interceptDeviceBackButton, openDeviceSettings } from './deviceSystem';
@@ -34,6 +35,7 @@ export const createDeviceAdapters = (): Adapters => ({
   pickFile: pickDeviceFile,
   shareFiles: shareDeviceFiles,
   openSystemSettings: openDeviceSettings,
+  openNavigationApp: openDeviceNavigationApp,
   interceptBackButton: interceptDeviceBackButton,
   CameraPreview: DeviceCameraPreview,
   ScannerView: DeviceScannerView,

@@ -5,6 +5,7 @@ import type { CompassSensors } from './compass.types';
 import type { DatePickerProps } from './datePicker.types';
 import type { DictationAdapter } from './dictation.types';
 import type { ExternalStorage } from './externalStorage.types';
+import type { Coordinates } from './geo.types';
 import type { BundledFont } from './graphics.types';
 import type { MapViewProps } from './mapView.types';
 import type { PermissionAdapter } from './permission.types';
@@ -31,6 +32,8 @@ export interface ServiceAdapters {
   /** The files must come from `createShareDirectoryPath`. Resolving does not imply delivery. */
   shareFiles: (request: ShareRequest) => Promise<void>;
   openSystemSettings: (page: 'app' | 'location') => Promise<void>;
+  /** Hands `destination` to the user's navigation app. */
+  openNavigationApp: (destination: Coordinates) => Promise<void>;
   /** Handles Android's back button until the returned function is called. */
   interceptBackButton: (onPress: () => void) => () => void;
 }

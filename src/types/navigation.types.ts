@@ -10,7 +10,8 @@ export type MissionStackParamList = {
 export type TabParamList = {
   Capture: undefined;
   Library: undefined;
-  Map: undefined;
+  /** `pointId` centres the map on that point and opens its card. `missionId` limits the map to that mission. */
+  Map: { pointId: string } | { missionId: string } | undefined;
   Missions: NavigatorScreenParams<MissionStackParamList> | undefined;
   Settings: undefined;
 };
@@ -27,6 +28,7 @@ export type RootStackParamList = {
   TemplatePicker: undefined;
   NewMission: undefined;
   PointDetail: { pointId: string };
+  Guidance: { pointId: string };
   /** Selects Capture's point or, with `photoIds`, the point to move those photos to. */
   PointPicker: { photoIds: string[] } | undefined;
   Export: { source: ExportSource };

@@ -28,6 +28,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     pickedFile: null,
     shareRequests: [],
     openedSettingsPages: [],
+    navigationDestinations: [],
     backHandlers: new Set(),
   };
   const fileStorage = { ...createMemoryFileStorage(), getFreeBytes: async () => system.freeBytes };
@@ -53,6 +54,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     pickFile: async () => system.pickedFile,
     shareFiles: async (request) => void system.shareRequests.push(request),
     openSystemSettings: async (page) => void system.openedSettingsPages.push(page),
+    openNavigationApp: async (destination) => void system.navigationDestinations.push(destination),
     interceptBackButton: (onPress) => {
       system.backHandlers.add(onPress);
       return () => void system.backHandlers.delete(onPress);

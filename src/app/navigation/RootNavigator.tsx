@@ -19,6 +19,7 @@ import type { Database } from '@/types/storage.types';
 import {
   loadBackupScreen,
   loadExportScreen,
+  loadGuidanceScreen,
   loadNewMissionScreen,
   loadPointDetailScreen,
   loadPointPickerScreen,
@@ -57,6 +58,7 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
         <Stack.Screen name="PointDetail" getComponent={loadPointDetailScreen} />
+        <Stack.Screen name="Guidance" getComponent={loadGuidanceScreen} />
         <Stack.Screen name="PointPicker" getComponent={loadPointPickerScreen} />
         <Stack.Screen name="NewMission" getComponent={loadNewMissionScreen} />
         <Stack.Screen name="Export" getComponent={loadExportScreen} />

@@ -3,6 +3,7 @@
 type MissionNavigatorModule = typeof import('./MissionNavigator');
 type SettingsModule = typeof import('@/app/screens/SettingsScreen');
 type PointDetailModule = typeof import('@/app/screens/PointDetailScreen');
+type GuidanceModule = typeof import('@/app/screens/GuidanceScreen');
 type PointPickerModule = typeof import('@/app/screens/PointPickerScreen');
 type NewMissionModule = typeof import('@/app/screens/NewMissionScreen');
 type ExportModule = typeof import('@/app/screens/ExportScreen');
@@ -16,6 +17,9 @@ export const loadSettingsScreen = (): SettingsModule['SettingsScreen'] =>
 
 export const loadPointDetailScreen = (): PointDetailModule['PointDetailScreen'] =>
   (require('@/app/screens/PointDetailScreen') as PointDetailModule).PointDetailScreen;
+
+export const loadGuidanceScreen = (): GuidanceModule['GuidanceScreen'] =>
+  (require('@/app/screens/GuidanceScreen') as GuidanceModule).GuidanceScreen;
 
 export const loadPointPickerScreen = (): PointPickerModule['PointPickerScreen'] =>
   (require('@/app/screens/PointPickerScreen') as PointPickerModule).PointPickerScreen;

@@ -6,6 +6,7 @@ import { compass } from './compass';
 import { dates } from './dates';
 import { dictation } from './dictation';
 import { exporting } from './exporting';
+import { guidance } from './guidance';
 import { library } from './library';
 import { map } from './map';
 import { missions } from './missions';
@@ -30,6 +31,7 @@ export const frenchTranslations = {
   dictation,
   errors,
   exporting,
+  guidance,
   library,
   map,
   missions,

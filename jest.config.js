@@ -4,14 +4,21 @@ const ESM_PACKAGES = [
   '@exodus',
   '@reduxjs',
   '@shopify',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
   'ensure-string',
+  'entities',
+  'htmlparser2',
+  'hucre',
   'immer',
   'react-error-boundary',
   'react-redux',
   'uuid',
 ];
 
-const SCRIPT_PATTERN = '\\.[jt]sx?$';
+const SCRIPT_PATTERN = '\\.m?[jt]sx?$';
 // Compiling for Hermes, as Metro does, skips the transforms of classes and async functions.
 const HERMES_CALLER = { engine: 'hermes' };
 // Jest has no UI runtime, and the worklets plugin doubles the transform time.

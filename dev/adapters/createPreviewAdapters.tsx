@@ -4,7 +4,7 @@ import { bundledFonts } from '@/assets/bundledFonts';
 import type { Adapters } from '@/types/adapters.types';
 import { updateSimulator } from '../simulator/simulatorState';
 import { createPreviewAudio } from './createPreviewAudio';
-import { createPreviewDatabase } from './createPreviewDatabase';
+import { createPreviewDatabase, openPreviewTemporaryDatabase } from './createPreviewDatabase';
 import { createPreviewExternalStorage } from './createPreviewExternalStorage';
 import { createPreviewFileStorage } from './createPreviewFileStorage';
 import { createPreviewPermission } from './createPreviewPermission';
@@ -12,7 +12,7 @@ import { PreviewCamera } from './PreviewCamera';
 import { previewCompassSensors } from './previewCompassSensors';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { previewDictation } from './previewDictation';
-import { pickPreviewFile, sharePreviewFiles } from './previewFileExchange';
+import { pickPreviewFile, pickPreviewFiles, sharePreviewFiles } from './previewFileExchange';
 import { previewLocation } from './previewLocation';
 import { PreviewMapView } from './PreviewMapView';
 import { PreviewScannerView } from './PreviewScannerView';
@@ -32,6 +32,7 @@ export const createPreviewAdapters = async (storageName: string): Promise<Adapte
   ]);
   return {
     openDatabase: () => database,
+    openTemporaryDatabase: openPreviewTemporaryDatabase,
     fileStorage,
     externalStorage: await createPreviewExternalStorage(fileStorage),
     preferences: {
@@ -48,6 +49,7 @@ export const createPreviewAdapters = async (storageName: string): Promise<Adapte
     readFont: async (font) =>
       new Uint8Array(await (await fetch(Asset.fromModule(bundledFonts[font]).uri)).arrayBuffer()),
     pickFile: pickPreviewFile,
+    pickFiles: pickPreviewFiles,
     shareFiles: sharePreviewFiles,
     openSystemSettings: () => Promise.resolve(updateSimulator({ isPanelOpen: true })),
     openNavigationApp: async ({ lat, lon }) => {

@@ -1,14 +1,20 @@
 import { drizzle } from 'drizzle-orm/sql-js';
 import { Asset } from 'expo-asset';
 import { createStore, get } from 'idb-keyval';
-import initSqlJs from 'sql.js';
+import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
-import type { Database } from '@/types/storage.types';
+import type { Database, TemporaryDatabase } from '@/types/storage.types';
 import { createStoreWriter } from './createStoreWriter';
+import { openSqlJsDatabase } from './openSqlJsDatabase';
+
+const loadSqlJs = (): Promise<SqlJsStatic> => initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
+
+export const openPreviewTemporaryDatabase = async (bytes: Uint8Array): Promise<TemporaryDatabase> =>
+  openSqlJsDatabase(await loadSqlJs(), bytes);
 
 /** SQLite in memory, saved to IndexedDB after each synchronous run of writes. */
 export const createPreviewDatabase = async (storageName: string): Promise<Database> => {
-  const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
+  const sqlJs = await loadSqlJs();
   const store = createStore(`${storageName}-database`, 'database');
   const writeEntry = createStoreWriter(store);
   const connection = new sqlJs.Database(await get<Uint8Array>(storageName, store));

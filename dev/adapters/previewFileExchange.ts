@@ -6,10 +6,20 @@ const SHARED_CONTENT_DURATION_MS = 8000;
 
 let sharedContentTimer: ReturnType<typeof setTimeout> | undefined;
 
+const toPickedFile = (file: File): PickedFile => ({
+  fileName: file.name,
+  sizeBytes: file.size,
+  readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+});
+
 export const pickPreviewFile = async (): Promise<PickedFile | null> => {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  if (!file) return null;
-  return { fileName: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
+  return file ? toPickedFile(file) : null;
+};
+
+export const pickPreviewFiles = async (): Promise<PickedFile[]> => {
+  const { assets } = await getDocumentAsync({ base64: false, multiple: true });
+  return (assets ?? []).flatMap(({ file }) => (file ? [toPickedFile(file)] : []));
 };
 
 /** Downloads the files and shows the text. */

@@ -9,7 +9,7 @@ import { openDeviceDatabase } from './deviceDatabase';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceDictation } from './deviceDictation';
 import { deviceExternalStorage } from './deviceExternalStorage';
-import { pickDeviceFile } from './deviceFilePicker';
+import { pickDeviceFile, pickDeviceFiles } from './deviceFilePicker';
 import { deviceFileStorage } from './deviceFileStorage';
 import { readDeviceFont } from './deviceFonts';
 import { computeDeviceSha256 } from './deviceHashing';
@@ -19,9 +19,11 @@ import { openDeviceNavigationApp } from './deviceNavigationApp';
 import { DeviceScannerView } from './DeviceScannerView';
 import { shareDeviceFiles } from './deviceSharing';
 import { interceptDeviceBackButton, openDeviceSettings } from './deviceSystem';
+import { openDeviceTemporaryDatabase } from './deviceTemporaryDatabase';
 
 export const createDeviceAdapters = (): Adapters => ({
   openDatabase: openDeviceDatabase,
+  openTemporaryDatabase: openDeviceTemporaryDatabase,
   fileStorage: deviceFileStorage,
   externalStorage: deviceExternalStorage,
   preferences: AsyncStorage,
@@ -33,6 +35,7 @@ export const createDeviceAdapters = (): Adapters => ({
   computeSha256: computeDeviceSha256,
   readFont: readDeviceFont,
   pickFile: pickDeviceFile,
+  pickFiles: pickDeviceFiles,
   shareFiles: shareDeviceFiles,
   openSystemSettings: openDeviceSettings,
   openNavigationApp: openDeviceNavigationApp,

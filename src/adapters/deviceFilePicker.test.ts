@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { pickDeviceFile } from './deviceFilePicker';
+import { pickDeviceFile, pickDeviceFiles } from './deviceFilePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -36,4 +36,11 @@ it('does not copy the document before its size is checked', async () => {
   await pickDeviceFile();
 
   expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ copyToCacheDirectory: false }));
+});
+
+it('picks several documents together', async () => {
+  const assets = ['poles.shp', 'poles.dbf'].map((name) => ({ uri: DOCUMENT_URI, name }));
+  getDocumentAsync.mockImplementation(async ({ multiple }) => ({ assets: multiple ? assets : assets.slice(0, 1) }));
+
+  expect(await pickDeviceFiles()).toMatchObject([{ fileName: 'poles.shp' }, { fileName: 'poles.dbf' }]);
 });

@@ -11,11 +11,19 @@ import type { MapViewProps } from './mapView.types';
 import type { PermissionAdapter } from './permission.types';
 import type { LocationAdapter } from './position.types';
 import type { ScannerViewProps } from './scanner.types';
-import type { Database, FileStorage, PickedFile, PreferenceStorage, ShareRequest } from './storage.types';
+import type {
+  Database,
+  FileStorage,
+  PickedFile,
+  PreferenceStorage,
+  ShareRequest,
+  TemporaryDatabase,
+} from './storage.types';
 
 /** Adapters that do not depend on React. */
 export interface ServiceAdapters {
   openDatabase: () => Database;
+  openTemporaryDatabase: (bytes: Uint8Array) => Promise<TemporaryDatabase>;
   fileStorage: FileStorage;
   externalStorage: ExternalStorage;
   preferences: PreferenceStorage;
@@ -29,6 +37,8 @@ export interface ServiceAdapters {
   readFont: (font: BundledFont) => Promise<Uint8Array>;
   /** Resolves to null if the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
+  /** Allows several files, such as the parts of a shapefile. Resolves to an empty array if the user cancels. */
+  pickFiles: () => Promise<PickedFile[]>;
   /** The files must come from `createShareDirectoryPath`. Resolving does not imply delivery. */
   shareFiles: (request: ShareRequest) => Promise<void>;
   openSystemSettings: (page: 'app' | 'location') => Promise<void>;

@@ -3,6 +3,17 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 /** A synchronous Drizzle connection or transaction. */
 export type Database = BaseSQLiteDatabase<'sync', unknown>;
 
+export type SqlValue = string | number | Uint8Array | null;
+
+export type SqlRow = Record<string, SqlValue>;
+
+/** An in-memory copy of a SQLite file. On a phone, its queries run outside the JavaScript thread. */
+export interface TemporaryDatabase {
+  /** Rejects if the file is not a valid database. */
+  queryRows: (source: string, parameters?: SqlValue[]) => Promise<SqlRow[]>;
+  close: () => Promise<void>;
+}
+
 export interface FileWriter {
   write: (bytes: Uint8Array) => void;
   close: () => void;

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 import { createMemoryFileStorage } from '@dev/adapters/createMemoryFileStorage';
+import { openSqlJsDatabase } from '@dev/adapters/openSqlJsDatabase';
 import { createFakeAudio } from './createFakeAudio';
 import { createFakeCompassSensors } from './createFakeCompassSensors';
 import { createFakeDictation } from './createFakeDictation';
@@ -22,7 +23,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
   const connection = new (await initSqlJs()).Database(databaseBytes);
   const database = drizzle(connection);
   const preferenceValues = new Map();
-  // Tests set `freeBytes` and `pickedFile`, and read the rest.
+  // Tests set `freeBytes` and `pickedFile` (an array for several files), and read the rest.
   const system = {
     freeBytes: 50e9,
     pickedFile: null,
@@ -38,6 +39,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     connection,
     database,
     openDatabase: () => database,
+    openTemporaryDatabase: async (bytes) => openSqlJsDatabase(await initSqlJs(), bytes),
     fileStorage,
     externalStorage: createFakeExternalStorage(fileStorage),
     preferences: {
@@ -52,6 +54,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     readFont: async (font) => new Uint8Array(readFileSync(`node_modules/@expo-google-fonts/${FONT_PATHS[font]}`)),
     pickFile: async () => system.pickedFile,
+    pickFiles: async () => [system.pickedFile ?? []].flat(),
     shareFiles: async (request) => void system.shareRequests.push(request),
     openSystemSettings: async (page) => void system.openedSettingsPages.push(page),
     openNavigationApp: async (destination) => void system.navigationDestinations.push(destination),

@@ -1,13 +1,17 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { Asset } from 'expo-asset';
+import initSqlJs from 'sql.js';
+import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import { bundledFonts } from '@/assets/bundledFonts';
 import type { Adapters } from '@/types/adapters.types';
 import { updateSimulator } from '../simulator/simulatorState';
 import { createPreviewAudio } from './createPreviewAudio';
-import { createPreviewDatabase, openPreviewTemporaryDatabase } from './createPreviewDatabase';
+import { createPreviewDatabase } from './createPreviewDatabase';
 import { createPreviewExternalStorage } from './createPreviewExternalStorage';
 import { createPreviewFileStorage } from './createPreviewFileStorage';
 import { createPreviewPermission } from './createPreviewPermission';
+import { openMemoryDatabaseFile } from './openMemoryDatabaseFile';
+import { openSqlJsDatabase } from './openSqlJsDatabase';
 import { PreviewCamera } from './PreviewCamera';
 import { previewCompassSensors } from './previewCompassSensors';
 import { PreviewDatePicker } from './PreviewDatePicker';
@@ -26,13 +30,15 @@ const interceptEscapeKey = (onPress: () => void): (() => void) => {
 };
 
 export const createPreviewAdapters = async (storageName: string): Promise<Adapters> => {
+  const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
   const [database, fileStorage] = await Promise.all([
-    createPreviewDatabase(storageName),
+    createPreviewDatabase(sqlJs, storageName),
     createPreviewFileStorage(storageName),
   ]);
   return {
     openDatabase: () => database,
-    openTemporaryDatabase: openPreviewTemporaryDatabase,
+    openTemporaryDatabase: (bytes) => Promise.resolve(openSqlJsDatabase(sqlJs, bytes)),
+    openDatabaseFile: (path) => openMemoryDatabaseFile(sqlJs, fileStorage, path),
     fileStorage,
     externalStorage: await createPreviewExternalStorage(fileStorage),
     preferences: {

@@ -1,33 +1,31 @@
 import { drizzle } from 'drizzle-orm/sql-js';
-import { Asset } from 'expo-asset';
 import { createStore, get } from 'idb-keyval';
-import initSqlJs, { type SqlJsStatic } from 'sql.js';
-import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
-import type { Database, TemporaryDatabase } from '@/types/storage.types';
+import type { SqlJsStatic } from 'sql.js';
+import type { Database } from '@/types/storage.types';
 import { createStoreWriter } from './createStoreWriter';
-import { openSqlJsDatabase } from './openSqlJsDatabase';
-
-const loadSqlJs = (): Promise<SqlJsStatic> => initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
-
-export const openPreviewTemporaryDatabase = async (bytes: Uint8Array): Promise<TemporaryDatabase> =>
-  openSqlJsDatabase(await loadSqlJs(), bytes);
 
 /** SQLite in memory, saved to IndexedDB after each synchronous run of writes. */
-export const createPreviewDatabase = async (storageName: string): Promise<Database> => {
-  const sqlJs = await loadSqlJs();
+export const createPreviewDatabase = async (sqlJs: SqlJsStatic, storageName: string): Promise<Database> => {
   const store = createStore(`${storageName}-database`, 'database');
   const writeEntry = createStoreWriter(store);
   const connection = new sqlJs.Database(await get<Uint8Array>(storageName, store));
   let isSavePending = false;
+  let isInTransaction = false;
 
+  const hasRows = (query: string): boolean => connection.exec(query).length > 0;
+
+  // export() reopens the connection, which rolls back a transaction, detaches other files and resets the pragmas.
   const saveDatabase = (): void => {
     isSavePending = false;
+    if (isInTransaction || hasRows("select 1 from pragma_database_list where name not in ('main', 'temp')")) return;
+    const areForeignKeysOn = hasRows('select 1 from pragma_foreign_keys where foreign_keys');
     writeEntry(storageName, connection.export());
-    // export() reopens the connection, which resets its pragmas.
-    connection.run('PRAGMA foreign_keys = ON');
+    connection.run(`PRAGMA foreign_keys = ${areForeignKeysOn}`);
   };
 
   const logQuery = (query: string): void => {
+    if (/^begin\b/i.test(query)) isInTransaction = true;
+    if (/^(commit|rollback)$/i.test(query)) isInTransaction = false;
     if (isSavePending || /^\s*(select|with)\b/i.test(query)) return;
     isSavePending = true;
     queueMicrotask(saveDatabase);

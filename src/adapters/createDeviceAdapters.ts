@@ -5,7 +5,7 @@ import { createDeviceAudio } from './createDeviceAudio';
 import { createPermissionAdapter } from './createPermissionAdapter';
 import { DeviceCameraPreview } from './DeviceCameraPreview';
 import { deviceCompassSensors } from './deviceCompassSensors';
-import { openDeviceDatabase } from './deviceDatabase';
+import { openDeviceDatabase, openDeviceDatabaseFile } from './deviceDatabase';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceDictation } from './deviceDictation';
 import { deviceExternalStorage } from './deviceExternalStorage';
@@ -24,6 +24,7 @@ import { openDeviceTemporaryDatabase } from './deviceTemporaryDatabase';
 export const createDeviceAdapters = (): Adapters => ({
   openDatabase: openDeviceDatabase,
   openTemporaryDatabase: openDeviceTemporaryDatabase,
+  openDatabaseFile: openDeviceDatabaseFile,
   fileStorage: deviceFileStorage,
   externalStorage: deviceExternalStorage,
   preferences: AsyncStorage,

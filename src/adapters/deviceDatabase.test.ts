@@ -17,7 +17,7 @@ let database;
 
 const nativeModule = createFakeExpoSqlite(() => connection);
 globalThis.expo.modules.ExpoSQLite = nativeModule;
-const { openDeviceDatabase } = jest.requireActual('./deviceDatabase');
+const { openDeviceDatabase, openDeviceDatabaseFile } = jest.requireActual('./deviceDatabase');
 
 beforeEach(async () => {
   connection = new (await initSqlJs()).Database();
@@ -80,4 +80,21 @@ it('keeps the text that follows a NUL', () => {
   database.insert(notes).values({ content: 'Pole\0 12' }).run();
 
   expect(database.select().from(notes).all()[0].content).toBe('Pole 12');
+});
+
+describe('a database file', () => {
+  const FILE_URI = 'file:///mock/document/media/tmp/index.db';
+
+  it('has a file system path for ATTACH', () => {
+    expect(openDeviceDatabaseFile('tmp/index.db').sqlitePath).toBe('/mock/document/media/tmp/index.db');
+  });
+
+  it('holds a connection to its URI until it is closed', () => {
+    const file = openDeviceDatabaseFile('tmp/index.db');
+    const wasOpen = nativeModule.openPaths.has(FILE_URI);
+
+    file.close();
+
+    expect([wasOpen, nativeModule.openPaths.has(FILE_URI)]).toEqual([true, false]);
+  });
 });

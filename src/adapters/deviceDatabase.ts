@@ -6,7 +6,8 @@ import {
   type SQLiteExecuteSyncResult,
   type SQLiteStatement,
 } from 'expo-sqlite';
-import type { Database } from '@/types/storage.types';
+import type { Database, DatabaseFile } from '@/types/storage.types';
+import { createParentDirectory, resolveFile } from './deviceFileStorage';
 
 type ExecuteMethod = 'executeSync' | 'executeForRawResultSync';
 type BufferedResult = Pick<
@@ -45,8 +46,20 @@ const createDriverStatement = (connection: SQLiteDatabase, source: string): Driv
   };
 };
 
-export const openDeviceDatabase = (): Database => {
-  const connection = openDatabaseSync('jalon.db');
+const wrapConnection = (connection: SQLiteDatabase): Database => {
   const client = { prepareSync: (source: string) => createDriverStatement(connection, source) };
   return drizzle(client as SQLiteDatabase);
+};
+
+export const openDeviceDatabase = (): Database => wrapConnection(openDatabaseSync('jalon.db'));
+
+export const openDeviceDatabaseFile = (path: string): DatabaseFile => {
+  const file = createParentDirectory(resolveFile(path));
+  const connection = openDatabaseSync(file.name, { useNewConnection: true }, file.parentDirectory.uri);
+  return {
+    database: wrapConnection(connection),
+    // expo-sqlite converts a URI to a path when it opens a file, but SQLite's ATTACH does not.
+    sqlitePath: decodeURIComponent(new URL(file.uri).pathname),
+    close: () => connection.closeSync(),
+  };
 };

@@ -13,6 +13,7 @@ import type { LocationAdapter } from './position.types';
 import type { ScannerViewProps } from './scanner.types';
 import type {
   Database,
+  DatabaseFile,
   FileStorage,
   PickedFile,
   PreferenceStorage,
@@ -24,6 +25,8 @@ import type {
 export interface ServiceAdapters {
   openDatabase: () => Database;
   openTemporaryDatabase: (bytes: Uint8Array) => Promise<TemporaryDatabase>;
+  /** Opens the file at `path` of `fileStorage`, and creates it if it does not exist. */
+  openDatabaseFile: (path: string) => DatabaseFile;
   fileStorage: FileStorage;
   externalStorage: ExternalStorage;
   preferences: PreferenceStorage;

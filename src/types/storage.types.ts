@@ -14,6 +14,20 @@ export interface TemporaryDatabase {
   close: () => Promise<void>;
 }
 
+/**
+ * For each database that has edited a row, the revision of its latest edit. A row starts as `{ created: 1 }`, and one
+ * that recovery has rebuilt as `{}`, which every other version dominates.
+ */
+export type VersionVector = Record<string, number>;
+
+/** A connection to a SQLite file other than the app's database. */
+export interface DatabaseFile {
+  database: Database;
+  /** The name by which another connection can `ATTACH` the file, until `close` is called. */
+  sqlitePath: string;
+  close: () => void;
+}
+
 export interface FileWriter {
   write: (bytes: Uint8Array) => void;
   close: () => void;

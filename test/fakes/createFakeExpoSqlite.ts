@@ -1,6 +1,7 @@
 /** The native module of expo-sqlite over a sql.js connection. Like the real one, it steps one row in `runSync`. */
 export const createFakeExpoSqlite = (getConnection) => {
   const openStatements = new Set();
+  const openPaths = new Set();
 
   class NativeStatement {
     runSync(_database, parameters) {
@@ -26,7 +27,16 @@ export const createFakeExpoSqlite = (getConnection) => {
   }
 
   class NativeDatabase {
+    constructor(path) {
+      this.path = path;
+      openPaths.add(path);
+    }
+
     initSync() {}
+
+    closeSync() {
+      openPaths.delete(this.path);
+    }
 
     prepareSync(nativeStatement, source) {
       nativeStatement.statement = getConnection().prepare(source);
@@ -50,5 +60,6 @@ export const createFakeExpoSqlite = (getConnection) => {
     defaultDatabaseDirectory: '/mock/document/SQLite',
     ensureDatabasePathExistsSync: () => {},
     openStatements,
+    openPaths,
   };
 };

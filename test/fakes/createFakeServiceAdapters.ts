@@ -4,6 +4,7 @@ import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 import { createMemoryFileStorage } from '@dev/adapters/createMemoryFileStorage';
 import { openSqlJsDatabase } from '@dev/adapters/openSqlJsDatabase';
+import { openMemoryDatabaseFile } from '@dev/adapters/openMemoryDatabaseFile';
 import { createFakeAudio } from './createFakeAudio';
 import { createFakeCompassSensors } from './createFakeCompassSensors';
 import { createFakeDictation } from './createFakeDictation';
@@ -20,7 +21,8 @@ const FONT_PATHS = {
 
 /** The adapters of one simulated phone, with real SQLite. They also run in plain Node, for the benchmarks. */
 export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
-  const connection = new (await initSqlJs()).Database(databaseBytes);
+  const sqlJs = await initSqlJs();
+  const connection = new sqlJs.Database(databaseBytes);
   const database = drizzle(connection);
   const preferenceValues = new Map();
   // Tests set `freeBytes` and `pickedFile` (an array for several files), and read the rest.
@@ -39,7 +41,8 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     connection,
     database,
     openDatabase: () => database,
-    openTemporaryDatabase: async (bytes) => openSqlJsDatabase(await initSqlJs(), bytes),
+    openTemporaryDatabase: async (bytes) => openSqlJsDatabase(sqlJs, bytes),
+    openDatabaseFile: (path) => openMemoryDatabaseFile(sqlJs, fileStorage, path),
     fileStorage,
     externalStorage: createFakeExternalStorage(fileStorage),
     preferences: {

@@ -1,0 +1,23 @@
+import { drizzle } from 'drizzle-orm/sql-js';
+import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
+import type { DatabaseFile } from '@/types/storage.types';
+import type { MemoryFileStorage } from './createMemoryFileStorage';
+
+/** sql.js works on a copy in its own file system, so `close` writes that copy back to `path`. */
+export const openMemoryDatabaseFile = (
+  sqlJs: SqlJsStatic,
+  fileStorage: MemoryFileStorage,
+  path: string,
+): DatabaseFile => {
+  const connection = new sqlJs.Database(fileStorage.files.get(path)?.slice()) as SqlJsDatabase & { filename: string };
+  return {
+    database: drizzle(connection),
+    sqlitePath: `/${connection.filename}`,
+    close: () => {
+      const bytes = connection.export();
+      connection.close();
+      fileStorage.deleteFile(path);
+      fileStorage.writeFile(path, bytes);
+    },
+  };
+};

@@ -5,7 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { findPhoto } from '@/services/photos/photoQueries';
 import { reconcileStorage } from '@/services/photos/reconcileStorage';
 import { describePhoto } from '@/utils/photoLabels';
-import { useIsAppInForeground } from './useAppLifecycle';
+import { useIsAppInForeground } from '@/hooks/navigation/useAppLifecycle';
 
 /** Runs start-up maintenance and the render queue after the first frame, and drops the fix in the background. */
 export const useBackgroundWork = (): void => {

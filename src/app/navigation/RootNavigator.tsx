@@ -11,7 +11,7 @@ import { TemplatesScreen } from '@/app/screens/TemplatesScreen';
 import { TrashScreen } from '@/app/screens/TrashScreen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackgroundWork } from '@/hooks/useBackgroundWork';
-import { useLanguageSetting } from '@/hooks/useLanguageSetting';
+import { useLanguageSetting } from '@/hooks/settings/useLanguageSetting';
 import { findInterruptedEdit } from '@/services/drafts/draftQueries';
 import { palette } from '@/theme/palette';
 import type { RootStackParamList } from '@/types/navigation.types';

@@ -13,7 +13,7 @@ import { FooterBar } from '@/components/shared/FooterBar';
 import { Screen } from '@/components/shared/Screen';
 import { usePhotoSeries } from '@/hooks/capture/usePhotoSeries';
 import { useShutter } from '@/hooks/capture/useShutter';
-import { usePositionTracking } from '@/hooks/usePosition';
+import { usePositionTracking } from '@/hooks/position/usePosition';
 import type { CameraHandle } from '@/types/camera.types';
 import type { CaptureRecord } from '@/types/photo.types';
 

@@ -6,7 +6,7 @@ import { MessageView } from '@/components/shared/MessageView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useCompassSelector, useCompassTracking } from '@/hooks/compass/useCompass';
-import { usePositionTracking } from '@/hooks/usePosition';
+import { usePositionTracking } from '@/hooks/position/usePosition';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const CompassScreen: FC<RootScreenProps<'Compass'>> = ({ navigation }) => {

@@ -8,7 +8,7 @@ import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { useLibrarySelection } from '@/hooks/library/useLibrarySelection';
 import { usePageLimit } from '@/hooks/library/usePageLimit';
-import { useIsScreenVisible } from '@/hooks/useAppLifecycle';
+import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
 import { selectLibraryCriteria } from '@/store/filtersSlice';
 import { useGetLibraryPageQuery } from '@/store/libraryEndpoints';
 import { useAppSelector } from '@/store/storeHooks';

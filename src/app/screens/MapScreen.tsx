@@ -7,7 +7,7 @@ import { FooterBar } from '@/components/shared/FooterBar';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { useLayerChoices } from '@/hooks/map/useLayerChoices';
-import { usePositionTracking } from '@/hooks/usePosition';
+import { usePositionTracking } from '@/hooks/position/usePosition';
 import type { LayerChoices } from '@/services/map/layerChoices';
 import type { TileStatus } from '@/types/mapView.types';
 

@@ -8,7 +8,7 @@ import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { usePositionTracking } from '@/hooks/usePosition';
+import { usePositionTracking } from '@/hooks/position/usePosition';
 import { useGetMissionSummaryQuery } from '@/store/missionEndpoints';
 import type { MissionStackParamList } from '@/types/navigation.types';
 

@@ -4,7 +4,7 @@ import { ImportResult } from '@/components/routeImport/ImportResult';
 import { NewMissionForm } from '@/components/routeImport/NewMissionForm';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { usePositionTracking } from '@/hooks/usePosition';
+import { usePositionTracking } from '@/hooks/position/usePosition';
 import type { RootScreenProps } from '@/types/navigation.types';
 import type { ImportedRoute } from '@/types/routeImport.types';
 

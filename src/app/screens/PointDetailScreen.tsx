@@ -6,7 +6,7 @@ import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { usePositionTracking } from '@/hooks/usePosition';
+import { usePositionTracking } from '@/hooks/position/usePosition';
 import { useGetMissionPointQuery } from '@/store/missionEndpoints';
 import type { RootScreenProps } from '@/types/navigation.types';
 

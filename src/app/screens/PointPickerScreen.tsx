@@ -8,7 +8,7 @@ import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { usePointPicker } from '@/hooks/missions/usePointPicker';
-import { usePositionTracking } from '@/hooks/usePosition';
+import { usePositionTracking } from '@/hooks/position/usePosition';
 import { useListMissionSummariesQuery } from '@/store/missionEndpoints';
 import type { RootScreenProps } from '@/types/navigation.types';
 

@@ -4,8 +4,8 @@ import { Button } from '@/components/shared/Button';
 import { MessageView } from '@/components/shared/MessageView';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useIsScreenVisible } from '@/hooks/useAppLifecycle';
-import { useIsPermissionGranted } from '@/hooks/usePermission';
+import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
+import { useIsPermissionGranted } from '@/hooks/permissions/usePermission';
 
 interface CameraGateProps {
   children: (onError: () => void) => ReactNode;

@@ -5,7 +5,7 @@ import { ToastOutlet } from '@/components/feedback/ToastOutlet';
 import { IconButton } from '@/components/shared/IconButton';
 import { OverlayColumn } from '@/components/shared/OverlayColumn';
 import { useViewAdapters } from '@/contexts/ViewAdaptersContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
 import { sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { CameraHandle } from '@/types/camera.types';

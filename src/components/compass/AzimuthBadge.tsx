@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StatusBadge } from '@/components/shared/StatusBadge';
 import { useCompassSelector, useCompassStatus, useCompassTracking } from '@/hooks/compass/useCompass';
-import { useIsScreenVisible } from '@/hooks/useAppLifecycle';
+import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
 import { useAppSelector, useAppSettings } from '@/store/storeHooks';
 import { palette } from '@/theme/palette';
 import { formatAzimuth } from '@/utils/geoFormatting';

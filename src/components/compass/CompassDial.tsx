@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useBearingRotation } from '@/hooks/compass/useBearingRotation';
 import { useHeadingSelector } from '@/hooks/compass/useCompass';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
 import { useAppSettings } from '@/store/storeHooks';
 import { opacities } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';

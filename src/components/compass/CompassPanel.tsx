@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
 import { OptionTiles } from '@/components/shared/OptionTiles';
-import { useUpdateSetting } from '@/hooks/useUpdateSetting';
+import { useUpdateSetting } from '@/hooks/settings/useUpdateSetting';
 import { useAppSelector, useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import { formatAzimuth } from '@/utils/geoFormatting';

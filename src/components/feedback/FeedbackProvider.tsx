@@ -1,6 +1,6 @@
 import type { FC, PropsWithChildren } from 'react';
 import { FeedbackContext, FeedbackStateContext } from '@/contexts/FeedbackContext';
-import { useFeedbackController } from '@/hooks/useFeedbackController';
+import { useFeedbackController } from '@/hooks/feedback/useFeedbackController';
 import { FeedbackHost } from './FeedbackHost';
 
 export const FeedbackProvider: FC<PropsWithChildren> = ({ children }) => {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BearingArrow } from '@/components/compass/BearingArrow';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
 import { findCompassPoint } from '@/services/compass/compassPoints';
 import type { GuidanceStatus } from '@/services/guidance/guidanceRules';
 import { palette } from '@/theme/palette';

@@ -6,7 +6,7 @@ import { AccuracyBadge } from '@/components/position/AccuracyBadge';
 import { AppText } from '@/components/shared/AppText';
 import { useCompassSelector, useCompassStatus, useCompassTracking } from '@/hooks/compass/useCompass';
 import { useArrivalVibration } from '@/hooks/guidance/useArrivalVibration';
-import { useCurrentFix } from '@/hooks/usePosition';
+import { useCurrentFix } from '@/hooks/position/usePosition';
 import { formatTravelDistance } from '@/i18n/localizedFormats';
 import { classifyGuidance, findRelativeDirection } from '@/services/guidance/guidanceRules';
 import { useAppSettings } from '@/store/storeHooks';

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
 import type { LayerChoices } from '@/services/map/layerChoices';
 import { palette } from '@/theme/palette';
 import type { TileStatus } from '@/types/mapView.types';

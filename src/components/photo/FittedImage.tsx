@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { useServices } from '@/contexts/ServicesContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { Size } from '@/types/graphics.types';

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/components/shared/IconButton';
 import { OverlayColumn } from '@/components/shared/OverlayColumn';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
 
 const MAX_SCALE = 8;
 const BUTTON_SCALE_FACTOR = 2;

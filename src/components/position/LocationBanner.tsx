@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/shared/Banner';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import type { LocationProblem } from '@/hooks/usePosition';
+import type { LocationProblem } from '@/hooks/position/usePosition';
 
 const REMEDIES = {
   denied: { messageKey: 'position.locationOff', actionKey: 'common.openSettings', settingsPage: 'app' },

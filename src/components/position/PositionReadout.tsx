@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AzimuthBadge } from '@/components/compass/AzimuthBadge';
 import { AppText } from '@/components/shared/AppText';
-import { useCurrentFix, type LocationProblem } from '@/hooks/usePosition';
+import { useCurrentFix, type LocationProblem } from '@/hooks/position/usePosition';
 import { useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import { formatCoordinates, formatLength } from '@/utils/geoFormatting';

@@ -9,7 +9,7 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useNameForm } from '@/hooks/missions/useNameForm';
 import { useRouteFile, type MappingChoices } from '@/hooks/routeImport/useRouteFile';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import { createMission } from '@/services/missions/editMission';
 import { MAX_NAME_LENGTH } from '@/services/missions/missionInputs';
 import { findRouteLayout } from '@/services/routeImport/findRouteLayout';

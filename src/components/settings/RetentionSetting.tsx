@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { Section } from '@/components/shared/Section';
 import { useFeedback } from '@/contexts/FeedbackContext';
-import { useUpdateSetting } from '@/hooks/useUpdateSetting';
+import { useUpdateSetting } from '@/hooks/settings/useUpdateSetting';
 import { useAppSettings } from '@/store/storeHooks';
 
 const RETENTION_OPTIONS_DAYS = [7, 30, 90];

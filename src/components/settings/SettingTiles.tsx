@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { Section } from '@/components/shared/Section';
-import { useUpdateSetting } from '@/hooks/useUpdateSetting';
+import { useUpdateSetting } from '@/hooks/settings/useUpdateSetting';
 import { useAppSettings } from '@/store/storeHooks';
 import type { AppSettings } from '@/types/appSettings.types';
 

@@ -7,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToneColors } from '@/contexts/ToneContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
 import { spacing } from '@/theme/dimensions';
 
 interface FormLayoutProps extends PropsWithChildren {

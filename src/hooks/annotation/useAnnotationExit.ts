@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useSavePrompt } from '@/hooks/useSavePrompt';
+import { useSavePrompt } from '@/hooks/feedback/useSavePrompt';
 import { saveAnnotation } from '@/services/annotation/storedAnnotation';
 import type { Stroke } from '@/types/annotation.types';
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useIsAppInForeground } from '@/hooks/useAppLifecycle';
+import { useIsAppInForeground } from '@/hooks/navigation/useAppLifecycle';
 import { LOW_STORAGE_BYTES } from '@/services/storage/freeSpace';
 
 /** Returns the free space in bytes when it is low, or null. Measured on focus and after each write. */

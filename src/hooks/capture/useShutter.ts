@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useStoreWithRetry } from '@/hooks/useStoreWithRetry';
+import { useStoreWithRetry } from '@/hooks/feedback/useStoreWithRetry';
 import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
 import { resolveCaptureTarget } from '@/services/capture/captureTarget';
 import { deleteUnstoredCapture, prepareCaptureStorage } from '@/services/capture/storeCapture';

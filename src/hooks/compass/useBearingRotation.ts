@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useServices } from '@/contexts/ServicesContext';
-import { useIsScreenVisible } from '@/hooks/useAppLifecycle';
+import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
 import { computeShortestRotation } from '@/services/compass/orientationMath';
 import type { AzimuthReference } from '@/types/geo.types';
 

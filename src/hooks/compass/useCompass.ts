@@ -1,6 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useIsScreenVisible } from '@/hooks/useAppLifecycle';
+import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
 import type { AzimuthTracker } from '@/services/compass/createAzimuthTracker';
 import { useAppSettings } from '@/store/storeHooks';
 import type { CompassHeading, CompassStatus } from '@/types/compass.types';

@@ -1,4 +1,4 @@
-import { useCurrentFix } from '@/hooks/usePosition';
+import { useCurrentFix } from '@/hooks/position/usePosition';
 import { formatTravelDistance } from '@/i18n/localizedFormats';
 import { useAppSettings } from '@/store/storeHooks';
 import type { Coordinates } from '@/types/geo.types';

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
-import { useCurrentFix } from '@/hooks/usePosition';
+import { useCurrentFix } from '@/hooks/position/usePosition';
 import { findNearestUnvisitedPoint, isAtPoint } from '@/services/missions/pointProximity';
 import { LATITUDE_BAND_DEG } from '@/services/missions/pointQueries';
 import { useListUnvisitedPointsInBandQuery } from '@/store/missionEndpoints';

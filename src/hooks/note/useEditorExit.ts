@@ -6,7 +6,7 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTrashToast } from '@/hooks/photo/useTrashToast';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useSavePrompt } from '@/hooks/useSavePrompt';
+import { useSavePrompt } from '@/hooks/feedback/useSavePrompt';
 import { findNextStepIndex, type SeriesStep } from '@/services/capture/seriesSteps';
 import { discardDrafts, hasUnsavedChanges, saveDrafts } from '@/services/drafts/closeDraft';
 import { resetSeries, setRetakeStepIndex, setSavedPointId } from '@/store/captureSlice';

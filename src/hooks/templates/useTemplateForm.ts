@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useSavePrompt } from '@/hooks/useSavePrompt';
+import { useSavePrompt } from '@/hooks/feedback/useSavePrompt';
 import { createTemplate, updateTemplate } from '@/services/templates/editTemplates';
 import {
   createTemplateFormSchema,

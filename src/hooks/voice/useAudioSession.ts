@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useFeedback } from '@/contexts/FeedbackContext';
-import { useIsScreenVisible } from '@/hooks/useAppLifecycle';
+import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
 import { createExclusiveRunner, type StoppableTask } from '@/services/voice/createExclusiveRunner';
 import { createEmitter } from '@/utils/createEmitter';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useIsScreenVisible } from '@/hooks/useAppLifecycle';
+import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
 
 export interface MicrophoneAccess {
   isDenied: boolean;

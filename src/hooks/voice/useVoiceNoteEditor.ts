@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useStoreWithRetry } from '@/hooks/useStoreWithRetry';
+import { useStoreWithRetry } from '@/hooks/feedback/useStoreWithRetry';
 import { updateDraft } from '@/services/drafts/editDraft';
 import { MAX_VOICE_DURATION_SEC, recordVoiceNote } from '@/services/voice/voiceNoteAudio';
 import type { RecordingProgress } from '@/types/audio.types';

@@ -1,6 +1,6 @@
 import type { ComponentType, FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentFix } from '@/hooks/usePosition';
+import { useCurrentFix } from '@/hooks/position/usePosition';
 import { palette } from '@/theme/palette';
 import type { MarkerProps } from '@/types/mapView.types';
 import { projectToMercator } from '@/utils/mercator';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useShootAtPoint } from '@/hooks/missions/useShootAtPoint';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
-import { useCurrentFix } from '@/hooks/usePosition';
+import { useCurrentFix } from '@/hooks/position/usePosition';
 import { findNearestUnvisitedPoint, isAtPoint } from '@/services/missions/pointProximity';
 import { palette } from '@/theme/palette';
 import type { PointSummary } from '@/types/mission.types';

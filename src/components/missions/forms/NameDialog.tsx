@@ -6,7 +6,7 @@ import { DialogFrame } from '@/components/shared/DialogFrame';
 import { ModalView } from '@/components/shared/ModalView';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useNameForm } from '@/hooks/missions/useNameForm';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import { NameField } from './NameField';
 
 interface NameDialogProps {

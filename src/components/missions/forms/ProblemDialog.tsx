@@ -5,7 +5,7 @@ import { DialogFrame } from '@/components/shared/DialogFrame';
 import { ModalView } from '@/components/shared/ModalView';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import { pointStatusStyles } from '@/theme/pointStatusStyles';
 import type { PointSummary, VisitOutcome } from '@/types/mission.types';
 import { VisitCommentField } from './VisitCommentField';

@@ -6,7 +6,7 @@ import { ModalView } from '@/components/shared/ModalView';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import type { MissionPoint, VisitOutcome } from '@/types/mission.types';
 import { VisitCommentField } from './VisitCommentField';
 

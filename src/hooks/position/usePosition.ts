@@ -1,8 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PositionFix } from '@/types/geo.types';
-import { useIsScreenVisible } from './useAppLifecycle';
-import { useIsPermissionGranted } from './usePermission';
+import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
+import { useIsPermissionGranted } from '@/hooks/permissions/usePermission';
 
 export type LocationProblem = 'denied' | 'disabled' | 'approximate';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { PermissionAdapter } from '@/types/permission.types';
-import { useIsScreenVisible } from './useAppLifecycle';
+import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
 
 /**
  * Requests `permission` once, and reads it again each time the screen becomes visible, such as on return from the

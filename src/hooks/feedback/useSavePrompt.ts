@@ -8,14 +8,14 @@ interface SavePrompt {
   onDiscard: () => unknown;
 }
 
-/** Returns the function that asks whether to save, discard or keep editing, and runs the answer. */
+/** Returns the function that asks whether to save, discard or keep editing, and runs the chosen action. */
 export const useSavePrompt = (): ((prompt: SavePrompt) => void) => {
   const { t } = useTranslation();
   const { runAction, requestChoice } = useFeedback();
 
   return ({ message, onSave, onDiscard }) =>
     runAction(async () => {
-      const runAnswer = await requestChoice({
+      const chosenAction = await requestChoice({
         title: t('common.unsavedTitle'),
         message,
         choices: [
@@ -24,6 +24,6 @@ export const useSavePrompt = (): ((prompt: SavePrompt) => void) => {
         ],
         cancelLabel: t('common.keepEditing'),
       });
-      await runAnswer?.();
+      await chosenAction?.();
     });
 };

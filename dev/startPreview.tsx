@@ -8,6 +8,7 @@ import type { Adapters } from '@/types/adapters.types';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { loadBulkLibrary } from './sampleData/loadBulkLibrary';
 import { loadSampleData } from './sampleData/loadSampleData';
+import { exposeTapGuard } from './simulator/exposeTapGuard';
 import { PreviewFrame } from './simulator/PreviewFrame';
 
 const SEEDED_PREFERENCE_KEY = 'isSeeded';
@@ -29,6 +30,7 @@ export const startPreview = async (): Promise<void> => {
   const seed = new URLSearchParams(location.search).get('seed') ?? 'sample';
   const adapters = await createPreviewAdapters(`jalon-${seed}`);
   await seedOnFirstStart(adapters, seed);
+  exposeTapGuard();
 
   registerRootComponent(() => (
     <PreviewFrame>

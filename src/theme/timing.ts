@@ -1,2 +1,2 @@
-/** A tap that follows another within this delay is treated as accidental. */
-export const DOUBLE_TAP_WINDOW_MS = 350;
+/** A tap that follows another at the same position within this delay is treated as accidental. */
+export const DOUBLE_TAP_WINDOW_MS = 500;

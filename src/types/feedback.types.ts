@@ -1,3 +1,4 @@
+import type { IconName } from './icon.types';
 import type { TaskControl } from './task.types';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'contrast';
@@ -17,7 +18,8 @@ export interface NoticeRequest {
 
 export interface ChoiceRequest<Value> extends NoticeRequest {
   choices: DialogChoice<Value>[];
-  cancelLabel?: string;
+  /** Null omits the cancel button. Android's back button still cancels. */
+  cancelLabel?: string | null;
 }
 
 interface ConfirmationRequest {
@@ -32,12 +34,28 @@ export interface ToastRequest {
   action?: { label: string; onPress: () => unknown };
 }
 
+export interface MenuAction {
+  icon: IconName;
+  label: string;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  /** Runs inside `runAction`, once the menu has closed. */
+  onPress: () => unknown;
+}
+
+export interface MenuRequest {
+  title: string;
+  actions: MenuAction[];
+}
+
 export interface Feedback {
   /** Resolves to the chosen value, or null if the user cancels. */
   requestChoice: <const Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
   requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
   /** Resolves once the user closes the dialog. */
   showNotice: (request: NoticeRequest) => Promise<void>;
+  showMenu: (request: MenuRequest) => void;
+  /** The next action that changes stored data dismisses the toast, so its Undo applies to the data as it left it. */
   showToast: (request: ToastRequest) => void;
   /** Starts `action` synchronously and shows the cause if it fails. Every user-triggered write goes through it. */
   runAction: (action: () => unknown) => void;
@@ -55,15 +73,14 @@ export interface TaskProgress {
   onCancel: () => void;
 }
 
-export interface ToastState {
+export interface FeedbackState {
   toast: ToastRequest | null;
   dismissToast: () => void;
-  /** True while the focused screen draws the toast itself. */
-  hasToastOutlet: boolean;
-  registerToastOutlet: () => () => void;
-}
-
-export interface FeedbackState extends ToastState {
+  /** The `ToastOutlet` that draws the toast. */
+  activeOutletId: string | undefined;
+  registerOutlet: (outletId: string) => () => void;
+  menu: MenuRequest | null;
+  closeMenu: () => void;
   choice: PendingChoice | undefined;
   progress: TaskProgress | null;
   /** The most recently mounted host, which is the one on top. */

@@ -1,6 +1,5 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -16,7 +15,6 @@ export const TemplatesScreen: FC<RootScreenProps<'Templates'>> = ({ navigation }
     <Screen header={<ScreenHeader title={t('templates.title')} onBack={() => navigation.goBack()} />}>
       <QueryView query={query}>{(templates) => <TemplateList templates={templates} />}</QueryView>
       <TemplateListActions />
-      <DoubleTapGuard key={query.data?.length} />
     </Screen>
   );
 };

@@ -1,12 +1,10 @@
 import { useCallback, useState, type FC, type PropsWithChildren, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ToastOutlet } from '@/components/feedback/ToastOutlet';
 import { IconButton } from '@/components/shared/IconButton';
 import { OverlayColumn } from '@/components/shared/OverlayColumn';
 import { useViewAdapters } from '@/contexts/ViewAdaptersContext';
 import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
-import { sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { CameraHandle } from '@/types/camera.types';
 import { fitSize } from '@/utils/fitSize';
@@ -16,8 +14,6 @@ import { TorchButton } from './TorchButton';
 // iOS crops the photo to the preview, so the preview is letterboxed and never cropped.
 const PREVIEW_ASPECT_RATIO = 3 / 4;
 const ZOOM_STEP_COUNT = 4;
-// Above the step indicator.
-const TOAST_BOTTOM = sizes.touchTarget + 2 * spacing.sm;
 
 interface ViewfinderProps extends PropsWithChildren {
   cameraRef: RefObject<CameraHandle | null>;
@@ -62,6 +58,7 @@ export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOp
               <IconButton
                 variant="overlay"
                 icon="zoom-in"
+                isRepeatable
                 label={t('common.zoomIn')}
                 disabled={zoomStep === ZOOM_STEP_COUNT}
                 onPress={() => setZoomStep(zoomStep + 1)}
@@ -69,6 +66,7 @@ export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOp
               <IconButton
                 variant="overlay"
                 icon="zoom-out"
+                isRepeatable
                 label={t('common.zoomOut')}
                 disabled={zoomStep === 0}
                 onPress={() => setZoomStep(zoomStep - 1)}
@@ -78,7 +76,6 @@ export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOp
           </>
         )}
       </CameraGate>
-      <ToastOutlet bottom={TOAST_BOTTOM} />
     </View>
   );
 };

@@ -30,7 +30,9 @@ export const ChoiceDialog: FC<ChoiceDialogProps> = ({ request }) => {
       {choices.map(({ label, value, variant }) => (
         <Button key={label} label={label} variant={variant} onPress={() => onSelect(value)} />
       ))}
-      <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={() => onSelect(null)} />
+      {cancelLabel !== null && (
+        <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={() => onSelect(null)} />
+      )}
     </DialogFrame>
   );
 };

@@ -6,19 +6,20 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Touchable } from '@/components/shared/Touchable';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { ToneContext } from '@/contexts/ToneContext';
-import { overlayShadow, radii, spacing } from '@/theme/dimensions';
+import { useLayoutShiftGuard } from '@/hooks/feedback/useLayoutShiftGuard';
+import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { ToastRequest } from '@/types/feedback.types';
 
 interface ToastProps {
   toast: ToastRequest;
-  position: { top: number } | { bottom: number };
   onDismiss: () => void;
 }
 
-export const Toast: FC<ToastProps> = ({ toast, position, onDismiss }) => {
+export const Toast: FC<ToastProps> = ({ toast, onDismiss }) => {
   const { t } = useTranslation();
   const { runAction } = useFeedback();
+  const rowRef = useLayoutShiftGuard();
   const { message, action } = toast;
 
   const handleActionPress = (): void => {
@@ -28,13 +29,13 @@ export const Toast: FC<ToastProps> = ({ toast, position, onDismiss }) => {
 
   return (
     <ToneContext value="light">
-      <View style={[styles.toast, position]}>
+      <View ref={rowRef} testID="toast" style={styles.toast}>
         <AppText role="alert" variant="caption" style={styles.message}>
           {message}
         </AppText>
         {action && (
           <Touchable label={action.label} style={styles.action} onPress={handleActionPress}>
-            <AppText variant="label" color="accent">
+            <AppText variant="label" style={styles.actionLabel}>
               {action.label}
             </AppText>
           </Touchable>
@@ -47,18 +48,12 @@ export const Toast: FC<ToastProps> = ({ toast, position, onDismiss }) => {
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.md,
-    borderWidth: 1,
-    borderColor: palette.navy,
-    borderRadius: radii.card,
-    backgroundColor: palette.offWhite,
-    boxShadow: overlayShadow,
+    paddingLeft: spacing.lg,
+    backgroundColor: palette.accent,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: { justifyContent: 'center', paddingHorizontal: spacing.sm },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,19 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, type FC } from 'react';
+import { useId, useLayoutEffect, type FC } from 'react';
 import { useFeedbackState } from '@/contexts/FeedbackContext';
 import { Toast } from './Toast';
 
-interface ToastOutletProps {
-  /** The distance from the bottom of the parent view. */
-  bottom: number;
-}
-
-/** Draws the toast while its screen has the focus, for a screen that has controls at the default position. */
-export const ToastOutlet: FC<ToastOutletProps> = ({ bottom }) => {
-  const { toast, dismissToast, registerToastOutlet } = useFeedbackState();
+/**
+ * A row of the layout for the toast. Of the focused screen's outlets, the one that mounted last draws it. `Screen` and
+ * the footers have one, so the toast takes its height from the content and moves neither header nor footer.
+ */
+export const ToastOutlet: FC = () => {
+  const outletId = useId();
   const isFocused = useIsFocused();
+  const { toast, dismissToast, activeOutletId, registerOutlet } = useFeedbackState();
 
-  useLayoutEffect(() => (isFocused ? registerToastOutlet() : undefined), [isFocused, registerToastOutlet]);
+  useLayoutEffect(() => (isFocused ? registerOutlet(outletId) : undefined), [isFocused, registerOutlet, outletId]);
 
-  return isFocused && toast && <Toast toast={toast} position={{ bottom }} onDismiss={dismissToast} />;
+  return activeOutletId === outletId && toast && <Toast toast={toast} onDismiss={dismissToast} />;
 };

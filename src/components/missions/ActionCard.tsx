@@ -2,7 +2,6 @@ import type { FC, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import { spacing } from '@/theme/dimensions';
 import { ButtonRow, type RowButton } from '@/components/shared/ButtonRow';
 
@@ -30,7 +29,6 @@ export const ActionCard: FC<ActionCardProps> = ({ caption, title, borderColor, a
       {aside}
     </View>
     <ButtonRow buttons={buttons} />
-    <DoubleTapGuard key={`${caption}:${title}`} />
   </Card>
 );
 

@@ -3,7 +3,6 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { FocusTapGuard } from '@/components/shared/FocusTapGuard';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { radii, spacing } from '@/theme/dimensions';
@@ -52,7 +51,6 @@ export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
           </Touchable>
         );
       })}
-      <FocusTapGuard />
     </View>
   );
 };

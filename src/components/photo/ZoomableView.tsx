@@ -51,12 +51,14 @@ export const ZoomableView: FC<PropsWithChildren> = ({ children }) => {
         <IconButton
           variant="overlay"
           icon="zoom-in"
+          isRepeatable
           label={t('common.zoomIn')}
           onPress={() => updateTransform(BUTTON_SCALE_FACTOR, 0, 0)}
         />
         <IconButton
           variant="overlay"
           icon="zoom-out"
+          isRepeatable
           label={t('common.zoomOut')}
           onPress={() => updateTransform(1 / BUTTON_SCALE_FACTOR, 0, 0)}
         />

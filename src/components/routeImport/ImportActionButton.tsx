@@ -2,7 +2,6 @@ import type { ComponentProps, FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import type { MappingChoices, ParsedRouteFile } from '@/hooks/routeImport/useRouteFile';
 
 interface ImportActionButtonProps {
@@ -39,12 +38,7 @@ export const ImportActionButton: FC<ImportActionButtonProps> = ({
     };
   };
 
-  return (
-    <>
-      <Button disabled={isSubmitting} {...getButtonProps()} style={styles.button} />
-      <DoubleTapGuard key={parsedFile?.result.status} />
-    </>
-  );
+  return <Button disabled={isSubmitting} {...getButtonProps()} style={styles.button} />;
 };
 
 const styles = StyleSheet.create({

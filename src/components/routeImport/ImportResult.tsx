@@ -5,7 +5,6 @@ import { CardList } from '@/components/shared/CardList';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import { FooterBar } from '@/components/shared/FooterBar';
 import { Icon } from '@/components/shared/Icon';
 import { spacing } from '@/theme/dimensions';
@@ -40,7 +39,6 @@ export const ImportResult: FC<ImportResultProps> = ({ route: { format, points, s
       />
       <FooterBar style={styles.footer}>
         <Button label={t('routeImport.openMission')} onPress={onOpenMission} />
-        <DoubleTapGuard />
       </FooterBar>
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -8,6 +7,7 @@ import { NavigationCard } from '@/components/shared/NavigationCard';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useNameForm } from '@/hooks/missions/useNameForm';
+import { useExitGuard } from '@/hooks/navigation/useExitGuard';
 import { useRouteFile, type MappingChoices } from '@/hooks/routeImport/useRouteFile';
 import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import { createMission } from '@/services/missions/editMission';
@@ -26,7 +26,6 @@ interface NewMissionFormProps {
 export const NewMissionForm: FC<NewMissionFormProps> = ({ onCreated }) => {
   const { t } = useTranslation();
   const services = useServices();
-  const navigation = useNavigation();
   const { runAction } = useFeedback();
   const confirmDiscard = useDiscardConfirmation();
   const { parsedFile, chooseFile, applyChoices } = useRouteFile();
@@ -35,7 +34,7 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ onCreated }) => {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const parseStatus = parsedFile?.result.status;
 
-  usePreventRemove(isNameTyped, ({ data }) => confirmDiscard(() => navigation.dispatch(data.action)));
+  const exitScreen = useExitGuard(isNameTyped, () => confirmDiscard(exitScreen));
 
   // The preview or the rejection appears above the fields that caused it.
   useEffect(() => {

@@ -1,8 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import type { PhotoSeries } from '@/hooks/capture/usePhotoSeries';
 
 interface SkipStepButtonProps {
@@ -14,10 +12,5 @@ export const SkipStepButton: FC<SkipStepButtonProps> = ({ series: { currentStep,
   const { t } = useTranslation();
   if (!currentStep) return null;
   const label = t(currentStep.photo ? 'capture.keepPhoto' : 'capture.skipStep');
-  return (
-    <View>
-      <Button variant="secondary" label={label} disabled={disabled} onPress={skipStep} />
-      <DoubleTapGuard key={currentStep.stepIndex} />
-    </View>
-  );
+  return <Button variant="secondary" label={label} disabled={disabled} onPress={skipStep} />;
 };

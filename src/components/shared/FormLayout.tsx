@@ -6,6 +6,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastOutlet } from '@/components/feedback/ToastOutlet';
 import { useToneColors } from '@/contexts/ToneContext';
 import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
 import { spacing } from '@/theme/dimensions';
@@ -32,11 +33,11 @@ export const FormLayout: FC<FormLayoutProps> = ({ actions, scrollRef, children }
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
-          style={[styles.actions, { backgroundColor: colors.background, borderColor: colors.controlBorder }]}
-          onLayout={handleActionsLayout}
-        >
-          {actions}
+        <View onLayout={handleActionsLayout}>
+          <ToastOutlet />
+          <View style={[styles.actions, { backgroundColor: colors.background, borderColor: colors.controlBorder }]}>
+            {actions}
+          </View>
         </View>
       </KeyboardStickyView>
     </>

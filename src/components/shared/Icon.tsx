@@ -1,9 +1,10 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ComponentProps, FC } from 'react';
+import type { FC } from 'react';
 import { useToneColors } from '@/contexts/ToneContext';
 import { sizes } from '@/theme/dimensions';
+import type { IconName } from '@/types/icon.types';
 
-export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+export type { IconName };
 
 interface IconProps {
   name: IconName;

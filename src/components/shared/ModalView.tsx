@@ -14,12 +14,13 @@ interface ModalViewProps extends PropsWithChildren {
  * it dismisses another, so consecutive steps share one `ModalView` and swap its children.
  */
 export const ModalView: FC<ModalViewProps> = ({ onClose, children }) => {
-  const { choice, progress } = useFeedbackState();
+  const { choice, progress, menu, closeMenu } = useFeedbackState();
 
   // A modal receives Android's back button instead of the feedback dialog on top of it.
   const handleRequestClose = (): void => {
     if (choice) choice.onSelect(null);
     else if (progress) progress.onCancel();
+    else if (menu) closeMenu();
     else onClose();
   };
 

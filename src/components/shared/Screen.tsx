@@ -3,9 +3,9 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, type FC, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastOutlet } from '@/components/feedback/ToastOutlet';
 import { ToneContext } from '@/contexts/ToneContext';
 import { palette, toneColors, type Tone } from '@/theme/palette';
-import { FocusTapGuard } from './FocusTapGuard';
 
 interface ScreenProps extends PropsWithChildren {
   /** Drawn on navy, below the status bar. */
@@ -21,20 +21,26 @@ export const Screen: FC<ScreenProps> = ({ header, tone = 'dark', children }) => 
   return (
     <View
       style={[
-        styles.screen,
+        styles.fill,
         { backgroundColor: toneColors[tone].background, paddingBottom: hasTabBar ? 0 : insets.bottom },
       ]}
     >
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <ToneContext value="dark">{header}</ToneContext>
       </View>
-      <ToneContext value={tone}>{children}</ToneContext>
-      {isInNavigator && <FocusTapGuard />}
+      <View style={styles.body}>
+        {isInNavigator && <ToastOutlet />}
+        <View style={styles.fill}>
+          <ToneContext value={tone}>{children}</ToneContext>
+        </View>
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
+  // Reversed, so that the outlet at the bottom mounts first and a footer's outlet takes precedence.
+  body: { flex: 1, flexDirection: 'column-reverse' },
   header: { backgroundColor: palette.navy },
 });

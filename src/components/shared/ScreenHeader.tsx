@@ -8,19 +8,27 @@ import { IconButton } from './IconButton';
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
+  subtitle?: string;
   /** Omitted on a tab's first screen. */
   onBack?: () => void;
 }
 
 /** Its children are the actions at the right. */
-export const ScreenHeader: FC<ScreenHeaderProps> = ({ title, onBack, children }) => {
+export const ScreenHeader: FC<ScreenHeaderProps> = ({ title, subtitle, onBack, children }) => {
   const { t } = useTranslation();
   return (
     <View style={[styles.header, !onBack && styles.withoutBack]}>
       {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onBack()} />}
-      <AppText role="heading" variant={onBack ? 'title' : 'display'} numberOfLines={1} style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.titles}>
+        <AppText role="heading" variant={onBack || subtitle ? 'title' : 'display'} numberOfLines={1}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="accent" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       {children}
     </View>
   );
@@ -35,5 +43,5 @@ const styles = StyleSheet.create({
     borderColor: palette.cardBorder,
   },
   withoutBack: { paddingLeft: spacing.lg },
-  title: { flex: 1, paddingRight: spacing.sm },
+  titles: { flex: 1, paddingRight: spacing.sm },
 });

@@ -1,8 +1,7 @@
 import type { FC } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
+import { Platform } from 'react-native';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { Section } from '@/components/shared/Section';
 import { TextField } from '@/components/shared/TextField';
@@ -42,15 +41,12 @@ export const TemplateFieldInput: FC<TemplateFieldInputProps> = ({ field: { id, l
         <TextField {...textProps} keyboardType={SIGNED_DECIMAL_KEYBOARD} autoCorrect={false} enterKeyHint="done" />
       )}
       {(type === 'choice' || type === 'bool') && (
-        <View>
-          <OptionTiles
-            label={label}
-            options={optionValues.map((option) => ({ value: option, label: formatTemplateValue(option) }))}
-            value={value}
-            onChange={handleOptionPress}
-          />
-          <DoubleTapGuard key={String(value)} />
-        </View>
+        <OptionTiles
+          label={label}
+          options={optionValues.map((option) => ({ value: option, label: formatTemplateValue(option) }))}
+          value={value}
+          onChange={handleOptionPress}
+        />
       )}
     </Section>
   );

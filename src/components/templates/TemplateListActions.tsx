@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/shared/Button';
+import { FooterBar } from '@/components/shared/FooterBar';
 import { useImportTemplate } from '@/hooks/templates/useImportTemplate';
 import { spacing } from '@/theme/dimensions';
 
@@ -11,7 +12,7 @@ export const TemplateListActions: FC = () => {
   const navigation = useNavigation();
   const importTemplateFile = useImportTemplate();
   return (
-    <View style={styles.row}>
+    <FooterBar style={styles.row}>
       <Button
         variant="secondary"
         style={styles.import}
@@ -24,7 +25,7 @@ export const TemplateListActions: FC = () => {
         style={styles.create}
         onPress={() => navigation.navigate('TemplateEditor', { templateId: null })}
       />
-    </View>
+    </FooterBar>
   );
 };
 

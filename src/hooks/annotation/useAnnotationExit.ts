@@ -1,9 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSavePrompt } from '@/hooks/feedback/useSavePrompt';
+import { useExitGuard } from '@/hooks/navigation/useExitGuard';
 import { saveAnnotation } from '@/services/annotation/storedAnnotation';
 import type { Stroke } from '@/types/annotation.types';
 
@@ -13,15 +12,14 @@ export const useAnnotationExit = (photoId: string, strokes: Stroke[], hasChanges
   const services = useServices();
   const { runAction } = useFeedback();
   const promptToSave = useSavePrompt();
-  const { isClosed, closeScreen } = useCloseScreen();
 
   const saveAndClose = (): void => {
     if (hasChanges) saveAnnotation(services, photoId, strokes);
-    closeScreen();
+    exitScreen();
   };
 
-  usePreventRemove(hasChanges && !isClosed, () =>
-    promptToSave({ message: t('note.unsavedEditMessage'), onSave: saveAndClose, onDiscard: closeScreen }),
+  const exitScreen = useExitGuard(hasChanges, () =>
+    promptToSave({ message: t('note.unsavedEditMessage'), onSave: saveAndClose, onDiscard: exitScreen }),
   );
 
   return () => runAction(saveAndClose);

@@ -1,19 +1,16 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
 import { useStoreWithRetry } from '@/hooks/feedback/useStoreWithRetry';
 import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
 import { resolveCaptureTarget } from '@/services/capture/captureTarget';
 import { deleteUnstoredCapture, prepareCaptureStorage } from '@/services/capture/storeCapture';
 import { setLockedAzimuth } from '@/store/captureSlice';
 import { useAppDispatch, useAppSelector, useAppSettings } from '@/store/storeHooks';
-import { DOUBLE_TAP_WINDOW_MS } from '@/theme/timing';
 import type { CameraHandle } from '@/types/camera.types';
 import type { CaptureRecord } from '@/types/photo.types';
 import { getErrorMessage, UserFacingError } from '@/utils/errors';
-import { waitForDelay } from '@/utils/scheduling';
 
 interface Shutter {
   isCapturing: boolean;
@@ -25,14 +22,11 @@ export const useShutter = (photoStepIndex: number, onStored: (record: CaptureRec
   const { t } = useTranslation();
   const services = useServices();
   const { database, positionTracker, azimuthTracker, renderQueue } = services;
-  const { runAction } = useFeedback();
+  const { isRunning: isCapturing, runSingleFlight } = useSingleFlight();
   const storeWithRetry = useStoreWithRetry(t('capture.notStoredTitle'));
   const dispatch = useAppDispatch();
   const { azimuthRef } = useAppSettings();
   const { selection, lockedAzimuth } = useAppSelector((state) => state.capture);
-  const [isCapturing, setIsCapturing] = useState(false);
-  // A second tap can arrive before the state has re-rendered the button.
-  const isCapturingRef = useRef(false);
 
   const capturePhoto = async (camera: CameraHandle): Promise<void> => {
     const reading = buildShutterReading(
@@ -51,19 +45,11 @@ export const useShutter = (photoStepIndex: number, onStored: (record: CaptureRec
     onStored(record);
   };
 
-  const takePhoto = (camera: CameraHandle): void => {
-    if (isCapturingRef.current) return;
-    isCapturingRef.current = true;
-    setIsCapturing(true);
-    const resumeProcessing = renderQueue.pauseProcessing();
-    const capture = capturePhoto(camera);
-    runAction(() => capture);
-    void Promise.allSettled([capture, waitForDelay(DOUBLE_TAP_WINDOW_MS)]).then(() => {
-      resumeProcessing();
-      isCapturingRef.current = false;
-      setIsCapturing(false);
+  const takePhoto = (camera: CameraHandle): void =>
+    runSingleFlight(() => {
+      const resumeProcessing = renderQueue.pauseProcessing();
+      return capturePhoto(camera).finally(resumeProcessing);
     });
-  };
 
   return { isCapturing, takePhoto };
 };

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { i18n } from '@/i18n/i18n';
 import { describeError } from '@/services/errors/describeError';
@@ -6,21 +6,25 @@ import type {
   ChoiceRequest,
   Feedback,
   FeedbackState,
+  MenuRequest,
   NoticeRequest,
   PendingChoice,
   TaskProgress,
 } from '@/types/feedback.types';
 import { CancellationError } from '@/utils/errors';
 import { yieldToEventLoop } from '@/utils/scheduling';
+import { useIdStack } from './useIdStack';
 import { useToastController } from './useToastController';
 
-/** Holds the app-wide dialog queue, progress dialog and toast. `feedback` keeps its identity across renders. */
+/** Holds the app-wide dialog queue, progress dialog, menu and toast. `feedback` keeps its identity across renders. */
 export const useFeedbackController = (): { feedback: Feedback; state: FeedbackState } => {
   const { fileStorage } = useServices();
   const [choices, setChoices] = useState<PendingChoice[]>([]);
   const [progress, setProgress] = useState<TaskProgress | null>(null);
-  const { showToast, ...toastState } = useToastController();
-  const [hostIds, setHostIds] = useState<string[]>([]);
+  const [menu, setMenu] = useState<MenuRequest | null>(null);
+  const { toast, setToast, dismissToastOnChange } = useToastController();
+  const [activeHostId, registerHost] = useIdStack();
+  const [activeOutletId, registerOutlet] = useIdStack();
 
   const feedback = useMemo((): Feedback => {
     const requestChoice = <Value>(request: ChoiceRequest<Value>): Promise<Value | null> =>
@@ -40,11 +44,14 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
     };
 
     const runAndReportFailure = async (action: () => unknown): Promise<void> => {
+      const stopWatchingChanges = dismissToastOnChange();
       try {
         await action();
       } catch (error) {
         if (error instanceof CancellationError) return;
         await showNotice({ title: i18n.t('errors.title'), ...(await describeError(fileStorage, error)) });
+      } finally {
+        stopWatchingChanges();
       }
     };
 
@@ -57,7 +64,8 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
         );
       },
       showNotice,
-      showToast,
+      showMenu: setMenu,
+      showToast: setToast,
       runAction: (action) => void runAndReportFailure(action),
       runWithProgress: async (title, task) => {
         const controller = new AbortController();
@@ -72,15 +80,21 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
         }
       },
     };
-  }, [fileStorage, showToast]);
-
-  const registerHost = useCallback((hostId: string) => {
-    setHostIds((ids) => [...ids, hostId]);
-    return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
-  }, []);
+  }, [fileStorage, setToast, dismissToastOnChange]);
 
   return {
     feedback,
-    state: { ...toastState, choice: choices[0], progress, activeHostId: hostIds.at(-1), registerHost },
+    state: {
+      choice: choices[0],
+      progress,
+      menu,
+      closeMenu: () => setMenu(null),
+      toast,
+      dismissToast: () => setToast(null),
+      activeHostId,
+      registerHost,
+      activeOutletId,
+      registerOutlet,
+    },
   };
 };

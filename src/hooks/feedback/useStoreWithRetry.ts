@@ -18,12 +18,15 @@ export const useStoreWithRetry = (title: string): ((storeMedia: () => Promise<vo
         await storeMedia();
         return true;
       } catch (error) {
-        // Retry is the default, so that the back button cannot discard the media.
+        // The back button resolves to null, which retries.
         const shouldDiscard = await requestChoice({
           title,
           ...(await describeError(fileStorage, error)),
-          choices: [{ label: t('common.discard'), value: true, variant: 'danger' }],
-          cancelLabel: t('common.retry'),
+          choices: [
+            { label: t('common.retry'), value: false, variant: 'primary' },
+            { label: t('common.discard'), value: true, variant: 'danger' },
+          ],
+          cancelLabel: null,
         });
         if (shouldDiscard) return false;
       }

@@ -1,12 +1,11 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTrashToast } from '@/hooks/photo/useTrashToast';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSavePrompt } from '@/hooks/feedback/useSavePrompt';
+import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
+import { useExitGuard } from '@/hooks/navigation/useExitGuard';
 import { findNextStepIndex, type SeriesStep } from '@/services/capture/seriesSteps';
 import { discardDrafts, hasUnsavedChanges, saveDrafts } from '@/services/drafts/closeDraft';
 import { resetSeries, setRetakeStepIndex, setSavedPointId } from '@/store/captureSlice';
@@ -30,31 +29,23 @@ export const useEditorExit = (
   const { t } = useTranslation();
   const services = useServices();
   const dispatch = useAppDispatch();
-  const { runAction } = useFeedback();
+  const navigation = useNavigation();
+  const { runSingleFlight } = useSingleFlight();
   const promptToSave = useSavePrompt();
   const showTrashToast = useTrashToast();
-  const { isClosed, closeScreen } = useCloseScreen();
-  const isExitPendingRef = useRef(false);
 
   // Storing a recording takes time, during which the buttons can be pressed again.
-  const runExit = (exit: () => unknown): void => {
-    if (isExitPendingRef.current || isClosed) return;
-    isExitPendingRef.current = true;
-    runAction(async () => {
-      try {
-        await finishPendingInput();
-        await exit();
-      } finally {
-        isExitPendingRef.current = false;
-      }
+  const runExit = (exit: () => unknown): void =>
+    runSingleFlight(async () => {
+      await finishPendingInput();
+      await exit();
     });
-  };
 
   const listPhotoIds = (): string[] => Object.keys(form.getValues('notes'));
 
   const closeEditor = (): void => {
     if (isNewPhoto) dispatch(resetSeries());
-    closeScreen();
+    exitScreen();
   };
 
   const saveForm = form.handleSubmit((values) => {
@@ -82,7 +73,7 @@ export const useEditorExit = (
 
   // Back resumes a series that has steps left. Its drafts stay open, so there is nothing to ask.
   const hasStepsLeft = findNextStepIndex(steps) < steps.length;
-  usePreventRemove(!isClosed, () => runExit(hasStepsLeft ? closeScreen : askBeforeClosing));
+  const exitScreen = useExitGuard(true, () => runExit(hasStepsLeft ? exitScreen : askBeforeClosing));
 
   return {
     saveAndClose: () => runExit(saveForm),
@@ -91,7 +82,7 @@ export const useEditorExit = (
     returnToStep: (stepIndex) =>
       runExit(() => {
         dispatch(setRetakeStepIndex(stepIndex));
-        closeScreen('capture');
+        exitScreen(() => navigation.navigate('Tabs', { screen: 'Capture' }, { pop: true }));
       }),
   };
 };

@@ -1,12 +1,11 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSavePrompt } from '@/hooks/feedback/useSavePrompt';
+import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
+import { useExitGuard } from '@/hooks/navigation/useExitGuard';
 import { createTemplate, updateTemplate } from '@/services/templates/editTemplates';
 import {
   createTemplateFormSchema,
@@ -26,7 +25,7 @@ interface TemplateFormController {
 export const useTemplateForm = (template: Template | null): TemplateFormController => {
   const { t } = useTranslation();
   const services = useServices();
-  const { runAction } = useFeedback();
+  const { runSingleFlight } = useSingleFlight();
   const promptToSave = useSavePrompt();
   const [formOptions] = useState(() => {
     const otherTemplates = listTemplates(services.database).filter(({ id }) => id !== template?.id);
@@ -36,24 +35,16 @@ export const useTemplateForm = (template: Template | null): TemplateFormControll
     };
   });
   const form = useForm<TemplateFormValues>(formOptions);
-  const { isDirty, isSubmitting } = form.formState;
-  const { isClosed, closeScreen } = useCloseScreen();
 
   const saveForm = form.handleSubmit((values) => {
     if (template) updateTemplate(services, template.id, toTemplateDefinition(values));
     else createTemplate(services, toTemplateDefinition(values));
-    closeScreen();
+    exitScreen();
   });
 
-  usePreventRemove(isDirty && !isClosed, () =>
-    promptToSave({ message: t('templates.editor.unsavedMessage'), onSave: saveForm, onDiscard: closeScreen }),
+  const exitScreen = useExitGuard(form.formState.isDirty, () =>
+    promptToSave({ message: t('templates.editor.unsavedMessage'), onSave: saveForm, onDiscard: exitScreen }),
   );
 
-  return {
-    form,
-    saveAndClose: () => {
-      // A second press would create the template twice.
-      if (!isSubmitting && !isClosed) runAction(saveForm);
-    },
-  };
+  return { form, saveAndClose: () => runSingleFlight(saveForm) };
 };

@@ -22,6 +22,7 @@ export const common = {
   unsavedTitle: 'Save before leaving?',
   discardTitle: 'Leave without saving?',
   discardMessage: 'What you typed will be lost.',
+  moreActions: 'More actions',
   keepEditing: 'Keep editing',
   search: 'Search',
   choose: 'Choose…',

@@ -24,6 +24,7 @@ export const common: typeof english.common = {
   unsavedTitle: 'Enregistrer avant de quitter ?',
   discardTitle: 'Quitter sans enregistrer ?',
   discardMessage: 'Votre saisie sera perdue.',
+  moreActions: 'Autres actions',
   keepEditing: 'Continuer à modifier',
   search: 'Rechercher',
   choose: 'Choisir…',

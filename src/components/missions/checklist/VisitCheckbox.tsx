@@ -1,7 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { useFeedback } from '@/contexts/FeedbackContext';
@@ -21,25 +20,22 @@ export const VisitCheckbox: FC<VisitCheckboxProps> = ({ point: { id, name, visit
   const { markVisited, markUnvisited } = useVisitActions();
   const outcomeStyle = visitOutcome && pointStatusStyles[visitOutcome];
   return (
-    <View>
-      <Touchable
-        role="checkbox"
-        aria-checked={visited}
-        label={t('missions.visitedCheckbox', { name })}
-        style={styles.target}
-        onPress={() => runAction(() => (visited ? markUnvisited(id) : markVisited(id, 'done')))}
-      >
-        <View style={[styles.box, outcomeStyle ? { backgroundColor: outcomeStyle.color } : styles.unchecked]}>
-          {outcomeStyle && <Icon name={outcomeStyle.icon} size={20} color={palette.navy} />}
-        </View>
-      </Touchable>
-      <DoubleTapGuard key={String(visited)} />
-    </View>
+    <Touchable
+      role="checkbox"
+      aria-checked={visited}
+      label={t('missions.visitedCheckbox', { name })}
+      style={styles.target}
+      onPress={() => runAction(() => (visited ? markUnvisited(id) : markVisited(id, 'done')))}
+    >
+      <View style={[styles.box, outcomeStyle ? { backgroundColor: outcomeStyle.color } : styles.unchecked]}>
+        {outcomeStyle && <Icon name={outcomeStyle.icon} size={20} color={palette.navy} />}
+      </View>
+    </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  target: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  target: { alignItems: 'center', justifyContent: 'center' },
   box: {
     width: sizes.icon,
     height: sizes.icon,

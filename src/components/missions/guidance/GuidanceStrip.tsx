@@ -1,7 +1,6 @@
 import type { FC, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 
@@ -17,7 +16,6 @@ export const GuidanceStrip: FC<GuidanceStripProps> = ({ message, color, children
       {message}
     </AppText>
     <View style={styles.actions}>{children}</View>
-    <DoubleTapGuard key={message} />
   </View>
 );
 

@@ -3,7 +3,6 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import { Section } from '@/components/shared/Section';
 import { createBlankField, type TemplateFormValues } from '@/services/templates/templateForm';
 import { LIST_RULES } from '@/services/templates/templateRules';
@@ -34,7 +33,6 @@ export const FieldListEditor: FC = () => {
           disabled={fields.length >= maxCount}
           onPress={() => append(createBlankField(), { focusName: `fields.${fields.length}.label` })}
         />
-        <DoubleTapGuard key={fields.length} />
       </View>
     </Section>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { DoubleTapGuard } from '@/components/shared/DoubleTapGuard';
 import { IconButton } from '@/components/shared/IconButton';
 import { Section } from '@/components/shared/Section';
 import type { TemplateFormValues } from '@/services/templates/templateForm';
@@ -67,7 +66,6 @@ export const LabelListEditor: FC<LabelListEditorProps> = ({ name, hint }) => {
           disabled={items.length >= maxCount}
           onPress={() => append({ label: '' })}
         />
-        <DoubleTapGuard key={items.length} />
       </View>
     </Section>
   );

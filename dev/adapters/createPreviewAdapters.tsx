@@ -20,6 +20,7 @@ import { pickPreviewFile, pickPreviewFiles, sharePreviewFiles } from './previewF
 import { previewLocation } from './previewLocation';
 import { PreviewMapView } from './PreviewMapView';
 import { PreviewScannerView } from './PreviewScannerView';
+import { runWorkletDirectly } from './runWorkletDirectly';
 
 const interceptEscapeKey = (onPress: () => void): (() => void) => {
   const handleKeyDown = (event: KeyboardEvent): void => {
@@ -54,6 +55,7 @@ export const createPreviewAdapters = async (storageName: string): Promise<Adapte
       toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>))),
     readFont: async (font) =>
       new Uint8Array(await (await fetch(Asset.fromModule(bundledFonts[font]).uri)).arrayBuffer()),
+    runWorklet: runWorkletDirectly,
     pickFile: pickPreviewFile,
     pickFiles: pickPreviewFiles,
     shareFiles: sharePreviewFiles,

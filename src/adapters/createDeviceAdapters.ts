@@ -3,6 +3,7 @@ import { Camera } from 'expo-camera';
 import type { Adapters } from '@/types/adapters.types';
 import { createDeviceAudio } from './createDeviceAudio';
 import { createPermissionAdapter } from './createPermissionAdapter';
+import { createWorkletRunner } from './createWorkletRunner';
 import { DeviceCameraPreview } from './DeviceCameraPreview';
 import { deviceCompassSensors } from './deviceCompassSensors';
 import { openDeviceDatabase, openDeviceDatabaseFile } from './deviceDatabase';
@@ -35,6 +36,7 @@ export const createDeviceAdapters = (): Adapters => ({
   dictation: deviceDictation,
   computeSha256: computeDeviceSha256,
   readFont: readDeviceFont,
+  runWorklet: createWorkletRunner(),
   pickFile: pickDeviceFile,
   pickFiles: pickDeviceFiles,
   shareFiles: shareDeviceFiles,

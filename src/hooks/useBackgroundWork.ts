@@ -4,10 +4,11 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { findPhoto } from '@/services/photos/photoQueries';
 import { reconcileStorage } from '@/services/photos/reconcileStorage';
+import { startBackgroundJobs } from '@/services/photos/startBackgroundJobs';
 import { describePhoto } from '@/utils/photoLabels';
 import { useIsAppInForeground } from '@/hooks/navigation/useAppLifecycle';
 
-/** Runs start-up maintenance and the render queue after the first frame, and drops the fix in the background. */
+/** Runs start-up maintenance and the photo jobs after the first frame, and drops the fix in the background. */
 export const useBackgroundWork = (): void => {
   const { t } = useTranslation();
   const services = useServices();
@@ -17,7 +18,7 @@ export const useBackgroundWork = (): void => {
 
   useEffect(() => runAction(() => reconcileStorage(services)), [runAction, services]);
 
-  useEffect(() => renderQueue.startProcessing(), [renderQueue]);
+  useEffect(() => startBackgroundJobs(services), [services]);
 
   useEffect(() => {
     if (isInForeground) return positionTracker.clearFix;

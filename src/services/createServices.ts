@@ -6,6 +6,7 @@ import { createAzimuthTracker, type AzimuthTracker } from './compass/createAzimu
 import { createRenderQueue, type RenderQueue } from './photos/createRenderQueue';
 import { createPositionTracker, type PositionTracker } from './position/createPositionTracker';
 import { createGraphics, type Graphics } from './stamp/createGraphics';
+import { createLock, type Lock } from './storage/createLock';
 import { createTemporaryFiles, type TemporaryFiles } from './storage/createTemporaryFiles';
 
 export const CHANGE_TOPICS = ['photos', 'drafts', 'templates', 'missions', 'backups'] as const;
@@ -15,6 +16,8 @@ export interface CoreServices extends ServiceAdapters {
   /** Every write emits its topic after the commit, which refreshes the queries that provide it. */
   changes: Emitter<(typeof CHANGE_TOPICS)[number]>;
   graphics: Graphics;
+  /** Held by renders, deletions, backups and restores. A holder must not await the render queue, which would deadlock. */
+  photoFileLock: Lock;
   temporaryFiles: TemporaryFiles;
 }
 
@@ -34,7 +37,8 @@ export const createServices = async (
     ...adapters,
     database,
     changes: createEmitter(),
-    graphics: createGraphics(skia, await adapters.readFont('stamp')),
+    graphics: await createGraphics(skia, adapters),
+    photoFileLock: createLock(),
     temporaryFiles: createTemporaryFiles(adapters.fileStorage),
   };
   return {

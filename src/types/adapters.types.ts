@@ -38,6 +38,14 @@ export interface ServiceAdapters {
   /** Resolves to lowercase hexadecimal. */
   computeSha256: (bytes: Uint8Array) => Promise<string>;
   readFont: (font: BundledFont) => Promise<Uint8Array>;
+  /**
+   * Runs `worklet` on another thread. It and every function that it calls need the `'worklet'` directive.
+   * Arguments and results are copied, except Skia objects, which are shared. An error loses its class.
+   */
+  runWorklet: <Arguments extends unknown[], Result>(
+    worklet: (...workletArguments: Arguments) => Result,
+    ...workletArguments: Arguments
+  ) => Promise<Result>;
   /** Resolves to null if the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
   /** Allows several files, such as the parts of a shapefile. Resolves to an empty array if the user cancels. */

@@ -4,6 +4,9 @@ export type SkiaModule = Pick<
   'Skia' | 'FilterMode' | 'ImageFormat' | 'MipmapMode' | 'PaintStyle' | 'StrokeCap' | 'StrokeJoin'
 >;
 
+/** The part that worklets use. Unlike the module namespace, it can be copied to another runtime. */
+export type RasterSkia = Pick<SkiaModule, 'Skia' | 'FilterMode' | 'ImageFormat' | 'MipmapMode'>;
+
 export type BundledFont = 'stamp' | 'regular' | 'medium' | 'bold';
 
 export interface Size {

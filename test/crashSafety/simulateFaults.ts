@@ -3,6 +3,7 @@ import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters
 import { createTestServices } from '@test/support/createTestServices';
 import { describeError } from '@/services/errors/describeError';
 import { reconcileStorage } from '@/services/photos/reconcileStorage';
+import { startBackgroundJobs } from '@/services/photos/startBackgroundJobs';
 import { injectFault } from './injectFault';
 import { inspectStorage } from './inspectStorage';
 
@@ -24,11 +25,11 @@ export const openSnapshot = async ({ databaseBytes, files, driveFiles }) => {
   return createTestServices(adapters);
 };
 
-/** Opens `snapshot`, then runs start-up maintenance and the render queue until both are idle. */
+/** Opens `snapshot`, then runs start-up maintenance and the background jobs until both are idle. */
 export const relaunchApp = async (snapshot) => {
   const services = await openSnapshot(snapshot);
   jest.useFakeTimers();
-  const stopProcessing = services.renderQueue.startProcessing();
+  const stopProcessing = startBackgroundJobs(services);
   try {
     await Promise.all([reconcileStorage(services), jest.runAllTimersAsync()]);
   } finally {

@@ -5,6 +5,7 @@ import initSqlJs from 'sql.js';
 import { createMemoryFileStorage } from '@dev/adapters/createMemoryFileStorage';
 import { openSqlJsDatabase } from '@dev/adapters/openSqlJsDatabase';
 import { openMemoryDatabaseFile } from '@dev/adapters/openMemoryDatabaseFile';
+import { runWorkletDirectly } from '@dev/adapters/runWorkletDirectly';
 import { createFakeAudio } from './createFakeAudio';
 import { createFakeCompassSensors } from './createFakeCompassSensors';
 import { createFakeDictation } from './createFakeDictation';
@@ -56,6 +57,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     dictation: createFakeDictation(),
     computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     readFont: async (font) => new Uint8Array(readFileSync(`node_modules/@expo-google-fonts/${FONT_PATHS[font]}`)),
+    runWorklet: runWorkletDirectly,
     pickFile: async () => system.pickedFile,
     pickFiles: async () => [system.pickedFile ?? []].flat(),
     shareFiles: async (request) => void system.shareRequests.push(request),

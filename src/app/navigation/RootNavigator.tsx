@@ -36,17 +36,13 @@ const buildInitialState = (database: Database): InitialState | undefined => {
 };
 
 export const RootNavigator: FC = () => {
-  const { database, renderQueue } = useServices();
+  const { database } = useServices();
   const [initialState] = useState(() => buildInitialState(database));
   useLanguageSetting();
   useBackgroundWork();
 
   return (
-    <NavigationContainer
-      theme={navigationTheme}
-      initialState={initialState}
-      onStateChange={renderQueue.deferProcessing}
-    >
+    <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />

@@ -1,20 +1,16 @@
-import { useEffect, type FC } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnnotationEditor } from '@/components/annotation/AnnotationEditor';
 import { PhotoNotFoundView } from '@/components/photo/PhotoNotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { useServices } from '@/contexts/ServicesContext';
 import { useGetPhotoToAnnotateQuery } from '@/store/annotationEndpoints';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const AnnotationScreen: FC<RootScreenProps<'Annotation'>> = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { renderQueue } = useServices();
   const query = useGetPhotoToAnnotateQuery(route.params.photoId);
-  // A background render would block the JavaScript thread, and with it the pen.
-  useEffect(() => renderQueue.pauseProcessing(), [renderQueue]);
 
   return (
     <Screen header={<ScreenHeader title={t('annotation.title')} onBack={() => navigation.goBack()} />}>

@@ -21,7 +21,7 @@ interface Shutter {
 export const useShutter = (photoStepIndex: number, onStored: (record: CaptureRecord) => void): Shutter => {
   const { t } = useTranslation();
   const services = useServices();
-  const { database, positionTracker, azimuthTracker, renderQueue } = services;
+  const { database, positionTracker, azimuthTracker } = services;
   const { isRunning: isCapturing, runSingleFlight } = useSingleFlight();
   const storeWithRetry = useStoreWithRetry(t('capture.notStoredTitle'));
   const dispatch = useAppDispatch();
@@ -45,11 +45,7 @@ export const useShutter = (photoStepIndex: number, onStored: (record: CaptureRec
     onStored(record);
   };
 
-  const takePhoto = (camera: CameraHandle): void =>
-    runSingleFlight(() => {
-      const resumeProcessing = renderQueue.pauseProcessing();
-      return capturePhoto(camera).finally(resumeProcessing);
-    });
+  const takePhoto = (camera: CameraHandle): void => runSingleFlight(() => capturePhoto(camera));
 
   return { isCapturing, takePhoto };
 };

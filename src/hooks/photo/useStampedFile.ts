@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { describeError } from '@/services/errors/describeError';
-import { IDLE_DELAY_MS } from '@/services/photos/createRenderQueue';
 import { hasCurrentRender } from '@/services/photos/renderPhoto';
 import type { Photo } from '@/types/photo.types';
 
@@ -26,13 +25,9 @@ export const useStampedFile = (photo: Photo): StampedFile => {
 
   useEffect(() => {
     if (!needsRender) return;
-    const timer = setTimeout(() => {
-      if (renderQueue.isPaused()) return;
-      renderQueue
-        .ensureRendered(photo.id)
-        .catch(async (error) => setErrorMessage((await describeError(fileStorage, error)).message));
-    }, IDLE_DELAY_MS);
-    return () => clearTimeout(timer);
+    renderQueue
+      .ensureRendered(photo.id)
+      .catch(async (error) => setErrorMessage((await describeError(fileStorage, error)).message));
   }, [fileStorage, renderQueue, photo.id, needsRender]);
 
   return { stampedPath, errorMessage: stampedPath ? null : errorMessage, retryRender: () => setErrorMessage(null) };

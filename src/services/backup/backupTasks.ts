@@ -27,18 +27,15 @@ export const processWithProgress = async <Item>(
  * full, read-only or disconnected drive, so a failure without a known cause is explained by `failureKey`.
  */
 export const runDriveTask = async <Result>(
-  { renderQueue, fileStorage }: Services,
+  { photoFileLock, fileStorage }: Services,
   failureKey: ParseKeys,
   task: () => Promise<Result>,
 ): Promise<Result> => {
-  const resumeRenders = renderQueue.pauseProcessing();
   try {
-    return await renderQueue.runExclusively(task);
+    return await photoFileLock.runExclusively(task);
   } catch (error) {
     const hasKnownCause =
       error instanceof UserFacingError || error instanceof CancellationError || (await isStorageFull(fileStorage));
     throw hasKnownCause ? error : new UserFacingError(getErrorMessage(error), failureKey);
-  } finally {
-    resumeRenders();
   }
 };

@@ -17,11 +17,11 @@ import { createCancellingControl } from '@test/support/taskControls';
 import { missionPoints, missions, photos } from '@/services/database/schema';
 import { hasDrafts } from '@/services/drafts/draftQueries';
 import { autosaveForm, openDraft } from '@/services/drafts/editDraft';
-import { IDLE_DELAY_MS } from '@/services/photos/createRenderQueue';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { findVoiceNote, getPhoto } from '@/services/photos/photoQueries';
 import { reconcileStorage } from '@/services/photos/reconcileStorage';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
+import { JOB_DEBOUNCE_MS, startBackgroundJobs } from '@/services/photos/startBackgroundJobs';
 import { deletePhotosForever, trashPhotos } from '@/services/photos/trash';
 import { readSettings, writeSetting } from '@/services/settings/storedSettings';
 import { listTemplates } from '@/services/templates/templateQueries';
@@ -88,10 +88,10 @@ describe('backup round trip', () => {
       const { moveDirectory } = newPhone.fileStorage;
       jest.spyOn(newPhone.fileStorage, 'moveDirectory').mockImplementationOnce(async (sourcePath, targetPath) => {
         await moveDirectory(sourcePath, targetPath);
-        await jest.advanceTimersByTimeAsync(2 * IDLE_DELAY_MS);
+        await jest.advanceTimersByTimeAsync(2 * JOB_DEBOUNCE_MS);
       });
       jest.useFakeTimers();
-      const stopProcessing = newPhone.renderQueue.startProcessing();
+      const stopProcessing = startBackgroundJobs(newPhone);
 
       await restoreFromDrive(newPhone).finally(stopProcessing).finally(jest.useRealTimers);
 

@@ -8,13 +8,13 @@ import { purgeExpiredPhotos } from './trash';
 
 /**
  * Start-up maintenance. Runs every step, then rejects if one has failed.
- * The render queue resumes renders and deletions by itself.
+ * The background jobs resume renders and deletions.
  */
 export const reconcileStorage = async (services: Services): Promise<void> => {
-  const { fileStorage, renderQueue } = services;
+  const { fileStorage, photoFileLock } = services;
   const { deleteStaleFiles, replayJournal } = services.temporaryFiles;
   const deleteUnreferencedRenders = (photoId: string): Promise<void> =>
-    renderQueue.runExclusively(() => deleteUnreferencedFiles(services, 'render', photoId));
+    photoFileLock.runExclusively(() => deleteUnreferencedFiles(services, 'render', photoId));
 
   const steps = [
     // First, because it frees space for the other steps.

@@ -6,9 +6,9 @@ import { computeCrc32 } from '@/services/storage/computeCrc32';
 import type { Photo, RenderedPhoto } from '@/types/photo.types';
 import type { FileStorage } from '@/types/storage.types';
 import { completeCleanup, scheduleCleanup } from './fileCleanup';
-import { createRevisionPath, readPhotoFile } from './photoFiles';
+import { createRevisionPath, getPhotoDirectory, readPhotoFile } from './photoFiles';
 
-/** Checks sizes too: without fsync, a power loss can truncate a file whose row is committed. */
+/** Checks sizes too, so that a missing or truncated file is rendered again. */
 export const hasCurrentRender = (fileStorage: FileStorage, photo: Photo): photo is RenderedPhoto =>
   photo.renderedRevision === photo.stampRevision &&
   photo.stampedPath !== null &&
@@ -17,15 +17,10 @@ export const hasCurrentRender = (fileStorage: FileStorage, photo: Photo): photo 
   Boolean(fileStorage.getFileSize(photo.thumbnailPath));
 
 /** The render job. It commits the revision that it started from, so an edit made meanwhile is rendered next. */
-export const renderPhoto = async (
-  services: CoreServices,
-  photo: Photo,
-  yieldControl: () => Promise<void>,
-): Promise<void> => {
+export const renderPhoto = async (services: CoreServices, photo: Photo): Promise<void> => {
   const { database, fileStorage, temporaryFiles, graphics, computeSha256 } = services;
   const originalBytes = await readPhotoFile(fileStorage, photo, photo.originalPath);
-  await yieldControl();
-  const { jpeg, thumbnail } = await renderStampedJpeg(graphics, originalBytes, photo, yieldControl);
+  const { jpeg, thumbnail } = await renderStampedJpeg(graphics, originalBytes, photo);
 
   const output = {
     stampedPath: createRevisionPath(photo.id, 'stamped'),
@@ -39,6 +34,7 @@ export const renderPhoto = async (
   try {
     await temporaryFiles.writeFileAtomically(output.stampedPath, jpeg);
     await temporaryFiles.writeFileAtomically(output.thumbnailPath, thumbnail);
+    await fileStorage.syncPaths([output.stampedPath, output.thumbnailPath, getPhotoDirectory(photo.id)]);
     database.update(photos).set(output).where(eq(photos.id, photo.id)).run();
   } finally {
     completeCleanup(services, 'render', photo.id);

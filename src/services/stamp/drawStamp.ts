@@ -3,7 +3,7 @@ import { drawStrokes } from '@/services/annotation/drawStrokes';
 import { palette } from '@/theme/palette';
 import type { Size } from '@/types/graphics.types';
 import { buildStampLines, type StampContent } from './buildStampLines';
-import { STAMP_FONT_FAMILY, type Graphics } from './createGraphics';
+import { STAMP_FONTS, type Graphics } from './createGraphics';
 
 // The band is laid out for this height and then scaled, so that lines wrap identically on screen and in the JPEG.
 const LAYOUT_HEIGHT = 4000;
@@ -13,7 +13,7 @@ const BAND_COLOR = 'rgba(0, 0, 0, 0.62)';
 
 const layOutLine = ({ skia: { Skia }, fontProvider }: Graphics, text: string, width: number): SkParagraph => {
   const builder = Skia.ParagraphBuilder.Make({ maxLines: 2, ellipsis: '…' }, fontProvider);
-  builder.pushStyle({ color: Skia.Color(palette.white), fontFamilies: [STAMP_FONT_FAMILY], fontSize: FONT_SIZE });
+  builder.pushStyle({ color: Skia.Color(palette.white), fontFamilies: STAMP_FONTS, fontSize: FONT_SIZE });
   const paragraph = builder.addText(text).build();
   paragraph.layout(width);
   return paragraph;

@@ -1,10 +1,19 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
-import type { Size, SkiaModule } from '@/types/graphics.types';
+import type { RasterSkia, Size } from '@/types/graphics.types';
 
 // The caller disposes every SkImage returned here. Pixel memory is native, and garbage collection frees it too late.
 
-/** Applies the EXIF orientation. Returns null if `bytes` is not an image. `bytes` must span its whole buffer. */
-export const decodeImage = ({ Skia }: SkiaModule, bytes: Uint8Array): SkImage | null => {
+export interface JpegOptions {
+  size: Size;
+  /** From 0 to 100. */
+  quality: number;
+}
+
+/**
+ * Reads the header only: the pixels are decoded when the image is drawn. Applies the EXIF orientation.
+ * Returns null if `bytes` is not an image. `bytes` must span its whole buffer.
+ */
+export const decodeImage = ({ Skia }: RasterSkia, bytes: Uint8Array): SkImage | null => {
   const data = Skia.Data.fromBytes(bytes);
   try {
     return Skia.Image.MakeImageFromEncoded(data);
@@ -13,10 +22,25 @@ export const decodeImage = ({ Skia }: SkiaModule, bytes: Uint8Array): SkImage | 
   }
 };
 
-export const getImageSize = (image: SkImage): Size => ({ width: image.width(), height: image.height() });
+export const getImageSize = (image: SkImage): Size => {
+  'worklet';
+  return { width: image.width(), height: image.height() };
+};
 
-/** Runs `draw` on a CPU surface, which unlike a GPU surface has no texture size limit. */
-export const rasterizeImage = ({ Skia }: SkiaModule, size: Size, draw: (canvas: SkCanvas) => void): SkImage => {
+/** Scales a size down, never up, until its longer side is at most `maxSidePx`. */
+export const limitSize = ({ width, height }: Size, maxSidePx: number): Size => {
+  'worklet';
+  const longerSide = Math.max(width, height);
+  const limitedSide = Math.min(longerSide, Math.floor(maxSidePx));
+  return {
+    width: Math.ceil((width * limitedSide) / longerSide),
+    height: Math.ceil((height * limitedSide) / longerSide),
+  };
+};
+
+/** Runs `draw` on a CPU surface, which unlike a GPU surface has no texture size limit and works on any thread. */
+export const rasterizeImage = ({ Skia }: RasterSkia, size: Size, draw: (canvas: SkCanvas) => void): SkImage => {
+  'worklet';
   const surface = Skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error(`Cannot allocate a surface: width=${size.width}, height=${size.height}`);
   try {
@@ -27,19 +51,22 @@ export const rasterizeImage = ({ Skia }: SkiaModule, size: Size, draw: (canvas: 
   }
 };
 
-export const encodeJpeg = ({ ImageFormat }: SkiaModule, image: SkImage, quality: number): Uint8Array =>
-  image.encodeToBytes(ImageFormat.JPEG, quality);
+export const drawScaledImage = (skia: RasterSkia, canvas: SkCanvas, image: SkImage, size: Size): void => {
+  'worklet';
+  canvas.save();
+  canvas.scale(size.width / image.width(), size.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.Nearest);
+  canvas.restore();
+};
 
-/** Encodes a copy of `image` whose longer side is at most `maxSidePx`. */
-export const encodeScaledJpeg = (skia: SkiaModule, image: SkImage, maxSidePx: number, quality: number): Uint8Array => {
-  const { width, height } = getImageSize(image);
-  const scale = Math.min(1, maxSidePx / Math.max(width, height));
-  const scaledSize = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+export const encodeJpeg = ({ ImageFormat }: RasterSkia, image: SkImage, quality: number): Uint8Array => {
+  'worklet';
+  return image.encodeToBytes(ImageFormat.JPEG, quality);
+};
 
-  const scaledImage = rasterizeImage(skia, scaledSize, (canvas) => {
-    canvas.scale(scaledSize.width / width, scaledSize.height / height);
-    canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.Nearest);
-  });
+export const encodeScaledJpeg = (skia: RasterSkia, image: SkImage, { size, quality }: JpegOptions): Uint8Array => {
+  'worklet';
+  const scaledImage = rasterizeImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size));
   try {
     return encodeJpeg(skia, scaledImage, quality);
   } finally {

@@ -31,8 +31,7 @@ const createOrientedJpeg = (orientation) => {
 };
 
 const renderJpeg = async (orientation, overrides) =>
-  (await renderStampedJpeg(graphics, createOrientedJpeg(orientation), buildStampContent(overrides), async () => {}))
-    .jpeg;
+  (await renderStampedJpeg(graphics, createOrientedJpeg(orientation), buildStampContent(overrides))).jpeg;
 
 it.each([
   [1, 400, 'top left'],
@@ -65,9 +64,7 @@ it.each([
 });
 
 it('names the photo whose original cannot be decoded', async () => {
-  await expect(
-    renderStampedJpeg(graphics, new Uint8Array(9), buildStampContent(), async () => {}),
-  ).rejects.toMatchObject({
+  await expect(renderStampedJpeg(graphics, new Uint8Array(9), buildStampContent())).rejects.toMatchObject({
     messageKey: 'errors.unreadableImage',
     messageValues: { photo: '2027-01-07 14:32:05' },
   });

@@ -1,11 +1,19 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import type { SkImage, SkPicture } from '@shopify/react-native-skia';
 import { insertExif } from '@/services/exif/insertExif';
-import { UserFacingError } from '@/utils/errors';
-import { describePhoto } from '@/utils/photoLabels';
+import type { RasterSkia, Size } from '@/types/graphics.types';
 import type { StampContent } from './buildStampLines';
 import type { Graphics } from './createGraphics';
+import { decodePhotoImage } from './decodePhotoImage';
 import { drawStamp } from './drawStamp';
-import { decodeImage, encodeJpeg, encodeScaledJpeg, getImageSize, rasterizeImage } from './imageCodec';
+import {
+  drawScaledImage,
+  encodeJpeg,
+  encodeScaledJpeg,
+  getImageSize,
+  limitSize,
+  rasterizeImage,
+  type JpegOptions,
+} from './imageCodec';
 
 const JPEG_QUALITY = 90;
 const THUMBNAIL_QUALITY = 80;
@@ -16,36 +24,54 @@ interface StampedImages {
   thumbnail: Uint8Array;
 }
 
-/** Decodes `originalBytes` once. Each stage blocks the JavaScript thread, so `yieldControl` is awaited between them. */
+/** Text layout needs the translations and the fonts of the JavaScript thread. A picture carries it to the worklet. */
+const recordStamp = (graphics: Graphics, size: Size, content: StampContent): SkPicture => {
+  const { Skia } = graphics.skia;
+  const recorder = Skia.PictureRecorder();
+  drawStamp(graphics, recorder.beginRecording(Skia.XYWHRect(0, 0, size.width, size.height)), size, content);
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+};
+
+/** Scales `originalImage` to `size`, then draws `stamp`, which was recorded at `size`. */
+const encodeStampedImages = (
+  skia: RasterSkia,
+  originalImage: SkImage,
+  stamp: SkPicture,
+  { size, quality }: JpegOptions,
+): StampedImages => {
+  'worklet';
+  const stampedImage = rasterizeImage(skia, size, (canvas) => {
+    drawScaledImage(skia, canvas, originalImage, size);
+    canvas.drawPicture(stamp);
+  });
+  try {
+    const thumbnailOptions = { size: limitSize(size, THUMBNAIL_SIDE_PX), quality: THUMBNAIL_QUALITY };
+    return {
+      jpeg: encodeJpeg(skia, stampedImage, quality),
+      thumbnail: encodeScaledJpeg(skia, stampedImage, thumbnailOptions),
+    };
+  } finally {
+    stampedImage.dispose();
+  }
+};
+
+/** Decodes `originalBytes` once for both images. */
 export const renderStampedJpeg = async (
   graphics: Graphics,
   originalBytes: Uint8Array,
   content: StampContent,
-  yieldControl: () => Promise<void>,
 ): Promise<StampedImages> => {
-  const { skia } = graphics;
-  const originalImage = decodeImage(skia, originalBytes);
-  if (!originalImage) {
-    throw new UserFacingError(`Cannot decode the original: photoId=${content.id}`, 'errors.unreadableImage', {
-      photo: describePhoto(content),
-    });
-  }
-
-  let stampedImage: SkImage | undefined;
+  const originalImage = decodePhotoImage(graphics.skia, originalBytes, content);
+  let stamp: SkPicture | undefined;
   try {
-    const size = getImageSize(originalImage);
-    await yieldControl();
-    stampedImage = rasterizeImage(skia, size, (canvas) => {
-      canvas.drawImage(originalImage, 0, 0);
-      drawStamp(graphics, canvas, size, content);
-    });
-    await yieldControl();
-    return {
-      jpeg: insertExif(encodeJpeg(skia, stampedImage, JPEG_QUALITY), { ...content, ...size }),
-      thumbnail: encodeScaledJpeg(skia, stampedImage, THUMBNAIL_SIDE_PX, THUMBNAIL_QUALITY),
-    };
+    const options = { size: getImageSize(originalImage), quality: JPEG_QUALITY };
+    stamp = recordStamp(graphics, options.size, content);
+    const { jpeg, thumbnail } = await graphics.runRasterWorklet(encodeStampedImages, originalImage, stamp, options);
+    return { jpeg: insertExif(jpeg, { ...content, ...options.size }), thumbnail };
   } finally {
     originalImage.dispose();
-    stampedImage?.dispose();
+    stamp?.dispose();
   }
 };

@@ -1,0 +1,30 @@
+import type { Services } from '@/services/createServices';
+import { removeDeletedPhotos } from './removeDeletedPhotos';
+
+/** Consecutive edits of a photo share one render. */
+export const JOB_DEBOUNCE_MS = 500;
+
+/** Runs pending deletions and renders now and after each change, until the returned function is called. */
+export const startBackgroundJobs = (services: Services): (() => void) => {
+  const { changes, photoFileLock, renderQueue } = services;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+
+  const runJobs = async (): Promise<void> => {
+    await photoFileLock.runExclusively(() => removeDeletedPhotos(services));
+    if (await renderQueue.renderNextPhoto()) scheduleJobs();
+  };
+
+  const scheduleJobs = (): void => {
+    clearTimeout(timer);
+    if (!isStopped) timer = setTimeout(() => void runJobs(), JOB_DEBOUNCE_MS);
+  };
+
+  scheduleJobs();
+  const unsubscribe = changes.subscribe(scheduleJobs);
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    unsubscribe();
+  };
+};

@@ -1,0 +1,47 @@
+import { runInNewContext } from 'node:vm';
+import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters';
+import { createTestServices } from '@test/support/createTestServices';
+import { inspectImage } from '@test/support/images';
+import { createSavedPhoto } from '@test/support/records';
+import { createWorkletRunner } from '@/adapters/createWorkletRunner';
+import { encodeReportImage } from '@/services/report/encodeReportImage';
+
+const worklets = jest.requireMock('react-native-worklets');
+
+/** Rebuilds a worklet from what Babel serializes for another runtime: its code and the values that it captures. */
+const copyToRuntime = (value) => {
+  if (typeof value !== 'function') return value;
+  if (!value.__initData) throw new Error(`Not a worklet: name=${value.name}`);
+  const closureEntries = Object.entries(value.__closure).map(([name, captured]) => [name, copyToRuntime(captured)]);
+  return runInNewContext(`(${value.__initData.code})`).bind({ __closure: Object.fromEntries(closureEntries) });
+};
+
+let services;
+let photo;
+
+beforeEach(async () => {
+  worklets.createWorkletRuntime = jest.fn(() => ({}));
+  worklets.runOnRuntimeAsync = jest.fn(async (_runtime, worklet, ...values) => copyToRuntime(worklet)(...values));
+  services = await createTestServices({ ...(await createFakeServiceAdapters()), runWorklet: createWorkletRunner() });
+  photo = await createSavedPhoto(services);
+});
+
+it('renders a photo with only the code that reaches the worklet runtime', async () => {
+  const { stampedPath } = await services.renderQueue.ensureRendered(photo.id);
+
+  const jpeg = await services.fileStorage.readFile(stampedPath);
+  expect(inspectImage(services.graphics.skia, jpeg)).toMatchObject({ width: 90, height: 120 });
+});
+
+it('encodes a report image with only the code that reaches the worklet runtime', async () => {
+  const jpeg = await encodeReportImage(services, photo.id);
+
+  expect(inspectImage(services.graphics.skia, jpeg)).toMatchObject({ width: 90, height: 120 });
+});
+
+it('runs every worklet on one runtime', async () => {
+  await encodeReportImage(services, photo.id);
+
+  expect(worklets.runOnRuntimeAsync).toHaveBeenCalledTimes(2);
+  expect(worklets.createWorkletRuntime).toHaveBeenCalledTimes(1);
+});

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile, ShareRequest } from '@/types/storage.types';
-import { updateSimulator } from '../simulator/simulatorState';
+import type { PickedFile, ShareOutcome, ShareRequest } from '@/types/storage.types';
+import { getSimulatorState, updateSimulator } from '../simulator/simulatorState';
 
 const SHARED_CONTENT_DURATION_MS = 8000;
 
@@ -22,12 +22,15 @@ export const pickPreviewFiles = async (): Promise<PickedFile[]> => {
   return (assets ?? []).flatMap(({ file }) => (file ? [toPickedFile(file)] : []));
 };
 
-/** Downloads the files and shows the text. */
-export const sharePreviewFiles = ({ files, message }: ShareRequest): Promise<void> => {
+/** Downloads the files and shows the text, unless the simulator dismisses the sheet. */
+export const sharePreviewFiles = ({ files, message }: ShareRequest): Promise<ShareOutcome> => {
+  const { shareOutcome } = getSimulatorState();
+  if (shareOutcome === 'dismissed') return Promise.resolve(shareOutcome);
+
   for (const { uri, fileName } of files)
     Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
   updateSimulator({ sharedContent: [...files.map((file) => file.fileName), message].join('\n') });
   clearTimeout(sharedContentTimer);
   sharedContentTimer = setTimeout(() => updateSimulator({ sharedContent: '' }), SHARED_CONTENT_DURATION_MS);
-  return Promise.resolve();
+  return Promise.resolve(shareOutcome);
 };

@@ -71,6 +71,13 @@ export const SimulatorPanel: FC = () => (
         <option>denied</option>
       </select>
     ))}
+    {renderFields({ shareOutcome: 'Share sheet' }, (key, value) => (
+      <select id={key} defaultValue={String(value)} onChange={({ target }) => updateSimulator({ [key]: target.value })}>
+        <option>shared</option>
+        <option>dismissed</option>
+        <option>unknown</option>
+      </select>
+    ))}
     {renderFields(SWITCH_FIELDS, (key, value) => (
       <input
         id={key}

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import type { PermissionStatus } from '@/types/permission.types';
+import type { ShareOutcome } from '@/types/storage.types';
 import { createEmitter } from '@/utils/createEmitter';
 import { SAMPLE_POSITION } from '../sampleData/samplePosition';
 
@@ -19,6 +20,7 @@ const initialState = {
   isLocationPrecise: true,
   hasCompass: true,
   hasOnDeviceDictation: true,
+  shareOutcome: 'shared' as ShareOutcome,
   sharedContent: '',
   isPanelOpen: false,
 };

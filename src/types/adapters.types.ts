@@ -17,6 +17,7 @@ import type {
   FileStorage,
   PickedFile,
   PreferenceStorage,
+  ShareOutcome,
   ShareRequest,
   TemporaryDatabase,
 } from './storage.types';
@@ -50,8 +51,8 @@ export interface ServiceAdapters {
   pickFile: () => Promise<PickedFile | null>;
   /** Allows several files, such as the parts of a shapefile. Resolves to an empty array if the user cancels. */
   pickFiles: () => Promise<PickedFile[]>;
-  /** The files must come from `createShareDirectoryPath`. Resolving does not imply delivery. */
-  shareFiles: (request: ShareRequest) => Promise<void>;
+  /** The files must come from `createShareDirectoryPath`. */
+  shareFiles: (request: ShareRequest) => Promise<ShareOutcome>;
   openSystemSettings: (page: 'app' | 'location') => Promise<void>;
   /** Hands `destination` to the user's navigation app. */
   openNavigationApp: (destination: Coordinates) => Promise<void>;

@@ -87,3 +87,6 @@ export interface ShareRequest {
   mimeType: string;
   message?: string;
 }
+
+/** `shared` means that another app took the files, not that it delivered them. Only Android reports `unknown`. */
+export type ShareOutcome = 'shared' | 'dismissed' | 'unknown';

@@ -26,10 +26,11 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
   const connection = new sqlJs.Database(databaseBytes);
   const database = drizzle(connection);
   const preferenceValues = new Map();
-  // Tests set `freeBytes` and `pickedFile` (an array for several files), and read the rest.
+  // Tests set `freeBytes`, `pickedFile` and `shareOutcome` (an array for several files), and read the rest.
   const system = {
     freeBytes: 50e9,
     pickedFile: null,
+    shareOutcome: 'shared',
     shareRequests: [],
     openedSettingsPages: [],
     navigationDestinations: [],
@@ -60,7 +61,10 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     runWorklet: runWorkletDirectly,
     pickFile: async () => system.pickedFile,
     pickFiles: async () => [system.pickedFile ?? []].flat(),
-    shareFiles: async (request) => void system.shareRequests.push(request),
+    shareFiles: async (request) => {
+      system.shareRequests.push(request);
+      return system.shareOutcome;
+    },
     openSystemSettings: async (page) => void system.openedSettingsPages.push(page),
     openNavigationApp: async (destination) => void system.navigationDestinations.push(destination),
     interceptBackButton: (onPress) => {

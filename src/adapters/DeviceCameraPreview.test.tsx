@@ -41,3 +41,12 @@ it('rejects a capture that never settles', async () => {
 
   await expect(picture).rejects.toThrow('timeoutMs=15000');
 });
+
+it('keeps the EXIF of the camera in the file', async () => {
+  const takePictureAsync = jest.fn(async () => ({ uri: 'file:///cache/Camera/1.jpg' }));
+  getCameraView().instance.takePictureAsync = takePictureAsync;
+
+  await cameraRef.current.takePicture();
+
+  expect(takePictureAsync).toHaveBeenCalledWith(expect.objectContaining({ exif: true }));
+});

@@ -19,7 +19,8 @@ export const DeviceCameraPreview: FC<CameraPreviewProps> = ({ ref, isTorchOn, zo
     () => ({
       takePicture: async () => {
         if (!cameraRef.current) throw new Error('CameraView is not mounted');
-        const picture = cameraRef.current.takePictureAsync({ quality: 0.92, exif: false });
+        // Without `exif`, both platforms drop the camera's make and model from the file.
+        const picture = cameraRef.current.takePictureAsync({ quality: 0.92, exif: true });
         const { uri } = await rejectOnTimeout(picture, CAPTURE_TIMEOUT_MS);
         // iOS resolves without a URI if it cannot write the file.
         if (!uri) throw new Error('Picture has no uri');

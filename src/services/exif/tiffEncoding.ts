@@ -1,6 +1,6 @@
+import { IFD_ENTRY_BYTES, IFD_INLINE_VALUE_BYTES } from '@/utils/exifTags';
+
 const FIELD_TYPES = { byte: 1, ascii: 2, short: 3, long: 4, rational: 5, undefined: 7 } as const;
-const ENTRY_BYTES = 12;
-const INLINE_VALUE_BYTES = 4;
 
 /** A typed TIFF value. Every number is big-endian. */
 export interface TiffValue {
@@ -58,14 +58,14 @@ export const createRationalValue = (...rationals: Rational[]): TiffValue => ({
 export const encodeDirectory = (directory: TiffDirectory, offset: number): number[] => {
   // Integer keys enumerate in ascending order, which TIFF requires of tags.
   const entries = Object.entries(directory).flatMap(([tag, value]) => (value ? [{ tag: Number(tag), ...value }] : []));
-  const dataOffset = offset + 2 + entries.length * ENTRY_BYTES + 4;
+  const dataOffset = offset + 2 + entries.length * IFD_ENTRY_BYTES + 4;
   const entryBytes: number[] = [];
   const dataBytes: number[] = [];
 
   for (const { tag, fieldType, count, bytes } of entries) {
     entryBytes.push(...encodeUint16(tag), ...encodeUint16(fieldType), ...encodeUint32(count));
-    if (bytes.length <= INLINE_VALUE_BYTES) {
-      entryBytes.push(...[...bytes, 0, 0, 0, 0].slice(0, INLINE_VALUE_BYTES));
+    if (bytes.length <= IFD_INLINE_VALUE_BYTES) {
+      entryBytes.push(...[...bytes, 0, 0, 0, 0].slice(0, IFD_INLINE_VALUE_BYTES));
     } else {
       entryBytes.push(...encodeUint32(dataOffset + dataBytes.length));
       dataBytes.push(...bytes);

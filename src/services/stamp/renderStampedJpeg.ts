@@ -1,5 +1,5 @@
 import type { SkImage, SkPicture } from '@shopify/react-native-skia';
-import { insertExif } from '@/services/exif/insertExif';
+import { insertMetadata } from '@/services/exif/insertMetadata';
 import type { RasterSkia, Size } from '@/types/graphics.types';
 import type { StampContent } from './buildStampLines';
 import type { Graphics } from './createGraphics';
@@ -34,23 +34,23 @@ const recordStamp = (graphics: Graphics, size: Size, content: StampContent): SkP
   return picture;
 };
 
-/** Scales `originalImage` to `size`, then draws `stamp`, which was recorded at `size`. */
+/** Scales `originalImage` to `options.jpeg.size`, then draws `stamp`, which was recorded at that size. */
 const encodeStampedImages = (
   skia: RasterSkia,
   originalImage: SkImage,
   stamp: SkPicture,
-  { size, quality }: JpegOptions,
+  options: Record<keyof StampedImages, JpegOptions>,
 ): StampedImages => {
   'worklet';
+  const { size, quality } = options.jpeg;
   const stampedImage = rasterizeImage(skia, size, (canvas) => {
     drawScaledImage(skia, canvas, originalImage, size);
     canvas.drawPicture(stamp);
   });
   try {
-    const thumbnailOptions = { size: limitSize(size, THUMBNAIL_SIDE_PX), quality: THUMBNAIL_QUALITY };
     return {
       jpeg: encodeJpeg(skia, stampedImage, quality),
-      thumbnail: encodeScaledJpeg(skia, stampedImage, thumbnailOptions),
+      thumbnail: encodeScaledJpeg(skia, stampedImage, options.thumbnail),
     };
   } finally {
     stampedImage.dispose();
@@ -66,10 +66,17 @@ export const renderStampedJpeg = async (
   const originalImage = decodePhotoImage(graphics.skia, originalBytes, content);
   let stamp: SkPicture | undefined;
   try {
-    const options = { size: getImageSize(originalImage), quality: JPEG_QUALITY };
-    stamp = recordStamp(graphics, options.size, content);
+    const size = getImageSize(originalImage);
+    const options = {
+      jpeg: { size, quality: JPEG_QUALITY },
+      thumbnail: { size: limitSize(size, THUMBNAIL_SIDE_PX), quality: THUMBNAIL_QUALITY },
+    };
+    stamp = recordStamp(graphics, size, content);
     const { jpeg, thumbnail } = await graphics.runRasterWorklet(encodeStampedImages, originalImage, stamp, options);
-    return { jpeg: insertExif(jpeg, { ...content, ...options.size }), thumbnail };
+    return {
+      jpeg: insertMetadata(jpeg, originalBytes, { ...content, ...options.jpeg.size }),
+      thumbnail: insertMetadata(thumbnail, originalBytes, { ...content, ...options.thumbnail.size }),
+    };
   } finally {
     originalImage.dispose();
     stamp?.dispose();

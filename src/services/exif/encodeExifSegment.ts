@@ -1,6 +1,8 @@
 import type { Size } from '@/types/graphics.types';
 import type { ShutterReading } from '@/types/photo.types';
 import { formatCaptureDateTime, formatUtcOffset } from '@/utils/captureTime';
+import { readExifText } from '@/utils/exifTags';
+import { SEGMENT_TYPES } from '@/utils/jpegSegments';
 import { buildGpsDirectory } from './buildGpsDirectory';
 import {
   createLongValue,
@@ -13,23 +15,37 @@ import {
   encodeUint32,
   encodeUtf8,
   type TiffDirectory,
+  type TiffValue,
 } from './tiffEncoding';
 
-type ExifContent = ShutterReading & Size & { note: string };
+export type ExifContent = ShutterReading & Size & { note: string };
+
+interface SegmentContent extends ExifContent {
+  /** The source of the camera's make and model. */
+  originalJpeg: Uint8Array;
+  /** False if an ICC profile defines the colour space. */
+  isSrgb: boolean;
+}
 
 const TAGS = {
   imageDescription: 0x010e,
+  make: 0x010f,
+  model: 0x0110,
   orientation: 0x0112,
   xResolution: 0x011a,
   yResolution: 0x011b,
   resolutionUnit: 0x0128,
   software: 0x0131,
+  dateTime: 0x0132,
   yCbCrPositioning: 0x0213,
   exifOffset: 0x8769,
   gpsOffset: 0x8825,
   exifVersion: 0x9000,
   dateTimeOriginal: 0x9003,
+  dateTimeDigitized: 0x9004,
+  offsetTime: 0x9010,
   offsetTimeOriginal: 0x9011,
+  offsetTimeDigitized: 0x9012,
   componentsConfiguration: 0x9101,
   userComment: 0x9286,
   flashpixVersion: 0xa000,
@@ -38,13 +54,26 @@ const TAGS = {
   pixelHeight: 0xa003,
 } as const;
 
-const MARKERS = { startOfImage: 0xffd8, jfif: 0xffe0, exif: 0xffe1 } as const;
+const COLOR_SPACES = { srgb: 1, uncalibrated: 0xffff } as const;
+const MAX_CAMERA_NAME_LENGTH = 100;
 const TIFF_HEADER = [...encodeUtf8('MM'), ...encodeUint16(42), ...encodeUint32(8)];
 
 const encodeUtf16 = (text: string): number[] =>
   text.split('').flatMap((codeUnit) => encodeUint16(codeUnit.charCodeAt(0)));
 
-const buildImageDirectory = (note: string, exifOffset: number, gpsOffset: number | null): TiffDirectory => ({
+const createOptionalTextValue = (text: string): TiffValue | null => (text === '' ? null : createTextValue(text));
+
+/** Every date is the capture time, so that the same content always renders to the same bytes. */
+const createDateTimeValue = (content: ExifContent): TiffValue =>
+  createTextValue(formatCaptureDateTime(content).replaceAll('-', ':'));
+
+const createOffsetValue = (content: ExifContent): TiffValue =>
+  createTextValue(formatUtcOffset(content.utcOffsetMinutes));
+
+const buildImageDirectory = (content: SegmentContent, exifOffset: number, gpsOffset: number | null): TiffDirectory => ({
+  [TAGS.make]: createOptionalTextValue(readExifText(content.originalJpeg, TAGS.make, MAX_CAMERA_NAME_LENGTH)),
+  [TAGS.model]: createOptionalTextValue(readExifText(content.originalJpeg, TAGS.model, MAX_CAMERA_NAME_LENGTH)),
+  [TAGS.dateTime]: createDateTimeValue(content),
   [TAGS.orientation]: createShortValue(1),
   [TAGS.xResolution]: createRationalValue([72, 1]),
   [TAGS.yResolution]: createRationalValue([72, 1]),
@@ -53,26 +82,29 @@ const buildImageDirectory = (note: string, exifOffset: number, gpsOffset: number
   [TAGS.yCbCrPositioning]: createShortValue(1),
   [TAGS.exifOffset]: createLongValue(exifOffset),
   [TAGS.gpsOffset]: gpsOffset === null ? null : createLongValue(gpsOffset),
-  [TAGS.imageDescription]: note === '' ? null : createTextValue(note),
+  [TAGS.imageDescription]: createOptionalTextValue(content.note),
 });
 
-const buildExifDirectory = (content: ExifContent): TiffDirectory => ({
+const buildExifDirectory = (content: SegmentContent): TiffDirectory => ({
   [TAGS.exifVersion]: createUndefinedValue(encodeUtf8('0232')),
-  [TAGS.dateTimeOriginal]: createTextValue(formatCaptureDateTime(content).replaceAll('-', ':')),
-  [TAGS.offsetTimeOriginal]: createTextValue(formatUtcOffset(content.utcOffsetMinutes)),
+  [TAGS.dateTimeOriginal]: createDateTimeValue(content),
+  [TAGS.dateTimeDigitized]: createDateTimeValue(content),
+  [TAGS.offsetTime]: createOffsetValue(content),
+  [TAGS.offsetTimeOriginal]: createOffsetValue(content),
+  [TAGS.offsetTimeDigitized]: createOffsetValue(content),
   [TAGS.componentsConfiguration]: createUndefinedValue([1, 2, 3, 0]),
   [TAGS.flashpixVersion]: createUndefinedValue(encodeUtf8('0100')),
-  [TAGS.colorSpace]: createShortValue(1),
+  [TAGS.colorSpace]: createShortValue(content.isSrgb ? COLOR_SPACES.srgb : COLOR_SPACES.uncalibrated),
   [TAGS.pixelWidth]: createLongValue(content.width),
   [TAGS.pixelHeight]: createLongValue(content.height),
   [TAGS.userComment]:
     content.note === '' ? null : createUndefinedValue([...encodeUtf8('UNICODE\0'), ...encodeUtf16(content.note)]),
 });
 
-const encodeTiff = (content: ExifContent): number[] => {
+const encodeTiff = (content: SegmentContent): number[] => {
   const gpsDirectory = buildGpsDirectory(content);
   const encodeImageDirectory = (exifOffset: number, gpsOffset: number): number[] =>
-    encodeDirectory(buildImageDirectory(content.note, exifOffset, gpsDirectory ? gpsOffset : null), TIFF_HEADER.length);
+    encodeDirectory(buildImageDirectory(content, exifOffset, gpsDirectory ? gpsOffset : null), TIFF_HEADER.length);
 
   // The length of the image directory does not depend on the offsets that it holds.
   const exifOffset = TIFF_HEADER.length + encodeImageDirectory(0, 0).length;
@@ -82,15 +114,8 @@ const encodeTiff = (content: ExifContent): number[] => {
   return [...TIFF_HEADER, ...encodeImageDirectory(exifOffset, gpsOffset), ...exifBytes, ...gpsBytes];
 };
 
-/** Returns Skia's `jpeg` with an EXIF segment instead of its JFIF segment, since each must come first. */
-export const insertExif = (jpeg: Uint8Array, content: ExifContent): Uint8Array => {
-  const view = new DataView(jpeg.buffer, jpeg.byteOffset, jpeg.byteLength);
-  const imageData = jpeg.subarray(view.getUint16(2) === MARKERS.jfif ? 4 + view.getUint16(4) : 2);
-  const payload = [...encodeUtf8('Exif\0\0'), ...encodeTiff(content)];
-  const header = [...[MARKERS.startOfImage, MARKERS.exif, payload.length + 2].flatMap(encodeUint16), ...payload];
-
-  const output = new Uint8Array(header.length + imageData.length);
-  output.set(header);
-  output.set(imageData, header.length);
-  return output;
+export const encodeExifSegment = (content: SegmentContent): number[] => {
+  const { marker, identifier } = SEGMENT_TYPES.exif;
+  const payload = [...encodeUtf8(identifier), ...encodeTiff(content)];
+  return [...encodeUint16(marker), ...encodeUint16(payload.length + 2), ...payload];
 };

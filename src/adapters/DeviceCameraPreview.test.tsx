@@ -1,9 +1,14 @@
 import { render, screen } from '@testing-library/react-native';
+import exifr from 'exifr';
 import { CameraView } from 'expo-camera';
+import { File, Paths } from 'expo-file-system';
+import { Accelerometer } from 'expo-sensors';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
+import { insertOrientationTag } from '@test/support/images';
 import { DeviceCameraPreview } from './DeviceCameraPreview';
 
+jest.mock('expo-sensors', () => ({ Accelerometer: { addListener: jest.fn() } }));
 jest.useFakeTimers();
 
 const cameraRef = createRef();
@@ -49,4 +54,36 @@ it('keeps the EXIF of the camera in the file', async () => {
   await cameraRef.current.takePicture();
 
   expect(takePictureAsync).toHaveBeenCalledWith(expect.objectContaining({ exif: true }));
+});
+
+describe('a picture that the native view tags as portrait', () => {
+  const PORTRAIT_ORIENTATION = 6;
+  const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0, 2, 0xff, 0xd9);
+
+  const captureOrientation = async (acceleration) => {
+    const file = new File(Paths.cache, 'picture.jpg');
+    file.write(insertOrientationTag(EMPTY_JPEG, PORTRAIT_ORIENTATION));
+    getCameraView().instance.takePictureAsync = async () => ({ uri: file.uri });
+    Accelerometer.addListener.mock.lastCall?.[0](acceleration);
+
+    return exifr.orientation(await new File(await cameraRef.current.takePicture()).bytes());
+  };
+
+  it.each([
+    ['left', { x: -0.5, y: 0.05, z: -0.86 }, 1],
+    ['right', { x: 0.5, y: -0.05, z: -0.86 }, 3],
+    ['bottom', { x: 0.05, y: -0.5, z: -0.86 }, 6],
+    ['top', { x: 0.05, y: 0.5, z: -0.86 }, 8],
+  ])('is retagged on an iPhone aimed 60° down with its %s edge lowest', async (_edge, acceleration, expected) => {
+    expect(await captureOrientation(acceleration)).toBe(
+      Platform.select({ ios: expected, android: PORTRAIT_ORIENTATION }),
+    );
+  });
+
+  it.each([
+    ['nearly flat', { x: -0.1, y: 0, z: -0.99 }],
+    ['upright enough for the native view', { x: -0.8, y: 0, z: -0.6 }],
+  ])('keeps its tag on a phone that is %s', async (_title, acceleration) => {
+    expect(await captureOrientation(acceleration)).toBe(PORTRAIT_ORIENTATION);
+  });
 });

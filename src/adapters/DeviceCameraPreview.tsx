@@ -1,8 +1,10 @@
 import { CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef, type FC } from 'react';
+import { useEffect, useImperativeHandle, useRef, type FC } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { CameraPreviewProps } from '@/types/camera.types';
 import { rejectOnTimeout } from '@/utils/scheduling';
+import { overwritePictureOrientation, watchOrientationOverride } from './pictureOrientation';
+import { useCameraStartup } from './useCameraStartup';
 
 // On Android, a capture never settles if the camera has been unbound.
 const CAPTURE_TIMEOUT_MS = 15_000;
@@ -13,17 +15,26 @@ const IOS_ZOOM_RANGE = 0.4;
 
 export const DeviceCameraPreview: FC<CameraPreviewProps> = ({ ref, isTorchOn, zoom, onReady, onError }) => {
   const cameraRef = useRef<CameraView>(null);
+  const orientationOverrideRef = useRef<number | null>(null);
+  const startupProps = useCameraStartup({ isTorchOn, onReady, onError });
+
+  useEffect(
+    () => watchOrientationOverride((exifOrientation) => (orientationOverrideRef.current = exifOrientation)),
+    [],
+  );
 
   useImperativeHandle(
     ref,
     () => ({
       takePicture: async () => {
         if (!cameraRef.current) throw new Error('CameraView is not mounted');
+        const orientationOverride = orientationOverrideRef.current;
         // Without `exif`, both platforms drop the camera's make and model from the file.
         const picture = cameraRef.current.takePictureAsync({ quality: 0.92, exif: true });
         const { uri } = await rejectOnTimeout(picture, CAPTURE_TIMEOUT_MS);
         // iOS resolves without a URI if it cannot write the file.
         if (!uri) throw new Error('Picture has no uri');
+        if (orientationOverride !== null) overwritePictureOrientation(uri, orientationOverride);
         return uri;
       },
     }),
@@ -37,11 +48,9 @@ export const DeviceCameraPreview: FC<CameraPreviewProps> = ({ ref, isTorchOn, zo
       ratio="4:3"
       pictureSize={Platform.OS === 'android' ? ANDROID_PICTURE_SIZE : undefined}
       responsiveOrientationWhenOrientationLocked
-      enableTorch={isTorchOn}
       zoom={Platform.OS === 'ios' ? zoom * IOS_ZOOM_RANGE : zoom}
       style={styles.camera}
-      onCameraReady={onReady}
-      onMountError={onError}
+      {...startupProps}
     />
   );
 };

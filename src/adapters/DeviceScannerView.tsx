@@ -2,6 +2,7 @@ import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'ex
 import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScannerViewProps } from '@/types/scanner.types';
+import { useCameraStartup } from './useCameraStartup';
 
 const EAN13_LENGTH = 13;
 // Android reports an EAN-13 code that starts with 0 as UPC-A.
@@ -16,13 +17,15 @@ const readPayload = ({ type, data, raw }: Partial<BarcodeScanningResult>): strin
   return type === 'ean13' || type === 'upc_a' ? payload.padStart(EAN13_LENGTH, '0') : payload;
 };
 
-export const DeviceScannerView: FC<ScannerViewProps> = ({ isTorchOn, onDetect, onError }) => (
-  <CameraView
-    facing="back"
-    enableTorch={isTorchOn}
-    barcodeScannerSettings={SCANNER_SETTINGS}
-    style={StyleSheet.absoluteFill}
-    onBarcodeScanned={(result) => onDetect(readPayload(result))}
-    onMountError={onError}
-  />
-);
+export const DeviceScannerView: FC<ScannerViewProps> = ({ isTorchOn, onDetect, onError }) => {
+  const startupProps = useCameraStartup({ isTorchOn, onError });
+  return (
+    <CameraView
+      facing="back"
+      barcodeScannerSettings={SCANNER_SETTINGS}
+      style={StyleSheet.absoluteFill}
+      onBarcodeScanned={(result) => onDetect(readPayload(result))}
+      {...startupProps}
+    />
+  );
+};

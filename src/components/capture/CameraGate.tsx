@@ -19,6 +19,8 @@ export const CameraGate: FC<CameraGateProps> = ({ children }) => {
   const isVisible = useIsScreenVisible();
   const isGranted = useIsPermissionGranted(cameraPermission);
   const [hasFailed, setHasFailed] = useState(false);
+  // Coming back, as after closing the app that held the camera, tries again.
+  if (hasFailed && !isVisible) setHasFailed(false);
 
   if (isGranted === false) {
     return (

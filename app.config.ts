@@ -40,6 +40,8 @@ const config: ExpoConfig = {
   plugins: [
     '@maplibre/maplibre-react-native',
     ['expo-audio', { enableBackgroundPlayback: false }],
+    // Built with the iOS 27 SDK, an app without the scene life cycle asserts at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-camera',
     ['expo-localization', { supportedLocales: ['en', 'fr'], supportsRTL: false }],
     ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],

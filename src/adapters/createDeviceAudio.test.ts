@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 import { createDeviceAudio } from './createDeviceAudio';
 
+const mockAllowHaptics = jest.fn();
+jest.mock('expo', () => ({ requireNativeModule: () => ({ allowHaptics: mockAllowHaptics }) }));
 const mockDeleteFile = jest.fn();
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ exists: true, delete: () => mockDeleteFile(uri) })),
@@ -57,6 +59,15 @@ const startPlayback = async (startSec = 0) => {
 };
 
 describe('recordAudio', () => {
+  it('allows haptics on iOS before it reports the start', async () => {
+    const onStart = jest.fn(() => mockAllowHaptics.mock.calls.length);
+    const recording = startOperation(createDeviceAudio().recordAudio, { maxDurationSec: 120, onStart });
+    await jest.advanceTimersByTimeAsync(native.prepareDurationMs);
+    await recording.stopAndGetResult();
+
+    expect(onStart).toHaveReturnedWith(Platform.select({ android: 0, ios: 1 }));
+  });
+
   it('returns the file and the duration', async () => {
     const { stopAndGetResult } = await recordForDuration(18_000);
 

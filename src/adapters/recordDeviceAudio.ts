@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import {
   AudioModule,
   RecordingPresets,
@@ -32,6 +33,11 @@ const createRecorder = (): AudioRecorder =>
     ...RECORDING_OPTIONS,
     ...(Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android),
   });
+
+/** iOS mutes haptics during a recording, and expo-audio has no option for it. Implemented in modules/recording-haptics. */
+const allowRecordingHaptics = (): void => {
+  if (Platform.OS === 'ios') requireNativeModule<{ allowHaptics: () => void }>('RecordingHaptics').allowHaptics();
+};
 
 const readLevel = (recorder: AudioRecorder): number =>
   clampNumber(1 + (recorder.getStatus().metering ?? -METER_RANGE_DB) / METER_RANGE_DB, 0, 1);
@@ -83,6 +89,7 @@ export const recordDeviceAudio = async (request: RecordingRequest): Promise<Reco
   const finishEvent = new Promise<RecordingStatus>((resolve) => recorder.addListener('recordingStatusUpdate', resolve));
   try {
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+    allowRecordingHaptics();
     const durationSec = request.stopSignal.aborted ? 0 : await recordUntilStopped(recorder, request, finishEvent);
     await recorder.stop();
     if (durationSec >= MIN_DURATION_SEC) return { uri: await waitForFileUri(recorder, finishEvent), durationSec };

@@ -97,6 +97,12 @@ const describeIosProject = () => {
     expect(Object.keys(frenchPrompts.ios)).toEqual(Object.keys(englishPrompts.ios));
   });
 
+  it('declares the scene delegate that the iOS 27 SDK requires', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   it('has no background mode', () => {
     expect(infoPlist.UIBackgroundModes).toBeUndefined();
   });
@@ -105,8 +111,8 @@ const describeIosProject = () => {
     expect(entitlements).toEqual({});
   });
 
-  it('links the module that excludes its data from backups', () => {
-    expect(autolinkedModules).toContain('backup-exclusion');
+  it.each(['backup-exclusion', 'recording-haptics'])('links the local module %s', (moduleName) => {
+    expect(autolinkedModules).toContain(moduleName);
   });
 };
 

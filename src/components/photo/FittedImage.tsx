@@ -35,6 +35,7 @@ export const FittedImage: FC<FittedImageProps> = ({ path, isFullResolution, rend
         contentFit="contain"
         cachePolicy="none"
         allowDownscaling={!isFullResolution}
+        enforceEarlyResizing={!isFullResolution}
         style={StyleSheet.absoluteFill}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
         onError={() => setFailedPath(path)}

@@ -18,6 +18,8 @@ export const PhotoThumbnail: FC<PhotoThumbnailProps> = ({ photo, size }) => {
     <Image
       source={{ uri: fileStorage.getUri(photo.thumbnailPath ?? photo.originalPath) }}
       recyclingKey={photo.id}
+      // iOS would decode all 12 MP of the original before scaling it down.
+      enforceEarlyResizing={photo.thumbnailPath === null}
       // A disk cache would keep copies of deleted photos.
       cachePolicy="memory"
       style={[styles.image, { width: size }]}

@@ -2,5 +2,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.sourceExts.push('sql');
+config.resolver.assetExts.push('bin');
 
 module.exports = config;

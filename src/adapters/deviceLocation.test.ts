@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import { loadGeoidGrid } from './deviceAssets';
 import { deviceLocation } from './deviceLocation';
 
 jest.mock('expo-location', () => ({
@@ -9,6 +10,7 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
+jest.mock('./deviceAssets', () => ({ loadGeoidGrid: jest.fn(async () => new Int16Array()) }));
 jest.useFakeTimers();
 
 let watches;
@@ -105,4 +107,15 @@ it('removes a subscription that resolves after the watch was stopped', async () 
   await jest.advanceTimersByTimeAsync(0);
 
   expect(watches[0].remove).toHaveBeenCalled();
+});
+
+it('reports a fix, but no ellipsoidal altitude, if the geoid grid cannot be read', async () => {
+  loadGeoidGrid.mockRejectedValueOnce(new Error('ENOSPC'));
+  await startWatch();
+
+  const coords = { latitude: 45, longitude: 3, accuracy: 5, altitude: 400, altitudeAccuracy: 3 };
+  watches[0].onLocation({ timestamp: Date.now(), coords });
+
+  const altitude = Platform.select({ android: null, ios: 400 });
+  expect(listener.onFix).toHaveBeenCalledWith(expect.objectContaining({ lat: 45, altitude }));
 });

@@ -1,7 +1,9 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import type { LocationAdapter, LocationAvailability, PositionListener } from '@/types/position.types';
+import type { GeoidGrid } from '@/utils/geoidGrid';
 import { createPermissionAdapter } from './createPermissionAdapter';
+import { loadGeoidGrid } from './deviceAssets';
 import { toPositionFix } from './toPositionFix';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
@@ -23,22 +25,30 @@ const readAvailability = async (): Promise<LocationAvailability> => {
   };
 };
 
+/** Only Android needs the grid. Loading fails on a full disk, which must not prevent a position. */
+const loadPlatformGeoidGrid = async (): Promise<GeoidGrid | null> =>
+  Platform.OS === 'android' ? loadGeoidGrid().catch(() => null) : null;
+
 const startWatch = (onFix: PositionListener['onFix']): { isStalled: () => boolean; stopWatch: () => void } => {
   let isActive = true;
   let isFirstEvent = true;
   let lastEventTime = performance.now();
 
-  const handleLocation = (location: Location.LocationObject): void => {
+  const handleLocation = (location: Location.LocationObject, geoidGrid: GeoidGrid | null): void => {
     const isStaleCachedFix = isFirstEvent && Date.now() - location.timestamp > MAX_CACHED_FIX_AGE_MS;
     isFirstEvent = false;
     lastEventTime = performance.now();
-    const fix = isActive && !isStaleCachedFix ? toPositionFix(location) : null;
+    const fix = isActive && !isStaleCachedFix ? toPositionFix(location, geoidGrid) : null;
     if (fix) onFix(fix);
   };
   const markInactive = (): undefined => {
     isActive = false;
   };
-  const subscription = Location.watchPositionAsync(WATCH_OPTIONS, handleLocation, markInactive).catch(markInactive);
+  const subscription = loadPlatformGeoidGrid()
+    .then((geoidGrid) =>
+      Location.watchPositionAsync(WATCH_OPTIONS, (location) => handleLocation(location, geoidGrid), markInactive),
+    )
+    .catch(markInactive);
 
   return {
     // iOS ends the stream on an error, and pauses it without notice when the user stands still.

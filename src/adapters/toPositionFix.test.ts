@@ -1,9 +1,11 @@
 import { Platform } from 'react-native';
+import { readGeoidGrid } from '@test/support/readGeoidGrid';
 import { toPositionFix } from './toPositionFix';
 
 const PARIS = { latitude: 48.8566, longitude: 2.3522, accuracy: 4 };
 
-const convertCoords = (coords, extraFields = {}) => toPositionFix({ coords: { ...PARIS, ...coords }, ...extraFields });
+const convertCoords = (coords, extraFields = {}) =>
+  toPositionFix({ coords: { ...PARIS, ...coords }, ...extraFields }, readGeoidGrid());
 
 it('reports altitude above sea level', () => {
   // The geoid is 44.6 m above the ellipsoid in Paris.

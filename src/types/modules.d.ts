@@ -2,3 +2,8 @@ declare module '*.sql' {
   const statements: string;
   export default statements;
 }
+
+declare module '*.bin' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}

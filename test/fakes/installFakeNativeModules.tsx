@@ -45,7 +45,9 @@ const createCameraView = (pictureBytes) =>
 // `expo` has already loaded the native module of expo-asset, so its only caller is replaced instead.
 const mockAssetDownload = () =>
   jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function () {
-    const localUri = writeCacheFile('font.ttf', readFileSync(STAMP_FONT_PATH));
+    // jest-expo gives every font the same module id.
+    const path = this.type === 'bin' ? this.uri : STAMP_FONT_PATH;
+    const localUri = writeCacheFile(`asset.${this.type}`, readFileSync(path));
     return Object.assign(this, { downloaded: true, localUri });
   });
 

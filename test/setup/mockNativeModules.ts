@@ -13,6 +13,9 @@ jest.mock(
 // The mock of jest-expo lacks `getFreeDiskStorageAsync`.
 jest.requireMock('expo-file-system/legacy').getFreeDiskStorageAsync = jest.fn(async () => 50e9);
 
+// jest-expo has no transform for this asset type.
+jest.mock('@/assets/egm96.bin', () => 'src/assets/egm96.bin');
+
 // Skia's own Jest setup already runs the package on CanvasKit.
 jest.mock('../support/loadHeadlessSkia', () => ({
   loadHeadlessSkia: async () => jest.requireMock('@shopify/react-native-skia'),

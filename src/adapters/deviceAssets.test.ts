@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { readDeviceFont } from './deviceFonts';
+import { readDeviceFont } from './deviceAssets';
 
 const FONT_BYTES = Uint8Array.of(0, 1, 0, 0);
 
@@ -14,8 +14,8 @@ it('reads the local file of the asset', async () => {
   expect(await readDeviceFont('stamp')).toEqual(FONT_BYTES);
 });
 
-it('names a font that has no local file', async () => {
-  jest.spyOn(Asset.prototype, 'downloadAsync').mockResolvedValue({ localUri: null });
+it('names an asset that has no local file', async () => {
+  jest.spyOn(Asset.prototype, 'downloadAsync').mockResolvedValue({ localUri: null, name: 'RobotoSlab_700Bold' });
 
-  await expect(readDeviceFont('bold')).rejects.toThrow('font=bold');
+  await expect(readDeviceFont('bold')).rejects.toThrow('name=RobotoSlab_700Bold');
 });

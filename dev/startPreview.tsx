@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 import { applyLanguage } from '@/i18n/applyLanguage';
 import { createServices } from '@/services/createServices';
-import { migrateDatabase } from '@/services/database/migrateDatabase';
+import { migrateDatabase } from '@/services/migration/migrateDatabase';
 import type { Adapters } from '@/types/adapters.types';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { loadBulkLibrary } from './sampleData/loadBulkLibrary';

@@ -1,10 +1,12 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { Services } from '@/services/createServices';
+import { commitWrite } from '@/services/database/commitWrite';
 import { createMission } from '@/services/missions/editMission';
 import { listPointSummaries } from '@/services/missions/pointQueries';
-import { writeVisit } from '@/services/missions/pointVisits';
+import { insertVisit } from '@/services/missions/pointVisits';
 import type { ImportedAttributes } from '@/types/mission.types';
 import type { RoutePoint } from '@/types/routeImport.types';
+import type { Template } from '@/types/template.types';
 import { toRadians } from '@/utils/geodesy';
 import { createRandom } from '../createRandom';
 import { SAMPLE_POSITION } from './samplePosition';
@@ -98,19 +100,22 @@ const buildRoute = ({
  * Creates two missions along streets near `SAMPLE_POSITION`. Each starts with four done points, which receive the
  * sample photos, and an inaccessible one.
  */
-export const createSampleMissions = (services: Services): void => {
+export const createSampleMissions = (services: Services, templates: Template[]): void => {
   for (const [missionIndex, sample] of SAMPLE_MISSIONS.entries()) {
     const { name, sourceFile, inaccessibleComment } = sample;
-    const missionId = createMission(services, { name, sourceFile, points: buildRoute(sample) });
+    const templateId = templates[missionIndex]?.id;
+    const missionId = createMission(services, { name, sourceFile, templateId, points: buildRoute(sample) });
     const visitedPoints = listPointSummaries(services.database, missionId).slice(0, VISITED_POINT_COUNT);
     for (const [index, point] of visitedPoints.entries()) {
       const isDone = index < DONE_POINT_COUNT;
-      writeVisit(services, point.id, {
-        visited: true,
-        visitedAt: Date.now() - missionIndex * millisecondsInDay - (56 - index * 5) * millisecondsInMinute,
-        visitOutcome: isDone ? 'done' : 'inaccessible',
-        visitComment: isDone ? '' : inaccessibleComment,
-      });
+      commitWrite(services, 'missions', (transaction) =>
+        insertVisit(transaction, {
+          pointId: point.id,
+          createdAt: Date.now() - missionIndex * millisecondsInDay - (56 - index * 5) * millisecondsInMinute,
+          outcome: isDone ? 'done' : 'inaccessible',
+          comment: isDone ? '' : inaccessibleComment,
+        }),
+      );
     }
   }
 };

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { v4 as createUuid } from 'uuid';
-import { buildShutterReading, EMPTY_CAPTURE_TARGET } from '@/services/capture/captureRecord';
+import { buildPlainTarget, buildShutterReading } from '@/services/capture/captureRecord';
 import { buildPhotoRow } from '@/services/photos/buildPhotoRow';
 import { buildSearchText } from '@/services/photos/buildSearchText';
 import { createRevisionPath } from '@/services/photos/photoFiles';
@@ -32,19 +32,23 @@ export const generatePhotoRows = (photoCount: number, seed: number): RenderedPho
     const ageMs =
       (2 + Math.floor(index / PHOTOS_PER_DAY)) * millisecondsInDay + (index % PHOTOS_PER_DAY) * millisecondsInMinute;
     const fix = { ...position, altitude: 396, accuracyM: 3 + nextRandom() ** 4 * 40, isMocked: false, fixAgeMs: 500 };
+    const survey = { id: createUuid(), templateId: null, searchText: '' };
     const row = {
-      ...buildPhotoRow({
-        id: createUuid(),
-        ...buildShutterReading(fix, null, new Date(Date.now() - ageMs)),
-        ...EMPTY_CAPTURE_TARGET,
-        pointName: `E${String(Math.floor(index / PHOTOS_PER_POINT)).padStart(6, '0')}`,
-        stampOptions: { language: 'en', coordFormat: 'dd', units: 'm', stampPosition: 'bottom' },
-      }),
+      ...buildPhotoRow(
+        {
+          id: createUuid(),
+          ...buildShutterReading(fix, null, new Date(Date.now() - ageMs)),
+          ...buildPlainTarget(survey.id),
+          pointName: `E${String(Math.floor(index / PHOTOS_PER_POINT)).padStart(6, '0')}`,
+          stampOptions: { language: 'en', coordFormat: 'dd', units: 'm', stampPosition: 'bottom' },
+        },
+        survey,
+      ),
       note: `${Array.from({ length: 6 }, pickWord).join(' ')} [REF:PB-${String(index).padStart(6, '0')}]`,
     };
     return {
       ...row,
-      searchText: buildSearchText(row),
+      searchText: buildSearchText(row, survey),
       renderedRevision: row.stampRevision,
       stampedPath: createRevisionPath(row.id, 'stamped'),
       thumbnailPath: createRevisionPath(row.id, 'thumbnail'),

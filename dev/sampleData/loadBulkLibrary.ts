@@ -1,8 +1,7 @@
 import type { Services } from '@/services/createServices';
-import { insertRows } from '@/services/database/insertRows';
-import { photos } from '@/services/database/schema';
 import { computeCrc32 } from '@/services/storage/computeCrc32';
 import { generatePhotoRows } from './generatePhotoRows';
+import { insertPhotosWithSurveys } from './insertPhotosWithSurveys';
 import { renderStreetScene } from './renderStreetScene';
 
 /** Adds `photoCount` photos that share one small image, to try the screens at scale. */
@@ -21,5 +20,5 @@ export const loadBulkLibrary = async (
   for (const { originalPath, stampedPath, thumbnailPath } of rows) {
     for (const path of [originalPath, stampedPath, thumbnailPath]) fileStorage.writeFile(path, image);
   }
-  database.transaction((transaction) => insertRows(transaction, photos, rows));
+  database.transaction((transaction) => insertPhotosWithSurveys(transaction, rows));
 };

@@ -2,12 +2,14 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
-import { resolveCaptureTarget } from '@/services/capture/captureTarget';
+import { resolveCaptureTarget } from '@/services/capture/captureState';
 import { prepareCaptureStorage } from '@/services/capture/storeCapture';
 import type { Services } from '@/services/createServices';
-import { missionPoints, missions, templates } from '@/services/database/schema';
-import { saveDrafts } from '@/services/drafts/closeDraft';
-import { updateDraft } from '@/services/drafts/editDraft';
+import { missionPoints, missions } from '@/services/database/schema';
+import { saveSurvey } from '@/services/surveys/closeDraft';
+import { updatePhotoDraft } from '@/services/surveys/editDraft';
+import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
+import { createTemplate } from '@/services/templates/editTemplates';
 import { createRevisionPath } from '@/services/photos/photoFiles';
 import type { Stroke } from '@/types/annotation.types';
 import type { MissionPoint } from '@/types/mission.types';
@@ -16,7 +18,6 @@ import type { Template, TemplateField } from '@/types/template.types';
 import { MEMORY_URI_PREFIX } from '../adapters/createMemoryFileStorage';
 import { encodeToneWav } from '../adapters/encodeToneWav';
 import { createSampleMissions } from './createSampleMissions';
-import { createSampleTemplates } from './createSampleTemplates';
 import { renderStreetScene } from './renderStreetScene';
 
 const SAMPLE_NOTES = [
@@ -43,7 +44,7 @@ const SAMPLE_CIRCLE: Stroke = {
 const addSampleVoiceNote = (services: Services, { id: photoId, createdAt }: CaptureRecord): void => {
   const path = createRevisionPath(photoId, 'voice');
   services.fileStorage.writeFile(path, encodeToneWav(SAMPLE_VOICE_DURATION_SEC));
-  updateDraft(services, photoId, {
+  updatePhotoDraft(services, photoId, {
     voiceNote: { id: createUuid(), photoId, path, durationSec: SAMPLE_VOICE_DURATION_SEC, createdAt },
   });
 };
@@ -64,6 +65,7 @@ const surveyPoint = async (
 ): Promise<void> => {
   const { database, fileStorage, temporaryFiles, graphics, renderQueue } = services;
   const notes: Record<string, string> = {};
+  let surveyId = '';
 
   for (let stepIndex = 0; stepIndex < Math.max(1, template.photoSteps.length); stepIndex += 1) {
     const variant = point.order * 5 + stepIndex;
@@ -71,29 +73,29 @@ const surveyPoint = async (
     const fix = { lat: point.lat - 0.00004, lon: point.lon, altitude: 396, accuracyM, isMocked: false, fixAgeMs: 400 };
     const time = new Date(startTime + variant * millisecondsInMinute);
     const reading = buildShutterReading(fix, { azimuthDeg: (variant * 47) % 360, azimuthRef: 'true' }, time);
-    const target = resolveCaptureTarget(database, { templateId: template.id, pointId: point.id }, stepIndex);
+    const target = resolveCaptureTarget(database, { templateId: template.id, pointId: point.id });
+    surveyId = target.surveyId;
     const record = buildCaptureRecord(database, reading, target);
 
     const imagePath = temporaryFiles.createStagingPath();
     fileStorage.writeFile(imagePath, renderStreetScene(graphics.skia, SAMPLE_IMAGE_SIZE, variant + 2));
     await prepareCaptureStorage(services, record, MEMORY_URI_PREFIX + imagePath)();
     if (variant % 4 === 0) addSampleVoiceNote(services, record);
-    if (variant % 6 === 0) updateDraft(services, record.id, { annotationStrokes: [SAMPLE_CIRCLE] });
+    if (variant % 6 === 0) updatePhotoDraft(services, record.id, { annotationStrokes: [SAMPLE_CIRCLE] });
     notes[record.id] = SAMPLE_NOTES[variant % SAMPLE_NOTES.length] ?? '';
   }
 
   const templateInputs = Object.fromEntries(template.fields.map((field) => [field.id, buildSampleInput(field, point)]));
-  saveDrafts(services, { notes, templateInputs });
+  saveSurvey(services, surveyId, { notes, templateInputs });
   for (const photoId of Object.keys(notes)) await renderQueue.ensureRendered(photoId);
 };
 
 /** Creates the sample missions and templates, and photographs each visited point through the real services. */
 export const loadSampleData = async (services: Services): Promise<void> => {
   const { database } = services;
-  createSampleTemplates(services);
-  createSampleMissions(services);
+  const sampleTemplates = buildStarterTemplates().map((starter) => createTemplate(services, starter));
+  createSampleMissions(services, sampleTemplates);
 
-  const sampleTemplates = database.select().from(templates).all();
   for (const [index, mission] of database.select().from(missions).all().entries()) {
     const template = sampleTemplates[index];
     const startTime = Date.now() - index * millisecondsInDay - 60 * millisecondsInMinute;

@@ -8,6 +8,7 @@ import { ViewAdaptersContext } from '@/contexts/ViewAdaptersContext';
 import type { Adapters } from '@/types/adapters.types';
 import { RootNavigator } from './navigation/RootNavigator';
 import { FailureScreen } from './screens/FailureScreen';
+import { MigrationScreen } from './screens/MigrationScreen';
 import { startApp, type AppRuntime } from './startApp';
 
 interface AppContentProps {
@@ -16,9 +17,11 @@ interface AppContentProps {
 
 /** Starts the services behind the splash screen, then shows the navigator or the cause of the failure. */
 export const AppContent: FC<AppContentProps> = ({ adapters }) => {
-  const [startup, setStartup] = useState<AppRuntime | { error: unknown } | null>(null);
+  const [startup, setStartup] = useState<AppRuntime | { migrationFraction: number } | { error: unknown } | null>(null);
   const runStartup = useCallback(() => {
-    startApp(adapters).then(setStartup, (error: unknown) => setStartup({ error }));
+    startApp(adapters, (migrationFraction) => setStartup({ migrationFraction })).then(setStartup, (error: unknown) =>
+      setStartup({ error }),
+    );
   }, [adapters]);
 
   useEffect(runStartup, [runStartup]);
@@ -32,6 +35,7 @@ export const AppContent: FC<AppContentProps> = ({ adapters }) => {
   };
 
   if (!startup) return null;
+  if ('migrationFraction' in startup) return <MigrationScreen fraction={startup.migrationFraction} />;
   if ('error' in startup) return <FailureScreen phase="startup" error={startup.error} onRetry={handleRetry} />;
   return (
     <ErrorBoundary

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { findPhoto } from '@/services/photos/photoQueries';
-import { reconcileStorage } from '@/services/photos/reconcileStorage';
 import { startBackgroundJobs } from '@/services/photos/startBackgroundJobs';
+import { reconcileStorage } from '@/services/recovery/reconcileStorage';
 import { describePhoto } from '@/utils/photoLabels';
 import { useIsAppInForeground } from '@/hooks/navigation/useAppLifecycle';
 

@@ -9,12 +9,15 @@ import { createGraphics, type Graphics } from './stamp/createGraphics';
 import { createLock, type Lock } from './storage/createLock';
 import { createTemporaryFiles, type TemporaryFiles } from './storage/createTemporaryFiles';
 
+/** `photos` covers surveys too, and `missions` their points and visits. */
 export const CHANGE_TOPICS = ['photos', 'drafts', 'templates', 'missions', 'backups'] as const;
+
+export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 
 export interface CoreServices extends ServiceAdapters {
   database: Database;
   /** Every write emits its topic after the commit, which refreshes the queries that provide it. */
-  changes: Emitter<(typeof CHANGE_TOPICS)[number]>;
+  changes: Emitter<ChangeTopic>;
   graphics: Graphics;
   /** Held by renders, deletions, backups and restores. A holder must not await the render queue, which would deadlock. */
   photoFileLock: Lock;

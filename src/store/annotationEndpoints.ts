@@ -1,4 +1,4 @@
-import { findPhotoToAnnotate } from '@/services/annotation/storedAnnotation';
+import { findPhotoToAnnotate } from '@/services/surveys/storedAnnotation';
 import type { Photo } from '@/types/photo.types';
 import { serviceApi } from './serviceApi';
 

@@ -14,4 +14,6 @@ export interface AppSettings {
   azimuthRef: AzimuthReference;
   /** Base name of exported and shared photos, with `{token}` placeholders. */
   fileNamePattern: string;
+  /** Recorded on each new survey and visit. */
+  surveyorName: string;
 }

@@ -15,41 +15,78 @@ export interface Mission {
   /** Projected system of the imported file, such as `EPSG:2154`. Null for WGS 84. */
   crs: string | null;
   createdAt: number;
-  status: MissionStatus;
-}
-
-export interface MissionPoint extends Coordinates, MercatorPosition {
-  id: string;
-  missionId: string;
-  name: string;
-  order: number;
-  visited: boolean;
-  visitedAt: number | null;
-  visitOutcome: VisitOutcome | null;
-  visitComment: string;
-  importedAttributes: ImportedAttributes;
+  /** The template of its surveys, which may have been deleted. */
+  templateId: string | null;
+  isArchived: boolean;
+  /** The mission that this one repeats, which may have been deleted. */
+  previousMissionId: string | null;
 }
 
 export interface MissionSummary extends Mission {
+  status: MissionStatus;
   pointCount: number;
   visitedCount: number;
 }
 
-/** The columns that lists and guidance need, without the imported attributes. */
-export type PointSummary = Pick<
-  MissionPoint,
-  'id' | 'missionId' | 'name' | 'lat' | 'lon' | 'visited' | 'visitedAt' | 'visitOutcome'
->;
-
-export type PointVisit = Pick<MissionPoint, 'visited' | 'visitedAt' | 'visitOutcome' | 'visitComment'>;
-
-/** What a point's active photos provide and lack. */
-export interface PhotoCoverage {
-  photoCount: number;
-  noFixCount: number;
-  missingSteps: string[];
-  blankFieldLabels: string[];
+/** What happened at a point. The latest visit gives the point's status, and the others are its history. */
+export interface PointVisit {
+  id: string;
+  pointId: string;
+  /** The survey that Done or Problem closed. */
+  surveyId: string | null;
+  /** Null for an untick. */
+  outcome: VisitOutcome | null;
+  comment: string;
+  surveyorName: string;
+  /** Orders the visits of a point, even if the clock has been set back. */
+  creationOrder: number;
+  createdAt: number;
+  exportedAt: number | null;
 }
 
-/** A point without an active photo has no entry. */
-export type CoverageByPointId = Record<string, PhotoCoverage>;
+/** What a point's current surveys provide and lack. */
+export interface PointCoverage {
+  /** The active photos of all its surveys but the open one. */
+  photoCount: number;
+  noFixCount: number;
+  defectCount: number;
+  missingSteps: string[];
+  blankFieldLabels: string[];
+  /** True if the mission has a template and the point has no survey of it, other than one closed through Problem. */
+  isSurveyMissing: boolean;
+}
+
+/** The columns that `refreshPointStates` derives. The position is the latest measured one, or else the listed one. */
+export interface PointState extends PointCoverage, Coordinates, MercatorPosition {
+  /** Null unless the position is a measured one. */
+  measuredAccuracyM: number | null;
+  visited: boolean;
+  visitedAt: number | null;
+  visitOutcome: VisitOutcome | null;
+  visitComment: string;
+}
+
+export interface MissionPoint extends PointState {
+  id: string;
+  missionId: string;
+  name: string;
+  order: number;
+  origin: 'list' | 'site';
+  /** The name and the position that the point was imported or added with. */
+  listedName: string;
+  listedLat: number;
+  listedLon: number;
+  listedMercatorX: number;
+  listedMercatorY: number;
+  isRemovedFromList: boolean;
+  /** The same point in the mission that this one repeats, which may have been deleted. */
+  previousPointId: string | null;
+  /** True after a change that leaves no unexported survey or visit behind, such as a rename or a deleted survey. */
+  hasUnexportedChange: boolean;
+  searchText: string;
+  importedAttributes: ImportedAttributes;
+}
+
+/** The columns that lists and guidance need, without the imported attributes. */
+export type PointSummary = PointCoverage &
+  Pick<MissionPoint, 'id' | 'missionId' | 'name' | 'lat' | 'lon' | 'visited' | 'visitedAt' | 'visitOutcome'>;

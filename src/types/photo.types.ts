@@ -1,7 +1,7 @@
 import type { Stroke } from './annotation.types';
 import type { CoordinateFormat, Language, LengthUnit, StampPosition } from './appSettings.types';
 import type { AccuracyClass, AzimuthReference } from './geo.types';
-import type { TemplateDefinition, TemplateInputs, TemplateValues } from './template.types';
+import type { TemplateVersion } from './template.types';
 
 /** `deleted` hides a photo everywhere until the render queue has removed its files and then its row. */
 export type PhotoStatus = 'active' | 'trashed' | 'deleted';
@@ -14,7 +14,7 @@ export interface StampOptions {
   stampPosition: StampPosition;
 }
 
-/** The names are copies, so that labels and stamps survive a deleted mission. */
+/** The point of the photo's survey, as stamped. It stays when the point or its mission is deleted. */
 export interface PointLink {
   missionId: string | null;
   missionName: string | null;
@@ -38,16 +38,17 @@ export interface ShutterReading {
   azimuthRef: AzimuthReference | null;
 }
 
-/** The job that a photo belongs to. */
+/** The survey and the step that a photo belongs to. */
 export interface CaptureTarget extends PointLink {
-  templateId: string | null;
-  templateSnapshot: TemplateDefinition | null;
-  seriesId: string | null;
+  surveyId: string;
+  template: TemplateVersion | null;
+  /** The name of a step, or the label of an additional photo. */
   photoStep: string | null;
+  /** Null unless the photo was taken for that step of this survey. */
   photoStepIndex: number | null;
 }
 
-/** The content of `capture.json`: enough to rebuild a photo's row. */
+/** The content of `capture.json`: enough to rebuild the rows of a photo and its survey. */
 export interface CaptureRecord extends ShutterReading, CaptureTarget {
   id: string;
   stampOptions: StampOptions;
@@ -65,19 +66,27 @@ interface RenderOutput {
 
 type PendingRenderOutput = { [Key in keyof RenderOutput]: RenderOutput[Key] | null };
 
-export interface Photo extends CaptureRecord, PendingRenderOutput {
+export interface Photo extends Omit<CaptureRecord, 'template'>, PendingRenderOutput {
+  /** A copy of the survey's, for the Library's indexes. */
+  templateId: string | null;
+  /** The photo of which this one is a retake. */
+  replacedPhotoId: string | null;
   originalPath: string;
+  /** Null until it has been measured, like `originalSha256`. */
+  originalSize: number | null;
+  originalSha256: string | null;
   /** `YYYY-MM-DD` in the capture's time zone. */
   localDate: string;
   mercatorX: number | null;
   mercatorY: number | null;
   note: string;
   voiceNoteId: string | null;
-  templateValues: TemplateValues;
   annotationStrokes: Stroke[] | null;
   searchText: string;
   status: PhotoStatus;
   trashedAt: number | null;
+  editedAt: number | null;
+  /** Null if it has changed since it was last exported. */
   exportedAt: number | null;
   /** The stamped JPEG is current when `renderedRevision` equals `stampRevision`. */
   stampRevision: number;
@@ -94,12 +103,12 @@ export interface VoiceNote {
   createdAt: number;
 }
 
-/** Autosaved editor state. It exists from the shutter press, or the start of an edit, until Save or Discard. */
+/** The unsaved state of a photo that its survey's draft has added or edited. */
 export interface PhotoDraft {
   photoId: string;
   isNewPhoto: boolean;
   note: string;
-  templateInputs: TemplateInputs;
+  photoStep: string | null;
   annotationStrokes: Stroke[] | null;
   voiceNote: VoiceNote | null;
 }
@@ -107,10 +116,4 @@ export interface PhotoDraft {
 export interface DraftEntry {
   photo: Photo;
   draft: PhotoDraft;
-}
-
-export interface NoteFormValues {
-  /** Note text by photo id. */
-  notes: Record<string, string>;
-  templateInputs: TemplateInputs;
 }

@@ -4,3 +4,10 @@ export interface TaskControl {
   /** `fraction` is in [0, 1]. */
   onProgress: (fraction: number) => void;
 }
+
+/** Reverts one committed command. */
+export interface Reversal {
+  /** False once a later change has made the command irreversible. */
+  canRevert: () => boolean;
+  revertChange: () => void;
+}

@@ -8,20 +8,32 @@ export interface TemplateField {
   type: TemplateFieldType;
   required: boolean;
   choices: string[];
+  /** Of a number field. */
+  unit?: string;
+  /** The answers of a choice or yes/no field that are defects. */
+  defectAnswers?: (string | boolean)[];
 }
 
-/** The part of a template that a photo copies, so that its labels survive an edited or deleted template. */
 export interface TemplateDefinition {
   name: string;
   fields: TemplateField[];
   /** Names of the photos to take at each point, in order. Empty for single photos. */
   photoSteps: string[];
+  /** The fields of each span. Null if the template records no spans. */
+  spanFields?: TemplateField[] | null;
+}
+
+/** An immutable copy of a template, which keeps a survey readable after the template is edited or deleted. */
+export interface TemplateVersion extends TemplateDefinition {
+  /** Derived from `templateId` and the definition. */
+  id: string;
+  templateId: string;
 }
 
 export type TemplateFieldContent = Omit<TemplateField, 'id'>;
 
 /** A template without the ids that one phone gives it: the content of a template file or of a starter. */
-export interface TemplateContent extends Omit<TemplateDefinition, 'fields'> {
+export interface TemplateContent extends Omit<TemplateDefinition, 'fields' | 'spanFields'> {
   fields: TemplateFieldContent[];
 }
 

@@ -11,12 +11,23 @@ export const removeDiacritics = (text: string): string =>
 
 export const collapseWhitespace = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
-/** Normalizes both indexed text and queries, so that matching ignores case, accents and apostrophe style. */
-export const normalizeSearchText = (text: string): string =>
-  collapseWhitespace(removeDiacritics(text.toLowerCase()).replace(/[‘’ʼ]/g, "'"));
+// The first alternative captures the digit before a decimal separator.
+const PUNCTUATION_PATTERN = /(\d)[.,](?=\d)|[-_.,;:!?'"()[\]/#‘’ʼ“”«»…–—·]/g;
 
+/** Normalizes both indexed text and queries, so that matching ignores case, accents and punctuation. */
+export const normalizeSearchText = (text: string): string =>
+  collapseWhitespace(
+    removeDiacritics(text.toLowerCase()).replace(PUNCTUATION_PATTERN, (_match, digit?: string) =>
+      digit === undefined ? '' : `${digit}.`,
+    ),
+  );
+
+/** A decimal number loses its trailing zeros, so that `1,20` matches a stored 1.2. */
 export const splitSearchTerms = (searchQuery: string): string[] =>
-  normalizeSearchText(searchQuery).split(' ').filter(Boolean);
+  normalizeSearchText(searchQuery)
+    .split(' ')
+    .filter(Boolean)
+    .map((term) => (/^\d+\.\d+$/.test(term) ? term.replace(/\.?0+$/, '') : term));
 
 /** Keeps the first `maxLength` grapheme clusters of `text`, and appends an ellipsis if any were removed. */
 export const truncateText = (text: string, maxLength: number): string => {

@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createTestPhone, launchApp, layOutFittedImage, pressButton, selectOption } from '@test/support/app';
 import { createSavedPhoto, listPhotos } from '@test/support/records';
 import * as penGesture from '@/hooks/annotation/usePenGesture';
-import { saveAnnotation } from '@/services/annotation/storedAnnotation';
+import { saveAnnotation } from '@/services/surveys/storedAnnotation';
 
 const CENTRE_TOUCH = { x: 150, y: 200 };
 const CENTRE_DOT = { color: 'red', width: 'medium', points: [[0.5, 0.5]] };

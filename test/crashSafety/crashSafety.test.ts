@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { backUpToDrive, createPhoneWithDrive, readPhoneContent, restoreFromDrive } from '@test/support/backup';
 import { i18n } from '@/i18n/i18n';
-import { reconcileStorage } from '@/services/photos/reconcileStorage';
+import { reconcileStorage } from '@/services/recovery/reconcileStorage';
 import { collectViolations, inspectStorage, listLostValues } from './inspectStorage';
 import { SCENARIOS } from './scenarios';
 import {

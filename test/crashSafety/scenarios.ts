@@ -8,7 +8,7 @@ import {
   getSmallJpeg,
   insertTemplate,
 } from '@test/support/records';
-import { saveAnnotation } from '@/services/annotation/storedAnnotation';
+import { saveAnnotation } from '@/services/surveys/storedAnnotation';
 import { prepareCaptureStorage } from '@/services/capture/storeCapture';
 import { photos } from '@/services/database/schema';
 import { discardDrafts, saveDrafts } from '@/services/drafts/closeDraft';

@@ -2,8 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters';
 import { createTestServices } from '@test/support/createTestServices';
 import { describeError } from '@/services/errors/describeError';
-import { reconcileStorage } from '@/services/photos/reconcileStorage';
 import { startBackgroundJobs } from '@/services/photos/startBackgroundJobs';
+import { reconcileStorage } from '@/services/recovery/reconcileStorage';
 import { injectFault } from './injectFault';
 import { inspectStorage } from './inspectStorage';
 

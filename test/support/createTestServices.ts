@@ -1,13 +1,12 @@
-import { migrate } from 'drizzle-orm/sql-js/migrator';
+import './registerSqlLoader';
 import { createServices } from '@/services/createServices';
+import { migrateDatabase } from '@/services/migration/migrateDatabase';
 import { createFakeServiceAdapters } from '../fakes/createFakeServiceAdapters';
 import { loadHeadlessSkia } from './loadHeadlessSkia';
 
 /** Returns the real services over fake adapters, without React. Pass earlier services to relaunch on their storage. */
 export const createTestServices = async (existingAdapters?) => {
   const adapters = existingAdapters ?? (await createFakeServiceAdapters());
-  // This migrator reads the SQL from disk, since the benchmarks run without Babel's inline imports.
-  migrate(adapters.database, { migrationsFolder: 'src/services/database/migrations' });
-  adapters.connection.run('PRAGMA foreign_keys = ON');
+  await migrateDatabase(adapters.database);
   return createServices(adapters, adapters.database, await loadHeadlessSkia());
 };

@@ -1,6 +1,5 @@
 import { generatePhotoRows } from '@dev/sampleData/generatePhotoRows';
-import { insertRows } from '@/services/database/insertRows';
-import { photos } from '@/services/database/schema';
+import { insertPhotosWithSurveys } from '@dev/sampleData/insertPhotosWithSurveys';
 import { projectToMercator } from '@/utils/mercator';
 import { GOOD_FIX } from '../fakes/createFakeLocation';
 
@@ -10,7 +9,7 @@ export const insertGeotaggedPhotos = ({ database }, photoOverrides) => {
     const photo = { ...row, lat: GOOD_FIX.lat, lon: GOOD_FIX.lon, ...photoOverrides[index] };
     return { ...photo, ...projectToMercator(photo) };
   });
-  insertRows(database, photos, rows);
+  insertPhotosWithSurveys(database, rows);
   return rows;
 };
 

@@ -1,15 +1,19 @@
 import { v4 as createUuid } from 'uuid';
 import { renderStreetScene } from '@dev/sampleData/renderStreetScene';
 import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
-import { resolveCaptureTarget } from '@/services/capture/captureTarget';
+import { resolveCaptureTarget } from '@/services/capture/captureState';
 import { prepareCaptureStorage } from '@/services/capture/storeCapture';
 import { insertRows } from '@/services/database/insertRows';
-import { missionPoints, missions, photos, templates } from '@/services/database/schema';
-import { saveDrafts } from '@/services/drafts/closeDraft';
-import { updateDraft } from '@/services/drafts/editDraft';
+import { refreshPointStates } from '@/services/database/refreshPointStates';
+import { missionPoints, missions, photos, pointVisits, templates } from '@/services/database/schema';
+import { findMission } from '@/services/missions/missionQueries';
+import { listMissionPoints } from '@/services/missions/pointQueries';
+import { buildPointRow } from '@/services/missions/pointRows';
 import { createRevisionPath } from '@/services/photos/photoFiles';
 import { getPhoto } from '@/services/photos/photoQueries';
-import { projectToMercator } from '@/utils/mercator';
+import { saveSurvey } from '@/services/surveys/closeDraft';
+import { getSurveyDraft } from '@/services/surveys/draftQueries';
+import { updatePhotoDraft } from '@/services/surveys/editDraft';
 import { GOOD_FIX } from '../fakes/createFakeLocation';
 
 let smallJpeg;
@@ -19,14 +23,19 @@ export const getSmallJpeg = (services) =>
 
 export const listPhotos = ({ database }) => database.select().from(photos).orderBy(photos.createdAt).all();
 
-/** Builds the values of a shutter press. `fix` overrides `GOOD_FIX`, and null means no fix. */
+/**
+ * Builds the values of a shutter press. `fix` overrides `GOOD_FIX`, and null means no fix. `photoStepIndex` overrides
+ * the current step.
+ */
 export const buildTestRecord = (
   { database },
-  { fix = {}, azimuth = null, templateId = null, pointId = null, photoStepIndex = 0, recordValues = {} } = {},
+  { fix = {}, azimuth = null, templateId = null, pointId = null, photoStepIndex = undefined, recordValues = {} } = {},
 ) => {
   const reading = buildShutterReading(fix && { ...GOOD_FIX, fixAgeMs: 200, ...fix }, azimuth);
-  const target = resolveCaptureTarget(database, { templateId, pointId }, photoStepIndex);
-  return { ...buildCaptureRecord(database, reading, target), ...recordValues };
+  const target = resolveCaptureTarget(database, { templateId, pointId });
+  const photoStep = target.template?.photoSteps[photoStepIndex];
+  const step = photoStep && { photoStep, photoStepIndex };
+  return { ...buildCaptureRecord(database, reading, target), ...step, ...recordValues };
 };
 
 /** Stores a photo as the shutter does, leaving its draft open. Takes the options of `buildTestRecord`. */
@@ -39,9 +48,9 @@ export const captureDraftPhoto = async (services, { image = getSmallJpeg(service
 /** Captures and saves a photo, without rendering it. Also takes the options of `captureDraftPhoto`. */
 export const createSavedPhoto = async (
   services,
-  { note = '', templateInputs = {}, hasVoiceNote = false, ...captureOptions } = {},
+  { note = '', templateInputs = undefined, hasVoiceNote = false, ...captureOptions } = {},
 ) => {
-  const { id } = await captureDraftPhoto(services, captureOptions);
+  const { id, surveyId } = await captureDraftPhoto(services, captureOptions);
   if (hasVoiceNote) {
     const voiceNote = {
       id: createUuid(),
@@ -51,9 +60,10 @@ export const createSavedPhoto = async (
       createdAt: Date.now(),
     };
     services.fileStorage.writeFile(voiceNote.path, `audio of ${id}`);
-    updateDraft(services, id, { voiceNote });
+    updatePhotoDraft(services, id, { voiceNote });
   }
-  saveDrafts(services, { notes: { [id]: note }, templateInputs });
+  const inputs = { ...getSurveyDraft(services.database, surveyId).templateInputs, ...templateInputs };
+  saveSurvey(services, surveyId, { notes: { [id]: note }, templateInputs: inputs });
   return getPhoto(services.database, id);
 };
 
@@ -71,6 +81,7 @@ export const insertTemplate = ({ database }, { name = 'Pole survey', fields = [{
       ...field,
     })),
     photoSteps,
+    spanFields: null,
     createdAt: Date.now(),
     updatedAt: Date.now(),
   };
@@ -78,35 +89,38 @@ export const insertTemplate = ({ database }, { name = 'Pole survey', fields = [{
   return template;
 };
 
-/** Each of `points` overrides an unvisited point. By default the first is at `GOOD_FIX`, and the next 111 m north. */
+/**
+ * Each of `points` overrides an unvisited point, and `visited: true` gives it a visit. By default the first is at
+ * `GOOD_FIX`, and the next 111 m north.
+ */
 export const insertMission = ({ database }, { points: pointOverrides = [{}], ...missionValues } = {}) => {
   const mission = {
     id: createUuid(),
     name: 'Clermont nord',
     sourceFile: 'points.csv',
-    crs: null,
     createdAt: Date.now(),
-    status: 'open',
     ...missionValues,
   };
-  const points = pointOverrides.map(({ visited = false, ...overrides }, order) => {
-    const point = {
-      id: createUuid(),
-      missionId: mission.id,
-      name: `P-${String(order + 1).padStart(3, '0')}`,
-      lat: GOOD_FIX.lat + order * 0.001,
-      lon: GOOD_FIX.lon,
-      order,
-      visited,
-      visitedAt: visited ? Date.now() : null,
-      visitOutcome: visited ? 'done' : null,
-      visitComment: '',
-      importedAttributes: {},
-      ...overrides,
-    };
-    return { ...point, ...projectToMercator(point) };
+  const pointRows = [];
+  const visitRows = [];
+  pointOverrides.forEach((overrides, order) => {
+    const { visited, visitedAt = Date.now(), visitOutcome = 'done', visitComment = '', ...values } = overrides;
+    const {
+      name = `P-${String(order + 1).padStart(3, '0')}`,
+      lat = GOOD_FIX.lat + order * 0.001,
+      lon = GOOD_FIX.lon,
+      importedAttributes = {},
+      ...columns
+    } = values;
+    const placement = { missionId: mission.id, order, origin: 'list' };
+    const row = { ...buildPointRow({ name, lat, lon, importedAttributes }, placement), ...columns };
+    pointRows.push(row);
+    const visit = { outcome: visitOutcome, comment: visitComment, createdAt: visitedAt, creationOrder: 1 };
+    if (visited) visitRows.push({ ...visit, id: createUuid(), pointId: row.id });
   });
   database.insert(missions).values(mission).run();
-  insertRows(database, missionPoints, points);
-  return { mission, points };
+  insertRows(database, missionPoints, pointRows);
+  insertRows(database, pointVisits, visitRows);
+  refreshPointStates(database);
+  return { mission: findMission(database, mission.id), points: listMissionPoints(database, mission.id) };
 };

@@ -3,7 +3,7 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSavePrompt } from '@/hooks/feedback/useSavePrompt';
 import { useExitGuard } from '@/hooks/navigation/useExitGuard';
-import { saveAnnotation } from '@/services/annotation/storedAnnotation';
+import { saveAnnotation } from '@/services/surveys/storedAnnotation';
 import type { Stroke } from '@/types/annotation.types';
 
 /** Asks on Back while `hasChanges` is true. Returns the function that saves `strokes` and closes the screen. */

@@ -26,6 +26,8 @@ export const common = {
   keepEditing: 'Keep editing',
   search: 'Search',
   choose: 'Choose…',
+  migrationTitle: 'Updating your notebook',
+  migrationMessage: 'This happens once. If Jalon closes meanwhile, nothing is lost and the update starts again.',
   noMatchTitle: 'No match',
   noMatchMessage: 'Check the name, or type only a part of it.',
   photoCount_one: '{{count}} photo',

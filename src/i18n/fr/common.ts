@@ -28,6 +28,8 @@ export const common: typeof english.common = {
   keepEditing: 'Continuer à modifier',
   search: 'Rechercher',
   choose: 'Choisir…',
+  migrationTitle: 'Mise à jour de votre carnet',
+  migrationMessage: 'Elle n’a lieu qu’une fois. Si Jalon se ferme entre-temps, rien n’est perdu et elle recommence.',
   noMatchTitle: 'Aucun résultat',
   noMatchMessage: 'Vérifiez le nom, ou n’en saisissez qu’une partie.',
   photoCount_one: '{{count}} photo',

@@ -19,7 +19,7 @@ import { hasDrafts } from '@/services/drafts/draftQueries';
 import { autosaveForm, openDraft } from '@/services/drafts/editDraft';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { findVoiceNote, getPhoto } from '@/services/photos/photoQueries';
-import { reconcileStorage } from '@/services/photos/reconcileStorage';
+import { reconcileStorage } from '@/services/recovery/reconcileStorage';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
 import { JOB_DEBOUNCE_MS, startBackgroundJobs } from '@/services/photos/startBackgroundJobs';
 import { deletePhotosForever, trashPhotos } from '@/services/photos/trash';

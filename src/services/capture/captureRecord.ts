@@ -1,21 +1,20 @@
 import { v4 as createUuid } from 'uuid';
+import { EMPTY_POINT_LINK } from '@/services/missions/pointQueries';
 import type { PositionTracker } from '@/services/position/createPositionTracker';
 import { readStampOptions } from '@/services/settings/storedSettings';
 import type { Azimuth } from '@/types/geo.types';
-import type { CaptureRecord, CaptureTarget, PointLink, ShutterReading } from '@/types/photo.types';
+import type { CaptureRecord, CaptureTarget, ShutterReading } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import { classifyAccuracy } from '@/utils/accuracy';
 
-export const EMPTY_POINT_LINK: PointLink = { missionId: null, missionName: null, pointId: null, pointName: null };
-
-export const EMPTY_CAPTURE_TARGET: CaptureTarget = {
+/** Returns the target of a photo that has no point and no template. */
+export const buildPlainTarget = (surveyId: string): CaptureTarget => ({
   ...EMPTY_POINT_LINK,
-  templateId: null,
-  templateSnapshot: null,
-  seriesId: null,
+  surveyId,
+  template: null,
   photoStep: null,
   photoStepIndex: null,
-};
+});
 
 const MISSING_FIX = { lat: null, lon: null, altitude: null, accuracyM: null, fixAgeMs: null, isMocked: false };
 const MISSING_AZIMUTH = { azimuthDeg: null, azimuthRef: null };

@@ -1,72 +1,76 @@
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
-import { photoDrafts, photos } from '@/services/database/schema';
-import { isInOpenSeries, listDraftEntries } from '@/services/drafts/draftQueries';
+import { commitWrite } from '@/services/database/commitWrite';
+import { photos, surveys } from '@/services/database/schema';
 import { buildPhotoRow } from '@/services/photos/buildPhotoRow';
+import { hasNoPhoto } from '@/services/photos/deletePhotoRow';
 import { CAPTURE_FILE_NAME, getPhotoDirectory, ORIGINAL_FILE_NAME } from '@/services/photos/photoFiles';
 import { findPhoto } from '@/services/photos/photoQueries';
 import { markPhotosTrashed } from '@/services/photos/trash';
-import { formatTemplateInputs } from '@/services/templates/templateValues';
+import { findSurveyDraft, readPhotoDraft } from '@/services/surveys/draftQueries';
+import { writePhotoDraft } from '@/services/surveys/editDraft';
+import { writeSurveyDraft } from '@/services/surveys/openDraft';
+import { findSurvey, getSurvey, readSurveyRecord } from '@/services/surveys/surveyQueries';
+import { findStepPhoto } from '@/services/surveys/surveySteps';
 import { copyVoiceNote } from '@/services/voice/voiceNoteAudio';
 import type { CaptureRecord, DraftEntry, VoiceNote } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
-import type { TemplateValues } from '@/types/template.types';
+import type { SurveyDraft } from '@/types/survey.types';
+import { advanceCapture, ensureCapturingDraft } from './captureCommands';
+import { serializeCaptureRecord } from './captureFile';
 
-/** A further single photo of a point starts with the latest values entered there with the same template. */
-const readInitialValues = (
-  database: Database,
-  { id, pointId, templateId, seriesId }: CaptureRecord,
-): TemplateValues => {
-  if (pointId === null || templateId === null || seriesId !== null) return {};
-  const [latestPhoto] = database
-    .select({ templateValues: photos.templateValues })
-    .from(photos)
-    .where(
-      and(
-        eq(photos.pointId, pointId),
-        eq(photos.status, 'active'),
-        eq(photos.templateId, templateId),
-        ne(photos.id, id),
-      ),
-    )
-    .orderBy(desc(photos.createdAt))
-    .limit(1)
-    .all();
-  return latestPhoto?.templateValues ?? {};
+const findRetakenEntry = (database: Database, { id, surveyId, photoStep }: CaptureRecord): DraftEntry | null => {
+  const survey = findSurvey(database, surveyId);
+  if (!survey || photoStep === null) return null;
+  const otherPhotos = readSurveyRecord(database, survey).photos.filter((photo) => photo.id !== id);
+  const photo = findStepPhoto(otherPhotos, photoStep);
+  return photo && { photo, draft: readPhotoDraft(database, photo) };
 };
 
-const listSeriesEntries = (database: Database, { seriesId }: CaptureRecord): DraftEntry[] =>
-  listDraftEntries(database).filter((entry) => isInOpenSeries(entry) && entry.photo.seriesId === seriesId);
-
-const findRetakenEntry = (database: Database, record: CaptureRecord): DraftEntry | undefined =>
-  listSeriesEntries(database, record).find(({ photo }) => photo.photoStepIndex === record.photoStepIndex);
-
-const insertPhotoWithDraft = (transaction: Database, record: CaptureRecord, voiceNote: VoiceNote | null): void => {
-  const retakenEntry = findRetakenEntry(transaction, record);
-  const templateInputs =
-    listSeriesEntries(transaction, record)[0]?.draft.templateInputs ??
-    formatTemplateInputs(record.templateSnapshot?.fields ?? [], readInitialValues(transaction, record));
-
-  if (retakenEntry) markPhotosTrashed(transaction, [retakenEntry.photo.id]);
-  // Start-up recovery can insert the row between the directory's move and this transaction.
-  transaction.insert(photos).values(buildPhotoRow(record)).onConflictDoNothing().run();
+/** Start-up recovery can rebuild the rows between the directory's move and the capture's transaction. */
+const deleteRecoveredRows = (transaction: Database, { id, surveyId }: CaptureRecord): void => {
+  transaction.delete(photos).where(eq(photos.id, id)).run();
   transaction
-    .insert(photoDrafts)
-    .values({ photoId: record.id, isNewPhoto: true, note: retakenEntry?.draft.note ?? '', templateInputs, voiceNote })
+    .delete(surveys)
+    .where(and(eq(surveys.id, surveyId), sql`${surveys.versionVector} = '{}'`, hasNoPhoto))
     .run();
 };
 
+const insertCapture = (transaction: Database, record: CaptureRecord, voiceNote: VoiceNote | null): SurveyDraft => {
+  const { id, surveyId, photoStep, template } = record;
+  deleteRecoveredRows(transaction, record);
+  // A photo without a step that joins a saved survey does not resume the missing steps.
+  const skipsSteps = photoStep === null && findSurveyDraft(transaction, surveyId) === null;
+  const { selectedPhotoId } = ensureCapturingDraft(transaction, record);
+
+  const retaken = findRetakenEntry(transaction, record);
+  if (retaken?.draft.isNewPhoto) markPhotosTrashed(transaction, [retaken.photo.id]);
+  // After several retakes in one draft, the last replaces the photo that the first one did.
+  const replacedPhotoId = (retaken?.draft.isNewPhoto ? retaken.photo.replacedPhotoId : null) ?? retaken?.photo.id;
+  transaction
+    .insert(photos)
+    .values({ ...buildPhotoRow(record, getSurvey(transaction, surveyId)), replacedPhotoId })
+    .run();
+  const note = retaken?.draft.note ?? '';
+  writePhotoDraft(transaction, { photoId: id, isNewPhoto: true, photoStep, note, voiceNote, annotationStrokes: null });
+
+  if (selectedPhotoId === null || photoStep === null || retaken) {
+    writeSurveyDraft(transaction, surveyId, { selectedPhotoId: id });
+  }
+  return advanceCapture(transaction, surveyId, skipsSteps ? (template?.photoSteps ?? []) : []);
+};
+
 /**
- * Returns the operation that moves the camera's file into a complete photo directory, then commits the row and its
- * draft. After a failure, such as a full disk, calling it again resumes at the step that failed.
+ * Returns the operation that moves the camera's file into a complete photo directory, then adds the photo to its
+ * survey's draft. After a failure, such as a full disk, calling it again resumes at the step that failed.
  * A retake inherits the note and the voice note of the photo that it replaces.
  */
 export const prepareCaptureStorage = (
   services: Services,
   record: CaptureRecord,
   imageUri: string,
-): (() => Promise<void>) => {
-  const { database, fileStorage, temporaryFiles, changes } = services;
+): (() => Promise<SurveyDraft>) => {
+  const { database, fileStorage, temporaryFiles } = services;
   const stagingDirectory = temporaryFiles.getJournalPath('capture', record.id);
   let isStaged = false;
   let isMoved = false;
@@ -74,7 +78,7 @@ export const prepareCaptureStorage = (
   const stageFiles = async (): Promise<void> => {
     // A failed attempt can leave truncated files.
     fileStorage.deleteDirectory(stagingDirectory);
-    fileStorage.writeFile(`${stagingDirectory}/${CAPTURE_FILE_NAME}`, JSON.stringify(record));
+    fileStorage.writeFile(`${stagingDirectory}/${CAPTURE_FILE_NAME}`, serializeCaptureRecord(record));
     await fileStorage.importFile(imageUri, `${stagingDirectory}/${ORIGINAL_FILE_NAME}`);
   };
 
@@ -86,8 +90,7 @@ export const prepareCaptureStorage = (
 
     const retakenVoiceNote = findRetakenEntry(database, record)?.draft.voiceNote;
     const voiceNote = retakenVoiceNote ? await copyVoiceNote(services, retakenVoiceNote, record.id) : null;
-    database.transaction((transaction) => insertPhotoWithDraft(transaction, record, voiceNote));
-    changes.emit('photos');
+    return commitWrite(services, 'photos', (transaction) => insertCapture(transaction, record, voiceNote));
   };
 };
 

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { MAX_TOKEN_VALUE_LENGTH } from '@/services/fileNames/fileNamePattern';
-import { sanitizeFileName } from '@/services/fileNames/sanitizeFileName';
+import { sanitizeFileName } from '@/utils/sanitizeFileName';
 import type { ExportScope } from '@/types/export.types';
 import type { Database } from '@/types/storage.types';
 import { listExportMissions } from './exportQueries';

@@ -1,7 +1,8 @@
-import { and, inArray, or, sql } from 'drizzle-orm';
+import { and, inArray, or } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
 import { isPhotoActive } from '@/services/photos/photoConditions';
+import { photoTemplateName } from '@/services/photos/photoQueries';
 import { readSettings } from '@/services/settings/storedSettings';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
@@ -22,11 +23,20 @@ const SUFFIX_SEPARATOR = '--';
 /** Returns the photos of `photoIds` and the other active photos of their points, oldest first. */
 const listNamingRows = (database: Database, photoIds: string[]): NamingRow[] => {
   const { id, createdAt, utcOffsetMinutes, missionName, pointId, pointName, photoStep, note } = photos;
-  const templateName = sql<string | null>`json_extract(${photos.templateSnapshot}, '$.name')`;
   const isRequested = isInList(id, photoIds);
   const requestedPointIds = database.select({ pointId }).from(photos).where(isRequested);
   return database
-    .select({ id, createdAt, utcOffsetMinutes, missionName, pointId, pointName, photoStep, note, templateName })
+    .select({
+      id,
+      createdAt,
+      utcOffsetMinutes,
+      missionName,
+      pointId,
+      pointName,
+      photoStep,
+      note,
+      templateName: photoTemplateName,
+    })
     .from(photos)
     .where(or(isRequested, and(inArray(pointId, requestedPointIds), isPhotoActive)))
     .orderBy(createdAt, id)

@@ -1,4 +1,4 @@
-import { sanitizeFileName } from './sanitizeFileName';
+import { sanitizeFileName } from '@/utils/sanitizeFileName';
 
 export const FILE_NAME_TOKENS = [
   'pointName',

@@ -1,9 +1,10 @@
-import { and, eq, inArray, isNotNull, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { photos } from '@/services/database/schema';
+import { and, eq, inArray, isNotNull, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { missionPoints, missions, photos } from '@/services/database/schema';
 import { buildDateRangeCondition, isPhotoActive } from '@/services/photos/photoConditions';
 import type { LibraryCriteria, LibraryFilters } from '@/types/library.types';
+import type { Database } from '@/types/storage.types';
 import { UNBOUNDED_DATE_RANGE } from '@/utils/dateRange';
-import { splitSearchTerms } from '@/utils/text';
+import { normalizeSearchText, splitSearchTerms } from '@/utils/text';
 
 /** The group key and filter value of the photos that have no mission, or no template. */
 export const UNASSIGNED_KEY = 'unassigned';
@@ -20,9 +21,23 @@ export const EMPTY_FILTERS: LibraryFilters = {
 /** The field of `LibraryFilters`, and the column of `photos`, that holds each grouping's id. */
 export const GROUP_ID_FIELDS = { mission: 'missionId', template: 'templateId' } as const;
 
-// Unlike LIKE, instr has no wildcards to escape.
-const buildSearchConditions = (searchQuery: string): SQL[] =>
-  splitSearchTerms(searchQuery).map((term) => sql`instr(${photos.searchText}, ${term}) > 0`);
+/** A term matches the photo's own text, the imported columns of its point, or the name of its mission. */
+const buildTermCondition = (database: Database, term: string): SQL | undefined => {
+  const missionIds = database
+    .select({ id: missions.id, name: missions.name })
+    .from(missions)
+    .all()
+    .flatMap(({ id, name }) => (normalizeSearchText(name).includes(term) ? id : []));
+  // Unlike LIKE, instr has no wildcards to escape.
+  const pointIds = sql`select id from ${missionPoints} where instr(${missionPoints.searchText}, ${term}) > 0`;
+  // Testing each photo against an empty list would slow down the searches that scan the whole index.
+  const hasMatchingPoint = database.all(sql`${pointIds} limit 1`).length > 0;
+  return or(
+    sql`instr(${photos.searchText}, ${term}) > 0`,
+    hasMatchingPoint ? sql`${photos.pointId} in (${pointIds})` : undefined,
+    missionIds.length > 0 ? inArray(photos.missionId, missionIds) : undefined,
+  );
+};
 
 const buildIdCondition = (column: SQLWrapper, id: string): SQL =>
   id === UNASSIGNED_KEY ? isNull(column) : eq(column, id);
@@ -39,14 +54,19 @@ const listFilterConditions = (filters: LibraryFilters): SQL[] => {
   if (templateId !== null) conditions.push(buildIdCondition(templateColumn, templateId));
   if (accuracyClasses.length > 0) conditions.push(inArray(photos.accuracyClass, accuracyClasses));
   if (filters.requiresVoiceNote) conditions.push(isNotNull(photos.voiceNoteId));
-  return [...conditions, ...buildSearchConditions(filters.searchQuery)];
+  return conditions;
 };
 
-export const hasActiveFilters = (filters: LibraryFilters): boolean => listFilterConditions(filters).length > 0;
+export const hasActiveFilters = (filters: LibraryFilters): boolean =>
+  listFilterConditions(filters).length + splitSearchTerms(filters.searchQuery).length > 0;
 
 /** Matches the active photos that satisfy `filters`. */
-export const buildFilterCondition = (filters: LibraryFilters): SQL | undefined =>
-  and(isPhotoActive, ...listFilterConditions(filters));
+export const buildFilterCondition = (database: Database, filters: LibraryFilters): SQL | undefined =>
+  and(
+    isPhotoActive,
+    ...listFilterConditions(filters),
+    ...splitSearchTerms(filters.searchQuery).map((term) => buildTermCondition(database, term)),
+  );
 
 /** Returns the filters that match only the group `groupKey`, which must be one that `filters` allows. */
 export const narrowFiltersToGroup = ({ filters, grouping }: LibraryCriteria, groupKey: string): LibraryFilters =>

@@ -1,6 +1,7 @@
 import { and, count, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
 import { missions, photos, templates } from '@/services/database/schema';
+import { photoTemplateName } from '@/services/photos/photoQueries';
 import type {
   Grouping,
   GroupMember,
@@ -16,7 +17,7 @@ const GROUP_COLUMNS = { day: photos.localDate, mission: photos.missionId, templa
 
 const NAME_SOURCES = {
   mission: { table: missions, copiedName: photos.missionName },
-  template: { table: templates, copiedName: sql`json_extract(${photos.templateSnapshot}, '$.name')` },
+  template: { table: templates, copiedName: photoTemplateName },
 };
 
 interface GroupNameRow {
@@ -63,7 +64,7 @@ export const countLibraryPhotos = (database: Database, { filters, grouping }: Li
   const groups = database
     .select({ groupKey: buildGroupKey(grouping), photoCount: count() })
     .from(photos)
-    .where(buildFilterCondition(filters))
+    .where(buildFilterCondition(database, filters))
     .groupBy(GROUP_COLUMNS[grouping])
     .all();
   return {
@@ -82,8 +83,12 @@ const listMembers = (database: Database, grouping: Grouping, condition: SQL | un
 
 /** Returns every photo of the group `groupKey` that matches `criteria`, oldest first. */
 export const listGroupMembers = (database: Database, criteria: LibraryCriteria, groupKey: string): GroupMember[] =>
-  listMembers(database, criteria.grouping, buildFilterCondition(narrowFiltersToGroup(criteria, groupKey)));
+  listMembers(database, criteria.grouping, buildFilterCondition(database, narrowFiltersToGroup(criteria, groupKey)));
 
 /** Returns those of `photoIds` that match `criteria`, oldest first, with their current group. */
 export const listMatchingMembers = (database: Database, criteria: LibraryCriteria, photoIds: string[]): GroupMember[] =>
-  listMembers(database, criteria.grouping, and(buildFilterCondition(criteria.filters), isInList(photos.id, photoIds)));
+  listMembers(
+    database,
+    criteria.grouping,
+    and(buildFilterCondition(database, criteria.filters), isInList(photos.id, photoIds)),
+  );

@@ -19,7 +19,7 @@ const listNewestPhotos = (database: Database, { filters, grouping }: LibraryCrit
       groupKey: buildGroupKey(grouping),
     })
     .from(photos)
-    .where(buildFilterCondition(filters))
+    .where(buildFilterCondition(database, filters))
     .orderBy(desc(photos.localDate), desc(photos.createdAt))
     .limit(limit)
     .all();

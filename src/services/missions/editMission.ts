@@ -1,111 +1,62 @@
-import { and, count, eq, max, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
-import { insertRows } from '@/services/database/insertRows';
-import { missionPoints, missions, photos } from '@/services/database/schema';
-import { MAX_MISSION_POINT_COUNT } from '@/services/routeImport/importLimits';
-import type { Coordinates } from '@/types/geo.types';
-import type { MissionPoint } from '@/types/mission.types';
+import { commitWrite } from '@/services/database/commitWrite';
+import { buildBulkInsert } from '@/services/database/jsonRows';
+import { missionPoints, missions } from '@/services/database/schema';
 import type { RoutePoint } from '@/types/routeImport.types';
-import { UserFacingError } from '@/utils/errors';
-import { projectToMercator } from '@/utils/mercator';
 import { nameSchema } from './missionInputs';
-import { getPoint } from './pointQueries';
-import { EMPTY_VISIT } from './pointVisits';
-import { updateMissionStatus } from './updateMissionStatus';
+import { assertPointCount, buildPointRow, deletePointRows } from './pointRows';
 
-interface NewMission {
+type MissionSettings = Partial<Omit<typeof missions.$inferInsert, 'id' | 'name' | 'createdAt' | 'versionVector'>>;
+
+interface NewMission extends MissionSettings {
   name: string;
-  sourceFile?: string;
-  crs?: string | null;
   points?: RoutePoint[];
 }
 
-const assertPointCount = (pointCount: number): void => {
-  if (pointCount <= MAX_MISSION_POINT_COUNT) return;
-  throw new UserFacingError(`Mission point limit exceeded: pointCount=${pointCount}`, 'missions.pointLimitReached', {
-    maxPointCount: MAX_MISSION_POINT_COUNT,
-  });
-};
-
-const buildPointRow = (missionId: string, point: RoutePoint, order: number): MissionPoint => ({
-  ...point,
-  ...projectToMercator(point),
-  ...EMPTY_VISIT,
-  id: createUuid(),
-  missionId,
-  order,
-});
-
 /** Stores a mission and its points in one transaction, and returns its id. */
-export const createMission = (
-  { database, changes }: Services,
-  { name, sourceFile = '', crs = null, points = [] }: NewMission,
-): string => {
+export const createMission = (services: Services, { name, points = [], ...settings }: NewMission): string => {
   assertPointCount(points.length);
-  const id = createUuid();
-  const pointRows = points.map((point, order) => buildPointRow(id, point, order));
-  database.transaction((transaction) => {
+  const missionId = createUuid();
+  const pointRows = points.map((point, order) => buildPointRow(point, { missionId, order, origin: 'list' }));
+  commitWrite(services, 'missions', (transaction) => {
     transaction
       .insert(missions)
-      .values({ id, name: nameSchema.parse(name), sourceFile, crs, createdAt: Date.now(), status: 'open' })
+      .values({
+        ...settings,
+        sourceFile: settings.sourceFile ?? '',
+        id: missionId,
+        name: nameSchema.parse(name),
+        createdAt: Date.now(),
+      })
       .run();
-    insertRows(transaction, missionPoints, pointRows);
+    transaction.run(buildBulkInsert('missionPoints', pointRows));
   });
-  changes.emit('missions');
-  return id;
+  return missionId;
+};
+
+/** Existing surveys keep their template when `templateId` changes. */
+export const updateMission = (services: Services, missionId: string, settings: MissionSettings): void => {
+  commitWrite(services, 'missions', (transaction) =>
+    transaction.update(missions).set(settings).where(eq(missions.id, missionId)).run(),
+  );
 };
 
 /** Existing photos keep the `missionName` on their stamp, so none is rendered or exported again. */
-export const renameMission = ({ database, changes }: Services, missionId: string, name: string): void => {
-  database
-    .update(missions)
-    .set({ name: nameSchema.parse(name) })
-    .where(eq(missions.id, missionId))
-    .run();
-  changes.emit('missions');
+export const renameMission = (services: Services, missionId: string, name: string): void => {
+  commitWrite(services, 'missions', (transaction) =>
+    transaction
+      .update(missions)
+      .set({ name: nameSchema.parse(name) })
+      .where(eq(missions.id, missionId))
+      .run(),
+  );
 };
 
-/** Deletes a mission and its points. Its photos are unchanged. */
-export const deleteMission = ({ database, changes }: Services, missionId: string): void => {
-  database.delete(missions).where(eq(missions.id, missionId)).run();
-  changes.emit('missions');
-};
-
-/** Appends an unvisited point to the route, which reopens a completed mission, and returns its id. */
-export const appendPoint = (
-  { database, changes }: Services,
-  missionId: string,
-  name: string,
-  { lat, lon }: Coordinates,
-): string => {
-  const point = { name: nameSchema.parse(name), lat, lon, importedAttributes: {} };
-  const pointId = database.transaction((transaction) => {
-    const [route] = transaction
-      .select({ pointCount: count(), lastOrder: max(missionPoints.order) })
-      .from(missionPoints)
-      .where(eq(missionPoints.missionId, missionId))
-      .all();
-    assertPointCount((route?.pointCount ?? 0) + 1);
-    const row = buildPointRow(missionId, point, (route?.lastOrder ?? -1) + 1);
-    transaction.insert(missionPoints).values(row).run();
-    updateMissionStatus(transaction, missionId);
-    return row.id;
+/** Its photos and their values stay in the library. */
+export const deleteMission = (services: Services, missionId: string): void =>
+  commitWrite(services, 'missions', (transaction) => {
+    deletePointRows(transaction, eq(missionPoints.missionId, missionId));
+    transaction.delete(missions).where(eq(missions.id, missionId)).run();
   });
-  changes.emit('missions');
-  return pointId;
-};
-
-/** Refuses a point that has photos, even trashed ones, since a mission's reports list photos under their point. */
-export const deletePoint = ({ database, changes }: Services, pointId: string): void => {
-  database.transaction((transaction) => {
-    const isLinked = and(eq(photos.pointId, pointId), ne(photos.status, 'deleted'));
-    if (transaction.select({ id: photos.id }).from(photos).where(isLinked).limit(1).all().length > 0) {
-      throw new UserFacingError(`Point has linked photos: pointId=${pointId}`, 'missions.pointHasPhotos');
-    }
-    const { missionId } = getPoint(transaction, pointId);
-    transaction.delete(missionPoints).where(eq(missionPoints.id, pointId)).run();
-    updateMissionStatus(transaction, missionId);
-  });
-  changes.emit('missions');
-};

@@ -1,14 +1,18 @@
 import { count, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { missionPoints, missions } from '@/services/database/schema';
-import type { MissionSummary } from '@/types/mission.types';
+import type { Mission, MissionStatus, MissionSummary } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
 
 const lastActivityTime = sql`coalesce(max(${missionPoints.visitedAt}), ${missions.createdAt})`;
+
+/** A mission is completed when it has points and all are visited. */
+const missionStatus = sql<MissionStatus>`iif(min(${missionPoints.visited}), 'completed', 'open')`;
 
 const selectSummaries = (database: Database, condition?: SQL): MissionSummary[] =>
   database
     .select({
       ...getTableColumns(missions),
+      status: missionStatus,
       pointCount: count(missionPoints.id),
       visitedCount: sql<number>`count(*) filter (where ${missionPoints.visited})`,
     })
@@ -16,11 +20,14 @@ const selectSummaries = (database: Database, condition?: SQL): MissionSummary[] 
     .leftJoin(missionPoints, eq(missionPoints.missionId, missions.id))
     .where(condition)
     .groupBy(missions.id)
-    .orderBy(eq(missions.status, 'completed'), desc(lastActivityTime))
+    .orderBy(eq(missionStatus, 'completed'), desc(lastActivityTime))
     .all();
 
 /** Returns open missions first, each group by its latest visit or else its creation, newest first. */
 export const listMissionSummaries = (database: Database): MissionSummary[] => selectSummaries(database);
+
+export const findMission = (database: Database, missionId: string | null): Mission | null =>
+  missionId === null ? null : (database.select().from(missions).where(eq(missions.id, missionId)).all()[0] ?? null);
 
 export const findMissionSummary = (database: Database, missionId: string): MissionSummary | null =>
   selectSummaries(database, eq(missions.id, missionId))[0] ?? null;

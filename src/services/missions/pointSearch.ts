@@ -11,11 +11,11 @@ export type PointSearchIndex = Record<string, string>;
 export const readPointSearchIndex = (database: Database, missionId: string): PointSearchIndex =>
   Object.fromEntries(
     database
-      .select({ id: missionPoints.id, name: missionPoints.name, attributes: missionPoints.importedAttributes })
+      .select({ id: missionPoints.id, searchText: missionPoints.searchText })
       .from(missionPoints)
       .where(eq(missionPoints.missionId, missionId))
       .all()
-      .map(({ id, name, attributes }) => [id, normalizeSearchText([name, ...Object.values(attributes)].join(' '))]),
+      .map(({ id, searchText }) => [id, searchText]),
   );
 
 /** Returns the points that contain every term of `searchText`. Those that match by name alone come first. */

@@ -1,28 +1,62 @@
-import { eq } from 'drizzle-orm';
+import { and, desc, eq, ne } from 'drizzle-orm';
+import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
-import { missionPoints } from '@/services/database/schema';
+import { commitWrite } from '@/services/database/commitWrite';
+import { computeCreationOrder } from '@/services/database/creationOrder';
+import { pointVisits } from '@/services/database/schema';
+import { readSettings } from '@/services/settings/storedSettings';
 import type { PointVisit, VisitOutcome } from '@/types/mission.types';
-import { getPoint } from './pointQueries';
-import { updateMissionStatus } from './updateMissionStatus';
+import type { Database } from '@/types/storage.types';
+import { markPointsChanged } from './pointRows';
 
-export const EMPTY_VISIT: PointVisit = { visited: false, visitedAt: null, visitOutcome: null, visitComment: '' };
+type NewVisit = Pick<PointVisit, 'pointId' | 'outcome'> &
+  Partial<Pick<PointVisit, 'comment' | 'surveyId' | 'createdAt' | 'surveyorName'>>;
 
-/** Replaces a point's visit, and completes or reopens its mission in the same transaction. */
-export const writeVisit = ({ database, changes }: Services, pointId: string, visit: PointVisit): void => {
-  const { visited, visitedAt, visitOutcome, visitComment } = visit;
-  database.transaction((transaction) => {
+/** Adds the point's latest visit, and returns its id. Runs inside `commitWrite`. */
+export const insertVisit = (transaction: Database, { comment = '', ...visit }: NewVisit): string => {
+  const id = createUuid();
+  transaction
+    .insert(pointVisits)
+    .values({
+      id,
+      createdAt: Date.now(),
+      surveyorName: readSettings(transaction).surveyorName,
+      creationOrder: computeCreationOrder(transaction, pointVisits, visit.pointId),
+      comment: comment.trim(),
+      ...visit,
+    })
+    .run();
+  return id;
+};
+
+/** Gives a point its status, and returns the id of the visit. A null `outcome` unticks the point. */
+export const recordVisit = (services: Services, pointId: string, outcome: VisitOutcome | null, comment = ''): string =>
+  commitWrite(services, 'missions', (transaction) => insertVisit(transaction, { pointId, outcome, comment }));
+
+/** Corrects a visit's comment. Its time and its rank stay. */
+export const editVisitComment = (services: Services, visitId: string, typedComment: string): void => {
+  const comment = typedComment.trim();
+  commitWrite(services, 'missions', (transaction) =>
     transaction
-      .update(missionPoints)
-      .set({ visited, visitedAt, visitOutcome, visitComment })
-      .where(eq(missionPoints.id, pointId))
-      .run();
-    updateMissionStatus(transaction, getPoint(transaction, pointId).missionId);
-  });
-  changes.emit('missions');
+      .update(pointVisits)
+      .set({ comment, exportedAt: null })
+      .where(and(eq(pointVisits.id, visitId), ne(pointVisits.comment, comment)))
+      .run(),
+  );
 };
 
-/** Marks a point visited. Correcting the outcome or the comment of a visited point keeps its `visitedAt`. */
-export const recordVisit = (services: Services, pointId: string, visitOutcome: VisitOutcome, comment = ''): void => {
-  const visitedAt = getPoint(services.database, pointId).visitedAt ?? Date.now();
-  writeVisit(services, pointId, { visited: true, visitedAt, visitOutcome, visitComment: comment.trim() });
-};
+/** Undoes a visit, which gives the point its previous status. */
+export const deleteVisit = (services: Services, visitId: string): void =>
+  commitWrite(services, 'missions', (transaction) => {
+    const [visit] = transaction.delete(pointVisits).where(eq(pointVisits.id, visitId)).returning().all();
+    if (visit && visit.exportedAt !== null) markPointsChanged(transaction, [visit.pointId]);
+  });
+
+/** Returns the latest first. */
+export const listPointVisits = (database: Database, pointId: string): PointVisit[] =>
+  database
+    .select()
+    .from(pointVisits)
+    .where(eq(pointVisits.pointId, pointId))
+    .orderBy(desc(pointVisits.creationOrder), desc(pointVisits.id))
+    .all();

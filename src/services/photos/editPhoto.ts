@@ -1,34 +1,40 @@
 import { eq } from 'drizzle-orm';
-import { photos } from '@/services/database/schema';
+import isDeepEqual from 'fast-deep-equal';
+import { photos, surveys } from '@/services/database/schema';
 import { readStampOptions } from '@/services/settings/storedSettings';
-import type { Photo, PointLink } from '@/types/photo.types';
+import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import { buildSearchText } from './buildSearchText';
 import { getPhoto } from './photoQueries';
 
-type PhotoEdit = Partial<Pick<Photo, 'note' | 'templateValues' | 'annotationStrokes' | 'voiceNoteId'> & PointLink>;
+type PhotoEdit = Partial<Pick<Photo, 'note' | 'annotationStrokes' | 'voiceNoteId' | 'photoStep' | 'pointName'>>;
 
-const STAMPED_FIELDS: (keyof Photo)[] = ['note', 'annotationStrokes', 'pointName', 'missionName', 'stampOptions'];
+const STAMPED_FIELDS = ['note', 'annotationStrokes', 'photoStep', 'pointName', 'stampOptions'] as const;
 
 /**
- * The only way to change a photo's content. It keeps the search text, the stamp revision and the export mark
- * consistent, and does nothing if no value differs. The caller emits `photos` after its transaction.
+ * Changes a photo's content and applies the current stamp settings. It keeps the search text, the stamp revision and
+ * the export mark consistent, and does nothing if no value of `edit` differs. Runs inside `commitWrite`.
  */
-export const editPhoto = (database: Database, { id }: Pick<Photo, 'id'>, edit: PhotoEdit): void => {
+export const editPhoto = (transaction: Database, { id }: Pick<Photo, 'id'>, edit: PhotoEdit): void => {
   // The caller's row may predate another edit, whose stamp revision this one would then reuse.
-  const photo = getPhoto(database, id);
-  const values = { ...edit, stampOptions: readStampOptions(database) };
-  const fields = Object.keys(values) as (keyof typeof values)[];
-  const changedFields = fields.filter((field) => JSON.stringify(values[field]) !== JSON.stringify(photo[field]));
-  if (changedFields.length === 0) return;
+  const photo = getPhoto(transaction, id);
+  if (isDeepEqual(photo, { ...photo, ...edit })) return;
 
-  const changesStamp = changedFields.some((field) => STAMPED_FIELDS.includes(field));
-  database
+  const values = { ...edit, stampOptions: readStampOptions(transaction) };
+  const editedPhoto = { ...photo, ...values };
+  const changesStamp = STAMPED_FIELDS.some((field) => !isDeepEqual(photo[field], editedPhoto[field]));
+  const [survey = { searchText: '' }] = transaction
+    .select({ searchText: surveys.searchText })
+    .from(surveys)
+    .where(eq(surveys.id, photo.surveyId))
+    .all();
+  transaction
     .update(photos)
     .set({
       ...values,
-      searchText: buildSearchText({ ...photo, ...edit }),
+      searchText: buildSearchText(editedPhoto, survey),
       stampRevision: photo.stampRevision + (changesStamp ? 1 : 0),
+      editedAt: Date.now(),
       exportedAt: null,
     })
     .where(eq(photos.id, id))

@@ -1,8 +1,7 @@
 import type { CoreServices } from '@/services/createServices';
-import { findDraft } from '@/services/drafts/draftQueries';
 import type { Database } from '@/types/storage.types';
 import { listRevisionPaths } from './photoFiles';
-import { findPhoto, findVoiceNote } from './photoQueries';
+import { findPhoto, findPhotoDraft, findVoiceNote } from './photoQueries';
 
 // Each operation deletes only its own kinds, because the other may have written a file that it has not committed yet.
 const FILE_KINDS_BY_OPERATION = { render: ['stamped', 'thumbnail'], voice: ['voice'] } as const;
@@ -11,7 +10,7 @@ type RevisingOperation = keyof typeof FILE_KINDS_BY_OPERATION;
 
 const listReferencedPaths = (database: Database, photoId: string): (string | null | undefined)[] => {
   const photo = findPhoto(database, photoId);
-  const voiceNotes = [findVoiceNote(database, photoId), findDraft(database, photoId)?.voiceNote];
+  const voiceNotes = [findVoiceNote(database, photoId), findPhotoDraft(database, photoId)?.voiceNote];
   return [photo?.stampedPath, photo?.thumbnailPath, ...voiceNotes.map((voiceNote) => voiceNote?.path)];
 };
 

@@ -1,11 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, lt, lte, type SQL } from 'drizzle-orm';
-import { rejoinOpenSeries } from '@/services/capture/rejoinOpenSeries';
 import type { Services } from '@/services/createServices';
+import { commitWrite } from '@/services/database/commitWrite';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
-import { applyDraft } from '@/services/drafts/applyDraft';
-import { listDraftEntries } from '@/services/drafts/draftQueries';
 import { readSettings } from '@/services/settings/storedSettings';
 import type { Database } from '@/types/storage.types';
 import { isPhotoActive, isPhotoTrashed } from './photoConditions';
@@ -13,11 +11,8 @@ import { isPhotoActive, isPhotoTrashed } from './photoConditions';
 // A phone that loses its clock while offline can restart at a date such as 1970 or 2000.
 const MIN_VALID_TIMESTAMP = Date.UTC(2020, 0);
 
-/** Runs inside the caller's transaction. Open drafts are applied first, so that a restore brings them back. */
+/** Runs inside `commitWrite`. A trashed photo keeps its survey and its draft, so a restore changes nothing else. */
 export const markPhotosTrashed = (transaction: Database, photoIds: string[]): void => {
-  for (const entry of listDraftEntries(transaction)) {
-    if (photoIds.includes(entry.photo.id)) applyDraft(transaction, entry);
-  }
   transaction
     .update(photos)
     .set({ status: 'trashed', trashedAt: Date.now() })
@@ -25,24 +20,30 @@ export const markPhotosTrashed = (transaction: Database, photoIds: string[]): vo
     .run();
 };
 
-export const trashPhotos = ({ database, changes }: Services, photoIds: string[]): void => {
-  database.transaction((transaction) => markPhotosTrashed(transaction, photoIds));
-  changes.emit('photos');
-};
+export const trashPhotos = (services: Services, photoIds: string[]): void =>
+  commitWrite(services, 'photos', (transaction) => markPhotosTrashed(transaction, photoIds));
 
 const updateTrashedPhotos = (
-  { database, changes }: Services,
+  services: Services,
   condition: SQL,
   values: Partial<Pick<typeof photos.$inferInsert, 'status' | 'trashedAt'>>,
 ): void => {
-  database.update(photos).set(values).where(and(condition, isPhotoTrashed)).run();
-  changes.emit('photos');
+  commitWrite(services, 'photos', (transaction) =>
+    transaction.update(photos).set(values).where(and(condition, isPhotoTrashed)).run(),
+  );
 };
 
-export const restorePhotos = (services: Services, photoIds: string[]): void => {
-  updateTrashedPhotos(services, isInList(photos.id, photoIds), { status: 'active', trashedAt: null });
-  rejoinOpenSeries(services, photoIds);
+/** Runs inside `commitWrite`. */
+export const markPhotosActive = (transaction: Database, photoIds: string[]): void => {
+  transaction
+    .update(photos)
+    .set({ status: 'active', trashedAt: null })
+    .where(and(isInList(photos.id, photoIds), isPhotoTrashed))
+    .run();
 };
+
+export const restorePhotos = (services: Services, photoIds: string[]): void =>
+  commitWrite(services, 'photos', (transaction) => markPhotosActive(transaction, photoIds));
 
 /** Marks trashed photos as deleted. The render queue then removes their files and rows. */
 export const deletePhotosForever = (services: Services, photoIds: string[]): void =>

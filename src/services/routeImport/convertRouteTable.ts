@@ -16,7 +16,7 @@ import type {
   SkippedRow,
   UnmappedRoute,
 } from '@/types/routeImport.types';
-import { MAX_MISSION_POINT_COUNT } from './importLimits';
+import { MAX_MISSION_POINT_COUNT } from '@/services/missions/missionInputs';
 import { RouteRejectionError } from './routeRejectionError';
 import {
   isMetricPosition,

@@ -1,5 +1,3 @@
-export const MAX_MISSION_POINT_COUNT = 2000;
-
 /** Compare a picked file's size with this limit before reading its bytes. */
 export const MAX_ROUTE_FILE_SIZE_BYTES = 20_000_000;
 

@@ -12,6 +12,7 @@ export const DEFAULT_SETTINGS: AppSettings = {
   retentionDays: 30,
   azimuthRef: 'true',
   fileNamePattern: '{pointName}_{photoIndex}_{photoStep}_{date}',
+  surveyorName: '',
 };
 
 export const readSettings = (database: Database): AppSettings => {

@@ -1,7 +1,6 @@
 import type { Services } from '@/services/createServices';
-import { assertNotInOpenSeries } from '@/services/drafts/assertNotInOpenSeries';
 import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
-import { getPhoto } from '@/services/photos/photoQueries';
+import { findPhotoDraft, getPhoto } from '@/services/photos/photoQueries';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { Photo } from '@/types/photo.types';
 import type { SharedFile, ShareRequest } from '@/types/storage.types';
@@ -49,8 +48,11 @@ export const prepareShareRequest = async (
     );
   }
   const { database, fileStorage } = services;
-  // Photo Detail shows the note and the annotation of a series draft, which its stamped JPEG would lack.
-  assertNotInOpenSeries(database, photoIds, 'photo.finishSeriesToShare');
+  // Photo Detail shows the note and the annotation of a draft, which the stamped JPEG would lack.
+  const draftPhotoId = photoIds.find((photoId) => findPhotoDraft(database, photoId));
+  if (draftPhotoId !== undefined) {
+    throw new UserFacingError(`Photo has a draft: photoId=${draftPhotoId}`, 'photo.finishSeriesToShare');
+  }
   const activePhotos = photoIds.map((id) => getPhoto(database, id)).filter(({ status }) => status === 'active');
   const { stampedBytes, pendingRenderBytes } = estimateStampedSizes(fileStorage, activePhotos);
   await assertFreeSpace(fileStorage, stampedBytes + pendingRenderBytes);

@@ -4,14 +4,19 @@ import type { Services } from '@/services/createServices';
 import { templates } from '@/services/database/schema';
 import type { Template, TemplateContent, TemplateDefinition } from '@/types/template.types';
 import { findUnusedName } from './templateNames';
-import { listTemplates } from './templateQueries';
+import { findDeletedTemplateId, listTemplates } from './templateQueries';
+import { buildTemplateVersion, storeTemplateVersion } from './templateVersions';
 
-/** Stores `content` with new ids. A name that is in use gets a copy number, so this also duplicates a template. */
+/**
+ * Stores `content`. A name that is in use gets a copy number, so this also duplicates a template. With the name of a
+ * deleted template it takes that one's id, so that its surveys and missions have their template again.
+ */
 export const createTemplate = ({ database, changes }: Services, content: TemplateContent): Template => {
   const createdAt = Date.now();
+  const name = findUnusedName(listTemplates(database), content.name);
   const template: Template = {
-    id: createUuid(),
-    name: findUnusedName(listTemplates(database), content.name),
+    id: findDeletedTemplateId(database, name) ?? createUuid(),
+    name,
     fields: content.fields.map((field) => ({ ...field, id: createUuid() })),
     photoSteps: content.photoSteps,
     createdAt,
@@ -22,7 +27,7 @@ export const createTemplate = ({ database, changes }: Services, content: Templat
   return template;
 };
 
-/** Existing photos keep their snapshot of the previous definition. */
+/** Existing surveys keep their version of the template. */
 export const updateTemplate = (
   { database, changes }: Services,
   templateId: string,
@@ -36,7 +41,11 @@ export const updateTemplate = (
   changes.emit('templates');
 };
 
+/** Keeps the last version, by whose name `createTemplate` finds the id again. */
 export const deleteTemplate = ({ database, changes }: Services, templateId: string): void => {
-  database.delete(templates).where(eq(templates.id, templateId)).run();
+  database.transaction((transaction) => {
+    const [template] = transaction.delete(templates).where(eq(templates.id, templateId)).returning().all();
+    if (template) storeTemplateVersion(transaction, buildTemplateVersion(templateId, template));
+  });
   changes.emit('templates');
 };

@@ -1,5 +1,5 @@
 import type { Services } from '@/services/createServices';
-import { sanitizeFileName } from '@/services/fileNames/sanitizeFileName';
+import { sanitizeFileName } from '@/utils/sanitizeFileName';
 import type { Template } from '@/types/template.types';
 import { serializeTemplate } from './templateFile';
 import { MAX_LABEL_LENGTH } from './templateRules';

@@ -25,7 +25,7 @@ export const createTemplateInputsSchema = (fields: TemplateField[]): z.ZodType<T
     }
   });
 
-/** Omits blank fields. An invalid number, which only a discarded photo can hold, stays as text. */
+/** Omits blank fields. An invalid number, which only Discard and Problem accept, stays as text. */
 export const parseTemplateInputs = (fields: TemplateField[], inputs: TemplateInputs): TemplateValues => {
   const values: TemplateValues = {};
   for (const { id, type } of fields) {

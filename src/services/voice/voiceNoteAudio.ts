@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
-import { updateDraft } from '@/services/drafts/editDraft';
 import { scheduleCleanup } from '@/services/photos/fileCleanup';
 import { createRevisionPath } from '@/services/photos/photoFiles';
+import { updatePhotoDraft } from '@/services/surveys/editDraft';
 import type { PlaybackOutcome, PlaybackRequest, RecordingRequest } from '@/types/audio.types';
 import type { VoiceNote } from '@/types/photo.types';
 import { UserFacingError } from '@/utils/errors';
@@ -40,7 +40,7 @@ export const recordVoiceNote = async (
       await services.fileStorage.importFile(recording.uri, voiceNote.path);
       isImported = true;
     }
-    updateDraft(services, photoId, { voiceNote });
+    updatePhotoDraft(services, photoId, { voiceNote });
   };
   return { voiceNote, storeVoiceNote };
 };

@@ -1,5 +1,5 @@
 import { formatTemplateValue } from '@/i18n/localizedFormats';
-import { sanitizeFileName } from '@/services/fileNames/sanitizeFileName';
+import { sanitizeFileName } from '@/utils/sanitizeFileName';
 import type { ArchivedPhoto, TableColumn } from '@/types/export.types';
 import { createNameAllocator } from '../createNameAllocator';
 

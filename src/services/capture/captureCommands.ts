@@ -1,0 +1,96 @@
+import type { Services } from '@/services/createServices';
+import { commitWrite } from '@/services/database/commitWrite';
+import { readPointLink } from '@/services/missions/pointQueries';
+import { discardDraft } from '@/services/surveys/closeDraft';
+import { findCapturingDraft, getSurveyDraft, hasUnsavedChanges } from '@/services/surveys/draftQueries';
+import { ensureSurveyDraft, readCurrentValues, startSurvey, writeSurveyDraft } from '@/services/surveys/openDraft';
+import { findSurvey, getSurvey } from '@/services/surveys/surveyQueries';
+import { findTemplateVersion } from '@/services/templates/templateVersions';
+import type { CaptureTarget } from '@/types/photo.types';
+import type { Database } from '@/types/storage.types';
+import type { StepChoice, SurveyDraft } from '@/types/survey.types';
+import { UserFacingError } from '@/utils/errors';
+import { findSelectedTemplate, readDraftState, resolveCaptureTarget, type CaptureSelection } from './captureState';
+
+/** Gives the survey of `target` the capturing draft, and starts that survey if it is new. Runs inside `commitWrite`. */
+export const ensureCapturingDraft = (
+  transaction: Database,
+  target: CaptureTarget & { createdAt?: number },
+): SurveyDraft => {
+  const { pointId } = readPointLink(transaction, target.pointId);
+  const start = { id: target.surveyId, pointId, template: target.template, createdAt: target.createdAt };
+  const survey = findSurvey(transaction, target.surveyId);
+  if (survey) ensureSurveyDraft(transaction, survey);
+  else startSurvey(transaction, start, readCurrentValues(transaction, start));
+  writeSurveyDraft(transaction, target.surveyId, { isCapturing: true });
+  return getSurveyDraft(transaction, target.surveyId);
+};
+
+/** Skips `stepNames` and goes to the next step. If there is none, the returned draft has `isFormOpen`. */
+export const advanceCapture = (transaction: Database, surveyId: string, stepNames: string[]): SurveyDraft => {
+  const draft = getSurveyDraft(transaction, surveyId);
+  const cursor = { selectedStep: null, skippedSteps: [...new Set([...draft.skippedSteps, ...stepNames])] };
+  const isFormOpen = readDraftState(transaction, { ...draft, ...cursor }).currentStep === null;
+  writeSurveyDraft(transaction, surveyId, { ...cursor, isFormOpen });
+  return { ...draft, ...cursor, isFormOpen };
+};
+
+/** Leaves the current step without a photo. If that was a retake or an additional photo, it is only cancelled. */
+export const skipStep = (services: Services, selection: CaptureSelection): SurveyDraft =>
+  commitWrite(services, 'drafts', (transaction) => {
+    const draft = ensureCapturingDraft(transaction, resolveCaptureTarget(transaction, selection));
+    const { currentStep } = readDraftState(transaction, draft);
+    return advanceCapture(transaction, draft.surveyId, currentStep?.photo === null ? [currentStep.name] : []);
+  });
+
+/** Skips the remaining steps, which opens the form. */
+export const skipRemainingSteps = (services: Services, selection: CaptureSelection): SurveyDraft =>
+  commitWrite(services, 'drafts', (transaction) => {
+    const target = resolveCaptureTarget(transaction, selection);
+    ensureCapturingDraft(transaction, target);
+    return advanceCapture(transaction, target.surveyId, target.template?.photoSteps ?? []);
+  });
+
+/** Makes the next photo that of `selectedStep`: a retake if the step has one. */
+export const selectStep = (services: Services, selection: CaptureSelection, selectedStep: StepChoice): void =>
+  commitWrite(services, 'drafts', (transaction) => {
+    const { surveyId } = ensureCapturingDraft(transaction, resolveCaptureTarget(transaction, selection));
+    writeSurveyDraft(transaction, surveyId, { selectedStep });
+  });
+
+/** Closes the capturing draft, so that the selection applies again. Throws if the draft has unsaved work. */
+export const releaseCapture = (services: Services): void => {
+  const surveyId = findCapturingDraft(services.database)?.surveyId;
+  if (surveyId === undefined) return;
+  if (hasUnsavedChanges(services.database, surveyId)) {
+    throw new UserFacingError(`Survey is in progress: surveyId=${surveyId}`, 'capture.finishSeriesFirst');
+  }
+  discardDraft(services, surveyId);
+};
+
+/**
+ * Hands a survey to Capture, from its form or its point. With `selectedStep` null, it goes on with its remaining steps.
+ * A survey that was not in Capture returns to its form after the one photo. Throws if another is in progress.
+ */
+export const resumeCapture = (services: Services, surveyId: string, selectedStep: StepChoice | null): void => {
+  const wasCapturing = findCapturingDraft(services.database)?.surveyId === surveyId;
+  if (!wasCapturing) releaseCapture(services);
+  commitWrite(services, 'drafts', (transaction) => {
+    const survey = getSurvey(transaction, surveyId);
+    const photoSteps = findTemplateVersion(transaction, survey.templateVersionId)?.photoSteps;
+    ensureSurveyDraft(transaction, survey);
+    const skippedSteps = wasCapturing || selectedStep === null ? undefined : photoSteps;
+    writeSurveyDraft(transaction, surveyId, { isCapturing: true, isFormOpen: false, selectedStep, skippedSteps });
+  });
+};
+
+/** Starts a blank survey at the selected point, for a revisit or a second asset. Throws if another is in progress. */
+export const startNewSurvey = (services: Services, selection: CaptureSelection): void => {
+  releaseCapture(services);
+  commitWrite(services, 'drafts', (transaction) => {
+    const link = readPointLink(transaction, selection.pointId);
+    const template = findSelectedTemplate(transaction, selection, link);
+    const { id } = startSurvey(transaction, { pointId: link.pointId, template }, {});
+    writeSurveyDraft(transaction, id, { isCapturing: true });
+  });
+};

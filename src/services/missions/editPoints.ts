@@ -1,0 +1,48 @@
+import { count, eq, max } from 'drizzle-orm';
+import type { Services } from '@/services/createServices';
+import { commitWrite } from '@/services/database/commitWrite';
+import { missionPoints, photos } from '@/services/database/schema';
+import { editPhoto } from '@/services/photos/editPhoto';
+import type { Coordinates } from '@/types/geo.types';
+import { nameSchema } from './missionInputs';
+import { getPoint } from './pointQueries';
+import { assertPointCount, buildPointRow, buildPointSearchText, deletePointRows } from './pointRows';
+
+/** Appends an unvisited point to the route, which reopens a completed mission, and returns its id. */
+export const appendPoint = (services: Services, missionId: string, name: string, { lat, lon }: Coordinates): string =>
+  commitWrite(services, 'missions', (transaction) => {
+    const [route] = transaction
+      .select({ pointCount: count(), lastOrder: max(missionPoints.order) })
+      .from(missionPoints)
+      .where(eq(missionPoints.missionId, missionId))
+      .all();
+    assertPointCount((route?.pointCount ?? 0) + 1);
+    const row = buildPointRow(
+      { name: nameSchema.parse(name), lat, lon, importedAttributes: {} },
+      { missionId, order: (route?.lastOrder ?? -1) + 1, origin: 'site' },
+    );
+    transaction
+      .insert(missionPoints)
+      .values({ ...row, hasUnexportedChange: true })
+      .run();
+    return row.id;
+  });
+
+/** The point's photos are stamped with the new name, and so exported again. */
+export const renamePoint = (services: Services, pointId: string, typedName: string): void =>
+  commitWrite(services, 'photos', (transaction) => {
+    const point = getPoint(transaction, pointId);
+    const name = nameSchema.parse(typedName);
+    if (name === point.name) return;
+    transaction
+      .update(missionPoints)
+      .set({ name, searchText: buildPointSearchText({ ...point, name }), hasUnexportedChange: true, isStale: true })
+      .where(eq(missionPoints.id, pointId))
+      .run();
+    const pointPhotos = transaction.select({ id: photos.id }).from(photos).where(eq(photos.pointId, pointId)).all();
+    for (const photo of pointPhotos) editPhoto(transaction, photo, { pointName: name });
+  });
+
+/** Its photos and their values stay in the library. */
+export const deletePoint = (services: Services, pointId: string): void =>
+  commitWrite(services, 'missions', (transaction) => deletePointRows(transaction, eq(missionPoints.id, pointId)));

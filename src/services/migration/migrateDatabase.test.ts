@@ -10,7 +10,8 @@ const FIXTURE_NAMES = ['database-v1', 'database-v1-surveys'];
 const openFixture = (name) =>
   createFakeServiceAdapters(new Uint8Array(readFileSync(`test/fixtures/formats/${name}.db`)));
 
-const readSchema = (database) => database.all(sql`select name, sql from sqlite_master order by name`);
+const readSchema = (database) =>
+  database.all(sql`select name, sql from sqlite_master where name <> '__drizzle_migrations' order by name`);
 
 const readRows = (database, tableName) => database.all(sql`select * from ${sql.identifier(tableName)} order by 1`);
 

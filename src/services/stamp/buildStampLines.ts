@@ -9,7 +9,7 @@ import { collapseWhitespace, truncateText } from '@/utils/text';
 const STAMPED_NOTE_LENGTH = 120;
 const STAMPED_NAME_LENGTH = 40;
 
-export type StampContent = CaptureRecord & Pick<Photo, 'note' | 'annotationStrokes'>;
+export type StampContent = Omit<CaptureRecord, 'template'> & Pick<Photo, 'note' | 'annotationStrokes'>;
 
 const buildPositionLine = (content: StampContent, t: TFunction): string => {
   const { lat, lon, altitude, accuracyM, isMocked, stampOptions } = content;

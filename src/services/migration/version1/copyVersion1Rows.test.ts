@@ -56,7 +56,11 @@ describe('version 1 migration', () => {
   });
 
   it('takes no value of a point from a trashed photo', () => {
-    expect(readPointValues(database, findPointByName('P-003').id)).toEqual({ Material: 'Wood', Height: 9 });
+    expect(readPointValues(database, findPointByName('P-003').id)).toEqual({
+      Material: 'Wood',
+      Height: 9,
+      'Pruning needed': false,
+    });
   });
 
   it('keeps the values of a trashed photo', () => {

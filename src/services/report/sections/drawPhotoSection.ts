@@ -1,7 +1,8 @@
 import { i18n } from '@/i18n/i18n';
 import { formatTemplateValue } from '@/i18n/localizedFormats';
 import type { Photo } from '@/types/photo.types';
-import { groupPhotosByValues, type ValueGroup } from '../groupPhotos';
+import type { SurveyRecord } from '@/types/survey.types';
+import { groupPhotosBySurvey } from '../groupPhotos';
 import type { PageCanvas } from '../layout/createPageCanvas';
 import { measureRowsHeight, type Row } from '../layout/createPageFlow';
 import { BLOCK_GAP, pageColors, SECTION_GAP, textStyles } from '../layout/pageStyles';
@@ -18,26 +19,23 @@ interface PhotoSection {
   photos: Photo[];
 }
 
-const buildTemplateRows = (canvas: PageCanvas, { templateSnapshot, templateValues }: ValueGroup): Row[] => {
-  if (!templateSnapshot) return [];
-  const values = templateSnapshot.fields.map(({ id, label }): LabelledValue => {
-    const value = templateValues[id];
+const buildTemplateRows = (canvas: PageCanvas, { template, survey }: SurveyRecord): Row[] => {
+  if (!template) return [];
+  const values = template.fields.map(({ id, label }): LabelledValue => {
+    const value = survey.templateValues[id];
     return value === undefined
       ? { label, value: i18n.t('templates.blankValue'), style: textStyles.caption }
       : { label, value: formatTemplateValue(value), style: textStyles.strong };
   });
-  return [
-    buildBarRow(canvas, templateSnapshot.name, textStyles.strong),
-    ...buildValueRows(canvas, values, VALUES_PER_ROW),
-  ];
+  return [buildBarRow(canvas, template.name, textStyles.strong), ...buildValueRows(canvas, values, VALUES_PER_ROW)];
 };
 
 /** Returns the height that keeps a group's values on the same page as its first photos. */
-const estimateLeadingHeight = (context: ReportContext, group: ValueGroup): number =>
+const estimateLeadingHeight = (context: ReportContext, group: SurveyRecord): number =>
   measureRowsHeight(buildTemplateRows(context.canvas, group)) +
   estimatePhotoRowHeight(context, group.photos.slice(0, PHOTOS_PER_ROW));
 
-const drawValueGroup = async (context: ReportContext, group: ValueGroup): Promise<void> => {
+const drawValueGroup = async (context: ReportContext, group: SurveyRecord): Promise<void> => {
   buildTemplateRows(context.canvas, group).forEach(context.flow.drawRow);
   for (let startIndex = 0; startIndex < group.photos.length; startIndex += PHOTOS_PER_ROW) {
     await drawPhotoRow(context, group.photos.slice(startIndex, startIndex + PHOTOS_PER_ROW));
@@ -51,7 +49,7 @@ export const drawPhotoSection = async (
 ): Promise<void> => {
   const { canvas, flow } = context;
   const titleRow = buildBarRow(canvas, title, { ...textStyles.heading, color: pageColors.white }, pageColors.navy);
-  const [firstGroup, ...otherGroups] = groupPhotosByValues(photos);
+  const [firstGroup, ...otherGroups] = groupPhotosBySurvey(context.services.database, photos);
   const firstGroupHeight = firstGroup ? estimateLeadingHeight(context, firstGroup) : 0;
 
   flow.advanceCursor(SECTION_GAP);
@@ -64,7 +62,7 @@ export const drawPhotoSection = async (
     flow.reserveHeight(BLOCK_GAP + estimateLeadingHeight(context, group));
     flow.advanceCursor(BLOCK_GAP);
     // Without a bar, the previous group's values would seem to apply to these photos.
-    if (!group.templateSnapshot) flow.drawRow(buildBarRow(canvas, i18n.t('templates.none'), textStyles.strong));
+    if (!group.template) flow.drawRow(buildBarRow(canvas, i18n.t('templates.none'), textStyles.strong));
     await drawValueGroup(context, group);
   }
   flow.setRepeatedRow(null);

@@ -1,7 +1,6 @@
 import type { Services } from '@/services/createServices';
 import { insertRows } from '@/services/database/insertRows';
 import { appSettings, missionPoints, missions, photoSequences, templates } from '@/services/database/schema';
-import { updateMissionStatus } from '@/services/missions/updateMissionStatus';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { RestorePlan, RestoreResult, StandaloneRows } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
@@ -19,8 +18,6 @@ const insertStandaloneRows = (transaction: Database, rows: StandaloneRows): void
   insertRows(transaction, missionPoints, rows.missionPoints);
   insertRows(transaction, photoSequences, rows.photoSequences);
 
-  const changedMissionIds = new Set(rows.missionPoints.map(({ missionId }) => missionId));
-  changedMissionIds.forEach((missionId) => updateMissionStatus(transaction, missionId));
 };
 
 /** Commits one photo at a time, so a restore that is interrupted keeps its work and the next one adds the rest. */

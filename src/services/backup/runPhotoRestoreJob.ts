@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { photos, voiceNotes } from '@/services/database/schema';
-import { applyDraft } from '@/services/drafts/applyDraft';
+import { applyPhotoDraft } from '@/services/surveys/applyDraft';
 import { getPhotoDirectory } from '@/services/photos/photoFiles';
 import { computeExpiryTime } from '@/services/photos/trash';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
@@ -50,7 +50,7 @@ const insertPhotoRows = (transaction: Database, { photo, voiceNote, draft }: Pho
     .run();
   transaction.insert(photos).values(photo).run();
   if (voiceNote) transaction.insert(voiceNotes).values(voiceNote).run();
-  if (draft) applyDraft(transaction, { photo, draft });
+  if (draft) applyPhotoDraft(transaction, { photo, draft });
 };
 
 /**

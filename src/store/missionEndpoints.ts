@@ -1,11 +1,9 @@
-import { readCaptureJob, type CaptureSelection } from '@/services/capture/captureTarget';
 import { findMissionSummary, listMissionSummaries } from '@/services/missions/missionQueries';
-import { readPhotoCoverage, type CoverageScope } from '@/services/missions/photoCoverage';
-import { listPointPhotos } from '@/services/missions/pointPhotos';
 import { findPoint, listPointSummaries, listUnvisitedPointsInBand } from '@/services/missions/pointQueries';
 import { readPointSearchIndex, type PointSearchIndex } from '@/services/missions/pointSearch';
-import type { CoverageByPointId, MissionPoint, MissionSummary, PointSummary } from '@/types/mission.types';
-import type { Photo } from '@/types/photo.types';
+import { listPointRecords } from '@/services/surveys/surveyQueries';
+import type { MissionPoint, MissionSummary, PointSummary } from '@/types/mission.types';
+import type { SurveyRecord } from '@/types/survey.types';
 import { serviceApi } from './serviceApi';
 
 export const {
@@ -15,9 +13,7 @@ export const {
   useGetPointSearchIndexQuery,
   useListUnvisitedPointsInBandQuery,
   useGetMissionPointQuery,
-  useGetSelectedPointQuery,
-  useGetPhotoCoverageQuery,
-  useListPointPhotosQuery,
+  useListPointRecordsQuery,
 } = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     listMissionSummaries: build.query<MissionSummary[], void>({
@@ -44,20 +40,9 @@ export const {
       query: (pointId) => (services) => findPoint(services.database, pointId),
       providesTags: ['missions'],
     }),
-    getSelectedPoint: build.query<MissionPoint | null, CaptureSelection>({
-      query: (selection) => (services) => {
-        const { pointId } = readCaptureJob(services.database, selection);
-        return pointId === null ? null : findPoint(services.database, pointId);
-      },
-      providesTags: ['missions', 'photos'],
-    }),
-    getPhotoCoverage: build.query<CoverageByPointId, CoverageScope>({
-      query: (scope) => (services) => readPhotoCoverage(services.database, scope),
-      providesTags: ['photos'],
-    }),
-    listPointPhotos: build.query<Photo[], string>({
-      query: (pointId) => (services) => listPointPhotos(services.database, pointId),
-      providesTags: ['photos'],
+    listPointRecords: build.query<SurveyRecord[], string>({
+      query: (pointId) => (services) => listPointRecords(services.database, pointId),
+      providesTags: ['photos', 'missions'],
     }),
   }),
 });

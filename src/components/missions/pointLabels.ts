@@ -3,7 +3,7 @@ import { isToday } from 'date-fns/isToday';
 import type { TFunction } from 'i18next';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { getDateLocale } from '@/i18n/i18n';
-import type { MissingItem } from '@/services/missions/photoCoverage';
+import type { MissingItem } from '@/services/missions/pointCompleteness';
 import type { PointSummary } from '@/types/mission.types';
 import { joinLabels } from '@/utils/photoLabels';
 
@@ -18,11 +18,7 @@ export const abbreviatePointName = (name: string): string => {
 };
 
 /** Returns a row's caption, such as "4 photos · 14:21" or "Inaccessible · 6 Jan". */
-export const describePointProgress = (
-  { visitOutcome, visitedAt }: PointSummary,
-  photoCount: number,
-  t: TFunction,
-): string => {
+export const describePointProgress = ({ visitOutcome, visitedAt, photoCount }: PointSummary, t: TFunction): string => {
   const isProblem = visitOutcome !== null && visitOutcome !== 'done';
   const photoText = photoCount > 0 ? t('common.photoCount', { count: photoCount }) : t('missions.noPhotos');
   return joinLabels([
@@ -33,7 +29,7 @@ export const describePointProgress = (
 };
 
 export const describeMissingItem = (item: MissingItem, t: TFunction): string => {
-  if (item.kind === 'photo') return t('missions.missing.photo');
   if (item.kind === 'fix') return t('missions.missing.fix', { count: item.photoCount });
+  if (!('labels' in item)) return t(`missions.missing.${item.kind}`);
   return t(`missions.missing.${item.kind}`, { count: item.labels.length, labels: item.labels.join(', ') });
 };

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { readPointLink } from '@/services/capture/captureTarget';
-import { movePhotosToPoint, writePointLinks } from '@/services/missions/pointPhotos';
+import { readPointLink } from '@/services/missions/pointQueries';
 import { findPhoto } from '@/services/photos/photoQueries';
+import { movePhotosToPoint } from '@/services/surveys/movePhotos';
 import { setPointId } from '@/store/captureSlice';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 
@@ -22,7 +22,7 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
   const services = useServices();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { runAction, showToast } = useFeedback();
+  const { runAction, runWithProgress, showToast } = useFeedback();
   const selectedPointId = useAppSelector((state) => state.capture.selection.pointId);
   const { database } = services;
 
@@ -31,21 +31,23 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
     return firstPhoto?.missionId ?? readPointLink(database, selectedPointId).missionId;
   });
 
-  const movePhotos = (movedPhotoIds: string[], pointId: string | null): void => {
-    const previousLinks = movePhotosToPoint(services, movedPhotoIds, pointId);
-    const { pointName: name } = readPointLink(database, pointId);
+  const movePhotos = async (movedPhotoIds: string[], pointId: string | null): Promise<void> => {
     const count = movedPhotoIds.length;
+    const reversal = await runWithProgress(t('missions.moveTitle', { count }), (control) =>
+      movePhotosToPoint(services, movedPhotoIds, pointId, control),
+    );
+    const { pointName: name } = readPointLink(database, pointId);
     showToast({
       message: name === null ? t('missions.unlinked', { count }) : t('missions.moved', { count, name }),
-      action: { label: t('common.undo'), onPress: () => writePointLinks(services, previousLinks) },
+      action: { label: t('common.undo'), onPress: reversal.revertChange },
     });
   };
 
   return {
     initialMissionId,
     pickPoint: (pointId) =>
-      runAction(() => {
-        if (photoIds) movePhotos(photoIds, pointId);
+      runAction(async () => {
+        if (photoIds) await movePhotos(photoIds, pointId);
         else dispatch(setPointId(pointId));
         navigation.goBack();
       }),

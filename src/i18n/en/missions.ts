@@ -46,6 +46,7 @@ export const missions = {
   nothingMissingMessage: 'Every point is visited and has what it needs.',
   missingSection: 'Missing',
   missing: {
+    survey: 'Not surveyed with the mission’s template',
     photo: 'Needs at least one photo',
     steps_one: 'Step not taken: {{labels}}',
     steps_other: 'Steps not taken: {{labels}}',

@@ -49,6 +49,7 @@ export const missions: typeof english.missions = {
   nothingMissingMessage: 'Tous les points sont visités et complets.',
   missingSection: 'À compléter',
   missing: {
+    survey: 'Aucun relevé avec le modèle de la mission',
     photo: 'Il faut au moins une photo',
     steps_one: 'Étape manquante : {{labels}}',
     steps_other: 'Étapes manquantes : {{labels}}',

@@ -3,28 +3,27 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { listMissingItems } from '@/services/missions/photoCoverage';
+import { listMissingItems } from '@/services/missions/pointCompleteness';
 import { palette } from '@/theme/palette';
-import type { PhotoCoverage, PointSummary } from '@/types/mission.types';
+import type { PointSummary } from '@/types/mission.types';
 import { PointCard } from '../PointCard';
 import { describeMissingItem, describePointProgress } from '../pointLabels';
 import { VisitCheckbox } from './VisitCheckbox';
 
 interface ChecklistRowProps {
   point: PointSummary;
-  coverage: PhotoCoverage | undefined;
   searchText: string;
   areMissingItemsListed: boolean;
 }
 
-export const ChecklistRow: FC<ChecklistRowProps> = ({ point, coverage, searchText, areMissingItemsListed }) => {
+export const ChecklistRow: FC<ChecklistRowProps> = ({ point, searchText, areMissingItemsListed }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const missingItems = listMissingItems(point, coverage);
+  const missingItems = listMissingItems(point);
   return (
     <PointCard
       point={point}
-      caption={describePointProgress(point, coverage?.photoCount ?? 0, t)}
+      caption={describePointProgress(point, t)}
       searchText={searchText}
       hasWarning={missingItems.length > 0}
       leadingControl={<VisitCheckbox point={point} />}

@@ -7,9 +7,9 @@ import { MessageView } from '@/components/shared/MessageView';
 import { NoMatchView } from '@/components/shared/NoMatchView';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
 import { usePointSearch } from '@/hooks/missions/usePointSearch';
-import { isPointIncomplete } from '@/services/missions/photoCoverage';
+import { listMissingItems } from '@/services/missions/pointCompleteness';
 import { spacing } from '@/theme/dimensions';
-import type { CoverageByPointId, MissionSummary, PointSummary } from '@/types/mission.types';
+import type { MissionSummary, PointSummary } from '@/types/mission.types';
 import { CardList } from '@/components/shared/CardList';
 import { ChecklistRow } from './ChecklistRow';
 import { ChecklistToolbar } from './ChecklistToolbar';
@@ -21,10 +21,9 @@ import { SearchField } from '@/components/shared/SearchField';
 interface PointChecklistProps {
   mission: MissionSummary;
   points: PointSummary[];
-  coverage: CoverageByPointId;
 }
 
-export const PointChecklist: FC<PointChecklistProps> = ({ mission, points, coverage }) => {
+export const PointChecklist: FC<PointChecklistProps> = ({ mission, points }) => {
   const { t } = useTranslation();
   const { sortedPoints, order, setOrder } = usePointOrder(points, 'route');
   const [isIncompleteOnly, setIsIncompleteOnly] = useState(false);
@@ -32,8 +31,8 @@ export const PointChecklist: FC<PointChecklistProps> = ({ mission, points, cover
   const [searchText, setSearchText] = useState('');
 
   const incompletePoints = useMemo(
-    () => sortedPoints.filter((point) => isPointIncomplete(point, coverage[point.id])),
-    [sortedPoints, coverage],
+    () => sortedPoints.filter((point) => !point.visited || listMissingItems(point).length > 0),
+    [sortedPoints],
   );
   const listedPoints = usePointSearch(mission.id, isIncompleteOnly ? incompletePoints : sortedPoints, searchText);
 
@@ -112,7 +111,7 @@ export const PointChecklist: FC<PointChecklistProps> = ({ mission, points, cover
         renderCard={(point) => (
           <ChecklistRow
             point={point}
-            coverage={coverage[point.id]}
+
             searchText={searchText}
             areMissingItemsListed={isIncompleteOnly}
           />

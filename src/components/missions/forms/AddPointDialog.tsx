@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCurrentFix } from '@/hooks/position/usePosition';
-import { appendPoint } from '@/services/missions/editMission';
+import { appendPoint } from '@/services/missions/editPoints';
 import { useAppSettings } from '@/store/storeHooks';
 import type { MissionSummary } from '@/types/mission.types';
 import { formatAccuracy, formatCoordinates } from '@/utils/geoFormatting';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { deletePoint } from '@/services/missions/editMission';
+import { deletePoint } from '@/services/missions/editPoints';
 import type { PointSummary } from '@/types/mission.types';
 
 interface DeletePointButtonProps {

@@ -7,7 +7,7 @@ import { AppText } from '@/components/shared/AppText';
 import { QueryView } from '@/components/shared/QueryView';
 import { Section } from '@/components/shared/Section';
 import { Touchable } from '@/components/shared/Touchable';
-import { useListPointPhotosQuery } from '@/store/missionEndpoints';
+import { useListPointRecordsQuery } from '@/store/missionEndpoints';
 import { spacing } from '@/theme/dimensions';
 import { describePhoto } from '@/utils/photoLabels';
 
@@ -20,10 +20,11 @@ interface PointPhotosProps {
 export const PointPhotos: FC<PointPhotosProps> = ({ pointId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useListPointPhotosQuery(pointId);
+  const query = useListPointRecordsQuery(pointId);
+  const photos = query.data?.flatMap((record) => record.photos) ?? [];
   return (
     <QueryView query={query}>
-      {(photos) => (
+      {() => (
         <Section
           title={t('missions.photosSection')}
           aside={photos.length > 0 ? t('common.photoCount', { count: photos.length }) : t('missions.noPhotos')}

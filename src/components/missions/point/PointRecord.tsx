@@ -4,8 +4,8 @@ import { AppText } from '@/components/shared/AppText';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { Section } from '@/components/shared/Section';
-import { listMissingItems } from '@/services/missions/photoCoverage';
-import { useGetMissionSummaryQuery, useGetPhotoCoverageQuery } from '@/store/missionEndpoints';
+import { listMissingItems } from '@/services/missions/pointCompleteness';
+import { useGetMissionSummaryQuery } from '@/store/missionEndpoints';
 import { useAppSettings } from '@/store/storeHooks';
 import type { MissionPoint } from '@/types/mission.types';
 import { formatCoordinates } from '@/utils/geoFormatting';
@@ -22,8 +22,7 @@ export const PointRecord: FC<PointRecordProps> = ({ point }) => {
   const { t } = useTranslation();
   const { coordFormat } = useAppSettings();
   const { data: mission } = useGetMissionSummaryQuery(point.missionId);
-  const { data: coverage } = useGetPhotoCoverageQuery({ pointId: point.id });
-  const missingItems = coverage ? listMissingItems(point, coverage[point.id]) : [];
+  const missingItems = listMissingItems(point);
   const attributes = Object.entries(point.importedAttributes);
   return (
     <ScrollContent>
@@ -50,7 +49,7 @@ export const PointRecord: FC<PointRecordProps> = ({ point }) => {
           ))}
         </Section>
       )}
-      {coverage && !coverage[point.id] && <DeletePointButton point={point} />}
+      <DeletePointButton point={point} />
     </ScrollContent>
   );
 };

@@ -12,15 +12,10 @@ export const createPreviewDatabase = async (sqlJs: SqlJsStatic, storageName: str
   let isSavePending = false;
   let isInTransaction = false;
 
-  const hasRows = (query: string): boolean => connection.exec(query).length > 0;
-
-  // export() reopens the connection, which rolls back a transaction, detaches other files and resets the pragmas.
   const saveDatabase = (): void => {
     isSavePending = false;
-    if (isInTransaction || hasRows("select 1 from pragma_database_list where name not in ('main', 'temp')")) return;
-    const areForeignKeysOn = hasRows('select 1 from pragma_foreign_keys where foreign_keys');
-    writeEntry(storageName, connection.export());
-    connection.run(`PRAGMA foreign_keys = ${areForeignKeysOn}`);
+    // export() throws inside a transaction, such as a migration's. The commit schedules another save.
+    if (!isInTransaction) writeEntry(storageName, connection.export());
   };
 
   const logQuery = (query: string): void => {

@@ -1,14 +1,21 @@
 import fc from 'fast-check';
-import { normalizeSearchText, truncateText } from './text';
+import { normalizeSearchText, splitSearchTerms, truncateText } from './text';
 
 describe('normalizeSearchText', () => {
   it.each([
     ['Côté RUE', 'cote rue'],
     ['Nœud', 'noeud'],
-    ['l’appui', "l'appui"],
+    ['l’appui', 'lappui'],
+    ['[REF:CAB-0043], 1,20 m.', 'refcab0043 1.20 m'],
     [' two\n lines ', 'two lines'],
   ])('normalizes %j to %j', (text, expected) => {
     expect(normalizeSearchText(text)).toBe(expected);
+  });
+});
+
+describe('splitSearchTerms', () => {
+  it('removes the trailing zeros of decimal numbers only', () => {
+    expect(splitSearchTerms('1,20 8.0 10,00 200')).toEqual(['1.2', '8', '10', '200']);
   });
 });
 

@@ -1,7 +1,7 @@
 import { createTestServices } from '@test/support/createTestServices';
 import { captureDraftPhoto, insertTemplate } from '@test/support/records';
-import { findDraft } from '@/services/drafts/draftQueries';
-import { updateDraft } from '@/services/drafts/editDraft';
+import { findPhotoDraft } from '@/services/photos/photoQueries';
+import { updatePhotoDraft } from '@/services/surveys/editDraft';
 import { createRevisionPath } from '@/services/photos/photoFiles';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
 import { deletePhotosForever } from '@/services/photos/trash';
@@ -15,15 +15,15 @@ describe('retake of a step with a voice note', () => {
     const { id: photoId } = await captureDraftPhoto(services, { templateId });
     voiceNote = { id: 'voice-1', photoId, path: createRevisionPath(photoId, 'voice'), durationSec: 18, createdAt: 0 };
     services.fileStorage.writeFile(voiceNote.path, 'audio');
-    updateDraft(services, photoId, { voiceNote });
+    updatePhotoDraft(services, photoId, { voiceNote });
   });
 
   it('keeps the recording once the replaced photo is purged', async () => {
-    const { id } = await captureDraftPhoto(services, { templateId });
+    const { id } = await captureDraftPhoto(services, { templateId, photoStepIndex: 0 });
     deletePhotosForever(services, [voiceNote.photoId]);
     await removeDeletedPhotos(services);
 
-    const audio = await services.fileStorage.readFile(findDraft(services.database, id).voiceNote.path);
+    const audio = await services.fileStorage.readFile(findPhotoDraft(services.database, id).voiceNote.path);
 
     expect(new TextDecoder().decode(audio)).toBe('audio');
   });
@@ -31,8 +31,8 @@ describe('retake of a step with a voice note', () => {
   it('stores the photo if the audio file is missing', async () => {
     services.fileStorage.deleteFile(voiceNote.path);
 
-    const { id } = await captureDraftPhoto(services, { templateId });
+    const { id } = await captureDraftPhoto(services, { templateId, photoStepIndex: 0 });
 
-    expect(findDraft(services.database, id).voiceNote).toBeNull();
+    expect(findPhotoDraft(services.database, id).voiceNote).toBeNull();
   });
 });

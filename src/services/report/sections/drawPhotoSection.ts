@@ -49,7 +49,7 @@ export const drawPhotoSection = async (
 ): Promise<void> => {
   const { canvas, flow } = context;
   const titleRow = buildBarRow(canvas, title, { ...textStyles.heading, color: pageColors.white }, pageColors.navy);
-  const [firstGroup, ...otherGroups] = groupPhotosBySurvey(context.services.database, photos);
+  const [firstGroup, ...otherGroups] = groupPhotosBySurvey(context.database, photos);
   const firstGroupHeight = firstGroup ? estimateLeadingHeight(context, firstGroup) : 0;
 
   flow.advanceCursor(SECTION_GAP);

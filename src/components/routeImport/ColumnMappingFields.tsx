@@ -1,45 +1,68 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '@/components/shared/SelectField';
-import type { SelectOption } from '@/components/shared/SelectModal';
 import { Section } from '@/components/shared/Section';
-import type { ColumnMapping, RouteColumn, RouteLayout } from '@/types/routeImport.types';
-import { joinLabels } from '@/utils/photoLabels';
-import { collapseWhitespace, truncateText } from '@/utils/text';
+import { SelectField } from '@/components/shared/SelectField';
+import type { RouteChoices, RouteLayout } from '@/types/routeImport.types';
+import { buildColumnOptions } from './columnOptions';
 
-const MAX_SAMPLE_LENGTH = 24;
-const CSV_MAPPING_KEYS = ['latColumnIndex', 'lonColumnIndex', 'nameColumnIndex'] as const;
-const FEATURE_MAPPING_KEYS = ['nameColumnIndex'] as const;
-
-const formatSampleValues = ({ sampleValues }: RouteColumn): string =>
-  joinLabels(sampleValues.map((value) => truncateText(collapseWhitespace(value), MAX_SAMPLE_LENGTH)));
+const COORDINATE_KEYS = ['latColumnIndex', 'lonColumnIndex'] as const;
 
 interface ColumnMappingFieldsProps {
   layout: RouteLayout;
-  onChange: (columnMapping: ColumnMapping) => void;
+  /** False while the mapping is only a suggestion. */
+  isConfirmed: boolean;
+  onChange: (choices: RouteChoices) => void;
 }
 
-export const ColumnMappingFields: FC<ColumnMappingFieldsProps> = ({
-  layout: { format, columns, columnMapping },
-  onChange,
-}) => {
+export const ColumnMappingFields: FC<ColumnMappingFieldsProps> = ({ layout, isConfirmed, onChange }) => {
   const { t } = useTranslation();
-  const columnOptions: SelectOption<number | null>[] = columns.map((column, index) => ({
-    value: index,
-    name: column.header,
-    caption: formatSampleValues(column) || t('routeImport.emptyColumn'),
-  }));
-  const nameOptions = [...columnOptions, { value: null, name: t('routeImport.numberedNames') }];
+  const { nameColumnIndex, latColumnIndex, lonColumnIndex, areAxesSwapped } = layout.columnMapping;
+  const options = buildColumnOptions(layout.columns, t);
+  const coordinateColumns = areAxesSwapped
+    ? { latColumnIndex: lonColumnIndex, lonColumnIndex: latColumnIndex }
+    : { latColumnIndex, lonColumnIndex };
 
-  return (format === 'csv' ? CSV_MAPPING_KEYS : FEATURE_MAPPING_KEYS).map((mappingKey) => (
-    <Section key={mappingKey} title={t(`routeImport.columns.${mappingKey}`)}>
-      <SelectField
-        icon="view-column"
-        label={t(`routeImport.columns.${mappingKey}`)}
-        options={mappingKey === 'nameColumnIndex' ? nameOptions : columnOptions}
-        value={columnMapping[mappingKey]}
-        onChange={(columnIndex) => onChange({ ...columnMapping, [mappingKey]: columnIndex })}
-      />
-    </Section>
-  ));
+  const selectNameColumn = (columnIndex: number | null): void =>
+    onChange({
+      columnMapping: {
+        ...layout.columnMapping,
+        nameColumnIndex: columnIndex,
+        areAxesSwapped: isConfirmed ? areAxesSwapped : undefined,
+      },
+    });
+
+  const selectCoordinateColumns = (columns: typeof coordinateColumns): void => {
+    // Choosing one column for both coordinates leaves their order open.
+    const isPairColumn = columns.latColumnIndex === columns.lonColumnIndex;
+    onChange({
+      columnMapping: { nameColumnIndex, ...columns, areAxesSwapped: isPairColumn ? undefined : false },
+      crs: null,
+    });
+  };
+
+  return (
+    <>
+      {layout.isTable &&
+        COORDINATE_KEYS.map((key) => (
+          <Section key={key} title={t(`routeImport.columns.${key}`)}>
+            <SelectField
+              icon="view-column"
+              label={t(`routeImport.columns.${key}`)}
+              options={options}
+              value={coordinateColumns[key]}
+              onChange={(columnIndex) => selectCoordinateColumns({ ...coordinateColumns, [key]: columnIndex })}
+            />
+          </Section>
+        ))}
+      <Section title={t('routeImport.columns.nameColumnIndex')}>
+        <SelectField<number | null>
+          icon="view-column"
+          label={t('routeImport.columns.nameColumnIndex')}
+          options={[...options, { value: null, name: t('routeImport.numberedNames') }]}
+          value={nameColumnIndex}
+          onChange={selectNameColumn}
+        />
+      </Section>
+    </>
+  );
 };

@@ -1,29 +1,40 @@
-import type { FC } from 'react';
-import { StyleSheet } from 'react-native';
+import type { FC, PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 
-interface ImportNoticeProps {
+const NOTICE_STYLES = {
+  question: { icon: 'help-outline', iconColor: palette.primary, borderColor: palette.primary },
+  warning: { icon: 'wrong-location', iconColor: palette.navy, borderColor: palette.fair },
+  error: { icon: 'error-outline', iconColor: palette.error, borderColor: palette.error },
+} as const;
+
+interface ImportNoticeProps extends PropsWithChildren {
+  kind: keyof typeof NOTICE_STYLES;
   message: string;
-  isError?: boolean;
 }
 
-export const ImportNotice: FC<ImportNoticeProps> = ({ message, isError }) => {
-  const color = isError ? palette.error : palette.primary;
+/** Its children are the controls that answer the message. */
+export const ImportNotice: FC<ImportNoticeProps> = ({ kind, message, children }) => {
+  const { icon, iconColor, borderColor } = NOTICE_STYLES[kind];
   return (
-    <Card style={[styles.notice, { borderColor: color }]}>
-      <Icon name={isError ? 'error-outline' : 'help-outline'} color={color} />
-      <AppText role="alert" style={styles.message}>
-        {message}
-      </AppText>
+    <Card style={[styles.notice, { borderColor }]}>
+      <View style={styles.row}>
+        <Icon name={icon} color={iconColor} />
+        <AppText role="alert" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+      {children}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', padding: spacing.md, borderWidth: 2 },
+  notice: { padding: spacing.md, borderWidth: 2 },
+  row: { flexDirection: 'row', gap: spacing.md },
   message: { flex: 1 },
 });

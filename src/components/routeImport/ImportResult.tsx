@@ -18,7 +18,7 @@ interface ImportResultProps {
 }
 
 /** The counts, and every skipped row with its reason. */
-export const ImportResult: FC<ImportResultProps> = ({ route: { format, points, skippedRows }, onOpenMission }) => {
+export const ImportResult: FC<ImportResultProps> = ({ route: { isTable, points, skippedRows }, onOpenMission }) => {
   const { t } = useTranslation();
   const importedText = t('routeImport.importedCount', { count: points.length });
   const skippedText = t('routeImport.skippedCount', { count: skippedRows.length });
@@ -27,7 +27,7 @@ export const ImportResult: FC<ImportResultProps> = ({ route: { format, points, s
       <CardList
         items={skippedRows}
         getKey={({ rowNumber }) => String(rowNumber)}
-        renderCard={(row) => <SkippedRowItem row={row} format={format} />}
+        renderCard={(row) => <SkippedRowItem row={row} isTable={isTable} />}
         header={
           <Card style={styles.summary}>
             <Icon name="task-alt" size={48} color={palette.primary} />

@@ -1,51 +1,86 @@
-import type { FC } from 'react';
+import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckboxTile } from '@/components/shared/CheckboxTile';
-import type { MappingChoices, ParsedRouteFile } from '@/hooks/routeImport/useRouteFile';
+import type { RouteFileState } from '@/hooks/routeImport/useRouteFile';
 import { describeRejection } from '@/services/routeImport/describeRejection';
 import { findRouteLayout } from '@/services/routeImport/findRouteLayout';
+import type { UnmappedRoute } from '@/types/routeImport.types';
 import { ColumnMappingFields } from './ColumnMappingFields';
-import { CrsField } from './CrsField';
+import { DistantPointsNotice } from './DistantPointsNotice';
+import { FarFromJobNotice } from './FarFromJobNotice';
 import { ImportNotice } from './ImportNotice';
-import { RoutePreview } from './RoutePreview';
+import { LayerField } from './LayerField';
+import { ReadingFields } from './ReadingFields';
+import { RowFilterField } from './RowFilterField';
 import { SkippedRowsPreview } from './SkippedRowsPreview';
 
-interface RouteFileReviewProps {
-  parsedFile: ParsedRouteFile;
-  onChange: (choices: MappingChoices) => void;
+interface RouteFileReviewProps extends PropsWithChildren {
+  routeFile: RouteFileState;
 }
 
-/** Shows what the file holds, or what is wrong with it, and the choices that change how it is read. */
-export const RouteFileReview: FC<RouteFileReviewProps> = ({ parsedFile: { request, result }, onChange }) => {
+const getQuestionKey = (route: UnmappedRoute): 'columnsRequired' | 'crsRequired' | 'orderRequired' => {
+  if (route.areColumnsRequired) return 'columnsRequired';
+  return route.isCrsRequired ? 'crsRequired' : 'orderRequired';
+};
+
+/** Shows what is wrong or unclear in the file, then its children, then the choices that change how it is read. */
+export const RouteFileReview: FC<RouteFileReviewProps> = ({ routeFile, children }) => {
   const { t } = useTranslation();
+  const { parsedFile, selectLayer, applyChoices } = routeFile;
+  if (!parsedFile) return children;
+
+  const { source, choices, result } = parsedFile;
   const layout = findRouteLayout(result);
-  const unmappedRoute = result.status === 'needsMapping' ? result : null;
-  const crs = request.crs ?? unmappedRoute?.suggestedCrs ?? null;
-  // A chosen system is ignored once the mapped columns hold degrees.
-  const isInDegrees = result.status === 'imported' && result.crs === null;
-  const isCrsEditable = unmappedRoute ? unmappedRoute.isCrsRequired : crs !== null && !isInDegrees;
+  const layer = source.layers.find(({ name }) => name === layout?.layerName);
+  const isUnmapped = result.status === 'needsMapping';
+  const crs = isUnmapped ? result.suggestedCrs : (choices.crs ?? null);
 
   return (
     <>
-      {result.status === 'imported' && <RoutePreview route={result} />}
-      {result.status === 'rejected' && <ImportNotice isError message={describeRejection(result)} />}
-      {unmappedRoute && (
-        <ImportNotice
-          message={unmappedRoute.areColumnsRequired ? t('routeImport.columnsRequired') : t('routeImport.crsRequired')}
+      {source.layerOptions.length > 1 && (
+        <LayerField
+          layerOptions={source.layerOptions}
+          layerName={layer?.name ?? choices.layerName ?? null}
+          onChange={selectLayer}
         />
       )}
-      {layout && !unmappedRoute && (
-        <CheckboxTile
-          label={t('routeImport.swapAxes')}
-          isChecked={layout.columnMapping.areAxesSwapped}
-          onChange={(areAxesSwapped) => onChange({ columnMapping: { ...layout.columnMapping, areAxesSwapped } })}
-        />
+      {result.status === 'rejected' && <ImportNotice kind="error" message={describeRejection(result)} />}
+      {isUnmapped && <ImportNotice kind="question" message={t(`routeImport.${getQuestionKey(result)}`)} />}
+      {result.status === 'imported' && (
+        <>
+          <FarFromJobNotice points={result.points} />
+          <DistantPointsNotice
+            distantPoints={result.distantPoints}
+            areOmitted={choices.omitsDistantPoints ?? false}
+            onChange={(omitsDistantPoints) => applyChoices({ omitsDistantPoints })}
+          />
+        </>
       )}
-      {layout && 'skippedRows' in result && (
-        <SkippedRowsPreview format={layout.format} skippedRows={result.skippedRows} />
+      {children}
+      {layout && layer && (
+        <>
+          {!isUnmapped && (
+            <RowFilterField
+              layer={layer}
+              columns={layout.columns}
+              rowFilter={choices.rowFilter ?? null}
+              onChange={(rowFilter) => applyChoices({ rowFilter })}
+            />
+          )}
+          {'skippedRows' in result && <SkippedRowsPreview isTable={layout.isTable} skippedRows={result.skippedRows} />}
+          <ReadingFields layout={layout} crs={layout.isCrsRequired ? crs : null} onChange={applyChoices} />
+          {!isUnmapped && (
+            <CheckboxTile
+              label={t('routeImport.swapAxes')}
+              isChecked={layout.columnMapping.areAxesSwapped}
+              onChange={(areAxesSwapped) =>
+                applyChoices({ columnMapping: { ...layout.columnMapping, areAxesSwapped } })
+              }
+            />
+          )}
+          <ColumnMappingFields layout={layout} isConfirmed={!isUnmapped} onChange={applyChoices} />
+        </>
       )}
-      {isCrsEditable && <CrsField crs={crs} onChange={(chosenCrs) => onChange({ crs: chosenCrs })} />}
-      {layout && <ColumnMappingFields layout={layout} onChange={(columnMapping) => onChange({ columnMapping })} />}
     </>
   );
 };

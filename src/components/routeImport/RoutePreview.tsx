@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { CourseIndicator } from '@/components/missions/CourseIndicator';
 import { AppText } from '@/components/shared/AppText';
 import { Section } from '@/components/shared/Section';
-import { findProjectedSystem } from '@/services/projection/projectedSystems';
 import { useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
@@ -18,14 +17,11 @@ interface RoutePreviewProps {
 }
 
 /** The first points and their distance from the user, which reveals swapped axes or a wrong system. */
-export const RoutePreview: FC<RoutePreviewProps> = ({ route: { points, crs } }) => {
+export const RoutePreview: FC<RoutePreviewProps> = ({ route: { points, crsDisplayName } }) => {
   const { t } = useTranslation();
   const { coordFormat } = useAppSettings();
   return (
-    <Section
-      title={t('routeImport.pointsFound', { count: points.length })}
-      aside={crs === null ? 'WGS 84' : findProjectedSystem(crs)?.displayName}
-    >
+    <Section title={t('routeImport.pointsFound', { count: points.length })} aside={crsDisplayName}>
       {points.slice(0, PREVIEW_POINT_COUNT).map((point, index) => (
         <View key={index} style={styles.point}>
           <View style={styles.texts}>
@@ -39,9 +35,6 @@ export const RoutePreview: FC<RoutePreviewProps> = ({ route: { points, crs } }) 
           <CourseIndicator point={point} />
         </View>
       ))}
-      <AppText variant="caption" color="caption">
-        {t('routeImport.distanceHint')}
-      </AppText>
     </Section>
   );
 };

@@ -1,59 +1,86 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { checkRouteFileSize, parseRouteFile } from '@/services/routeImport/parseRouteFile';
-import type { RouteParseRequest, RouteParseResult } from '@/types/routeImport.types';
-import type { TaskControl } from '@/types/task.types';
-import { CancellationError } from '@/utils/errors';
+import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
+import { restoreChoices } from '@/services/routeImport/mapping/importSettings';
+import {
+  type MappingOptions,
+  type ParsedRouteFile,
+  parseRouteFile,
+  remapRouteFile,
+} from '@/services/routeImport/parseRouteFile';
+import type { ImportSettings, RouteChoices } from '@/types/routeImport.types';
+import type { PickedFile } from '@/types/storage.types';
 
-export type MappingChoices = Pick<RouteParseRequest, 'columnMapping' | 'crs'>;
-
-export interface ParsedRouteFile {
-  request: RouteParseRequest;
-  result: Exclude<RouteParseResult, { status: 'cancelled' }>;
+interface RouteFileOptions {
+  /** Read on mount, instead of waiting for the picker. */
+  initialFile?: PickedFile | null;
+  /** The settings of the mission's last import. */
+  importSettings?: ImportSettings | null;
+  onFileRead?: (parsedFile: ParsedRouteFile) => void;
 }
 
-interface RouteFileState {
+export interface RouteFileState {
   parsedFile: ParsedRouteFile | null;
-  /** Resolves to null if the user closes the picker. */
-  chooseFile: () => Promise<ParsedRouteFile | null>;
-  /** Parses the file again with `choices` added to the earlier ones. */
-  applyChoices: (choices: MappingChoices) => Promise<void>;
+  chooseFiles: () => void;
+  /** Drops the choices that were made for another layer. */
+  selectLayer: (layerName: string) => void;
+  /** Adds `choices` to the earlier ones. */
+  applyChoices: (choices: RouteChoices) => void;
 }
 
-const parseUnlessCancelled = async (request: RouteParseRequest, control: TaskControl): Promise<ParsedRouteFile> => {
-  const result = await parseRouteFile({ ...request, ...control });
-  if (result.status === 'cancelled') throw new CancellationError();
-  return { request, result };
-};
-
-/** Picks and parses a route file, with progress. Cancelling keeps the previous result. Call it inside `runAction`. */
-export const useRouteFile = (): RouteFileState => {
+/** Picks, parses and maps a route file, with progress. Cancelling keeps the previous result. */
+export const useRouteFile = ({ initialFile, importSettings, onFileRead }: RouteFileOptions): RouteFileState => {
   const { t } = useTranslation();
-  const { pickFile } = useServices();
-  const { runWithProgress } = useFeedback();
+  const services = useServices();
+  const { positionTracker } = services;
+  const { runAction, runWithProgress } = useFeedback();
+  const { runSingleFlight } = useSingleFlight();
   const [parsedFile, setParsedFile] = useState<ParsedRouteFile | null>(null);
+  const [wasMappedWithFix, setWasMappedWithFix] = useState(false);
+  const hasFix = useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().fix !== null);
 
-  const chooseFile = async (): Promise<ParsedRouteFile | null> => {
-    const pickedFile = await pickFile();
-    if (!pickedFile) return null;
-    const { fileName, sizeBytes, readBytes } = pickedFile;
-    const sizeRejection = checkRouteFileSize(sizeBytes);
-    const chosenFile = sizeRejection
-      ? { request: { fileName, bytes: new Uint8Array() }, result: sizeRejection }
-      : await runWithProgress(t('routeImport.reading'), async (control) =>
-          parseUnlessCancelled({ fileName, bytes: await readBytes() }, control),
-        );
-    setParsedFile(chosenFile);
-    return chosenFile;
+  const runParser = async (
+    parseFile: (options: MappingOptions) => Promise<ParsedRouteFile>,
+  ): Promise<ParsedRouteFile> => {
+    const devicePosition = positionTracker.getState().fix;
+    const nextFile = await runWithProgress(t('routeImport.reading'), (control) =>
+      parseFile({ ...control, devicePosition }),
+    );
+    setParsedFile(nextFile);
+    setWasMappedWithFix(devicePosition !== null);
+    return nextFile;
   };
 
-  const applyChoices = async (choices: MappingChoices): Promise<void> => {
-    if (!parsedFile) return;
-    const request = { ...parsedFile.request, ...choices };
-    setParsedFile(await runWithProgress(t('routeImport.reading'), (control) => parseUnlessCancelled(request, control)));
+  const readFiles = async (files: PickedFile[]): Promise<void> => {
+    if (files.length === 0) return;
+    const nextFile = await runParser((options) => parseRouteFile(services, { files, importSettings, ...options }));
+    onFileRead?.(nextFile);
   };
 
-  return { parsedFile, chooseFile, applyChoices };
+  const remapFile = (buildChoices: (file: ParsedRouteFile) => RouteChoices): void => {
+    if (parsedFile)
+      runAction(() => runParser((options) => remapRouteFile(parsedFile, buildChoices(parsedFile), options)));
+  };
+
+  const readInitialFile = useEffectEvent(() => runAction(() => readFiles(initialFile ? [initialFile] : [])));
+  useEffect(() => readInitialFile(), []);
+
+  // A file that another app opens is usually read before the first fix.
+  const canRankReadings = hasFix && !wasMappedWithFix && parsedFile?.result.status === 'needsMapping';
+  const rankReadings = useEffectEvent(() => remapFile(({ choices }) => choices));
+  useEffect(() => {
+    if (canRankReadings) rankReadings();
+  }, [canRankReadings]);
+
+  return {
+    parsedFile,
+    chooseFiles: () => runSingleFlight(async () => readFiles(await services.pickFiles())),
+    selectLayer: (layerName) =>
+      remapFile(({ source }) =>
+        importSettings ? restoreChoices(source.layers, { ...importSettings, layerName }) : { layerName },
+      ),
+    applyChoices: (choices) => remapFile((file) => ({ ...file.choices, ...choices })),
+  };
 };

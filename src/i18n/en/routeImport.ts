@@ -3,7 +3,7 @@ export const routeImport = {
   chooseFile: 'Choose a file',
   changeFile: 'Tap to change file',
   chooseAnotherFile: 'Choose another file',
-  formats: 'CSV, GPX, GeoJSON, KML or KMZ',
+  formats: 'Excel, ODS, CSV, shapefile, GeoPackage, KML, GPX or GeoJSON',
   createWithoutFile: 'Create without a file',
   reading: 'Reading the file',
   import: 'Import',
@@ -11,7 +11,36 @@ export const routeImport = {
 
   pointsFound_one: '{{count}} point found',
   pointsFound_other: '{{count}} points found',
-  distanceHint: 'Too far from where they should be? The coordinates may be the wrong way round.',
+  farFromJob: 'These points are {{distance}} from you. If they shouldn’t be, check the coordinates below.',
+  distantPoints_one: '{{names}} is {{distance}} from the other points. Its position may be a mistake.',
+  distantPoints_other: '{{count}} points are at least {{distance}} from the others, perhaps by mistake: {{names}}',
+  omitDistantPoints_one: 'Leave it out',
+  omitDistantPoints_other: 'Leave them out',
+
+  layer: 'Sheet or layer',
+  layerQuestion: 'Which sheet or layer do you want?',
+  noCoordinatesFound: 'No coordinates found',
+  filter: {
+    title: 'Rows to keep',
+    allRows: 'All rows',
+    hint: 'Or only one town, surveyor or folder',
+    columnQuestion: 'Filter by a column',
+    valueQuestion: 'Tick the values to keep',
+    blank: '(blank)',
+    rowCount_one: '{{count}} row',
+    rowCount_other: '{{count}} rows',
+    keep_one: 'Keep {{count}} row',
+    keep_other: 'Keep {{count}} rows',
+  },
+
+  readings: {
+    title: 'Read the coordinates as',
+    latFirst: 'Latitude, longitude',
+    lonFirst: 'Longitude, latitude',
+    swappedSystem: '{{system}}, X and Y swapped',
+    distance: '{{distance}} from you',
+  },
+  orderRequired: 'The file doesn’t say which coordinate comes first. Confirm their order.',
   swapAxes: 'Swap latitude and longitude',
   columnsRequired: 'The headers don’t say where the coordinates are. Check the columns below against their values.',
   crsRequired: 'These coordinates are in metres. Confirm their system.',
@@ -45,26 +74,35 @@ export const routeImport = {
     outside_crs_bounds: 'Outside the area of the coordinate system',
     extra_cells: 'More cells than headers: check for a stray separator',
     not_a_point: 'Not a single point',
+    distant_point: 'Left out: far from the other points',
   },
 
   rejection: {
     no_valid_points: 'This file has no valid point. Check the choices below, or correct the file.',
     no_points: 'This file has no valid point. Ask for a file that lists the points to visit.',
-    only_tracks: 'This file has only tracks, and no point to visit. Export it again with waypoints.',
-    too_many_points:
-      'This file has {{pointCount}} points, and a mission holds at most {{maxPointCount}}. Split it into several files.',
-    too_many_rows: 'This file has more than {{maxRowCount}} rows. Keep only the points to visit.',
-    too_many_columns: 'This file has more than {{maxColumnCount}} columns. Keep only those needed on site.',
+    too_many_rows: 'This file has more than {{maxCount}} rows. Keep only the points to visit.',
+    too_many_columns: 'This file has more than {{maxCount}} columns. Keep only those needed on site.',
     file_too_large: 'This file is {{size}}, and the limit is {{maxSize}}. Export only the points to visit.',
-    inflated_size_too_large:
-      'This KMZ unpacks to {{size}}, and the limit is {{maxSize}}. Export only the points to visit.',
-    unsupported_crs:
-      'This file uses the system {{crs}}, which Jalon can’t convert. Export it in WGS 84, Lambert-93, CC42 to CC50 or UTM.',
     malformed_file: 'This file is damaged. Export it again.',
     malformed_line: 'This file is damaged at line {{lineNumber}}. Export it again.',
     empty_file: 'This file is empty. Download or export it again.',
     truncated_file: 'This file is cut short. Download or export it again.',
-    workbook: 'This file is a workbook. Open it in your spreadsheet and save it as CSV.',
-    unrecognized_format: 'This file isn’t CSV, GPX, GeoJSON, KML or KMZ. Export the points in one of these formats.',
+    only_shapes:
+      'This file has only tracks, lines or areas, and no point to visit. Ask for a file that lists the points.',
+    too_many_points:
+      'This list has {{pointCount}} points, and a mission holds at most {{maxPointCount}}. Choose the rows to keep below.',
+    too_many_vertices:
+      'The lines and areas of this file have more than {{maxCount}} vertices. Ask for a smaller or simplified file.',
+    inflated_size_too_large:
+      'This file unpacks to at least {{size}}, and the limit is {{maxSize}}. Export only the points to visit.',
+    unsupported_crs: 'This file uses the system {{crs}}, which Jalon can’t convert accurately. Export it in WGS 84.',
+    missing_crs:
+      'The layer {{layerName}} doesn’t state a coordinate system that fits it. Add its .prj file, or export it in WGS 84.',
+    missing_shapefile_part:
+      'This shapefile lacks {{fileName}}. Choose its .shp, .dbf and .prj files together, or a ZIP of them.',
+    password_protected: 'This file is protected by a password. Ask for a copy without one.',
+    unsupported_workbook: 'Jalon can’t open this kind of document. In your spreadsheet, save it as XLSX or CSV.',
+    unrecognized_format:
+      'This file isn’t a workbook, CSV, shapefile, GeoPackage, KML, GPX or GeoJSON. Export the points in one of these formats.',
   },
 };

@@ -5,7 +5,7 @@ export const routeImport: typeof english.routeImport = {
   chooseFile: 'Choisir un fichier',
   changeFile: 'Touchez pour en changer',
   chooseAnotherFile: 'Choisir un autre fichier',
-  formats: 'CSV, GPX, GeoJSON, KML ou KMZ',
+  formats: 'Excel, ODS, CSV, shapefile, GeoPackage, KML, GPX ou GeoJSON',
   createWithoutFile: 'Créer sans fichier',
   reading: 'Lecture du fichier',
   import: 'Importer',
@@ -13,7 +13,36 @@ export const routeImport: typeof english.routeImport = {
 
   pointsFound_one: '{{count}} point trouvé',
   pointsFound_other: '{{count}} points trouvés',
-  distanceHint: 'Trop loin de l’endroit prévu ? Les coordonnées sont peut-être inversées.',
+  farFromJob: 'Ces points sont à {{distance}} de vous. Si c’est anormal, vérifiez les coordonnées ci-dessous.',
+  distantPoints_one: '{{names}} est à {{distance}} des autres points. Sa position est peut-être erronée.',
+  distantPoints_other: '{{count}} points sont à {{distance}} ou plus des autres, peut-être par erreur : {{names}}',
+  omitDistantPoints_one: 'Écarter ce point',
+  omitDistantPoints_other: 'Écarter ces points',
+
+  layer: 'Feuille ou couche',
+  layerQuestion: 'Quelle feuille ou couche importer ?',
+  noCoordinatesFound: 'Aucune coordonnée trouvée',
+  filter: {
+    title: 'Lignes à garder',
+    allRows: 'Toutes les lignes',
+    hint: 'Ou une commune, un technicien, un dossier',
+    columnQuestion: 'Filtrer par colonne',
+    valueQuestion: 'Cochez les valeurs à garder',
+    blank: '(vide)',
+    rowCount_one: '{{count}} ligne',
+    rowCount_other: '{{count}} lignes',
+    keep_one: 'Garder {{count}} ligne',
+    keep_other: 'Garder {{count}} lignes',
+  },
+
+  readings: {
+    title: 'Lecture des coordonnées',
+    latFirst: 'Latitude, longitude',
+    lonFirst: 'Longitude, latitude',
+    swappedSystem: '{{system}}, X et Y inversés',
+    distance: 'À {{distance}} de vous',
+  },
+  orderRequired: 'Le fichier n’indique pas l’ordre des coordonnées. Confirmez-le.',
   swapAxes: 'Inverser latitude et longitude',
   columnsRequired: 'Les en-têtes n’indiquent pas les coordonnées. Vérifiez les colonnes d’après leurs valeurs.',
   crsRequired: 'Ces coordonnées sont en mètres. Indiquez leur projection.',
@@ -47,27 +76,37 @@ export const routeImport: typeof english.routeImport = {
     outside_crs_bounds: 'Hors de la zone de la projection',
     extra_cells: 'Plus de cellules que d’en-têtes : cherchez un séparateur en trop',
     not_a_point: 'Sa géométrie n’est pas un point',
+    distant_point: 'Écarté : loin des autres points',
   },
 
   rejection: {
     no_valid_points: 'Ce fichier n’a aucun point valide. Vérifiez les choix ci-dessous ou corrigez le fichier.',
     no_points: 'Ce fichier n’a aucun point valide. Demandez un fichier qui liste les points à visiter.',
-    only_tracks: 'Ce fichier ne contient que des traces, sans point à visiter. Exportez-le avec des points de passage.',
-    too_many_points:
-      'Ce fichier compte {{pointCount}} points, pour {{maxPointCount}} au plus par mission. Divisez-le en plusieurs fichiers.',
-    too_many_rows: 'Ce fichier compte plus de {{maxRowCount}} lignes. Ne gardez que les points à visiter.',
-    too_many_columns: 'Ce fichier compte plus de {{maxColumnCount}} colonnes. Ne gardez que celles utiles sur place.',
+    too_many_rows: 'Ce fichier compte plus de {{maxCount}} lignes. Ne gardez que les points à visiter.',
+    too_many_columns: 'Ce fichier compte plus de {{maxCount}} colonnes. Ne gardez que celles utiles sur place.',
     file_too_large: 'Ce fichier pèse {{size}} et la limite est de {{maxSize}}. N’exportez que les points à visiter.',
-    inflated_size_too_large:
-      'Décompressé, ce KMZ pèse {{size}} et la limite est de {{maxSize}}. N’exportez que les points à visiter.',
-    unsupported_crs:
-      'Ce fichier utilise la projection {{crs}}, que Jalon ne convertit pas. Exportez-le en WGS 84, Lambert-93, CC42 à CC50 ou UTM.',
     malformed_file: 'Ce fichier est endommagé. Exportez-le de nouveau.',
     malformed_line: 'Ce fichier est endommagé à la ligne {{lineNumber}}. Exportez-le de nouveau.',
     empty_file: 'Ce fichier est vide. Téléchargez-le ou exportez-le de nouveau.',
     truncated_file: 'Ce fichier est incomplet. Téléchargez-le ou exportez-le de nouveau.',
-    workbook: 'Ce fichier est un classeur. Ouvrez-le dans votre tableur et enregistrez-le au format CSV.',
+    only_shapes:
+      'Ce fichier ne contient que des traces, des lignes ou des zones. Demandez un fichier qui liste les points à visiter.',
+    too_many_points:
+      'Cette liste compte {{pointCount}} points, pour {{maxPointCount}} au plus par mission. Choisissez ci-dessous les lignes à garder.',
+    too_many_vertices:
+      'Les tracés de ce fichier comptent plus de {{maxCount}} sommets. Demandez un fichier réduit ou simplifié.',
+    inflated_size_too_large:
+      'Décompressé, ce fichier pèse au moins {{size}} et la limite est de {{maxSize}}. N’exportez que les points à visiter.',
+    unsupported_crs:
+      'Ce fichier utilise la projection {{crs}}, que Jalon ne convertit pas avec précision. Exportez-le en WGS 84.',
+    missing_crs:
+      'La couche {{layerName}} n’indique pas de projection qui lui corresponde. Ajoutez son fichier .prj ou exportez-la en WGS 84.',
+    missing_shapefile_part:
+      'Il manque {{fileName}} à ce shapefile. Choisissez ensemble ses fichiers .shp, .dbf et .prj, ou leur archive ZIP.',
+    password_protected: 'Ce fichier est protégé par un mot de passe. Demandez une copie non protégée.',
+    unsupported_workbook:
+      'Jalon n’ouvre pas ce type de document. Dans votre tableur, enregistrez-le au format XLSX ou CSV.',
     unrecognized_format:
-      'Ce fichier n’est pas au format CSV, GPX, GeoJSON, KML ou KMZ. Exportez les points dans l’un de ces formats.',
+      'Ce fichier n’est ni un classeur, ni un fichier CSV, shapefile, GeoPackage, KML, GPX ou GeoJSON. Exportez les points dans l’un de ces formats.',
   },
 };

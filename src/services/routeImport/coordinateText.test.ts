@@ -6,6 +6,7 @@ describe('parsePosition', () => {
     ['−1.5', -1.5],
     ['1e-7', 1e-7],
     ['1.5°', 1.5],
+    ["1ᵒ30'", 1.5],
     ['1.5 W', -1.5],
     ['1°30\'36"E', 1.51],
     ['1° 30′ 36,0″ O', -1.51],
@@ -52,19 +53,29 @@ describe('parsePositionPair', () => {
     "N 45°30' W 3°15'",
     'POINT (-3.25 45.5)',
     'PointZ (-3.25 45.5 396)',
+    '45.5 -3.25 396.0 4.2',
+    '45.5,-3.25,396',
+    '45,5; -3,25; 396 m',
+    '{"lng": -3.25, "lat": 45.5}',
+    "{'latitude': '45.5', 'longitude': '-3.25', 'needs_recoding': False}",
+    '{"coordinates": [-3.25, 45.5, 396], "type": "Point"}',
+    'Lat: 45,5 Lon: -3,25',
   ])('parses %s', (text) => {
-    expect(parsePositionPair(text, false)).toEqual({ x: -3.25, y: 45.5 });
+    expect(parsePositionPair(text)).toEqual({ x: -3.25, y: 45.5 });
   });
 
-  it.each(['45,77', '1/2'])('does not read %s as two coordinates', (text) => {
-    expect(parsePositionPair(text, false)).toBe('invalid_coordinate');
+  it.each(['45,77', '1/2', 'Lat: 45.5 S Lon: 3.25 W'])('does not read %s as two coordinates', (text) => {
+    expect(parsePositionPair(text)).toBe('invalid_coordinate');
   });
 
   it('reads metres in X, Y order', () => {
-    expect(parsePositionPair('706760, 6519720', false)).toEqual({ x: 706_760, y: 6_519_720 });
+    expect(parsePositionPair('706760, 6519720')).toEqual({ x: 706_760, y: 6_519_720 });
   });
 
-  it('reports another WKT geometry', () => {
-    expect(parsePositionPair('LINESTRING (1 2, 3 4)', false)).toBe('not_a_point');
-  });
+  it.each(['LINESTRING (1 2, 3 4)', '{"type":"LineString","coordinates":[[1,2],[3,4]]}'])(
+    'reports %s as a shape',
+    (text) => {
+      expect(parsePositionPair(text)).toBe('not_a_point');
+    },
+  );
 });

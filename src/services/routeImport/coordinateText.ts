@@ -1,4 +1,4 @@
-import { isMetricPosition, isSourcePosition, type ParsedPosition } from './routeTable';
+import { isMetricPosition, isSourcePosition, type ParsedPosition } from './sourceLayer';
 
 interface CoordinateValue {
   value: number;
@@ -26,6 +26,17 @@ const PAIR_PATTERNS = [
   /^([NSEWO].+?)[\s,]*([NSEWO].+)$/i,
   /^(\S+)\s+(\S+)$/,
 ];
+/** Two decimals, then an altitude and possibly an accuracy, as in an ODK geopoint. */
+const PAIR_WITH_ALTITUDE_PATTERNS = [
+  /^(-?\d+\.\d+)[\s,;]+(-?\d+\.\d+)(?:[\s,;]+-?[\d.]+(?: ?m)?){1,2}$/,
+  /^(-?\d+,\d+)[\s;]+(-?\d+,\d+)(?:[\s;]+-?[\d,]+(?: ?m)?){1,2}$/,
+];
+/** Members of JSON or of a Python dictionary, and labels as in `Lat: 45.7 Lon: 3.08`. */
+const LABELLED_X_PATTERN =
+  /\b(?:lon|long|lng|longitude|x)["']?\s*[:=]\s*["']?(-?\d+(?:[.,]\d+)?(?:e-\d+)?)(?=\s*(?:["']?\s*[,;}]|$|l|y))/i;
+const LABELLED_Y_PATTERN =
+  /\b(?:lat|latitude|y)["']?\s*[:=]\s*["']?(-?\d+(?:[.,]\d+)?(?:e-\d+)?)(?=\s*(?:["']?\s*[,;}]|$|l|x))/i;
+const GEOJSON_COORDINATES_PATTERN = /["']coordinates["']\s*:\s*[[(]([^\])]*)/;
 
 const parseDecimal = (text: string): CoordinateValue | null => {
   const match = DECIMAL_PATTERN.exec(text);
@@ -45,9 +56,9 @@ const normalizeAngleSymbols = (text: string): string =>
     .toUpperCase()
     .replace(/,/g, '.')
     .replace(/[−–‑]/g, '-')
-    .replace(/[º˚]/g, '°')
-    .replace(/[′’‘´]/g, "'")
-    .replace(/[″”“]/g, '"');
+    .replace(/[º˚ᵒ⁰∘]/g, '°')
+    .replace(/[′’‘´ʹʼ`]/g, "'")
+    .replace(/[″”“ʺ˝]/g, '"');
 
 /** Parses degrees with optional minutes, seconds and hemisphere letter. `O` is the French for west. */
 const parseAngle = (text: string): CoordinateValue | null => {
@@ -89,9 +100,26 @@ export const parsePosition = (untrimmedXText = '', untrimmedYText = ''): ParsedP
   return x.axis === 'y' || y.axis === 'x' ? 'invalid_coordinate' : { x: x.value, y: y.value };
 };
 
-/** Parses one cell with both coordinates. WKT and metres are in X, Y order; angles follow `isLonFirst`. */
-export const parsePositionPair = (cellText: string, isLonFirst: boolean): ParsedPosition => {
+/** Parses a GeoJSON geometry, or two labelled values. Returns null for other text. */
+const parseStructuredPosition = (text: string): ParsedPosition | null => {
+  const coordinatesText = GEOJSON_COORDINATES_PATTERN.exec(text)?.[1];
+  if (coordinatesText !== undefined) {
+    const [xText, yText] = coordinatesText.split(',');
+    return /[[(]/.test(coordinatesText) ? 'not_a_point' : parsePosition(xText, yText);
+  }
+  const xText = LABELLED_X_PATTERN.exec(text)?.[1];
+  return xText === undefined ? null : parsePosition(xText, LABELLED_Y_PATTERN.exec(text)?.[1]);
+};
+
+/** True if a coordinate cell identifies its axes itself, through a hemisphere, a label or a geometry type. */
+export const identifiesAxes = (cellText: string): boolean => /[nsxy]|lat/i.test(cellText);
+
+/** Parses one cell with both coordinates. Without `firstAxis`, two bare values are X, Y or latitude, longitude. */
+export const parsePositionPair = (cellText: string, firstAxis: 'x' | 'y' | null = null): ParsedPosition => {
   if (cellText === '') return 'missing_coordinate';
+  const structuredPosition = parseStructuredPosition(cellText);
+  if (structuredPosition) return structuredPosition;
+
   const text = cellText.replace(SINGLE_MULTIPOINT_PATTERN, '$1($2)');
   const [wktPrefix = '', geometryType] = WKT_PATTERN.exec(text) ?? [];
   if (geometryType && geometryType.toUpperCase() !== 'POINT') return 'not_a_point';
@@ -105,11 +133,12 @@ export const parsePositionPair = (cellText: string, isLonFirst: boolean): Parsed
     const [xText, yText] = pairText.split(/\s+/);
     return parsePosition(xText, yText);
   }
-  for (const pattern of PAIR_PATTERNS) {
+  for (const pattern of [...PAIR_WITH_ALTITUDE_PATTERNS, ...PAIR_PATTERNS]) {
     const [, firstText, secondText] = pattern.exec(pairText) ?? [];
     const position = parsePosition(firstText, secondText);
     if (!isSourcePosition(position)) continue;
-    return isLonFirst || isMetricPosition(position) ? position : parsePosition(secondText, firstText);
+    const isXFirst = firstAxis ? firstAxis === 'x' : isMetricPosition(position);
+    return isXFirst ? position : parsePosition(secondText, firstText);
   }
   return 'invalid_coordinate';
 };

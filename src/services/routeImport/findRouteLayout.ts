@@ -1,9 +1,7 @@
 import type { RouteLayout, RouteParseResult } from '@/types/routeImport.types';
 
-/** Returns null if no choice of columns could make the file importable. */
+/** Returns null if no choice of columns or rows could make the layer importable. */
 export const findRouteLayout = (result: RouteParseResult): RouteLayout | null => {
   if (result.status === 'imported' || result.status === 'needsMapping') return result;
-  const hasInvalidRows =
-    result.status === 'rejected' && result.rejectionReason === 'no_valid_points' && result.skippedRows.length > 0;
-  return hasInvalidRows ? result.layout : null;
+  return 'layout' in result ? result.layout : null;
 };

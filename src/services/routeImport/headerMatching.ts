@@ -21,18 +21,8 @@ const AXIS_PATTERNS = [
 ];
 const PAIR_PATTERNS = [
   /\blat(itude)? ?(lon|long|lng|longitude)\b|\b(lon|long|lng|longitude) ?lat(itude)?\b/,
-  /\b(coord(s|inates?|onnees?)?|gps|geo ?point|geoloc\w*|x ?y)\b|^position$/,
-  /^(wkt( geom)?|(the )?geom(etry|etrie)?)$/,
-];
-const NAME_PATTERNS = [
-  /^(name|nom)$/,
-  /^(point name|nom (du )?point)$/,
-  /^(label|libelle|title|titre|designation|intitule)$/,
-  /^(?!.*\b(commune|ville|rue|voie|city|street|file|fichier)\b).*\b(name|nom)\b/,
-  /^(ref|reference|repere|point|matricule)$/,
-  /^(id|ident|identifiant|code|numero|num|no|n)$/,
-  /\b(label|libelle|ref|reference|id|identifiant)\b/,
-  /^(?!.*\b(insee|postal|commune|rue|voie|zip|street|phone)\b)(n |no |.*\b(num|numero|number|code)\b)/,
+  /\b(coord(s|inates?|onnees?)?|gps|geo ?point|geoloc\w*|x ?y)\b|^(position|location|localisation)$/,
+  /^(wkt( geom)?|(the )?geom(etry|etrie)?|geo ?json|geo shape)$/,
 ];
 const MAX_HEADER_LENGTH = 100;
 
@@ -43,23 +33,28 @@ const splitHeaderWords = (header: string): string[] =>
     .toLowerCase()
     .match(/[a-z]+/g) ?? [];
 
-const normalizeHeader = (header: string): string => splitHeaderWords(header).join(' ');
+export const normalizeHeader = (header: string): string => splitHeaderWords(header).join(' ');
 
 const findMatchingIndexes = (headers: string[], pattern: RegExp): number[] =>
   [...headers.keys()].filter((index) => pattern.test(headers[index] ?? ''));
 
-/** Returns the columns whose header suggests a point name, best match first. */
-export const listNameColumnIndexes = (headers: string[]): number[] => {
-  const normalizedHeaders = headers.map(normalizeHeader);
-  return NAME_PATTERNS.flatMap((pattern) => findMatchingIndexes(normalizedHeaders, pattern));
-};
-
 export const findUtmZoneColumnIndex = (headers: string[]): number | null =>
   findMatchingIndexes(headers.map(normalizeHeader), /^(utm ?zone|zone utm|fuseau( utm)?)$/)[0] ?? null;
 
-/** True when the header of a column with both coordinates names the longitude first. */
-export const isLonFirstHeader = (header: string): boolean =>
-  /\b(lon|long|lng|longitude) ?lat|\bx ?y\b/.test(normalizeHeader(header));
+/** Returns the axis that the header of a column with both coordinates names first, if it names them. */
+export const findFirstAxis = (header: string): 'x' | 'y' | null => {
+  const normalizedHeader = normalizeHeader(header);
+  if (/\b(lon|long|lng|longitude) ?lat|\bx ?y\b/.test(normalizedHeader)) return 'x';
+  return /\blat(itude)? ?(lon|lng)|\by ?x\b/.test(normalizedHeader) ? 'y' : null;
+};
+
+/** Returns the system that a header such as `X_L93` or `Y (EPSG:3946)` names. */
+export const findHeaderCrs = (header: string): string | null => {
+  if (/l(amb(ert)?)?[\s_-]?93/i.test(header)) return 'EPSG:2154';
+  const [, code, conicZone] = /epsg[\s_:]?(\d{4,5})|cc[\s_-]?(\d\d)/i.exec(header) ?? [];
+  if (conicZone) return `EPSG:39${conicZone}`;
+  return code ? `EPSG:${code}` : null;
+};
 
 /** Returns `S` or `W` for a header such as `Latitude Sud`, whose unsigned values are negative. Empty otherwise. */
 export const findHeaderHemisphere = (header: string): string => {
@@ -74,6 +69,14 @@ export const matchCoordinateColumns = (headers: string[]): CoordinateColumns[] =
   const axisHeaders = headerWords.map((words) => words.filter((word) => !QUALIFIER_PATTERN.test(word)).join(' '));
   const pairHeaders = headerWords.map((words) => words.join(' '));
   const matches: CoordinateColumns[] = [];
+
+  // Jalon's own export has these two first, and can repeat them with a qualifier among the imported columns.
+  const lowercaseHeaders = headers.map((header) => header.toLowerCase());
+  const [exactLatIndex, repeatedLatIndex] = findMatchingIndexes(lowercaseHeaders, /^latitude$/);
+  const [exactLonIndex] = findMatchingIndexes(lowercaseHeaders, /^longitude$/);
+  if (exactLatIndex !== undefined && exactLonIndex !== undefined && repeatedLatIndex === undefined) {
+    matches.push({ latColumnIndex: exactLatIndex, lonColumnIndex: exactLonIndex, isAmbiguous: false });
+  }
 
   for (const patterns of AXIS_PATTERNS) {
     const [latColumnIndex, otherLatIndex] = findMatchingIndexes(axisHeaders, patterns.lat);

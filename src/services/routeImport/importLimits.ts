@@ -1,11 +1,12 @@
 export const MAX_MISSION_POINT_COUNT = 2000;
 
-/** Compare a picked file's size with this limit before reading its bytes. */
+/** Applies to the total size of the files that are picked together. */
 export const MAX_ROUTE_FILE_SIZE_BYTES = 20_000_000;
 
-export const MAX_KMZ_INFLATED_SIZE_BYTES = 50_000_000;
+/** Applies to the total size of the archive entries that are read. */
+export const MAX_INFLATED_SIZE_BYTES = 50_000_000;
 
-/** Bounds the memory used by rows, valid or not. */
+/** Bounds the memory used by the rows of a layer, valid or not. */
 export const MAX_ROW_COUNT = 100_000;
 
 export const MAX_COLUMN_COUNT = 1000;

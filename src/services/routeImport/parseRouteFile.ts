@@ -1,65 +1,103 @@
-import { ensureString } from 'ensure-string';
-import { WGS_84_CRS } from '@/services/projection/normalizeCrsName';
-import type { RejectedRoute, RouteParseRequest, RouteParseResult } from '@/types/routeImport.types';
+import type { Coordinates } from '@/types/geo.types';
+import type {
+  ImportSettings,
+  LayerOption,
+  RejectedRoute,
+  RouteChoices,
+  RouteParseResult,
+} from '@/types/routeImport.types';
+import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
-import { CancellationError } from '@/utils/errors';
-import { convertRouteTable } from './convertRouteTable';
-import { parseCsv } from './csv/parseCsv';
-import { MAX_ROUTE_FILE_SIZE_BYTES } from './importLimits';
-import { parseGeoJson } from './parseGeoJson';
-import { parseKmz } from './parseKmz';
+import { restoreChoices } from './mapping/importSettings';
+import { listLayerOptions } from './mapping/layerSelection';
+import { mapSourceLayers } from './mapping/mapSourceLayers';
+import { readSourceLayers } from './readSourceLayers';
 import { RouteRejectionError } from './routeRejectionError';
-import { createFeatureTableBuilder, type RouteTable } from './routeTable';
-import { readXmlFeatures } from './xml/readXmlFeatures';
+import type { ReaderAdapters, SourceFile, SourceLayer } from './sourceLayer';
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
-const FORMAT_PREFIX_LENGTH = 1024;
-const BINARY_CONTENT_PATTERN = /^%PDF|[\x01-\x08]|(\0[^\0]){4}/;
+export interface MappingOptions extends Partial<TaskControl> {
+  /** Ranks the readings of coordinates whose system or order the file does not state. */
+  devicePosition?: Coordinates | null;
+}
 
-const hasSignature = (bytes: Uint8Array, signature: number[]): boolean =>
-  signature.every((byte, index) => bytes[index] === byte);
+interface RouteParseRequest extends MappingOptions, RouteChoices {
+  /** One file, or several that were picked together. */
+  files: SourceFile[];
+  /** The settings of an earlier import, which apply as far as the file has their layer and columns. */
+  importSettings?: ImportSettings | null;
+}
 
-const readRouteTable = async (
-  { bytes, columnMapping }: RouteParseRequest,
+interface RouteSource {
+  files: SourceFile[];
+  /** The name of the file, or of the `.shp` among several. */
+  fileName: string;
+  /** Empty if the files could not be read. */
+  layers: SourceLayer[];
+  layerOptions: LayerOption[];
+  /** The number of lines and areas, which `readShapeLayers` reads. */
+  shapeCount: number;
+}
+
+export interface ParsedRouteFile {
+  source: RouteSource;
+  choices: RouteChoices;
+  result: RouteParseResult;
+}
+
+/** The share of the progress that reading takes, before mapping. */
+const READ_FRACTION = 0.9;
+
+const toRejectedRoute = (error: unknown): RejectedRoute => {
+  if (error instanceof RouteRejectionError) return { status: 'rejected', ...error.rejection };
+  throw error;
+};
+
+const buildSource = (files: SourceFile[], layers: SourceLayer[]): RouteSource => ({
+  files,
+  fileName: (files.find(({ fileName }) => /\.shp$/i.test(fileName)) ?? files[0])?.fileName ?? '',
+  layers,
+  layerOptions: listLayerOptions(layers),
+  shapeCount: layers.reduce((total, { shapeCount }) => total + shapeCount, 0),
+});
+
+const mapSource = async (
+  source: RouteSource,
+  choices: RouteChoices,
+  devicePosition: Coordinates | null,
   reportProgress: ProgressReporter,
-): Promise<RouteTable> => {
-  if (hasSignature(bytes, XLS_SIGNATURE)) throw new RouteRejectionError({ rejectionReason: 'workbook' });
-  if (hasSignature(bytes, ZIP_SIGNATURE)) return parseKmz(bytes, reportProgress);
-
-  const text = ensureString(bytes);
-  const prefix = text.trimStart().slice(0, FORMAT_PREFIX_LENGTH);
-  if (prefix === '') throw new RouteRejectionError({ rejectionReason: 'empty_file' });
-  if (BINARY_CONTENT_PATTERN.test(prefix)) {
-    throw new RouteRejectionError({ rejectionReason: 'unrecognized_format' });
-  }
-  if (prefix.startsWith('<')) {
-    const builder = createFeatureTableBuilder();
-    return builder.buildTable(await readXmlFeatures(text, builder, reportProgress), WGS_84_CRS);
-  }
-  if (/^(\[\s*)?\{/.test(prefix)) return parseGeoJson(text, reportProgress);
-  return parseCsv(text, columnMapping, reportProgress);
+): Promise<ParsedRouteFile> => {
+  await reportProgress(0);
+  const result = await mapSourceLayers(source.layers, choices, { devicePosition, reportProgress }).catch(
+    toRejectedRoute,
+  );
+  await reportProgress(1);
+  return { source, choices, result };
 };
 
-/** Returns the rejection for a file over the size limit, so that a caller can refuse it without reading it. */
-export const checkRouteFileSize = (sizeBytes: number): RejectedRoute | null =>
-  sizeBytes > MAX_ROUTE_FILE_SIZE_BYTES
-    ? { status: 'rejected', rejectionReason: 'file_too_large', sizeBytes, maxSizeBytes: MAX_ROUTE_FILE_SIZE_BYTES }
-    : null;
-
-/** Parses a CSV, GPX, GeoJSON, KML or KMZ file, recognized by its content. Invalid input resolves as `rejected`. */
-export const parseRouteFile = async (request: RouteParseRequest): Promise<RouteParseResult> => {
-  const sizeRejection = checkRouteFileSize(request.bytes.length);
-  if (sizeRejection) return sizeRejection;
-
-  const reportProgress = createProgressReporter(request);
+/** Reads a list of points in any supported format. Invalid input resolves with a `rejected` result. */
+export const parseRouteFile = async (
+  adapters: ReaderAdapters,
+  request: RouteParseRequest,
+): Promise<ParsedRouteFile> => {
+  const { files, importSettings, devicePosition = null, signal, onProgress, ...requestedChoices } = request;
+  const reportProgress = createProgressReporter({ signal, onProgress });
   try {
-    const table = await readRouteTable(request, reportProgress);
-    await reportProgress(1);
-    return convertRouteTable(table, request);
+    const layers = await readSourceLayers(adapters, files, {
+      content: 'points',
+      reportProgress: (fraction) => reportProgress(fraction * READ_FRACTION),
+    });
+    const choices = { ...(importSettings && restoreChoices(layers, importSettings)), ...requestedChoices };
+    return await mapSource(buildSource(files, layers), choices, devicePosition, (fraction) =>
+      reportProgress(READ_FRACTION + fraction * (1 - READ_FRACTION)),
+    );
   } catch (error) {
-    if (error instanceof RouteRejectionError) return { status: 'rejected', ...error.rejection };
-    if (error instanceof CancellationError) return { status: 'cancelled' };
-    throw error;
+    return { source: buildSource(files, []), choices: {}, result: toRejectedRoute(error) };
   }
 };
+
+/** Applies other choices to the layers in memory, without reading the file again. */
+export const remapRouteFile = (
+  { source }: ParsedRouteFile,
+  choices: RouteChoices,
+  { devicePosition = null, ...control }: MappingOptions = {},
+): Promise<ParsedRouteFile> => mapSource(source, choices, devicePosition, createProgressReporter(control));

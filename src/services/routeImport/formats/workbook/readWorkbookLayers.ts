@@ -1,0 +1,41 @@
+import { ensureString } from 'ensure-string';
+import { RouteRejectionError } from '../../routeRejectionError';
+import { createStageReporter } from '../../slicedWork';
+import type { ReadContext, SourceFile, SourceLayer } from '../../sourceLayer';
+import { buildTableLayer } from '../../table/buildTableLayer';
+import { readExcelSheets } from './readExcelSheets';
+import { readOdsSheets } from './readOdsSheets';
+import type { SheetRows } from './sheetRows';
+
+/** True for the entries of an Excel, OpenDocument or Numbers file. */
+export const isWorkbookArchive = (entries: SourceFile[]): boolean =>
+  entries.some(({ fileName }) => /^(xl\/|META-INF\/manifest\.xml$|Index\/Document\.iwa$)/.test(fileName));
+
+const readSheets = async (bytes: Uint8Array, entries: SourceFile[], context: ReadContext): Promise<SheetRows[]> => {
+  const findEntry = (name: string): SourceFile | undefined => entries.find(({ fileName }) => fileName === name);
+  const readText = async (name: string): Promise<string> => ensureString((await findEntry(name)?.readBytes()) ?? '');
+  if (findEntry('Index/Document.iwa')) throw new RouteRejectionError({ rejectionReason: 'unsupported_workbook' });
+
+  const odsManifest = await readText('META-INF/manifest.xml');
+  if (odsManifest.includes('encryption-data')) throw new RouteRejectionError({ rejectionReason: 'password_protected' });
+  if (odsManifest) return readOdsSheets(await readText('content.xml'), context.reportProgress);
+
+  context.countInflatedBytes(entries.reduce((total, { sizeBytes }) => total + sizeBytes, 0));
+  // The library stops inflating at an entry's declared size unless that is 0, so those entries are verified here.
+  for (const entry of entries.filter(({ sizeBytes }) => sizeBytes === 0)) await entry.readBytes();
+  return readExcelSheets(bytes, context.reportProgress);
+};
+
+/** Reads each sheet as a table. `entries` are the files of a zipped workbook, and are empty for XLS. */
+export const readWorkbookLayers = async (
+  bytes: Uint8Array,
+  entries: SourceFile[],
+  context: ReadContext,
+): Promise<SourceLayer[]> => {
+  const reportProgress = createStageReporter(context.reportProgress, 0, 2);
+  const layers: SourceLayer[] = [];
+  for (const { name, rows } of await readSheets(bytes, entries, { ...context, reportProgress })) {
+    layers.push(await buildTableLayer(name, rows, createStageReporter(context.reportProgress, 1, 2)));
+  }
+  return layers;
+};

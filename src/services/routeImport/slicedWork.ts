@@ -1,0 +1,21 @@
+import type { ProgressReporter } from '@/utils/createProgressReporter';
+
+const SLICE_LENGTH = 200;
+
+/** Calls `visitItem` for each item, and lets the event loop run between slices. */
+export const forEachInSlices = async <Item>(
+  items: readonly Item[],
+  reportProgress: ProgressReporter,
+  visitItem: (item: Item, index: number) => void,
+): Promise<void> => {
+  for (let startIndex = 0; startIndex < items.length; startIndex += SLICE_LENGTH) {
+    await reportProgress(startIndex / items.length);
+    items.slice(startIndex, startIndex + SLICE_LENGTH).forEach((item, index) => visitItem(item, startIndex + index));
+  }
+};
+
+/** Returns the reporter of one of `stageCount` equal stages. */
+export const createStageReporter =
+  (reportProgress: ProgressReporter, stageIndex: number, stageCount: number): ProgressReporter =>
+  (fraction) =>
+    reportProgress((stageIndex + fraction) / stageCount);

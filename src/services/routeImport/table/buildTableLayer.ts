@@ -1,0 +1,58 @@
+import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { collapseWhitespace } from '@/utils/text';
+import { findNameColumnIndex } from '../findNameColumnIndex';
+import type { SourceLayer, TableRow } from '../sourceLayer';
+import { detectTableStructure, type TableStructure } from './detectTableStructure';
+import { locateTableRows } from './locateTableRows';
+
+/** Converts 0, 25 and 26 to A, Z and AA. */
+const formatColumnLetter = (columnIndex: number): string =>
+  (columnIndex >= 26 ? formatColumnLetter(Math.floor(columnIndex / 26) - 1) : '') +
+  String.fromCharCode(65 + (columnIndex % 26));
+
+const countColumns = (cells: string[]): number => cells.findLastIndex(Boolean) + 1;
+
+/** Returns a unique header for each column up to the last one with a value. */
+const buildHeaders = (headerCells: string[], rows: TableRow[]): string[] => {
+  const columnCount = rows.reduce(
+    (count, { cells }) => (cells.length > count ? Math.max(count, countColumns(cells)) : count),
+    countColumns(headerCells),
+  );
+  const headers = new Set<string>();
+  for (let columnIndex = 0; columnIndex < columnCount; columnIndex += 1) {
+    const columnLetter = formatColumnLetter(columnIndex);
+    let header = collapseWhitespace(headerCells[columnIndex] ?? '') || columnLetter;
+    while (headers.has(header)) header += ` (${columnLetter})`;
+    headers.add(header);
+  }
+  return [...headers];
+};
+
+/** Builds the layer of a CSV file, a sheet or JSON records from its non-blank rows, titles and header included. */
+export const buildTableLayer = async (
+  name: string,
+  tableRows: TableRow[],
+  reportProgress: ProgressReporter,
+  { headerRow, coordinateColumns }: TableStructure = detectTableStructure(tableRows),
+): Promise<SourceLayer> => {
+  const { cells: headerCells = [], rowNumber: headerRowNumber = 0 } = headerRow ?? {};
+  const { latColumnIndex = null, lonColumnIndex = null, isAmbiguous = true } = coordinateColumns ?? {};
+  const dataRows = tableRows.filter(({ rowNumber }) => rowNumber > headerRowNumber);
+  const rows = await locateTableRows(headerCells, dataRows, { latColumnIndex, lonColumnIndex }, reportProgress);
+  const headers = buildHeaders(headerCells, rows);
+  const nameColumnIndex = findNameColumnIndex(
+    headers.map((_, index) => headerCells[index] ?? ''),
+    rows,
+    [latColumnIndex, lonColumnIndex].filter((index) => index !== null),
+  );
+  return {
+    name,
+    headers,
+    headerCells,
+    rows,
+    detectedMapping: { nameColumnIndex, latColumnIndex, lonColumnIndex },
+    areColumnsAmbiguous: isAmbiguous,
+    declaredCrs: null,
+    shapeCount: 0,
+  };
+};

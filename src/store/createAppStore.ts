@@ -4,12 +4,13 @@ import type { Services } from '@/services/createServices';
 import { readSettings } from '@/services/settings/storedSettings';
 import { captureSlice, restoreSelection } from './captureSlice';
 import { filtersSlice } from './filtersSlice';
+import { librarySelectionSlice } from './librarySelectionSlice';
 import { serviceApi } from './serviceApi';
 import { settingsSlice } from './settingsSlice';
 
 const SELECTION_PREFERENCE_KEY = 'captureSelection';
 
-const rootReducer = combineSlices(settingsSlice, captureSlice, filtersSlice, serviceApi);
+const rootReducer = combineSlices(settingsSlice, captureSlice, filtersSlice, librarySelectionSlice, serviceApi);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = EnhancedStore<RootState>;

@@ -29,6 +29,11 @@ export interface GroupMember {
   groupKey: string;
 }
 
+export interface SelectedPhoto extends GroupMember {
+  /** True if the current search or filters exclude the photo. */
+  isHidden?: boolean;
+}
+
 /** The columns that identify a photo in a list. */
 type PhotoSummary = Pick<
   Photo,

@@ -178,14 +178,57 @@ describe('Library selection', () => {
     await expectLoadedPhotos(rows);
   });
 
-  it('deselects a photo that the search excludes', async () => {
-    const [photo] = insertPhotoRows(phone, [{}, { note: 'rust' }]);
+  it('ends after Share', async () => {
+    const photo = await createSavedPhoto(phone);
     await openLibrary();
     await longPressPhoto(photo);
 
-    await enterText('Search', 'rust');
+    await pressButton('Share');
+
+    expect(await screen.findByRole('button', { name: 'Select photos' })).toBeOnTheScreen();
+  });
+
+  it('starts empty after Move', async () => {
+    insertMission(phone);
+    const [photo] = insertPhotoRows(phone, [{}]);
+    await openLibrary();
+    await longPressPhoto(photo);
+    await pressButton('Move to a point');
+    await pressControl(/button|radio/, /P-001/);
+
+    await pressButton('Select photos');
 
     expect(await screen.findByText('0 selected')).toBeOnTheScreen();
+  });
+
+  describe('after a search that excludes a selected photo', () => {
+    beforeEach(async () => {
+      const [excludedPhoto, matchingPhoto] = insertPhotoRows(phone, [{}, { note: 'rust' }]);
+      await openLibrary();
+      await longPressPhoto(excludedPhoto);
+      await enterText('Search', 'rust');
+      await screen.findByText('1 is not in these results');
+      await pressControl('checkbox', describePhoto(matchingPhoto));
+    });
+
+    it('keeps that photo selected', async () => {
+      expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+    });
+
+    it('asks before trashing that photo', async () => {
+      await pressButton('Move to trash');
+
+      expect(await screen.findByText('1 selected photo is hidden by your search or filters.')).toBeOnTheScreen();
+      expect(listPhotos(phone)).toMatchObject([{ status: 'active' }, { status: 'active' }]);
+    });
+
+    it('trashes that photo too once confirmed', async () => {
+      await pressButton('Move to trash');
+      await screen.findByText('Move 2 photos to the trash?');
+      await pressButton('Move to trash');
+
+      expect(listPhotos(phone)).toMatchObject([{ status: 'trashed' }, { status: 'trashed' }]);
+    });
   });
 
   it('ends on the Android back button and releases it', async () => {

@@ -66,6 +66,17 @@ describe('acceptance 9: restore', () => {
 });
 
 describe('Trash', () => {
+  it('enlarges a photo', async () => {
+    const photo = await createTrashedPhoto();
+    await openTrash();
+
+    await pressButton('Enlarge photo');
+
+    expect(screen.getByTestId('fitted-image')).toHaveProp('source', [
+      { uri: phone.fileStorage.getUri(photo.originalPath) },
+    ]);
+  });
+
   it('deletes only the selected photo forever', async () => {
     const photo = await createTrashedPhoto();
     const otherRows = insertTrashedRows(1);

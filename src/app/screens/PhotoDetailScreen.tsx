@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PhotoActions } from '@/components/photo/PhotoActions';
 import { PhotoNotFoundView } from '@/components/photo/PhotoNotFoundView';
 import { PhotoRecord } from '@/components/photo/PhotoRecord';
+import { TrashPhotoButton } from '@/components/photo/TrashPhotoButton';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -15,7 +16,11 @@ export const PhotoDetailScreen: FC<RootScreenProps<'PhotoDetail'>> = ({ navigati
   return (
     <Screen
       tone="light"
-      header={<ScreenHeader title={query.data?.pointName ?? t('photo.title')} onBack={() => navigation.goBack()} />}
+      header={
+        <ScreenHeader title={query.data?.pointName ?? t('photo.title')} onBack={() => navigation.goBack()}>
+          {query.data && <TrashPhotoButton photoId={query.data.id} />}
+        </ScreenHeader>
+      }
     >
       <QueryView query={query}>
         {(photo) =>

@@ -34,7 +34,9 @@ export const GroupHeader: FC<GroupHeaderProps> = ({ page, groupKey, photoCount, 
   );
   if (!selection.isSelecting) return <View style={styles.header}>{texts}</View>;
 
-  const selectedCount = [...selection.selectedPhotos.values()].filter((photo) => photo.groupKey === groupKey).length;
+  const selectedCount = [...selection.selectedPhotos.values()].filter(
+    (photo) => photo.groupKey === groupKey && !photo.isHidden,
+  ).length;
   const isSelected = selectedCount === photoCount;
   return (
     <Touchable

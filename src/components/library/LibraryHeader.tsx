@@ -16,7 +16,10 @@ export const LibraryHeader: FC<LibraryHeaderProps> = ({ selection, hasPhotos }) 
 
   if (selection.isSelecting) {
     return (
-      <ScreenHeader title={t('library.selectedCount', { count: selection.selectedPhotos.size })}>
+      <ScreenHeader
+        title={t('library.selectedCount', { count: selection.selectedPhotos.size })}
+        subtitle={selection.hiddenCount > 0 ? t('library.hiddenCount', { count: selection.hiddenCount }) : undefined}
+      >
         <IconButton icon="close" label={t('library.endSelection')} onPress={selection.endSelection} />
       </ScreenHeader>
     );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '@/components/shared/ActionBar';
+import { useFeedback } from '@/contexts/FeedbackContext';
 import type { LibrarySelection } from '@/hooks/library/useLibrarySelection';
 import { useSharePhotos } from '@/hooks/photo/useSharePhotos';
 import { useTrashPhotos } from '@/hooks/photo/useTrashPhotos';
@@ -13,9 +14,22 @@ interface SelectionActionsProps {
 export const SelectionActions: FC<SelectionActionsProps> = ({ selection }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sharePhotos = useSharePhotos();
+  const { runAction, requestConfirmation } = useFeedback();
+  const sharePhotos = useSharePhotos(selection.endSelection);
   const trashPhotos = useTrashPhotos(selection.endSelection);
   const photoIds = [...selection.selectedPhotos.keys()];
+
+  const confirmAndTrash = async (): Promise<void> => {
+    const isConfirmed =
+      selection.hiddenCount === 0 ||
+      (await requestConfirmation({
+        title: t('library.trashTitle', { count: photoIds.length }),
+        message: t('library.trashHiddenMessage', { count: selection.hiddenCount }),
+        confirmLabel: t('photo.moveToTrash'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) trashPhotos(photoIds);
+  };
 
   return (
     <ActionBar
@@ -38,7 +52,7 @@ export const SelectionActions: FC<SelectionActionsProps> = ({ selection }) => {
           label: t('photo.trash'),
           accessibilityLabel: t('photo.moveToTrash'),
           isDestructive: true,
-          onPress: () => trashPhotos(photoIds),
+          onPress: () => runAction(confirmAndTrash),
         },
       ]}
     />

@@ -5,7 +5,6 @@ import { ActionBar } from '@/components/shared/ActionBar';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSharePhotos } from '@/hooks/photo/useSharePhotos';
-import { useTrashPhotos } from '@/hooks/photo/useTrashPhotos';
 import { openDraft } from '@/services/drafts/editDraft';
 
 interface PhotoActionsProps {
@@ -18,7 +17,6 @@ export const PhotoActions: FC<PhotoActionsProps> = ({ photoId }) => {
   const services = useServices();
   const { runAction } = useFeedback();
   const sharePhotos = useSharePhotos();
-  const trashPhotos = useTrashPhotos(() => navigation.goBack());
 
   const handleEdit = (): void =>
     runAction(() => {
@@ -32,13 +30,6 @@ export const PhotoActions: FC<PhotoActionsProps> = ({ photoId }) => {
         { icon: 'edit-note', label: t('photo.editNote'), onPress: handleEdit },
         { icon: 'draw', label: t('photo.annotate'), onPress: () => navigation.navigate('Annotation', { photoId }) },
         { icon: 'share', label: t('common.share'), onPress: () => sharePhotos([photoId]) },
-        {
-          icon: 'delete',
-          label: t('photo.trash'),
-          accessibilityLabel: t('photo.moveToTrash'),
-          isDestructive: true,
-          onPress: () => trashPhotos([photoId]),
-        },
       ]}
     />
   );

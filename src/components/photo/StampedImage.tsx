@@ -1,15 +1,12 @@
 import { useState, type FC, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { ModalView } from '@/components/shared/ModalView';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { Touchable } from '@/components/shared/Touchable';
 import type { Size } from '@/types/graphics.types';
 import type { Photo } from '@/types/photo.types';
+import { EnlargedImageModal } from './EnlargedImageModal';
 import { FittedImage } from './FittedImage';
 import { StampOverlay } from './StampOverlay';
-import { ZoomableView } from './ZoomableView';
 
 interface StampedImageProps {
   photo: Photo;
@@ -24,7 +21,6 @@ export const StampedImage: FC<StampedImageProps> = ({ photo, stampedPath, style 
   const [isEnlarged, setIsEnlarged] = useState(false);
   const path = stampedPath ?? photo.originalPath;
   const renderStamp = (size: Size): ReactNode => stampedPath === null && <StampOverlay content={photo} size={size} />;
-  const handleClose = (): void => setIsEnlarged(false);
 
   return (
     <>
@@ -32,13 +28,12 @@ export const StampedImage: FC<StampedImageProps> = ({ photo, stampedPath, style 
         <FittedImage path={path} renderOverlay={renderStamp} />
       </Touchable>
       {isEnlarged && (
-        <ModalView onClose={handleClose}>
-          <Screen header={<ScreenHeader title={photo.pointName ?? t('photo.title')} onBack={handleClose} />}>
-            <ZoomableView>
-              <FittedImage isFullResolution path={path} renderOverlay={renderStamp} />
-            </ZoomableView>
-          </Screen>
-        </ModalView>
+        <EnlargedImageModal
+          pointName={photo.pointName}
+          path={path}
+          renderOverlay={renderStamp}
+          onClose={() => setIsEnlarged(false)}
+        />
       )}
     </>
   );

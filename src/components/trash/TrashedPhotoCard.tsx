@@ -5,8 +5,9 @@ import { SelectionMark } from '@/components/library/SelectionMark';
 import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
+import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
-import { sizes, spacing } from '@/theme/dimensions';
+import { radii, sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { TrashedPhoto } from '@/types/library.types';
 import { formatCaptureDateTime } from '@/utils/captureTime';
@@ -18,26 +19,26 @@ interface TrashedPhotoCardProps {
   photo: TrashedPhoto;
   isSelected: boolean;
   onToggle: () => void;
+  onEnlarge: () => void;
 }
 
-export const TrashedPhotoCard: FC<TrashedPhotoCardProps> = ({ photo, isSelected, onToggle }) => {
+export const TrashedPhotoCard: FC<TrashedPhotoCardProps> = ({ photo, isSelected, onToggle, onEnlarge }) => {
   const { t } = useTranslation();
   const { remainingDays, note } = photo;
   const subject = joinLabels([photo.pointName, photo.photoStep]);
   const expiryText = remainingDays > 0 ? t('trash.remainingDays', { count: remainingDays }) : t('trash.expired');
 
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isSelected}
-      label={describePhoto(photo)}
-      accessibilityHint={joinLabels([expiryText, note])}
-      style={styles.row}
-      onPress={onToggle}
-    >
-      <Card style={[styles.card, isSelected && styles.selected]}>
+    <Card style={[styles.card, isSelected && styles.selected]}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        label={describePhoto(photo)}
+        accessibilityHint={joinLabels([expiryText, note])}
+        style={styles.checkbox}
+        onPress={onToggle}
+      >
         <SelectionMark isSelected={isSelected} />
-        <PhotoThumbnail photo={photo} size={sizes.largeTouchTarget} />
         <View style={styles.texts}>
           {subject !== '' && (
             <AppText variant="label" numberOfLines={2}>
@@ -54,14 +55,34 @@ export const TrashedPhotoCard: FC<TrashedPhotoCardProps> = ({ photo, isSelected,
             {expiryText}
           </AppText>
         </View>
-      </Card>
-    </Touchable>
+      </Touchable>
+      <Touchable
+        label={t('photo.enlarge')}
+        accessibilityHint={describePhoto(photo)}
+        style={styles.thumbnail}
+        onPress={onEnlarge}
+      >
+        <PhotoThumbnail photo={photo} size={sizes.largeTouchTarget} />
+        <View style={styles.zoomMark}>
+          <Icon name="zoom-in" />
+        </View>
+      </Touchable>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: spacing.sm },
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, marginBottom: spacing.sm, padding: 0 },
+  checkbox: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  thumbnail: { marginVertical: spacing.md, marginRight: spacing.md },
+  zoomMark: { position: 'absolute', right: 0, bottom: 0, borderRadius: radii.input, backgroundColor: palette.navy },
   selected: { borderColor: palette.accent },
   texts: { flex: 1 },
 });

@@ -1,14 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { listGroupMembers, listMatchingMembers } from '@/services/library/libraryGroups';
-import type { GroupMember, LibraryCriteria } from '@/types/library.types';
+import { listGroupMembers, listSelectedPhotos } from '@/services/library/libraryGroups';
+import { endLibrarySelection, startLibrarySelection } from '@/store/librarySelectionSlice';
+import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
+import type { GroupMember, LibraryCriteria, SelectedPhoto } from '@/types/library.types';
 import { useSelection } from './useSelection';
 
 export interface LibrarySelection {
   isSelecting: boolean;
   /** By photo id. */
-  selectedPhotos: ReadonlyMap<string, GroupMember>;
+  selectedPhotos: ReadonlyMap<string, SelectedPhoto>;
+  /** How many of them the current search and filters exclude. */
+  hiddenCount: number;
   startSelection: () => void;
   endSelection: () => void;
   /** Also starts selection mode. */
@@ -17,38 +21,35 @@ export interface LibrarySelection {
   toggleGroup: (groupKey: string) => void;
 }
 
-/** The Library's selection mode. Android's back button ends it. */
+/** The Library's selection mode. A new search keeps the selection, and Android's back button ends it. */
 export const useLibrarySelection = (criteria: LibraryCriteria): LibrarySelection => {
   const { database, interceptBackButton } = useServices();
   const isFocused = useIsFocused();
-  const [isSelecting, setIsSelecting] = useState(false);
-  const { selectedItems, toggleItems, replaceItems } = useSelection<GroupMember>();
+  const dispatch = useAppDispatch();
+  const isSelecting = useAppSelector((state) => state.librarySelection.isSelecting);
+  const { selectedItems, toggleItems, replaceItems } = useSelection<SelectedPhoto>();
+  if (!isSelecting && selectedItems.size > 0) replaceItems([]);
 
-  const endSelection = (): void => {
-    setIsSelecting(false);
-    replaceItems([]);
-  };
-
-  const handleBackPress = useEffectEvent(endSelection);
   useEffect(() => {
-    if (isSelecting && isFocused) return interceptBackButton(() => handleBackPress());
-  }, [interceptBackButton, isSelecting, isFocused]);
+    if (isSelecting && isFocused) return interceptBackButton(() => dispatch(endLibrarySelection()));
+  }, [dispatch, interceptBackButton, isSelecting, isFocused]);
 
-  // An action must not apply to a photo that new criteria, or a change on another screen, removed from the result.
-  const pruneSelection = useEffectEvent(() => {
-    if (selectedItems.size > 0) replaceItems(listMatchingMembers(database, criteria, [...selectedItems.keys()]));
+  // New criteria hide or regroup selected photos, and another screen can trash them.
+  const refreshSelection = useEffectEvent(() => {
+    if (selectedItems.size > 0) replaceItems(listSelectedPhotos(database, criteria, [...selectedItems.keys()]));
   });
   useEffect(() => {
-    if (isFocused) pruneSelection();
+    if (isFocused) refreshSelection();
   }, [criteria, isFocused]);
 
   return {
     isSelecting,
     selectedPhotos: selectedItems,
-    startSelection: () => setIsSelecting(true),
-    endSelection,
+    hiddenCount: [...selectedItems.values()].filter(({ isHidden }) => isHidden).length,
+    startSelection: () => dispatch(startLibrarySelection()),
+    endSelection: () => dispatch(endLibrarySelection()),
     togglePhoto: (photo) => {
-      setIsSelecting(true);
+      dispatch(startLibrarySelection());
       toggleItems([photo]);
     },
     toggleGroup: (groupKey) => toggleItems(listGroupMembers(database, criteria, groupKey)),

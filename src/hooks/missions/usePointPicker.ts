@@ -7,6 +7,7 @@ import { readPointLink } from '@/services/capture/captureTarget';
 import { movePhotosToPoint, writePointLinks } from '@/services/missions/pointPhotos';
 import { findPhoto } from '@/services/photos/photoQueries';
 import { setPointId } from '@/store/captureSlice';
+import { endLibrarySelection } from '@/store/librarySelectionSlice';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 
 interface PointPicker {
@@ -35,6 +36,7 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
     const previousLinks = movePhotosToPoint(services, movedPhotoIds, pointId);
     const { pointName: name } = readPointLink(database, pointId);
     const count = movedPhotoIds.length;
+    dispatch(endLibrarySelection());
     showToast({
       message: name === null ? t('missions.unlinked', { count }) : t('missions.moved', { count, name }),
       action: { label: t('common.undo'), onPress: () => writePointLinks(services, previousLinks) },

@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
 import { prepareShareRequest } from '@/services/sharing/prepareShareRequest';
 
-/** Returns the action that opens the share sheet with the photos' stamped JPEGs and notes. */
-export const useSharePhotos = (): ((photoIds: string[]) => void) => {
+/** Returns the action that opens the share sheet with the photos' stamped JPEGs and notes, then calls `onShared`. */
+export const useSharePhotos = (onShared?: () => void): ((photoIds: string[]) => void) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { runAction, runWithProgress } = useFeedback();
+  const { runWithProgress } = useFeedback();
+  const { runSingleFlight } = useSingleFlight();
 
   return (photoIds) =>
-    runAction(async () => {
+    runSingleFlight(async () => {
       const request = await runWithProgress(t('photo.preparingShare'), (control) =>
         prepareShareRequest(services, photoIds, control),
       );
       await services.shareFiles(request);
+      onShared?.();
     });
 };

@@ -25,6 +25,12 @@ export const library = {
   endSelection: 'Cancel selection',
   selectedCount_one: '{{count}} selected',
   selectedCount_other: '{{count}} selected',
+  hiddenCount_one: '{{count}} is not in these results',
+  hiddenCount_other: '{{count}} are not in these results',
+  trashTitle_one: 'Move {{count}} photo to the trash?',
+  trashTitle_other: 'Move {{count}} photos to the trash?',
+  trashHiddenMessage_one: '{{count}} selected photo is hidden by your search or filters.',
+  trashHiddenMessage_other: '{{count}} selected photos are hidden by your search or filters.',
   export: 'Export',
   move: 'Move',
 };

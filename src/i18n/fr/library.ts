@@ -27,6 +27,12 @@ export const library: typeof english.library = {
   endSelection: 'Annuler la sélection',
   selectedCount_one: '{{count}} sélectionnée',
   selectedCount_other: '{{count}} sélectionnées',
+  hiddenCount_one: 'dont {{count}} hors de ces résultats',
+  hiddenCount_other: 'dont {{count}} hors de ces résultats',
+  trashTitle_one: 'Mettre {{count}} photo à la corbeille ?',
+  trashTitle_other: 'Mettre {{count}} photos à la corbeille ?',
+  trashHiddenMessage_one: '{{count}} photo sélectionnée est masquée par la recherche ou les filtres.',
+  trashHiddenMessage_other: '{{count}} photos sélectionnées sont masquées par la recherche ou les filtres.',
   export: 'Exporter',
   move: 'Rattacher',
 };

@@ -8,9 +8,10 @@ import type {
   LibraryCriteria,
   NamedGroup,
   NamedGrouping,
+  SelectedPhoto,
 } from '@/types/library.types';
 import type { Database } from '@/types/storage.types';
-import { buildFilterCondition, narrowFiltersToGroup, UNASSIGNED_KEY } from './libraryFilters';
+import { buildFilterCondition, EMPTY_FILTERS, narrowFiltersToGroup, UNASSIGNED_KEY } from './libraryFilters';
 
 const GROUP_COLUMNS = { day: photos.localDate, mission: photos.missionId, template: photos.templateId };
 
@@ -84,6 +85,18 @@ const listMembers = (database: Database, grouping: Grouping, condition: SQL | un
 export const listGroupMembers = (database: Database, criteria: LibraryCriteria, groupKey: string): GroupMember[] =>
   listMembers(database, criteria.grouping, buildFilterCondition(narrowFiltersToGroup(criteria, groupKey)));
 
-/** Returns those of `photoIds` that match `criteria`, oldest first, with their current group. */
-export const listMatchingMembers = (database: Database, criteria: LibraryCriteria, photoIds: string[]): GroupMember[] =>
-  listMembers(database, criteria.grouping, and(buildFilterCondition(criteria.filters), isInList(photos.id, photoIds)));
+/** Returns the active photos among `photoIds`, oldest first, with their group and visibility under `criteria`. */
+export const listSelectedPhotos = (
+  database: Database,
+  { filters, grouping }: LibraryCriteria,
+  photoIds: string[],
+): SelectedPhoto[] => {
+  const isSelected = isInList(photos.id, photoIds);
+  const visibleIds = new Set(
+    listMembers(database, grouping, and(isSelected, buildFilterCondition(filters))).map(({ id }) => id),
+  );
+  return listMembers(database, grouping, and(isSelected, buildFilterCondition(EMPTY_FILTERS))).map((member) => ({
+    ...member,
+    isHidden: !visibleIds.has(member.id),
+  }));
+};

@@ -10,6 +10,7 @@ import { loadBulkLibrary } from './sampleData/loadBulkLibrary';
 import { loadSampleData } from './sampleData/loadSampleData';
 import { exposeTapGuard } from './simulator/exposeTapGuard';
 import { PreviewFrame } from './simulator/PreviewFrame';
+import { persistPermissions } from './simulator/simulatedPermissions';
 
 const SEEDED_PREFERENCE_KEY = 'isSeeded';
 
@@ -28,7 +29,9 @@ const seedOnFirstStart = async (adapters: Adapters, seed: string): Promise<void>
 /** `?seed=` is `sample` (the default), `none` or a number of extra photos. Each value has its own storage. */
 export const startPreview = async (): Promise<void> => {
   const seed = new URLSearchParams(location.search).get('seed') ?? 'sample';
-  const adapters = await createPreviewAdapters(`jalon-${seed}`);
+  const storageName = `jalon-${seed}`;
+  persistPermissions(storageName, seed === 'none' ? 'undetermined' : 'granted');
+  const adapters = await createPreviewAdapters(storageName);
   await seedOnFirstStart(adapters, seed);
   exposeTapGuard();
 

@@ -1,7 +1,8 @@
-import type { PermissionAdapter, PermissionStatus } from '@/types/permission.types';
+import type { PermissionAdapter } from '@/types/permission.types';
+import { requestSimulatedPermission } from '../simulator/simulatedPermissions';
 import { getSimulatorState } from '../simulator/simulatorState';
 
-export const createPreviewPermission = (name: 'camera' | 'location' | 'microphone'): PermissionAdapter => {
-  const getStatus = (): Promise<PermissionStatus> => Promise.resolve(getSimulatorState()[`${name}Permission`]);
-  return { getStatus, requestAccess: getStatus };
-};
+export const createPreviewPermission = (name: 'camera' | 'location' | 'microphone'): PermissionAdapter => ({
+  getStatus: () => Promise.resolve(getSimulatorState()[`${name}Permission`]),
+  requestAccess: () => requestSimulatedPermission(`${name}Permission`),
+});

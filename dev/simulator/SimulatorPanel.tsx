@@ -66,7 +66,8 @@ export const SimulatorPanel: FC = () => (
       />
     ))}
     {renderFields(PERMISSION_FIELDS, (key, value) => (
-      <select id={key} defaultValue={String(value)} onChange={({ target }) => changePermission(key, target.value)}>
+      <select id={key} value={String(value)} onChange={({ target }) => changePermission(key, target.value)}>
+        <option disabled>undetermined</option>
         <option>granted</option>
         <option>denied</option>
       </select>

@@ -10,6 +10,7 @@
     sans-serif;
 }
 .phone {
+  position: relative;
   display: flex;
   flex: 1;
   min-height: 0;
@@ -47,6 +48,35 @@
 }
 .panel [type='checkbox'] {
   justify-self: start;
+}
+.permission-backdrop {
+  position: absolute;
+  inset: 0;
+  z-index: 9999;
+  display: grid;
+  place-items: center;
+  background: #0008;
+}
+.permission-prompt {
+  display: grid;
+  gap: 8px;
+  width: 260px;
+  padding: 24px;
+  border-radius: 24px;
+  background: white;
+  text-align: center;
+}
+.permission-prompt h2 {
+  margin: 0 0 8px;
+  font-size: 18px;
+}
+.permission-prompt button {
+  height: 56px;
+  border: 0;
+  border-radius: 12px;
+  background: #d8e2ff;
+  font: inherit;
+  cursor: pointer;
 }
 .shared-content {
   position: fixed;

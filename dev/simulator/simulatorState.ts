@@ -4,6 +4,8 @@ import type { ShareOutcome } from '@/types/storage.types';
 import { createEmitter } from '@/utils/createEmitter';
 import { SAMPLE_POSITION } from '../sampleData/samplePosition';
 
+export type PermissionKey = 'cameraPermission' | 'locationPermission' | 'microphonePermission';
+
 const initialState = {
   ...SAMPLE_POSITION,
   altitude: 396,
@@ -16,6 +18,7 @@ const initialState = {
   cameraPermission: 'granted' as PermissionStatus,
   locationPermission: 'granted' as PermissionStatus,
   microphonePermission: 'granted' as PermissionStatus,
+  requestedPermissions: [] as PermissionKey[],
   isLocationEnabled: true,
   isLocationPrecise: true,
   hasCompass: true,

@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 const FIRST_LOAD_TIMEOUT_MS = 200_000;
 
 /** `seed` is `none`, `sample` or a photo count. */
-export const openPreview = async (page: Page, seed: string) => {
+export const loadPreview = async (page: Page, seed: string) => {
   await page.goto(`/?seed=${seed}`);
   await expect(page.getByRole('tablist')).toBeVisible({ timeout: FIRST_LOAD_TIMEOUT_MS });
 };
@@ -12,7 +12,15 @@ export const openPreview = async (page: Page, seed: string) => {
 export const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
-export const doubleTapControl = (page: Page, role: 'button' | 'checkbox', name: string) =>
+/** Loads the preview and, on a fresh install, allows the camera and the location. */
+export const openPreview = async (page: Page, seed: string) => {
+  await loadPreview(page, seed);
+  if (seed !== 'none') return;
+  await pressButton(page, 'Allow');
+  await pressButton(page, 'Allow');
+};
+
+export const doubleTapControl = (page: Page, role: 'button' | 'checkbox', name: string | RegExp) =>
   page.getByRole(role, { name, exact: true }).dblclick({ delay: 30 });
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();

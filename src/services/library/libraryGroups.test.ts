@@ -1,7 +1,7 @@
 import { createTestServices } from '@test/support/createTestServices';
 import { buildCriteria, insertPhotoRows, listIds } from '@test/support/library';
 import { insertMission, insertTemplate } from '@test/support/records';
-import { listGroupMembers, listMatchingMembers, listNamedGroups } from './libraryGroups';
+import { listGroupMembers, listSelectedPhotos, listNamedGroups } from './libraryGroups';
 import { describeFilters, formatGroupLabel } from './libraryLabels';
 
 let services;
@@ -67,17 +67,17 @@ describe('listGroupMembers', () => {
   });
 });
 
-describe('listMatchingMembers', () => {
+describe('listSelectedPhotos', () => {
   it('returns the requested active photos with their current group', () => {
     const rows = insertPhotoRows(services, [{ missionId: 'north' }, { status: 'trashed' }, {}]);
 
-    const members = listMatchingMembers(
+    const members = listSelectedPhotos(
       services.database,
       buildCriteria({ grouping: 'mission' }),
       listIds(rows.slice(0, 2)),
     );
 
-    expect(members).toEqual([{ id: rows[0].id, groupKey: 'north' }]);
+    expect(members).toEqual([{ id: rows[0].id, groupKey: 'north', isHidden: false }]);
   });
 });
 

@@ -16,7 +16,6 @@ export const useSharePhotos = (onShared?: () => void): ((photoIds: string[]) => 
       const request = await runWithProgress(t('photo.preparingShare'), (control) =>
         prepareShareRequest(services, photoIds, control),
       );
-      await services.shareFiles(request);
-      onShared?.();
+      if ((await services.shareFiles(request)) !== 'dismissed') onShared?.();
     });
 };

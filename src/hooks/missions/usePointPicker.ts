@@ -7,6 +7,7 @@ import { readPointLink } from '@/services/missions/pointQueries';
 import { findPhoto } from '@/services/photos/photoQueries';
 import { movePhotosToPoint } from '@/services/surveys/movePhotos';
 import { setPointId } from '@/store/captureSlice';
+import { endLibrarySelection } from '@/store/librarySelectionSlice';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 
 interface PointPicker {
@@ -37,6 +38,7 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
       movePhotosToPoint(services, movedPhotoIds, pointId, control),
     );
     const { pointName: name } = readPointLink(database, pointId);
+    dispatch(endLibrarySelection());
     showToast({
       message: name === null ? t('missions.unlinked', { count }) : t('missions.moved', { count, name }),
       action: { label: t('common.undo'), onPress: reversal.revertChange },

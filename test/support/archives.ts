@@ -1,6 +1,7 @@
 import JSZip from 'jszip';
 import Papa from 'papaparse';
 import { createExportArchive } from '@/services/export/createExportArchive';
+import { markExported } from '@/services/export/exportMarks';
 import { createSavedPhoto } from './records';
 import { createTaskControl } from './taskControls';
 
@@ -26,3 +27,12 @@ export const exportEntries = async (services, { scope = { kind: 'library' }, inc
 
 export const parseCsvRecords = (content, delimiter = ',') =>
   Papa.parse(content.toString(), { header: true, delimiter, skipEmptyLines: true }).data;
+
+export const exportRecords = async (services, path, request?) =>
+  parseCsvRecords((await exportEntries(services, request))[path]);
+
+/** Exports, and records the archive as received by the office. */
+export const deliverExport = async (services, { scope = { kind: 'library' }, includesOriginals = false } = {}) => {
+  const { marks } = await createExportArchive(services, { scope, includesOriginals }, createTaskControl());
+  markExported(services, marks);
+};

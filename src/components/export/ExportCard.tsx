@@ -3,18 +3,24 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationCard } from '@/components/shared/NavigationCard';
-import { useCountUnexportedPhotosQuery } from '@/store/exportEndpoints';
+import { useCountUnexportedQuery } from '@/store/exportEndpoints';
+import type { UnexportedCounts } from '@/types/export.types';
 
 export const ExportCard: FC = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: photoCount } = useCountUnexportedPhotosQuery(useIsFocused() ? undefined : skipToken);
+  const { data: counts } = useCountUnexportedQuery(useIsFocused() ? undefined : skipToken);
+
+  const describeCounts = ({ photoCount, pointCount }: UnexportedCounts): string =>
+    photoCount === 0 && pointCount > 0
+      ? t('exporting.unexportedPoints', { count: pointCount })
+      : t('exporting.unexported', { count: photoCount });
 
   return (
     <NavigationCard
       icon="archive"
       label={t('exporting.title')}
-      caption={photoCount === undefined ? undefined : t('exporting.unexported', { count: photoCount })}
+      caption={counts && describeCounts(counts)}
       onPress={() => navigation.navigate('Export', { source: { kind: 'library' } })}
     />
   );

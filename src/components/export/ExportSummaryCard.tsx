@@ -16,13 +16,17 @@ interface ExportSummaryCardProps {
 
 export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summary }) => {
   const { t } = useTranslation();
-  const { photoCount, voiceNoteCount, pointCount, missionNames, sizeBytes } = summary;
+  const { photoCount, unfinishedPhotoCount, voiceNoteCount, pointCount, missionNames, sizeBytes } = summary;
+  const unfinishedNotice = unfinishedPhotoCount > 0 && (
+    <AppText>{t('exporting.unfinished', { count: unfinishedPhotoCount })}</AppText>
+  );
 
   if (isExportEmpty(summary)) {
     return (
       <Card aria-live="polite" style={styles.card}>
         <AppText variant="title">{t('exporting.emptyTitle')}</AppText>
         <AppText color="caption">{t(`exporting.emptyMessages.${scopeKind}`)}</AppText>
+        {unfinishedNotice}
       </Card>
     );
   }
@@ -41,6 +45,7 @@ export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summa
       <AppText variant="caption" color="caption">
         {t(photoCount === 0 ? 'exporting.pointsOnly' : 'exporting.contents')}
       </AppText>
+      {unfinishedNotice}
     </Card>
   );
 };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { createExportArchive } from '@/services/export/createExportArchive';
-import { clearExportMarks, markPhotosExported } from '@/services/export/exportMarks';
+import { markExported } from '@/services/export/exportMarks';
 import { saveExportFile } from '@/services/export/saveExportFile';
 import type { ExportRequest } from '@/types/export.types';
 
@@ -21,19 +21,14 @@ export const useExportActions = (request: ExportRequest): ExportActions => {
   const { runAction, runWithProgress, showToast } = useFeedback();
 
   const shareArchive = async (): Promise<void> => {
-    const { path, fileName, photos } = await runWithProgress(t('exporting.preparing'), (control) =>
+    const { path, fileName, marks } = await runWithProgress(t('exporting.preparing'), (control) =>
       createExportArchive(services, request, control),
     );
     const files = [{ uri: services.fileStorage.getUri(path), fileName }];
-    await services.shareFiles({ files, mimeType: 'application/zip' });
-
-    // The share sheet does not report a dismissal, so the user can undo the marks.
-    const markedPhotos = markPhotosExported(services, photos);
-    if (markedPhotos.length === 0) return;
-    showToast({
-      message: t('exporting.marked', { count: markedPhotos.length }),
-      action: { label: t('common.undo'), onPress: () => clearExportMarks(services, markedPhotos) },
-    });
+    const outcome = await services.shareFiles({ files, mimeType: 'application/zip' });
+    if (outcome !== 'shared') return;
+    markExported(services, marks);
+    showToast({ message: t('exporting.marked', { count: marks.photoIds.length }) });
   };
 
   const saveToDirectory = async (): Promise<void> => {
@@ -45,7 +40,7 @@ export const useExportActions = (request: ExportRequest): ExportActions => {
         onProgress: (fraction) => onProgress(fraction * ARCHIVE_PROGRESS_FRACTION),
       });
       const savedName = await saveExportFile(services, archive, directory, signal);
-      markPhotosExported(services, archive.photos);
+      markExported(services, archive.marks);
       return savedName;
     });
     showToast({ message: t('exporting.saved', { fileName, directoryName: directory.name }) });

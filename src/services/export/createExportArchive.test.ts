@@ -10,7 +10,7 @@ import { findVoiceNote, getPhoto } from '@/services/photos/photoQueries';
 import { trashPhotos } from '@/services/photos/trash';
 import { CancellationError } from '@/utils/errors';
 import { createExportArchive } from './createExportArchive';
-import { markPhotosExported } from './exportMarks';
+import { markExported } from './exportMarks';
 import { saveExportFile } from './saveExportFile';
 import { summarizeExport } from './summarizeExport';
 
@@ -49,6 +49,8 @@ describe('entries', () => {
       'photos.kml',
       'points.csv',
       'points.geojson',
+      'surveys.csv',
+      'visits.csv',
       'SHA256SUMS',
     ]);
   });
@@ -132,23 +134,23 @@ describe('scopes', () => {
 
 describe('export marks', () => {
   it('omits a marked photo from the photos not yet exported', async () => {
-    markPhotosExported(services, (await createArchive()).photos);
+    markExported(services, (await createArchive()).marks);
 
     expect(await exportPhotoIds({ kind: 'notExported' })).toEqual([]);
   });
 
   it('includes a marked photo again after an edit', async () => {
-    markPhotosExported(services, (await createArchive()).photos);
+    markExported(services, (await createArchive()).marks);
     editPhoto(services.database, getPhoto(services.database, photo.id), { note: 'Replaced' });
 
     expect(await exportPhotoIds({ kind: 'notExported' })).toEqual([photo.id]);
   });
 
   it('does not mark a photo that was edited after it was archived', async () => {
-    const { photos } = await createArchive();
-    editPhoto(services.database, photos[0], { templateValues: { height: 8 } });
+    const { marks } = await createArchive();
+    editPhoto(services.database, photo, { note: 'Replaced' });
 
-    markPhotosExported(services, photos);
+    markExported(services, marks);
 
     expect(listPhotos(services)[0].exportedAt).toBeNull();
   });

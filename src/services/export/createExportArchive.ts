@@ -2,14 +2,16 @@ import type { Services } from '@/services/createServices';
 import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
 import { populateShareDirectory } from '@/services/sharing/populateShareDirectory';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
-import type { ArchivedPhoto, ExportArchive, ExportRequest } from '@/types/export.types';
+import type { ArchivedPhoto, ExportArchive, ExportMarks, ExportRequest } from '@/types/export.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter } from '@/utils/createProgressReporter';
 import { archivePhoto } from './archivePhoto';
 import { buildExportName } from './buildExportName';
 import { createArchiveWriter, type ArchiveWriter } from './createArchiveWriter';
-import { listExportPhotoIds } from './exportQueries';
+import { buildExportMarks } from './exportMarks';
+import { readExportContent } from './readExportContent';
 import { summarizeExport } from './summarizeExport';
+import { buildTableContext } from './tables/buildTableContext';
 import { listTableFiles } from './tables/listTableFiles';
 
 const PHOTOS_PROGRESS_FRACTION = 0.95;
@@ -22,9 +24,10 @@ const writeEntries = async (
   archive: ArchiveWriter,
   { scope, includesOriginals }: ExportRequest,
   control: TaskControl,
-): Promise<ArchivedPhoto[]> => {
+): Promise<ExportMarks> => {
   const reportProgress = createProgressReporter(control);
-  const photoIds = listExportPhotoIds(services.database, scope);
+  const content = await readExportContent(services.database, scope, () => reportProgress(0));
+  const photoIds = content.photos.map(({ id }) => id);
   const getBaseName = createPhotoNamer(services.database, photoIds);
   const archivedPhotos: ArchivedPhoto[] = [];
 
@@ -33,13 +36,13 @@ const writeEntries = async (
     archivedPhotos.push(await archivePhoto(services, archive, entryRequest));
     await reportProgress((PHOTOS_PROGRESS_FRACTION * archivedPhotos.length) / photoIds.length);
   }
-  for (const { path, formatContent } of listTableFiles(services.database, scope, archivedPhotos)) {
-    await archive.addText(path, formatContent());
+  for (const { path, chunks } of listTableFiles(buildTableContext(content, archivedPhotos))) {
+    await archive.addText(path, [...chunks].join(''));
     await reportProgress(PHOTOS_PROGRESS_FRACTION);
   }
   await archive.finalizeArchive();
   await reportProgress(1);
-  return archivedPhotos;
+  return buildExportMarks(content, photoIds);
 };
 
 /** Writes the ZIP archive to a share directory, replacing this launch's previous one. A failure leaves no file. */
@@ -61,9 +64,8 @@ export const createExportArchive = async (
     previousArchivePaths.set(services, path);
     const output = fileStorage.openFileWriter(path);
     try {
-      const archivedPhotos = await writeEntries(services, createArchiveWriter(services, output), request, control);
-      const photos = archivedPhotos.map(({ photo }) => photo);
-      return { path, fileName, saveFailureKey: 'exporting.saveFailed', photos };
+      const marks = await writeEntries(services, createArchiveWriter(services, output), request, control);
+      return { path, fileName, saveFailureKey: 'exporting.saveFailed', marks };
     } finally {
       output.close();
     }

@@ -1,28 +1,55 @@
+import { and, getTableName, sql, type Column, type SQL, type Table } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
-import { photos } from '@/services/database/schema';
-import type { Photo } from '@/types/photo.types';
-import { listExportPhotos } from './exportQueries';
+import { missionPoints, photos, pointVisits, spans, surveys } from '@/services/database/schema';
+import type { ExportContent, ExportMarks } from '@/types/export.types';
 
-const serializeContent = ({ id, stampRevision, templateValues, voiceNoteId }: Photo): string =>
-  JSON.stringify([id, stampRevision, templateValues, voiceNoteId]);
+export const buildExportMarks = (content: ExportContent, photoIds: string[]): ExportMarks => ({
+  revision: content.revision,
+  photoIds,
+  surveyIds: content.surveys.flatMap(({ survey }) => (survey.exportedAt === null ? survey.id : [])),
+  visitIds: content.points
+    .flatMap(({ visits }) => visits)
+    .flatMap(({ id, exportedAt }) => (exportedAt === null ? id : [])),
+  pointIds: content.points.flatMap(({ point }) => (point.hasUnexportedChange ? point.id : [])),
+});
 
-const setExportTime = ({ database, changes }: Services, targets: Photo[], exportedAt: number | null): void => {
-  const photoIds = targets.map(({ id }) => id);
-  database.update(photos).set({ exportedAt }).where(isInList(photos.id, photoIds)).run();
+// The unary plus makes the query planner use the range of revisions, which is nearly always empty.
+const selectChangedIds = (table: Table, revision: number): SQL =>
+  sql`(select rowKey from rowChanges where revision > ${revision} and +tableName = ${getTableName(table)})`;
+
+/** Marks the rows that are unchanged since `revision`. */
+export const markExported = ({ database, changes }: Services, marks: ExportMarks): void => {
+  const isRowUnchanged = (table: Table, id: Column): SQL =>
+    sql`${id} not in ${selectChangedIds(table, marks.revision)}`;
+  // A deleted row no longer names its parent, so any change to its table counts.
+  const isTableUnchanged = (table: Table): SQL => sql`not exists ${selectChangedIds(table, marks.revision)}`;
+  const exportedAt = Date.now();
+
+  database.transaction((transaction) => {
+    const isPhotoUnchanged = and(isRowUnchanged(photos, photos.id), isRowUnchanged(surveys, photos.surveyId));
+    const isSurveyUnchanged = and(isRowUnchanged(surveys, surveys.id), isTableUnchanged(spans));
+    const isPointUnchanged = and(isRowUnchanged(missionPoints, missionPoints.id), isTableUnchanged(surveys));
+    transaction
+      .update(photos)
+      .set({ exportedAt })
+      .where(and(isInList(photos.id, marks.photoIds), isPhotoUnchanged))
+      .run();
+    transaction
+      .update(surveys)
+      .set({ exportedAt })
+      .where(and(isInList(surveys.id, marks.surveyIds), isSurveyUnchanged))
+      .run();
+    transaction
+      .update(pointVisits)
+      .set({ exportedAt })
+      .where(and(isInList(pointVisits.id, marks.visitIds), isRowUnchanged(pointVisits, pointVisits.id)))
+      .run();
+    transaction
+      .update(missionPoints)
+      .set({ hasUnexportedChange: false })
+      .where(and(isInList(missionPoints.id, marks.pointIds), isPointUnchanged))
+      .run();
+  });
   changes.emit('photos');
 };
-
-/** Marks the photos that are unchanged since they were archived. Returns those that were not marked before. */
-export const markPhotosExported = (services: Services, archivedPhotos: Photo[]): Photo[] => {
-  const archivedContents = new Set(archivedPhotos.map(serializeContent));
-  const photoIds = archivedPhotos.map(({ id }) => id);
-  const unchangedPhotos = listExportPhotos(services.database, { kind: 'selection', photoIds }).filter((photo) =>
-    archivedContents.has(serializeContent(photo)),
-  );
-  setExportTime(services, unchangedPhotos, Date.now());
-  return unchangedPhotos.filter(({ exportedAt }) => exportedAt === null);
-};
-
-export const clearExportMarks = (services: Services, markedPhotos: Photo[]): void =>
-  setExportTime(services, markedPhotos, null);

@@ -1,22 +1,25 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
-import { and, count, eq, gte, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, isNull, lte, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
-import { missionPoints, missions, photoDrafts, photos } from '@/services/database/schema';
+import { missionPoints, missions, photoDrafts, photos, pointVisits, surveys } from '@/services/database/schema';
 import { buildDateRangeCondition, isPhotoActive } from '@/services/photos/photoConditions';
 import { countPhotos } from '@/services/photos/photoQueries';
 import type { DateRange } from '@/types/datePicker.types';
-import type { ExportScope } from '@/types/export.types';
+import type { ExportScope, UnexportedCounts } from '@/types/export.types';
 import type { Mission } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 
-const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
+/** Returns null unless `scope` is limited to one mission. */
+export const getScopeMissionId = (scope: ExportScope): string | null =>
+  ('missionId' in scope ? scope.missionId : null) ?? null;
+
+const buildSubsetCondition = (scope: ExportScope): SQL | undefined => {
   switch (scope.kind) {
     case 'library':
-      return undefined;
     case 'mission':
-      return eq(photos.missionId, scope.missionId);
+      return undefined;
     case 'selection':
       return isInList(photos.id, scope.photoIds);
     case 'notExported':
@@ -27,66 +30,92 @@ const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
   }
 };
 
+const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
+  const missionId = getScopeMissionId(scope);
+  return and(
+    isPhotoActive,
+    missionId === null ? undefined : eq(photos.missionId, missionId),
+    buildSubsetCondition(scope),
+  );
+};
+
+// Every index holds the rowid, whereas comparing ids would read each row.
+const isPhotoUnfinished = sql`${photos}.rowid in (
+  select rowid from ${photos} where id in (select photoId from ${photoDrafts} where isNewPhoto)
+)`;
+
 /** Matches the active photos of `scope`, except new photos whose draft is still open. */
 export const buildExportCondition = (scope: ExportScope): SQL | undefined =>
-  and(
-    isPhotoActive,
-    // Every index holds the rowid, whereas comparing ids would read each row.
-    sql`${photos}.rowid not in (
-      select rowid from ${photos} where id in (select photoId from ${photoDrafts} where isNewPhoto)
-    )`,
-    buildScopeCondition(scope),
-  );
+  and(buildScopeCondition(scope), not(isPhotoUnfinished));
 
 /** Returns the finished, active photos of `scope`, oldest first. */
 export const listExportPhotos = (database: Database, scope: ExportScope): Photo[] =>
   database.select().from(photos).where(buildExportCondition(scope)).orderBy(photos.createdAt, photos.id).all();
 
-export const listExportPhotoIds = (database: Database, scope: ExportScope): string[] =>
-  database
-    .select({ id: photos.id })
-    .from(photos)
-    .where(buildExportCondition(scope))
-    .orderBy(photos.createdAt, photos.id)
-    .all()
-    .map(({ id }) => id);
-
-/** Counts the finished, active photos of `missionIds` by `pointId`. */
-export const countPhotosByPoint = (database: Database, missionIds: string[]): Map<string | null, number> => {
-  const rows = database
-    .select({ pointId: photos.pointId, photoCount: count() })
-    .from(photos)
-    .where(and(isInList(photos.missionId, missionIds), buildExportCondition({ kind: 'library' })))
-    .groupBy(photos.pointId)
-    .all();
-  return new Map(rows.map(({ pointId, photoCount }) => [pointId, photoCount]));
-};
-
 export const countExportPhotos = (database: Database, scope: ExportScope): number =>
   countPhotos(database, buildExportCondition(scope));
 
-const buildVisitCondition = ({ startDate, endDate }: DateRange): SQL | undefined =>
-  and(
-    eq(missionPoints.visited, true),
-    startDate === null ? undefined : gte(missionPoints.visitedAt, parseISO(startDate).getTime()),
-    endDate === null ? undefined : lte(missionPoints.visitedAt, endOfDay(parseISO(endDate)).getTime()),
+export const countUnfinishedPhotos = (database: Database, scope: ExportScope): number =>
+  countPhotos(database, and(buildScopeCondition(scope), isPhotoUnfinished));
+
+export const countPoints = (database: Database, condition: SQL | undefined): number =>
+  database.select({ pointCount: count() }).from(missionPoints).where(condition).all()[0]?.pointCount ?? 0;
+
+/** Matches the points that have a saved survey that matches `surveyCondition`, or a visit that matches `visitCondition`. */
+const buildActivityCondition = (database: Database, surveyCondition?: SQL, visitCondition?: SQL): SQL | undefined => {
+  const isMatchingSurvey = and(eq(surveys.state, 'saved'), surveyCondition);
+  return or(
+    inArray(missionPoints.id, database.select({ id: surveys.pointId }).from(surveys).where(isMatchingSurvey)),
+    inArray(missionPoints.id, database.select({ id: pointVisits.pointId }).from(pointVisits).where(visitCondition)),
+  );
+};
+
+const buildUnexportedPointCondition = (database: Database): SQL | undefined =>
+  or(
+    eq(missionPoints.hasUnexportedChange, true),
+    buildActivityCondition(database, isNull(surveys.exportedAt), isNull(pointVisits.exportedAt)),
   );
 
-const buildMissionCondition = (database: Database, scope: ExportScope): SQL | undefined => {
-  if (scope.kind === 'library') return undefined;
-  if (scope.kind === 'mission') return eq(missions.id, scope.missionId);
+export const countUnexported = (database: Database): UnexportedCounts => ({
+  photoCount: countExportPhotos(database, { kind: 'notExported' }),
+  pointCount: countPoints(database, buildUnexportedPointCondition(database)),
+});
 
+const isTimeInRange = (time: Column, { startDate, endDate }: DateRange): SQL | undefined =>
+  and(
+    startDate === null ? undefined : gte(time, parseISO(startDate).getTime()),
+    endDate === null ? undefined : lte(time, endOfDay(parseISO(endDate)).getTime()),
+  );
+
+/** Matches the missions that have work in `scope`. A visit or a survey is work even if it has no photo. */
+const buildWorkCondition = (database: Database, scope: ExportScope): SQL | undefined => {
+  const hasPoint = (condition?: SQL): SQL =>
+    inArray(missions.id, database.select({ id: missionPoints.missionId }).from(missionPoints).where(condition));
   const photographedIds = database.select({ id: photos.missionId }).from(photos).where(buildExportCondition(scope));
-  if (scope.kind !== 'dateRange') return inArray(missions.id, photographedIds);
+  const hasPhoto = inArray(missions.id, photographedIds);
 
-  // An inaccessible point is a result of the day's work even though it has no photo.
-  const visitedIds = database
-    .select({ id: missionPoints.missionId })
-    .from(missionPoints)
-    .where(buildVisitCondition(scope.range));
-  return or(inArray(missions.id, photographedIds), inArray(missions.id, visitedIds));
+  switch (scope.kind) {
+    case 'library':
+    case 'mission':
+      return undefined;
+    case 'selection':
+      return hasPhoto;
+    case 'notExported':
+      return or(hasPhoto, hasPoint(buildUnexportedPointCondition(database)));
+    case 'dateRange': {
+      const isSurveyInRange = isTimeInRange(surveys.updatedAt, scope.range);
+      const isVisitInRange = isTimeInRange(pointVisits.createdAt, scope.range);
+      return or(hasPhoto, hasPoint(buildActivityCondition(database, isSurveyInRange, isVisitInRange)));
+    }
+  }
 };
 
 /** Returns the missions whose points an export of `scope` lists, oldest first. */
-export const listExportMissions = (database: Database, scope: ExportScope): Mission[] =>
-  database.select().from(missions).where(buildMissionCondition(database, scope)).orderBy(missions.createdAt).all();
+export const listExportMissions = (database: Database, scope: ExportScope): Mission[] => {
+  const missionId = getScopeMissionId(scope);
+  const condition = and(
+    missionId === null ? undefined : eq(missions.id, missionId),
+    buildWorkCondition(database, scope),
+  );
+  return database.select().from(missions).where(condition).orderBy(missions.createdAt).all();
+};

@@ -1,12 +1,10 @@
-import { count, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { missionPoints, photos, voiceNotes } from '@/services/database/schema';
 import { estimateStampedSizes } from '@/services/sharing/estimateStampedSizes';
 import type { ExportRequest, ExportSummary } from '@/types/export.types';
-import type { Mission } from '@/types/mission.types';
-import type { Database } from '@/types/storage.types';
-import { buildExportCondition, listExportMissions } from './exportQueries';
+import { buildExportCondition, countPoints, countUnfinishedPhotos, listExportMissions } from './exportQueries';
 
 // Allowances for table rows, the text note, checksums and ZIP headers.
 const METADATA_BYTES_PER_PHOTO = 8000;
@@ -15,12 +13,6 @@ const METADATA_BYTES_PER_POINT = 500;
 const ORIGINAL_TO_STAMPED_SIZE_RATIO = 1.25;
 // AAC at 64 kbit/s.
 const VOICE_BYTES_PER_SECOND = 8000;
-
-const countExportPoints = (database: Database, missions: Mission[]): number => {
-  const missionIds = missions.map(({ id }) => id);
-  const isExported = isInList(missionPoints.missionId, missionIds);
-  return database.select({ pointCount: count() }).from(missionPoints).where(isExported).all()[0]?.pointCount ?? 0;
-};
 
 export const isExportEmpty = ({ photoCount, pointCount }: ExportSummary): boolean => photoCount + pointCount === 0;
 
@@ -39,7 +31,8 @@ export const summarizeExport = (
     .where(buildExportCondition(scope))
     .all();
   const missions = listExportMissions(database, scope);
-  const pointCount = countExportPoints(database, missions);
+  const missionIds = missions.map(({ id }) => id);
+  const pointCount = countPoints(database, isInList(missionPoints.missionId, missionIds));
   const voiceDurationsSec = rows.flatMap(({ voiceDurationSec }) => voiceDurationSec ?? []);
 
   const { stampedBytes, pendingRenderBytes } = estimateStampedSizes(fileStorage, rows);
@@ -49,6 +42,7 @@ export const summarizeExport = (
   const metadataBytes = rows.length * METADATA_BYTES_PER_PHOTO + pointCount * METADATA_BYTES_PER_POINT;
   return {
     photoCount: rows.length,
+    unfinishedPhotoCount: countUnfinishedPhotos(database, scope),
     voiceNoteCount: voiceDurationsSec.length,
     pointCount,
     missionNames: missions.map(({ name }) => name),

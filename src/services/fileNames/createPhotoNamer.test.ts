@@ -1,7 +1,7 @@
 import { createPhotoAt } from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
 import { insertMission, insertTemplate } from '@test/support/records';
-import { movePhotosToPoint } from '@/services/missions/pointPhotos';
+import { movePhotosToPoint } from '@/services/surveys/movePhotos';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
 import { deletePhotosForever, trashPhotos } from '@/services/photos/trash';
 import { writeSetting } from '@/services/settings/storedSettings';

@@ -1,20 +1,20 @@
-import type { TableColumn } from '@/types/export.types';
+import type { Geometry } from 'geojson';
+import type { Table } from '@/types/export.types';
 import type { Photo } from '@/types/photo.types';
 
-/** Formats a feature collection with one feature per line. */
-export const formatGeoJson = <Row>(
-  columns: TableColumn<Row>[],
-  rows: Row[],
-  getPosition: (row: Row) => Pick<Photo, 'lat' | 'lon'>,
-): string => {
-  const features = rows.map((row) => {
-    const { lat, lon } = getPosition(row);
-    return JSON.stringify({
-      type: 'Feature',
-      // RFC 7946 defines a third coordinate as ellipsoidal height, so the sea-level altitude stays a property.
-      geometry: lat === null || lon === null ? null : { type: 'Point', coordinates: [lon, lat] },
-      properties: Object.fromEntries(columns.map(({ header, getValue }) => [header, getValue(row)])),
-    });
-  });
-  return `{"type":"FeatureCollection","features":[\n${features.join(',\n')}\n]}\n`;
-};
+// RFC 7946 defines a third coordinate as ellipsoidal height, so the sea-level altitude stays a property.
+export const buildPointGeometry = ({ lat, lon }: Pick<Photo, 'lat' | 'lon'>): Geometry | null =>
+  lat === null || lon === null ? null : { type: 'Point', coordinates: [lon, lat] };
+
+/** Yields a feature collection with one feature per line. */
+export function* formatGeoJson<Row>(
+  { columns, rows }: Table<Row>,
+  getGeometry: (row: Row) => Geometry | null,
+): Generator<string> {
+  yield '{"type":"FeatureCollection","features":[';
+  for (const [index, row] of rows.entries()) {
+    const properties = Object.fromEntries(columns.map(({ header, getValue }) => [header, getValue(row)]));
+    yield `${index === 0 ? '' : ','}\n${JSON.stringify({ type: 'Feature', geometry: getGeometry(row), properties })}`;
+  }
+  yield '\n]}\n';
+}

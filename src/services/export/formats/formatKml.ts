@@ -1,6 +1,6 @@
 import { formatTemplateValue } from '@/i18n/localizedFormats';
 import { sanitizeFileName } from '@/utils/sanitizeFileName';
-import type { ArchivedPhoto, TableColumn } from '@/types/export.types';
+import type { ArchivedPhoto, Table, TableColumn } from '@/types/export.types';
 import { createNameAllocator } from '../createNameAllocator';
 
 interface KmlField extends Pick<TableColumn<ArchivedPhoto>, 'getValue'> {
@@ -53,13 +53,11 @@ const formatPlacemark = (fields: KmlField[], row: ArchivedPhoto): string => {
   ].join('');
 };
 
-/** Formats one placemark per photo, whose balloon links to the image by a relative path. */
-export const formatKml = (columns: TableColumn<ArchivedPhoto>[], rows: ArchivedPhoto[]): string => {
+/** Yields one placemark per photo, whose balloon links to the image by a relative path. */
+export function* formatKml({ columns, rows }: Table<ArchivedPhoto>): Generator<string> {
   const fields = buildFields(columns);
-  return [
-    '<?xml version="1.0" encoding="UTF-8"?>',
-    '<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>photos</name>',
-    ...rows.map((row) => formatPlacemark(fields, row)),
-    '</Document></kml>\n',
-  ].join('\n');
-};
+  yield '<?xml version="1.0" encoding="UTF-8"?>\n';
+  yield '<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>photos</name>\n';
+  for (const row of rows) yield `${formatPlacemark(fields, row)}\n`;
+  yield '</Document></kml>\n';
+}

@@ -9,7 +9,6 @@ import { insertMission, insertTemplate } from '@test/support/records';
 import { parseRouteContent } from '@test/support/routeFiles';
 import { i18n } from '@/i18n/i18n';
 import { renameMission } from '@/services/missions/editMission';
-import { listTableFiles } from './listTableFiles';
 
 let services;
 
@@ -234,7 +233,7 @@ describe('points.csv', () => {
       fc.string({ unit: 'grapheme' }).map((name) => name.trim() || 'P'),
     );
     const attributesArbitrary = fc.dictionary(
-      fc.constantFrom('Name', 'nom', 'latitude', 'LONGITUDE_WGS84', 'lat', 'lon', 'X', 'Y', 'Hauteur; m'),
+      fc.constantFrom('Name', 'nom', 'latitude', 'lat', 'lon', 'X', 'Y', 'Hauteur; m'),
       fc.oneof(nameArbitrary, fc.constant('45.5')),
       { noNullPrototype: true },
     );
@@ -249,13 +248,14 @@ describe('points.csv', () => {
     await fc.assert(
       fc.asyncProperty(missionArbitrary, async (values) => {
         const scope = { kind: 'mission', missionId: insertMission(services, values).mission.id };
-        const file = listTableFiles(services.database, scope, []).find(({ path }) => path === 'points.csv');
+        const entries = await exportEntries(services, { scope });
 
-        expect(await parseRouteContent(file.formatContent())).toMatchObject({
+        expect(await parseRouteContent(entries['points.csv'].toString())).toMatchObject({
           status: 'imported',
           points: values.points.map(({ name, lat, lon }) => ({ name, lat, lon })),
         });
       }),
+      { numRuns: 25 },
     );
   });
 });

@@ -1,31 +1,30 @@
-import { listMissionPoints } from '@/services/missions/pointQueries';
-import type { ArchivedPhoto, ExportScope } from '@/types/export.types';
-import type { Database } from '@/types/storage.types';
-import { countPhotosByPoint, listExportMissions } from '../exportQueries';
 import { formatCsv } from '../formats/formatCsv';
-import { formatGeoJson } from '../formats/formatGeoJson';
+import { buildPointGeometry, formatGeoJson } from '../formats/formatGeoJson';
 import { formatKml } from '../formats/formatKml';
+import { buildSurveyColumns, buildVisitColumns } from './buildHistoryColumns';
 import { buildPhotoColumns } from './buildPhotoColumns';
 import { buildPointColumns } from './buildPointColumns';
+import type { TableContext } from './buildTableContext';
 
 interface TableFile {
   path: string;
-  /** Deferred, so that only one file's text is in memory at a time. */
-  formatContent: () => string;
+  /** The file's text, formatted as it is iterated. */
+  chunks: Iterable<string>;
 }
 
-export const listTableFiles = (database: Database, scope: ExportScope, photoRows: ArchivedPhoto[]): TableFile[] => {
-  const missions = listExportMissions(database, scope);
-  const missionIds = missions.map(({ id }) => id);
-  const points = missionIds.flatMap((missionId) => listMissionPoints(database, missionId));
-  const photoColumns = buildPhotoColumns(photoRows, missions, points);
-  const pointColumns = buildPointColumns(missions, points, countPhotosByPoint(database, missionIds));
+export const listTableFiles = (context: TableContext): TableFile[] => {
+  const { points, surveys } = context.content;
+  const photoTable = { columns: buildPhotoColumns(context), rows: context.archivedPhotos };
+  const pointTable = { columns: buildPointColumns(context), rows: points };
+  const visitTable = { columns: buildVisitColumns(context), rows: points.flatMap(({ visits }) => visits) };
 
   return [
-    { path: 'photos.csv', formatContent: () => formatCsv(photoColumns, photoRows) },
-    { path: 'photos.geojson', formatContent: () => formatGeoJson(photoColumns, photoRows, ({ photo }) => photo) },
-    { path: 'photos.kml', formatContent: () => formatKml(photoColumns, photoRows) },
-    { path: 'points.csv', formatContent: () => formatCsv(pointColumns, points) },
-    { path: 'points.geojson', formatContent: () => formatGeoJson(pointColumns, points, (point) => point) },
+    { path: 'photos.csv', chunks: formatCsv(photoTable) },
+    { path: 'photos.geojson', chunks: formatGeoJson(photoTable, ({ photo }) => buildPointGeometry(photo)) },
+    { path: 'photos.kml', chunks: formatKml(photoTable) },
+    { path: 'points.csv', chunks: formatCsv(pointTable) },
+    { path: 'points.geojson', chunks: formatGeoJson(pointTable, ({ point }) => buildPointGeometry(point)) },
+    { path: 'surveys.csv', chunks: formatCsv({ columns: buildSurveyColumns(context), rows: surveys }) },
+    { path: 'visits.csv', chunks: formatCsv(visitTable) },
   ];
 };

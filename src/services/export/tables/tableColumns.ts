@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { i18n } from '@/i18n/i18n';
 import { createProjection } from '@/services/projection/createProjection';
 import { findProjectedSystem, type ProjectedPosition } from '@/services/projection/projectedSystems';
@@ -11,13 +12,32 @@ type MissionPosition = Pick<Photo, 'missionId' | 'lat' | 'lon'>;
 export const roundToHundredths = (value: number | null | undefined): number | null =>
   typeof value === 'number' ? Number(value.toFixed(2)) : null;
 
-export const qualifyColumn = <Row>({ qualifier, ...column }: TableColumn<Row>): TableColumn<Row> =>
-  qualifier === undefined ? column : { ...column, header: `${column.header} (${qualifier})` };
+/** Returns `YYYY-MM-DD HH:mm:ss` in the phone's time zone. */
+export const formatTimestamp = (timestamp: number | null | undefined): string | null =>
+  typeof timestamp === 'number' ? lightFormat(timestamp, 'yyyy-MM-dd HH:mm:ss') : null;
 
-/** Makes the headers unique ignoring case, as GIS layers require. */
+/** Puts several values in one cell. */
+export const joinValues = (values: string[]): string | null => values.join(' | ') || null;
+
+const qualifyColumn = <Row>(column: TableColumn<Row>): TableColumn<Row> => ({
+  ...column,
+  header: `${column.header} (${column.qualifier})`,
+});
+
+/** Qualifies every use of a header that several templates share, so that its meaning does not depend on their order. */
+export const qualifySharedHeaders = <Row>(columns: TableColumn<Row>[]): TableColumn<Row>[] =>
+  columns.map((column) =>
+    columns.some(({ header, qualifier }) => header === column.header && qualifier !== column.qualifier)
+      ? qualifyColumn(column)
+      : column,
+  );
+
+/** Makes the headers unique ignoring case, as GIS layers require. A column without a `qualifier` keeps its header. */
 export const deduplicateHeaders = <Row>(columns: TableColumn<Row>[]): TableColumn<Row>[] => {
   const { isAllocated, allocateName } = createNameAllocator();
+  for (const { header, qualifier } of columns) if (qualifier === undefined) allocateName(header);
   return columns.map((column) => {
+    if (column.qualifier === undefined) return column;
     const { header } = isAllocated(column.header) ? qualifyColumn(column) : column;
     return { ...column, header: allocateName(header) };
   });

@@ -1,0 +1,123 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { isInList } from '@/services/database/conditions';
+import { missionPoints, photos, pointVisits, spans, surveys, templateVersions } from '@/services/database/schema';
+import { readRevision } from '@/services/database/versionedTables';
+import { sortSurveyPhotos } from '@/services/surveys/surveySteps';
+import type { ExportContent, ExportScope, PointRecord } from '@/types/export.types';
+import type { Database } from '@/types/storage.types';
+import type { Survey, SurveyRecord } from '@/types/survey.types';
+import type { TemplateVersion } from '@/types/template.types';
+import { groupByKey } from '@/utils/groupByKey';
+import { mapInBatches } from '@/utils/mapInBatches';
+import { buildExportCondition, listExportMissions } from './exportQueries';
+
+type TemplatesById = Map<string | null, TemplateVersion>;
+
+/** Leaves out a survey that is not saved and has no saved photo. */
+const readSurveyRecords = (database: Database, templatesById: TemplatesById, rows: Survey[]): SurveyRecord[] => {
+  const surveyIds = rows.map(({ id }) => id);
+  const photoRows = database
+    .select()
+    .from(photos)
+    .where(and(isInList(photos.surveyId, surveyIds), buildExportCondition({ kind: 'library' })))
+    .orderBy(sql`+rowid`)
+    .all();
+  const spanRows = database.select().from(spans).where(isInList(spans.surveyId, surveyIds)).orderBy(spans.order).all();
+  const photosBySurvey = groupByKey(photoRows, ({ surveyId }) => surveyId);
+  const spansBySurvey = groupByKey(spanRows, ({ surveyId }) => surveyId);
+
+  return rows
+    .filter(({ id, state }) => state === 'saved' || photosBySurvey.has(id))
+    .map((survey) => {
+      const template = templatesById.get(survey.templateVersionId) ?? null;
+      return {
+        survey,
+        template,
+        photos: sortSurveyPhotos(photosBySurvey.get(survey.id) ?? [], template?.photoSteps ?? []),
+        spans: spansBySurvey.get(survey.id) ?? [],
+      };
+    });
+};
+
+const readPointRecords = (database: Database, templatesById: TemplatesById, pointIds: string[]): PointRecord[] => {
+  const surveyRows = database
+    .select()
+    .from(surveys)
+    .where(isInList(surveys.pointId, pointIds))
+    .orderBy(surveys.creationOrder, surveys.id)
+    .all();
+  const visitRows = database
+    .select()
+    .from(pointVisits)
+    .where(isInList(pointVisits.pointId, pointIds))
+    .orderBy(pointVisits.creationOrder, pointVisits.id)
+    .all();
+  const surveyRecords = readSurveyRecords(database, templatesById, surveyRows);
+  const surveysByPoint = groupByKey(surveyRecords, ({ survey }) => survey.pointId);
+  const visitsByPoint = groupByKey(visitRows, ({ pointId }) => pointId);
+
+  return database
+    .select()
+    .from(missionPoints)
+    .where(isInList(missionPoints.id, pointIds))
+    .orderBy(missionPoints.order)
+    .all()
+    .map((point) => ({
+      point,
+      surveys: surveysByPoint.get(point.id) ?? [],
+      visits: visitsByPoint.get(point.id) ?? [],
+    }));
+};
+
+const listPointIds = (database: Database, missionId: string): string[] =>
+  database
+    .select({ id: missionPoints.id })
+    .from(missionPoints)
+    .where(eq(missionPoints.missionId, missionId))
+    .orderBy(missionPoints.order)
+    .all()
+    .map(({ id }) => id);
+
+/** Reads in batches, and awaits `onBatchEnd` after each, so that the caller can yield to the event loop or cancel. */
+export const readExportContent = async (
+  database: Database,
+  scope: ExportScope,
+  onBatchEnd: () => Promise<void>,
+): Promise<ExportContent> => {
+  const revision = readRevision(database);
+  const missions = listExportMissions(database, scope);
+  const templateRows = database.select().from(templateVersions).all();
+  const templatesById: TemplatesById = new Map(templateRows.map((template) => [template.id, template]));
+  const photoLinks = database
+    .select({ id: photos.id, surveyId: photos.surveyId })
+    .from(photos)
+    .where(buildExportCondition(scope))
+    .orderBy(photos.createdAt, photos.id)
+    .all();
+  await onBatchEnd();
+
+  const readPoints = (pointIds: string[]): PointRecord[] => readPointRecords(database, templatesById, pointIds);
+  const pointsByMission: PointRecord[][] = [];
+  for (const { id } of missions) {
+    pointsByMission.push(await mapInBatches(listPointIds(database, id), readPoints, onBatchEnd));
+  }
+  const points = pointsByMission.flat();
+  const pointSurveys = points.flatMap((record) => record.surveys);
+
+  const otherSurveyIds = new Set(photoLinks.map(({ surveyId }) => surveyId));
+  for (const { survey } of pointSurveys) otherSurveyIds.delete(survey.id);
+  const readSurveys = (surveyIds: string[]): SurveyRecord[] => {
+    const rows = database
+      .select()
+      .from(surveys)
+      .where(isInList(surveys.id, surveyIds))
+      .orderBy(surveys.createdAt)
+      .all();
+    return readSurveyRecords(database, templatesById, rows);
+  };
+  const allSurveys = pointSurveys.concat(await mapInBatches([...otherSurveyIds], readSurveys, onBatchEnd));
+
+  const photosById = new Map(allSurveys.flatMap((record) => record.photos).map((photo) => [photo.id, photo]));
+  const scopePhotos = photoLinks.flatMap(({ id }) => photosById.get(id) ?? []);
+  return { revision, missions, points, surveys: allSurveys, photos: scopePhotos };
+};

@@ -1,3 +1,4 @@
+import type { DeliverySettings } from './delivery.types';
 import type { Coordinates, MercatorPosition } from './geo.types';
 
 export type MissionStatus = 'open' | 'completed';
@@ -20,6 +21,9 @@ export interface Mission {
   isArchived: boolean;
   /** The mission that this one repeats, which may have been deleted. */
   previousMissionId: string | null;
+  /** The client's reference for the job. */
+  orderReference: string;
+  deliveryOverrides: Partial<DeliverySettings>;
 }
 
 export interface MissionSummary extends Mission {

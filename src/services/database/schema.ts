@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { Stroke } from '@/types/annotation.types';
 import type { AccuracyClass, AzimuthReference } from '@/types/geo.types';
 import type { ImportedAttributes, MissionPoint, VisitOutcome } from '@/types/mission.types';
@@ -46,6 +46,8 @@ export const missions = sqliteTable('missions', {
   templateId: text(),
   isArchived: integer({ mode: 'boolean' }).notNull().default(false),
   previousMissionId: text(),
+  orderReference: text().notNull().default(''),
+  deliveryOverrides: text({ mode: 'json' }).$type<Partial<DeliverySettings>>().notNull().default({}),
   importSettings: text({ mode: 'json' }),
 });
 
@@ -317,6 +319,21 @@ export const photoSequences = sqliteTable('photoSequences', {
   id: text().primaryKey(),
   photoIds: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
+
+/** The files that the office holds. No foreign key: a row outlives its photo until an export reports the deletion. */
+export const deliveredFiles = sqliteTable(
+  'deliveredFiles',
+  {
+    // Empty for a photo without a mission.
+    missionId: text().notNull(),
+    path: text().notNull(),
+    photoId: text().notNull(),
+    kind: text().$type<DeliveredFileKind>().notNull(),
+    sha256: text(),
+    deliveredAt: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.missionId, table.path] }), index('deliveredFilesByPhoto').on(table.photoId)],
+);
 
 /** One row for each setting that the user has changed. */
 export const appSettings = sqliteTable('appSettings', {

@@ -12,7 +12,14 @@ export const DEFAULT_SETTINGS: AppSettings = {
   retentionDays: 30,
   azimuthRef: 'true',
   fileNamePattern: '{pointName}_{photoIndex}_{photoStep}_{date}',
+  hasPointDirectories: false,
+  includesOriginals: false,
+  maxLongSidePx: null,
+  maxFileSizeBytes: null,
+  maxPartSizeBytes: null,
+  stampExtras: [],
   surveyorName: '',
+  companyName: '',
 };
 
 export const readSettings = (database: Database): AppSettings => {

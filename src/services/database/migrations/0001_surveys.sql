@@ -31,6 +31,17 @@ CREATE TABLE `appSettings` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `deliveredFiles` (
+	`missionId` text NOT NULL,
+	`path` text NOT NULL,
+	`photoId` text NOT NULL,
+	`kind` text NOT NULL,
+	`sha256` text,
+	`deliveredAt` integer NOT NULL,
+	PRIMARY KEY(`missionId`, `path`)
+);
+--> statement-breakpoint
+CREATE INDEX `deliveredFilesByPhoto` ON `deliveredFiles` (`photoId`);--> statement-breakpoint
 CREATE TABLE `missionLayers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`versionVector` text DEFAULT '{"created":1}' NOT NULL,
@@ -93,6 +104,8 @@ CREATE TABLE `missions` (
 	`templateId` text,
 	`isArchived` integer DEFAULT false NOT NULL,
 	`previousMissionId` text,
+	`orderReference` text DEFAULT '' NOT NULL,
+	`deliveryOverrides` text DEFAULT '{}' NOT NULL,
 	`importSettings` text
 );
 --> statement-breakpoint

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { Stroke } from '@/types/annotation.types';
+import type { DeliveredFileKind, DeliverySettings } from '@/types/delivery.types';
 import type { AccuracyClass, AzimuthReference } from '@/types/geo.types';
 import type { ImportedAttributes, MissionPoint, VisitOutcome } from '@/types/mission.types';
 import type { PhotoStatus, StampOptions, VoiceNote } from '@/types/photo.types';

@@ -1,19 +1,25 @@
-import { readCaptureJob, type CaptureSelection } from '@/services/capture/captureTarget';
-import { buildSeriesSteps, type SeriesStep } from '@/services/capture/seriesSteps';
-import { listSeriesPhotos } from '@/services/drafts/draftQueries';
+import type { CaptureSelection } from '@/services/capture/captureState';
+import { readCaptureView, type CaptureView } from '@/services/capture/captureView';
+import { isNotebookEmpty } from '@/services/capture/welcomeHint';
+import { listNearbyPoints } from '@/services/missions/nearbyPoints';
+import type { NearbyPoint } from '@/services/missions/pointProximity';
 import { serviceApi } from './serviceApi';
 
-export const { useListSeriesStepsQuery } = serviceApi.injectEndpoints({
-  endpoints: (build) => ({
-    listSeriesSteps: build.query<SeriesStep[], CaptureSelection>({
-      query:
-        (selection) =>
-        ({ database }) =>
-          buildSeriesSteps(
-            readCaptureJob(database, selection).templateSnapshot?.photoSteps ?? [],
-            listSeriesPhotos(database),
-          ),
-      providesTags: ['photos', 'templates'],
+export const { useGetCaptureViewQuery, useListNearbyPointsQuery, useIsNotebookEmptyQuery } = serviceApi.injectEndpoints(
+  {
+    endpoints: (build) => ({
+      getCaptureView: build.query<CaptureView, CaptureSelection>({
+        query: (selection) => (services) => readCaptureView(services, selection),
+        providesTags: ['photos', 'drafts', 'missions', 'templates'],
+      }),
+      listNearbyPoints: build.query<NearbyPoint[], number>({
+        query: (centerLat) => (services) => listNearbyPoints(services, centerLat),
+        providesTags: ['missions'],
+      }),
+      isNotebookEmpty: build.query<boolean, void>({
+        query: () => isNotebookEmpty,
+        providesTags: ['photos', 'missions', 'templates'],
+      }),
     }),
-  }),
-});
+  },
+);

@@ -1,22 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CaptureSelection } from '@/services/capture/captureTarget';
+import type { CaptureSelection } from '@/services/capture/captureState';
 import type { Azimuth } from '@/types/geo.types';
 
-interface CaptureState {
+interface CaptureSliceState {
   selection: CaptureSelection;
-  /** What the stored photos of a series cannot tell: skipped steps and a step selected out of order. */
-  series: { minStepIndex: number; retakeStepIndex: number | null };
-  /** Overrides the live azimuth for the next photo only. */
+  /** Overrides the live azimuth for the next photo. */
   lockedAzimuth: Azimuth | null;
-  /** The point at which the editor has just saved a new photo. Capture offers to mark it visited. */
-  savedPointId: string | null;
+  /** The locks that photos have used, which apply again to their retakes. */
+  lockedAzimuthsByPhotoId: Record<string, Azimuth>;
 }
 
-const initialState: CaptureState = {
+const initialState: CaptureSliceState = {
   selection: { templateId: null, pointId: null },
-  series: { minStepIndex: 0, retakeStepIndex: null },
   lockedAzimuth: null,
-  savedPointId: null,
+  lockedAzimuthsByPhotoId: {},
 };
 
 export const captureSlice = createSlice({
@@ -26,40 +23,27 @@ export const captureSlice = createSlice({
     restoreSelection: (state, action: PayloadAction<CaptureSelection>) => {
       state.selection = action.payload;
     },
-    setTemplateId: (state, action: PayloadAction<string | null>) => {
-      state.selection.templateId = action.payload;
-      state.series = initialState.series;
+    setTemplateId: ({ selection }, action: PayloadAction<string | null>) => {
+      selection.templateId = action.payload;
+      selection.overridesMissionTemplate = selection.pointId !== null;
     },
-    setPointId: (state, action: PayloadAction<string | null>) => {
-      state.selection.pointId = action.payload;
-      state.series = initialState.series;
-      state.savedPointId = null;
+    setPointId: ({ selection }, action: PayloadAction<string | null>) => {
+      if (selection.pointId !== action.payload) selection.overridesMissionTemplate = false;
+      selection.pointId = action.payload;
     },
-    advanceSeries: (state, action: PayloadAction<number>) => {
-      state.series = { minStepIndex: action.payload, retakeStepIndex: null };
-    },
-    setRetakeStepIndex: (state, action: PayloadAction<number>) => {
-      state.series.retakeStepIndex = action.payload;
-    },
-    resetSeries: (state) => {
-      state.series = initialState.series;
-    },
-    setLockedAzimuth: (state, action: PayloadAction<Azimuth | null>) => {
+    lockAzimuth: (state, action: PayloadAction<Azimuth>) => {
       state.lockedAzimuth = action.payload;
     },
-    setSavedPointId: (state, action: PayloadAction<string | null>) => {
-      state.savedPointId = action.payload;
+    unlockAzimuth: (state, { payload }: PayloadAction<{ retakenPhotoId: string | undefined }>) => {
+      state.lockedAzimuth = null;
+      if (payload.retakenPhotoId) delete state.lockedAzimuthsByPhotoId[payload.retakenPhotoId];
+    },
+    consumeAzimuthLock: (state, { payload }: PayloadAction<{ photoId: string; azimuth: Azimuth }>) => {
+      state.lockedAzimuth = null;
+      state.lockedAzimuthsByPhotoId[payload.photoId] = payload.azimuth;
     },
   },
 });
 
-export const {
-  restoreSelection,
-  setTemplateId,
-  setPointId,
-  advanceSeries,
-  setRetakeStepIndex,
-  resetSeries,
-  setLockedAzimuth,
-  setSavedPointId,
-} = captureSlice.actions;
+export const { restoreSelection, setTemplateId, setPointId, lockAzimuth, unlockAzimuth, consumeAzimuthLock } =
+  captureSlice.actions;

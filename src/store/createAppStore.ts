@@ -1,5 +1,5 @@
 import { combineSlices, configureStore, createListenerMiddleware, type EnhancedStore } from '@reduxjs/toolkit';
-import type { CaptureSelection } from '@/services/capture/captureTarget';
+import type { CaptureSelection } from '@/services/capture/captureState';
 import type { Services } from '@/services/createServices';
 import { readSettings } from '@/services/settings/storedSettings';
 import { captureSlice, restoreSelection } from './captureSlice';

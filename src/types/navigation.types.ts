@@ -1,6 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ExportSource } from './export.types';
+import type { LibraryCriteria } from './library.types';
+
+/** The photos that Photo Detail pages through: a fixed list, or a result of the Library. */
+export type PhotoList = { photoIds: string[] } | { criteria: LibraryCriteria };
 
 export type MissionStackParamList = {
   MissionList: undefined;
@@ -18,8 +22,9 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  NoteEditor: { photoId: string };
-  PhotoDetail: { photoId: string };
+  /** The survey must have a draft. `startsAtNote` scrolls to the note of its selected photo. */
+  SurveyForm: { surveyId: string; startsAtNote?: boolean };
+  PhotoDetail: { photoId: string; list?: PhotoList };
   Annotation: { photoId: string };
   Compass: undefined;
   Trash: undefined;

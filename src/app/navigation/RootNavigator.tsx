@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type FC } from 'react';
 import { AnnotationScreen } from '@/app/screens/AnnotationScreen';
 import { CompassScreen } from '@/app/screens/CompassScreen';
-import { NoteEditorScreen } from '@/app/screens/NoteEditorScreen';
 import { PhotoDetailScreen } from '@/app/screens/PhotoDetailScreen';
+import { SurveyFormScreen } from '@/app/screens/SurveyFormScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
 import { TemplatePickerScreen } from '@/app/screens/TemplatePickerScreen';
 import { TemplatesScreen } from '@/app/screens/TemplatesScreen';
@@ -12,7 +12,7 @@ import { TrashScreen } from '@/app/screens/TrashScreen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackgroundWork } from '@/hooks/useBackgroundWork';
 import { useLanguageSetting } from '@/hooks/settings/useLanguageSetting';
-import { findInterruptedEdit } from '@/services/drafts/draftQueries';
+import { findInterruptedDraft } from '@/services/surveys/draftQueries';
 import { palette } from '@/theme/palette';
 import type { RootStackParamList } from '@/types/navigation.types';
 import type { Database } from '@/types/storage.types';
@@ -31,8 +31,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.navy } };
 
 const buildInitialState = (database: Database): InitialState | undefined => {
-  const photoId = findInterruptedEdit(database)?.photo.id;
-  return photoId ? { routes: [{ name: 'Tabs' }, { name: 'NoteEditor', params: { photoId } }] } : undefined;
+  const surveyId = findInterruptedDraft(database)?.surveyId;
+  return surveyId ? { routes: [{ name: 'Tabs' }, { name: 'SurveyForm', params: { surveyId } }] } : undefined;
 };
 
 export const RootNavigator: FC = () => {
@@ -45,7 +45,7 @@ export const RootNavigator: FC = () => {
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+        <Stack.Screen name="SurveyForm" component={SurveyFormScreen} />
         <Stack.Screen name="PhotoDetail" component={PhotoDetailScreen} />
         <Stack.Screen name="Annotation" component={AnnotationScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Compass" component={CompassScreen} />

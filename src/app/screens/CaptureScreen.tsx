@@ -1,57 +1,58 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type FC } from 'react';
+import { CaptureFooter } from '@/components/capture/CaptureFooter';
 import { CaptureHeader } from '@/components/capture/CaptureHeader';
+import { LastPhotoButton } from '@/components/capture/LastPhotoButton';
 import { LowStorageBanner } from '@/components/capture/LowStorageBanner';
-import { ShutterRow } from '@/components/capture/ShutterRow';
 import { Viewfinder } from '@/components/capture/Viewfinder';
+import { WelcomeHint } from '@/components/capture/WelcomeHint';
 import { PointGuidance } from '@/components/missions/guidance/PointGuidance';
 import { LocationBanner } from '@/components/position/LocationBanner';
-import { PositionReadout } from '@/components/position/PositionReadout';
-import { SkipStepButton } from '@/components/series/SkipStepButton';
-import { StepIndicator } from '@/components/series/StepIndicator';
-import { FooterBar } from '@/components/shared/FooterBar';
+import { StepActionButton } from '@/components/series/StepActionButton';
+import { StepBar } from '@/components/series/StepBar';
 import { Screen } from '@/components/shared/Screen';
-import { usePhotoSeries } from '@/hooks/capture/usePhotoSeries';
+import { useCaptureView } from '@/hooks/capture/useCaptureView';
 import { useShutter } from '@/hooks/capture/useShutter';
 import { usePositionTracking } from '@/hooks/position/usePosition';
 import type { CameraHandle } from '@/types/camera.types';
-import type { CaptureRecord } from '@/types/photo.types';
 
 export const CaptureScreen: FC = () => {
-  const navigation = useNavigation();
   const locationProblem = usePositionTracking();
-  const series = usePhotoSeries();
+  const view = useCaptureView();
+  const { isCapturing, takePhoto } = useShutter();
   const cameraRef = useRef<CameraHandle>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
-
-  const handlePhotoStored = ({ id, seriesId }: CaptureRecord): void => {
-    if (seriesId === null) navigation.navigate('NoteEditor', { photoId: id });
-    else series.completeStep();
-  };
-  const { isCapturing, takePhoto } = useShutter(series.currentStep?.stepIndex ?? 0, handlePhotoStored);
+  const hasSteps = view !== undefined && view.steps.length > 0;
+  const hasStepAction = view !== undefined && (hasSteps || view.hasDraft);
 
   const handleShutterPress = (): void => {
     if (cameraRef.current) takePhoto(cameraRef.current);
   };
 
   return (
-    <Screen header={<CaptureHeader isLocked={series.isStarted} />}>
+    <Screen header={<CaptureHeader view={view} disabled={isCapturing} />}>
       {locationProblem && <LocationBanner problem={locationProblem} />}
       <LowStorageBanner />
-      {!series.isStarted && <PointGuidance />}
       <Viewfinder
         cameraRef={cameraRef}
+        zoomKey={view?.currentStep?.name ?? ''}
+        prompts={
+          <>
+            <WelcomeHint />
+            {view && <PointGuidance view={view} disabled={isCapturing} />}
+          </>
+        }
+        cornerControl={hasStepAction && <LastPhotoButton />}
         onReadyChange={setIsCameraReady}
-        onOpenCompass={() => navigation.navigate('Compass')}
       >
-        <StepIndicator series={series} disabled={isCapturing} />
+        {hasSteps && <StepBar view={view} disabled={isCapturing} />}
       </Viewfinder>
-      <FooterBar>
-        <PositionReadout locationProblem={locationProblem} />
-        <ShutterRow disabled={!isCameraReady || isCapturing} onShutterPress={handleShutterPress}>
-          <SkipStepButton series={series} disabled={isCapturing} />
-        </ShutterRow>
-      </FooterBar>
+      <CaptureFooter
+        locationProblem={locationProblem}
+        disabled={!isCameraReady || isCapturing}
+        onShutterPress={handleShutterPress}
+      >
+        {hasStepAction ? <StepActionButton view={view} disabled={isCapturing} /> : <LastPhotoButton />}
+      </CaptureFooter>
     </Screen>
   );
 };

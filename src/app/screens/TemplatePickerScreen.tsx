@@ -6,21 +6,23 @@ import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { TemplateOptionList } from '@/components/templates/TemplateOptionList';
-import { setTemplateId } from '@/store/captureSlice';
-import { useAppDispatch } from '@/store/storeHooks';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useListTemplatesQuery } from '@/store/templateEndpoints';
 import { spacing } from '@/theme/dimensions';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const TemplatePickerScreen: FC<RootScreenProps<'TemplatePicker'>> = ({ navigation }) => {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { runAction } = useFeedback();
+  const { selectTemplate } = useCaptureActions();
   const query = useListTemplatesQuery();
 
-  const handleSelect = (templateId: string | null): void => {
-    dispatch(setTemplateId(templateId));
-    navigation.goBack();
-  };
+  const handleSelect = (templateId: string | null): void =>
+    runAction(() => {
+      selectTemplate(templateId);
+      navigation.goBack();
+    });
 
   return (
     <Screen header={<ScreenHeader title={t('templates.choose')} onBack={() => navigation.goBack()} />}>

@@ -7,42 +7,59 @@ import { sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 
 interface HeaderSelectorProps extends PropsWithChildren {
-  icon: IconName;
+  icon?: IconName;
   /** The accessibility label of the action. */
   label: string;
   value: string;
+  caption?: string;
+  /** Shows the value as plain text. */
   isLocked: boolean;
+  disabled: boolean;
   onPress: () => void;
 }
 
 /** Shows the selected point or template and opens its picker. Its children follow the value. */
-export const HeaderSelector: FC<HeaderSelectorProps> = ({ icon, label, value, isLocked, onPress, children }) => {
+export const HeaderSelector: FC<HeaderSelectorProps> = ({
+  icon,
+  value,
+  caption,
+  isLocked,
+  children,
+  ...touchableProps
+}) => {
   const content = (
     <>
-      <Icon name={icon} size={20} color={palette.accent} />
-      {/* Point names share a prefix and differ in their last characters. */}
-      <AppText variant="control" numberOfLines={1} ellipsizeMode="middle" style={styles.value}>
-        {value}
-      </AppText>
-      {children}
+      <View style={styles.valueRow}>
+        {icon && <Icon name={icon} size={20} color={palette.accent} />}
+        {/* Point names share a prefix and differ in their last characters. */}
+        <AppText
+          variant={caption ? 'heading' : 'control'}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+        {children}
+        {!isLocked && <Icon name="expand-more" size={20} />}
+      </View>
+      {caption !== undefined && (
+        <AppText variant="caption" color="accent" numberOfLines={1}>
+          {caption}
+        </AppText>
+      )}
     </>
   );
   if (isLocked) return <View style={styles.selector}>{content}</View>;
   return (
-    <Touchable label={label} aria-valuetext={value} style={styles.selector} onPress={onPress}>
+    <Touchable {...touchableProps} aria-valuetext={value} accessibilityHint={caption} style={styles.selector}>
       {content}
-      <Icon name="expand-more" size={20} />
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  selector: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: sizes.touchTarget,
-  },
+  selector: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   value: { flexShrink: 1 },
 });

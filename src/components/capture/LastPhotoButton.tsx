@@ -3,8 +3,12 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
 import { Touchable } from '@/components/shared/Touchable';
+import { EMPTY_FILTERS } from '@/services/library/libraryFilters';
 import { useGetLatestPhotoQuery } from '@/store/photoEndpoints';
 import { sizes } from '@/theme/dimensions';
+import type { PhotoList } from '@/types/navigation.types';
+
+const ALL_PHOTOS: PhotoList = { criteria: { filters: EMPTY_FILTERS, grouping: 'day' } };
 
 export const LastPhotoButton: FC = () => {
   const { t } = useTranslation();
@@ -12,7 +16,10 @@ export const LastPhotoButton: FC = () => {
   const { data: photo } = useGetLatestPhotoQuery();
   if (!photo) return null;
   return (
-    <Touchable label={t('capture.lastPhoto')} onPress={() => navigation.navigate('PhotoDetail', { photoId: photo.id })}>
+    <Touchable
+      label={t('capture.lastPhoto')}
+      onPress={() => navigation.navigate('PhotoDetail', { photoId: photo.id, list: ALL_PHOTOS })}
+    >
       <PhotoThumbnail photo={photo} size={sizes.touchTarget} />
     </Touchable>
   );

@@ -1,81 +1,96 @@
-import { useCallback, useState, type FC, type PropsWithChildren, type RefObject } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type FC, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/shared/IconButton';
-import { OverlayColumn } from '@/components/shared/OverlayColumn';
 import { useViewAdapters } from '@/contexts/ViewAdaptersContext';
+import { useCameraZoom } from '@/hooks/capture/useCameraZoom';
 import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
+import { sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { CameraHandle } from '@/types/camera.types';
 import { fitSize } from '@/utils/fitSize';
 import { CameraGate } from './CameraGate';
 import { TorchButton } from './TorchButton';
+import { ZoomButtons } from './ZoomButtons';
 
 // iOS crops the photo to the preview, so the preview is letterboxed and never cropped.
 const PREVIEW_ASPECT_RATIO = 3 / 4;
-const ZOOM_STEP_COUNT = 4;
 
 interface ViewfinderProps extends PropsWithChildren {
   cameraRef: RefObject<CameraHandle | null>;
+  /** Each key has its own zoom level. */
+  zoomKey: string;
+  /** Stacked at the top, beside the view options. */
+  prompts: ReactNode;
+  /** At the bottom left, opposite the zoom buttons. */
+  cornerControl: ReactNode;
   onReadyChange: (isReady: boolean) => void;
-  onOpenCompass: () => void;
 }
 
-export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOpenCompass, children }) => {
+/** The camera and the controls over it. Its children go along the bottom edge. */
+export const Viewfinder: FC<ViewfinderProps> = ({
+  cameraRef,
+  zoomKey,
+  prompts,
+  cornerControl,
+  onReadyChange,
+  children,
+}) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { CameraPreview } = useViewAdapters();
   const [bounds, handleLayout] = useLayoutSize();
+  const [hasCamera, setHasCamera] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [zoomStep, setZoomStep] = useState(0);
+  const { zoom, changeZoom, pinchGesture } = useCameraZoom(zoomKey);
 
   const attachCamera = useCallback(
     (camera: CameraHandle | null) => {
       cameraRef.current = camera;
+      setHasCamera(camera !== null);
       if (!camera) onReadyChange(false);
     },
     [cameraRef, onReadyChange],
   );
 
   return (
-    <View style={styles.container} onLayout={handleLayout}>
+    <View testID="viewfinder" style={styles.container} onLayout={handleLayout}>
       <CameraGate>
         {(handleError) => (
           <>
-            <View style={[styles.preview, fitSize(PREVIEW_ASPECT_RATIO, bounds)]}>
-              <CameraPreview
-                ref={attachCamera}
-                isTorchOn={isTorchOn}
-                zoom={zoomStep / ZOOM_STEP_COUNT}
-                onReady={() => onReadyChange(true)}
-                onError={handleError}
-              />
+            <GestureDetector gesture={pinchGesture}>
+              <View collapsable={false} style={[styles.preview, fitSize(PREVIEW_ASPECT_RATIO, bounds)]}>
+                <CameraPreview
+                  ref={attachCamera}
+                  isTorchOn={isTorchOn}
+                  zoom={zoom}
+                  onReady={() => onReadyChange(true)}
+                  onError={handleError}
+                />
+              </View>
+            </GestureDetector>
+            <View style={[styles.overlay, styles.prompts]}>{prompts}</View>
+            <View style={[styles.overlay, styles.bottomControls]}>
+              <View style={styles.corners}>
+                <View>{cornerControl}</View>
+                <ZoomButtons zoom={zoom} onChange={changeZoom} />
+              </View>
+              {children}
             </View>
-            <OverlayColumn side="left">
-              <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
-              <IconButton variant="overlay" icon="explore" label={t('compass.title')} onPress={onOpenCompass} />
-            </OverlayColumn>
-            <OverlayColumn side="right">
-              <IconButton
-                variant="overlay"
-                icon="zoom-in"
-                isRepeatable
-                label={t('common.zoomIn')}
-                disabled={zoomStep === ZOOM_STEP_COUNT}
-                onPress={() => setZoomStep(zoomStep + 1)}
-              />
-              <IconButton
-                variant="overlay"
-                icon="zoom-out"
-                isRepeatable
-                label={t('common.zoomOut')}
-                disabled={zoomStep === 0}
-                onPress={() => setZoomStep(zoomStep - 1)}
-              />
-            </OverlayColumn>
-            {children}
           </>
         )}
       </CameraGate>
+      <View style={[styles.overlay, styles.viewOptions]}>
+        <IconButton
+          variant="overlay"
+          icon="explore"
+          label={t('compass.title')}
+          onPress={() => navigation.navigate('Compass')}
+        />
+        {hasCamera && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
+      </View>
     </View>
   );
 };
@@ -83,4 +98,9 @@ export const Viewfinder: FC<ViewfinderProps> = ({ cameraRef, onReadyChange, onOp
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'center', backgroundColor: palette.deepNavy },
   preview: { position: 'absolute', alignSelf: 'center', overflow: 'hidden' },
+  overlay: { position: 'absolute', gap: spacing.sm, padding: spacing.sm, pointerEvents: 'box-none' },
+  viewOptions: { top: 0, left: 0 },
+  prompts: { top: 0, left: sizes.touchTarget + spacing.sm, right: 0 },
+  bottomControls: { bottom: 0, left: 0, right: 0 },
+  corners: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none' },
 });

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { useServices } from '@/contexts/ServicesContext';
+import { useAzimuthLock } from '@/hooks/capture/useAzimuthLock';
 import { useHeadingSelector } from '@/hooks/compass/useCompass';
-import { setLockedAzimuth } from '@/store/captureSlice';
-import { useAppDispatch, useAppSelector, useAppSettings } from '@/store/storeHooks';
+import { lockAzimuth } from '@/store/captureSlice';
+import { useAppDispatch, useAppSettings } from '@/store/storeHooks';
 import { sizes } from '@/theme/dimensions';
 
 export const AzimuthLockButton: FC = () => {
@@ -14,12 +15,14 @@ export const AzimuthLockButton: FC = () => {
   const { azimuthTracker } = useServices();
   const dispatch = useAppDispatch();
   const { azimuthRef } = useAppSettings();
-  const isLocked = useAppSelector((state) => state.capture.lockedAzimuth !== null);
+  const { lockedAzimuth, releaseLock } = useAzimuthLock();
+  const isLocked = lockedAzimuth !== null;
   const hasHeading = useHeadingSelector(() => true);
 
   const handlePress = (): void => {
     const heading = isLocked ? null : azimuthTracker.readHeading(azimuthRef);
-    dispatch(setLockedAzimuth(heading && { azimuthDeg: heading.azimuthDeg, azimuthRef: heading.azimuthRef }));
+    if (heading) dispatch(lockAzimuth({ azimuthDeg: heading.azimuthDeg, azimuthRef: heading.azimuthRef }));
+    else releaseLock();
     void impactAsync();
   };
 

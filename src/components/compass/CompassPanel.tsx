@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
 import { OptionTiles } from '@/components/shared/OptionTiles';
+import { useAzimuthLock } from '@/hooks/capture/useAzimuthLock';
 import { useUpdateSetting } from '@/hooks/settings/useUpdateSetting';
-import { useAppSelector, useAppSettings } from '@/store/storeHooks';
+import { useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import { formatAzimuth } from '@/utils/geoFormatting';
 import { AzimuthLockButton } from './AzimuthLockButton';
@@ -15,7 +16,7 @@ export const CompassPanel: FC = () => {
   const { t } = useTranslation();
   const { azimuthRef } = useAppSettings();
   const updateSetting = useUpdateSetting();
-  const lockedAzimuth = useAppSelector((state) => state.capture.lockedAzimuth);
+  const { lockedAzimuth } = useAzimuthLock();
 
   return (
     <>

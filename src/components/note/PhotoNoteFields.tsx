@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useImperativeHandle, useState, type FC, type Ref } from 'react';
+import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LiveTranscript } from '@/components/dictation/LiveTranscript';
@@ -12,39 +12,28 @@ import { VoiceNoteField } from '@/components/voice/VoiceNoteField';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useDictation } from '@/hooks/dictation/useDictation';
 import { useNoteText } from '@/hooks/note/useNoteText';
-import { useAudioSession } from '@/hooks/voice/useAudioSession';
-import { useMicrophoneAccess } from '@/hooks/voice/useMicrophoneAccess';
-import { MAX_NOTE_LENGTH } from '@/services/drafts/editDraft';
+import type { VoiceNoteEditor } from '@/hooks/voice/useVoiceNoteEditor';
+import { MAX_NOTE_LENGTH } from '@/services/surveys/editDraft';
 import { radii, spacing } from '@/theme/dimensions';
 import type { DraftEntry } from '@/types/photo.types';
 
-export interface PhotoNoteHandle {
-  /**
-   * Stops a recording or a dictation, and resolves once its result is in the draft or the form.
-   * If that fails, the cause is shown and this rejects with `CancellationError`.
-   */
-  finishPendingInput: () => Promise<void>;
-}
-
 interface PhotoNoteFieldsProps {
   entry: DraftEntry;
-  ref: Ref<PhotoNoteHandle>;
+  voiceEditor: VoiceNoteEditor;
+  /** Runs `action` once a recording, a dictation or typed text is stored. */
+  runAfterInput: (action: () => void) => void;
 }
 
-/** The part of the editor that belongs to one photo. */
-export const PhotoNoteFields: FC<PhotoNoteFieldsProps> = ({ entry: { photo, draft }, ref }) => {
+/** The part of the form that belongs to one photo. */
+export const PhotoNoteFields: FC<PhotoNoteFieldsProps> = ({ entry: { photo, draft }, voiceEditor, runAfterInput }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runAction } = useFeedback();
-  const { note, setNote, setCursorIndex, insertScanReference, insertTranscript } = useNoteText(photo.id);
-  const audioSession = useAudioSession();
-  const microphone = useMicrophoneAccess();
+  const { note, setNote, setCursorIndex, insertScanReference, insertTranscript } = useNoteText(draft);
+  const { audioSession, microphone } = voiceEditor;
   const { partialTranscript, startDictation } = useDictation(audioSession, microphone, insertTranscript);
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   const isDictating = audioSession.activity === 'dictation';
-  useImperativeHandle(ref, () => ({ finishPendingInput: audioSession.finishActivity }));
-
-  const runAfterAudio = (action: () => void): void => runAction(() => audioSession.finishActivity().then(action));
 
   const handleScan = (value: string): void => {
     setIsScannerOpen(false);
@@ -52,27 +41,23 @@ export const PhotoNoteFields: FC<PhotoNoteFieldsProps> = ({ entry: { photo, draf
   };
 
   return (
-    <>
+    <View style={styles.fields}>
       <View style={styles.previewRow}>
-        <StampedImage
-          photo={{ ...photo, note, annotationStrokes: draft.annotationStrokes }}
-          stampedPath={null}
-          style={styles.preview}
-        />
+        <StampedImage photo={{ ...photo, note }} stampedPath={null} style={styles.preview} />
         <View style={styles.tools}>
           <Button
             variant="secondary"
             icon="qr-code-scanner"
             label={t('scanner.title')}
             style={styles.tool}
-            onPress={() => runAfterAudio(() => setIsScannerOpen(true))}
+            onPress={() => runAfterInput(() => setIsScannerOpen(true))}
           />
           <Button
             variant="secondary"
             icon="draw"
             label={t('photo.annotate')}
             style={styles.tool}
-            onPress={() => runAfterAudio(() => navigation.navigate('Annotation', { photoId: photo.id }))}
+            onPress={() => runAfterInput(() => navigation.navigate('Annotation', { photoId: photo.id }))}
           />
           <Button
             variant={isDictating ? 'primary' : 'secondary'}
@@ -96,13 +81,14 @@ export const PhotoNoteFields: FC<PhotoNoteFieldsProps> = ({ entry: { photo, draf
           onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
         />
       </Section>
-      <VoiceNoteField draft={draft} audioSession={audioSession} microphone={microphone} />
+      <VoiceNoteField draft={draft} editor={voiceEditor} />
       {isScannerOpen && <ScannerModal onScan={handleScan} onClose={() => setIsScannerOpen(false)} />}
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
   previewRow: { flexDirection: 'row', gap: spacing.md },
   preview: { flex: 1, aspectRatio: 3 / 4, borderRadius: radii.card, overflow: 'hidden' },
   tools: { flex: 1, gap: spacing.sm },

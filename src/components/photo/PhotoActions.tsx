@@ -5,13 +5,16 @@ import { ActionBar } from '@/components/shared/ActionBar';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSharePhotos } from '@/hooks/photo/useSharePhotos';
-import { openDraft } from '@/services/drafts/editDraft';
+import { restorePhotos } from '@/services/photos/trash';
+import { openSurveyForm } from '@/services/surveys/openDraft';
+import type { Photo } from '@/types/photo.types';
 
 interface PhotoActionsProps {
-  photoId: string;
+  photo: Photo;
 }
 
-export const PhotoActions: FC<PhotoActionsProps> = ({ photoId }) => {
+/** A trashed photo can only be restored. */
+export const PhotoActions: FC<PhotoActionsProps> = ({ photo: { id: photoId, surveyId, status } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
@@ -20,10 +23,15 @@ export const PhotoActions: FC<PhotoActionsProps> = ({ photoId }) => {
 
   const handleEdit = (): void =>
     runAction(() => {
-      openDraft(services, photoId);
-      navigation.navigate('NoteEditor', { photoId });
+      openSurveyForm(services, surveyId, photoId);
+      navigation.navigate('SurveyForm', { surveyId, startsAtNote: true });
     });
 
+  const handleRestore = (): void => runAction(() => restorePhotos(services, [photoId]));
+
+  if (status !== 'active') {
+    return <ActionBar actions={[{ icon: 'restore-from-trash', label: t('photo.restore'), onPress: handleRestore }]} />;
+  }
   return (
     <ActionBar
       actions={[

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -9,23 +7,25 @@ import { Banner } from '@/components/shared/Banner';
 import { TemplateValueDetails } from '@/components/templates/TemplateValueDetails';
 import { SavedVoiceNote } from '@/components/voice/SavedVoiceNote';
 import { useStampedFile } from '@/hooks/photo/useStampedFile';
-import { useGetSeriesDraftQuery } from '@/store/draftEndpoints';
+import type { AdjacentPhotos } from '@/services/library/findAdjacentPhotos';
+import type { PhotoView } from '@/services/surveys/surveyViews';
 import { spacing } from '@/theme/dimensions';
-import type { Photo } from '@/types/photo.types';
 import { CaptureDetails } from './CaptureDetails';
+import { PhotoPager } from './PhotoPager';
 import { PositionDetails } from './PositionDetails';
 import { StampedImage } from './StampedImage';
 
 interface PhotoRecordProps {
-  photo: Photo;
+  view: PhotoView;
+  adjacentPhotos: AdjacentPhotos | undefined;
+  onPhotoChange: (photoId: string) => void;
 }
 
-export const PhotoRecord: FC<PhotoRecordProps> = ({ photo }) => {
+export const PhotoRecord: FC<PhotoRecordProps> = ({ view, adjacentPhotos, onPhotoChange }) => {
+  const { photo, survey, template, hasDraft } = view;
   const { t } = useTranslation();
   const { stampedPath, errorMessage, retryRender } = useStampedFile(photo);
-  // Autosave emits no change, so the draft is read again on return from the editor.
-  const { data: seriesDraft } = useGetSeriesDraftQuery(useIsFocused() ? photo.id : skipToken);
-  const { note, annotationStrokes } = seriesDraft ?? photo;
+  const isTrashed = photo.status !== 'active';
   return (
     <ScrollView>
       {errorMessage !== null && (
@@ -35,19 +35,18 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ photo }) => {
           action={{ label: t('common.retry'), onPress: retryRender }}
         />
       )}
-      {seriesDraft && <Banner icon="burst-mode" message={t('photo.seriesInProgress')} />}
-      <StampedImage
-        photo={{ ...photo, note, annotationStrokes }}
-        stampedPath={seriesDraft ? null : stampedPath}
-        style={styles.image}
-      />
+      {isTrashed && <Banner icon="delete" message={t('photo.inTrash')} />}
+      {hasDraft && !isTrashed && <Banner icon="burst-mode" message={t('photo.seriesInProgress')} />}
+      <PhotoPager {...adjacentPhotos} onPhotoChange={onPhotoChange}>
+        <StampedImage photo={photo} stampedPath={hasDraft ? null : stampedPath} style={styles.image} />
+      </PhotoPager>
       <View style={styles.details}>
-        {note !== '' && <AppText selectable>{note}</AppText>}
-        {photo.voiceNoteId !== null && <SavedVoiceNote photoId={photo.id} />}
-        <TemplateValueDetails photo={photo} />
+        {photo.note !== '' && <AppText selectable>{photo.note}</AppText>}
+        {photo.voiceNoteId !== null && !hasDraft && <SavedVoiceNote photoId={photo.id} />}
+        {template && <TemplateValueDetails template={template} values={survey.templateValues} />}
         <PositionDetails photo={photo} />
         <CaptureDetails photo={photo} />
-        {!seriesDraft && <MoveToPointButton photoId={photo.id} />}
+        {!hasDraft && !isTrashed && <MoveToPointButton photoId={photo.id} />}
       </View>
     </ScrollView>
   );

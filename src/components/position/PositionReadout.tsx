@@ -1,11 +1,14 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AzimuthBadge } from '@/components/compass/AzimuthBadge';
+import { AzimuthReadout } from '@/components/compass/AzimuthReadout';
 import { AppText } from '@/components/shared/AppText';
+import { StatusBadge } from '@/components/shared/StatusBadge';
 import { useCurrentFix, type LocationProblem } from '@/hooks/position/usePosition';
+import { useStaleFixAge } from '@/hooks/position/useStaleFixAge';
 import { useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
+import { palette } from '@/theme/palette';
 import { formatCoordinates, formatLength } from '@/utils/geoFormatting';
 import { AccuracyBadge } from './AccuracyBadge';
 
@@ -13,47 +16,39 @@ interface PositionReadoutProps {
   locationProblem: LocationProblem | null;
 }
 
-/** The live position, azimuth and accuracy. It goes inside a `FooterBar`. */
+/** The live accuracy, position and azimuth, in a narrow column. It goes inside a `FooterBar`. */
 export const PositionReadout: FC<PositionReadoutProps> = ({ locationProblem }) => {
   const { t } = useTranslation();
   const { coordFormat, units } = useAppSettings();
   const fix = useCurrentFix();
+  const staleAgeSec = useStaleFixAge();
   const isOff = locationProblem === 'denied' || locationProblem === 'disabled';
+  const altitude = fix && fix.altitude !== null ? formatLength(fix.altitude, units) : null;
 
   return (
-    <View style={styles.row}>
-      <View style={styles.position}>
-        <AppText variant="badge">
-          {fix ? formatCoordinates(fix, coordFormat) : t(isOff ? 'position.unavailable' : 'position.searching')}
-        </AppText>
-        {fix && fix.altitude !== null && (
-          <AppText variant="caption" color="caption">
-            {t('position.altitude', { altitude: formatLength(fix.altitude, units) })}
+    <View style={styles.readout}>
+      {staleAgeSec === null ? (
+        <AccuracyBadge accuracyM={fix?.accuracyM ?? null} />
+      ) : (
+        <StatusBadge icon="history" text={t('capture.fixAge', { ageSec: staleAgeSec })} color={palette.fair} />
+      )}
+      {fix?.isMocked && <AppText variant="small">{t('position.externalGps')}</AppText>}
+      <AppText variant="small">
+        {fix ? formatCoordinates(fix, coordFormat) : t(isOff ? 'position.unavailable' : 'position.searching')}
+      </AppText>
+      <View style={styles.row}>
+        {altitude !== null && (
+          <AppText variant="small" aria-label={t('position.altitude', { altitude })}>
+            {altitude}
           </AppText>
         )}
-      </View>
-      <View style={styles.badges}>
-        <AzimuthBadge />
-        <AccuracyBadge
-          caption={t(fix?.isMocked ? 'position.externalGps' : 'position.gps')}
-          accuracyM={fix?.accuracyM ?? null}
-        />
+        <AzimuthReadout />
       </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-  },
-  // Fits a DMS longitude in large text. With less room, the badges wrap below.
-  position: { flex: 1, minWidth: 130 },
-  badges: { flexDirection: 'row', gap: spacing.xs },
+  readout: { alignItems: 'flex-start', gap: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', columnGap: spacing.xs },
 });

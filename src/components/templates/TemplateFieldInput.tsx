@@ -7,7 +7,7 @@ import { Section } from '@/components/shared/Section';
 import { TextField } from '@/components/shared/TextField';
 import { formatTemplateValue } from '@/i18n/localizedFormats';
 import type { TemplateInputError } from '@/services/templates/templateValues';
-import type { NoteFormValues } from '@/types/photo.types';
+import type { SurveyFormValues } from '@/types/survey.types';
 import type { TemplateField } from '@/types/template.types';
 import { ScannableTextField } from './ScannableTextField';
 
@@ -23,7 +23,7 @@ export const TemplateFieldInput: FC<TemplateFieldInputProps> = ({ field: { id, l
   const {
     field: { value = '', onChange },
     fieldState: { error, invalid },
-  } = useController<NoteFormValues, `templateInputs.${string}`>({ name: `templateInputs.${id}` });
+  } = useController<SurveyFormValues, `templateInputs.${string}`>({ name: `templateInputs.${id}` });
   const textProps = { label, value: String(value), hasError: invalid, onChangeText: onChange };
   const optionValues: (string | boolean)[] = type === 'bool' ? [true, false] : choices;
 

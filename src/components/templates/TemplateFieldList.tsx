@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, type FC } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { spacing } from '@/theme/dimensions';
-import type { NoteFormValues } from '@/types/photo.types';
+import type { SurveyFormValues } from '@/types/survey.types';
 import type { TemplateField } from '@/types/template.types';
 import { TemplateFieldInput } from './TemplateFieldInput';
 
@@ -14,7 +14,7 @@ interface TemplateFieldListProps {
 
 /** The template's inputs in the note form. A blocked Save scrolls to the first invalid one. */
 export const TemplateFieldList: FC<TemplateFieldListProps> = ({ fields, onScrollRequest }) => {
-  const { errors, submitCount } = useFormState<NoteFormValues>();
+  const { errors, submitCount } = useFormState<SurveyFormValues>();
   const offsetsByFieldId = useRef(new Map<string, number>());
 
   const scrollToFirstError = useEffectEvent(() => {

@@ -2,9 +2,9 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RadioCard } from '@/components/shared/RadioCard';
 import { ScrollContent } from '@/components/shared/ScrollContent';
+import { useCaptureView } from '@/hooks/capture/useCaptureView';
 import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
 import { formatTemplateSummary } from '@/services/templates/formatTemplateSummary';
-import { useAppSelector } from '@/store/storeHooks';
 import type { Template } from '@/types/template.types';
 import { StarterList } from './StarterList';
 
@@ -15,7 +15,7 @@ interface TemplateOptionListProps {
 
 export const TemplateOptionList: FC<TemplateOptionListProps> = ({ templates, onSelect }) => {
   const { t } = useTranslation();
-  const templateId = useAppSelector((state) => state.capture.selection.templateId);
+  const templateId = useCaptureView()?.template?.templateId;
   const selectedTemplate = templates.find(({ id }) => id === templateId);
   return (
     <ScrollContent>

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
@@ -6,24 +5,23 @@ import { DetailRow } from '@/components/shared/DetailRow';
 import { Section } from '@/components/shared/Section';
 import { formatTemplateValue } from '@/i18n/localizedFormats';
 import { useGetTemplateQuery } from '@/store/templateEndpoints';
-import type { Photo } from '@/types/photo.types';
+import type { TemplateValues, TemplateVersion } from '@/types/template.types';
 
 interface TemplateValueDetailsProps {
-  photo: Photo;
+  template: TemplateVersion;
+  values: TemplateValues;
 }
 
-/** Shows a photo's values under the labels that its template had at capture. */
-export const TemplateValueDetails: FC<TemplateValueDetailsProps> = ({ photo }) => {
+/** Shows a survey's values under the labels of its own template version. */
+export const TemplateValueDetails: FC<TemplateValueDetailsProps> = ({ template, values }) => {
   const { t } = useTranslation();
-  const { templateId, templateSnapshot, templateValues } = photo;
-  const isTemplateDeleted = useGetTemplateQuery(templateId ?? skipToken).currentData === null;
-  if (!templateSnapshot) return null;
+  const isTemplateDeleted = useGetTemplateQuery(template.templateId).currentData === null;
 
   const blankValue = <AppText color="caption">{t('templates.blankValue')}</AppText>;
   return (
-    <Section title={templateSnapshot.name} aside={isTemplateDeleted ? t('templates.deletedLabel') : undefined}>
-      {templateSnapshot.fields.map(({ id, label }) => {
-        const value = templateValues[id];
+    <Section title={template.name} aside={isTemplateDeleted ? t('templates.deletedLabel') : undefined}>
+      {template.fields.map(({ id, label }) => {
+        const value = values[id];
         return (
           <DetailRow key={id} label={label} value={value === undefined ? blankValue : formatTemplateValue(value)} />
         );

@@ -8,16 +8,15 @@ import { Touchable } from '@/components/shared/Touchable';
 import { ToneContext } from '@/contexts/ToneContext';
 import { radii, sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
-import type { RecordingProgress } from '@/types/audio.types';
-import { RecordingMeter } from './RecordingMeter';
 
-// Starting on touch-down would also record when a scroll begins on the button.
+// A shorter press is a tap, which records hands-free.
 const HOLD_DELAY_MS = 300;
 const MAX_HOLD_DISTANCE_DP = 1000;
 
 interface RecordButtonProps {
-  /** Null unless a recording is in progress. */
-  progress: RecordingProgress | null;
+  isRecording: boolean;
+  /** Shows the icon alone. */
+  isCompact: boolean;
   hasVoiceNote: boolean;
   disabled: boolean;
   onStart: () => void;
@@ -25,12 +24,19 @@ interface RecordButtonProps {
 }
 
 /** Records for as long as it is held, or from one tap to the next. */
-export const RecordButton: FC<RecordButtonProps> = ({ progress, hasVoiceNote, disabled, onStart, onStop }) => {
+export const RecordButton: FC<RecordButtonProps> = ({
+  isRecording,
+  isCompact,
+  hasVoiceNote,
+  disabled,
+  onStart,
+  onStop,
+}) => {
   const { t } = useTranslation();
   const [isHeld, setIsHeld] = useState(false);
-  const idleLabel = hasVoiceNote ? t('voice.holdToReplace') : t('voice.holdToRecord');
+  const idleLabel = hasVoiceNote ? t('voice.recordAgain') : t('voice.holdToRecord');
 
-  // Unlike a Pressable's long press, this gesture is not cancelled by the scroll view when a gloved finger drifts.
+  // Unlike a Pressable's long press, this gesture is not cancelled when a gloved finger drifts.
   const holdGesture = Gesture.LongPress()
     .minDuration(HOLD_DELAY_MS)
     .maxDistance(MAX_HOLD_DISTANCE_DP)
@@ -40,41 +46,43 @@ export const RecordButton: FC<RecordButtonProps> = ({ progress, hasVoiceNote, di
     .withTestId('record-hold')
     .onStart(() => {
       setIsHeld(true);
-      if (!progress) onStart();
+      if (!isRecording) onStart();
     })
     .onEnd(() => {
       setIsHeld(false);
       onStop();
     });
 
+  const idleIcon = disabled ? 'mic-off' : 'mic';
+  const stopHint = isHeld ? t('voice.releaseToStop') : t('voice.tapToStop');
+
   return (
     <ToneContext value="dark">
       <GestureDetector gesture={holdGesture}>
         <View
           collapsable={false}
-          style={[styles.background, progress && styles.recording, disabled && styles.disabled]}
+          style={[
+            styles.background,
+            !isCompact && styles.wide,
+            isRecording && styles.recording,
+            disabled && styles.disabled,
+          ]}
         >
           <Touchable
-            label={progress ? t('voice.stopRecording') : idleLabel}
+            label={isRecording ? t('voice.stopRecording') : idleLabel}
+            accessibilityHint={isRecording || hasVoiceNote ? undefined : t('voice.tapHint')}
             disabled={disabled}
             delayLongPress={HOLD_DELAY_MS}
             style={styles.button}
-            onPress={progress ? onStop : onStart}
+            onPress={isRecording ? onStop : onStart}
             // Its presence keeps the end of a hold from also counting as a press.
             onLongPress={() => undefined}
           >
-            {progress ? (
-              <RecordingMeter progress={progress} hint={isHeld ? t('voice.releaseToStop') : t('voice.tapToStop')} />
-            ) : (
-              <>
-                <Icon name={disabled ? 'mic-off' : 'mic'} size={sizes.largeIcon} color={palette.accent} />
-                <View style={styles.labels}>
-                  <AppText variant="control">{idleLabel}</AppText>
-                  <AppText variant="small" color="caption">
-                    {t('voice.tapHint')}
-                  </AppText>
-                </View>
-              </>
+            <Icon name={isRecording ? 'stop' : idleIcon} size={sizes.largeIcon} />
+            {!isCompact && (
+              <AppText variant="control" style={styles.label}>
+                {isRecording ? stopHint : idleLabel}
+              </AppText>
             )}
           </Touchable>
         </View>
@@ -84,20 +92,22 @@ export const RecordButton: FC<RecordButtonProps> = ({ progress, hasVoiceNote, di
 };
 
 const styles = StyleSheet.create({
-  // Outside the Touchable, so that it stays opaque behind the meter while the button is held.
+  // Outside the Touchable, so that it stays opaque while the button is held.
   background: { borderRadius: radii.card, backgroundColor: palette.navy },
-  recording: { backgroundColor: palette.deepNavy, outlineWidth: 3, outlineStyle: 'solid', outlineColor: palette.error },
+  wide: { flex: 1.3 },
+  recording: { backgroundColor: palette.error },
   disabled: { backgroundColor: palette.caption },
   button: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spacing.xs,
+    minWidth: sizes.largeTouchTarget,
     minHeight: sizes.largeTouchTarget,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    // The children are replaced during a hold, so none of them may be the touch target.
+    paddingHorizontal: spacing.sm,
+    // The children change during a hold, so none of them may be the touch target.
     pointerEvents: 'box-only',
   },
-  labels: { flexShrink: 1 },
+  label: { flexShrink: 1 },
 });

@@ -7,30 +7,26 @@ import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import type { AudioSession } from '@/hooks/voice/useAudioSession';
-import type { MicrophoneAccess } from '@/hooks/voice/useMicrophoneAccess';
-import { useVoiceNoteEditor } from '@/hooks/voice/useVoiceNoteEditor';
+import type { VoiceNoteEditor } from '@/hooks/voice/useVoiceNoteEditor';
 import { opacities, spacing } from '@/theme/dimensions';
 import type { PhotoDraft } from '@/types/photo.types';
-import { RecordButton } from './RecordButton';
 import { VoicePlayer } from './VoicePlayer';
 
 interface VoiceNoteFieldProps {
   draft: PhotoDraft;
-  audioSession: AudioSession;
-  microphone: MicrophoneAccess;
+  editor: VoiceNoteEditor;
 }
 
-export const VoiceNoteField: FC<VoiceNoteFieldProps> = ({ draft, audioSession, microphone }) => {
+export const VoiceNoteField: FC<VoiceNoteFieldProps> = ({ draft: { photoId, voiceNote }, editor }) => {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
   const { runAction } = useFeedback();
-  const editor = useVoiceNoteEditor(draft, audioSession, microphone);
-  const { voiceNote } = draft;
+  const { audioSession, microphone, removedVoiceNote } = editor;
+  const canUndo = removedVoiceNote?.photoId === photoId;
   const isRecording = audioSession.activity === 'recording';
 
   return (
-    <View style={styles.field}>
+    <>
       {microphone.isDenied && (
         <Banner
           icon="mic-off"
@@ -38,32 +34,34 @@ export const VoiceNoteField: FC<VoiceNoteFieldProps> = ({ draft, audioSession, m
           action={{ label: t('common.openSettings'), onPress: () => runAction(() => openSystemSettings('app')) }}
         />
       )}
-      <RecordButton
-        progress={isRecording ? editor.progress : null}
-        hasVoiceNote={voiceNote !== null}
-        disabled={microphone.isDenied}
-        onStart={editor.startRecording}
-        onStop={audioSession.stopActivity}
-      />
-      {/* Stays in the layout during a recording, so that the held button does not move. */}
-      {(voiceNote !== null || editor.canUndo) && (
+      {(voiceNote !== null || canUndo) && (
         <View aria-hidden={isRecording} style={[styles.field, isRecording && styles.inactive]}>
           {voiceNote && (
             <VoicePlayer key={voiceNote.id} voiceNote={voiceNote} audioSession={audioSession}>
-              <IconButton variant="outlined" icon="delete" label={t('voice.delete')} onPress={editor.deleteVoiceNote} />
+              <IconButton
+                variant="outlined"
+                icon="delete"
+                label={t('voice.delete')}
+                onPress={() => editor.deleteVoiceNote(voiceNote)}
+              />
             </VoicePlayer>
           )}
-          {editor.canUndo && (
+          {canUndo && (
             <View style={styles.undoRow}>
               <AppText role="alert" variant="caption" color="caption" style={styles.undoMessage}>
                 {voiceNote ? t('voice.replaced') : t('voice.deleted')}
               </AppText>
-              <Button variant="secondary" icon="undo" label={t('voice.undo')} onPress={editor.undoChange} />
+              <Button
+                variant="secondary"
+                icon="undo"
+                label={t('voice.undo')}
+                onPress={() => editor.restoreVoiceNote(removedVoiceNote)}
+              />
             </View>
           )}
         </View>
       )}
-    </View>
+    </>
   );
 };
 

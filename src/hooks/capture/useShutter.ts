@@ -1,48 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
 import { useStoreWithRetry } from '@/hooks/feedback/useStoreWithRetry';
 import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
-import { resolveCaptureTarget } from '@/services/capture/captureTarget';
+import { resolveCaptureTarget } from '@/services/capture/captureState';
 import { deleteUnstoredCapture, prepareCaptureStorage } from '@/services/capture/storeCapture';
-import { setLockedAzimuth } from '@/store/captureSlice';
+import { consumeAzimuthLock } from '@/store/captureSlice';
 import { useAppDispatch, useAppSelector, useAppSettings } from '@/store/storeHooks';
 import type { CameraHandle } from '@/types/camera.types';
-import type { CaptureRecord } from '@/types/photo.types';
 import { getErrorMessage, UserFacingError } from '@/utils/errors';
+import { useAzimuthLock } from './useAzimuthLock';
 
 interface Shutter {
   isCapturing: boolean;
   takePhoto: (camera: CameraHandle) => void;
 }
 
-/** The shutter workflow. `onStored` runs once the photo's files and row are committed. */
-export const useShutter = (photoStepIndex: number, onStored: (record: CaptureRecord) => void): Shutter => {
+/** Takes and stores a photo, then opens the form unless its survey has a step left. */
+export const useShutter = (): Shutter => {
   const { t } = useTranslation();
   const services = useServices();
   const { database, positionTracker, azimuthTracker } = services;
+  const navigation = useNavigation();
   const { isRunning: isCapturing, runSingleFlight } = useSingleFlight();
   const storeWithRetry = useStoreWithRetry(t('capture.notStoredTitle'));
   const dispatch = useAppDispatch();
   const { azimuthRef } = useAppSettings();
-  const { selection, lockedAzimuth } = useAppSelector((state) => state.capture);
+  const selection = useAppSelector((state) => state.capture.selection);
+  const { lockedAzimuth } = useAzimuthLock();
 
   const capturePhoto = async (camera: CameraHandle): Promise<void> => {
     const reading = buildShutterReading(
       positionTracker.readFix(),
       lockedAzimuth ?? azimuthTracker.readAzimuth(azimuthRef),
     );
-    const record = buildCaptureRecord(database, reading, resolveCaptureTarget(database, selection, photoStepIndex));
+    const record = buildCaptureRecord(database, reading, resolveCaptureTarget(database, selection));
     void impactAsync(ImpactFeedbackStyle.Heavy);
 
     const imageUri = await camera.takePicture().catch((error) => {
       throw new UserFacingError(`takePicture failed: ${getErrorMessage(error)}`, 'capture.pictureFailed');
     });
-    const isStored = await storeWithRetry(prepareCaptureStorage(services, record, imageUri));
-    if (!isStored) return deleteUnstoredCapture(services, record.id);
-    dispatch(setLockedAzimuth(null));
-    onStored(record);
+    const storeCapture = prepareCaptureStorage(services, record, imageUri);
+    const isStored = await storeWithRetry(async () => {
+      const { surveyId, isFormOpen } = await storeCapture();
+      if (lockedAzimuth) dispatch(consumeAzimuthLock({ photoId: record.id, azimuth: lockedAzimuth }));
+      if (isFormOpen) navigation.navigate('SurveyForm', { surveyId });
+    });
+    if (!isStored) deleteUnstoredCapture(services, record.id);
   };
 
   const takePhoto = (camera: CameraHandle): void => runSingleFlight(() => capturePhoto(camera));

@@ -1,36 +1,45 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { useCurrentFix } from '@/hooks/position/usePosition';
-import { findNearestUnvisitedPoint, isAtPoint } from '@/services/missions/pointProximity';
-import { LATITUDE_BAND_DEG } from '@/services/missions/pointQueries';
-import { useListUnvisitedPointsInBandQuery } from '@/store/missionEndpoints';
-import type { PointSummary } from '@/types/mission.types';
+import { LATITUDE_BAND_DEG } from '@/services/missions/nearbyPoints';
+import { findReachedPoint, type NearbyPoint, type ProximityContext } from '@/services/missions/pointProximity';
+import { useListNearbyPointsQuery } from '@/store/captureEndpoints';
 
 const RELEASE_DELAY_MS = 3000;
 
+export interface ReachedPoint extends NearbyPoint {
+  /** True if its mission is not the current one or, without a current one, not the only one nearby. */
+  needsMissionName: boolean;
+}
+
 /**
- * Returns the point within 25 m of a good fix: `selectedPoint` if it qualifies, or else the nearest unvisited point of
- * any mission. A point is released only after `RELEASE_DELAY_MS` without a qualifying fix, since the distance and the
- * accuracy jitter around their thresholds. It re-renders at each fix.
+ * Applies `findReachedPoint` to the live fix. A point is released only after `RELEASE_DELAY_MS` without a qualifying
+ * fix, since the distance and the accuracy jitter around their thresholds. It re-renders at each fix.
  */
-export const useReachedPoint = (selectedPoint: PointSummary | null): PointSummary | null => {
+export const useReachedPoint = (context: ProximityContext): ReachedPoint | null => {
   const fix = useCurrentFix();
   // Rounding repeats the query once for each band that the user enters, rather than at each fix.
-  const { data: candidates = [] } = useListUnvisitedPointsInBandQuery(
+  const { data: candidates = [] } = useListNearbyPointsQuery(
     fix ? Math.round(fix.lat / LATITUDE_BAND_DEG) * LATITUDE_BAND_DEG : skipToken,
   );
-  const eligiblePoints = [selectedPoint, fix && findNearestUnvisitedPoint(candidates, fix)];
-  const reachedPoint = eligiblePoints.find((point) => point && isAtPoint(fix, point)) ?? null;
-  const isReached = reachedPoint !== null;
+  const currentPoint = fix && findReachedPoint(fix, candidates, context);
+  const isReached = currentPoint !== null;
 
-  const [lastPointId, setLastPointId] = useState<string | null>(null);
-  if (reachedPoint && reachedPoint.id !== lastPointId) setLastPointId(reachedPoint.id);
+  const [lastPoint, setLastPoint] = useState<NearbyPoint | null>(null);
+  if (currentPoint && currentPoint !== lastPoint) setLastPoint(currentPoint);
 
   useEffect(() => {
     if (isReached) return;
-    const timer = setTimeout(() => setLastPointId(null), RELEASE_DELAY_MS);
+    const timer = setTimeout(() => setLastPoint(null), RELEASE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isReached]);
 
-  return reachedPoint ?? eligiblePoints.find((point) => point?.id === lastPointId) ?? null;
+  // A point that has just been visited or deleted is released at once.
+  const point =
+    currentPoint ?? candidates.find(({ id, visited }) => id === lastPoint?.id && visited === lastPoint.visited);
+  if (!point) return null;
+  const needsMissionName = context.currentMissionId
+    ? point.missionId !== context.currentMissionId
+    : candidates.some(({ missionId }) => missionId !== point.missionId);
+  return { ...point, needsMissionName };
 };

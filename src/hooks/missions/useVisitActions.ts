@@ -3,21 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { findNearestUnvisitedPoint } from '@/services/missions/pointProximity';
-import { getPoint, listPointSummaries } from '@/services/missions/pointQueries';
-import { EMPTY_VISIT, recordVisit, writeVisit } from '@/services/missions/pointVisits';
-import { setPointId, setSavedPointId } from '@/store/captureSlice';
+import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
+import { findSurveyInProgress } from '@/services/capture/captureView';
+import { findNextPoint, readPointName } from '@/services/missions/nearbyPoints';
+import { deleteVisit, recordVisit } from '@/services/missions/pointVisits';
+import { restoreSelection } from '@/store/captureSlice';
 import type { RootState } from '@/store/createAppStore';
-import type { MissionPoint, VisitOutcome } from '@/types/mission.types';
+import type { ToastRequest } from '@/types/feedback.types';
+import type { VisitOutcome } from '@/types/mission.types';
 
 interface VisitActions {
   /** Also clears Capture's selection if it is this point. */
   markVisited: (pointId: string, outcome: VisitOutcome, comment?: string) => void;
   /** Marks the point done as `markVisited` does, and offers Undo. */
   markDoneWithUndo: (pointId: string) => void;
-  /** Also selects the mission's nearest unvisited point for Capture, and offers Undo. */
-  markVisitedAndAdvance: (pointId: string, outcome: VisitOutcome, comment?: string) => void;
-  /** Offers Undo, which restores the time, the outcome and the comment. */
+  /** Records the visit, then calls `advanceFromPoint`. */
+  markVisitedAndAdvance: (pointId: string, outcome: VisitOutcome) => void;
+  /** Selects the mission's nearest unvisited point for Capture. Offers to undo `visitId`, unless it is null. */
+  advanceFromPoint: (pointId: string, outcome: VisitOutcome, visitId: string | null) => void;
+  /** Offers Undo. The earlier visit and its comment stay in the point's history. */
   markUnvisited: (pointId: string) => void;
 }
 
@@ -26,56 +30,55 @@ export const useVisitActions = (): VisitActions => {
   const { t } = useTranslation();
   const services = useServices();
   const { showToast } = useFeedback();
+  const { selectPoint } = useCaptureActions();
   const store = useStore<RootState>();
 
   return useMemo((): VisitActions => {
-    const { database, positionTracker } = services;
-    const showUndoToast = (message: string, onPress: () => void): void =>
-      showToast({ message, action: { label: t('common.undo'), onPress } });
-
-    /** Returns the function that restores the current visit of `point` and Capture's current point. */
-    const createUndoAction = (point: MissionPoint): (() => void) => {
-      const { selection, savedPointId } = store.getState().capture;
-      return () => {
-        writeVisit(services, point.id, point);
-        store.dispatch(setPointId(selection.pointId));
-        store.dispatch(setSavedPointId(savedPointId));
+    /** Returns the toast action that deletes the visit and restores Capture's current selection. */
+    const createUndoAction = (visitId: string): ToastRequest['action'] => {
+      const { selection } = store.getState().capture;
+      const onPress = (): void => {
+        deleteVisit(services, visitId);
+        store.dispatch(restoreSelection(selection));
       };
+      return { label: t('common.undo'), onPress };
     };
 
-    const markVisited: VisitActions['markVisited'] = (pointId, outcome, comment) => {
-      recordVisit(services, pointId, outcome, comment);
-      if (store.getState().capture.selection.pointId === pointId) store.dispatch(setPointId(null));
+    const deselectPoint = (pointId: string): void => {
+      if (store.getState().capture.selection.pointId === pointId && !findSurveyInProgress(services)) selectPoint(null);
+    };
+
+    const describeVisit = (pointId: string, status: VisitOutcome | 'pending'): string =>
+      t(`capture.marked.${status}`, { name: readPointName(services, pointId) });
+
+    const advanceFromPoint: VisitActions['advanceFromPoint'] = (pointId, outcome, visitId) => {
+      const action = visitId === null ? undefined : createUndoAction(visitId);
+      const message = describeVisit(pointId, outcome);
+      if (findSurveyInProgress(services)) return showToast({ message, action });
+
+      const nextPoint = findNextPoint(services, pointId);
+      selectPoint(nextPoint?.id ?? null);
+      const nextStep = nextPoint ? t('capture.nextPointIs', { name: nextPoint.name }) : t('capture.allVisited');
+      showToast({ message: `${message} ${nextStep}`, action });
     };
 
     return {
-      markVisited,
-
-      markDoneWithUndo: (pointId) => {
-        const point = getPoint(database, pointId);
-        const undoVisit = createUndoAction(point);
-        markVisited(pointId, 'done');
-        showUndoToast(t('missions.marked.done', { name: point.name }), undoVisit);
-      },
-
-      markVisitedAndAdvance: (pointId, outcome, comment) => {
-        const point = getPoint(database, pointId);
-        const undoVisit = createUndoAction(point);
+      markVisited: (pointId, outcome, comment) => {
         recordVisit(services, pointId, outcome, comment);
-
-        const origin = positionTracker.readFix() ?? point;
-        const nextPoint = findNearestUnvisitedPoint(listPointSummaries(database, point.missionId), origin);
-        store.dispatch(setPointId(nextPoint?.id ?? null));
-
-        const nextStep = nextPoint ? t('missions.nextPointIs', { name: nextPoint.name }) : t('missions.allVisited');
-        showUndoToast(`${t(`missions.marked.${outcome}`, { name: point.name })} ${nextStep}`, undoVisit);
+        deselectPoint(pointId);
       },
-
+      markDoneWithUndo: (pointId) => {
+        const action = createUndoAction(recordVisit(services, pointId, 'done'));
+        deselectPoint(pointId);
+        showToast({ message: describeVisit(pointId, 'done'), action });
+      },
+      markVisitedAndAdvance: (pointId, outcome) =>
+        advanceFromPoint(pointId, outcome, recordVisit(services, pointId, outcome)),
+      advanceFromPoint,
       markUnvisited: (pointId) => {
-        const point = getPoint(database, pointId);
-        writeVisit(services, pointId, EMPTY_VISIT);
-        showUndoToast(t('missions.marked.pending', { name: point.name }), () => writeVisit(services, pointId, point));
+        const action = createUndoAction(recordVisit(services, pointId, null));
+        showToast({ message: describeVisit(pointId, 'pending'), action });
       },
     };
-  }, [t, services, showToast, store]);
+  }, [t, services, showToast, selectPoint, store]);
 };

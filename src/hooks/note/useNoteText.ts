@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { MAX_NOTE_LENGTH } from '@/services/drafts/editDraft';
-import type { NoteFormValues } from '@/types/photo.types';
+import { MAX_NOTE_LENGTH } from '@/services/surveys/editDraft';
+import type { PhotoDraft } from '@/types/photo.types';
+import type { SurveyFormValues } from '@/types/survey.types';
 import { UserFacingError } from '@/utils/errors';
 import { formatScanReference } from '@/utils/scanReference';
 import { insertAtCursor, insertFittingWords, type TextWithCursor } from '@/utils/textInsertion';
@@ -16,11 +17,11 @@ interface NoteText {
   insertTranscript: (transcript: string) => void;
 }
 
-/** The note of `photoId` in the editor's form. Until the user moves the cursor, insertions go at the end. */
-export const useNoteText = (photoId: string): NoteText => {
+/** The note of one photo in the survey's form. Until the user moves the cursor, insertions go at the end. */
+export const useNoteText = ({ photoId, note: defaultValue }: PhotoDraft): NoteText => {
   const name = `notes.${photoId}` as const;
-  const { getValues } = useFormContext<NoteFormValues>();
-  const { value: note, onChange: setNote } = useController<NoteFormValues, typeof name>({ name }).field;
+  const { getValues } = useFormContext<SurveyFormValues>();
+  const { value: note, onChange: setNote } = useController<SurveyFormValues, typeof name>({ name, defaultValue }).field;
   const cursorIndexRef = useRef<number>(null);
 
   const setCursorIndex = (cursorIndex: number): void => {

@@ -4,7 +4,7 @@ import { trashPhotos } from '@/services/photos/trash';
 import { useTrashToast } from './useTrashToast';
 
 /** Returns the action that moves photos to the trash with Undo. `onTrashed` runs only if the move succeeds. */
-export const useTrashPhotos = (onTrashed: () => void): ((photoIds: string[]) => void) => {
+export const useTrashPhotos = (onTrashed?: () => void): ((photoIds: string[]) => void) => {
   const services = useServices();
   const { runAction } = useFeedback();
   const showTrashToast = useTrashToast();
@@ -13,6 +13,6 @@ export const useTrashPhotos = (onTrashed: () => void): ((photoIds: string[]) => 
     runAction(() => {
       trashPhotos(services, photoIds);
       showTrashToast(photoIds);
-      onTrashed();
+      onTrashed?.();
     });
 };

@@ -2,7 +2,7 @@ export const compass = {
   title: 'Compass',
   azimuth: 'Azimuth',
   noValue: '–––°',
-  calibrate: 'Calibrate',
+  uncalibrated: 'Uncalibrated',
   reference: 'North reference',
   trueNorth: 'True north',
   magneticNorth: 'Magnetic',

@@ -1,7 +1,6 @@
 export const voice = {
   title: 'Voice note',
   holdToRecord: 'Hold to record',
-  holdToReplace: 'Hold to replace',
   tapHint: 'or tap for hands-free',
   stopRecording: 'Stop recording',
   releaseToStop: 'Release to stop',
@@ -18,4 +17,10 @@ export const voice = {
   limitReached: 'Recording stopped at the {{minuteCount}}-minute limit. Your voice note is kept.',
   microphoneDenied: 'Microphone off – allow it to record or dictate',
   fileMissing: 'The audio file of this voice note is missing from this phone. Record it again if you can.',
+  recording: 'Recording',
+  recordAgain: 'Record again',
+  replaceTitle: 'Replace the voice note?',
+  replaceMessage:
+    'This photo already has a recording of {{duration}}. The new one starts at once, and erases it when you save.',
+  replace: 'Replace',
 };

@@ -4,7 +4,7 @@ export const compass: typeof english.compass = {
   title: 'Boussole',
   azimuth: 'Azimut',
   noValue: '–––°',
-  calibrate: 'À calibrer',
+  uncalibrated: 'Non calibrée',
   reference: 'Nord de référence',
   trueNorth: 'Géographique',
   magneticNorth: 'Magnétique',

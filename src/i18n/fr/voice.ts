@@ -3,7 +3,6 @@ import type * as english from '../en/voice';
 export const voice: typeof english.voice = {
   title: 'Note vocale',
   holdToRecord: 'Maintenir pour parler',
-  holdToReplace: 'Maintenir pour remplacer',
   tapHint: 'ou toucher une fois (mains libres)',
   stopRecording: 'Arrêter l’enregistrement',
   releaseToStop: 'Relâcher pour arrêter',
@@ -20,4 +19,10 @@ export const voice: typeof english.voice = {
   limitReached: 'Enregistrement arrêté à la limite de {{minuteCount}} minutes. Votre note vocale est conservée.',
   microphoneDenied: 'Micro désactivé – autorisez-le pour enregistrer ou dicter',
   fileMissing: 'Le fichier de cette note vocale est introuvable sur ce téléphone. Réenregistrez-la si possible.',
+  recording: 'Enregistrement',
+  recordAgain: 'Refaire la note vocale',
+  replaceTitle: 'Remplacer la note vocale ?',
+  replaceMessage:
+    'Cette photo a déjà une note vocale de {{duration}}. La nouvelle démarre aussitôt, et l’effacera quand vous enregistrerez.',
+  replace: 'Remplacer',
 };

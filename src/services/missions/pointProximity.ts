@@ -5,6 +5,15 @@ import { computeGreatCircleDistance } from '@/utils/geodesy';
 
 const ARRIVAL_RADIUS_M = 25;
 
+export interface NearbyPoint extends Pick<PointSummary, 'id' | 'missionId' | 'name' | 'lat' | 'lon' | 'visited'> {
+  missionName: string;
+}
+
+export interface ProximityContext {
+  selectedPointId: string | null;
+  currentMissionId: string | null;
+}
+
 /** True when `fix` has good accuracy and is within 25 m of `point`. */
 export const isAtPoint = (fix: PositionFix | null, point: Coordinates): boolean =>
   fix !== null &&
@@ -26,8 +35,26 @@ export const findNearestUnvisitedPoint = (points: PointSummary[], origin: Coordi
   return nearestPoint;
 };
 
-export const sortByDistance = (points: PointSummary[], origin: Coordinates): PointSummary[] =>
+export const sortByDistance = <Point extends Coordinates>(points: Point[], origin: Coordinates): Point[] =>
   points
     .map((point) => ({ point, distanceM: computeGreatCircleDistance(origin, point) }))
     .sort((first, second) => first.distanceM - second.distanceM)
     .map(({ point }) => point);
+
+/**
+ * Returns the nearest point that `isAtPoint` accepts, from the current mission if it has one there. The selected point
+ * wins unless another is nearer by more than the accuracy of `fix`. Without a selection, visited points are ignored.
+ */
+export const findReachedPoint = (
+  fix: PositionFix,
+  points: NearbyPoint[],
+  { selectedPointId, currentMissionId }: ProximityContext,
+): NearbyPoint | null => {
+  const pointsInRange = points.filter((point) => (selectedPointId !== null || !point.visited) && isAtPoint(fix, point));
+  const candidates = sortByDistance(pointsInRange, fix);
+  const nearestPoint = candidates.find(({ missionId }) => missionId === currentMissionId) ?? candidates[0] ?? null;
+  const selectedPoint = candidates.find(({ id }) => id === selectedPointId);
+  if (!nearestPoint || !selectedPoint) return nearestPoint;
+  const marginM = computeGreatCircleDistance(fix, selectedPoint) - computeGreatCircleDistance(fix, nearestPoint);
+  return marginM > (fix.accuracyM ?? 0) ? nearestPoint : selectedPoint;
+};

@@ -1,13 +1,16 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { DialogFrame } from '@/components/shared/DialogFrame';
 import { ModalView } from '@/components/shared/ModalView';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
 import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
+import { reportProblem, type ProblemReport } from '@/services/surveys/closeDraft';
 import { pointStatusStyles } from '@/theme/pointStatusStyles';
-import type { PointSummary, VisitOutcome } from '@/types/mission.types';
+import type { PointSummary } from '@/types/mission.types';
 import { VisitCommentField } from './VisitCommentField';
 
 const PROBLEM_OUTCOMES = ['inaccessible', 'notFound'] as const;
@@ -19,16 +22,19 @@ interface ProblemDialogProps {
   onReported?: () => void;
 }
 
-/** Reports a point inaccessible or not found, then selects the nearest unvisited one. */
+/** Reports a point inaccessible or not found, with its unsaved photos as proof, then selects the nearest unvisited one. */
 export const ProblemDialog: FC<ProblemDialogProps> = ({ point, initialComment = '', onClose, onReported }) => {
   const { t } = useTranslation();
   const { runAction } = useFeedback();
-  const { markVisitedAndAdvance } = useVisitActions();
+  const services = useServices();
+  const { advanceFromPoint } = useVisitActions();
   const confirmDiscard = useDiscardConfirmation();
   const [comment, setComment] = useState(initialComment);
 
-  const reportOutcome = (outcome: VisitOutcome): void => {
-    markVisitedAndAdvance(point.id, outcome, comment);
+  const reportOutcome = (outcome: ProblemReport['outcome']): void => {
+    const { visitId, surveyId } = reportProblem(services, { pointId: point.id, outcome, comment });
+    // Deleting the visit would not reopen a survey that has been closed as proof, so that case has no Undo.
+    advanceFromPoint(point.id, outcome, surveyId === null ? visitId : null);
     onClose();
     onReported?.();
   };
@@ -37,7 +43,8 @@ export const ProblemDialog: FC<ProblemDialogProps> = ({ point, initialComment = 
 
   return (
     <ModalView onClose={handleCancel}>
-      <DialogFrame title={t('missions.problemTitle', { name: point.name })}>
+      <DialogFrame title={t('capture.problemTitle', { name: point.name })}>
+        <AppText color="caption">{t('capture.problemMessage')}</AppText>
         <VisitCommentField value={comment} onChange={setComment} />
         {PROBLEM_OUTCOMES.map((outcome) => (
           <Button

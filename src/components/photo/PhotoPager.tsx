@@ -1,0 +1,67 @@
+import type { FC, PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { IconButton } from '@/components/shared/IconButton';
+import type { AdjacentPhotos } from '@/services/library/findAdjacentPhotos';
+import { spacing } from '@/theme/dimensions';
+import { palette } from '@/theme/palette';
+
+const SWIPE_SLOP_DP = 16;
+const MIN_SWIPE_DISTANCE_DP = 60;
+
+interface PhotoPagerProps extends PropsWithChildren, Partial<AdjacentPhotos> {
+  onPhotoChange: (photoId: string) => void;
+}
+
+/** Goes to the previous or next photo with a swipe on its children, or with buttons for gloves. */
+export const PhotoPager: FC<PhotoPagerProps> = ({ previousPhotoId, nextPhotoId, onPhotoChange, children }) => {
+  const { t } = useTranslation();
+  const offsetX = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const findTargetId = (translationX: number): string | null =>
+    (translationX > 0 ? previousPhotoId : nextPhotoId) ?? null;
+
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX([-SWIPE_SLOP_DP, SWIPE_SLOP_DP])
+    .failOffsetY([-SWIPE_SLOP_DP, SWIPE_SLOP_DP])
+    .runOnJS(true)
+    .withTestId('photo-swipe')
+    .onUpdate(({ translationX }) => offsetX.set(findTargetId(translationX) ? translationX : 0))
+    .onEnd(({ translationX }, isCompleted) => {
+      const targetId = findTargetId(translationX);
+      offsetX.set(withTiming(0));
+      if (isCompleted && targetId && Math.abs(translationX) >= MIN_SWIPE_DISTANCE_DP) onPhotoChange(targetId);
+    });
+
+  const buttons = [
+    { photoId: previousPhotoId, icon: 'chevron-left', label: t('photo.previous'), style: styles.previous },
+    { photoId: nextPhotoId, icon: 'chevron-right', label: t('photo.next'), style: styles.next },
+  ] as const;
+
+  return (
+    <View style={styles.pager}>
+      <GestureDetector gesture={swipeGesture}>
+        <Animated.View style={animatedStyle}>{children}</Animated.View>
+      </GestureDetector>
+      {buttons.map(({ photoId, ...buttonProps }) =>
+        photoId ? (
+          <IconButton
+            key={buttonProps.icon}
+            {...buttonProps}
+            variant="overlay"
+            isRepeatable
+            onPress={() => onPhotoChange(photoId)}
+          />
+        ) : null,
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  pager: { justifyContent: 'center', overflow: 'hidden', backgroundColor: palette.deepNavy },
+  previous: { position: 'absolute', left: spacing.xs },
+  next: { position: 'absolute', right: spacing.xs },
+});

@@ -1,0 +1,39 @@
+import type { Services } from '@/services/createServices';
+import { findPoint } from '@/services/missions/pointQueries';
+import { findLatestPhoto } from '@/services/photos/photoQueries';
+import { findCapturingDraft, hasUnsavedChanges } from '@/services/surveys/draftQueries';
+import { findJoinableSurvey, getSurvey, listSurveysAtPoint } from '@/services/surveys/surveyQueries';
+import type { MissionPoint } from '@/types/mission.types';
+import type { Survey } from '@/types/survey.types';
+import { readCaptureState, type CaptureSelection, type CaptureState } from './captureState';
+
+/** What Capture shows. It derives from stored rows and the selection alone, so a relaunch changes none of it. */
+export interface CaptureView extends CaptureState {
+  point: MissionPoint | null;
+  /** The mission of `point` or, without one, of the latest photo. */
+  currentMissionId: string | null;
+  /** True if `surveyId` has the capturing draft. */
+  hasDraft: boolean;
+  /** True if `point` has a saved survey and is not marked done. */
+  isAwaitingVisit: boolean;
+}
+
+export const readCaptureView = ({ database }: Services, selection: CaptureSelection): CaptureView => {
+  const state = readCaptureState(database, selection);
+  const { pointId, missionId } = state.link;
+  const point = pointId === null ? null : findPoint(database, pointId);
+  const hasSavedSurvey = findJoinableSurvey(listSurveysAtPoint(database, pointId), null) !== null;
+  return {
+    ...state,
+    point,
+    currentMissionId: missionId ?? findLatestPhoto(database)?.missionId ?? null,
+    hasDraft: findCapturingDraft(database) !== null,
+    isAwaitingVisit: hasSavedSurvey && point?.visitOutcome !== 'done',
+  };
+};
+
+/** Returns the survey of the capturing draft if it has unsaved photos or edits. */
+export const findSurveyInProgress = ({ database }: Services): Survey | null => {
+  const draft = findCapturingDraft(database);
+  return draft && hasUnsavedChanges(database, draft.surveyId) ? getSurvey(database, draft.surveyId) : null;
+};

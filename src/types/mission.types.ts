@@ -21,6 +21,10 @@ export interface Mission {
   isArchived: boolean;
   /** The mission that this one repeats, which may have been deleted. */
   previousMissionId: string | null;
+  /** The key of `ImportedAttributes` whose value is shown under each point's name. */
+  captionColumn: string | null;
+  /** The key of `ImportedAttributes` whose value is an instruction to the surveyor. */
+  instructionColumn: string | null;
   /** The client's reference for the job. */
   orderReference: string;
   deliveryOverrides: Partial<DeliverySettings>;

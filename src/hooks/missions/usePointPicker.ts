@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { readPointLink } from '@/services/missions/pointQueries';
 import { findPhoto } from '@/services/photos/photoQueries';
 import { movePhotosToPoint } from '@/services/surveys/movePhotos';
-import { setPointId } from '@/store/captureSlice';
 import { endLibrarySelection } from '@/store/librarySelectionSlice';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 
@@ -24,6 +24,7 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { runAction, runWithProgress, showToast } = useFeedback();
+  const { selectPoint } = useCaptureActions();
   const selectedPointId = useAppSelector((state) => state.capture.selection.pointId);
   const { database } = services;
 
@@ -50,7 +51,7 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
     pickPoint: (pointId) =>
       runAction(async () => {
         if (photoIds) await movePhotos(photoIds, pointId);
-        else dispatch(setPointId(pointId));
+        else selectPoint(pointId);
         navigation.goBack();
       }),
   };

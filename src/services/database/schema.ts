@@ -47,6 +47,8 @@ export const missions = sqliteTable('missions', {
   templateId: text(),
   isArchived: integer({ mode: 'boolean' }).notNull().default(false),
   previousMissionId: text(),
+  captionColumn: text(),
+  instructionColumn: text(),
   orderReference: text().notNull().default(''),
   deliveryOverrides: text({ mode: 'json' }).$type<Partial<DeliverySettings>>().notNull().default({}),
   importSettings: text({ mode: 'json' }),

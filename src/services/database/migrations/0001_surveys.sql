@@ -104,6 +104,8 @@ CREATE TABLE `missions` (
 	`templateId` text,
 	`isArchived` integer DEFAULT false NOT NULL,
 	`previousMissionId` text,
+	`captionColumn` text,
+	`instructionColumn` text,
 	`orderReference` text DEFAULT '' NOT NULL,
 	`deliveryOverrides` text DEFAULT '{}' NOT NULL,
 	`importSettings` text

@@ -4,6 +4,7 @@ const ESM_PACKAGES = [
   '@exodus',
   '@reduxjs',
   '@shopify',
+  'any-ascii',
   'dom-serializer',
   'domelementtype',
   'domhandler',

@@ -6,6 +6,12 @@ import type { TemplateVersion } from './template.types';
 /** `deleted` hides a photo everywhere until the render queue has removed its files and then its row. */
 export type PhotoStatus = 'active' | 'trashed' | 'deleted';
 
+/**
+ * A `damaged` original is missing or has changed, so the last stamped JPEG is kept even after an edit. A `freed` one
+ * was removed with its stamped JPEG by Free up space. A restore makes either `present` again.
+ */
+export type OriginalState = 'present' | 'damaged' | 'freed';
+
 /** The settings in force when the photo was taken or last edited. */
 export interface StampOptions {
   language: Language;
@@ -75,6 +81,9 @@ export interface Photo extends Omit<CaptureRecord, 'template'>, PendingRenderOut
   /** Null until it has been measured, like `originalSha256`. */
   originalSize: number | null;
   originalSha256: string | null;
+  originalState: OriginalState;
+  /** For display: the backup that holds the images of a `freed` photo. */
+  backupLocation: string | null;
   /** `YYYY-MM-DD` in the capture's time zone. */
   localDate: string;
   mercatorX: number | null;
@@ -101,6 +110,8 @@ export interface VoiceNote {
   path: string;
   durationSec: number;
   createdAt: number;
+  /** Unknown for a recording of version 1. */
+  sha256?: string | null;
 }
 
 /** The unsaved state of a photo that its survey's draft has added or edited. */

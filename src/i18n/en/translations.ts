@@ -12,6 +12,7 @@ import { map } from './map';
 import { missions } from './missions';
 import { note } from './note';
 import { photo } from './photo';
+import { photoFiles } from './photoFiles';
 import { position } from './position';
 import { report } from './report';
 import { routeImport } from './routeImport';
@@ -37,6 +38,7 @@ export const englishTranslations = {
   missions,
   note,
   photo,
+  photoFiles,
   position,
   report,
   routeImport,

@@ -4,7 +4,13 @@ import { commitWrite } from '@/services/database/commitWrite';
 import { photos, surveys } from '@/services/database/schema';
 import { buildPhotoRow } from '@/services/photos/buildPhotoRow';
 import { hasNoPhoto } from '@/services/photos/deletePhotoRow';
-import { CAPTURE_FILE_NAME, getPhotoDirectory, ORIGINAL_FILE_NAME } from '@/services/photos/photoFiles';
+import { computeOriginalDigest, type OriginalDigest } from '@/services/photos/originalIntegrity';
+import {
+  CAPTURE_FILE_NAME,
+  getPhotoDirectory,
+  ORIGINAL_FILE_NAME,
+  PHOTOS_DIRECTORY,
+} from '@/services/photos/photoFiles';
 import { findPhoto } from '@/services/photos/photoQueries';
 import { markPhotosTrashed } from '@/services/photos/trash';
 import { findSurveyDraft, readPhotoDraft } from '@/services/surveys/draftQueries';
@@ -36,7 +42,12 @@ const deleteRecoveredRows = (transaction: Database, { id, surveyId }: CaptureRec
     .run();
 };
 
-const insertCapture = (transaction: Database, record: CaptureRecord, voiceNote: VoiceNote | null): SurveyDraft => {
+const insertCapture = (
+  transaction: Database,
+  record: CaptureRecord,
+  digest: OriginalDigest,
+  voiceNote: VoiceNote | null,
+): SurveyDraft => {
   const { id, surveyId, photoStep, template } = record;
   deleteRecoveredRows(transaction, record);
   // A photo without a step that joins a saved survey does not resume the missing steps.
@@ -49,7 +60,7 @@ const insertCapture = (transaction: Database, record: CaptureRecord, voiceNote: 
   const replacedPhotoId = (retaken?.draft.isNewPhoto ? retaken.photo.replacedPhotoId : null) ?? retaken?.photo.id;
   transaction
     .insert(photos)
-    .values({ ...buildPhotoRow(record, getSurvey(transaction, surveyId)), replacedPhotoId })
+    .values({ ...buildPhotoRow(record, getSurvey(transaction, surveyId)), ...digest, replacedPhotoId })
     .run();
   const note = retaken?.draft.note ?? '';
   writePhotoDraft(transaction, { photoId: id, isNewPhoto: true, photoStep, note, voiceNote, annotationStrokes: null });
@@ -72,6 +83,7 @@ export const prepareCaptureStorage = (
 ): (() => Promise<SurveyDraft>) => {
   const { database, fileStorage, temporaryFiles } = services;
   const stagingDirectory = temporaryFiles.getJournalPath('capture', record.id);
+  const photoDirectory = getPhotoDirectory(record.id);
   let isStaged = false;
   let isMoved = false;
 
@@ -82,15 +94,26 @@ export const prepareCaptureStorage = (
     await fileStorage.importFile(imageUri, `${stagingDirectory}/${ORIGINAL_FILE_NAME}`);
   };
 
+  // Not part of `stageFiles`, whose retry deletes the directory that now has the only copy.
+  const flushAndMoveFiles = async (): Promise<void> => {
+    const stagedPaths = [ORIGINAL_FILE_NAME, CAPTURE_FILE_NAME].map((fileName) => `${stagingDirectory}/${fileName}`);
+    await fileStorage.syncPaths([...stagedPaths, stagingDirectory]);
+    await fileStorage.moveDirectory(stagingDirectory, photoDirectory);
+  };
+
   return async () => {
     if (!isStaged) await stageFiles();
     isStaged = true;
-    if (!isMoved) await fileStorage.moveDirectory(stagingDirectory, getPhotoDirectory(record.id));
+    if (!isMoved) await flushAndMoveFiles();
     isMoved = true;
+    const [digest] = await Promise.all([
+      computeOriginalDigest(services, `${photoDirectory}/${ORIGINAL_FILE_NAME}`),
+      fileStorage.syncPaths([PHOTOS_DIRECTORY]),
+    ]);
 
     const retakenVoiceNote = findRetakenEntry(database, record)?.draft.voiceNote;
     const voiceNote = retakenVoiceNote ? await copyVoiceNote(services, retakenVoiceNote, record.id) : null;
-    return commitWrite(services, 'photos', (transaction) => insertCapture(transaction, record, voiceNote));
+    return commitWrite(services, 'photos', (transaction) => insertCapture(transaction, record, digest, voiceNote));
   };
 };
 

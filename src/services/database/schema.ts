@@ -4,7 +4,7 @@ import type { Stroke } from '@/types/annotation.types';
 import type { DeliveredFileKind, DeliverySettings } from '@/types/delivery.types';
 import type { AccuracyClass, AzimuthReference } from '@/types/geo.types';
 import type { ImportedAttributes, MissionPoint, VisitOutcome } from '@/types/mission.types';
-import type { PhotoStatus, StampOptions, VoiceNote } from '@/types/photo.types';
+import type { OriginalState, PhotoStatus, StampOptions, VoiceNote } from '@/types/photo.types';
 import type { VersionVector } from '@/types/storage.types';
 import type { MeasuredPosition, Span, StepChoice, SurveyState } from '@/types/survey.types';
 import type { TemplateField, TemplateInputs, TemplateValues } from '@/types/template.types';
@@ -230,6 +230,8 @@ export const photos = sqliteTable(
     originalPath: text().notNull(),
     originalSize: integer(),
     originalSha256: text(),
+    originalState: text().$type<OriginalState>().notNull().default('present'),
+    backupLocation: text(),
     stampedPath: text(),
     thumbnailPath: text(),
     stampedSize: integer(),
@@ -259,6 +261,9 @@ export const photos = sqliteTable(
       index('photosPendingRender')
         .on(table.createdAt)
         .where(sql`renderedRevision < stampRevision`),
+      index('photosPendingDigest')
+        .on(table.createdAt)
+        .where(sql`originalSha256 is null and originalState = 'present'`),
     ];
   },
 );
@@ -273,6 +278,7 @@ export const voiceNotes = sqliteTable('voiceNotes', {
   path: text().notNull(),
   durationSec: real().notNull(),
   createdAt: integer().notNull(),
+  sha256: text(),
 });
 
 export const surveyDrafts = sqliteTable(

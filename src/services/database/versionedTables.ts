@@ -58,6 +58,8 @@ export const VERSIONED_TABLES = [
     'searchText',
     'originalSize',
     'originalSha256',
+    'originalState',
+    'backupLocation',
     'stampedPath',
     'thumbnailPath',
     'stampedSize',

@@ -18,6 +18,8 @@ export const buildPhotoRow = (
     originalPath: `${getPhotoDirectory(record.id)}/${ORIGINAL_FILE_NAME}`,
     originalSize: null,
     originalSha256: null,
+    originalState: 'present',
+    backupLocation: null,
     replacedPhotoId: null,
     localDate: formatCaptureDate(record),
     searchText: buildSearchText(content, survey),

@@ -1,39 +1,59 @@
-import { and, desc, lt, ne, not } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, not } from 'drizzle-orm';
 import type { CoreServices } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
 import type { RenderedPhoto } from '@/types/photo.types';
 import { createEmitter, type Emitter } from '@/utils/createEmitter';
+import { UserFacingError } from '@/utils/errors';
+import { describePhoto } from '@/utils/photoLabels';
+import { hasExpectedOriginalSize, readIntactOriginal } from './originalIntegrity';
 import { getPhoto } from './photoQueries';
-import { hasCurrentRender, renderPhoto } from './renderPhoto';
+import { hasCurrentRender, hasStampedFile, renderPhoto } from './renderPhoto';
 
 /** Renders one photo at a time, under `photoFileLock`. Pending work is derived from the rows, so it survives a relaunch. */
 export interface RenderQueue {
   /** Renders the newest outdated photo. Resolves to false if there is none. */
   renderNextPhoto: () => Promise<boolean>;
-  /** Resolves once the stamped JPEG is current and intact. */
+  /**
+   * Resolves once the stamped JPEG is current and intact. If the result's `originalState` is `damaged`, its JPEG is the
+   * last good one, which may predate an edit. Rejects if there is none, or if the photo is `freed`.
+   */
   ensureRendered: (photoId: string) => Promise<RenderedPhoto>;
   /** Reports the failures of `renderNextPhoto`, which skips such a photo until `ensureRendered` or the next launch. */
   subscribeToFailures: Emitter<string>['subscribe'];
 }
+
+const createUnavailableError = (photo: Photo): UserFacingError =>
+  new UserFacingError(
+    `Original is unavailable: photoId=${photo.id}, originalState=${photo.originalState}`,
+    photo.originalState === 'freed' ? 'photoFiles.freedError' : 'photoFiles.damagedError',
+    { photo: describePhoto(photo), location: photo.backupLocation ?? '' },
+  );
 
 export const createRenderQueue = (services: CoreServices): RenderQueue => {
   const { database, fileStorage, changes, photoFileLock } = services;
   const failures = createEmitter<string>();
   const failedPhotoIds = new Set<string>();
 
-  const renderOnce = async (photoId: string): Promise<void> => {
-    await renderPhoto(services, getPhoto(database, photoId));
+  const renderOnce = async (photoId: string): Promise<boolean> => {
+    if (!(await renderPhoto(services, getPhoto(database, photoId)))) return false;
     failedPhotoIds.delete(photoId);
     changes.emit('photos');
+    return true;
   };
 
   const renderUntilCurrent = async (photoId: string): Promise<RenderedPhoto> => {
     const photo = getPhoto(database, photoId);
-    if (hasCurrentRender(fileStorage, photo)) return photo;
+    if (photo.originalState === 'freed') throw createUnavailableError(photo);
+    if (hasCurrentRender(fileStorage, photo)) {
+      const isDamaged = !hasExpectedOriginalSize(services, photo) && !(await readIntactOriginal(services, photo));
+      return isDamaged ? { ...photo, originalState: 'damaged' } : photo;
+    }
+    if (await renderOnce(photoId)) return renderUntilCurrent(photoId);
 
-    await renderOnce(photoId);
-    return renderUntilCurrent(photoId);
+    const damagedPhoto = getPhoto(database, photoId);
+    if (!hasStampedFile(fileStorage, damagedPhoto)) throw createUnavailableError(damagedPhoto);
+    return damagedPhoto;
   };
 
   const findPendingPhotoId = (): string | undefined =>
@@ -44,6 +64,7 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
         and(
           lt(photos.renderedRevision, photos.stampRevision),
           ne(photos.status, 'deleted'),
+          eq(photos.originalState, 'present'),
           not(isInList(photos.id, [...failedPhotoIds])),
         ),
       )
@@ -56,7 +77,7 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
     if (photoId === undefined) return false;
 
     try {
-      await renderOnce(photoId);
+      if (!(await renderOnce(photoId))) failures.emit(photoId);
     } catch {
       failedPhotoIds.add(photoId);
       failures.emit(photoId);

@@ -6,20 +6,28 @@ import { computeCrc32 } from '@/services/storage/computeCrc32';
 import type { Photo, RenderedPhoto } from '@/types/photo.types';
 import type { FileStorage } from '@/types/storage.types';
 import { completeCleanup, scheduleCleanup } from './fileCleanup';
-import { createRevisionPath, getPhotoDirectory, readPhotoFile } from './photoFiles';
+import { readIntactOriginal } from './originalIntegrity';
+import { createRevisionPath, getPhotoDirectory } from './photoFiles';
+
+/** Returns whether the photo's last stamped JPEG, current or not, exists with its size. */
+export const hasStampedFile = (fileStorage: FileStorage, photo: Photo): photo is RenderedPhoto =>
+  photo.stampedPath !== null && fileStorage.getFileSize(photo.stampedPath) === photo.stampedSize;
 
 /** Checks sizes too, so that a missing or truncated file is rendered again. */
 export const hasCurrentRender = (fileStorage: FileStorage, photo: Photo): photo is RenderedPhoto =>
   photo.renderedRevision === photo.stampRevision &&
-  photo.stampedPath !== null &&
-  photo.thumbnailPath !== null &&
-  fileStorage.getFileSize(photo.stampedPath) === photo.stampedSize &&
+  hasStampedFile(fileStorage, photo) &&
   Boolean(fileStorage.getFileSize(photo.thumbnailPath));
 
-/** The render job. It commits the revision that it started from, so an edit made meanwhile is rendered next. */
-export const renderPhoto = async (services: CoreServices, photo: Photo): Promise<void> => {
+/**
+ * The render job. It commits the revision that it started from, so an edit made meanwhile is rendered next. Resolves to
+ * false, and keeps the last stamped JPEG, if the original is damaged.
+ */
+export const renderPhoto = async (services: CoreServices, photo: Photo): Promise<boolean> => {
   const { database, fileStorage, temporaryFiles, graphics, computeSha256 } = services;
-  const originalBytes = await readPhotoFile(fileStorage, photo, photo.originalPath);
+  const originalBytes = await readIntactOriginal(services, photo);
+  if (!originalBytes) return false;
+
   const { jpeg, thumbnail } = await renderStampedJpeg(graphics, originalBytes, photo);
 
   const output = {
@@ -36,6 +44,7 @@ export const renderPhoto = async (services: CoreServices, photo: Photo): Promise
     await temporaryFiles.writeFileAtomically(output.thumbnailPath, thumbnail);
     await fileStorage.syncPaths([output.stampedPath, output.thumbnailPath, getPhotoDirectory(photo.id)]);
     database.update(photos).set(output).where(eq(photos.id, photo.id)).run();
+    return true;
   } finally {
     completeCleanup(services, 'render', photo.id);
   }

@@ -1,18 +1,20 @@
 import type { Services } from '@/services/createServices';
+import { createOriginalHasher } from './createOriginalHasher';
 import { removeDeletedPhotos } from './removeDeletedPhotos';
 
 /** Consecutive edits of a photo share one render. */
 export const JOB_DEBOUNCE_MS = 500;
 
-/** Runs pending deletions and renders now and after each change, until the returned function is called. */
+/** Runs pending deletions, renders and hashes now and after each change, until the returned function is called. */
 export const startBackgroundJobs = (services: Services): (() => void) => {
   const { changes, photoFileLock, renderQueue } = services;
+  const hashNextOriginals = createOriginalHasher(services);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   const runJobs = async (): Promise<void> => {
     await photoFileLock.runExclusively(() => removeDeletedPhotos(services));
-    if (await renderQueue.renderNextPhoto()) scheduleJobs();
+    if ((await renderQueue.renderNextPhoto()) || (await hashNextOriginals())) scheduleJobs();
   };
 
   const scheduleJobs = (): void => {

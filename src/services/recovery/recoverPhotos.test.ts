@@ -3,6 +3,8 @@ import { createSavedPhoto, listPhotos } from '@test/support/records';
 import { photos } from '@/services/database/schema';
 import { recoverPhotos } from './recoverPhotos';
 
+const RECOVERED_COLUMNS = { versionVector: {}, originalSize: null, originalSha256: null };
+
 let services;
 let photo;
 
@@ -15,7 +17,7 @@ beforeEach(async () => {
 it('rebuilds a missing row from capture.json', async () => {
   await recoverPhotos(services);
 
-  expect(listPhotos(services)).toEqual([photo]);
+  expect(listPhotos(services)).toEqual([{ ...photo, ...RECOVERED_COLUMNS }]);
 });
 
 it('recovers the image without a position if capture.json is truncated', async () => {

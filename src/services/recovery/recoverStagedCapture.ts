@@ -1,7 +1,6 @@
 import { getPhotoDirectory, ORIGINAL_FILE_NAME } from '@/services/photos/photoFiles';
 import type { FileStorage } from '@/types/storage.types';
-
-const hasEndOfImageMarker = (jpeg: Uint8Array): boolean => jpeg.at(-2) === 0xff && jpeg.at(-1) === 0xd9;
+import { isCompleteJpeg } from '@/utils/jpegSegments';
 
 /**
  * Moves a capture that an earlier launch staged into `photos/`, where `recoverPhotos` finds it. The image can be
@@ -14,7 +13,7 @@ export const recoverStagedCapture = async (
 ): Promise<void> => {
   const imagePath = `${stagingDirectory}/${ORIGINAL_FILE_NAME}`;
   if (fileStorage.getFileSize(imagePath) === null) return;
-  if (hasEndOfImageMarker(await fileStorage.readFile(imagePath))) {
+  if (isCompleteJpeg(await fileStorage.readFile(imagePath))) {
     await fileStorage.moveDirectory(stagingDirectory, getPhotoDirectory(photoId));
   }
 };

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
 import { scheduleCleanup } from '@/services/photos/fileCleanup';
-import { createRevisionPath } from '@/services/photos/photoFiles';
+import { createRevisionPath, getPhotoDirectory } from '@/services/photos/photoFiles';
 import { updatePhotoDraft } from '@/services/surveys/editDraft';
 import type { PlaybackOutcome, PlaybackRequest, RecordingRequest } from '@/types/audio.types';
 import type { VoiceNote } from '@/types/photo.types';
@@ -40,6 +40,8 @@ export const recordVoiceNote = async (
       await services.fileStorage.importFile(recording.uri, voiceNote.path);
       isImported = true;
     }
+    await services.fileStorage.syncPaths([voiceNote.path, getPhotoDirectory(photoId)]);
+    voiceNote.sha256 = await services.computeSha256(await services.fileStorage.readFile(voiceNote.path));
     updatePhotoDraft(services, photoId, { voiceNote });
   };
   return { voiceNote, storeVoiceNote };
@@ -56,6 +58,7 @@ export const copyVoiceNote = async (
   const voiceNote = { ...source, id: createUuid(), photoId, path: createRevisionPath(photoId, 'voice') };
   scheduleCleanup(services, 'voice', photoId);
   await services.fileStorage.copyFile(source.path, voiceNote.path);
+  await services.fileStorage.syncPaths([voiceNote.path, getPhotoDirectory(photoId)]);
   return voiceNote;
 };
 

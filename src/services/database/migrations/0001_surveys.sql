@@ -159,6 +159,8 @@ CREATE TABLE `photos` (
 	`originalPath` text NOT NULL,
 	`originalSize` integer,
 	`originalSha256` text,
+	`originalState` text DEFAULT 'present' NOT NULL,
+	`backupLocation` text,
 	`stampedPath` text,
 	`thumbnailPath` text,
 	`stampedSize` integer,
@@ -183,6 +185,7 @@ CREATE INDEX `photosByPoint` ON `photos` (`pointId`,`status`,`createdAt`);--> st
 CREATE INDEX `photosBySurvey` ON `photos` (`surveyId`,`status`,`photoStep`);--> statement-breakpoint
 CREATE INDEX `photosByExportTime` ON `photos` (`status`,`exportedAt`);--> statement-breakpoint
 CREATE INDEX `photosPendingRender` ON `photos` (`createdAt`) WHERE renderedRevision < stampRevision;--> statement-breakpoint
+CREATE INDEX `photosPendingDigest` ON `photos` (`createdAt`) WHERE originalSha256 is null and originalState = 'present';--> statement-breakpoint
 CREATE TABLE `pointVisits` (
 	`id` text PRIMARY KEY NOT NULL,
 	`versionVector` text DEFAULT '{"created":1}' NOT NULL,
@@ -295,6 +298,7 @@ CREATE TABLE `voiceNotes` (
 	`path` text NOT NULL,
 	`durationSec` real NOT NULL,
 	`createdAt` integer NOT NULL,
+	`sha256` text,
 	FOREIGN KEY (`photoId`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

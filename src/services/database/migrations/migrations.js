@@ -1,5 +1,5 @@
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
-// SQL checksum ab1b4e94
+// SQL checksum 20c2370e
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial_schema.sql';

@@ -3,6 +3,7 @@ import type { DateRange } from './datePicker.types';
 import type { Mission, MissionPoint, PointVisit } from './mission.types';
 import type { Photo, RenderedPhoto } from './photo.types';
 import type { SurveyRecord } from './survey.types';
+import type { TaskControl } from './task.types';
 
 /** The photos that the Export screen was opened for. */
 export type ExportSource =
@@ -67,15 +68,27 @@ export interface ArchivedPhoto {
   voiceNote: { path: string; durationSec: number } | null;
 }
 
-/** An archive or a report in a share directory. */
-export interface ExportFile {
-  path: string;
-  fileName: string;
+export interface PhotoName {
+  /** Without an extension, like `relativePath`. */
+  baseName: string;
+  /** `baseName`, after the directory of the point if the delivery settings ask for one. */
+  relativePath: string;
+}
+
+export type DeliveryDestination = 'shareSheet' | 'directory';
+
+export type FileWrittenListener = (path: string) => Promise<void>;
+
+/** Writes the parts of an archive or the volumes of a report to a share directory. */
+export interface FileProducer<Result> {
+  /** Awaits `onFileWritten` after closing each file, which may then be gone. */
+  writeFiles: (control: TaskControl, onFileWritten: FileWrittenListener) => Promise<Result>;
   /** Explains a failed copy to an external directory. */
   saveFailureKey: ParseKeys;
 }
 
-export interface ExportArchive extends ExportFile {
+export interface ExportArchive {
+  path: string;
   marks: ExportMarks;
 }
 

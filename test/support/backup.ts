@@ -3,7 +3,7 @@ import { applyRestorePlan } from '@/services/backup/applyRestorePlan';
 import { createBackup } from '@/services/backup/createBackup';
 import { findBackups, requireValidBackup } from '@/services/backup/findBackups';
 import { planRestore } from '@/services/backup/planRestore';
-import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
+import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { trashPhotos } from '@/services/photos/trash';
 import { writeSetting } from '@/services/settings/storedSettings';
@@ -39,7 +39,7 @@ export const createSampleLibrary = async (services) => {
   });
   editPhoto(services.database, photo, { annotationStrokes: [STROKE] });
   const renderedPhoto = await services.renderQueue.ensureRendered(photo.id);
-  createPhotoNamer(services.database, [photo.id]);
+  await reservePhotoNames(services.database, [photo.id]);
   const pendingPhoto = await createSavedPhoto(services, { note: 'No fix', fix: null });
   const trashedPhoto = await createSavedPhoto(services, { note: 'Blurred' });
   trashPhotos(services, [trashedPhoto.id]);

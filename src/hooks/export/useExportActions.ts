@@ -3,11 +3,8 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { createExportArchive } from '@/services/export/createExportArchive';
 import { markExported } from '@/services/export/exportMarks';
-import { saveExportFile } from '@/services/export/saveExportFile';
-import type { ExportRequest } from '@/types/export.types';
-
-// The native copy that follows reports no progress.
-const ARCHIVE_PROGRESS_FRACTION = 0.7;
+import type { DeliveryDestination, ExportRequest } from '@/types/export.types';
+import { useFileDelivery } from './useFileDelivery';
 
 interface ExportActions {
   shareExport: () => void;
@@ -18,33 +15,29 @@ interface ExportActions {
 export const useExportActions = (request: ExportRequest): ExportActions => {
   const { t } = useTranslation();
   const services = useServices();
-  const { runAction, runWithProgress, showToast } = useFeedback();
+  const { runAction, showToast } = useFeedback();
+  const deliverFiles = useFileDelivery();
 
-  const shareArchive = async (): Promise<void> => {
-    const { path, fileName, marks } = await runWithProgress(t('exporting.preparing'), (control) =>
-      createExportArchive(services, request, control),
-    );
-    const files = [{ uri: services.fileStorage.getUri(path), fileName }];
-    const outcome = await services.shareFiles({ files, mimeType: 'application/zip' });
-    if (outcome !== 'shared') return;
-    markExported(services, marks);
-    showToast({ message: t('exporting.marked', { count: marks.photoIds.length }) });
-  };
-
-  const saveToDirectory = async (): Promise<void> => {
-    const directory = await services.externalStorage.pickDirectory();
-    if (!directory) return;
-    const fileName = await runWithProgress(t('exporting.saving'), async ({ signal, onProgress }) => {
-      const archive = await createExportArchive(services, request, {
-        signal,
-        onProgress: (fraction) => onProgress(fraction * ARCHIVE_PROGRESS_FRACTION),
-      });
-      const savedName = await saveExportFile(services, archive, directory, signal);
-      markExported(services, archive.marks);
-      return savedName;
+  const deliverArchive = async (destination: DeliveryDestination): Promise<void> => {
+    const delivery = await deliverFiles({
+      destination,
+      title: t('exporting.preparing'),
+      mimeType: 'application/zip',
+      saveFailureKey: 'exporting.saveFailed',
+      writeFiles: async (control, onFileWritten) => {
+        const { path, marks } = await createExportArchive(services, request, control);
+        await onFileWritten(path);
+        return marks;
+      },
     });
-    showToast({ message: t('exporting.saved', { fileName, directoryName: directory.name }) });
+    if (delivery?.outcome !== 'shared' && delivery?.outcome !== 'saved') return;
+    markExported(services, delivery.result);
+    if (delivery.outcome === 'shared')
+      showToast({ message: t('exporting.marked', { count: delivery.result.photoIds.length }) });
   };
 
-  return { shareExport: () => runAction(shareArchive), saveExport: () => runAction(saveToDirectory) };
+  return {
+    shareExport: () => runAction(() => deliverArchive('shareSheet')),
+    saveExport: () => runAction(() => deliverArchive('directory')),
+  };
 };

@@ -1,5 +1,5 @@
 import type { Services } from '@/services/createServices';
-import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
+import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import { populateShareDirectory } from '@/services/sharing/populateShareDirectory';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { ArchivedPhoto, ExportArchive, ExportMarks, ExportRequest } from '@/types/export.types';
@@ -28,11 +28,11 @@ const writeEntries = async (
   const reportProgress = createProgressReporter(control);
   const content = await readExportContent(services.database, scope, () => reportProgress(0));
   const photoIds = content.photos.map(({ id }) => id);
-  const getBaseName = createPhotoNamer(services.database, photoIds);
+  const getName = await reservePhotoNames(services.database, photoIds);
   const archivedPhotos: ArchivedPhoto[] = [];
 
   for (const photoId of photoIds) {
-    const entryRequest = { photoId, baseName: getBaseName(photoId), includesOriginal: includesOriginals };
+    const entryRequest = { photoId, baseName: getName(photoId).baseName, includesOriginal: includesOriginals };
     archivedPhotos.push(await archivePhoto(services, archive, entryRequest));
     await reportProgress((PHOTOS_PROGRESS_FRACTION * archivedPhotos.length) / photoIds.length);
   }
@@ -65,7 +65,7 @@ export const createExportArchive = async (
     const output = fileStorage.openFileWriter(path);
     try {
       const marks = await writeEntries(services, createArchiveWriter(services, output), request, control);
-      return { path, fileName, saveFailureKey: 'exporting.saveFailed', marks };
+      return { path, marks };
     } finally {
       output.close();
     }

@@ -2,8 +2,8 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { and, count, eq, gte, inArray, isNull, lte, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
-import { missionPoints, missions, photoDrafts, photos, pointVisits, surveys } from '@/services/database/schema';
-import { buildDateRangeCondition, isPhotoActive } from '@/services/photos/photoConditions';
+import { missionPoints, missions, photos, pointVisits, surveys } from '@/services/database/schema';
+import { buildDateRangeCondition, isPhotoActive, isPhotoUnfinished } from '@/services/photos/photoConditions';
 import { countPhotos } from '@/services/photos/photoQueries';
 import type { DateRange } from '@/types/datePicker.types';
 import type { ExportScope, UnexportedCounts } from '@/types/export.types';
@@ -38,11 +38,6 @@ const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
     buildSubsetCondition(scope),
   );
 };
-
-// Every index holds the rowid, whereas comparing ids would read each row.
-const isPhotoUnfinished = sql`${photos}.rowid in (
-  select rowid from ${photos} where id in (select photoId from ${photoDrafts} where isNewPhoto)
-)`;
 
 /** Matches the active photos of `scope`, except new photos whose draft is still open. */
 export const buildExportCondition = (scope: ExportScope): SQL | undefined =>

@@ -1,34 +1,46 @@
 import { isInList } from '@/services/database/conditions';
-import { insertRows } from '@/services/database/insertRows';
+import { buildBulkInsert } from '@/services/database/jsonRows';
 import { photoSequences } from '@/services/database/schema';
 import type { Database } from '@/types/storage.types';
-import { groupByKey } from '@/utils/groupByKey';
 
-interface SequenceMember {
+export interface SequenceMember {
   sequenceId: string;
-  photoId: string;
+  /** The id of a photo, or of a point's step. */
+  memberId: string;
 }
 
-/**
- * Appends each member to its stored sequence unless it is already there, and returns the one-based numbers by
- * `photoId`. Runs inside the caller's transaction.
- */
-export const assignSequenceNumbers = (transaction: Database, members: SequenceMember[]): Map<string, number> => {
-  const membersBySequenceId = groupByKey(members, ({ sequenceId }) => sequenceId);
-  const isRequested = isInList(photoSequences.id, [...membersBySequenceId.keys()]);
-  const storedSequences = transaction.delete(photoSequences).where(isRequested).returning().all();
-  const storedPhotoIds = new Map(storedSequences.map(({ id, photoIds }) => [id, photoIds]));
-  const numbersByPhotoId = new Map<string, number>();
+/** Returns the member ids of those of `sequenceIds` that are stored. */
+export const readSequences = (database: Database, sequenceIds: string[]): Map<string, string[]> => {
+  const rows = database.select().from(photoSequences).where(isInList(photoSequences.id, sequenceIds)).all();
+  return new Map(rows.map(({ id, photoIds }) => [id, photoIds]));
+};
 
-  const sequences = [...membersBySequenceId].map(([id, sequenceMembers]) => {
-    const numbers = new Map(storedPhotoIds.get(id)?.map((photoId, index) => [photoId, index + 1]));
-    for (const { photoId } of sequenceMembers) {
-      const sequenceNumber = numbers.get(photoId) ?? numbers.size + 1;
-      numbers.set(photoId, sequenceNumber);
-      numbersByPhotoId.set(photoId, sequenceNumber);
-    }
-    return { id, photoIds: [...numbers.keys()] };
-  });
-  insertRows(transaction, photoSequences, sequences);
-  return numbersByPhotoId;
+/**
+ * Appends each member to its stored sequence unless it is already there, and returns the function that gives its
+ * one-based number. Runs inside the caller's transaction.
+ */
+export const assignSequenceNumbers = (
+  transaction: Database,
+  members: SequenceMember[],
+): ((member: SequenceMember) => number) => {
+  const sequences = readSequences(
+    transaction,
+    members.map(({ sequenceId }) => sequenceId),
+  );
+  const changedIds = new Set<string>();
+  for (const { sequenceId, memberId } of members) {
+    const memberIds = sequences.get(sequenceId) ?? [];
+    if (memberIds.includes(memberId)) continue;
+    memberIds.push(memberId);
+    sequences.set(sequenceId, memberIds);
+    changedIds.add(sequenceId);
+  }
+
+  transaction
+    .delete(photoSequences)
+    .where(isInList(photoSequences.id, [...changedIds]))
+    .run();
+  const changedRows = [...changedIds].map((id) => ({ id, photoIds: sequences.get(id) }));
+  transaction.run(buildBulkInsert('photoSequences', changedRows));
+  return ({ sequenceId, memberId }) => (sequences.get(sequenceId) ?? []).indexOf(memberId) + 1;
 };

@@ -11,7 +11,10 @@ describe('formatBaseName', () => {
     ['Cœur de l’îlot', 'Coeur-de-l-ilot'],
     ['../../P 1.', 'P-1'],
     ['AUX', 'AUX_photo'],
-    ['東京', 'photo'],
+    ['Łódź', 'Lodz'],
+    ['Опора 12', 'Opora-12'],
+    ['東京', 'DongJing'],
+    ['🚧', 'photo'],
   ])('converts %s to %s', (pointName, expectedName) => {
     expect(formatBaseName('{pointName}', { pointName })).toBe(expectedName);
   });

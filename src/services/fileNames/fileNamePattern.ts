@@ -1,19 +1,28 @@
+import transliterate from 'any-ascii';
 import { sanitizeFileName } from '@/utils/sanitizeFileName';
+import { removeDiacritics } from '@/utils/text';
 
 export const FILE_NAME_TOKENS = [
   'pointName',
   'photoIndex',
+  'photoNumber',
   'photoStep',
+  'stepNumber',
   'date',
   'time',
   'missionName',
+  'orderReference',
   'templateName',
+  'surveyorName',
   'scanReference',
 ] as const;
 
-type FileNameToken = (typeof FILE_NAME_TOKENS)[number];
+/** Stands for an imported column of the photo's point, or for a field of its survey. */
+export type DataToken = `${'column' | 'field'}:${string}`;
 
-export type FileNameValues = Record<FileNameToken, string>;
+export type FileNameToken = (typeof FILE_NAME_TOKENS)[number] | DataToken;
+
+export type FileNameValues = Partial<Record<FileNameToken, string>>;
 
 type PatternError = { reason: 'unknownToken'; token: string } | { reason: 'unmatchedBrace' | 'noToken'; token?: never };
 
@@ -28,7 +37,14 @@ const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 
 export const FALLBACK_NAME = 'photo';
 
-const isFileNameToken = (name: string): name is FileNameToken => FILE_NAME_TOKENS.some((token) => token === name);
+const isFileNameToken = (name: string): name is FileNameToken =>
+  /^(column|field):./.test(name) || FILE_NAME_TOKENS.some((token) => token === name);
+
+/** Like `sanitizeFileName`, but spells the letters and digits of any script in ASCII. */
+export const transliterateFileName = (text: string, maxLength: number): string => {
+  const composedText = removeDiacritics(text).normalize('NFC');
+  return sanitizeFileName(composedText.replace(/(?!\w)[\p{L}\p{M}\p{Nd}]/gu, transliterate), maxLength);
+};
 
 export const findPatternError = (pattern: string): PatternError | null => {
   const matches = [...pattern.matchAll(TOKEN_PATTERN)];
@@ -39,11 +55,15 @@ export const findPatternError = (pattern: string): PatternError | null => {
 };
 
 /** Returns a non-empty ASCII name without extension that is valid on Windows. */
-export const formatBaseName = (pattern: string, values: FileNameValues): string => {
+export const formatBaseName = (
+  pattern: string,
+  values: FileNameValues,
+  sanitizeText = transliterateFileName,
+): string => {
   const expandedPattern = pattern.replace(TOKEN_PATTERN, (_match, name: string) =>
-    isFileNameToken(name) ? sanitizeFileName(values[name], MAX_TOKEN_VALUE_LENGTH) : '',
+    isFileNameToken(name) ? sanitizeText(values[name] ?? '', MAX_TOKEN_VALUE_LENGTH) : '',
   );
-  const baseName = sanitizeFileName(expandedPattern, MAX_BASE_NAME_LENGTH) || FALLBACK_NAME;
+  const baseName = sanitizeText(expandedPattern, MAX_BASE_NAME_LENGTH) || FALLBACK_NAME;
   return WINDOWS_DEVICE_NAME_PATTERN.test(baseName) ? `${baseName}_${FALLBACK_NAME}` : baseName;
 };
 
@@ -52,5 +72,5 @@ export const hasPatternToken = (pattern: string, token: FileNameToken): boolean 
 /** Removes `token` and its separator from `pattern`, or appends them if `token` is absent. */
 export const togglePatternToken = (pattern: string, token: FileNameToken): string => {
   if (!hasPatternToken(pattern, token)) return `${pattern}${/[^-_]$/.test(pattern) ? '_' : ''}{${token}}`;
-  return pattern.replace(new RegExp(`[-_]?\\{${token}\\}`, 'g'), '').replace(/^[-_]/, '');
+  return pattern.replace(/[-_]?\{([^{}]*)\}/g, (match, name) => (name === token ? '' : match)).replace(/^[-_]/, '');
 };

@@ -4,7 +4,7 @@ import { buildExportName } from '@/services/export/buildExportName';
 import { summarizeExport } from '@/services/export/summarizeExport';
 import { populateShareDirectory } from '@/services/sharing/populateShareDirectory';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
-import type { ExportFile, ExportSource } from '@/types/export.types';
+import type { ExportSource } from '@/types/export.types';
 import type { FileStorage } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { throwIfAborted } from '@/utils/errors';
@@ -40,19 +40,19 @@ export const createReport = async (
   services: Services,
   source: ExportSource,
   control: TaskControl,
-): Promise<ExportFile> => {
+): Promise<{ path: string; fileName: string }> => {
   const { database, fileStorage } = services;
   const summary = summarizeExport(services, { scope: source, includesOriginals: false });
   assertReportPhotoCount(summary.photoCount);
   const reportBytes = summary.photoCount * MAX_IMAGE_BYTES + summary.pointCount * TEXT_BYTES_PER_POINT;
   await assertFreeSpace(fileStorage, reportBytes + summary.pendingRenderBytes);
 
-  const bytes = await renderReport(services, readReportContent(database, source), control);
+  const bytes = await renderReport(services, await readReportContent(database, source), control);
   return populateShareDirectory(services, async (directory) => {
     const fileName = `${buildExportName(database, source, i18n.t('report.fileNamePrefix'))}.pdf`;
     const path = `${directory}/${fileName}`;
     await writeChunks(fileStorage, path, bytes, control.signal);
     control.onProgress(1);
-    return { path, fileName, saveFailureKey: 'report.saveFailed' };
+    return { path, fileName };
   });
 };

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n/i18n';
 import { listExportMissions, listExportPhotos } from '@/services/export/exportQueries';
-import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
+import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import { listMissionPoints } from '@/services/missions/pointQueries';
 import { readStampOptions } from '@/services/settings/storedSettings';
 import type { ExportSource } from '@/types/export.types';
@@ -8,10 +8,11 @@ import type { ReportContent, ReportMission } from '@/types/report.types';
 import type { Database } from '@/types/storage.types';
 import { groupByKey } from '@/utils/groupByKey';
 
-export const readReportContent = (database: Database, source: ExportSource): ReportContent => {
+export const readReportContent = async (database: Database, source: ExportSource): Promise<ReportContent> => {
   const isSelection = source.kind !== 'mission';
   const photos = listExportPhotos(database, source);
   const photoIds = photos.map(({ id }) => id);
+  const getName = await reservePhotoNames(database, photoIds);
   const photosByPointId = groupByKey(photos, ({ pointId }) => pointId);
 
   const missions = listExportMissions(database, source).map(({ id, name }): ReportMission => {
@@ -32,6 +33,6 @@ export const readReportContent = (database: Database, source: ExportSource): Rep
     missions,
     unassignedPhotos: photos.filter((photo) => !assignedPhotos.has(photo)),
     displayOptions: readStampOptions(database),
-    getBaseName: createPhotoNamer(database, photoIds),
+    getBaseName: (photoId) => getName(photoId).baseName,
   };
 };

@@ -1,5 +1,5 @@
 import type { Services } from '@/services/createServices';
-import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
+import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import { findPhotoDraft, getPhoto } from '@/services/photos/photoQueries';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { Photo } from '@/types/photo.types';
@@ -18,13 +18,13 @@ const copyStampedFiles = async (
   { signal, onProgress }: TaskControl,
 ): Promise<ShareRequest> => {
   const photoIds = sharedPhotos.map(({ id }) => id);
-  const getBaseName = createPhotoNamer(database, photoIds);
+  const getName = await reservePhotoNames(database, photoIds);
   const files: SharedFile[] = [];
   const messageLines: string[] = [];
 
   for (const photoId of photoIds) {
     const photo = await renderQueue.ensureRendered(photoId);
-    const fileName = `${getBaseName(photoId)}.jpg`;
+    const fileName = `${getName(photoId).baseName}.jpg`;
     await fileStorage.copyFile(photo.stampedPath, `${directory}/${fileName}`);
     throwIfAborted(signal);
     files.push({ uri: fileStorage.getUri(`${directory}/${fileName}`), fileName });

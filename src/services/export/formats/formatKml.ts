@@ -1,7 +1,7 @@
 import { formatTemplateValue } from '@/i18n/localizedFormats';
 import { sanitizeFileName } from '@/utils/sanitizeFileName';
 import type { ArchivedPhoto, Table, TableColumn } from '@/types/export.types';
-import { createNameAllocator } from '../createNameAllocator';
+import { createNameAllocator } from '@/utils/createNameAllocator';
 
 interface KmlField extends Pick<TableColumn<ArchivedPhoto>, 'getValue'> {
   dataName: string;

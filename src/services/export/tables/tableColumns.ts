@@ -5,7 +5,7 @@ import { findProjectedSystem, type ProjectedPosition } from '@/services/projecti
 import type { TableColumn } from '@/types/export.types';
 import type { Mission } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
-import { createNameAllocator } from '../createNameAllocator';
+import { createNameAllocator } from '@/utils/createNameAllocator';
 
 type MissionPosition = Pick<Photo, 'missionId' | 'lat' | 'lon'>;
 

@@ -6,7 +6,7 @@ import { listPhotos } from '@test/support/records';
 import { getValuesByLabel, readPointValues, readSurveyValues } from '@test/support/surveys';
 import { readCaptureState } from '@/services/capture/captureState';
 import { missionPoints, surveys } from '@/services/database/schema';
-import { createPhotoNamer } from '@/services/fileNames/createPhotoNamer';
+import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import { readLibraryPage } from '@/services/library/readLibraryPage';
 import { findMission } from '@/services/missions/missionQueries';
 import { listPointVisits } from '@/services/missions/pointVisits';
@@ -128,11 +128,13 @@ describe('version 1 migration', () => {
     expect(readPointValues(database, findPointByName('CH-2').id)).toEqual({ Reference: 'L2T', 'Depth (cm)': 90 });
   });
 
-  it('keeps every file name that was given', () => {
+  it('keeps every file name that was given', async () => {
     const expectedNames = JSON.parse(readFileSync(`${FIXTURE_PATH}.names.json`, 'utf8'));
     const photoIds = Object.keys(expectedNames);
 
-    expect(photoIds.map(createPhotoNamer(database, photoIds))).toEqual(Object.values(expectedNames));
+    const getName = await reservePhotoNames(database, photoIds);
+
+    expect(photoIds.map((id) => getName(id).baseName)).toEqual(Object.values(expectedNames));
   });
 
   it.each([

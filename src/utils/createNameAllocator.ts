@@ -4,7 +4,7 @@ interface NameAllocator {
   allocateName: (name: string) => string;
 }
 
-/** Allocates column names that are unique ignoring case. */
+/** Allocates names that are unique ignoring case. */
 export const createNameAllocator = (): NameAllocator => {
   const lowercaseNames = new Set<string>();
   const isAllocated = (name: string): boolean => lowercaseNames.has(name.toLowerCase());

@@ -4,16 +4,17 @@ import type { Database } from '@/types/storage.types';
 // These statements are plain text, since they follow most writes and Drizzle takes longer to build them than SQLite to
 // run them. CROSS JOIN fixes the join order, so that each subquery starts from the point.
 
+const IS_AT_STALE_POINT = 'pointId in (select id from missionPoints where isStale)';
+
 // The proof of a problem, which has no values, does not hide the values of an earlier survey.
-const IS_CURRENT_SURVEY = `id is (
-  select id from surveys candidate
-  where candidate.pointId = surveys.pointId and candidate.templateId is surveys.templateId and +state = 'saved'
-  order by hasProblem and templateValues = '{}', creationOrder desc, id desc limit 1
-)`;
+const CURRENT_SURVEY_IDS = `
+  select first_value(id) over (
+    partition by pointId, templateId order by hasProblem and templateValues = '{}', creationOrder desc, id desc
+  ) from surveys where ${IS_AT_STALE_POINT} and +state = 'saved'`;
 
 const UPDATE_SURVEYS = `
   update surveys set isCurrent = not isCurrent
-  where pointId in (select id from missionPoints where isStale) and isCurrent <> (${IS_CURRENT_SURVEY})`;
+  where ${IS_AT_STALE_POINT} and isCurrent <> (id in (${CURRENT_SURVEY_IDS}))`;
 
 const IS_AT_POINT = 'surveys.pointId = missionPoints.id';
 const IS_ACTIVE_PHOTO = `photos.surveyId = surveys.id and photos.status = 'active'`;

@@ -2,6 +2,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_PACKAGES = [
   '@exodus',
+  '@maplibre',
   '@reduxjs',
   '@shopify',
   'dom-serializer',

@@ -9,6 +9,7 @@ import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { loadBulkLibrary } from './sampleData/loadBulkLibrary';
 import { loadSampleData } from './sampleData/loadSampleData';
 import { exposeTapGuard } from './simulator/exposeTapGuard';
+import { createSampleMap } from './sampleData/map/createSampleMap';
 import { PreviewFrame } from './simulator/PreviewFrame';
 import { persistPermissions } from './simulator/simulatedPermissions';
 
@@ -23,6 +24,7 @@ const seedOnFirstStart = async (adapters: Adapters, seed: string): Promise<void>
   await migrateDatabase(database);
   const services = await createServices(adapters, database, skia);
   await loadSampleData(services);
+  await createSampleMap(services);
   if (Number(seed) > 0) await loadBulkLibrary(services, Number(seed));
 };
 

@@ -3,6 +3,7 @@ import { Asset } from 'expo-asset';
 import initSqlJs from 'sql.js';
 import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import { bundledFonts } from '@/assets/bundledFonts';
+import glyphArchive from '@/assets/glyphs/notoSans.zip';
 import type { Adapters } from '@/types/adapters.types';
 import { updateSimulator } from '../simulator/simulatorState';
 import { createPreviewAudio } from './createPreviewAudio';
@@ -10,6 +11,9 @@ import { createPreviewDatabase } from './createPreviewDatabase';
 import { createPreviewExternalStorage } from './createPreviewExternalStorage';
 import { createPreviewFileStorage } from './createPreviewFileStorage';
 import { createPreviewPermission } from './createPreviewPermission';
+import { createMemoryMapFileAccess } from './map/createMemoryMapFileAccess';
+import { PreviewMapView } from './map/PreviewMapView';
+import { registerMapProtocols } from './map/registerMapProtocols';
 import { openMemoryDatabaseFile } from './openMemoryDatabaseFile';
 import { openSqlJsDatabase } from './openSqlJsDatabase';
 import { PreviewCamera } from './PreviewCamera';
@@ -18,7 +22,6 @@ import { PreviewDatePicker } from './PreviewDatePicker';
 import { previewDictation } from './previewDictation';
 import { pickPreviewFile, pickPreviewFiles, sharePreviewFiles } from './previewFileExchange';
 import { previewLocation } from './previewLocation';
-import { PreviewMapView } from './PreviewMapView';
 import { PreviewScannerView } from './PreviewScannerView';
 import { runWorkletDirectly } from './runWorkletDirectly';
 
@@ -30,18 +33,23 @@ const interceptEscapeKey = (onPress: () => void): (() => void) => {
   return () => document.removeEventListener('keydown', handleKeyDown);
 };
 
+const readAsset = async (assetModuleId: number): Promise<Uint8Array> =>
+  new Uint8Array(await (await fetch(Asset.fromModule(assetModuleId).uri)).arrayBuffer());
+
 export const createPreviewAdapters = async (storageName: string): Promise<Adapters> => {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
   const [database, fileStorage] = await Promise.all([
     createPreviewDatabase(sqlJs, storageName),
     createPreviewFileStorage(storageName),
   ]);
+  registerMapProtocols(sqlJs, fileStorage);
   return {
     openDatabase: () => database,
     openTemporaryDatabase: (bytes) => Promise.resolve(openSqlJsDatabase(sqlJs, bytes)),
     openDatabaseFile: (path) => openMemoryDatabaseFile(sqlJs, fileStorage, path),
     fileStorage,
     externalStorage: await createPreviewExternalStorage(fileStorage),
+    mapFileAccess: createMemoryMapFileAccess(fileStorage, pickPreviewFile, () => readAsset(glyphArchive)),
     preferences: {
       getItem: (key) => Promise.resolve(localStorage.getItem(`${storageName}-${key}`)),
       setItem: (key, value) => Promise.resolve(localStorage.setItem(`${storageName}-${key}`, value)),
@@ -53,8 +61,7 @@ export const createPreviewAdapters = async (storageName: string): Promise<Adapte
     dictation: previewDictation,
     computeSha256: async (bytes) =>
       toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>))),
-    readFont: async (font) =>
-      new Uint8Array(await (await fetch(Asset.fromModule(bundledFonts[font]).uri)).arrayBuffer()),
+    readFont: (font) => readAsset(bundledFonts[font]),
     runWorklet: runWorkletDirectly,
     pickFile: pickPreviewFile,
     pickFiles: pickPreviewFiles,

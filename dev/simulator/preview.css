@@ -136,3 +136,12 @@
     display: none;
   }
 }
+
+.maplibregl-marker {
+  pointer-events: none;
+}
+
+.maplibregl-marker [role='button'] {
+  cursor: pointer;
+  pointer-events: auto;
+}

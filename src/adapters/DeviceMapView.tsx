@@ -1,28 +1,12 @@
-import Constants from 'expo-constants';
-import { useNetworkState } from 'expo-network';
-import { useEffect, useEffectEvent, type FC } from 'react';
-import { Platform } from 'react-native';
+/* eslint-disable @typescript-eslint/no-require-imports -- The map libraries must not load at start-up. */
+import { createElement, type FC } from 'react';
 import type { MapViewProps } from '@/types/mapView.types';
-import { GoogleTileMap } from './googleMaps/GoogleTileMap';
 
-const hasGoogleMapsKey = (): boolean => {
-  const flagsByPlatform = Constants.expoConfig?.extra?.hasGoogleMapsKey as Record<string, boolean> | undefined;
-  return flagsByPlatform?.[Platform.OS] === true;
-};
+type GoogleModule = typeof import('./googleMaps/GoogleMapGate');
+type MapLibreModule = typeof import('./mapLibre/MapLibreMap');
 
-/**
- * Mounts Google Maps only with a key, since Android crashes without one, and only with a network. Android reports
- * loaded tiles once for each mount, so mounting again is also what detects that they are back.
- */
-export const DeviceMapView: FC<MapViewProps> = (props) => {
-  // Undefined until the first network state arrives.
-  const { isInternetReachable } = useNetworkState();
-  const canLoadTiles = hasGoogleMapsKey() && isInternetReachable;
-  const reportTileError = useEffectEvent(props.onTileError);
-
-  useEffect(() => {
-    if (canLoadTiles === false) reportTileError();
-  }, [canLoadTiles]);
-
-  return canLoadTiles ? <GoogleTileMap {...props} /> : null;
-};
+/** Google Maps draws an online base, and MapLibre an offline one. */
+export const DeviceMapView: FC<MapViewProps> = ({ base, ...props }) =>
+  base.type === 'online'
+    ? createElement((require('./googleMaps/GoogleMapGate') as GoogleModule).GoogleMapGate, { ...props, base })
+    : createElement((require('./mapLibre/MapLibreMap') as MapLibreModule).MapLibreMap, { ...props, base });

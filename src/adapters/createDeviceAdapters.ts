@@ -15,6 +15,7 @@ import { pickDeviceFile, pickDeviceFiles } from './deviceFilePicker';
 import { deviceFileStorage } from './deviceFileStorage';
 import { computeDeviceSha256 } from './deviceHashing';
 import { deviceLocation } from './deviceLocation';
+import { deviceMapFileAccess } from './deviceMapFileAccess';
 import { DeviceMapView } from './DeviceMapView';
 import { openDeviceNavigationApp } from './deviceNavigationApp';
 import { DeviceScannerView } from './DeviceScannerView';
@@ -28,6 +29,7 @@ export const createDeviceAdapters = (): Adapters => ({
   openDatabaseFile: openDeviceDatabaseFile,
   fileStorage: deviceFileStorage,
   externalStorage: deviceExternalStorage,
+  mapFileAccess: deviceMapFileAccess,
   preferences: AsyncStorage,
   cameraPermission: createPermissionAdapter(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
   location: deviceLocation,

@@ -9,7 +9,7 @@ import { createGraphics, type Graphics } from './stamp/createGraphics';
 import { createLock, type Lock } from './storage/createLock';
 import { createTemporaryFiles, type TemporaryFiles } from './storage/createTemporaryFiles';
 
-export const CHANGE_TOPICS = ['photos', 'drafts', 'templates', 'missions', 'backups'] as const;
+export const CHANGE_TOPICS = ['photos', 'drafts', 'templates', 'missions', 'backups', 'mapFiles'] as const;
 
 export interface CoreServices extends ServiceAdapters {
   database: Database;

@@ -7,6 +7,7 @@ import type { DictationAdapter } from './dictation.types';
 import type { ExternalStorage } from './externalStorage.types';
 import type { Coordinates } from './geo.types';
 import type { BundledFont } from './graphics.types';
+import type { MapFileAccess } from './mapFile.types';
 import type { MapViewProps } from './mapView.types';
 import type { PermissionAdapter } from './permission.types';
 import type { LocationAdapter } from './position.types';
@@ -30,6 +31,7 @@ export interface ServiceAdapters {
   openDatabaseFile: (path: string) => DatabaseFile;
   fileStorage: FileStorage;
   externalStorage: ExternalStorage;
+  mapFileAccess: MapFileAccess;
   preferences: PreferenceStorage;
   cameraPermission: PermissionAdapter;
   location: LocationAdapter;

@@ -11,13 +11,22 @@ export interface MercatorBounds {
 
 export type MarkerLayer = 'photos' | 'pendingPoints' | 'visitedPoints';
 
+export interface MarkerFilter {
+  markerLayers: MarkerLayer[];
+  /** Limits the points and the photos to one mission. */
+  missionId: string | null;
+}
+
 /** One or more photos and mission points that share a marker. */
 export interface MapCluster extends MercatorPosition {
   id: string;
   photoCount: number;
   pointCount: number;
   pendingPointCount: number;
-  /** The highest-priority status among the points. Null if `pointCount` is 0. */
+  defectPointCount: number;
+  /** Null unless `pointCount` is 1. */
+  pointName: string | null;
+  /** The worst outcome among the visited points, or else `pending`. Null if `pointCount` is 0. */
   pointStatus: VisitOutcome | 'pending' | null;
   /** Rectangles that together contain the members and nothing else. */
   memberBounds: MercatorBounds[];

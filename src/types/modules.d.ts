@@ -7,3 +7,8 @@ declare module '*.bin' {
   const assetModuleId: number;
   export default assetModuleId;
 }
+
+declare module '*.zip' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}

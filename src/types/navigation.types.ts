@@ -11,7 +11,7 @@ export type TabParamList = {
   Capture: undefined;
   Library: undefined;
   /** `pointId` centres the map on that point and opens its card. `missionId` limits the map to that mission. */
-  Map: { pointId: string } | { missionId: string } | undefined;
+  Map: { pointId?: string; missionId?: string } | undefined;
   Missions: NavigatorScreenParams<MissionStackParamList> | undefined;
   Settings: undefined;
 };
@@ -28,6 +28,7 @@ export type RootStackParamList = {
   TemplatePicker: undefined;
   NewMission: undefined;
   PointDetail: { pointId: string };
+  MapFiles: undefined;
   Guidance: { pointId: string };
   /** Selects Capture's point or, with `photoIds`, the point to move those photos to. */
   PointPicker: { photoIds: string[] } | undefined;

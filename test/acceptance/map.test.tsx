@@ -1,9 +1,8 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { GOOD_FIX } from '@test/fakes/createFakeLocation';
 import {
   createTestPhone,
+  enterText,
   launchApp,
   layOutMap,
   openTab,
@@ -17,7 +16,7 @@ import {
 import { sumProperty } from '@test/support/mapRecords';
 import { createSavedPhoto, insertMission, listPhotos } from '@test/support/records';
 import { trashPhotos } from '@/services/photos/trash';
-import { computeViewOffset } from '@/utils/mapRegion';
+import { computeGreatCircleDistance } from '@/utils/geodesy';
 import { projectToMercator } from '@/utils/mercator';
 import { describePhoto } from '@/utils/photoLabels';
 
@@ -106,13 +105,13 @@ describe('base layer', () => {
     await launchOfflineMap();
     await pressButton('Layers');
     await selectOption('Grid only');
-    phone.MapView = jest.fn(() => null);
+    phone.MapView = jest.fn(phone.map.MapView);
 
     await relaunchApp(phone);
     await openMap();
 
     expect(await screen.findByTestId('gridMap')).toBeVisible();
-    expect(phone.MapView).not.toHaveBeenCalled();
+    expect(phone.MapView.mock.calls.map(([{ base }]) => base.type)).not.toContain('online');
   });
 });
 
@@ -150,7 +149,7 @@ describe('markers', () => {
     await createPhotosAtOffsets([0, 0.00002]);
     await launchOfflineMap();
 
-    await pressButton('1 point · 2 photos · Inaccessible');
+    await pressButton('P-001 · 2 photos · Inaccessible');
 
     expect(await screen.findByText('Inaccessible')).toBeVisible();
     expect(screen.getByText(/Locked gate/)).toBeVisible();
@@ -160,7 +159,7 @@ describe('markers', () => {
     const { points } = insertMission(phone);
     await launchOfflineMap();
 
-    await pressButton('1 point · To visit');
+    await pressButton('P-001 · To visit');
     await pressButton('Shoot here');
     await takeAndSavePhoto();
 
@@ -170,13 +169,36 @@ describe('markers', () => {
   it('adds a photo taken near the selected point to its open card', async () => {
     insertMission(phone);
     await launchOfflineMap();
-    await pressButton('1 point · To visit');
+    await pressButton('P-001 · To visit');
 
     await openTab('Settings');
     await createPhotosAtOffsets([0.00005]);
     await openTab('Map');
 
     expect(await screen.findByRole('button', { name: /^Open photo/ })).toBeVisible();
+  });
+
+  it('keeps the photos of an open card when a zoom splits them from their point', async () => {
+    insertMission(phone);
+    await createPhotosAtOffsets([0.00012]);
+    await launchOfflineMap();
+    await pressButton('P-001 · 1 photo · To visit');
+
+    await phone.map.moveTo(GOOD_FIX, 20);
+    await screen.findByRole('button', { name: '1 photo' });
+    await pressButton(/^Open photo/);
+
+    expect(await screen.findByRole('button', { name: 'Share' })).toBeVisible();
+  });
+
+  it('opens the card of a point that the own position hides', async () => {
+    insertMission(phone);
+    await launchOfflineMap();
+    await screen.findByText('P-001');
+
+    await phone.map.pressAt(GOOD_FIX);
+
+    expect(await screen.findByRole('button', { name: 'Open point P-001' })).toBeVisible();
   });
 
   it('hides the markers of an unchecked layer', async () => {
@@ -186,7 +208,7 @@ describe('markers', () => {
     await pressButton('Layers');
     await pressControl('checkbox', 'Visited points');
 
-    await waitFor(() => expect(phone.map.markers.map(({ label }) => label)).toEqual(['1 point · To visit']));
+    await waitFor(() => expect(phone.map.markers.map(({ label }) => label)).toEqual(['P-001 · To visit']));
   });
 
   it('closes the card at a press on the map', async () => {
@@ -195,35 +217,64 @@ describe('markers', () => {
     await pressButton('1 photo');
     await screen.findByText('Pole 12');
 
-    await act(async () => phone.map.props.onBackgroundPress());
+    await phone.map.pressAt({ lat: 45.7, lon: 3 });
 
     await waitUntilAbsent('Pole 12');
   });
 });
 
-describe('region', () => {
-  const fireGesture = (testId, events) => act(async () => fireGestureHandler(getByGestureTestId(testId), events));
-
-  it('shares a pan of the grid with the map view', async () => {
+describe('missions', () => {
+  beforeEach(async () => {
+    insertMission(phone);
+    insertMission(phone, { name: 'Rue Blatin', points: [{ name: 'Chambre été', lat: 45.9 }] });
     await launchOfflineMap();
-    const startRegion = phone.map.props.region;
-
-    await fireGesture('mapPan', [
-      { state: State.BEGAN },
-      { state: State.ACTIVE, translationX: 0 },
-      { translationX: 80, velocityX: 0 },
-    ]);
-
-    await waitFor(() => expect(computeViewOffset(phone.map.props.region, startRegion).x).toBeCloseTo(80));
   });
 
-  it('zooms out one level when a pinch halves the scale', async () => {
+  it('limits the map to one mission', async () => {
+    await pressButton('Mission: All missions');
+    await selectOption('Rue Blatin');
+    await phone.map.moveTo(GOOD_FIX, 5);
+
+    await waitFor(() => expect(phone.map.markers.map(({ label }) => label)).toEqual(['Chambre été · To visit']));
+  });
+
+  it('finds a point by its name, and draws a line to it', async () => {
+    await pressButton('Find a point');
+    await enterText('Point name', 'ETE');
+    await waitUntilAbsent('To visit · Clermont nord');
+    await pressButton('Chambre été');
+
+    expect(await screen.findByRole('button', { name: 'Open point Chambre été' })).toBeVisible();
+    const [{ coordinates }] = phone.map.geometriesByLayerId.course;
+    expect(coordinates.map(([, lat]) => lat)).toEqual([GOOD_FIX.lat, expect.closeTo(45.9, 6)]);
+  });
+});
+
+describe('own position', () => {
+  it('has a circle whose radius is the accuracy', async () => {
     await launchOfflineMap();
-    const startZoom = phone.map.props.region.zoom;
 
-    await fireGesture('mapPinch', [{ state: State.BEGAN }, { state: State.ACTIVE, scale: 1 }, { scale: 0.5 }]);
+    await act(async () => phone.location.emitFix({ accuracyM: 35 }));
 
-    await waitFor(() => expect(phone.map.props.region.zoom).toBe(startZoom - 1));
+    const [lon, lat] = phone.map.geometriesByLayerId.accuracy[0].coordinates[0][0];
+    expect(computeGreatCircleDistance(GOOD_FIX, { lat, lon })).toBeCloseTo(35);
+  });
+
+  it('turns with the true heading', async () => {
+    phone.compassSensors.pose = { magneticAzimuthDeg: 88 };
+    await launchOfflineMap();
+
+    await waitFor(() => expect(screen.getByLabelText('My position')).toHaveProp('rotationDeg', 90));
+  });
+});
+
+describe('region', () => {
+  it('shares a pan of the grid with the online map', async () => {
+    await launchOfflineMap();
+
+    await phone.map.moveTo(GOOD_FIX, 12);
+
+    expect(phone.map.views.online).toMatchObject({ region: { zoom: 12 }, regionSource: 'offline' });
   });
 
   it('zooms in one level with the button', async () => {

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 import { createMemoryFileStorage } from '@dev/adapters/createMemoryFileStorage';
+import { createMemoryMapFileAccess } from '@dev/adapters/map/createMemoryMapFileAccess';
 import { openSqlJsDatabase } from '@dev/adapters/openSqlJsDatabase';
 import { openMemoryDatabaseFile } from '@dev/adapters/openMemoryDatabaseFile';
 import { runWorkletDirectly } from '@dev/adapters/runWorkletDirectly';
@@ -47,6 +48,11 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     openDatabaseFile: (path) => openMemoryDatabaseFile(sqlJs, fileStorage, path),
     fileStorage,
     externalStorage: createFakeExternalStorage(fileStorage),
+    mapFileAccess: createMemoryMapFileAccess(
+      fileStorage,
+      async () => system.pickedFile,
+      async () => new Uint8Array(readFileSync('src/assets/glyphs/notoSans.zip')),
+    ),
     preferences: {
       getItem: async (key) => preferenceValues.get(key) ?? null,
       setItem: async (key, value) => void preferenceValues.set(key, value),

@@ -6,6 +6,7 @@ import { useEffect, useImperativeHandle } from 'react';
 import { NativeModules, Platform } from 'react-native';
 import { createFakeExpoSqlite } from './createFakeExpoSqlite';
 import { createFakeNativeEmitter } from './createFakeNativeEmitter';
+import { installFakeMapLibreModules } from './installFakeMapLibreModules';
 import { mockDirectoryMove } from './mockDirectoryMove';
 
 const STAMP_FONT_PATH = 'node_modules/@expo-google-fonts/roboto-condensed/500Medium/RobotoCondensed_500Medium.ttf';
@@ -79,6 +80,7 @@ export const installFakeNativeModules = ({ connection, coords, pictureBytes }) =
   globalThis.expo.modules.ExpoCrypto = { getRandomValues: randomFillSync };
   mockAssetDownload();
   mockDirectoryMove();
+  installFakeMapLibreModules();
 
   const shareOptions = [];
   Object.assign(NativeModules, {

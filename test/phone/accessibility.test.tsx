@@ -6,8 +6,6 @@ import { createPickedFile } from '@test/support/files';
 import { createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
 import { trashPhotos } from '@/services/photos/trash';
 
-// Screen readers skip it on purpose: it fills the map, and a tap on it only closes the open card.
-const MAP_BACKGROUND_TEST_ID = 'mapBackground';
 const NAVIGATOR_ROUTE_NAMES = ['Tabs', 'Missions'];
 
 const SERIES_STEPS = ['Choose a template', 'Pole survey'];
@@ -31,7 +29,9 @@ const CASES = [
   ['Library', 'selection', ['Library', 'Select photos'], 'Today'],
   ['Library', 'toast', ['Library', 'Select photos', 'Today', 'Move to trash'], 'Undo'],
   ['Trash', 'confirmation', ['Library', 'Trash', 'Empty trash'], 'Delete'],
-  ['Map', 'cluster card', [...MAP_STEPS, /^1 point · 1 photo/], /^Open photo/],
+  ['Map', 'cluster card', [...MAP_STEPS, /^P-001 · 1 photo/], /^Open photo/],
+  ['Guidance', 'arrival', [...MAP_STEPS, /^P-001 · 1 photo/, 'Guide me'], 'Drive there'],
+  ['MapFiles', 'empty list', ['Settings', 'Offline maps'], 'Import a map file'],
   ['Map', 'layers', [...MAP_STEPS, 'Layers'], 'Satellite'],
   ['MissionList', 'list', ['Missions'], 'Clermont nord'],
   ['MissionDetail', 'menu', [...MISSION_STEPS, 'More actions'], 'Rename'],
@@ -86,7 +86,7 @@ describe('every control has a role and a label', () => {
     await screen.findAllByLabelText(expectedLabel);
 
     expect(listMountedScreens().map(({ route }) => route.name)).toContain(routeName);
-    expect(listInaccessibleControls().filter((name) => name !== MAP_BACKGROUND_TEST_ID)).toEqual([]);
+    expect(listInaccessibleControls()).toEqual([]);
   });
 
   it('has a case for every registered route', async () => {

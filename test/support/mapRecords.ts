@@ -1,8 +1,11 @@
 import { generatePhotoRows } from '@dev/sampleData/generatePhotoRows';
 import { insertRows } from '@/services/database/insertRows';
 import { photos } from '@/services/database/schema';
+import { MARKER_LAYERS } from '@/services/map/layerChoices';
 import { projectToMercator } from '@/utils/mercator';
 import { GOOD_FIX } from '../fakes/createFakeLocation';
+
+export const ALL_MARKERS = { markerLayers: MARKER_LAYERS, missionId: null };
 
 /** Inserts rows without files. Each of `photoOverrides` overrides an active photo at `GOOD_FIX`. */
 export const insertGeotaggedPhotos = ({ database }, photoOverrides) => {

@@ -7,15 +7,26 @@ import { toLatLng } from './cameraConversion';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /** The SDK rasterizes a tracked view every 40 ms, so tracking stops after layout. Remount it to change `view`. */
-export const GoogleMarker: FC<MarkerProps> = ({ mercatorX, mercatorY, label, view, onPress }) => {
+export const GoogleMarker: FC<MarkerProps> = ({
+  mercatorX,
+  mercatorY,
+  label,
+  view,
+  zIndex,
+  rotationDeg = 0,
+  onPress,
+}) => {
   const [isLaidOut, setIsLaidOut] = useState(false);
   return (
     <Marker
       coordinate={toLatLng({ mercatorX, mercatorY })}
       anchor={CENTER_ANCHOR}
       accessibilityLabel={label}
-      zIndex={onPress ? 1 : 0}
+      zIndex={zIndex}
+      rotation={rotationDeg}
       tracksViewChanges={!isLaidOut}
+      // Otherwise the event bubbles to the map's own handler, with the marker's coordinate.
+      stopPropagation={onPress !== undefined}
       onPress={onPress}
     >
       <View collapsable={false} onLayout={() => requestAnimationFrame(() => setIsLaidOut(true))}>

@@ -1,31 +1,29 @@
 import { useEffect, useEffectEvent, useRef, useState, type FC } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE, type MapPressEvent, type Region } from 'react-native-maps';
-import type { MapRegion, MapViewProps } from '@/types/mapView.types';
-import { computeViewOffset, MAX_MAP_ZOOM, REGION_ANIMATION_MS } from '@/utils/mapRegion';
+import type { MapViewProps, OnlineBase } from '@/types/mapView.types';
+import { areRegionsEquivalent, MAX_MAP_ZOOM, REGION_ANIMATION_MS } from '@/utils/mapRegion';
+import { projectToMercator } from '@/utils/mercator';
+import { sortMarkers } from '../sortMarkers';
 import { toCamera, toMapRegion } from './cameraConversion';
 import { GoogleMarker } from './GoogleMarker';
+import { GoogleShapeLayer } from './GoogleShapeLayer';
 
 const TILE_LOAD_TIMEOUT_MS = 10_000;
 const MAP_TYPES = { streets: 'standard', satellite: 'hybrid' } as const;
-const POSITION_TOLERANCE_DP = 2;
-const ZOOM_TOLERANCE = 0.02;
-
-const areRegionsEquivalent = (first: MapRegion, second: MapRegion): boolean => {
-  const { x, y } = computeViewOffset(first, second);
-  return Math.hypot(x, y) < POSITION_TOLERANCE_DP && Math.abs(first.zoom - second.zoom) < ZOOM_TOLERANCE;
-};
+const COMPONENTS = { Marker: GoogleMarker, ShapeLayer: GoogleShapeLayer };
 
 /** The library has no tile error event, so a load timeout stands for one. Tiles that arrive later still count. */
-export const GoogleTileMap: FC<MapViewProps> = ({
+export const GoogleTileMap: FC<MapViewProps<OnlineBase>> = ({
   size,
   region,
   regionSource,
-  tileType,
+  base,
   markers,
-  renderOwnPosition,
+  shapeLayers,
+  renderOverlay,
   onRegionChange,
-  onBackgroundPress,
+  onPress,
   onTileError,
   onTileLoad,
 }) => {
@@ -43,14 +41,14 @@ export const GoogleTileMap: FC<MapViewProps> = ({
 
   // The native view ignores camera commands until it is ready.
   useEffect(() => {
-    if (isReady && regionSource !== 'tileMap') {
+    if (isReady && regionSource !== 'online') {
       mapRef.current?.animateCamera(toCamera(region), { duration: REGION_ANIMATION_MS });
     }
   }, [isReady, region, regionSource]);
 
   const handleLoad = (): void => {
     setIsLoaded(true);
-    onTileLoad();
+    onTileLoad?.();
   };
 
   const handleRegionChange = (nativeRegion: Region): void => {
@@ -58,19 +56,18 @@ export const GoogleTileMap: FC<MapViewProps> = ({
     if (nativeRegion.longitudeDelta === 0) return;
     // The event also follows a camera command, whose region the app already has.
     const nextRegion = toMapRegion(nativeRegion, size.width);
-    if (!areRegionsEquivalent(region, nextRegion)) onRegionChange(nextRegion, 'tileMap');
+    if (!areRegionsEquivalent(region, nextRegion)) onRegionChange(nextRegion, 'online');
   };
 
-  const handlePress = ({ nativeEvent }: MapPressEvent): void => {
-    if (nativeEvent.action !== 'marker-press') onBackgroundPress();
-  };
+  const handlePress = ({ nativeEvent: { coordinate } }: MapPressEvent): void =>
+    onPress(projectToMercator({ lat: coordinate.latitude, lon: coordinate.longitude }));
 
   // showsUserLocation stays off, because it hands each fix to Google's SDK.
   return (
     <NativeMapView
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
-      mapType={MAP_TYPES[tileType]}
+      mapType={MAP_TYPES[base.tileType]}
       initialCamera={initialCamera}
       maxZoomLevel={MAX_MAP_ZOOM}
       rotateEnabled={false}
@@ -87,10 +84,13 @@ export const GoogleTileMap: FC<MapViewProps> = ({
       onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
     >
-      {renderOwnPosition(GoogleMarker)}
-      {markers.map((marker) => (
-        <GoogleMarker key={`${marker.id}:${marker.label}:${marker.isSelected}`} {...marker} />
+      {shapeLayers.map((layer) => (
+        <GoogleShapeLayer key={layer.id} {...layer} />
       ))}
+      {sortMarkers(markers).map((marker) => (
+        <GoogleMarker key={marker.viewKey} {...marker} />
+      ))}
+      {renderOverlay(COMPONENTS)}
     </NativeMapView>
   );
 };

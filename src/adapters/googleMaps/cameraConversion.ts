@@ -1,7 +1,7 @@
 import type { Camera, LatLng, Region } from 'react-native-maps';
 import type { MercatorPosition } from '@/types/geo.types';
 import type { MapRegion } from '@/types/mapView.types';
-import { clampZoom, computeZoomForSpan } from '@/utils/mapRegion';
+import { computeZoomForSpan, roundZoom } from '@/utils/mapRegion';
 import { MERCATOR_WORLD_SIZE, projectToMercator, unprojectFromMercator, wrapLongitude } from '@/utils/mercator';
 
 export const toLatLng = (position: MercatorPosition): LatLng => {
@@ -30,7 +30,6 @@ export const toMapRegion = (
   return {
     mercatorX: north.mercatorX,
     mercatorY: (north.mercatorY + south.mercatorY) / 2,
-    // Rounding keeps the zoom, and therefore the clusters, constant from one pan to the next.
-    zoom: clampZoom(Number(zoom.toFixed(2))),
+    zoom: roundZoom(zoom),
   };
 };

@@ -20,6 +20,7 @@ import {
   loadBackupScreen,
   loadExportScreen,
   loadGuidanceScreen,
+  loadMapFilesScreen,
   loadNewMissionScreen,
   loadPointDetailScreen,
   loadPointPickerScreen,
@@ -54,6 +55,7 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
         <Stack.Screen name="PointDetail" getComponent={loadPointDetailScreen} />
+        <Stack.Screen name="MapFiles" getComponent={loadMapFilesScreen} />
         <Stack.Screen name="Guidance" getComponent={loadGuidanceScreen} />
         <Stack.Screen name="PointPicker" getComponent={loadPointPickerScreen} />
         <Stack.Screen name="NewMission" getComponent={loadNewMissionScreen} />

@@ -2,10 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { FC } from 'react';
 import { CaptureScreen } from '@/app/screens/CaptureScreen';
 import { LibraryScreen } from '@/app/screens/LibraryScreen';
-import { MapScreen } from '@/app/screens/MapScreen';
 import { TabBar } from '@/components/navigation/TabBar';
 import type { TabParamList } from '@/types/navigation.types';
-import { loadMissionNavigator, loadSettingsScreen } from './deferredScreens';
+import { loadMapScreen, loadMissionNavigator, loadSettingsScreen } from './deferredScreens';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -13,7 +12,7 @@ export const TabNavigator: FC = () => (
   <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
     <Tab.Screen name="Capture" component={CaptureScreen} />
     <Tab.Screen name="Library" component={LibraryScreen} />
-    <Tab.Screen name="Map" component={MapScreen} />
+    <Tab.Screen name="Map" getComponent={loadMapScreen} />
     <Tab.Screen name="Missions" getComponent={loadMissionNavigator} />
     <Tab.Screen name="Settings" getComponent={loadSettingsScreen} />
   </Tab.Navigator>

@@ -1,8 +1,10 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- React Navigation's getComponent must be synchronous. */
-// These screens depend on the import, projection, export, report and backup modules, which must not load at start-up.
+// These screens depend on the map, import, projection, export, report and backup modules, which must not load at start-up.
 type MissionNavigatorModule = typeof import('./MissionNavigator');
 type SettingsModule = typeof import('@/app/screens/SettingsScreen');
 type PointDetailModule = typeof import('@/app/screens/PointDetailScreen');
+type MapModule = typeof import('@/app/screens/MapScreen');
+type MapFilesModule = typeof import('@/app/screens/MapFilesScreen');
 type GuidanceModule = typeof import('@/app/screens/GuidanceScreen');
 type PointPickerModule = typeof import('@/app/screens/PointPickerScreen');
 type NewMissionModule = typeof import('@/app/screens/NewMissionScreen');
@@ -17,6 +19,11 @@ export const loadSettingsScreen = (): SettingsModule['SettingsScreen'] =>
 
 export const loadPointDetailScreen = (): PointDetailModule['PointDetailScreen'] =>
   (require('@/app/screens/PointDetailScreen') as PointDetailModule).PointDetailScreen;
+
+export const loadMapScreen = (): MapModule['MapScreen'] => (require('@/app/screens/MapScreen') as MapModule).MapScreen;
+
+export const loadMapFilesScreen = (): MapFilesModule['MapFilesScreen'] =>
+  (require('@/app/screens/MapFilesScreen') as MapFilesModule).MapFilesScreen;
 
 export const loadGuidanceScreen = (): GuidanceModule['GuidanceScreen'] =>
   (require('@/app/screens/GuidanceScreen') as GuidanceModule).GuidanceScreen;

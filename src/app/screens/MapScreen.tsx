@@ -1,46 +1,25 @@
-import { useState, type FC } from 'react';
-import { MapStatusHeader } from '@/components/map/MapStatusHeader';
-import { MapViewport } from '@/components/map/MapViewport';
-import { LocationBanner } from '@/components/position/LocationBanner';
-import { PositionReadout } from '@/components/position/PositionReadout';
-import { FooterBar } from '@/components/shared/FooterBar';
+import type { FC } from 'react';
+import { MapWorkspace } from '@/components/map/MapWorkspace';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
-import { useLayerChoices } from '@/hooks/map/useLayerChoices';
-import { usePositionTracking } from '@/hooks/position/usePosition';
-import type { LayerChoices } from '@/services/map/layerChoices';
-import type { TileStatus } from '@/types/mapView.types';
+import { useGetLayerChoicesQuery } from '@/store/mapEndpoints';
+import { useListMissionSummariesQuery } from '@/store/missionEndpoints';
 
 export const MapScreen: FC = () => {
-  const locationProblem = usePositionTracking();
-  const [choicesQuery, updateChoices] = useLayerChoices();
-  const [tileStatus, setTileStatus] = useState<TileStatus>('loading');
+  const choicesQuery = useGetLayerChoicesQuery();
+  const missionsQuery = useListMissionSummariesQuery();
+  const { data: choices } = choicesQuery;
+  const { data: missions } = missionsQuery;
 
-  const handleChoicesChange = (choices: LayerChoices): void => {
-    // The grid unmounts the provider, which loads its tiles again when it is next mounted.
-    if (choices.baseLayer === 'grid') setTileStatus('loading');
-    updateChoices(choices);
-  };
+  if (!choices || !missions) {
+    return (
+      <Screen tone="light">
+        <QueryView<unknown> query={choices ? missionsQuery : choicesQuery}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
 
-  return (
-    <Screen
-      tone="light"
-      header={choicesQuery.data && <MapStatusHeader choices={choicesQuery.data} tileStatus={tileStatus} />}
-    >
-      {locationProblem && <LocationBanner problem={locationProblem} />}
-      <QueryView query={choicesQuery}>
-        {(choices) => (
-          <MapViewport
-            choices={choices}
-            hasTiles={tileStatus === 'loaded'}
-            onChoicesChange={handleChoicesChange}
-            onTileStatusChange={setTileStatus}
-          />
-        )}
-      </QueryView>
-      <FooterBar>
-        <PositionReadout locationProblem={locationProblem} />
-      </FooterBar>
-    </Screen>
-  );
+  // The remembered mission may have been deleted or archived.
+  const missionId = missions.find(({ id }) => id === choices.missionId)?.id ?? null;
+  return <MapWorkspace choices={{ ...choices, missionId }} missions={missions} />;
 };

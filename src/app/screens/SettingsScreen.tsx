@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackupCard } from '@/components/backup/BackupCard';
 import { ExportCard } from '@/components/export/ExportCard';
+import { MapFilesCard } from '@/components/mapFiles/MapFilesCard';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { RetentionSetting } from '@/components/settings/RetentionSetting';
 import { AppText } from '@/components/shared/AppText';
@@ -16,6 +17,7 @@ export const SettingsScreen: FC = () => {
     <Screen header={<ScreenHeader title={t('tabs.Settings')} />}>
       <ScrollContent>
         <TemplatesCard />
+        <MapFilesCard />
         <ExportCard />
         <BackupCard />
         <DisplaySettings />

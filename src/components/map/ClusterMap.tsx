@@ -1,80 +1,115 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { FC } from 'react';
+import { useMemo, type FC, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Banner } from '@/components/shared/Banner';
-import { useClusterSelection } from '@/hooks/map/useClusterSelection';
+import type { MapBaseState } from '@/hooks/map/useMapBase';
 import type { MapCamera } from '@/hooks/map/useMapCamera';
+import type { MapSelection } from '@/hooks/map/useMapSelection';
+import { useShapeLayers } from '@/hooks/map/useShapeLayers';
+import type { UpdateLayerChoices } from '@/hooks/map/useUpdateLayerChoices';
 import { describeCluster } from '@/services/map/describeCluster';
+import { findPressedCluster, findPressedShape } from '@/services/map/findPressTarget';
 import { MARKER_LAYERS, type LayerChoices } from '@/services/map/layerChoices';
-import { computeExpansionRegion, OVERSCAN_DP } from '@/services/map/mapFraming';
+import { computeExpansionRegion, MIN_POINT_NAME_ZOOM, OVERSCAN_DP } from '@/services/map/mapFraming';
+import { serializeShapes } from '@/services/map/shapeGeometry';
 import { useListClustersQuery } from '@/store/mapEndpoints';
-import { spacing } from '@/theme/dimensions';
+import { markerZIndexes, shapeStyles } from '@/theme/mapStyles';
+import type { MercatorPosition } from '@/types/geo.types';
 import type { Size } from '@/types/graphics.types';
 import type { MapCluster } from '@/types/mapCluster.types';
-import type { MapMarker, MapRegion, TileStatus } from '@/types/mapView.types';
+import type { MapComponents, MapMarker, MapRegion } from '@/types/mapView.types';
 import { computeRegionBounds } from '@/utils/mapRegion';
 import { ClusterCard } from './cards/ClusterCard';
 import { EmptyMapCard } from './cards/EmptyMapCard';
+import { ShapeCard } from './cards/ShapeCard';
+import { MapDock } from './controls/MapDock';
 import { MapSurface } from './MapSurface';
 import { ClusterSymbol } from './markers/ClusterSymbol';
-import { OwnPositionMarker } from './markers/OwnPositionMarker';
-import { ScaleBar } from './ScaleBar';
-
-/** The provider's terms require its logo, at the bottom left, to stay visible. */
-const PROVIDER_LOGO_HEIGHT = 36;
-const GRID_LABEL_HEIGHT = 22;
-const MAX_CARD_HEIGHT_FRACTION = 0.48;
+import { OwnPositionOverlay } from './overlays/OwnPositionOverlay';
 
 interface ClusterMapProps {
   size: Size;
   region: MapRegion;
   camera: MapCamera;
+  base: MapBaseState;
   choices: LayerChoices;
-  hasTiles: boolean;
-  onChoicesChange: (choices: LayerChoices) => void;
-  onTileStatusChange: (status: TileStatus) => void;
+  selection: MapSelection | null;
+  onChoicesChange: UpdateLayerChoices;
+  onSelectionChange: (selection: MapSelection | null) => void;
 }
 
-/** The clusters of `region` on the map, with the scale bar and the card of the selected one. */
-export const ClusterMap: FC<ClusterMapProps> = ({
-  size,
-  region,
-  camera,
-  choices,
-  hasTiles,
-  onChoicesChange,
-  onTileStatusChange,
-}) => {
+/** The clusters and the lines of `region` on the map, with the card of the selected one. */
+export const ClusterMap: FC<ClusterMapProps> = (props) => {
+  const { size, region, camera, base, choices, selection, onChoicesChange, onSelectionChange } = props;
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  const layers = choices.markerLayers;
+  const filter = { markerLayers: choices.markerLayers, missionId: choices.missionId };
   const bounds = computeRegionBounds(region, size, OVERSCAN_DP);
-  const clustersQuery = useListClustersQuery(isFocused ? { bounds, zoom: region.zoom, layers } : skipToken);
+  const clustersQuery = useListClustersQuery(useIsFocused() ? { bounds, zoom: region.zoom, filter } : skipToken);
   const clusters = clustersQuery.data ?? [];
-  const [selectedCluster, setSelectedCluster] = useClusterSelection(clusters);
-  const bottom = hasTiles ? PROVIDER_LOGO_HEIGHT : GRID_LABEL_HEIGHT;
+  const shapeLayers = useShapeLayers(choices);
+  const highlight = useMemo(() => selection?.type === 'shape' && serializeShapes([selection.geometry]), [selection]);
 
   const handleClusterPress = (cluster: MapCluster): void => {
     const expansionRegion = computeExpansionRegion(cluster, region.zoom, size);
     if (expansionRegion) camera.setRegion(expansionRegion);
-    setSelectedCluster(expansionRegion ? null : cluster);
+    onSelectionChange(expansionRegion ? null : { type: 'cluster', ...cluster });
   };
 
-  const handleOverlayLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
-    if (selectedCluster) camera.revealPosition(selectedCluster, nativeEvent.layout.height + bottom);
+  const handlePress = (position: MercatorPosition): void => {
+    const cluster = findPressedCluster(clusters, position, region.zoom);
+    if (cluster) return handleClusterPress(cluster);
+    // A zone can fill the view, so a press that closes a card selects nothing.
+    const shape = selection ? null : findPressedShape(shapeLayers, position, region.zoom);
+    onSelectionChange(shape && { type: 'shape', id: `${shape.layerId}:${shape.featureIndex}`, ...shape, ...position });
   };
 
   const buildMarker = (cluster: MapCluster): MapMarker => {
-    const isSelected = cluster.id === selectedCluster?.id;
+    const isSelected = cluster.id === selection?.id;
+    const hasName = cluster.pointCount === 1 && region.zoom >= MIN_POINT_NAME_ZOOM;
+    const label = describeCluster(cluster, t);
     return {
       ...cluster,
       isSelected,
-      label: describeCluster(cluster, t),
-      view: <ClusterSymbol cluster={cluster} isSelected={isSelected} />,
+      label,
+      zIndex: markerZIndexes.cluster,
+      view: <ClusterSymbol cluster={cluster} isSelected={isSelected} hasName={hasName} />,
+      viewKey: [cluster.id, label, cluster.pointStatus, isSelected, hasName].join(),
       onPress: () => handleClusterPress(cluster),
     };
+  };
+
+  const renderOverlay = ({ Marker, ShapeLayer }: MapComponents): ReactNode => (
+    <>
+      {highlight && <ShapeLayer id="selection" geojson={highlight} shapeStyle={shapeStyles.selection} />}
+      <OwnPositionOverlay
+        Marker={Marker}
+        ShapeLayer={ShapeLayer}
+        target={selection?.type === 'cluster' && selection.pointCount > 0 ? selection : null}
+      />
+    </>
+  );
+
+  const renderCard = (): ReactNode => {
+    const handleClose = (): void => onSelectionChange(null);
+    if (!selection) {
+      return (
+        <EmptyMapCard
+          filter={filter}
+          onShowAll={() => onChoicesChange({ markerLayers: MARKER_LAYERS, missionId: null })}
+        />
+      );
+    }
+    if (selection.type === 'shape')
+      return <ShapeCard shape={selection} missionId={choices.missionId} onClose={handleClose} />;
+    // The selected bounds keep the photos that a zoom has split off, and the current ones add those taken since.
+    const currentBounds = clusters.find(({ id }) => id === selection.id)?.memberBounds ?? [];
+    return (
+      <ClusterCard
+        query={{ memberBounds: [...selection.memberBounds, ...currentBounds], filter }}
+        onClose={handleClose}
+      />
+    );
   };
 
   return (
@@ -83,16 +118,20 @@ export const ClusterMap: FC<ClusterMapProps> = ({
         size={size}
         region={region}
         regionSource={camera.regionSource}
-        baseLayer={choices.baseLayer}
-        hasTiles={hasTiles}
+        base={base}
         markers={clusters.map(buildMarker)}
-        renderOwnPosition={(Marker) => <OwnPositionMarker Marker={Marker} />}
+        shapeLayers={shapeLayers}
+        renderOverlay={renderOverlay}
         onRegionChange={camera.setRegion}
-        onBackgroundPress={() => setSelectedCluster(null)}
-        onTileStatusChange={onTileStatusChange}
+        onPress={handlePress}
       />
-      <View key={selectedCluster?.id} style={[styles.overlay, { bottom }]} onLayout={handleOverlayLayout}>
-        <ScaleBar region={region} />
+      <MapDock
+        region={region}
+        base={base}
+        cardKey={selection?.id}
+        camera={camera}
+        onCardLayout={(coveredHeight) => selection && camera.revealPosition(selection, coveredHeight)}
+      >
         {clustersQuery.isError && (
           <Banner
             icon="error-outline"
@@ -100,31 +139,8 @@ export const ClusterMap: FC<ClusterMapProps> = ({
             action={{ label: t('common.retry'), onPress: () => void clustersQuery.refetch() }}
           />
         )}
-        {selectedCluster ? (
-          <ClusterCard
-            query={{ memberBounds: selectedCluster.memberBounds, layers }}
-            maxHeight={size.height * MAX_CARD_HEIGHT_FRACTION}
-            onClose={() => setSelectedCluster(null)}
-          />
-        ) : (
-          <EmptyMapCard
-            layers={layers}
-            onShowAllLayers={() => onChoicesChange({ ...choices, markerLayers: MARKER_LAYERS })}
-          />
-        )}
-      </View>
+        {renderCard()}
+      </MapDock>
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  // On a short screen, a card covers the lowest buttons.
-  overlay: {
-    position: 'absolute',
-    zIndex: 1,
-    left: spacing.md,
-    right: spacing.md,
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-});

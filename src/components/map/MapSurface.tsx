@@ -1,35 +1,60 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useViewAdapters } from '@/contexts/ViewAdaptersContext';
-import type { BaseLayer } from '@/services/map/layerChoices';
-import type { MapContentProps, TileStatus } from '@/types/mapView.types';
-import { GridMap } from './grid/GridMap';
+import type { MapBaseState } from '@/hooks/map/useMapBase';
+import { baseMapColors } from '@/theme/mapStyles';
+import type { MapContentProps } from '@/types/mapView.types';
+import { GridOverlay } from './overlays/GridOverlay';
+
+const HIDDEN_MAP_PROPS: Partial<MapContentProps> = {
+  shapeLayers: [],
+  renderOverlay: () => null,
+  onRegionChange: () => {},
+};
 
 interface MapSurfaceProps extends MapContentProps {
-  baseLayer: BaseLayer;
-  hasTiles: boolean;
-  onTileStatusChange: (status: TileStatus) => void;
+  base: MapBaseState;
 }
 
-/** The grid map covers the tile map until its tiles have loaded, so a weak signal never leaves the screen blank. */
-export const MapSurface: FC<MapSurfaceProps> = ({ baseLayer, hasTiles, onTileStatusChange, ...contentProps }) => {
+/** The offline map covers the online one until its tiles have loaded, so a weak signal never leaves the screen blank. */
+export const MapSurface: FC<MapSurfaceProps> = ({ base, ...contentProps }) => {
   const { MapView } = useViewAdapters();
+  const { onlineBase, offlineBase, mapFile } = base;
+  const { region, size, renderOverlay } = contentProps;
+
   return (
     <>
-      {baseLayer !== 'grid' && (
-        <View aria-hidden={!hasTiles} style={StyleSheet.absoluteFill}>
+      {onlineBase && (
+        // A collapsable view is flattened whenever aria-hidden turns false, which would reparent the native map.
+        <View collapsable={false} aria-hidden={offlineBase !== null} style={StyleSheet.absoluteFill}>
           <MapView
             {...contentProps}
-            tileType={baseLayer}
-            onRegionChange={(region, source) => {
-              if (hasTiles) contentProps.onRegionChange(region, source);
-            }}
-            onTileLoad={() => onTileStatusChange('loaded')}
-            onTileError={() => onTileStatusChange('failed')}
+            {...(offlineBase && HIDDEN_MAP_PROPS)}
+            base={onlineBase}
+            onTileLoad={() => base.setTileStatus('loaded')}
+            onTileError={() => base.setTileStatus('failed')}
           />
         </View>
       )}
-      {!hasTiles && <GridMap {...contentProps} />}
+      {offlineBase && (
+        <View testID={mapFile ? 'fileMap' : 'gridMap'} collapsable={false} style={styles.offlineMap}>
+          <MapView
+            {...contentProps}
+            base={offlineBase}
+            renderOverlay={(components) => (
+              <>
+                {renderOverlay(components)}
+                {!mapFile && <GridOverlay {...components} region={region} size={size} />}
+              </>
+            )}
+            onTileError={base.reportFileFailure}
+          />
+        </View>
+      )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  offlineMap: { position: 'absolute', inset: 0, backgroundColor: baseMapColors.grid },
+});

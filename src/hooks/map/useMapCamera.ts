@@ -3,14 +3,19 @@ import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore 
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { computeFittedRegion, computeStreetRegion, WORLD_REGION } from '@/services/map/mapFraming';
-import { findMapExtent } from '@/services/map/positionQueries';
+import {
+  BUTTON_COLUMN_WIDTH_DP,
+  computeDefaultRegion,
+  computeStreetRegion,
+  WORLD_REGION,
+} from '@/services/map/mapFraming';
 import { sizes } from '@/theme/dimensions';
 import type { MercatorPosition } from '@/types/geo.types';
 import type { Size } from '@/types/graphics.types';
-import type { MarkerLayer } from '@/types/mapCluster.types';
+import type { MarkerFilter } from '@/types/mapCluster.types';
 import type { MapRegion, RegionSource } from '@/types/mapView.types';
 import { clampZoom, computeViewOffset, panRegion } from '@/utils/mapRegion';
+import { projectToMercator } from '@/utils/mercator';
 
 interface CameraState {
   /** Null until the view is measured. */
@@ -22,7 +27,7 @@ interface CameraState {
 export interface MapCamera extends CameraState {
   setRegion: (region: MapRegion, source?: RegionSource) => void;
   changeZoom: (zoomDelta: number) => void;
-  fitAllMarkers: () => void;
+  fitMarkers: (filter: MarkerFilter) => void;
   centerOnOwnPosition: () => void;
   /** Pans, if necessary, so that the marker at `position` is above the lowest `coveredHeight` dp of the view. */
   revealPosition: (position: MercatorPosition, coveredHeight: number) => void;
@@ -31,9 +36,10 @@ export interface MapCamera extends CameraState {
 const INITIAL_STATE: CameraState = { region: null, regionSource: 'app', hasUserMoved: false };
 
 /** Holds the region that both maps share. Until the user moves it, it frames the markers, or else the own position. */
-export const useMapCamera = (size: Size, layers: MarkerLayer[]): MapCamera => {
+export const useMapCamera = (size: Size, filter: MarkerFilter): MapCamera => {
   const { t } = useTranslation();
-  const { database, positionTracker } = useServices();
+  const services = useServices();
+  const { positionTracker } = services;
   const { runAction, showToast } = useFeedback();
   const isFocused = useIsFocused();
   const hasFix = useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().fix !== null);
@@ -46,17 +52,16 @@ export const useMapCamera = (size: Size, layers: MarkerLayer[]): MapCamera => {
     [],
   );
 
-  const computeDefaultRegion = (): MapRegion => {
-    const extent = findMapExtent(database, layers);
-    if (extent) return computeFittedRegion(extent, size);
-    const fix = positionTracker.readFix();
-    return fix ? computeStreetRegion(fix) : (region ?? WORLD_REGION);
-  };
-
-  const fitAllMarkers = (): void => runAction(() => setState({ ...INITIAL_STATE, region: computeDefaultRegion() }));
+  const fitMarkers = (fittedFilter: MarkerFilter): void =>
+    runAction(() => {
+      setState({
+        ...INITIAL_STATE,
+        region: computeDefaultRegion(services, fittedFilter, size) ?? region ?? WORLD_REGION,
+      });
+    });
 
   const refreshDefaultRegion = useEffectEvent(() => {
-    if (!state.hasUserMoved) fitAllMarkers();
+    if (!state.hasUserMoved) fitMarkers(filter);
   });
 
   useEffect(() => {
@@ -66,21 +71,22 @@ export const useMapCamera = (size: Size, layers: MarkerLayer[]): MapCamera => {
   return {
     ...state,
     setRegion,
-    fitAllMarkers,
+    fitMarkers,
     changeZoom: (zoomDelta) => {
       if (region) setRegion({ ...region, zoom: clampZoom(region.zoom + zoomDelta) });
     },
     centerOnOwnPosition: () => {
       const fix = positionTracker.readFix();
-      if (fix) setRegion(computeStreetRegion(fix, region?.zoom));
+      if (fix) setRegion(computeStreetRegion(projectToMercator(fix), region?.zoom));
       else showToast({ message: t('position.noFixYet') });
     },
     revealPosition: (position, coveredHeight) => {
       if (!region) return;
-      const maxOffsetY = size.height / 2 - coveredHeight - sizes.touchTarget / 2;
+      const maxOffsetY = size.height / 2 - coveredHeight - sizes.touchTarget;
       const { x, y } = computeViewOffset(region, position);
-      // The marker is also centred horizontally, so that it does not move under the buttons.
-      if (y > maxOffsetY) setRegion(panRegion(region, { x, y: y - maxOffsetY }));
+      // The card also raises the right column of buttons.
+      const isCovered = y > maxOffsetY || x > size.width / 2 - BUTTON_COLUMN_WIDTH_DP - sizes.touchTarget / 2;
+      if (isCovered) setRegion(panRegion(region, { x, y: Math.max(0, y - maxOffsetY) }));
     },
   };
 };

@@ -9,6 +9,7 @@ import { exporting } from './exporting';
 import { guidance } from './guidance';
 import { library } from './library';
 import { map } from './map';
+import { mapFiles } from './mapFiles';
 import { missions } from './missions';
 import { note } from './note';
 import { photo } from './photo';
@@ -34,6 +35,7 @@ export const frenchTranslations = {
   guidance,
   library,
   map,
+  mapFiles,
   missions,
   note,
   photo,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { coordinatesArbitrary } from '@test/support/arbitraries';
 import { computeRegionBounds, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/utils/mapRegion';
 import { projectToMercator } from '@/utils/mercator';
-import { buildGraticule } from './buildGraticule';
+import { buildGraticule, buildGraticuleGeometry } from './buildGraticule';
 
 const CLERMONT = { lat: 45.777222, lon: 3.087025 };
 
@@ -35,6 +35,17 @@ it('positions a line at the value of its label', () => {
 
 it('continues across the antimeridian', () => {
   expect(buildLabels('lon', { lat: -16.8, lon: 180 }, 11, 'dd')).toEqual(['179.9°', '-180.0°', '-179.9°']);
+});
+
+it('draws a parallel across the antimeridian by the shorter way', () => {
+  const bounds = computeRegionBounds(
+    { ...projectToMercator({ lat: 0, lon: 180 }), zoom: 3 },
+    { width: 512, height: 512 },
+    0,
+  );
+  const [parallel] = buildGraticuleGeometry(buildGraticule(bounds, 3, 'dd'), bounds).coordinates;
+
+  expect(parallel.map(([lon]) => lon)).toEqual([expect.closeTo(135), expect.closeTo(225)]);
 });
 
 it('draws 2 to 12 distinct lines on each axis, anywhere and at any zoom', () => {

@@ -1,9 +1,13 @@
+import type { MultiLineString } from 'geojson';
 import type { CoordinateFormat } from '@/types/appSettings.types';
 import type { MercatorPosition } from '@/types/geo.types';
+import type { Size } from '@/types/graphics.types';
 import type { MercatorBounds } from '@/types/mapCluster.types';
+import type { MapRegion } from '@/types/mapView.types';
 import { formatDms } from '@/utils/geoFormatting';
-import { computeUnitsPerDp } from '@/utils/mapRegion';
+import { computeUnitsPerDp, computeViewOffset, panRegion } from '@/utils/mapRegion';
 import { MERCATOR_WORLD_SIZE, projectToMercator, unprojectFromMercator, wrapLongitude } from '@/utils/mercator';
+import { BUTTON_COLUMN_HEIGHTS_DP, CREDIT_HEIGHT_DP } from './mapFraming';
 
 /** Wide enough for the longest label. */
 const MIN_LINE_SPACING_DP = 100;
@@ -59,4 +63,31 @@ export const buildGraticule = (
     ...buildAxisLines('lat', southWest.lat, northWest.lat - southWest.lat, maxY - minY),
     ...buildAxisLines('lon', southWest.lon, ((maxX - minX) / MERCATOR_WORLD_SIZE) * 360, maxX - minX),
   ];
+};
+
+/** Longitudes continue past ±180°, so that a parallel across the antimeridian does not run the other way round. */
+export const buildGraticuleGeometry = (lines: GraticuleLine[], bounds: MercatorBounds): MultiLineString => {
+  const { lat: north, lon: west } = unprojectFromMercator({ mercatorX: bounds.minX, mercatorY: bounds.minY });
+  const { lat: south } = unprojectFromMercator({ mercatorX: bounds.minX, mercatorY: bounds.maxY });
+  const east = west + ((bounds.maxX - bounds.minX) / MERCATOR_WORLD_SIZE) * 360;
+  const coordinates = lines.map((line) => {
+    const { lat, lon } = unprojectFromMercator(line);
+    return line.axis === 'lat' ? [west, east].map((end) => [end, lat]) : [south, north].map((end) => [lon, end]);
+  });
+  return { type: 'MultiLineString', coordinates };
+};
+
+/** Centres the labels of meridians along the bottom edge, and those of parallels between the buttons and the scale. */
+export const positionGraticuleLabels = (lines: GraticuleLine[], region: MapRegion, size: Size): GraticuleLine[] => {
+  const [halfWidth, halfHeight] = [size.width / 2, size.height / 2];
+  return lines.flatMap((line) => {
+    const { x, y } = computeViewOffset(region, line);
+    const offset =
+      line.axis === 'lon' ? { x, y: halfHeight - CREDIT_HEIGHT_DP / 2 } : { x: MIN_LINE_SPACING_DP / 2 - halfWidth, y };
+    const isVisible =
+      line.axis === 'lon'
+        ? Math.abs(x) < halfWidth
+        : y > BUTTON_COLUMN_HEIGHTS_DP.left - halfHeight && y < halfHeight - 2 * CREDIT_HEIGHT_DP;
+    return isVisible ? { ...line, ...panRegion(region, offset) } : [];
+  });
 };

@@ -1,9 +1,7 @@
 import type { LengthUnit } from '@/types/appSettings.types';
 import type { MapRegion } from '@/types/mapView.types';
-import { computeGreatCircleDistance } from '@/utils/geodesy';
 import { METRES_PER_FOOT } from '@/utils/geoFormatting';
-import { panRegion } from '@/utils/mapRegion';
-import { unprojectFromMercator } from '@/utils/mercator';
+import { computeMetresPerDp } from '@/utils/mapRegion';
 
 const MAX_WIDTH_DP = 140;
 const METRES_PER_MILE = 5280 * METRES_PER_FOOT;
@@ -16,10 +14,7 @@ const roundDownToStep = (value: number): number => {
 
 /** Returns a distance that is round in `units`, and its width at the centre of `region`. */
 export const computeScaleBar = (region: MapRegion, units: LengthUnit): { distanceM: number; widthDp: number } => {
-  const metresPerDp = computeGreatCircleDistance(
-    unprojectFromMercator(region),
-    unprojectFromMercator(panRegion(region, { x: 1, y: 0 })),
-  );
+  const metresPerDp = computeMetresPerDp(region);
   const maxDistanceM = MAX_WIDTH_DP * metresPerDp;
   const imperialUnitM = maxDistanceM < METRES_PER_MILE ? METRES_PER_FOOT : METRES_PER_MILE;
   const unitM = units === 'm' ? 1 : imperialUnitM;

@@ -9,13 +9,21 @@ export const describeCounts = (pointCount: number, photoCount: number, t: TFunct
     photoCount > 0 && t('common.photoCount', { count: photoCount }),
   ]);
 
-/** Returns a marker's accessibility label: its counts, then its point's status or its number of pending points. */
-export const describeCluster = (
-  { pointCount, photoCount, pendingPointCount, pointStatus }: MapCluster,
-  t: TFunction,
-): string =>
-  joinLabels([
-    describeCounts(pointCount, photoCount, t),
-    pointCount === 1 && pointStatus && t(`missions.pointStatus.${pointStatus}`),
-    pointCount > 1 && t('map.pendingPointCount', { pendingPointCount }),
-  ]);
+/** Returns a marker's accessibility label. */
+export const describeCluster = (cluster: MapCluster, t: TFunction): string => {
+  const { pointCount, photoCount, pendingPointCount, defectPointCount, pointStatus, pointName } = cluster;
+  return joinLabels(
+    pointCount === 1
+      ? [
+          pointName,
+          describeCounts(0, photoCount, t),
+          pointStatus && t(`missions.pointStatus.${pointStatus}`),
+          defectPointCount > 0 && t('map.defect'),
+        ]
+      : [
+          describeCounts(pointCount, photoCount, t),
+          pointCount > 1 && t('map.pendingPointCount', { pendingPointCount }),
+          defectPointCount > 0 && t('map.defectPointCount', { defectPointCount }),
+        ],
+  );
+};

@@ -1,4 +1,4 @@
-import type { MarkerLayer } from '@/types/mapCluster.types';
+import type { MarkerFilter, MarkerLayer } from '@/types/mapCluster.types';
 import type { TileType } from '@/types/mapView.types';
 import type { PreferenceStorage } from '@/types/storage.types';
 
@@ -6,18 +6,29 @@ const PREFERENCE_KEY = 'mapLayerChoices';
 
 export const MARKER_LAYERS: MarkerLayer[] = ['photos', 'pendingPoints', 'visitedPoints'];
 
-/** `grid` mounts no map provider. */
-export type BaseLayer = TileType | 'grid';
+/** `file` and `grid` mount no online provider. */
+export type BaseLayer = TileType | 'file' | 'grid';
 
-export interface LayerChoices {
+export interface LayerChoices extends MarkerFilter {
   baseLayer: BaseLayer;
-  markerLayers: MarkerLayer[];
+  /** The map file to draw where several cover the view. */
+  mapFileId: string | null;
+  /** Whether the missions' layers and the surveyed spans are drawn. */
+  hasLines: boolean;
 }
 
-export const readLayerChoices = async (preferences: PreferenceStorage): Promise<LayerChoices> => {
-  const storedJson = await preferences.getItem(PREFERENCE_KEY);
-  return storedJson ? (JSON.parse(storedJson) as LayerChoices) : { baseLayer: 'streets', markerLayers: MARKER_LAYERS };
+const DEFAULT_CHOICES: LayerChoices = {
+  baseLayer: 'streets',
+  mapFileId: null,
+  markerLayers: MARKER_LAYERS,
+  missionId: null,
+  hasLines: true,
 };
+
+export const readLayerChoices = async (preferences: PreferenceStorage): Promise<LayerChoices> => ({
+  ...DEFAULT_CHOICES,
+  ...(JSON.parse((await preferences.getItem(PREFERENCE_KEY)) ?? '{}') as Partial<LayerChoices>),
+});
 
 export const writeLayerChoices = (preferences: PreferenceStorage, choices: LayerChoices): Promise<void> =>
   preferences.setItem(PREFERENCE_KEY, JSON.stringify(choices));

@@ -1,17 +1,19 @@
 import { and, between, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { missionPoints, missions, photos } from '@/services/database/schema';
 import { photoSummaryColumns } from '@/services/library/photoSummaryColumns';
-import type { MarkerLayer, MercatorBounds } from '@/types/mapCluster.types';
+import type { MarkerFilter, MercatorBounds } from '@/types/mapCluster.types';
 import type { MissionPoint } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
-import { splitAtAntimeridian } from './mercatorBounds';
+import { splitAtAntimeridian } from '@/utils/mercatorBounds';
 
 const PHOTO_COLUMNS = { ...photoSummaryColumns, accuracyM: photos.accuracyM };
 
 const POINT_COLUMNS = {
   id: missionPoints.id,
   name: missionPoints.name,
+  lat: missionPoints.lat,
+  lon: missionPoints.lon,
   visitOutcome: missionPoints.visitOutcome,
   visitComment: missionPoints.visitComment,
 };
@@ -29,39 +31,47 @@ export interface ClusterMembers {
 
 export interface ClusterMemberQuery {
   memberBounds: MercatorBounds[];
-  layers: MarkerLayer[];
+  filter: MarkerFilter;
 }
 
-const isInsideAny = (table: typeof photos | typeof missionPoints, boundsList: MercatorBounds[]): SQL | undefined =>
-  or(
-    ...boundsList
-      .flatMap(splitAtAntimeridian)
-      .map(({ minX, maxX, minY, maxY }) =>
-        and(between(table.mercatorX, minX, maxX), between(table.mercatorY, minY, maxY)),
-      ),
+const isMember = (
+  table: typeof photos | typeof missionPoints,
+  { memberBounds, filter }: ClusterMemberQuery,
+): SQL | undefined =>
+  and(
+    filter.missionId === null ? undefined : eq(table.missionId, filter.missionId),
+    or(
+      ...memberBounds
+        .flatMap(splitAtAntimeridian)
+        .map(({ minX, maxX, minY, maxY }) =>
+          and(between(table.mercatorX, minX, maxX), between(table.mercatorY, minY, maxY)),
+        ),
+    ),
   );
 
-const listMemberPoints = (database: Database, { memberBounds, layers }: ClusterMemberQuery): ClusterPoint[] => {
-  const visitedValues = layers.filter((layer) => layer !== 'photos').map((layer) => layer === 'visitedPoints');
+const listMemberPoints = (database: Database, query: ClusterMemberQuery): ClusterPoint[] => {
+  const visitedValues = query.filter.markerLayers
+    .filter((layer) => layer !== 'photos')
+    .map((layer) => layer === 'visitedPoints');
   return database
     .select({ ...POINT_COLUMNS, missionName: missions.name })
     .from(missionPoints)
     .innerJoin(missions, eq(missions.id, missionPoints.missionId))
-    .where(and(inArray(missionPoints.visited, visitedValues), isInsideAny(missionPoints, memberBounds)))
+    .where(and(inArray(missionPoints.visited, visitedValues), isMember(missionPoints, query)))
     .orderBy(desc(missions.createdAt), missionPoints.order)
     .all();
 };
 
-const listMemberPhotos = (database: Database, memberBounds: MercatorBounds[]): ClusterPhoto[] =>
+const listMemberPhotos = (database: Database, query: ClusterMemberQuery): ClusterPhoto[] =>
   database
     .select(PHOTO_COLUMNS)
     .from(photos)
-    .where(and(eq(photos.status, 'active'), isInsideAny(photos, memberBounds)))
+    .where(and(eq(photos.status, 'active'), isMember(photos, query)))
     .all()
     // With ORDER BY, SQLite would scan the whole time index instead of searching the position index.
     .sort((a, b) => b.createdAt - a.createdAt);
 
 export const listClusterMembers = (database: Database, query: ClusterMemberQuery): ClusterMembers => ({
   points: listMemberPoints(database, query),
-  photos: query.layers.includes('photos') ? listMemberPhotos(database, query.memberBounds) : [],
+  photos: query.filter.markerLayers.includes('photos') ? listMemberPhotos(database, query) : [],
 });

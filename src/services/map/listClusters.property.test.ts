@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 import { createTestServices } from '@test/support/createTestServices';
-import { insertGeotaggedPhotos, sumProperty } from '@test/support/mapRecords';
+import { ALL_MARKERS, insertGeotaggedPhotos, sumProperty } from '@test/support/mapRecords';
 import { insertMission } from '@test/support/records';
 import { missions, photos } from '@/services/database/schema';
 import { computeRegionBounds, computeViewOffset, MAX_MAP_ZOOM, MIN_MAP_ZOOM, panRegion } from '@/utils/mapRegion';
 import { MERCATOR_WORLD_SIZE, unprojectFromMercator } from '@/utils/mercator';
-import { MARKER_LAYERS } from './layerChoices';
 import { listClusterMembers } from './listClusterMembers';
 import { listClusters } from './listClusters';
 
@@ -50,7 +49,7 @@ const listViewClusters = (region) =>
   listClusters(services.database, {
     bounds: computeRegionBounds(region, VIEW_SIZE, 0),
     zoom: region.zoom,
-    layers: MARKER_LAYERS,
+    filter: ALL_MARKERS,
   });
 
 const filterInView = (rows, region) =>
@@ -88,7 +87,7 @@ it('never overlaps two 56 dp touch targets', () => {
 it('lists exactly the members that each cluster counts', () => {
   assertForScenes(({ region }) => {
     for (const { memberBounds, photoCount, pointCount } of listViewClusters(region)) {
-      const members = listClusterMembers(services.database, { memberBounds, layers: MARKER_LAYERS });
+      const members = listClusterMembers(services.database, { memberBounds, filter: ALL_MARKERS });
 
       expect([members.photos.length, members.points.length]).toEqual([photoCount, pointCount]);
     }

@@ -1,10 +1,9 @@
 import { GOOD_FIX } from '@test/fakes/createFakeLocation';
 import { createTestServices } from '@test/support/createTestServices';
-import { insertGeotaggedPhotos } from '@test/support/mapRecords';
+import { ALL_MARKERS, insertGeotaggedPhotos } from '@test/support/mapRecords';
 import { createSavedPhoto, insertMission } from '@test/support/records';
 import { computeRegionBounds, MAX_MAP_ZOOM } from '@/utils/mapRegion';
 import { projectToMercator, unprojectFromMercator } from '@/utils/mercator';
-import { MARKER_LAYERS } from './layerChoices';
 import { listClusters } from './listClusters';
 import { computeExpansionRegion, computeFittedRegion } from './mapFraming';
 import { findMapExtent, hasMapContent } from './positionQueries';
@@ -20,10 +19,14 @@ beforeEach(async () => {
 
 const offsetNorth = (distanceM) => ({ lat: GOOD_FIX.lat + distanceM / METRES_PER_DEGREE, lon: GOOD_FIX.lon });
 
-const listRegionClusters = (region, layers = MARKER_LAYERS) =>
-  listClusters(services.database, { bounds: computeRegionBounds(region, VIEW_SIZE, 0), zoom: region.zoom, layers });
+const listRegionClusters = (region, filter = {}) =>
+  listClusters(services.database, {
+    bounds: computeRegionBounds(region, VIEW_SIZE, 0),
+    zoom: region.zoom,
+    filter: { ...ALL_MARKERS, ...filter },
+  });
 
-const listClustersAtZoom = (zoom, layers?) => listRegionClusters({ ...projectToMercator(GOOD_FIX), zoom }, layers);
+const listClustersAtZoom = (zoom, filter?) => listRegionClusters({ ...projectToMercator(GOOD_FIX), zoom }, filter);
 
 describe('listClusters', () => {
   it.each(['trashed', 'deleted'])('omits a %s photo', (status) => {
@@ -46,10 +49,21 @@ describe('listClusters', () => {
     expect(listClustersAtZoom(18)).toMatchObject([projectToMercator(GOOD_FIX)]);
   });
 
-  it('shows a cluster as pending while one of its points is', () => {
-    insertMission(services, { points: [{ visited: true }, {}, { visited: true }] });
+  it('counts the points left to visit, and gives the worst outcome of the others', () => {
+    insertMission(services, { points: [{ visited: true }, {}, { visited: true, visitOutcome: 'notFound' }] });
 
-    expect(listClustersAtZoom(10)).toMatchObject([{ pointCount: 3, pendingPointCount: 1, pointStatus: 'pending' }]);
+    expect(listClustersAtZoom(10)).toMatchObject([
+      { pointCount: 3, pendingPointCount: 1, pointStatus: 'notFound', pointName: null },
+    ]);
+  });
+
+  it('keeps only the points and the photos of one mission', () => {
+    const missionId = "mission ' or true";
+    insertMission(services, { id: missionId, points: [{ name: 'CH-01' }] });
+    insertMission(services);
+    insertGeotaggedPhotos(services, [{ missionId }, { missionId: null }]);
+
+    expect(listClustersAtZoom(10, { missionId })).toMatchObject([{ pointName: 'CH-01', pointCount: 1, photoCount: 1 }]);
   });
 
   it.each([
@@ -57,11 +71,11 @@ describe('listClusters', () => {
     [['pendingPoints'], [{ photoCount: 0, pointCount: 2 }]],
     [['visitedPoints'], [{ photoCount: 0, pointCount: 1 }]],
     [[], []],
-  ])('counts only the layers %j', (layers, expected) => {
+  ])('counts only the layers %j', (markerLayers, expected) => {
     insertMission(services, { points: [{}, {}, { visited: true }] });
     insertGeotaggedPhotos(services, [{}]);
 
-    expect(listClustersAtZoom(10, layers)).toMatchObject(expected);
+    expect(listClustersAtZoom(10, { markerLayers })).toMatchObject(expected);
   });
 });
 
@@ -69,14 +83,14 @@ describe('map extent', () => {
   it('is empty when the only photo has no fix', async () => {
     await createSavedPhoto(services, { fix: null });
 
-    expect(findMapExtent(services.database, MARKER_LAYERS)).toBeNull();
-    expect(hasMapContent(services.database, MARKER_LAYERS)).toBe(false);
+    expect(findMapExtent(services.database, ALL_MARKERS)).toBeNull();
+    expect(hasMapContent(services.database, ALL_MARKERS)).toBe(false);
   });
 
   it('crosses the antimeridian when that is narrower', () => {
     insertGeotaggedPhotos(services, [{ lon: 179.99 }, { lon: -179.97 }]);
 
-    const region = computeFittedRegion(findMapExtent(services.database, MARKER_LAYERS), VIEW_SIZE);
+    const region = computeFittedRegion(findMapExtent(services.database, ALL_MARKERS), VIEW_SIZE);
 
     expect(unprojectFromMercator(region).lon).toBeCloseTo(-179.99, 5);
     expect(listRegionClusters(region)).toHaveLength(2);

@@ -1,8 +1,9 @@
 import { sizes } from '@/theme/dimensions';
-import type { MapCluster, MarkerLayer, MercatorBounds } from '@/types/mapCluster.types';
+import type { MercatorPosition } from '@/types/geo.types';
+import type { MapCluster, MarkerFilter, MercatorBounds } from '@/types/mapCluster.types';
 import type { Database } from '@/types/storage.types';
 import { computeUnitsPerDp } from '@/utils/mapRegion';
-import { splitAtAntimeridian } from './mercatorBounds';
+import { splitAtAntimeridian } from '@/utils/mercatorBounds';
 import { listGridCells, STATUSES_BY_PRIORITY, type GridCell } from './positionQueries';
 
 /** Two clusters are at least this far apart on one axis, so their touch targets never overlap. */
@@ -13,7 +14,7 @@ const CELL_SIZE_DP = 72;
 export interface ClusterQuery {
   bounds: MercatorBounds;
   zoom: number;
-  layers: MarkerLayer[];
+  filter: MarkerFilter;
 }
 
 /** The first cell gives the group its position. */
@@ -46,25 +47,32 @@ const groupOverlappingCells = (cells: GridCell[], spacing: number): CellGroup[] 
   return [...groupsByBucket.values()];
 };
 
+export const getClusterId = ({ mercatorX, mercatorY }: MercatorPosition): string => `${mercatorX}:${mercatorY}`;
+
 const buildCluster = (cells: CellGroup): MapCluster => {
-  const [{ mercatorX, mercatorY }] = cells;
+  const [{ mercatorX, mercatorY, pointName }] = cells;
+  const sumCounts = (key: Extract<keyof GridCell, `${string}Count`>): number =>
+    cells.reduce((total, cell) => total + cell[key], 0);
+  const pointCount = sumCounts('pointCount');
   return {
-    id: `${mercatorX}:${mercatorY}`,
+    id: getClusterId({ mercatorX, mercatorY }),
     mercatorX,
     mercatorY,
-    photoCount: cells.reduce((total, cell) => total + cell.photoCount, 0),
-    pointCount: cells.reduce((total, cell) => total + cell.pointCount, 0),
-    pendingPointCount: cells.reduce((total, cell) => total + cell.pendingPointCount, 0),
+    photoCount: sumCounts('photoCount'),
+    pointCount,
+    pendingPointCount: sumCounts('pendingPointCount'),
+    defectPointCount: sumCounts('defectPointCount'),
+    pointName: pointCount === 1 ? pointName : null,
     pointStatus: STATUSES_BY_PRIORITY[Math.max(...cells.map((cell) => cell.statusPriority))] ?? null,
     memberBounds: cells.map(({ minX, maxX, minY, maxY }) => ({ minX, maxX, minY, maxY })),
   };
 };
 
 /** Clusters the active photos and the mission points inside `bounds`. Each is counted in exactly one cluster. */
-export const listClusters = (database: Database, { bounds, zoom, layers }: ClusterQuery): MapCluster[] => {
+export const listClusters = (database: Database, { bounds, zoom, filter }: ClusterQuery): MapCluster[] => {
   const unitsPerDp = computeUnitsPerDp(zoom);
   const cells = splitAtAntimeridian(bounds).flatMap((wrappedBounds) =>
-    listGridCells(database, layers, wrappedBounds, CELL_SIZE_DP * unitsPerDp),
+    listGridCells(database, filter, wrappedBounds, CELL_SIZE_DP * unitsPerDp),
   );
   return groupOverlappingCells(cells, MARKER_SPACING_DP * unitsPerDp).map(buildCluster);
 };

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { computeViewOffset } from '@/utils/mapRegion';
 import { projectToMercator } from '@/utils/mercator';
-import { BUTTON_COLUMN_SIZE, computeFittedRegion } from './mapFraming';
+import { BUTTON_COLUMN_HEIGHTS_DP, BUTTON_COLUMN_WIDTH_DP, computeFittedRegion } from './mapFraming';
 
 const VIEW_SIZE = { width: 360, height: 460 };
 
-/** Fits a rectangle of the given spans, and returns its distance in dp from three edges of the view. */
+/** Fits a rectangle of the given spans, and returns its distance in dp from each edge of the view. */
 const computeFittedInsets = (latSpanDeg, lonSpanDeg) => {
   const northWest = projectToMercator({ lat: 45 + latSpanDeg, lon: 3 });
   const southEast = projectToMercator({ lat: 45, lon: 3 + lonSpanDeg });
@@ -16,6 +16,7 @@ const computeFittedInsets = (latSpanDeg, lonSpanDeg) => {
   return {
     left: VIEW_SIZE.width / 2 + computeViewOffset(region, northWest).x,
     top: VIEW_SIZE.height / 2 + computeViewOffset(region, northWest).y,
+    right: VIEW_SIZE.width / 2 - computeViewOffset(region, southEast).x,
     bottom: VIEW_SIZE.height / 2 - computeViewOffset(region, southEast).y,
   };
 };
@@ -25,19 +26,22 @@ const insetsArbitrary = fc.tuple(spanArbitrary, spanArbitrary).map((spans) => co
 
 describe('computeFittedRegion', () => {
   it('keeps the bounds inside the view', () => {
-    fc.assert(fc.property(insetsArbitrary, ({ left, top, bottom }) => Math.min(left, top, bottom) > 0));
+    fc.assert(fc.property(insetsArbitrary, (insets) => Math.min(...Object.values(insets)) > 0));
   });
 
-  it('keeps the bounds clear of the buttons', () => {
+  it.each([
+    ['left', 'top'],
+    ['right', 'bottom'],
+  ])('keeps the bounds clear of the %s buttons', (side, end) => {
     fc.assert(
       fc.property(
         insetsArbitrary,
-        ({ left, top }) => left > BUTTON_COLUMN_SIZE.width || top > BUTTON_COLUMN_SIZE.height,
+        (insets) => insets[side] > BUTTON_COLUMN_WIDTH_DP || insets[end] > BUTTON_COLUMN_HEIGHTS_DP[side],
       ),
     );
   });
 
-  it('uses the width under the buttons for an east-west route', () => {
-    expect(computeFittedInsets(0.001, 0.02).left).toBeLessThan(BUTTON_COLUMN_SIZE.width);
+  it('uses the full width for an east-west route', () => {
+    expect(computeFittedInsets(0.001, 0.02).left).toBeLessThan(BUTTON_COLUMN_WIDTH_DP);
   });
 });

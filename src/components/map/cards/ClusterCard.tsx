@@ -1,61 +1,48 @@
 import { useEffect, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/shared/AppText';
-import { IconButton } from '@/components/shared/IconButton';
+import { FlatList, StyleSheet } from 'react-native';
 import { QueryView } from '@/components/shared/QueryView';
 import { describeCounts } from '@/services/map/describeCluster';
 import type { ClusterMemberQuery } from '@/services/map/listClusterMembers';
 import { useListClusterMembersQuery } from '@/store/mapEndpoints';
 import { spacing } from '@/theme/dimensions';
-import { palette } from '@/theme/palette';
 import { ClusterPhotoRow } from './ClusterPhotoRow';
 import { ClusterPointRow } from './ClusterPointRow';
 import { FloatingCard } from './FloatingCard';
 
 interface ClusterCardProps {
   query: ClusterMemberQuery;
-  maxHeight: number;
   onClose: () => void;
 }
 
-/** The card of one photo or point, or the list of several with the points first. It closes once it is empty. */
-export const ClusterCard: FC<ClusterCardProps> = ({ query, maxHeight, onClose }) => {
+/** The card of a photo or of a point and its photos, or else a list with the points first. It closes once it is empty. */
+export const ClusterCard: FC<ClusterCardProps> = ({ query, onClose }) => {
   const { t } = useTranslation();
   const membersQuery = useListClusterMembersQuery(query);
-  const members = membersQuery.data && [...membersQuery.data.points, ...membersQuery.data.photos];
-  const isEmpty = members?.length === 0;
-  const isList = members?.length !== 1;
+  const { points = [], photos = [] } = membersQuery.data ?? {};
+  const members = [...points, ...photos];
+  const isEmpty = membersQuery.isSuccess && members.length === 0;
+  const hasHeader = members.length > 1 && points.length !== 1;
 
   useEffect(() => {
     if (isEmpty) onClose();
   }, [isEmpty, onClose]);
 
   return (
-    <FloatingCard style={{ maxHeight }}>
+    <FloatingCard header={hasHeader ? { title: describeCounts(points.length, photos.length, t), onClose } : undefined}>
       <QueryView query={membersQuery}>
-        {({ points, photos }) => (
-          <>
-            {isList && (
-              <View style={styles.header}>
-                <AppText role="heading" variant="label" style={styles.title}>
-                  {describeCounts(points.length, photos.length, t)}
-                </AppText>
-                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-              </View>
-            )}
-            <FlatList
-              data={members}
-              contentContainerStyle={styles.rows}
-              renderItem={({ item }) =>
-                'visitOutcome' in item ? (
-                  <ClusterPointRow point={item} />
-                ) : (
-                  <ClusterPhotoRow photo={item} isCompact={isList} />
-                )
-              }
-            />
-          </>
+        {() => (
+          <FlatList
+            data={members}
+            contentContainerStyle={styles.rows}
+            renderItem={({ item }) =>
+              'visitOutcome' in item ? (
+                <ClusterPointRow point={item} />
+              ) : (
+                <ClusterPhotoRow photo={item} isCompact={members.length > 1} />
+              )
+            }
+          />
         )}
       </QueryView>
     </FloatingCard>
@@ -63,7 +50,5 @@ export const ClusterCard: FC<ClusterCardProps> = ({ query, maxHeight, onClose })
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: palette.divider },
-  title: { flex: 1, paddingLeft: spacing.md },
   rows: { gap: spacing.sm, padding: spacing.md },
 });

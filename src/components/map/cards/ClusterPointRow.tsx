@@ -3,10 +3,11 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Icon } from '@/components/shared/Icon';
 import { StatusBadge } from '@/components/shared/StatusBadge';
 import { Touchable } from '@/components/shared/Touchable';
+import { useCourseToPoint } from '@/hooks/missions/useCourseToPoint';
 import { useShootAtPoint } from '@/hooks/missions/useShootAtPoint';
 import type { ClusterPoint } from '@/services/map/listClusterMembers';
 import { spacing } from '@/theme/dimensions';
@@ -21,9 +22,10 @@ export const ClusterPointRow: FC<ClusterPointRowProps> = ({ point }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shootAtPoint = useShootAtPoint();
+  const course = useCourseToPoint(point);
   const status = point.visitOutcome ?? 'pending';
   const statusName = t(`missions.pointStatus.${status}`);
-  const caption = joinLabels([point.visitComment, point.missionName]);
+  const caption = joinLabels([course?.distanceText ?? null, point.visitComment, point.missionName]);
 
   return (
     <View style={styles.row}>
@@ -33,35 +35,37 @@ export const ClusterPointRow: FC<ClusterPointRowProps> = ({ point }) => {
         style={styles.summary}
         onPress={() => navigation.navigate('PointDetail', { pointId: point.id })}
       >
-        <View style={styles.nameRow}>
-          <AppText variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+        <View style={styles.texts}>
+          <AppText variant="heading" numberOfLines={1} ellipsizeMode="middle">
             {point.name}
           </AppText>
-          <Icon name="chevron-right" />
+          <AppText variant="caption" color="caption" numberOfLines={2}>
+            {caption}
+          </AppText>
         </View>
-        <AppText variant="small" color="caption" numberOfLines={2}>
-          {caption}
-        </AppText>
-        <View style={styles.status}>
+        <View style={styles.badges}>
           <StatusBadge text={statusName} {...pointStatusStyles[status]} />
         </View>
+        <Icon name="chevron-right" />
       </Touchable>
-      <Button
-        icon="photo-camera"
-        label={t('missions.shootHere')}
-        accessibilityHint={point.name}
-        style={styles.action}
-        onPress={() => shootAtPoint(point.id)}
+      <ButtonRow
+        buttons={[
+          {
+            variant: 'secondary',
+            icon: 'navigation',
+            label: t('guidance.guideMe'),
+            onPress: () => navigation.navigate('Guidance', { pointId: point.id }),
+          },
+          { icon: 'photo-camera', label: t('missions.shootHere'), onPress: () => shootAtPoint(point.id) },
+        ]}
       />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center' },
-  name: { flexShrink: 1 },
-  status: { alignItems: 'flex-start', marginTop: spacing.xs },
-  action: { maxWidth: '50%', paddingHorizontal: spacing.md },
+  row: { gap: spacing.xs },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  texts: { flex: 1 },
+  badges: { alignItems: 'flex-end', gap: spacing.xs },
 });

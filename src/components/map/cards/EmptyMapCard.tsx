@@ -7,27 +7,27 @@ import { Button } from '@/components/shared/Button';
 import { MARKER_LAYERS } from '@/services/map/layerChoices';
 import { useHasMapContentQuery } from '@/store/mapEndpoints';
 import { spacing } from '@/theme/dimensions';
-import type { MarkerLayer } from '@/types/mapCluster.types';
+import type { MarkerFilter } from '@/types/mapCluster.types';
 import { FloatingCard } from './FloatingCard';
 
 interface EmptyMapCardProps {
-  layers: MarkerLayer[];
-  onShowAllLayers: () => void;
+  filter: MarkerFilter;
+  onShowAll: () => void;
 }
 
-/** Gives the cause and the next action when `layers` have no marker anywhere. Otherwise it renders nothing. */
-export const EmptyMapCard: FC<EmptyMapCardProps> = ({ layers, onShowAllLayers }) => {
+/** Gives the cause and the next action when `filter` leaves no marker anywhere. Otherwise it renders nothing. */
+export const EmptyMapCard: FC<EmptyMapCardProps> = ({ filter, onShowAll }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: hasContent = true } = useHasMapContentQuery(layers);
+  const { data: hasContent = true } = useHasMapContentQuery(filter);
   if (hasContent) return null;
 
-  const hasHiddenLayers = layers.length < MARKER_LAYERS.length;
+  const isFiltered = filter.markerLayers.length < MARKER_LAYERS.length || filter.missionId !== null;
   return (
     <FloatingCard style={styles.card}>
-      <AppText variant="caption">{t(hasHiddenLayers ? 'map.emptyLayers' : 'map.empty')}</AppText>
-      {hasHiddenLayers ? (
-        <Button label={t('map.showAllLayers')} onPress={onShowAllLayers} />
+      <AppText variant="caption">{t(isFiltered ? 'map.emptyLayers' : 'map.empty')}</AppText>
+      {isFiltered ? (
+        <Button label={t('map.showAllLayers')} onPress={onShowAll} />
       ) : (
         <Button
           icon="photo-camera"

@@ -1,12 +1,41 @@
 import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { overlayShadow, radii } from '@/theme/dimensions';
+import { AppText } from '@/components/shared/AppText';
+import { IconButton } from '@/components/shared/IconButton';
+import { overlayShadow, radii, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 
-export const FloatingCard: FC<ViewProps> = ({ style, ...viewProps }) => (
-  <View {...viewProps} style={[styles.card, style]} />
-);
+interface FloatingCardProps extends Pick<ViewProps, 'style' | 'children'> {
+  /** Adds a header with a Close button. */
+  header?: { title: string; onClose: () => void };
+}
+
+export const FloatingCard: FC<FloatingCardProps> = ({ header, style, children }) => {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.card, style]}>
+      {header && (
+        <View style={styles.header}>
+          <AppText role="heading" variant="label" numberOfLines={2} style={styles.title}>
+            {header.title}
+          </AppText>
+          <IconButton icon="close" label={t('common.close')} onPress={header.onClose} />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.dialog, backgroundColor: palette.offWhite, boxShadow: overlayShadow },
+  card: {
+    flexShrink: 1,
+    marginTop: spacing.sm,
+    borderRadius: radii.dialog,
+    backgroundColor: palette.offWhite,
+    boxShadow: overlayShadow,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: palette.divider },
+  title: { flex: 1, paddingLeft: spacing.md },
 });

@@ -10,7 +10,7 @@ interface MarkerDiscProps extends PropsWithChildren {
   haloColor?: string;
 }
 
-/** A white-ringed disc centred in a touch target. The tile map clips whatever is drawn outside that target. */
+/** A white-ringed disc centred in a touch target. */
 export const MarkerDisc: FC<MarkerDiscProps> = ({ diameter, color, haloColor, children }) => (
   <View style={[styles.circle, styles.target, { backgroundColor: haloColor }]}>
     <View style={[styles.circle, styles.disc, { width: diameter, height: diameter, backgroundColor: color }]}>

@@ -1,0 +1,125 @@
+import { useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { LocationBanner } from '@/components/position/LocationBanner';
+import { IconButton } from '@/components/shared/IconButton';
+import { OverlayColumn } from '@/components/shared/OverlayColumn';
+import { Screen } from '@/components/shared/Screen';
+import { useLayoutSize } from '@/hooks/layout/useLayoutSize';
+import { useMapBase } from '@/hooks/map/useMapBase';
+import { useMapCamera } from '@/hooks/map/useMapCamera';
+import { useMapRequest } from '@/hooks/map/useMapRequest';
+import { useMapSelection } from '@/hooks/map/useMapSelection';
+import { useUpdateLayerChoices } from '@/hooks/map/useUpdateLayerChoices';
+import { usePositionTracking } from '@/hooks/position/usePosition';
+import type { LayerChoices } from '@/services/map/layerChoices';
+import { getClusterId } from '@/services/map/listClusters';
+import { computeFileRegion, computeStreetRegion } from '@/services/map/mapFraming';
+import type { MapPoint } from '@/services/map/searchMapPoints';
+import { palette } from '@/theme/palette';
+import type { MapFile } from '@/types/mapFile.types';
+import type { Mission } from '@/types/mission.types';
+import { ClusterMap } from './ClusterMap';
+import { FixQualityBadge } from './controls/FixQualityBadge';
+import { LayersDialog } from './controls/LayersDialog';
+import { MapHeader } from './controls/MapHeader';
+
+interface MapWorkspaceProps {
+  choices: LayerChoices;
+  missions: Pick<Mission, 'id' | 'name'>[];
+}
+
+/** Holds the camera, the base and the selection, which the header, the map and the Layers dialog share. */
+export const MapWorkspace: FC<MapWorkspaceProps> = ({ choices, missions }) => {
+  const { t } = useTranslation();
+  const locationProblem = usePositionTracking();
+  const updateChoices = useUpdateLayerChoices(choices);
+  const [size, handleLayout] = useLayoutSize();
+  const camera = useMapCamera(size, choices);
+  const base = useMapBase(choices, camera.region, size);
+  const [selection, setSelection] = useMapSelection();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  const showMission = (missionId: string | null): void => {
+    updateChoices({ missionId });
+    setSelection(null);
+    camera.fitMarkers({ ...choices, missionId });
+  };
+
+  const showPoint = ({ missionId, visitOutcome, mercatorX, mercatorY }: MapPoint): void => {
+    const position = { mercatorX, mercatorY };
+    const memberBounds = [{ minX: mercatorX, maxX: mercatorX, minY: mercatorY, maxY: mercatorY }];
+    updateChoices({
+      missionId: choices.missionId && missionId,
+      markerLayers: [...new Set([...choices.markerLayers, visitOutcome ? 'visitedPoints' : 'pendingPoints'] as const)],
+    });
+    camera.setRegion(computeStreetRegion(position, camera.region?.zoom));
+    setSelection({ type: 'cluster', id: getClusterId(position), ...position, pointCount: 1, memberBounds });
+  };
+
+  const showMapFile = (mapFile: MapFile): void => {
+    updateChoices({ baseLayer: 'file', mapFileId: mapFile.id });
+    if (camera.region) camera.setRegion(computeFileRegion(mapFile, camera.region, size));
+  };
+
+  useMapRequest(camera.region !== null, { showPoint, showMission });
+
+  // A hidden tab can be measured as empty, which must not change the region.
+  const handleVisibleLayout = (event: LayoutChangeEvent): void => {
+    if (event.nativeEvent.layout.width > 0) handleLayout(event);
+  };
+
+  return (
+    <Screen
+      tone="light"
+      header={
+        <MapHeader
+          choices={choices}
+          missions={missions}
+          base={base}
+          onMissionSelect={showMission}
+          onPointSelect={showPoint}
+        />
+      }
+    >
+      {locationProblem && <LocationBanner problem={locationProblem} />}
+      <View testID="mapViewport" style={styles.viewport} onLayout={handleVisibleLayout}>
+        {camera.region && (
+          <ClusterMap
+            size={size}
+            region={camera.region}
+            camera={camera}
+            base={base}
+            choices={choices}
+            selection={selection}
+            onChoicesChange={updateChoices}
+            onSelectionChange={setSelection}
+          />
+        )}
+        <OverlayColumn side="left">
+          <IconButton variant="overlay" icon="layers" label={t('map.layers')} onPress={() => setIsDialogOpen(true)} />
+          <IconButton
+            variant="overlay"
+            icon="zoom-out-map"
+            label={t('map.fitAll')}
+            onPress={() => camera.fitMarkers(choices)}
+          />
+        </OverlayColumn>
+        <FixQualityBadge />
+      </View>
+      {isDialogOpen && (
+        <LayersDialog
+          choices={choices}
+          onChange={updateChoices}
+          onMapFileSelect={showMapFile}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  // MapLibre's Android markers are not clipped by the map view.
+  viewport: { flex: 1, overflow: 'hidden', backgroundColor: palette.divider },
+});

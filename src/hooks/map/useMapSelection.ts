@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import type { ShapeReference } from '@/services/map/findPressTarget';
+import type { MercatorPosition } from '@/types/geo.types';
+import type { MapCluster } from '@/types/mapCluster.types';
+
+type ClusterSelection = { type: 'cluster' } & Pick<MapCluster, 'id' | 'pointCount' | 'memberBounds'>;
+
+type ShapeSelection = { type: 'shape'; id: string } & ShapeReference;
+
+export type MapSelection = MercatorPosition & (ClusterSelection | ShapeSelection);
+
+/** Holds the cluster or the shape whose card is open. Android's back button closes the card. */
+export const useMapSelection = (): [MapSelection | null, (selection: MapSelection | null) => void] => {
+  const { interceptBackButton } = useServices();
+  const isFocused = useIsFocused();
+  const [selection, setSelection] = useState<MapSelection | null>(null);
+
+  useEffect(() => {
+    if (isFocused && selection) return interceptBackButton(() => setSelection(null));
+  }, [interceptBackButton, isFocused, selection]);
+
+  return [selection, setSelection];
+};

@@ -1,0 +1,35 @@
+export const mapFiles = {
+  title: 'Offline maps',
+  none: 'No map file yet',
+  summary_one: '{{count}} map file, {{size}}',
+  summary_other: '{{count}} map files, {{size}}',
+  introduction:
+    'With a map file of your area, the map shows streets and buildings where there is no signal. Ask your office for an MBTiles or PMTiles file, copy it to this phone, then import it.',
+  notBackedUp: 'Map files are not part of backups or exports.',
+  import: 'Import a map file',
+  importing: 'Importing the map…',
+  imported: '“{{name}}” is ready for use offline',
+  manage: 'Manage map files',
+  content: { raster: 'Image', vector: 'Street map' },
+  coversAll: 'Covers {{missionName}}',
+  coversSome: 'Covers {{coveredCount}} of the {{pointCount}} points of {{missionName}}',
+  coversNone: 'Doesn’t cover {{missionName}}',
+  delete: 'Delete {{name}}',
+  deleteTitle: 'Delete this map file?',
+  deleteMessage: '“{{name}}” ({{size}}) will be removed from Jalon. Your photos and missions stay.',
+  refusal: {
+    empty: 'This file is empty. Download or copy it again.',
+    truncated: 'This map file is incomplete: its download or copy stopped early. Download or copy it again.',
+    damaged: 'This map file is damaged. Download or copy it again.',
+    compressedArchive: 'This is a compressed archive. Extract it, then import the MBTiles or PMTiles file inside.',
+    unknownFormat: 'This is not an MBTiles or PMTiles map file.',
+    unknownVersion:
+      'Jalon reads PMTiles version 3, and this file has another version. Convert it, then import it again.',
+    noTiles: 'This map file contains no tiles. Check the area and the zoom levels it was made with.',
+    unsupportedTiles: 'Jalon can’t draw this file’s tiles. It needs PNG, JPEG, WebP or vector (MVT) tiles.',
+    unsupportedCompression: 'Jalon can’t read this file’s compression. It needs gzip or no compression.',
+    unknownSchema:
+      'Jalon doesn’t know this vector map’s layers. It needs a Shortbread, OpenMapTiles or Protomaps map, or one made of images.',
+    remoteTiles: 'This map file points to an internet address for its tiles, so it can’t be used offline.',
+  },
+};

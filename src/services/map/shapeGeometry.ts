@@ -1,0 +1,76 @@
+import type { LineString, MultiLineString, MultiPolygon, Polygon, Position } from 'geojson';
+import type { Coordinates } from '@/types/geo.types';
+import { toRadians } from '@/utils/geodesy';
+
+const METRES_PER_DEGREE = 111_195;
+const CIRCLE_SEGMENT_COUNT = 48;
+
+export type ShapeGeometry = LineString | MultiLineString | Polygon | MultiPolygon;
+
+/** Returns the lines of `geometry`, or its rings. */
+export const listPaths = (geometry: ShapeGeometry): Position[][] => {
+  if (geometry.type === 'LineString') return [geometry.coordinates];
+  return geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : geometry.coordinates;
+};
+
+/** Returns the `geojson` of a shape layer. */
+export const serializeShapes = (geometries: ShapeGeometry[]): string =>
+  JSON.stringify({
+    type: 'FeatureCollection',
+    features: geometries.map((geometry) => ({ type: 'Feature', properties: {}, geometry })),
+  });
+
+/** The longitude of `to` continues past ±180° if that is the shorter way. */
+export const buildSegment = (from: Coordinates, to: Coordinates): LineString => ({
+  type: 'LineString',
+  coordinates: [
+    [from.lon, from.lat],
+    [to.lon - 360 * Math.round((to.lon - from.lon) / 360), to.lat],
+  ],
+});
+
+export const buildCircle = ({ lat, lon }: Coordinates, radiusM: number): Polygon => {
+  const latRadius = radiusM / METRES_PER_DEGREE;
+  const lonRadius = latRadius / Math.cos(toRadians(lat));
+  const ring = Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) => {
+    const angle = (2 * Math.PI * (index % CIRCLE_SEGMENT_COUNT)) / CIRCLE_SEGMENT_COUNT;
+    return [lon + lonRadius * Math.cos(angle), lat + latRadius * Math.sin(angle)];
+  });
+  return { type: 'Polygon', coordinates: [ring] };
+};
+
+interface ShapeProximity {
+  /** To the nearest line or outline. */
+  distanceM: number;
+  isInside: boolean;
+}
+
+/** Measures in the plane that touches the Earth at `origin`, which is exact enough for a touch target. */
+export const measureProximity = (geometry: ShapeGeometry, origin: Coordinates): ShapeProximity => {
+  const lonScale = Math.cos(toRadians(origin.lat));
+  let minSquaredDistance = Infinity;
+  let crossingCount = 0;
+
+  for (const path of listPaths(geometry)) {
+    let previousX = NaN;
+    let previousY = NaN;
+    for (const position of path) {
+      const x = ((position[0] ?? 0) - origin.lon) * lonScale;
+      const y = (position[1] ?? 0) - origin.lat;
+      const deltaX = previousX - x || 0;
+      const deltaY = previousY - y || 0;
+      const fraction = Math.min(1, Math.max(0, -(x * deltaX + y * deltaY) / (deltaX * deltaX + deltaY * deltaY) || 0));
+      const nearestX = x + fraction * deltaX;
+      const nearestY = y + fraction * deltaY;
+      minSquaredDistance = Math.min(minSquaredDistance, nearestX * nearestX + nearestY * nearestY);
+      // A ray from `origin` eastwards crosses an outline an odd number of times if `origin` is inside it.
+      if (y > 0 !== y + deltaY > 0 && x - (y * deltaX) / deltaY > 0) crossingCount += 1;
+      previousX = x;
+      previousY = y;
+    }
+  }
+  return {
+    distanceM: Math.sqrt(minSquaredDistance) * METRES_PER_DEGREE,
+    isInside: geometry.type.endsWith('Polygon') && crossingCount % 2 === 1,
+  };
+};

@@ -1,5 +1,8 @@
 export type StrokeColor = 'red' | 'yellow' | 'white';
 export type StrokeWidth = 'thin' | 'medium' | 'thick';
+type StrokeShape = 'arrow' | 'ellipse';
+
+export type AnnotationTool = 'freehand' | StrokeShape | 'pan';
 
 /** Fractions of the upright image's width and height. */
 export type NormalizedPoint = [x: number, y: number];
@@ -7,9 +10,11 @@ export type NormalizedPoint = [x: number, y: number];
 export interface Pen {
   color: StrokeColor;
   width: StrokeWidth;
+  /** Absent for a freehand line. */
+  shape?: StrokeShape;
 }
 
-/** A stroke of one point is a dot. */
+/** A freehand stroke of one point is a dot. An arrow has its tail and tip, an ellipse two opposite corners of its bounds. */
 export interface Stroke extends Pen {
   points: NormalizedPoint[];
 }

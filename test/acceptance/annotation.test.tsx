@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -21,6 +21,8 @@ const openAnnotation = async () => {
   await pressButton('Annotate');
   await screen.findByRole('radio', { name: 'Red' });
   await layOutFittedImage();
+  const layout = { width: 300, height: 400 };
+  await act(async () => fireEvent(screen.getByTestId('zoom-viewport'), 'layout', { nativeEvent: { layout } }));
   await screen.findByLabelText('Photo to draw on');
 };
 
@@ -82,6 +84,25 @@ describe('annotation from Photo Detail', () => {
     await pressButton('Save');
 
     expect(await readStrokesAfterClose()).toEqual([SAVED_DOT, CENTRE_DOT]);
+  });
+
+  it.each([
+    ['Arrow', 'arrow'],
+    ['Ellipse', 'ellipse'],
+  ])('saves a drag with the %s tool as that shape', async (toolName, shape) => {
+    await selectOption(toolName);
+    await drawStroke([{ x: 30, y: 100 }, CENTRE_TOUCH]);
+    await pressButton('Save');
+
+    expect(await readStrokesAfterClose()).toMatchObject([SAVED_DOT, { shape }]);
+  });
+
+  it('draws under the finger after Zoom in', async () => {
+    await pressButton('Zoom in');
+    await drawStroke([{ x: 0, y: 400 }]);
+    await pressButton('Save');
+
+    expect(await readStrokesAfterClose()).toMatchObject([SAVED_DOT, { points: [[0.25, 0.75]] }]);
   });
 
   it('repaints each touch point without a React render', async () => {

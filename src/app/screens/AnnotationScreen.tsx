@@ -11,12 +11,12 @@ import type { RootScreenProps } from '@/types/navigation.types';
 export const AnnotationScreen: FC<RootScreenProps<'Annotation'>> = ({ navigation, route }) => {
   const { t } = useTranslation();
   const query = useGetPhotoToAnnotateQuery(route.params.photoId);
+  const handleBack = (): void => navigation.goBack();
 
+  if (query.data) return <AnnotationEditor photo={query.data} onBack={handleBack} />;
   return (
-    <Screen header={<ScreenHeader title={t('annotation.title')} onBack={() => navigation.goBack()} />}>
-      <QueryView query={query}>
-        {(photo) => (photo ? <AnnotationEditor photo={photo} /> : <PhotoNotFoundView />)}
-      </QueryView>
+    <Screen header={<ScreenHeader title={t('annotation.title')} onBack={handleBack} />}>
+      <QueryView query={query}>{() => <PhotoNotFoundView />}</QueryView>
     </Screen>
   );
 };

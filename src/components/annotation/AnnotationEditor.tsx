@@ -1,64 +1,72 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FittedImage } from '@/components/photo/FittedImage';
+import { ImageZoomButtons } from '@/components/photo/ImageZoomButtons';
+import { FooterBar } from '@/components/shared/FooterBar';
 import { IconButton } from '@/components/shared/IconButton';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useAnnotationExit } from '@/hooks/annotation/useAnnotationExit';
 import { useStrokeHistory } from '@/hooks/annotation/useStrokeHistory';
+import { useImageZoom } from '@/hooks/photo/useImageZoom';
 import { spacing } from '@/theme/dimensions';
-import { palette } from '@/theme/palette';
-import type { Pen } from '@/types/annotation.types';
+import type { AnnotationTool, Pen } from '@/types/annotation.types';
 import type { Photo } from '@/types/photo.types';
 import { DrawingCanvas } from './DrawingCanvas';
 import { PenToolbar } from './PenToolbar';
+import { ToolSelector } from './ToolSelector';
 
 interface AnnotationEditorProps {
   photo: Photo;
+  onBack: () => void;
 }
 
-export const AnnotationEditor: FC<AnnotationEditorProps> = ({ photo }) => {
+export const AnnotationEditor: FC<AnnotationEditorProps> = ({ photo, onBack }) => {
   const { t } = useTranslation();
+  const [tool, setTool] = useState<AnnotationTool>('freehand');
   const [pen, setPen] = useState<Pen>({ color: 'red', width: 'medium' });
+  const zoom = useImageZoom(tool === 'pan' ? 1 : 2);
   const { strokes, hasChanges, canUndo, addStroke, clearStrokes, undoChange } = useStrokeHistory(
     photo.annotationStrokes ?? [],
   );
   const saveAndClose = useAnnotationExit(photo.id, strokes, hasChanges);
-  const bandContent = { ...photo, annotationStrokes: null };
 
   return (
-    <>
-      <View style={styles.canvasRow}>
-        <FittedImage
-          path={photo.originalPath}
-          renderOverlay={(size) => (
-            <DrawingCanvas size={size} pen={pen} strokes={strokes} bandContent={bandContent} onStrokeEnd={addStroke} />
-          )}
-        />
-        <View style={styles.actions}>
-          <IconButton variant="primary" icon="check" label={t('common.save')} onPress={saveAndClose} />
+    <Screen
+      tone="light"
+      header={
+        <ScreenHeader title={t('annotation.title')} onBack={onBack}>
+          <ImageZoomButtons onZoom={zoom.scaleAboutCenter} />
           <IconButton
-            variant="overlay"
-            icon="undo"
-            label={t('annotation.undo')}
-            disabled={!canUndo}
-            onPress={undoChange}
-          />
-          <IconButton
-            variant="overlay"
             icon="delete-sweep"
             label={t('annotation.clear')}
             disabled={strokes.length === 0}
             onPress={clearStrokes}
           />
+        </ScreenHeader>
+      }
+    >
+      <DrawingCanvas photo={photo} zoom={zoom} tool={tool} pen={pen} strokes={strokes} onStrokeEnd={addStroke} />
+      <FooterBar style={styles.footer}>
+        <PenToolbar pen={pen} onChange={setPen} />
+        <View style={styles.row}>
+          <ToolSelector tool={tool} onChange={setTool} />
+          <IconButton
+            isRepeatable
+            variant="outlined"
+            icon="undo"
+            label={t('annotation.undo')}
+            disabled={!canUndo}
+            onPress={undoChange}
+          />
+          <IconButton variant="primary" icon="check" label={t('common.save')} onPress={saveAndClose} />
         </View>
-      </View>
-      <PenToolbar pen={pen} onChange={setPen} />
-    </>
+      </FooterBar>
+    </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  canvasRow: { flex: 1, flexDirection: 'row', backgroundColor: palette.deepNavy },
-  // Beside the photo, so that every part of it can be drawn on.
-  actions: { justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },
+  footer: { gap: spacing.xs, padding: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.xs },
 });

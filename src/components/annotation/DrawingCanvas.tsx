@@ -1,33 +1,40 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
-import type { FC } from 'react';
+import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { StampOverlay } from '@/components/photo/StampOverlay';
+import { ZoomableImage } from '@/components/photo/ZoomableImage';
 import { usePenGesture, type PenGestureOptions } from '@/hooks/annotation/usePenGesture';
-import type { StampContent } from '@/services/stamp/buildStampLines';
+import type { Size } from '@/types/graphics.types';
+import type { Photo } from '@/types/photo.types';
 
 interface DrawingCanvasProps extends PenGestureOptions {
-  /** Drawn over the strokes, as in the JPEG. */
-  bandContent: StampContent;
+  photo: Photo;
 }
 
-export const DrawingCanvas: FC<DrawingCanvasProps> = ({ bandContent, ...penOptions }) => {
+export const DrawingCanvas: FC<DrawingCanvasProps> = ({ photo, ...penOptions }) => {
   const { t } = useTranslation();
   const { gesture, picture } = usePenGesture(penOptions);
-  const { size } = penOptions;
+
+  // The band lies over the strokes, as in the JPEG.
+  const renderStrokesAndBand = (size: Size): ReactNode => (
+    <View accessible role="img" aria-label={t('annotation.canvas')} style={size}>
+      <View style={[styles.strokeLayer, size]}>
+        <Canvas style={size}>
+          <Picture picture={picture} />
+        </Canvas>
+      </View>
+      <StampOverlay content={{ ...photo, annotationStrokes: null }} size={size} />
+    </View>
+  );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View accessible role="img" aria-label={t('annotation.canvas')} collapsable={false} style={size}>
-        <View style={[styles.strokeLayer, size]}>
-          <Canvas style={size}>
-            <Picture picture={picture} />
-          </Canvas>
-        </View>
-        <StampOverlay content={bandContent} size={size} />
-      </View>
-    </GestureDetector>
+    <ZoomableImage
+      path={photo.originalPath}
+      zoom={penOptions.zoom}
+      penGesture={gesture}
+      renderOverlay={renderStrokesAndBand}
+    />
   );
 };
 

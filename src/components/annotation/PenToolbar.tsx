@@ -1,14 +1,15 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '@/theme/dimensions';
+import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import { penColors, penWidthRatios } from '@/theme/penStyles';
 import type { Pen, StrokeColor, StrokeWidth } from '@/types/annotation.types';
-import { PenOption } from './PenOption';
+import { SymbolRadioGroup } from './SymbolRadioGroup';
 
 const COLORS = Object.keys(penColors) as StrokeColor[];
 const WIDTHS = Object.keys(penWidthRatios) as StrokeWidth[];
+const SWATCH_SIZE = 28;
 // A swatch shows its width as on an image of this side.
 const SWATCH_IMAGE_SIDE = 750;
 
@@ -19,35 +20,36 @@ interface PenToolbarProps {
 
 export const PenToolbar: FC<PenToolbarProps> = ({ pen, onChange }) => {
   const { t } = useTranslation();
+  const colorOptions = COLORS.map((value) => ({
+    value,
+    label: t(`annotation.colors.${value}`),
+    symbol: <View style={[styles.swatch, { backgroundColor: penColors[value] }]} />,
+  }));
+  const widthOptions = WIDTHS.map((value) => ({
+    value,
+    label: t(`annotation.widths.${value}`),
+    symbol: <View style={[styles.swatch, { height: penWidthRatios[value] * SWATCH_IMAGE_SIDE }]} />,
+  }));
+
   return (
     <View style={styles.toolbar}>
-      <View role="radiogroup" aria-label={t('annotation.color')} style={styles.group}>
-        {COLORS.map((color) => (
-          <PenOption
-            key={color}
-            label={t(`annotation.colors.${color}`)}
-            isSelected={color === pen.color}
-            swatchStyle={{ backgroundColor: penColors[color] }}
-            onSelect={() => onChange({ ...pen, color })}
-          />
-        ))}
-      </View>
-      <View role="radiogroup" aria-label={t('annotation.width')} style={styles.group}>
-        {WIDTHS.map((width) => (
-          <PenOption
-            key={width}
-            label={t(`annotation.widths.${width}`)}
-            isSelected={width === pen.width}
-            swatchStyle={{ height: penWidthRatios[width] * SWATCH_IMAGE_SIDE }}
-            onSelect={() => onChange({ ...pen, width })}
-          />
-        ))}
-      </View>
+      <SymbolRadioGroup
+        label={t('annotation.color')}
+        options={colorOptions}
+        value={pen.color}
+        onChange={(color) => onChange({ ...pen, color })}
+      />
+      <SymbolRadioGroup
+        label={t('annotation.width')}
+        options={widthOptions}
+        value={pen.width}
+        onChange={(width) => onChange({ ...pen, width })}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
-  group: { flex: 1, flexDirection: 'row', borderRadius: radii.card, backgroundColor: palette.cardFill },
+  toolbar: { flexDirection: 'row', gap: spacing.xs },
+  swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: SWATCH_SIZE / 2, backgroundColor: palette.white },
 });

@@ -16,16 +16,22 @@ interface FittedImageProps {
   isFullResolution?: boolean;
   /** Returns content that exactly covers the displayed image. */
   renderOverlay?: (imageSize: Size) => ReactNode;
+  onAspectRatioChange?: (aspectRatio: number) => void;
 }
 
 /** Shows a whole stored image, centred in the available space. */
-export const FittedImage: FC<FittedImageProps> = ({ path, isFullResolution, renderOverlay }) => {
+export const FittedImage: FC<FittedImageProps> = ({ path, isFullResolution, renderOverlay, onAspectRatioChange }) => {
   const { t } = useTranslation();
   const { fileStorage } = useServices();
   const [bounds, handleLayout] = useLayoutSize();
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const [failedPath, setFailedPath] = useState<string | null>(null);
   const imageSize = aspectRatio !== null && bounds.height > 0 ? fitSize(aspectRatio, bounds) : null;
+
+  const handleLoad = ({ width, height }: Size): void => {
+    setAspectRatio(width / height);
+    onAspectRatioChange?.(width / height);
+  };
 
   return (
     <View testID="fitted-image-bounds" style={styles.container} onLayout={handleLayout}>
@@ -37,7 +43,7 @@ export const FittedImage: FC<FittedImageProps> = ({ path, isFullResolution, rend
         allowDownscaling={!isFullResolution}
         enforceEarlyResizing={!isFullResolution}
         style={StyleSheet.absoluteFill}
-        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        onLoad={({ source }) => handleLoad(source)}
         onError={() => setFailedPath(path)}
       />
       {failedPath === path && <AppText style={styles.error}>{t('photo.unreadable')}</AppText>}

@@ -3,14 +3,15 @@ import { useEffect, useState } from 'react';
 import { Gesture, State, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useServices } from '@/contexts/ServicesContext';
+import type { ImageZoom } from '@/hooks/photo/useImageZoom';
 import { createStrokeRecorder } from '@/services/annotation/createStrokeRecorder';
 import { drawStrokes } from '@/services/annotation/drawStrokes';
-import type { Pen, Stroke } from '@/types/annotation.types';
-import type { Size } from '@/types/graphics.types';
+import type { AnnotationTool, Pen, Stroke } from '@/types/annotation.types';
+import { convertToContentPoint, type ViewPoint } from '@/utils/zoomTransform';
 
 export interface PenGestureOptions {
-  /** The displayed size of the image. */
-  size: Size;
+  zoom: ImageZoom;
+  tool: AnnotationTool;
   pen: Pen;
   strokes: Stroke[];
   onStrokeEnd: (stroke: Stroke) => void;
@@ -22,9 +23,11 @@ interface PenGesture {
   picture: SharedValue<SkPicture>;
 }
 
-export const usePenGesture = ({ size, pen, strokes, onStrokeEnd }: PenGestureOptions): PenGesture => {
+export const usePenGesture = ({ zoom, tool, pen, strokes, onStrokeEnd }: PenGestureOptions): PenGesture => {
   const { skia } = useServices().graphics;
   const [recorder] = useState(createStrokeRecorder);
+  const size = zoom.layout.contentSize;
+  const shape = tool === 'arrow' || tool === 'ellipse' ? tool : undefined;
   // Recorded once for each render, so that a touch point builds only the path of the active stroke.
   const completedPicture = createPicture((canvas) => drawStrokes(skia, canvas, size, strokes), size);
   const picture = useSharedValue(completedPicture);
@@ -39,9 +42,14 @@ export const usePenGesture = ({ size, pen, strokes, onStrokeEnd }: PenGestureOpt
     );
   useEffect(updatePicture);
 
-  const handleTouch = (touch: { x: number; y: number }): void => {
-    recorder.addTouch(touch, size, pen);
+  const handleTouch = (touch: ViewPoint): void => {
+    recorder.addTouch(convertToContentPoint(zoom.transform.get(), zoom.layout, touch), size, { ...pen, shape });
     updatePicture();
+  };
+
+  // A second finger starts a pinch. With `maxPointers(1)`, iOS would go on drawing with the first.
+  const handleTouchesDown = ({ numberOfTouches }: { numberOfTouches: number }): void => {
+    if (numberOfTouches > 1) recorder.cancelStroke();
   };
 
   // A tap ends as FAILED, and is kept as a dot. A system gesture, such as a back swipe, ends as CANCELLED.
@@ -53,9 +61,10 @@ export const usePenGesture = ({ size, pen, strokes, onStrokeEnd }: PenGestureOpt
 
   const gesture = Gesture.Pan()
     .withTestId('pen')
+    .enabled(tool !== 'pan')
     .runOnJS(true)
     .minDistance(0)
-    .maxPointers(1)
+    .onTouchesDown(handleTouchesDown)
     .onBegin(handleTouch)
     .onStart(handleTouch)
     .onUpdate(handleTouch)

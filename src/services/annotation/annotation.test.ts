@@ -170,7 +170,13 @@ describe('createStrokeRecorder', () => {
 
     fc.assert(
       fc.property(fractions, fractions, extents, extents, (x, y, width, height) => {
-        const [point] = recordPoints([{ x: x * width, y: y * height }], { width, height });
+        const [point] = recordPoints(
+          [
+            { x: x * width, y: y * height },
+            { x: 50, y: 50 },
+          ],
+          { width, height },
+        );
 
         expect(Math.hypot(point[0] - x, point[1] - y) * 4000).toBeLessThan(0.5);
       }),

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkPathBuilder } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPathBuilder, SkPoint } from '@shopify/react-native-skia';
 import { penColors, penWidthRatios } from '@/theme/penStyles';
 import type { NormalizedPoint, Stroke } from '@/types/annotation.types';
 import type { Size, SkiaModule } from '@/types/graphics.types';
@@ -7,6 +7,9 @@ import type { Size, SkiaModule } from '@/types/graphics.types';
 const MIN_ALIASED_SIDE_PX = 1600;
 // A fraction of the stroke width, which hides finer detail.
 const MIN_POINT_DISTANCE_RATIO = 0.75;
+const ARROWHEAD_ANGLE_RAD = Math.PI / 6;
+// A multiple of the stroke width.
+const ARROWHEAD_LENGTH_RATIO = 5;
 
 /**
  * Each point is the control point of a curve between two segment midpoints, which removes the corners.
@@ -30,6 +33,35 @@ const addSmoothContour = (builder: SkPathBuilder, size: Size, points: Normalized
   });
 };
 
+const addArrow = (builder: SkPathBuilder, tail: SkPoint, tip: SkPoint, strokeWidth: number): void => {
+  const shaftAngle = Math.atan2(tail.y - tip.y, tail.x - tip.x);
+  const headLength = Math.min(ARROWHEAD_LENGTH_RATIO * strokeWidth, Math.hypot(tail.x - tip.x, tail.y - tip.y) / 2);
+  builder.moveTo(tail.x, tail.y);
+  builder.lineTo(tip.x, tip.y);
+  for (const angle of [shaftAngle - ARROWHEAD_ANGLE_RAD, shaftAngle + ARROWHEAD_ANGLE_RAD]) {
+    builder.moveTo(tip.x, tip.y);
+    builder.lineTo(tip.x + headLength * Math.cos(angle), tip.y + headLength * Math.sin(angle));
+  }
+};
+
+const addEllipse = (builder: SkPathBuilder, corner: SkPoint, oppositeCorner: SkPoint): void => {
+  builder.addOval({
+    x: Math.min(corner.x, oppositeCorner.x),
+    y: Math.min(corner.y, oppositeCorner.y),
+    width: Math.abs(corner.x - oppositeCorner.x),
+    height: Math.abs(corner.y - oppositeCorner.y),
+  });
+};
+
+const addStroke = (builder: SkPathBuilder, size: Size, { shape, points }: Stroke, strokeWidth: number): void => {
+  if (!shape) return addSmoothContour(builder, size, points, MIN_POINT_DISTANCE_RATIO * strokeWidth);
+
+  const [start, end] = points.map(([x, y]) => ({ x: x * size.width, y: y * size.height }));
+  if (!start || !end) return;
+  if (shape === 'arrow') addArrow(builder, start, end, strokeWidth);
+  else addEllipse(builder, start, end);
+};
+
 /** Draws `strokes` in order on an upright image of `size`. Serves the screen and the JPEG. */
 export const drawStrokes = (skia: SkiaModule, canvas: SkCanvas, size: Size, strokes: Stroke[]): void => {
   const { Skia, PaintStyle, StrokeCap, StrokeJoin } = skia;
@@ -41,11 +73,11 @@ export const drawStrokes = (skia: SkiaModule, canvas: SkCanvas, size: Size, stro
   paint.setStrokeCap(StrokeCap.Round);
   paint.setStrokeJoin(StrokeJoin.Round);
 
-  for (const { color, width, points } of strokes) {
-    const strokeWidth = penWidthRatios[width] * longerSide;
-    paint.setColor(Skia.Color(penColors[color]));
+  for (const stroke of strokes) {
+    const strokeWidth = penWidthRatios[stroke.width] * longerSide;
+    paint.setColor(Skia.Color(penColors[stroke.color]));
     paint.setStrokeWidth(strokeWidth);
-    addSmoothContour(builder, size, points, MIN_POINT_DISTANCE_RATIO * strokeWidth);
+    addStroke(builder, size, stroke, strokeWidth);
     const path = builder.detach();
     canvas.drawPath(path, paint);
     path.dispose();

@@ -57,6 +57,7 @@ export interface Feedback {
   showMenu: (request: MenuRequest) => void;
   /** The next action that changes stored data dismisses the toast, so its Undo applies to the data as it left it. */
   showToast: (request: ToastRequest) => void;
+  dismissToast: () => void;
   /** Starts `action` synchronously and shows the cause if it fails. Every user-triggered write goes through it. */
   runAction: (action: () => unknown) => void;
   /** Blocks the screen with a progress bar and Cancel until `task` settles. Call it inside `runAction`. */
@@ -75,7 +76,6 @@ export interface TaskProgress {
 
 export interface FeedbackState {
   toast: ToastRequest | null;
-  dismissToast: () => void;
   /** The `ToastOutlet` that draws the toast. */
   activeOutletId: string | undefined;
   registerOutlet: (outletId: string) => () => void;

@@ -1,4 +1,4 @@
-import { useState, type FC } from 'react';
+import { useEffect, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ImageZoomButtons } from '@/components/photo/ImageZoomButtons';
@@ -6,6 +6,7 @@ import { FooterBar } from '@/components/shared/FooterBar';
 import { IconButton } from '@/components/shared/IconButton';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { useFeedback } from '@/contexts/FeedbackContext';
 import { useAnnotationExit } from '@/hooks/annotation/useAnnotationExit';
 import { useStrokeHistory } from '@/hooks/annotation/useStrokeHistory';
 import { useImageZoom } from '@/hooks/photo/useImageZoom';
@@ -23,6 +24,7 @@ interface AnnotationEditorProps {
 
 export const AnnotationEditor: FC<AnnotationEditorProps> = ({ photo, onBack }) => {
   const { t } = useTranslation();
+  const { dismissToast } = useFeedback();
   const [tool, setTool] = useState<AnnotationTool>('freehand');
   const [pen, setPen] = useState<Pen>({ color: 'red', width: 'medium' });
   const zoom = useImageZoom(tool === 'pan' ? 1 : 2);
@@ -30,6 +32,9 @@ export const AnnotationEditor: FC<AnnotationEditorProps> = ({ photo, onBack }) =
     photo.annotationStrokes ?? [],
   );
   const saveAndClose = useAnnotationExit(photo.id, strokes, hasChanges);
+
+  // The previous screen's toast would resize the canvas in mid-stroke when it expires.
+  useEffect(dismissToast, [dismissToast]);
 
   return (
     <Screen

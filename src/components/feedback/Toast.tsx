@@ -13,17 +13,16 @@ import type { ToastRequest } from '@/types/feedback.types';
 
 interface ToastProps {
   toast: ToastRequest;
-  onDismiss: () => void;
 }
 
-export const Toast: FC<ToastProps> = ({ toast, onDismiss }) => {
+export const Toast: FC<ToastProps> = ({ toast }) => {
   const { t } = useTranslation();
-  const { runAction } = useFeedback();
+  const { runAction, dismissToast } = useFeedback();
   const rowRef = useLayoutShiftGuard();
   const { message, action } = toast;
 
   const handleActionPress = (): void => {
-    onDismiss();
+    dismissToast();
     runAction(() => action?.onPress());
   };
 
@@ -40,7 +39,7 @@ export const Toast: FC<ToastProps> = ({ toast, onDismiss }) => {
             </AppText>
           </Touchable>
         )}
-        <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+        <IconButton icon="close" label={t('common.close')} onPress={dismissToast} />
       </View>
     </ToneContext>
   );

@@ -10,9 +10,9 @@ import { Toast } from './Toast';
 export const ToastOutlet: FC = () => {
   const outletId = useId();
   const isFocused = useIsFocused();
-  const { toast, dismissToast, activeOutletId, registerOutlet } = useFeedbackState();
+  const { toast, activeOutletId, registerOutlet } = useFeedbackState();
 
   useLayoutEffect(() => (isFocused ? registerOutlet(outletId) : undefined), [isFocused, registerOutlet, outletId]);
 
-  return activeOutletId === outletId && toast && <Toast toast={toast} onDismiss={dismissToast} />;
+  return activeOutletId === outletId && toast && <Toast toast={toast} />;
 };

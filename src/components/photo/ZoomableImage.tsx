@@ -32,5 +32,5 @@ export const ZoomableImage: FC<ZoomableImageProps> = ({ zoom, penGesture, ...ima
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  content: { flex: 1 },
+  content: { flex: 1, pointerEvents: 'none' },
 });

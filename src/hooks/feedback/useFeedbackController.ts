@@ -66,6 +66,7 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
       showNotice,
       showMenu: setMenu,
       showToast: setToast,
+      dismissToast: () => setToast(null),
       runAction: (action) => void runAndReportFailure(action),
       runWithProgress: async (title, task) => {
         const controller = new AbortController();
@@ -90,7 +91,6 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
       menu,
       closeMenu: () => setMenu(null),
       toast,
-      dismissToast: () => setToast(null),
       activeHostId,
       registerHost,
       activeOutletId,

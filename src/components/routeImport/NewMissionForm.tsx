@@ -30,7 +30,7 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ onCreated }) => {
   const confirmDiscard = useDiscardConfirmation();
   const form = useNameForm('');
   const { isDirty: isNameTyped } = form.formState;
-  const exitScreen = useExitGuard(isNameTyped, () => confirmDiscard(exitScreen));
+  useExitGuard(isNameTyped, confirmDiscard);
 
   const prefillName = ({ source }: ParsedRouteFile): void => {
     if (isNameTyped || source.layerOptions.length === 0) return;

@@ -13,14 +13,14 @@ export const useAnnotationExit = (photoId: string, strokes: Stroke[], hasChanges
   const { runAction } = useFeedback();
   const promptToSave = useSavePrompt();
 
-  const saveAndClose = (): void => {
+  const saveAndExit = (exit: () => void): void => {
     if (hasChanges) saveAnnotation(services, photoId, strokes);
-    exitScreen();
+    exit();
   };
 
-  const exitScreen = useExitGuard(hasChanges, () =>
-    promptToSave({ message: t('note.unsavedEditMessage'), onSave: saveAndClose, onDiscard: exitScreen }),
+  const exitScreen = useExitGuard(hasChanges, (exit) =>
+    promptToSave({ message: t('note.unsavedEditMessage'), onSave: () => saveAndExit(exit), onDiscard: exit }),
   );
 
-  return () => runAction(saveAndClose);
+  return () => runAction(() => saveAndExit(exitScreen));
 };

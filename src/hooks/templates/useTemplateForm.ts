@@ -36,15 +36,16 @@ export const useTemplateForm = (template: Template | null): TemplateFormControll
   });
   const form = useForm<TemplateFormValues>(formOptions);
 
-  const saveForm = form.handleSubmit((values) => {
-    if (template) updateTemplate(services, template.id, toTemplateDefinition(values));
-    else createTemplate(services, toTemplateDefinition(values));
-    exitScreen();
-  });
+  const saveAndExit = (exit: () => void): Promise<void> =>
+    form.handleSubmit((values) => {
+      if (template) updateTemplate(services, template.id, toTemplateDefinition(values));
+      else createTemplate(services, toTemplateDefinition(values));
+      exit();
+    })();
 
-  const exitScreen = useExitGuard(form.formState.isDirty, () =>
-    promptToSave({ message: t('templates.editor.unsavedMessage'), onSave: saveForm, onDiscard: exitScreen }),
+  const exitScreen = useExitGuard(form.formState.isDirty, (exit) =>
+    promptToSave({ message: t('templates.editor.unsavedMessage'), onSave: () => saveAndExit(exit), onDiscard: exit }),
   );
 
-  return { form, saveAndClose: () => runSingleFlight(saveForm) };
+  return { form, saveAndClose: () => runSingleFlight(() => saveAndExit(exitScreen)) };
 };

@@ -10,7 +10,7 @@ import { createLock, type Lock } from './storage/createLock';
 import { createTemporaryFiles, type TemporaryFiles } from './storage/createTemporaryFiles';
 
 /** `photos` covers surveys too, and `missions` their points and visits. */
-export const CHANGE_TOPICS = ['photos', 'drafts', 'templates', 'missions', 'backups'] as const;
+export const CHANGE_TOPICS = ['photos', 'drafts', 'templates', 'missions', 'backups', 'mapFiles'] as const;
 
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 

@@ -1,7 +1,10 @@
 import { generatePhotoRows } from '@dev/sampleData/generatePhotoRows';
 import { insertPhotosWithSurveys } from '@dev/sampleData/insertPhotosWithSurveys';
+import { MARKER_LAYERS } from '@/services/map/layerChoices';
 import { projectToMercator } from '@/utils/mercator';
 import { GOOD_FIX } from '../fakes/createFakeLocation';
+
+export const ALL_MARKERS = { markerLayers: MARKER_LAYERS, missionId: null };
 
 /** Inserts rows without files. Each of `photoOverrides` overrides an active photo at `GOOD_FIX`. */
 export const insertGeotaggedPhotos = ({ database }, photoOverrides) => {

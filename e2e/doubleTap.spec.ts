@@ -16,7 +16,7 @@ test.describe('on a fresh install', () => {
     await pressButton(page, /^Add .Pole survey/);
     await doubleTapControl(page, 'button', 'Skip');
 
-    await expect(page.getByRole('button', { name: 'Photo steps' })).toContainText('2/4');
+    await expect(page.getByRole('radio', { name: 'Head' })).toBeChecked();
   });
 
   test('leaves the azimuth locked after a double tap on Lock', async ({ page }) => {

@@ -30,13 +30,12 @@ const prepareMission = async (page: Page) => {
 };
 
 const surveySelectedPoint = async (page: Page, material: string) => {
-  for (const [index, photoStep] of PHOTO_STEPS.entries()) {
-    await expect(page.getByText(`${index + 1}/4 · ${photoStep}`)).toBeVisible();
+  for (const photoStep of PHOTO_STEPS) {
+    await expect(page.getByRole('radio', { name: photoStep })).toBeChecked();
     await pressButton(page, 'Take photo');
   }
   for (const option of [material, 'Worn']) await page.getByRole('radio', { name: option }).click();
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Mark visited');
+  await pressButton(page, 'Done, next');
 };
 
 const reportInaccessiblePoint = async (page: Page) => {

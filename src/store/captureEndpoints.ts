@@ -3,6 +3,7 @@ import { readCaptureView, type CaptureView } from '@/services/capture/captureVie
 import { isNotebookEmpty } from '@/services/capture/welcomeHint';
 import { listNearbyPoints } from '@/services/missions/nearbyPoints';
 import type { NearbyPoint } from '@/services/missions/pointProximity';
+import type { MercatorPosition } from '@/types/geo.types';
 import { serviceApi } from './serviceApi';
 
 export const { useGetCaptureViewQuery, useListNearbyPointsQuery, useIsNotebookEmptyQuery } = serviceApi.injectEndpoints(
@@ -12,8 +13,8 @@ export const { useGetCaptureViewQuery, useListNearbyPointsQuery, useIsNotebookEm
         query: (selection) => (services) => readCaptureView(services, selection),
         providesTags: ['photos', 'drafts', 'missions', 'templates'],
       }),
-      listNearbyPoints: build.query<NearbyPoint[], number>({
-        query: (centerLat) => (services) => listNearbyPoints(services, centerLat),
+      listNearbyPoints: build.query<NearbyPoint[], MercatorPosition>({
+        query: (center) => (services) => listNearbyPoints(services, center),
         providesTags: ['missions'],
       }),
       isNotebookEmpty: build.query<boolean, void>({

@@ -1,15 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
   createTestPhone,
   launchApp,
   openTab,
   pressButton,
   pressControl,
+  relaunchApp,
   setAppState,
   takeAndSavePhoto,
 } from '@test/support/app';
 import { setStorageFull } from '@test/support/files';
 import { listPhotos } from '@test/support/records';
+import { palette } from '@/theme/palette';
 
 let phone;
 
@@ -60,6 +63,27 @@ describe('Capture', () => {
     await pressControl(role, label);
 
     expect(screen.getByTestId('camera-preview').props).toMatchObject(expectedProps);
+  });
+
+  it('zooms with a pinch', async () => {
+    await launchApp(phone);
+    await screen.findByTestId('camera-preview');
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('camera-pinch'), [{ scale: 1 }, { scale: 1 }, { scale: 2 }]),
+    );
+
+    expect(screen.getByTestId('camera-preview')).toHaveProp('zoom', 0.5);
+  });
+
+  it('shows the age of a fix that is getting old', async () => {
+    await launchApp(phone);
+    await screen.findByText('Good ±5 m');
+    const readClock = jest.spyOn(performance, 'now').mockReturnValue(0);
+    await act(async () => phone.location.emitFix());
+    readClock.mockReturnValue(12_000);
+
+    expect(await screen.findByText('12 s old')).toHaveStyle({ color: palette.fair });
   });
 
   it('stops the receiver on a screen that does not need it', async () => {
@@ -142,5 +166,32 @@ describe('Capture', () => {
     await takeAndSavePhoto();
 
     expect(await screen.findByText(/^Photo \d{4}-.* couldn’t be stamped/)).toBeOnTheScreen();
+  });
+});
+
+describe('welcome hint', () => {
+  const HINT_PATTERN = /^Surveying several points/;
+
+  beforeEach(async () => {
+    await launchApp(phone);
+    await screen.findByText(HINT_PATTERN);
+  });
+
+  it.each([
+    ['it is closed', () => pressButton('Got it')],
+    ['the first photo', () => takeAndSavePhoto()],
+    ['a relaunch', () => relaunchApp(phone)],
+  ])('is gone after %s', async (_event, triggerEvent) => {
+    await triggerEvent();
+    await screen.findByRole('button', { name: 'Take photo', disabled: false });
+
+    expect(screen.queryByText(HINT_PATTERN)).toBeNull();
+  });
+
+  it('stays after a permission prompt has paused the app', async () => {
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(await screen.findByText(HINT_PATTERN)).toBeOnTheScreen();
   });
 });

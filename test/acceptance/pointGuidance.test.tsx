@@ -11,6 +11,7 @@ import {
 } from '@test/support/app';
 import { createSavedPhoto, insertMission, listPhotos } from '@test/support/records';
 import { getPoint } from '@/services/missions/pointQueries';
+import { palette } from '@/theme/palette';
 
 let phone;
 let points;
@@ -105,10 +106,11 @@ describe('Capture with a selected point', () => {
     expect(readFirstPoint()).toEqual(points[0]);
   });
 
-  it('keeps a prompt, and so the size of the viewfinder, away from the selected point', async () => {
+  it('shows no warning at the point that has just been closed', async () => {
     await pressButton('Mark visited');
+    await expectSelectedPoint('P-003');
 
-    expect(await screen.findByText('Photos go to P-003')).toBeOnTheScreen();
+    expect(screen.queryByText(/^You are at/)).toBeNull();
   });
 
   it('offers to switch to the point that the user has reached', async () => {
@@ -188,6 +190,43 @@ describe('Capture with a selected point', () => {
     await openTab('Capture');
 
     await expectSelectedPoint('No point');
+  });
+});
+
+describe('survey record at the wrong point', () => {
+  it('stays in the current mission when another has the same poles', async () => {
+    insertMission(phone, { name: 'Recheck', points: [{ name: 'P-002', lat: 46 }] });
+    await launchApp(phone);
+    await pressButton('Shoot here');
+    await emitFix({ lat: 46 });
+    await pressButton('Switch to P-002');
+    await takeAndSavePhoto();
+
+    expect(listPhotos(phone)).toMatchObject([{ pointId: points[1].id }]);
+  });
+
+  it('names the mission of a point from another one', async () => {
+    insertMission(phone, { name: 'Recheck', points: [{ name: 'R-1', lat: 47 }] });
+    await launchApp(phone);
+    await pressButton('Shoot here');
+    await emitFix({ lat: 47 });
+
+    expect(await screen.findByText('You are at R-1 (Recheck), not P-001')).toBeOnTheScreen();
+  });
+
+  it('warns on a pole that is 20 m from the selected one', async () => {
+    insertMission(phone, {
+      points: [
+        { name: 'A2', lat: 47 },
+        { name: 'A3', lat: 47.00018 },
+      ],
+    });
+    await emitFix({ lat: 47 });
+    await launchApp(phone);
+    await pressButton('Shoot here');
+    await emitFix({ lat: 47.00018 });
+
+    expect(await screen.findByText('You are at A3, not A2')).toHaveStyle({ color: palette.fair });
   });
 });
 

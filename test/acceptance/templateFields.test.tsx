@@ -10,6 +10,7 @@ import {
   waitUntilAbsent,
 } from '@test/support/app';
 import { captureDraftPhoto, createSavedPhoto, insertTemplate, listPhotos } from '@test/support/records';
+import { getSurvey } from '@/services/surveys/surveyQueries';
 import { deleteTemplate, updateTemplate } from '@/services/templates/editTemplates';
 import { spacing } from '@/theme/dimensions';
 
@@ -33,7 +34,7 @@ const openNoteEditor = async (fields) => {
 const saveAndListValues = async () => {
   await pressButton('Save');
   await screen.findByRole('button', { name: 'Take photo' });
-  return Object.values(listPhotos(phone)[0].templateValues);
+  return Object.values(getSurvey(phone.database, listPhotos(phone)[0].surveyId).templateValues);
 };
 
 const scanIntoBoxField = async (value) => {

@@ -19,12 +19,18 @@ const IMPORT_STEPS = ['Missions', 'New mission', 'Choose a file'];
 /** Route name, state, the labels to press or functions to run, and a label that appears once the state has loaded. */
 const CASES = [
   ['Capture', 'problem dialog', ['Shoot here', 'Report a problem'], 'Comment'],
-  ['Capture', 'photo steps', [...SERIES_STEPS, 'Take photo', 'Photo steps'], 'Finish the series'],
+  ['Capture', 'photo steps', [...SERIES_STEPS, 'Take photo'], 'Open the form'],
   ['Compass', 'dial', ['Compass'], 'Back'],
   ['TemplatePicker', 'list', ['Choose a template'], 'Pole survey'],
   ['PointPicker', 'new point dialog', ['Shoot here', 'Choose a point', 'Add a point here'], 'Point name'],
-  ['NoteEditor', 'series', [...SERIES_STEPS, 'Take photo', 'Skip'], 'Note'],
-  ['NoteEditor', 'voice note and scanner', [...EDITOR_STEPS, 'Scan'], 'Torch'],
+  ['SurveyForm', 'series', [...SERIES_STEPS, 'Take photo', 'Skip'], 'Note'],
+  [
+    'SurveyForm',
+    'photo label',
+    [...SERIES_STEPS, 'Add a photo', 'Take photo', 'Open the form', 'Name this photo'],
+    'Defect',
+  ],
+  ['SurveyForm', 'voice note and scanner', [...EDITOR_STEPS, 'Scan'], 'Torch'],
   ['PhotoDetail', 'enlarged photo', ['Last photo', 'Enlarge photo'], 'Zoom in'],
   ['Annotation', 'pen toolbar', ['Last photo', 'Annotate'], 'Yellow'],
   ['Library', 'filters', ['Library', 'Filters', 'Today'], 'Any mission'],

@@ -71,7 +71,6 @@ export const Viewfinder: FC<ViewfinderProps> = ({
                 />
               </View>
             </GestureDetector>
-            <View style={[styles.overlay, styles.prompts]}>{prompts}</View>
             <View style={[styles.overlay, styles.bottomControls]}>
               <View style={styles.corners}>
                 <View>{cornerControl}</View>
@@ -82,6 +81,7 @@ export const Viewfinder: FC<ViewfinderProps> = ({
           </>
         )}
       </CameraGate>
+      <View style={[styles.overlay, styles.prompts, !hasCamera && styles.hidden]}>{prompts}</View>
       <View style={[styles.overlay, styles.viewOptions]}>
         <IconButton
           variant="overlay"
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', gap: spacing.sm, padding: spacing.sm, pointerEvents: 'box-none' },
   viewOptions: { top: 0, left: 0 },
   prompts: { top: 0, left: sizes.touchTarget + spacing.sm, right: 0 },
+  hidden: { display: 'none' },
   bottomControls: { bottom: 0, left: 0, right: 0 },
   corners: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none' },
 });

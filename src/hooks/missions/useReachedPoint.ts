@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { useCurrentFix } from '@/hooks/position/usePosition';
-import { LATITUDE_BAND_DEG } from '@/services/missions/nearbyPoints';
+import { snapToCell } from '@/services/missions/nearbyPoints';
 import { findReachedPoint, type NearbyPoint, type ProximityContext } from '@/services/missions/pointProximity';
 import { useListNearbyPointsQuery } from '@/store/captureEndpoints';
 
@@ -18,10 +18,7 @@ export interface ReachedPoint extends NearbyPoint {
  */
 export const useReachedPoint = (context: ProximityContext): ReachedPoint | null => {
   const fix = useCurrentFix();
-  // Rounding repeats the query once for each band that the user enters, rather than at each fix.
-  const { data: candidates = [] } = useListNearbyPointsQuery(
-    fix ? Math.round(fix.lat / LATITUDE_BAND_DEG) * LATITUDE_BAND_DEG : skipToken,
-  );
+  const { data: candidates = [] } = useListNearbyPointsQuery(fix ? snapToCell(fix) : skipToken);
   const currentPoint = fix && findReachedPoint(fix, candidates, context);
   const isReached = currentPoint !== null;
 

@@ -5,20 +5,17 @@ import { useServices } from '@/contexts/ServicesContext';
 import { autosaveForm } from '@/services/surveys/editDraft';
 import type { SurveyFormValues } from '@/types/survey.types';
 
-export const AUTOSAVE_DELAY_MS = 1000;
+const AUTOSAVE_INTERVAL_MS = 1000;
 
 /**
- * Writes `form` to its draft at most once in `AUTOSAVE_DELAY_MS`, since each commit flushes the database to disk.
+ * Writes `form` to its draft at most once in `AUTOSAVE_INTERVAL_MS`, since each commit flushes the database to disk.
  * A pending change is written at once when the app leaves the foreground, on unmount and by the returned function.
  */
 export const useAutosave = (form: UseFormReturn<SurveyFormValues>, surveyId: string): (() => void) => {
   const services = useServices();
-  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isDirtyRef = useRef(false);
 
   const flushAutosave = useCallback((): void => {
-    clearTimeout(timerRef.current);
-    timerRef.current = undefined;
     if (isDirtyRef.current) autosaveForm(services, surveyId, form.getValues());
     isDirtyRef.current = false;
   }, [services, surveyId, form]);
@@ -31,11 +28,16 @@ export const useAutosave = (form: UseFormReturn<SurveyFormValues>, surveyId: str
         // The form keeps the input, and Save reports the cause. A dialog here would interrupt typing.
       }
     };
+    let cooldownTimer: ReturnType<typeof setTimeout> | undefined;
+    const flushAndStartCooldown = (): void => {
+      cooldownTimer = isDirtyRef.current ? setTimeout(flushAndStartCooldown, AUTOSAVE_INTERVAL_MS) : undefined;
+      flushSilently();
+    };
     const unsubscribeFromForm = form.subscribe({
       formState: { values: true },
       callback: () => {
         isDirtyRef.current = true;
-        timerRef.current ??= setTimeout(flushSilently, AUTOSAVE_DELAY_MS);
+        if (cooldownTimer === undefined) flushAndStartCooldown();
       },
     });
     // This includes iOS's `inactive` state, from which the app switcher can end the process.
@@ -43,6 +45,7 @@ export const useAutosave = (form: UseFormReturn<SurveyFormValues>, surveyId: str
     return () => {
       unsubscribeFromForm();
       appStateSubscription.remove();
+      clearTimeout(cooldownTimer);
       flushSilently();
     };
   }, [form, flushAutosave]);

@@ -31,7 +31,7 @@ export const capture = {
   leftUnvisited: 'You are at {{name}}. {{selectedName}} isn’t marked done.',
   switch: 'Switch',
   switchTo: 'Switch to {{name}}',
-  move: 'Move survey',
+  move: 'Move',
   moveTo: 'Move survey to {{name}}',
   moveTitle: 'Move this survey to {{name}}?',
   moveMessage: 'The photos just taken and the values just entered go to that point, and the survey continues there.',

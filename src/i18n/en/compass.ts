@@ -1,6 +1,5 @@
 export const compass = {
   title: 'Compass',
-  azimuth: 'Azimuth',
   noValue: '–––°',
   uncalibrated: 'Uncalibrated',
   reference: 'North reference',

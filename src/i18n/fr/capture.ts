@@ -35,7 +35,7 @@ export const capture: typeof english.capture = {
   leftUnvisited: 'Vous êtes à {{name}}. {{selectedName}} n’est pas marqué fait.',
   switch: 'Changer',
   switchTo: 'Changer pour {{name}}',
-  move: 'Déplacer le relevé',
+  move: 'Déplacer',
   moveTo: 'Déplacer le relevé vers {{name}}',
   moveTitle: 'Déplacer ce relevé vers {{name}} ?',
   moveMessage: 'Les photos et les valeurs que vous venez de saisir passent à ce point, et le relevé s’y poursuit.',

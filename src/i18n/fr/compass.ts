@@ -2,7 +2,6 @@ import type * as english from '../en/compass';
 
 export const compass: typeof english.compass = {
   title: 'Boussole',
-  azimuth: 'Azimut',
   noValue: '–––°',
   uncalibrated: 'Non calibrée',
   reference: 'Nord de référence',

@@ -1,22 +1,36 @@
-import { and, between, desc, eq } from 'drizzle-orm';
+import { and, between, desc, eq, inArray } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { missionPoints, missions } from '@/services/database/schema';
+import type { Coordinates, MercatorPosition } from '@/types/geo.types';
 import type { PointSummary } from '@/types/mission.types';
+import { projectToMercator } from '@/utils/mercator';
 import { findNearestUnvisitedPoint, type NearbyPoint } from './pointProximity';
 import { getPoint, listPointSummaries } from './pointQueries';
 
-/** About 111 m. */
-export const LATITUDE_BAND_DEG = 0.001;
+// 305 m at the equator and 53 m at 80°, so half a cell exceeds the arrival radius.
+const CELL_SIZE = 8192;
 
-/** Returns the points whose latitude is within `LATITUDE_BAND_DEG` of `centerLat`, latest mission first. */
-export const listNearbyPoints = ({ database }: Services, centerLat: number): NearbyPoint[] => {
-  const { id, missionId, name, lat, lon, visited } = missionPoints;
-  const isInBand = between(lat, centerLat - LATITUDE_BAND_DEG, centerLat + LATITUDE_BAND_DEG);
+/** Snaps `position` to a grid, so that the nearby points are read once for each cell rather than at each fix. */
+export const snapToCell = (position: Coordinates): MercatorPosition => {
+  const { mercatorX, mercatorY } = projectToMercator(position);
+  const roundToCell = (value: number): number => Math.round(value / CELL_SIZE) * CELL_SIZE;
+  return { mercatorX: roundToCell(mercatorX), mercatorY: roundToCell(mercatorY) };
+};
+
+/** Returns the points of unarchived missions within one cell of `center`, latest mission first. */
+export const listNearbyPoints = ({ database }: Services, center: MercatorPosition): NearbyPoint[] => {
+  const { id, missionId, name, lat, lon, visited, mercatorX, mercatorY } = missionPoints;
+  const isNearby = and(
+    // `visited` is the first column of missionPointsByPosition.
+    inArray(visited, [false, true]),
+    between(mercatorX, center.mercatorX - CELL_SIZE, center.mercatorX + CELL_SIZE),
+    between(mercatorY, center.mercatorY - CELL_SIZE, center.mercatorY + CELL_SIZE),
+  );
   return database
     .select({ id, missionId, name, lat, lon, visited, missionName: missions.name })
     .from(missionPoints)
     .innerJoin(missions, eq(missions.id, missionId))
-    .where(and(isInBand, eq(missions.isArchived, false)))
+    .where(and(isNearby, eq(missions.isArchived, false)))
     .orderBy(desc(missions.createdAt), missionPoints.order)
     .all();
 };

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findNearestUnvisitedPoint, isAtPoint, sortByDistance } from './pointProximity';
+import { findNearestUnvisitedPoint, findReachedPoint, isAtPoint, sortByDistance } from './pointProximity';
 
 const METRES_PER_DEGREE = 111_195;
 const ORIGIN = { lat: 45, lon: 3 };
@@ -28,4 +28,45 @@ it('finds the first unvisited point of the nearest-first order', () => {
       expect(findNearestUnvisitedPoint(points, ORIGIN)).toBe(expected);
     }),
   );
+});
+
+describe('findReachedPoint', () => {
+  const buildPoint = (id, distanceM, overrides = {}) => ({
+    ...ORIGIN,
+    id,
+    lat: ORIGIN.lat + distanceM / METRES_PER_DEGREE,
+    missionId: 'current',
+    visited: false,
+    ...overrides,
+  });
+
+  const findReachedId = (points, selectedPointId) =>
+    findReachedPoint({ ...ORIGIN, accuracyM: 5 }, points, { selectedPointId, currentMissionId: 'current' })?.id;
+
+  it.each([
+    { otherDistanceM: 14, expectedId: 'other' },
+    { otherDistanceM: 16, expectedId: 'selected' },
+  ])('returns the $expectedId point at ±5 m for 20 m against $otherDistanceM m', ({ otherDistanceM, expectedId }) => {
+    const points = [buildPoint('selected', 20), buildPoint('other', otherDistanceM)];
+
+    expect(findReachedId(points, 'selected')).toBe(expectedId);
+  });
+
+  it('prefers the current mission to a nearer point of another', () => {
+    const points = [buildPoint('foreign', 0, { missionId: 'other' }), buildPoint('own', 20)];
+
+    expect(findReachedId(points, null)).toBe('own');
+  });
+
+  it('returns a visited point that is nearer than the selected one', () => {
+    const points = [buildPoint('selected', 20), buildPoint('visited', 0, { visited: true })];
+
+    expect(findReachedId(points, 'selected')).toBe('visited');
+  });
+
+  it('ignores visited points without a selection', () => {
+    const points = [buildPoint('visited', 0, { visited: true }), buildPoint('pending', 20)];
+
+    expect(findReachedId(points, null)).toBe('pending');
+  });
 });

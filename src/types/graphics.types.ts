@@ -7,7 +7,7 @@ export type SkiaModule = Pick<
 /** The part that worklets use. Unlike the module namespace, it can be copied to another runtime. */
 export type RasterSkia = Pick<SkiaModule, 'Skia' | 'FilterMode' | 'ImageFormat' | 'MipmapMode'>;
 
-export type BundledFont = 'stamp' | 'regular' | 'medium' | 'bold';
+export type BundledFont = 'stamp' | 'regular' | 'medium' | 'bold' | 'symbols';
 
 export interface Size {
   width: number;

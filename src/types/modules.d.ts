@@ -12,3 +12,8 @@ declare module '*.zip' {
   const assetModuleId: number;
   export default assetModuleId;
 }
+
+declare module '*.ttf' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}

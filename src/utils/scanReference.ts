@@ -8,3 +8,12 @@ export const formatScanReference = (value: string): string => `[REF:${value}]`;
 
 export const extractScanReferences = (note: string): string[] =>
   [...note.matchAll(REFERENCE_PATTERN)].map(([, value = '']) => value);
+
+export const replaceScanReferences = (note: string, replaceReference: (reference: string) => string): string =>
+  note.replace(REFERENCE_PATTERN, replaceReference);
+
+/** Returns the start index of the reference that splitting `note` at `splitIndex` would cut, if there is one. */
+export const findEnclosingReferenceIndex = (note: string, splitIndex: number): number | undefined =>
+  [...note.matchAll(REFERENCE_PATTERN)].find(
+    (match) => match.index < splitIndex && splitIndex < match.index + match[0].length,
+  )?.index;

@@ -15,10 +15,11 @@ import { createFakeLocation } from './createFakeLocation';
 import { createFakePermission } from './createFakePermission';
 
 const FONT_PATHS = {
-  stamp: 'roboto-condensed/500Medium/RobotoCondensed_500Medium.ttf',
-  regular: 'roboto-slab/400Regular/RobotoSlab_400Regular.ttf',
-  medium: 'roboto-slab/500Medium/RobotoSlab_500Medium.ttf',
-  bold: 'roboto-slab/700Bold/RobotoSlab_700Bold.ttf',
+  stamp: '@expo-google-fonts/roboto-condensed/500Medium/RobotoCondensed_500Medium.ttf',
+  regular: '@expo-google-fonts/roboto-slab/400Regular/RobotoSlab_400Regular.ttf',
+  medium: '@expo-google-fonts/roboto-slab/500Medium/RobotoSlab_500Medium.ttf',
+  bold: '@expo-google-fonts/roboto-slab/700Bold/RobotoSlab_700Bold.ttf',
+  symbols: 'dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf',
 };
 
 /** The adapters of one simulated phone, with real SQLite. They also run in plain Node, for the benchmarks. */
@@ -63,7 +64,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     audio: createFakeAudio(fileStorage),
     dictation: createFakeDictation(),
     computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
-    readFont: async (font) => new Uint8Array(readFileSync(`node_modules/@expo-google-fonts/${FONT_PATHS[font]}`)),
+    readFont: async (font) => new Uint8Array(readFileSync(`node_modules/${FONT_PATHS[font]}`)),
     runWorklet: runWorkletDirectly,
     pickFile: async () => system.pickedFile,
     pickFiles: async () => [system.pickedFile ?? []].flat(),

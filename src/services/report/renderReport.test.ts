@@ -139,6 +139,14 @@ describe('photo caption', () => {
     expect(joinText(await renderSelection(photo))).toContain('P-001 · Clermont nord');
   });
 
+  it('prints ticks, arrows and signs within a note', async () => {
+    const note = 'Box ✓ guy ✗ road → pole ← ⌀20 ⚠';
+
+    expect(joinText(await renderSelection(await createSavedPhoto(services, { note }))).replaceAll(' ', '')).toContain(
+      note.replaceAll(' ', ''),
+    );
+  });
+
   it('explains the symbol that replaces an emoji', async () => {
     const photo = await createSavedPhoto(services, { note: 'Dog 🐕' });
 

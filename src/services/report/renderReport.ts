@@ -7,7 +7,7 @@ import { createProgressTracker } from './createProgressTracker';
 import { encodeReportImage } from './encodeReportImage';
 import { createPageCanvas } from './layout/createPageCanvas';
 import { createPageFlow } from './layout/createPageFlow';
-import { embedReportFont } from './layout/embedReportFont';
+import { embedReportFonts } from './layout/embedReportFonts';
 import { BLOCK_GAP, textStyles } from './layout/pageStyles';
 import { REPLACEMENT_CHARACTER } from './layout/wrapText';
 import { buildTextRow } from './sections/commonRows';
@@ -49,10 +49,7 @@ export const renderReport = async (
   document.setTitle(content.title, { showInWindowTitleBar: true });
   document.setCreator('Jalon');
   document.setLanguage(content.displayOptions.language);
-  const canvas = createPageCanvas(document, {
-    regular: await embedReportFont(document, await services.readFont('regular')),
-    bold: await embedReportFont(document, await services.readFont('bold')),
-  });
+  const canvas = createPageCanvas(document, await embedReportFonts(document, services.readFont));
   const context: ReportContext = {
     database: services.database,
     content,

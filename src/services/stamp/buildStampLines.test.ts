@@ -42,3 +42,13 @@ it('truncates the note to 120 characters', () => {
 it('replaces line breaks in the note with spaces', () => {
   expect(buildLines({ note: 'one\n\ntwo\nthree' }).at(-1)).toBe('one two three');
 });
+
+it.each([
+  ['keeps a reference that ends at the limit', 106, '[REF:CAB-0043]…'],
+  ['omits a reference that ends one character past the limit', 107, '…'],
+  ['omits a reference of which only the bracket fits', 119, '…'],
+])('%s', (_title, prefixLength, expectedSuffix) => {
+  const prefix = 'e\u0301'.repeat(prefixLength);
+
+  expect(buildLines({ note: `${prefix}[REF:CAB-0043] and more` }).at(-1)).toBe(prefix + expectedSuffix);
+});

@@ -4,7 +4,8 @@ import type { CaptureRecord, Photo } from '@/types/photo.types';
 import { formatCaptureDateTime } from '@/utils/captureTime';
 import { formatAccuracy, formatAzimuth, formatCoordinates, formatLength } from '@/utils/geoFormatting';
 import { joinLabels } from '@/utils/photoLabels';
-import { collapseWhitespace, truncateText } from '@/utils/text';
+import { collapseWhitespace } from '@/utils/text';
+import { truncateStampText } from './truncateStampText';
 
 const STAMPED_NOTE_LENGTH = 120;
 const STAMPED_NAME_LENGTH = 40;
@@ -34,7 +35,7 @@ const buildTimeLine = (content: StampContent, t: TFunction): string => {
 const buildPointLine = ({ pointName, missionName, photoStep }: StampContent): string =>
   joinLabels(
     [pointName, missionName, photoStep].map((name) =>
-      truncateText(collapseWhitespace(name ?? ''), STAMPED_NAME_LENGTH),
+      truncateStampText(collapseWhitespace(name ?? ''), STAMPED_NAME_LENGTH),
     ),
   );
 
@@ -45,6 +46,6 @@ export const buildStampLines = (content: StampContent): string[] => {
     buildPositionLine(content, t),
     buildTimeLine(content, t),
     buildPointLine(content),
-    truncateText(collapseWhitespace(content.note), STAMPED_NOTE_LENGTH),
+    truncateStampText(collapseWhitespace(content.note), STAMPED_NOTE_LENGTH),
   ].filter((line) => line !== '');
 };

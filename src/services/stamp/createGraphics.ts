@@ -3,7 +3,7 @@ import type { ServiceAdapters } from '@/types/adapters.types';
 import type { BundledFont, RasterSkia, SkiaModule } from '@/types/graphics.types';
 
 /** In fallback order. Each font is registered under its own name. */
-export const STAMP_FONTS: BundledFont[] = ['stamp'];
+export const STAMP_FONTS: BundledFont[] = ['stamp', 'symbols'];
 
 export interface Graphics {
   skia: SkiaModule;

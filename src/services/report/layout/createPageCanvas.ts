@@ -1,6 +1,6 @@
 import type { PDFDocument, PDFImage, RGB } from '@cantoo/pdf-lib';
 import type { Size } from '@/types/graphics.types';
-import type { ReportFont } from './embedReportFont';
+import type { ReportFont } from './embedReportFonts';
 import { PAGE_HEIGHT, PAGE_MARGIN, PAGE_WIDTH, type FontWeight, type TextStyle } from './pageStyles';
 import { REPLACEMENT_CHARACTER, wrapText } from './wrapText';
 
@@ -65,13 +65,12 @@ export const createPageCanvas = (document: PDFDocument, fonts: Record<FontWeight
       let lineTop = y;
       for (const { text, style, width } of lines) {
         const { weight, size, lineHeight, color } = style;
-        page.drawText(text, {
-          x: PAGE_MARGIN + (alignment === 'right' ? x - width : x),
-          y: PAGE_HEIGHT - lineTop - (lineHeight + size * CAP_HEIGHT_RATIO) / 2,
-          font: fonts[weight].pdfFont,
-          size,
-          color,
-        });
+        const baselineY = PAGE_HEIGHT - lineTop - (lineHeight + size * CAP_HEIGHT_RATIO) / 2;
+        let runX = PAGE_MARGIN + (alignment === 'right' ? x - width : x);
+        for (const run of fonts[weight].splitRuns(text)) {
+          page.drawText(run.text, { x: runX, y: baselineY, font: run.pdfFont, size, color });
+          runX += fonts[weight].measureWidth(run.text, size);
+        }
         lineTop += lineHeight;
         hasReplacedGlyphs ||= text.includes(REPLACEMENT_CHARACTER);
       }

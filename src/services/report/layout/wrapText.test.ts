@@ -1,19 +1,19 @@
-import { readFileSync } from 'node:fs';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import fc from 'fast-check';
-import { embedReportFont } from './embedReportFont';
+import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters';
+import { embedReportFonts } from './embedReportFonts';
 import { wrapText } from './wrapText';
 
 const FONT_SIZE = 9;
 let font;
 
 beforeAll(async () => {
-  const fontBytes = readFileSync('node_modules/@expo-google-fonts/roboto-slab/400Regular/RobotoSlab_400Regular.ttf');
-  font = await embedReportFont(await PDFDocument.create(), new Uint8Array(fontBytes));
+  const { readFont } = await createFakeServiceAdapters();
+  font = (await embedReportFonts(await PDFDocument.create(), readFont)).regular;
 });
 
 const maxWidths = fc.integer({ min: 20, max: 500 });
-const frenchTexts = fc.string({ unit: fc.constantFrom(...'Wfil éœç’€1/2\n'), maxLength: 300, size: 'max' });
+const frenchTexts = fc.string({ unit: fc.constantFrom(...'Wfil éœç’€✓⌀1/2\n'), maxLength: 300, size: 'max' });
 const unicodeTexts = fc.oneof(frenchTexts, fc.string({ unit: 'binary' }), fc.string({ unit: 'grapheme' }));
 
 describe('wrapText', () => {
@@ -26,6 +26,9 @@ describe('wrapText', () => {
     ['replaces each character of a missing script', '电线杆 12', ['��� 12']],
     ['replaces a lone surrogate', 'a\ud83d', ['a�']],
     ['keeps Greek and Cyrillic', 'στύλος столб', ['στύλος столб']],
+    ['keeps symbols, without their emoji selector', '✓✗→←⌀⚠\ufe0f', ['✓✗→←⌀⚠']],
+    ['replaces a script that the symbol font has but the layout cannot shape', 'عم', ['��']],
+    ['keeps an emoji tick and cross distinct', '✅❌', ['✔✘']],
     ['composes accents', 'te\u0302te', ['tête']],
     ['widens a narrow no-break space', 'cassé\u202f!', ['cassé\u00a0!']],
     ['removes invisible characters', '\u200epo\u00adle', ['pole']],
@@ -40,7 +43,8 @@ describe('wrapText', () => {
     fc.assert(
       fc.property(unicodeTexts, maxWidths, (text, maxWidth) => {
         for (const line of wrapText(text, font, FONT_SIZE, maxWidth)) {
-          expect(font.pdfFont.widthOfTextAtSize(line, FONT_SIZE)).toBeLessThanOrEqual(maxWidth + 1e-6);
+          const runWidths = font.splitRuns(line).map((run) => run.pdfFont.widthOfTextAtSize(run.text, FONT_SIZE));
+          expect(runWidths.reduce((sum, width) => sum + width, 0)).toBeLessThanOrEqual(maxWidth + 1e-6);
         }
       }),
     );

@@ -1,5 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import type { ReportFont } from './embedReportFont';
+import { replaceEmojiMarks } from '@/utils/replaceEmojiMarks';
+import type { ReportFont } from './embedReportFonts';
 
 export const REPLACEMENT_CHARACTER = '\ufffd';
 
@@ -47,7 +48,7 @@ const wrapParagraph = (paragraph: string, font: ReportFont, size: number, maxWid
  * consecutive blank lines become one.
  */
 export const wrapText = (text: string, font: ReportFont, size: number, maxWidth: number): string[] =>
-  text
+  replaceEmojiMarks(text)
     .trim()
     .normalize('NFC')
     // French keyboards insert a narrow no-break space, which Roboto Slab lacks.

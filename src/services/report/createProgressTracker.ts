@@ -3,8 +3,8 @@ import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter } from '@/utils/createProgressReporter';
 
 /** Relative durations. Each point counts twice: once in the table, and once for its section. */
-const ITEM_COSTS = { photo: 50, point: 1 };
-/** Serialization takes the rest and reports no progress. */
+const ITEM_COSTS = { photo: 50, point: 1, footer: 0 };
+/** The footers and serialization take the rest and report no progress. */
 const DRAWING_PROGRESS_FRACTION = 0.95;
 
 /** Counts one drawn item. Rejects if the report is cancelled. */

@@ -19,6 +19,9 @@ import { drawPointTable } from './sections/drawPointTable';
 import { drawTitleBand } from './sections/drawTitleBand';
 import type { ReportContext } from './sections/reportContext.types';
 
+/** pdf-lib copies each image byte by byte, and yields after this many objects. */
+const OBJECTS_PER_TICK = 20;
+
 const drawSections = async (context: ReportContext): Promise<void> => {
   const { canvas, flow, content } = context;
   const { missions, unassignedPhotos } = content;
@@ -60,6 +63,6 @@ export const renderReport = async (
   };
 
   await drawSections(context);
-  drawFooters(context, document.getPageCount());
-  return document.save();
+  await drawFooters(context, document.getPageCount());
+  return document.save({ objectsPerTick: OBJECTS_PER_TICK });
 };

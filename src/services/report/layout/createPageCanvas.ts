@@ -22,6 +22,8 @@ export interface TextLine {
 export interface PageCanvas {
   addPage: () => void;
   selectPage: (pageIndex: number) => void;
+  /** Compresses the current page now, instead of during serialization. Nothing can be drawn on it afterwards. */
+  finishPage: () => void;
   /** Wraps `text`. If it has more than `maxLineCount` lines, the last one kept ends with an ellipsis. */
   layOutText: (text: string, style: TextStyle, maxWidth: number, maxLineCount?: number) => TextLine[];
   drawLines: (lines: TextLine[], position: Position, alignment?: 'left' | 'right') => void;
@@ -51,6 +53,12 @@ export const createPageCanvas = (document: PDFDocument, fonts: Record<FontWeight
     },
     selectPage: (pageIndex) => {
       page = document.getPage(pageIndex);
+    },
+    finishPage: () => {
+      // A content stream compresses itself to report its size, and caches the result.
+      for (const streamRef of page.node.normalizedEntries().Contents?.asArray() ?? []) {
+        document.context.lookup(streamRef)?.sizeInBytes();
+      }
     },
     layOutText: (text, style, maxWidth, maxLineCount = Infinity) => {
       const font = fonts[style.weight];

@@ -8,7 +8,11 @@ const DIVIDER_Y = CONTENT_BOTTOM + BLOCK_GAP;
 const TEXT_Y = DIVIDER_Y + 4;
 const PAGE_NUMBER_WIDTH = 100;
 
-export const drawFooters = ({ canvas, content }: ReportContext, pageCount: number): void => {
+/** Draws the footer of each page, which finishes it. */
+export const drawFooters = async (
+  { canvas, content, advanceProgress }: ReportContext,
+  pageCount: number,
+): Promise<void> => {
   const title = joinLabels(['Jalon', content.title]);
   const titleLines = canvas.layOutText(title, textStyles.caption, CONTENT_WIDTH - PAGE_NUMBER_WIDTH, 1);
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
@@ -18,5 +22,7 @@ export const drawFooters = ({ canvas, content }: ReportContext, pageCount: numbe
     drawDivider(canvas, DIVIDER_Y);
     canvas.drawLines(titleLines, { x: 0, y: TEXT_Y });
     canvas.drawLines(pageLabelLines, { x: CONTENT_WIDTH, y: TEXT_Y }, 'right');
+    canvas.finishPage();
+    await advanceProgress('footer');
   }
 };

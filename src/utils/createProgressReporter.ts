@@ -3,7 +3,7 @@ import { throwIfAborted } from './errors';
 import { yieldToEventLoop } from './scheduling';
 
 // A React Native timer can take a whole frame, so yielding after every item would dominate a loop of short items.
-const YIELD_INTERVAL_MS = 50;
+const YIELD_INTERVAL_MS = 30;
 
 /** A long loop awaits this between items. It rejects with `CancellationError` once `signal` is aborted. */
 export type ProgressReporter = (fraction: number) => Promise<void>;

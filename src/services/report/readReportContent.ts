@@ -7,6 +7,7 @@ import type { ExportSource } from '@/types/export.types';
 import type { ReportContent, ReportMission } from '@/types/report.types';
 import type { Database } from '@/types/storage.types';
 import { groupByKey } from '@/utils/groupByKey';
+import { yieldToEventLoop } from '@/utils/scheduling';
 
 export const readReportContent = async (database: Database, source: ExportSource): Promise<ReportContent> => {
   const isSelection = source.kind !== 'mission';
@@ -14,6 +15,7 @@ export const readReportContent = async (database: Database, source: ExportSource
   const photoIds = photos.map(({ id }) => id);
   const getName = await reservePhotoNames(database, photoIds);
   const photosByPointId = groupByKey(photos, ({ pointId }) => pointId);
+  await yieldToEventLoop();
 
   const missions = listExportMissions(database, source).map(({ id, name }): ReportMission => {
     const allPoints = listMissionPoints(database, id);
@@ -23,6 +25,7 @@ export const readReportContent = async (database: Database, source: ExportSource
     return { name, allPoints, listedPoints };
   });
   const assignedPhotos = new Set(missions.flatMap(({ listedPoints }) => listedPoints.flatMap((entry) => entry.photos)));
+  await yieldToEventLoop();
 
   return {
     title: isSelection ? i18n.t('report.selectionTitle') : (missions[0]?.name ?? ''),

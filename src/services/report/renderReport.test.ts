@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 const renderPages = async (source) =>
-  readPdfPages(await renderReport(services, readReportContent(services.database, source), createTaskControl()));
+  readPdfPages(await renderReport(services, await readReportContent(services.database, source), createTaskControl()));
 const renderMission = ({ id }) => renderPages({ kind: 'mission', missionId: id });
 const renderSelection = (...photos) => renderPages({ kind: 'selection', photoIds: photos.map(({ id }) => id) });
 const joinText = (pages) => pages.flatMap(({ lines }) => lines).join(' ');

@@ -1,6 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_PACKAGES = [
+// These ship ES modules or assets.
+const TRANSFORMED_PACKAGES = [
   '@exodus',
   '@maplibre',
   '@reduxjs',
@@ -10,6 +11,7 @@ const ESM_PACKAGES = [
   'domelementtype',
   'domhandler',
   'domutils',
+  'dejavu-fonts-ttf',
   'ensure-string',
   'entities',
   'htmlparser2',
@@ -35,7 +37,7 @@ const commonOptions = {
     '^@shopify/react-native-skia/lib/module/(.*)$': '@shopify/react-native-skia/lib/commonjs/$1',
   },
   transformIgnorePatterns: [
-    ...transformIgnorePatterns.map((pattern) => pattern.replace('(.pnpm|', `(${ESM_PACKAGES.join('|')}|`)),
+    ...transformIgnorePatterns.map((pattern) => pattern.replace('(.pnpm|', `(${TRANSFORMED_PACKAGES.join('|')}|`)),
     '/node_modules/.+/lib/commonjs/.+\\.js$',
   ],
 };

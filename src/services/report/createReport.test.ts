@@ -53,7 +53,7 @@ describe('createReport', () => {
 
     await createMissionReport({ ...createTaskControl(), onProgress: (fraction) => fractions.push(fraction) });
 
-    expect(fractions.map((fraction) => fraction.toFixed(1))).toEqual(['0.0', '0.5', '0.9', '0.9', '1.0']);
+    expect(fractions.map((fraction) => fraction.toFixed(1))).toEqual(['0.0', '0.5', '0.9', '0.9', '0.9', '1.0']);
   });
 
   it('refuses more photos than the limit', async () => {

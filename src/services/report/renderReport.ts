@@ -3,6 +3,7 @@ import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
 import type { ReportContent } from '@/types/report.types';
 import type { TaskControl } from '@/types/task.types';
+import { yieldToEventLoop } from '@/utils/scheduling';
 import { createProgressTracker } from './createProgressTracker';
 import { encodeReportImage } from './encodeReportImage';
 import { createPageCanvas } from './layout/createPageCanvas';
@@ -64,5 +65,8 @@ export const renderReport = async (
 
   await drawSections(context);
   await drawFooters(context, document.getPageCount());
+  // Subsets the fonts, which `save` would do in the same block as its first objects.
+  await document.flush();
+  await yieldToEventLoop();
   return document.save({ objectsPerTick: OBJECTS_PER_TICK });
 };

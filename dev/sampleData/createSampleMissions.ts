@@ -20,6 +20,7 @@ interface SampleMission {
   nextPointOffset: { eastM: number; northM: number };
   streets: { name: string; bearingDeg: number; pointCount: number }[];
   buildAttributes: (index: number) => ImportedAttributes;
+  instructionColumn?: string;
   inaccessibleComment: string;
 }
 
@@ -43,7 +44,9 @@ const SAMPLE_MISSIONS: SampleMission[] = [
       Matériau: index % 5 === 3 ? 'Béton' : 'Bois',
       Hauteur: `${7 + (index % 3)} m`,
       'N° appui': `0${747_699 + index}`,
+      ...(index % 7 === 6 && { Consigne: 'Étiquette jaune, ne pas monter' }),
     }),
+    instructionColumn: 'Consigne',
     inaccessibleComment: 'Behind a locked gate. The owner is back on Monday.',
   },
   {
@@ -102,9 +105,16 @@ const buildRoute = ({
  */
 export const createSampleMissions = (services: Services, templates: Template[]): void => {
   for (const [missionIndex, sample] of SAMPLE_MISSIONS.entries()) {
-    const { name, sourceFile, inaccessibleComment } = sample;
+    const { name, sourceFile, instructionColumn, inaccessibleComment } = sample;
     const templateId = templates[missionIndex]?.id;
-    const missionId = createMission(services, { name, sourceFile, templateId, points: buildRoute(sample) });
+    const missionId = createMission(services, {
+      name,
+      sourceFile,
+      templateId,
+      captionColumn: 'Adresse',
+      instructionColumn,
+      points: buildRoute(sample),
+    });
     const visitedPoints = listPointSummaries(services.database, missionId).slice(0, VISITED_POINT_COUNT);
     for (const [index, point] of visitedPoints.entries()) {
       const isDone = index < DONE_POINT_COUNT;

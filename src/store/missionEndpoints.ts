@@ -1,48 +1,66 @@
-import { findMissionSummary, listMissionSummaries } from '@/services/missions/missionQueries';
-import { findPoint, listPointSummaries, listUnvisitedPointsInBand } from '@/services/missions/pointQueries';
+import {
+  findMissionSummary,
+  countArchivedMissions,
+  listArchivedMissions,
+  listMissionSummaries,
+} from '@/services/missions/missionQueries';
+import { listImportedColumns, type ImportedColumn } from '@/services/missions/pointColumns';
+import { findPoint } from '@/services/missions/pointQueries';
 import { readPointSearchIndex, type PointSearchIndex } from '@/services/missions/pointSearch';
-import { listPointRecords } from '@/services/surveys/surveyQueries';
-import type { MissionPoint, MissionSummary, PointSummary } from '@/types/mission.types';
-import type { SurveyRecord } from '@/types/survey.types';
+import { readChecklist } from '@/services/missions/readChecklist';
+import { readPointDetail } from '@/services/surveys/readPointDetail';
+import type { Checklist } from '@/types/checklist.types';
+import type { MissionPoint, MissionSummary } from '@/types/mission.types';
+import type { PointDetail } from '@/types/pointDetail.types';
 import { serviceApi } from './serviceApi';
 
 export const {
   useListMissionSummariesQuery,
+  useCountArchivedMissionsQuery,
+  useListArchivedMissionsQuery,
   useGetMissionSummaryQuery,
-  useListPointSummariesQuery,
+  useGetChecklistQuery,
   useGetPointSearchIndexQuery,
-  useListUnvisitedPointsInBandQuery,
+  useListImportedColumnsQuery,
   useGetMissionPointQuery,
-  useListPointRecordsQuery,
+  useGetPointDetailQuery,
 } = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     listMissionSummaries: build.query<MissionSummary[], void>({
       query: () => (services) => listMissionSummaries(services.database),
       providesTags: ['missions'],
     }),
+    countArchivedMissions: build.query<number, void>({
+      query: () => (services) => countArchivedMissions(services.database),
+      providesTags: ['missions'],
+    }),
+    listArchivedMissions: build.query<MissionSummary[], void>({
+      query: () => (services) => listArchivedMissions(services.database),
+      providesTags: ['missions'],
+    }),
     getMissionSummary: build.query<MissionSummary | null, string>({
       query: (missionId) => (services) => findMissionSummary(services.database, missionId),
       providesTags: ['missions'],
     }),
-    listPointSummaries: build.query<PointSummary[], string>({
-      query: (missionId) => (services) => listPointSummaries(services.database, missionId),
-      providesTags: ['missions'],
+    getChecklist: build.query<Checklist | null, string>({
+      query: (missionId) => (services) => readChecklist(services.database, missionId),
+      providesTags: ['missions', 'templates'],
     }),
     getPointSearchIndex: build.query<PointSearchIndex, string>({
       query: (missionId) => (services) => readPointSearchIndex(services.database, missionId),
       providesTags: ['missions'],
     }),
-    listUnvisitedPointsInBand: build.query<PointSummary[], number>({
-      query: (centerLat) => (services) => listUnvisitedPointsInBand(services.database, centerLat),
+    listImportedColumns: build.query<ImportedColumn[], string>({
+      query: (missionId) => (services) => listImportedColumns(services.database, missionId),
       providesTags: ['missions'],
     }),
     getMissionPoint: build.query<MissionPoint | null, string>({
       query: (pointId) => (services) => findPoint(services.database, pointId),
       providesTags: ['missions'],
     }),
-    listPointRecords: build.query<SurveyRecord[], string>({
-      query: (pointId) => (services) => listPointRecords(services.database, pointId),
-      providesTags: ['photos', 'missions'],
+    getPointDetail: build.query<PointDetail | null, string>({
+      query: (pointId) => (services) => readPointDetail(services.database, pointId),
+      providesTags: ['missions', 'photos', 'drafts', 'templates'],
     }),
   }),
 });

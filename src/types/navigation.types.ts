@@ -8,6 +8,7 @@ export type PhotoList = { photoIds: string[] } | { criteria: LibraryCriteria };
 
 export type MissionStackParamList = {
   MissionList: undefined;
+  ArchivedMissions: undefined;
   MissionDetail: { missionId: string };
 };
 
@@ -32,7 +33,9 @@ export type RootStackParamList = {
   TemplateEditor: { templateId: string | null };
   TemplatePicker: undefined;
   NewMission: undefined;
+  MissionSettings: { missionId: string };
   PointDetail: { pointId: string };
+  HistoryEntry: { pointId: string; entryId: string };
   MapFiles: undefined;
   Guidance: { pointId: string };
   /** Selects Capture's point or, with `photoIds`, the point to move those photos to. */

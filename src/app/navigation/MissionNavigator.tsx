@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { FC } from 'react';
+import { ArchivedMissionsScreen } from '@/app/screens/ArchivedMissionsScreen';
 import { MissionDetailScreen } from '@/app/screens/MissionDetailScreen';
 import { MissionListScreen } from '@/app/screens/MissionListScreen';
 import type { MissionStackParamList } from '@/types/navigation.types';
@@ -10,6 +11,7 @@ const Stack = createNativeStackNavigator<MissionStackParamList>();
 export const MissionNavigator: FC = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="MissionList" component={MissionListScreen} />
+    <Stack.Screen name="ArchivedMissions" component={ArchivedMissionsScreen} />
     <Stack.Screen name="MissionDetail" component={MissionDetailScreen} />
   </Stack.Navigator>
 );

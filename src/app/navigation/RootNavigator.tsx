@@ -22,6 +22,8 @@ import {
   loadGuidanceScreen,
   loadMapFilesScreen,
   loadNewMissionScreen,
+  loadMissionSettingsScreen,
+  loadHistoryEntryScreen,
   loadPointDetailScreen,
   loadPointPickerScreen,
 } from './deferredScreens';
@@ -54,6 +56,8 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="Templates" component={TemplatesScreen} />
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
+        <Stack.Screen name="MissionSettings" getComponent={loadMissionSettingsScreen} />
+        <Stack.Screen name="HistoryEntry" getComponent={loadHistoryEntryScreen} />
         <Stack.Screen name="PointDetail" getComponent={loadPointDetailScreen} />
         <Stack.Screen name="MapFiles" getComponent={loadMapFilesScreen} />
         <Stack.Screen name="Guidance" getComponent={loadGuidanceScreen} />

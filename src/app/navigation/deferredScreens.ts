@@ -2,6 +2,8 @@
 // These screens depend on the map, import, projection, export, report and backup modules, which must not load at start-up.
 type MissionNavigatorModule = typeof import('./MissionNavigator');
 type SettingsModule = typeof import('@/app/screens/SettingsScreen');
+type MissionSettingsModule = typeof import('@/app/screens/MissionSettingsScreen');
+type HistoryEntryModule = typeof import('@/app/screens/HistoryEntryScreen');
 type PointDetailModule = typeof import('@/app/screens/PointDetailScreen');
 type MapModule = typeof import('@/app/screens/MapScreen');
 type MapFilesModule = typeof import('@/app/screens/MapFilesScreen');
@@ -16,6 +18,12 @@ export const loadMissionNavigator = (): MissionNavigatorModule['MissionNavigator
 
 export const loadSettingsScreen = (): SettingsModule['SettingsScreen'] =>
   (require('@/app/screens/SettingsScreen') as SettingsModule).SettingsScreen;
+
+export const loadMissionSettingsScreen = (): MissionSettingsModule['MissionSettingsScreen'] =>
+  (require('@/app/screens/MissionSettingsScreen') as MissionSettingsModule).MissionSettingsScreen;
+
+export const loadHistoryEntryScreen = (): HistoryEntryModule['HistoryEntryScreen'] =>
+  (require('@/app/screens/HistoryEntryScreen') as HistoryEntryModule).HistoryEntryScreen;
 
 export const loadPointDetailScreen = (): PointDetailModule['PointDetailScreen'] =>
   (require('@/app/screens/PointDetailScreen') as PointDetailModule).PointDetailScreen;

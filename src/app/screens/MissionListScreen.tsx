@@ -1,39 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList } from '@/components/shared/CardList';
-import { MissionCard } from '@/components/missions/list/MissionCard';
+import { MissionCardList } from '@/components/missions/list/MissionCardList';
 import { NewMissionButton } from '@/components/missions/list/NewMissionButton';
 import { NoMissionsView } from '@/components/missions/list/NoMissionsView';
+import { NavigationCard } from '@/components/shared/NavigationCard';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { useListMissionSummariesQuery } from '@/store/missionEndpoints';
+import { useCountArchivedMissionsQuery, useListMissionSummariesQuery } from '@/store/missionEndpoints';
 import type { MissionStackParamList } from '@/types/navigation.types';
 
 export const MissionListScreen: FC<NativeStackScreenProps<MissionStackParamList, 'MissionList'>> = ({ navigation }) => {
   const { t } = useTranslation();
-  const query = useListMissionSummariesQuery();
+  const query = useListMissionSummariesQuery(useIsFocused() ? undefined : skipToken);
+  const { data: archivedCount = 0 } = useCountArchivedMissionsQuery();
   return (
     <Screen header={<ScreenHeader title={t('tabs.Missions')} />}>
       <QueryView query={query}>
-        {(missions) =>
-          missions.length === 0 ? (
-            <NoMissionsView />
-          ) : (
-            <CardList
-              items={missions}
-              getKey={({ id }) => id}
-              header={<NewMissionButton />}
-              renderCard={(mission) => (
-                <MissionCard
-                  mission={mission}
-                  onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
-                />
-              )}
+        {(missions) => {
+          if (missions.length + archivedCount === 0) return <NoMissionsView />;
+          const archiveLink = archivedCount > 0 && (
+            <NavigationCard
+              icon="archive"
+              label={t('missions.archivedMissions')}
+              caption={t('missions.missionCount', { count: archivedCount })}
+              onPress={() => navigation.navigate('ArchivedMissions')}
             />
-          )
-        }
+          );
+          return <MissionCardList missions={missions} header={<NewMissionButton />} footer={archiveLink} />;
+        }}
       </QueryView>
     </Screen>
   );

@@ -1,27 +1,40 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PointActions } from '@/components/missions/point/PointActions';
-import { PointRecord } from '@/components/missions/point/PointRecord';
+import { PointBanners } from '@/components/missions/point/PointBanners';
+import { PointMenu } from '@/components/missions/point/PointMenu';
+import { PointSections } from '@/components/missions/point/PointSections';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { usePositionTracking } from '@/hooks/position/usePosition';
-import { useGetMissionPointQuery } from '@/store/missionEndpoints';
+import { useGetPointDetailQuery } from '@/store/missionEndpoints';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const PointDetailScreen: FC<RootScreenProps<'PointDetail'>> = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const query = useGetMissionPointQuery(route.params.pointId);
+  const query = useGetPointDetailQuery(route.params.pointId);
   usePositionTracking();
+
+  const header = (
+    <ScreenHeader
+      title={query.data?.point.name ?? ''}
+      subtitle={query.data?.mission.name}
+      onBack={() => navigation.goBack()}
+    >
+      {query.data && <PointMenu detail={query.data} />}
+    </ScreenHeader>
+  );
   return (
-    <Screen tone="light" header={<ScreenHeader title={query.data?.name ?? ''} onBack={() => navigation.goBack()} />}>
+    <Screen tone="light" header={header}>
       <QueryView query={query}>
-        {(point) =>
-          point ? (
+        {(detail) =>
+          detail ? (
             <>
-              <PointRecord point={point} />
-              <PointActions point={point} />
+              <PointBanners detail={detail} />
+              <PointSections detail={detail} />
+              <PointActions pointId={detail.point.id} />
             </>
           ) : (
             <MessageView icon="wrong-location" title={t('missions.pointNotFoundTitle')} />

@@ -1,68 +1,84 @@
-import type { FC, PropsWithChildren, ReactNode } from 'react';
+import type { FC, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
-import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
-import type { PointSummary } from '@/types/mission.types';
+import type { ChecklistPoint } from '@/types/checklist.types';
+import { joinLabels } from '@/utils/photoLabels';
 import { CourseIndicator } from './CourseIndicator';
+import { IconCaption, type IconCaptionProps } from './IconCaption';
 import { MatchingAttributes } from './MatchingAttributes';
+import { listPointRemarks } from './pointLabels';
 
-interface PointCardProps extends PropsWithChildren {
-  point: PointSummary;
-  caption: string;
+interface PointCardProps {
+  point: ChecklistPoint;
+  /** Shares one line with the point's caption, so that a change of status does not resize the row. */
+  statusText: string;
+  isIncomplete?: boolean;
+  /** Follow the point's own remarks. */
+  extraRemarks?: IconCaptionProps[];
   searchText: string;
-  hasWarning?: boolean;
   /** A separate control before the name. */
   leadingControl?: ReactNode;
   onPress: () => void;
 }
 
-/** A point's row in a list. Its children follow the caption. */
+/** A point's row in a list. */
 export const PointCard: FC<PointCardProps> = ({
   point,
-  caption,
+  statusText,
+  isIncomplete,
+  extraRemarks = [],
   searchText,
-  hasWarning,
   leadingControl,
   onPress,
-  children,
-}) => (
-  <Card style={styles.card}>
-    {leadingControl}
-    <Touchable
-      label={point.name}
-      accessibilityHint={caption}
-      style={[styles.body, !leadingControl && styles.withoutControl]}
-      onPress={onPress}
-    >
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          <AppText variant="heading" numberOfLines={5}>
-            {point.name}
-          </AppText>
-          <View style={styles.captionRow}>
-            {hasWarning && <Icon name="warning" size={18} color={palette.fair} />}
-            <AppText variant="caption" color="caption" numberOfLines={1} style={styles.texts}>
-              {caption}
+}) => {
+  const { t } = useTranslation();
+  const warningText = isIncomplete && t('missions.incomplete');
+  const captionText = joinLabels([statusText, point.caption]) || t('missions.pointStatus.pending');
+  const remarks = [...listPointRemarks(point, t), ...extraRemarks];
+  return (
+    <Card style={styles.card}>
+      {leadingControl}
+      <Touchable
+        label={point.name}
+        accessibilityHint={joinLabels([warningText, captionText, ...remarks.map(({ text }) => text)])}
+        style={[styles.body, !leadingControl && styles.withoutControl]}
+        onPress={onPress}
+      >
+        <View style={styles.row}>
+          <View style={styles.texts}>
+            <AppText variant="label" numberOfLines={5}>
+              {point.name}
+            </AppText>
+            <AppText variant="caption" color="accent" numberOfLines={1}>
+              {warningText && (
+                <AppText variant="badge" style={styles.warning}>
+                  {warningText} ·{' '}
+                </AppText>
+              )}
+              {captionText}
             </AppText>
           </View>
+          <CourseIndicator point={point} />
         </View>
-        <CourseIndicator point={point} />
-      </View>
-      {searchText !== '' && <MatchingAttributes pointId={point.id} searchText={searchText} />}
-      {children}
-    </Touchable>
-  </Card>
-);
+        {searchText !== '' && <MatchingAttributes point={point} searchText={searchText} />}
+        {remarks.map((remark) => (
+          <IconCaption key={remark.text} {...remark} numberOfLines={3} />
+        ))}
+      </Touchable>
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
-  body: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.md },
+  body: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.md },
   withoutControl: { paddingLeft: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
-  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  warning: { color: palette.fair },
 });

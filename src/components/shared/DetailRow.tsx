@@ -8,9 +8,11 @@ interface DetailRowProps {
   label: string;
   /** The row is omitted when this is null, false or empty. */
   value: ReactNode;
+  /** Follows the value. A string is shown as a caption. */
+  aside?: ReactNode;
 }
 
-export const DetailRow: FC<DetailRowProps> = ({ label, value }) => {
+export const DetailRow: FC<DetailRowProps> = ({ label, value, aside }) => {
   const colors = useToneColors();
   if (!value) return null;
   return (
@@ -24,6 +26,13 @@ export const DetailRow: FC<DetailRowProps> = ({ label, value }) => {
         </AppText>
       ) : (
         value
+      )}
+      {typeof aside === 'string' ? (
+        <AppText variant="caption" color="caption" style={styles.aside}>
+          {aside}
+        </AppText>
+      ) : (
+        aside
       )}
     </View>
   );
@@ -39,4 +48,5 @@ const styles = StyleSheet.create({
   },
   label: { width: '36%' },
   value: { flex: 1, minWidth: 0 },
+  aside: { maxWidth: '30%', textAlign: 'right' },
 });

@@ -8,9 +8,11 @@ interface ProgressBarProps {
   /** In [0, 1]. */
   fraction: number;
   color?: string;
+  /** A thin bar with square ends, for the full width of a screen. */
+  isFullBleed?: boolean;
 }
 
-export const ProgressBar: FC<ProgressBarProps> = ({ label, fraction, color }) => {
+export const ProgressBar: FC<ProgressBarProps> = ({ label, fraction, color, isFullBleed }) => {
   const colors = useToneColors();
   const percent = Math.round(fraction * 100);
   return (
@@ -21,7 +23,7 @@ export const ProgressBar: FC<ProgressBarProps> = ({ label, fraction, color }) =>
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.divider }]}
+      style={[styles.track, isFullBleed && styles.fullBleed, { backgroundColor: colors.divider }]}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: color ?? colors.accent }]} />
     </View>
@@ -30,5 +32,6 @@ export const ProgressBar: FC<ProgressBarProps> = ({ label, fraction, color }) =>
 
 const styles = StyleSheet.create({
   track: { height: 8, borderRadius: radii.input, overflow: 'hidden' },
-  fill: { height: '100%', borderRadius: radii.input },
+  fullBleed: { height: 5, borderRadius: 0 },
+  fill: { height: '100%' },
 });

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { sortByDistance } from '@/services/missions/pointProximity';
-import type { PointSummary } from '@/types/mission.types';
+import type { ChecklistPoint } from '@/types/checklist.types';
 
 export type PointOrder = 'route' | 'nearest';
 
 interface PointOrdering {
-  sortedPoints: PointSummary[];
+  sortedPoints: ChecklistPoint[];
   order: PointOrder;
   setOrder: (order: PointOrder) => void;
 }
@@ -18,7 +18,7 @@ interface PointOrdering {
  * Sorts `points`, which are in route order. `nearest` reads the position when it is set and when the screen regains
  * focus, never at a new fix, so rows do not move during a touch.
  */
-export const usePointOrder = (points: PointSummary[], initialOrder: PointOrder): PointOrdering => {
+export const usePointOrder = (points: ChecklistPoint[], initialOrder: PointOrder): PointOrdering => {
   const { t } = useTranslation();
   const { readFix } = useServices().positionTracker;
   const { showToast } = useFeedback();

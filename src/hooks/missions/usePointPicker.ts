@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
-import { readPointLink } from '@/services/missions/pointQueries';
-import { findPhoto } from '@/services/photos/photoQueries';
+import { findCaptureMissionId, findPhotoMissionId } from '@/services/capture/findMissionId';
+import { readPointName } from '@/services/missions/nearbyPoints';
 import { movePhotosToPoint } from '@/services/surveys/movePhotos';
 import { endLibrarySelection } from '@/store/librarySelectionSlice';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
@@ -25,20 +25,17 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
   const dispatch = useAppDispatch();
   const { runAction, runWithProgress, showToast } = useFeedback();
   const { selectPoint } = useCaptureActions();
-  const selectedPointId = useAppSelector((state) => state.capture.selection.pointId);
-  const { database } = services;
-
-  const [initialMissionId] = useState(() => {
-    const firstPhoto = photoIds?.[0] === undefined ? null : findPhoto(database, photoIds[0]);
-    return firstPhoto?.missionId ?? readPointLink(database, selectedPointId).missionId;
-  });
+  const selection = useAppSelector((state) => state.capture.selection);
+  const [initialMissionId] = useState(
+    () => findPhotoMissionId(services, photoIds?.[0]) ?? findCaptureMissionId(services, selection),
+  );
 
   const movePhotos = async (movedPhotoIds: string[], pointId: string | null): Promise<void> => {
     const count = movedPhotoIds.length;
-    const reversal = await runWithProgress(t('missions.moveTitle', { count }), (control) =>
+    const reversal = await runWithProgress(t('missions.moving', { count }), (control) =>
       movePhotosToPoint(services, movedPhotoIds, pointId, control),
     );
-    const { pointName: name } = readPointLink(database, pointId);
+    const name = pointId === null ? null : readPointName(services, pointId);
     dispatch(endLibrarySelection());
     showToast({
       message: name === null ? t('missions.unlinked', { count }) : t('missions.moved', { count, name }),

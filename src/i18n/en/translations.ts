@@ -14,6 +14,7 @@ import { missions } from './missions';
 import { note } from './note';
 import { photo } from './photo';
 import { photoFiles } from './photoFiles';
+import { point } from './point';
 import { position } from './position';
 import { report } from './report';
 import { routeImport } from './routeImport';
@@ -41,6 +42,7 @@ export const englishTranslations = {
   note,
   photo,
   photoFiles,
+  point,
   position,
   report,
   routeImport,

@@ -8,7 +8,7 @@ const lastActivityTime = sql`coalesce(max(${missionPoints.visitedAt}), ${mission
 /** A mission is completed when it has points and all are visited. */
 const missionStatus = sql<MissionStatus>`iif(min(${missionPoints.visited}), 'completed', 'open')`;
 
-const selectSummaries = (database: Database, condition?: SQL): MissionSummary[] =>
+const selectSummaries = (database: Database, condition: SQL): MissionSummary[] =>
   database
     .select({
       ...getTableColumns(missions),
@@ -23,8 +23,16 @@ const selectSummaries = (database: Database, condition?: SQL): MissionSummary[] 
     .orderBy(eq(missionStatus, 'completed'), desc(lastActivityTime))
     .all();
 
-/** Returns open missions first, each group by its latest visit or else its creation, newest first. */
-export const listMissionSummaries = (database: Database): MissionSummary[] => selectSummaries(database);
+/** Omits archived missions. Open ones come first, each group by its latest visit or else its creation, newest first. */
+export const listMissionSummaries = (database: Database): MissionSummary[] =>
+  selectSummaries(database, eq(missions.isArchived, false));
+
+export const listArchivedMissions = (database: Database): MissionSummary[] =>
+  selectSummaries(database, eq(missions.isArchived, true));
+
+export const countArchivedMissions = (database: Database): number =>
+  database.select({ missionCount: count() }).from(missions).where(eq(missions.isArchived, true)).all()[0]
+    ?.missionCount ?? 0;
 
 export const findMission = (database: Database, missionId: string | null): Mission | null =>
   missionId === null ? null : (database.select().from(missions).where(eq(missions.id, missionId)).all()[0] ?? null);

@@ -21,8 +21,11 @@ export const isAtPoint = (fix: PositionFix | null, point: Coordinates): boolean 
   computeGreatCircleDistance(fix, point) <= ARRIVAL_RADIUS_M;
 
 /** A tie goes to the earlier element of `points`. */
-export const findNearestUnvisitedPoint = (points: PointSummary[], origin: Coordinates): PointSummary | null => {
-  let nearestPoint: PointSummary | null = null;
+export const findNearestUnvisitedPoint = <Point extends PointSummary>(
+  points: Point[],
+  origin: Coordinates,
+): Point | null => {
+  let nearestPoint: Point | null = null;
   let nearestDistanceM = Infinity;
   for (const point of points) {
     if (point.visited) continue;

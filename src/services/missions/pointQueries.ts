@@ -1,24 +1,27 @@
-import { and, between, eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { missionPoints, missions } from '@/services/database/schema';
 import type { MissionPoint, PointSummary } from '@/types/mission.types';
 import type { PointLink } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 
-/** About 111 m. */
-export const LATITUDE_BAND_DEG = 0.001;
-
 export const EMPTY_POINT_LINK: PointLink = { missionId: null, missionName: null, pointId: null, pointName: null };
 
-const selectSummaries = (database: Database, condition: SQL | undefined): PointSummary[] => {
-  const { id, missionId, name, lat, lon, visited, visitedAt, visitOutcome } = missionPoints;
-  const { photoCount, noFixCount, defectCount, missingSteps, blankFieldLabels, isSurveyMissing } = missionPoints;
-  const coverageColumns = { photoCount, noFixCount, defectCount, missingSteps, blankFieldLabels, isSurveyMissing };
-  return database
-    .select({ id, missionId, name, lat, lon, visited, visitedAt, visitOutcome, ...coverageColumns })
-    .from(missionPoints)
-    .where(condition)
-    .orderBy(missionPoints.order)
-    .all();
+/** Selects a `PointSummary`. */
+export const pointSummaryColumns = {
+  id: missionPoints.id,
+  missionId: missionPoints.missionId,
+  name: missionPoints.name,
+  lat: missionPoints.lat,
+  lon: missionPoints.lon,
+  visited: missionPoints.visited,
+  visitedAt: missionPoints.visitedAt,
+  visitOutcome: missionPoints.visitOutcome,
+  photoCount: missionPoints.photoCount,
+  noFixCount: missionPoints.noFixCount,
+  defectCount: missionPoints.defectCount,
+  missingSteps: missionPoints.missingSteps,
+  blankFieldLabels: missionPoints.blankFieldLabels,
+  isSurveyMissing: missionPoints.isSurveyMissing,
 };
 
 export const findPoint = (database: Database, pointId: string): MissionPoint | null =>
@@ -58,14 +61,9 @@ export const listMissionPoints = (database: Database, missionId: string): Missio
 
 /** Like `listMissionPoints`, without the imported attributes. */
 export const listPointSummaries = (database: Database, missionId: string): PointSummary[] =>
-  selectSummaries(database, eq(missionPoints.missionId, missionId));
-
-/** Returns the unvisited points of every mission whose latitude is within `LATITUDE_BAND_DEG` of `centerLat`. */
-export const listUnvisitedPointsInBand = (database: Database, centerLat: number): PointSummary[] =>
-  selectSummaries(
-    database,
-    and(
-      eq(missionPoints.visited, false),
-      between(missionPoints.lat, centerLat - LATITUDE_BAND_DEG, centerLat + LATITUDE_BAND_DEG),
-    ),
-  );
+  database
+    .select(pointSummaryColumns)
+    .from(missionPoints)
+    .where(eq(missionPoints.missionId, missionId))
+    .orderBy(missionPoints.order)
+    .all();

@@ -19,7 +19,11 @@ export const readPointSearchIndex = (database: Database, missionId: string): Poi
   );
 
 /** Returns the points that contain every term of `searchText`. Those that match by name alone come first. */
-export const searchPoints = (points: PointSummary[], index: PointSearchIndex, searchText: string): PointSummary[] => {
+export const searchPoints = <Point extends PointSummary>(
+  points: Point[],
+  index: PointSearchIndex,
+  searchText: string,
+): Point[] => {
   const terms = splitSearchTerms(searchText);
   const matchingPoints = points.filter(({ id }) => terms.every((term) => index[id]?.includes(term)));
   return [...new Set([...filterByName(points, searchText), ...matchingPoints])];

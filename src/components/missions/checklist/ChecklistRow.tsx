@@ -1,44 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/shared/AppText';
 import { listMissingItems } from '@/services/missions/pointCompleteness';
 import { palette } from '@/theme/palette';
-import type { PointSummary } from '@/types/mission.types';
+import type { ChecklistPoint } from '@/types/checklist.types';
+import type { IconCaptionProps } from '../IconCaption';
 import { PointCard } from '../PointCard';
 import { describeMissingItem, describePointProgress } from '../pointLabels';
 import { VisitCheckbox } from './VisitCheckbox';
 
 interface ChecklistRowProps {
-  point: PointSummary;
-  searchText: string;
-  areMissingItemsListed: boolean;
+  point: ChecklistPoint;
+  searchText?: string;
+  areMissingItemsListed?: boolean;
+  /** Called when the user ticks or unticks the point. */
+  onToggle?: () => void;
 }
 
-export const ChecklistRow: FC<ChecklistRowProps> = ({ point, searchText, areMissingItemsListed }) => {
+export const ChecklistRow: FC<ChecklistRowProps> = ({ point, searchText = '', areMissingItemsListed, onToggle }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const missingItems = listMissingItems(point);
+  const missingItemRemarks = missingItems.map((item): IconCaptionProps => ({
+    icon: 'rule',
+    color: palette.fair,
+    text: describeMissingItem(item, t),
+  }));
   return (
     <PointCard
       point={point}
-      caption={describePointProgress(point, t)}
+      statusText={describePointProgress(point, t)}
+      isIncomplete={missingItems.length > 0 && !areMissingItemsListed}
+      extraRemarks={areMissingItemsListed ? missingItemRemarks : []}
       searchText={searchText}
-      hasWarning={missingItems.length > 0}
-      leadingControl={<VisitCheckbox point={point} />}
+      leadingControl={<VisitCheckbox point={point} onToggle={onToggle} />}
       onPress={() => navigation.navigate('PointDetail', { pointId: point.id })}
-    >
-      {areMissingItemsListed &&
-        missingItems.map((item) => (
-          <AppText key={item.kind} variant="caption" style={styles.missingItem}>
-            {describeMissingItem(item, t)}
-          </AppText>
-        ))}
-    </PointCard>
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  missingItem: { color: palette.fair },
-});

@@ -25,8 +25,10 @@ export const CompletionCard: FC<CompletionCardProps> = ({ missionId, incompleteC
   const exportButton: RowButton = { icon: 'ios-share', label: t('missions.export'), onPress: exportMission };
   return (
     <ActionCard
-      caption={t('missions.everyPointVisited')}
-      title={isComplete ? t('missions.nothingMissingTitle') : t('missions.incompleteCount', { count: incompleteCount })}
+      title={t('missions.status.completed')}
+      caption={
+        isComplete ? t('missions.emptyFilter.incomplete') : t('missions.incompleteCount', { count: incompleteCount })
+      }
       borderColor={isComplete ? palette.good : palette.fair}
       buttons={isComplete ? [exportButton] : [reviewButton, exportButton]}
     />

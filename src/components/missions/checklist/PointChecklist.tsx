@@ -1,126 +1,59 @@
-import { useMemo, useState, type FC } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Banner } from '@/components/shared/Banner';
-import { IconButton } from '@/components/shared/IconButton';
-import { MessageView } from '@/components/shared/MessageView';
-import { NoMatchView } from '@/components/shared/NoMatchView';
-import { usePointOrder } from '@/hooks/missions/usePointOrder';
-import { usePointSearch } from '@/hooks/missions/usePointSearch';
-import { listMissingItems } from '@/services/missions/pointCompleteness';
-import { spacing } from '@/theme/dimensions';
-import type { MissionSummary, PointSummary } from '@/types/mission.types';
 import { CardList } from '@/components/shared/CardList';
+import { MessageView } from '@/components/shared/MessageView';
+import { usePointFilter } from '@/hooks/missions/usePointFilter';
+import { POINT_FILTERS } from '@/services/missions/pointFilters';
+import type { Checklist, ChecklistPoint } from '@/types/checklist.types';
 import { ChecklistRow } from './ChecklistRow';
-import { ChecklistToolbar } from './ChecklistToolbar';
 import { CompletionCard } from './CompletionCard';
-import { MissionProgress } from '../MissionProgress';
+import { FilterTiles } from './FilterTiles';
 import { NextPointCard } from './NextPointCard';
-import { SearchField } from '@/components/shared/SearchField';
 
 interface PointChecklistProps {
-  mission: MissionSummary;
-  points: PointSummary[];
+  checklist: Checklist;
+  /** The points of `checklist`, in display order. */
+  sortedPoints: ChecklistPoint[];
 }
 
-export const PointChecklist: FC<PointChecklistProps> = ({ mission, points }) => {
+export const PointChecklist: FC<PointChecklistProps> = ({ checklist, sortedPoints }) => {
   const { t } = useTranslation();
-  const { sortedPoints, order, setOrder } = usePointOrder(points, 'route');
-  const [isIncompleteOnly, setIsIncompleteOnly] = useState(false);
-  const [isSearching, setIsSearching] = useState(false);
-  const [searchText, setSearchText] = useState('');
-
-  const incompletePoints = useMemo(
-    () => sortedPoints.filter((point) => !point.visited || listMissingItems(point).length > 0),
-    [sortedPoints],
-  );
-  const listedPoints = usePointSearch(mission.id, isIncompleteOnly ? incompletePoints : sortedPoints, searchText);
-
-  const closeSearch = (): void => {
-    setIsSearching(false);
-    setSearchText('');
-  };
+  const { mission, points, usesDefects } = checklist;
+  const { filter, counts, filteredPoints, setFilter, pinPoint } = usePointFilter(sortedPoints);
+  const filters = POINT_FILTERS.filter((option) => option !== 'defects' || usesDefects || option === filter);
 
   // One of the two cards is always present, so reaching or ticking a point does not shift the rows.
-  const overview = (
-    <>
-      <MissionProgress mission={mission} />
-      {points.every(({ visited }) => visited) ? (
-        <CompletionCard
-          missionId={mission.id}
-          incompleteCount={incompletePoints.length}
-          onReview={() => setIsIncompleteOnly(true)}
-        />
-      ) : (
-        <NextPointCard points={points} />
-      )}
-    </>
-  );
-
-  const header = (
-    <>
-      {!isIncompleteOnly && overview}
-      <ChecklistToolbar
-        order={order}
-        isIncompleteOnly={isIncompleteOnly}
-        onOrderChange={setOrder}
-        onIncompleteOnlyChange={setIsIncompleteOnly}
-        onSearch={() => setIsSearching(true)}
+  const overviewCard =
+    counts.toVisit === 0 ? (
+      <CompletionCard
+        missionId={mission.id}
+        incompleteCount={counts.incomplete}
+        onReview={() => setFilter('incomplete')}
       />
-    </>
-  );
-
-  const emptyView = searchText ? (
-    <NoMatchView />
-  ) : (
-    <MessageView
-      icon="task-alt"
-      title={t('missions.nothingMissingTitle')}
-      message={t('missions.nothingMissingMessage')}
-    />
-  );
+    ) : (
+      <NextPointCard points={points} />
+    );
 
   return (
     <>
-      {isIncompleteOnly && incompletePoints.length > 0 && (
-        <Banner
-          icon="rule"
-          message={t('missions.incompleteCount', { count: incompletePoints.length })}
-          action={{ label: t('missions.showAll'), onPress: () => setIsIncompleteOnly(false) }}
-        />
-      )}
-      {isSearching && (
-        <SearchField
-          autoFocus
-          label={t('missions.searchPoints')}
-          placeholder={t('missions.searchPlaceholder')}
-          value={searchText}
-          accessory={<IconButton icon="close" label={t('missions.closeSearch')} onPress={closeSearch} />}
-          style={styles.search}
-          onChangeText={setSearchText}
-        />
-      )}
+      <FilterTiles filters={filters} counts={counts} value={filter} onChange={setFilter} />
       <CardList
         // A new result gets a new list, scrolled to the top. See PhotoGrid.
-        key={`${isIncompleteOnly}:${searchText}`}
-        items={listedPoints}
+        key={filter}
+        items={filteredPoints}
         getKey={({ id }) => id}
-        // A search hides the header, which leaves room for results above the keyboard.
-        header={!isSearching && header}
-        emptyView={emptyView}
+        header={(filter === 'toVisit' || filter === 'all') && overviewCard}
+        emptyView={
+          filter === 'all' ? undefined : <MessageView icon="task-alt" title={t(`missions.emptyFilter.${filter}`)} />
+        }
         renderCard={(point) => (
           <ChecklistRow
             point={point}
-
-            searchText={searchText}
-            areMissingItemsListed={isIncompleteOnly}
+            areMissingItemsListed={filter === 'incomplete'}
+            onToggle={() => pinPoint(point.id)}
           />
         )}
       />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
-});

@@ -12,20 +12,28 @@ import type { PointSummary } from '@/types/mission.types';
 
 interface VisitCheckboxProps {
   point: PointSummary;
+  onToggle?: () => void;
 }
 
-export const VisitCheckbox: FC<VisitCheckboxProps> = ({ point: { id, name, visited, visitOutcome } }) => {
+export const VisitCheckbox: FC<VisitCheckboxProps> = ({ point: { id, name, visited, visitOutcome }, onToggle }) => {
   const { t } = useTranslation();
   const { runAction } = useFeedback();
-  const { markVisited, markUnvisited } = useVisitActions();
+  const { markDoneWithUndo, markUnvisited } = useVisitActions();
   const outcomeStyle = visitOutcome && pointStatusStyles[visitOutcome];
+
+  const toggleVisit = (): void => {
+    onToggle?.();
+    if (visited) markUnvisited(id);
+    else markDoneWithUndo(id);
+  };
+
   return (
     <Touchable
       role="checkbox"
       aria-checked={visited}
       label={t('missions.visitedCheckbox', { name })}
       style={styles.target}
-      onPress={() => runAction(() => (visited ? markUnvisited(id) : markVisited(id, 'done')))}
+      onPress={() => runAction(toggleVisit)}
     >
       <View style={[styles.box, outcomeStyle ? { backgroundColor: outcomeStyle.color } : styles.unchecked]}>
         {outcomeStyle && <Icon name={outcomeStyle.icon} size={20} color={palette.navy} />}
@@ -43,5 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.input,
   },
-  unchecked: { borderWidth: 2, borderColor: palette.white },
+  unchecked: { borderWidth: 2, borderColor: palette.accent },
 });

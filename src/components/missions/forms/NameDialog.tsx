@@ -16,6 +16,7 @@ interface NameDialogProps {
   caption: string;
   submitLabel: string;
   isSubmitDisabled?: boolean;
+  isNameTaken?: (name: string) => boolean;
   /** The dialog stays open if this throws. */
   onSubmit: (name: string) => void;
   onClose: () => void;
@@ -28,13 +29,14 @@ export const NameDialog: FC<NameDialogProps> = ({
   caption,
   submitLabel,
   isSubmitDisabled,
+  isNameTaken,
   onSubmit,
   onClose,
 }) => {
   const { t } = useTranslation();
   const { runAction } = useFeedback();
   const confirmDiscard = useDiscardConfirmation();
-  const form = useNameForm(initialName);
+  const form = useNameForm(initialName, isNameTaken);
   const { isDirty } = form.formState;
 
   const submitForm = form.handleSubmit(({ name }) => {

@@ -5,9 +5,11 @@ import { DialogFrame } from '@/components/shared/DialogFrame';
 import { ModalView } from '@/components/shared/ModalView';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
 import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
-import type { MissionPoint, VisitOutcome } from '@/types/mission.types';
+import { editVisitComment } from '@/services/missions/pointVisits';
+import type { MissionPoint, PointVisit, VisitOutcome } from '@/types/mission.types';
 import { VisitCommentField } from './VisitCommentField';
 
 type PointStatus = VisitOutcome | 'pending';
@@ -16,11 +18,14 @@ const VISIT_OUTCOMES: VisitOutcome[] = ['done', 'inaccessible', 'notFound'];
 
 interface VisitDialogProps {
   point: MissionPoint;
+  latestVisit: PointVisit | null;
   onClose: () => void;
 }
 
-export const VisitDialog: FC<VisitDialogProps> = ({ point, onClose }) => {
+/** Another outcome adds a visit. The same outcome only corrects the comment of `latestVisit`. */
+export const VisitDialog: FC<VisitDialogProps> = ({ point, latestVisit, onClose }) => {
   const { t } = useTranslation();
+  const services = useServices();
   const { runAction } = useFeedback();
   const { markVisited, markUnvisited } = useVisitActions();
   const confirmDiscard = useDiscardConfirmation();
@@ -30,6 +35,7 @@ export const VisitDialog: FC<VisitDialogProps> = ({ point, onClose }) => {
 
   const saveVisit = (): void => {
     if (status === 'pending') markUnvisited(point.id);
+    else if (status === latestVisit?.outcome) editVisitComment(services, latestVisit.id, comment);
     else markVisited(point.id, status, comment);
     onClose();
   };
@@ -38,9 +44,9 @@ export const VisitDialog: FC<VisitDialogProps> = ({ point, onClose }) => {
 
   return (
     <ModalView onClose={handleCancel}>
-      <DialogFrame title={t('missions.visitTitle', { name: point.name })}>
+      <DialogFrame title={t('point.visitTitle', { name: point.name })}>
         <OptionTiles
-          label={t('missions.outcome')}
+          label={t('point.outcome')}
           options={statuses.map((value) => ({ value, label: t(`missions.pointStatus.${value}`) }))}
           value={status}
           onChange={setStatus}

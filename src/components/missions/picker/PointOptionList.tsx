@@ -6,12 +6,13 @@ import { NoMatchView } from '@/components/shared/NoMatchView';
 import { QueryView } from '@/components/shared/QueryView';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
 import { usePointSearch } from '@/hooks/missions/usePointSearch';
-import { useListPointSummariesQuery } from '@/store/missionEndpoints';
+import { useGetChecklistQuery } from '@/store/missionEndpoints';
 import { spacing } from '@/theme/dimensions';
 import type { MissionSummary } from '@/types/mission.types';
 import { AddPointButton } from '../forms/AddPointButton';
 import { CardList } from '@/components/shared/CardList';
 import { PointCard } from '../PointCard';
+import { describePointProgress } from '../pointLabels';
 import { SearchField } from '@/components/shared/SearchField';
 import { SelectField } from '@/components/shared/SelectField';
 
@@ -27,8 +28,8 @@ export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMis
   const [missionId, setMissionId] = useState(initialMission.id);
   const [searchText, setSearchText] = useState('');
   const mission = missions.find(({ id }) => id === missionId) ?? initialMission;
-  const query = useListPointSummariesQuery(mission.id);
-  const { sortedPoints } = usePointOrder(query.data ?? [], 'nearest');
+  const query = useGetChecklistQuery(mission.id);
+  const { sortedPoints } = usePointOrder(query.data?.points ?? [], 'nearest');
   const listedPoints = usePointSearch(mission.id, sortedPoints, searchText);
 
   const missionOptions = missions.map(({ id, name, visitedCount, pointCount }) => ({
@@ -83,7 +84,7 @@ export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMis
             renderCard={(point) => (
               <PointCard
                 point={point}
-                caption={t(`missions.pointStatus.${point.visitOutcome ?? 'pending'}`)}
+                statusText={describePointProgress(point, t)}
                 searchText={searchText}
                 onPress={() => onPick(point.id)}
               />

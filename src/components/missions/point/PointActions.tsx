@@ -1,35 +1,19 @@
-import { useState, type FC } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
-import { FooterBar } from '@/components/shared/FooterBar';
-import { useShootAtPoint } from '@/hooks/missions/useShootAtPoint';
-import { spacing } from '@/theme/dimensions';
-import type { MissionPoint } from '@/types/mission.types';
 import { ButtonRow } from '@/components/shared/ButtonRow';
-import { VisitDialog } from '../forms/VisitDialog';
+import { FooterBar } from '@/components/shared/FooterBar';
+import { usePointButtons } from '@/hooks/missions/usePointButtons';
+import { spacing } from '@/theme/dimensions';
 
 interface PointActionsProps {
-  point: MissionPoint;
+  pointId: string;
 }
 
-export const PointActions: FC<PointActionsProps> = ({ point }) => {
-  const { t } = useTranslation();
-  const shootAtPoint = useShootAtPoint();
-  const [isEditingVisit, setIsEditingVisit] = useState(false);
+export const PointActions: FC<PointActionsProps> = ({ pointId }) => {
+  const { guideButton, shootButton } = usePointButtons(pointId);
   return (
     <FooterBar style={styles.footer}>
-      <ButtonRow
-        buttons={[
-          {
-            variant: 'secondary',
-            icon: point.visited ? 'edit' : 'check',
-            label: point.visited ? t('missions.editVisit') : t('missions.recordVisit'),
-            onPress: () => setIsEditingVisit(true),
-          },
-          { icon: 'photo-camera', label: t('missions.shootHere'), onPress: () => shootAtPoint(point.id) },
-        ]}
-      />
-      {isEditingVisit && <VisitDialog point={point} onClose={() => setIsEditingVisit(false)} />}
+      <ButtonRow buttons={[guideButton, shootButton]} />
     </FooterBar>
   );
 };

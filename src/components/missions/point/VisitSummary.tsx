@@ -2,40 +2,44 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Card } from '@/components/shared/Card';
 import { StatusBadge } from '@/components/shared/StatusBadge';
 import { spacing } from '@/theme/dimensions';
+import { palette } from '@/theme/palette';
 import { pointStatusStyles } from '@/theme/pointStatusStyles';
-import type { MissionPoint } from '@/types/mission.types';
-import { formatLocalDateTime } from '@/utils/dateRange';
-import { CourseIndicator } from '../CourseIndicator';
+import type { PointVisit } from '@/types/mission.types';
+import { joinLabels } from '@/utils/photoLabels';
+import { formatVisitDateTime } from '../pointLabels';
 
 interface VisitSummaryProps {
-  point: MissionPoint;
+  /** Null for a survey that no visit closed, which has no status. */
+  visit: Pick<PointVisit, 'outcome' | 'comment'> | null;
+  createdAt: number | null;
+  surveyorName: string | undefined;
+  defectCount: number;
 }
 
-export const VisitSummary: FC<VisitSummaryProps> = ({ point }) => {
+export const VisitSummary: FC<VisitSummaryProps> = ({ visit, createdAt, surveyorName, defectCount }) => {
   const { t } = useTranslation();
-  const status = point.visitOutcome ?? 'pending';
+  const status = visit?.outcome ?? 'pending';
   return (
-    <Card>
+    <>
       <View style={styles.row}>
-        <View style={styles.status}>
-          <StatusBadge text={t(`missions.pointStatus.${status}`)} {...pointStatusStyles[status]} />
-          {point.visitedAt !== null && (
-            <AppText variant="caption" color="caption">
-              {formatLocalDateTime(point.visitedAt)}
-            </AppText>
-          )}
-        </View>
-        <CourseIndicator point={point} />
+        {visit && <StatusBadge text={t(`missions.pointStatus.${status}`)} {...pointStatusStyles[status]} />}
+        {defectCount > 0 && (
+          <StatusBadge icon="warning" color={palette.poor} text={t('missions.defectCount', { count: defectCount })} />
+        )}
+        {createdAt !== null && (
+          <AppText variant="caption" color="caption" style={styles.time}>
+            {joinLabels([surveyorName, formatVisitDateTime(createdAt)])}
+          </AppText>
+        )}
       </View>
-      {point.visitComment !== '' && <AppText selectable>{point.visitComment}</AppText>}
-    </Card>
+      {visit && visit.comment !== '' && <AppText selectable>{visit.comment}</AppText>}
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  status: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  time: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

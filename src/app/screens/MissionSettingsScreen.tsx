@@ -1,0 +1,38 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ColumnSettings } from '@/components/missions/settings/ColumnSettings';
+import { NameSetting } from '@/components/missions/settings/NameSetting';
+import { TemplateSetting } from '@/components/missions/settings/TemplateSetting';
+import { MessageView } from '@/components/shared/MessageView';
+import { QueryView } from '@/components/shared/QueryView';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { ScrollContent } from '@/components/shared/ScrollContent';
+import { useGetMissionSummaryQuery } from '@/store/missionEndpoints';
+import type { RootScreenProps } from '@/types/navigation.types';
+
+/** Each change applies immediately. */
+export const MissionSettingsScreen: FC<RootScreenProps<'MissionSettings'>> = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const query = useGetMissionSummaryQuery(route.params.missionId);
+  const header = (
+    <ScreenHeader title={t('missions.settings.title')} subtitle={query.data?.name} onBack={() => navigation.goBack()} />
+  );
+  return (
+    <Screen header={header}>
+      <QueryView query={query}>
+        {(mission) =>
+          mission ? (
+            <ScrollContent>
+              <NameSetting mission={mission} />
+              <TemplateSetting mission={mission} />
+              <ColumnSettings mission={mission} />
+            </ScrollContent>
+          ) : (
+            <MessageView icon="flag" title={t('missions.notFoundTitle')} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+};

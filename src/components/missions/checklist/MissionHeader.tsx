@@ -1,0 +1,38 @@
+import type { FC, PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/shared/IconButton';
+import { ProgressBar } from '@/components/shared/ProgressBar';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { useExportMission } from '@/hooks/missions/useExportMission';
+import { palette } from '@/theme/palette';
+import type { Checklist } from '@/types/checklist.types';
+import { joinLabels } from '@/utils/photoLabels';
+
+interface MissionHeaderProps extends PropsWithChildren {
+  checklist: Checklist;
+  onBack: () => void;
+  onSearch: () => void;
+}
+
+/** Its children follow the search and export buttons. */
+export const MissionHeader: FC<MissionHeaderProps> = ({ checklist, onBack, onSearch, children }) => {
+  const { t } = useTranslation();
+  const { id, name, visitedCount, pointCount } = checklist.mission;
+  const exportMission = useExportMission(id);
+  const progressText = t('missions.progress', { visitedCount, pointCount });
+  return (
+    <>
+      <ScreenHeader title={name} subtitle={joinLabels([progressText, checklist.template?.name])} onBack={onBack}>
+        <IconButton icon="search" label={t('missions.searchPoints')} disabled={pointCount === 0} onPress={onSearch} />
+        <IconButton icon="ios-share" label={t('missions.exportMission')} onPress={exportMission} />
+        {children}
+      </ScreenHeader>
+      <ProgressBar
+        isFullBleed
+        label={progressText}
+        fraction={visitedCount / Math.max(1, pointCount)}
+        color={palette.good}
+      />
+    </>
+  );
+};

@@ -1,0 +1,50 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/shared/AppText';
+import { QueryView } from '@/components/shared/QueryView';
+import { Section } from '@/components/shared/Section';
+import { SelectField } from '@/components/shared/SelectField';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { updateMission } from '@/services/missions/editMission';
+import { formatTemplateSummary } from '@/services/templates/formatTemplateSummary';
+import { useListTemplatesQuery } from '@/store/templateEndpoints';
+import type { Mission } from '@/types/mission.types';
+
+interface TemplateSettingProps {
+  mission: Mission;
+}
+
+export const TemplateSetting: FC<TemplateSettingProps> = ({ mission }) => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { runAction } = useFeedback();
+  const query = useListTemplatesQuery();
+  const title = t('missions.settings.template');
+  const isDeleted = mission.templateId !== null && query.data?.every(({ id }) => id !== mission.templateId);
+  return (
+    <Section title={title} errorMessage={isDeleted ? t('missions.settings.templateDeleted') : undefined}>
+      <QueryView query={query}>
+        {(templates) => (
+          <SelectField
+            icon="assignment"
+            label={title}
+            options={[
+              { value: null, name: t('missions.settings.noTemplate') },
+              ...templates.map((template) => ({
+                value: template.id,
+                name: template.name,
+                caption: formatTemplateSummary(template),
+              })),
+            ]}
+            value={mission.templateId}
+            onChange={(templateId) => runAction(() => updateMission(services, mission.id, { templateId }))}
+          />
+        )}
+      </QueryView>
+      <AppText variant="caption" color="caption">
+        {t('missions.settings.templateHint')}
+      </AppText>
+    </Section>
+  );
+};

@@ -1,0 +1,35 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { missionPoints } from '@/services/database/schema';
+import { findTemplate } from '@/services/templates/templateQueries';
+import type { Checklist } from '@/types/checklist.types';
+import type { Database } from '@/types/storage.types';
+import { findMissionSummary } from './missionQueries';
+import { pointSummaryColumns } from './pointQueries';
+
+/** Extracts one attribute in SQL, so that the others are not parsed. A JSON path cannot express every column name. */
+const selectAttribute = (columnName: string | null): SQL<string | null> =>
+  columnName === null
+    ? sql`null`
+    : sql`(select nullif(value, '') from json_each(importedAttributes) where key = ${columnName})`;
+
+/** Returns null if the mission has been deleted. */
+export const readChecklist = (database: Database, missionId: string): Checklist | null => {
+  const mission = findMissionSummary(database, missionId);
+  if (!mission) return null;
+
+  const template = findTemplate(database, mission.templateId);
+  const points = database
+    .select({
+      ...pointSummaryColumns,
+      isRemovedFromList: missionPoints.isRemovedFromList,
+      caption: selectAttribute(mission.captionColumn),
+      instruction: selectAttribute(mission.instructionColumn),
+    })
+    .from(missionPoints)
+    .where(eq(missionPoints.missionId, missionId))
+    .orderBy(missionPoints.order)
+    .all();
+  const hasDefectAnswer = (template?.fields ?? []).some(({ defectAnswers = [] }) => defectAnswers.length > 0);
+  const usesDefects = hasDefectAnswer || points.some(({ defectCount }) => defectCount > 0);
+  return { mission, template, usesDefects, points };
+};

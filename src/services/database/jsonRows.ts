@@ -9,9 +9,7 @@ export type JsonRow = object;
  */
 const selectJsonRows = (rows: JsonRow[], columnNames: string[]): SQL => {
   const columns = sql.raw(columnNames.map((name) => `value ->> '${name}' as "${name}"`).join());
-  // Without the materialization, SQLite converts a row to text and parses it again for each column.
-  return sql`with jsonRows as materialized (select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
-    select ${columns} from jsonRows`;
+  return sql`select ${columns} from json_each(${JSON.stringify(rows)})`;
 };
 
 const listColumnNames = (rows: JsonRow[]): string[] => Object.keys(rows[0] ?? { rowid: null });

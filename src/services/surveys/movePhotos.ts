@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { isInList } from '@/services/database/conditions';
@@ -13,60 +13,82 @@ import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
 import type { Reversal, TaskControl } from '@/types/task.types';
 import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
-import { groupByKey } from '@/utils/groupByKey';
 import { assertNoDraft } from './assertNoDraft';
-import {
-  buildPhotoAssignment,
-  listAssignablePhotos,
-  writePhotoAssignments,
-  type PhotoAssignment,
-} from './photoAssignments';
-import { planPhotoMove, type MoveSource } from './planPhotoMove';
+import { restoreAssignmentSnapshot, snapshotAssignments, writePhotoAssignments } from './photoAssignments';
+import { planPhotoMove, type MovePlan, type MoveSource, type SurveyPlacement } from './planPhotoMove';
 import { listSurveysAtPoint } from './surveyQueries';
+import { buildValueColumns } from './surveyRows';
 
-const SURVEYS_PER_BATCH = 100;
+const SURVEYS_PER_BATCH = 200;
 
-const readMoveSources = async (
-  database: Database,
-  photoIds: string[],
-  pointId: string | null,
+type SourceRow = SurveyPlacement & { activePhotoIds: string[]; trashedPhotoIds: string[] };
+
+const mapBatches = async <Item, Result>(
+  items: Item[],
   reportProgress: ProgressReporter,
-): Promise<MoveSource[]> => {
-  const surveyIds = database
+  mapBatch: (batch: Item[]) => Result[],
+): Promise<Result[]> => {
+  const results: Result[] = [];
+  for (let offset = 0; offset < items.length; offset += SURVEYS_PER_BATCH) {
+    results.push(...mapBatch(items.slice(offset, offset + SURVEYS_PER_BATCH)));
+    await reportProgress(results.length / items.length);
+  }
+  return results;
+};
+
+const listSourceIds = (database: Database, photoIds: string[], pointId: string | null): string[] =>
+  database
     .selectDistinct({ surveyId: photos.surveyId })
     .from(photos)
     .where(and(isInList(photos.id, photoIds), isPhotoActive, sql`${photos.pointId} is not ${pointId}`))
     .all()
     .map(({ surveyId }) => surveyId);
-  assertNoDraft(database, surveyIds, 'capture.finishSeriesFirst');
 
-  const movedIds = new Set(photoIds);
-  const sources: MoveSource[] = [];
-  for (let offset = 0; offset < surveyIds.length; offset += SURVEYS_PER_BATCH) {
-    await reportProgress(offset / surveyIds.length);
-    const batchIds = surveyIds.slice(offset, offset + SURVEYS_PER_BATCH);
-    const batchPhotos = listAssignablePhotos(database, isInList(photos.surveyId, batchIds));
-    const photosBySurvey = groupByKey(batchPhotos, ({ surveyId }) => surveyId);
-    for (const survey of database.select().from(surveys).where(isInList(surveys.id, batchIds)).all()) {
-      const photosByRole = groupByKey(
-        photosBySurvey.get(survey.id) ?? [],
-        ({ id, status }) => movedIds.has(id) && status === 'active',
-      );
-      sources.push({ survey, movedPhotos: photosByRole.get(true) ?? [], otherPhotos: photosByRole.get(false) ?? [] });
-    }
-  }
-  return sources.sort((first, second) => first.survey.creationOrder - second.survey.creationOrder);
+const readMoveSources = (database: Database, surveyIds: string[], movedIds: Set<string>): MoveSource[] =>
+  database
+    .select({
+      json: sql<string>`json_object(
+        'id', surveys.id, 'state', state, 'pointId', surveys.pointId, 'templateId', surveys.templateId,
+        'hasProblem', hasProblem, 'isCurrent', isCurrent, 'creationOrder', creationOrder, 'exportedAt', surveys.exportedAt,
+        'activePhotoIds', json_group_array(photos.id) filter (where status = 'active'),
+        'trashedPhotoIds', json_group_array(photos.id) filter (where status <> 'active')
+      )`,
+    })
+    .from(surveys)
+    .innerJoin(photos, eq(photos.surveyId, surveys.id))
+    .where(isInList(surveys.id, surveyIds))
+    .groupBy(surveys.id)
+    .all()
+    .map(({ json }) => {
+      const { activePhotoIds, trashedPhotoIds, ...survey } = JSON.parse(json) as SourceRow;
+      const movedPhotoIds = activePhotoIds.filter((photoId) => movedIds.has(photoId));
+      return { survey, movedPhotoIds, trashedPhotoIds, isWhole: movedPhotoIds.length === activePhotoIds.length };
+    });
+
+/** A new survey is blank at another point. Unlinked photos keep their values. */
+const buildNewSurveys = (database: Database, newSurveys: MovePlan['newSurveys']): Partial<Survey>[] => {
+  const isSource = isInList(
+    surveys.id,
+    newSurveys.map(({ sourceId }) => sourceId),
+  );
+  const sourcesById = new Map(
+    database
+      .select()
+      .from(surveys)
+      .where(isSource)
+      .all()
+      .map((row) => [row.id, row]),
+  );
+  const blankContent = { ...buildValueColumns([], {}), measuredPosition: null };
+  return newSurveys.map(({ survey, sourceId }) => ({
+    ...sourcesById.get(sourceId),
+    ...survey,
+    ...(survey.pointId !== null && blankContent),
+  }));
 };
 
-const writeSurveyPlacements = (transaction: Database, placedSurveys: Survey[]): void => {
-  const rows = placedSurveys.map(({ id, state, pointId, creationOrder, exportedAt }) => ({
-    id,
-    state,
-    pointId,
-    creationOrder,
-    exportedAt,
-  }));
-  if (rows.length > 0) transaction.run(buildBulkUpdate('surveys', rows));
+const writePlacements = (transaction: Database, placements: SurveyPlacement[]): void => {
+  if (placements.length > 0) transaction.run(buildBulkUpdate('surveys', placements));
 };
 
 /**
@@ -81,49 +103,37 @@ export const movePhotosToPoint = async (
 ): Promise<Reversal> => {
   const { database } = services;
   const reportProgress = createProgressReporter(control);
-  const link = readPointLink(database, pointId);
   const targetSurveys = listSurveysAtPoint(database, pointId);
-  assertNoDraft(
-    database,
-    targetSurveys.map(({ id }) => id),
-    'capture.finishSeriesFirst',
-  );
+  const sourceIds = listSourceIds(database, photoIds, pointId);
+  assertNoDraft(database, [...sourceIds, ...targetSurveys.map(({ id }) => id)], 'capture.finishSeriesFirst');
 
-  const sources = await readMoveSources(database, photoIds, pointId, reportProgress);
+  const movedIds = new Set(photoIds);
+  const sources = await mapBatches(sourceIds, reportProgress, (batch) => readMoveSources(database, batch, movedIds));
   const nextCreationOrder = computeCreationOrder(database, surveys, pointId);
   const plan = planPhotoMove(sources, { pointId, surveys: targetSurveys, nextCreationOrder });
-
-  const assignments: PhotoAssignment[] = [];
-  const previousAssignments: PhotoAssignment[] = [];
-  for (const transfer of plan.transfers) {
-    await reportProgress(1);
-    for (const photo of transfer.photos) {
-      const { note, photoStep, status, ...previousAssignment } = photo;
-      const assignment = buildPhotoAssignment(photo, transfer.survey, link);
-      // A photo that joins a survey does not displace the one that was taken there for the same step.
-      assignments.push(transfer.isJoining ? { ...assignment, photoStepIndex: null } : assignment);
-      previousAssignments.push({ ...previousAssignment, stampRevision: assignment.stampRevision + 1 });
-    }
-  }
-  const changedIds = new Set(plan.changedSurveys.map(({ id }) => id));
-  const sourceSurveys = sources.map(({ survey }) => survey);
+  const newSurveys = await mapBatches(
+    plan.newSurveys,
+    () => reportProgress(1),
+    (batch) => buildNewSurveys(database, batch),
+  );
 
   commitWrite(services, 'photos', (transaction) => {
-    transaction.run(buildBulkInsert('surveys', plan.newSurveys));
-    writeSurveyPlacements(transaction, plan.changedSurveys);
-    writePhotoAssignments(transaction, assignments);
+    snapshotAssignments(transaction, plan.assignments);
+    transaction.run(buildBulkInsert('surveys', newSurveys));
+    writePlacements(transaction, plan.changedSurveys);
+    writePhotoAssignments(transaction, plan.assignments, readPointLink(transaction, pointId));
     markPointsChanged(
       transaction,
-      sourceSurveys.map((survey) => survey.pointId),
+      sources.map(({ survey }) => survey.pointId),
     );
   });
   return createReversal(services, 'photos', (transaction) => {
-    writeSurveyPlacements(
+    writePlacements(
       transaction,
-      sourceSurveys.filter(({ id }) => changedIds.has(id)),
+      sources.map(({ survey }) => survey),
     );
-    writePhotoAssignments(transaction, previousAssignments);
-    const newSurveyIds = plan.newSurveys.map(({ id }) => id);
+    restoreAssignmentSnapshot(transaction);
+    const newSurveyIds = plan.newSurveys.map(({ survey }) => survey.id);
     transaction.delete(surveys).where(isInList(surveys.id, newSurveyIds)).run();
   });
 };

@@ -1,77 +1,77 @@
-import { eq, type SQL } from 'drizzle-orm';
-import { buildBulkUpdate } from '@/services/database/jsonRows';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
 import { readPointLink } from '@/services/missions/pointQueries';
-import { buildSearchText } from '@/services/photos/buildSearchText';
-import type { Photo, PointLink } from '@/types/photo.types';
+import { POINT_TEXT_SEPARATOR, SURVEY_TEXT_SEPARATOR } from '@/services/photos/buildSearchText';
+import type { PointLink } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
+import { normalizeSearchText } from '@/utils/text';
 
-const ASSIGNED_COLUMNS = {
-  id: photos.id,
-  surveyId: photos.surveyId,
-  templateId: photos.templateId,
-  missionId: photos.missionId,
-  missionName: photos.missionName,
-  pointId: photos.pointId,
-  pointName: photos.pointName,
-  photoStepIndex: photos.photoStepIndex,
-  searchText: photos.searchText,
-  stampRevision: photos.stampRevision,
-  editedAt: photos.editedAt,
-  exportedAt: photos.exportedAt,
+// This module writes the columns of a photo that depend on its survey. Every function runs inside `commitWrite`.
+
+/** A photo that joins a survey loses its `photoStepIndex`, so that it does not displace the one taken for that step. */
+export type PhotoAssignment = [photoId: string, surveyId: string, isJoining: boolean];
+
+const RESTORED_COLUMNS = sql.raw(
+  'surveyId, templateId, missionId, missionName, pointId, pointName, photoStepIndex, searchText, editedAt, exportedAt',
+);
+
+const searchTextWithValues = sql`
+  substr(photos.searchText, 1, instr(photos.searchText, ${SURVEY_TEXT_SEPARATOR})) || surveys.searchText`;
+
+const buildLinkAssignments = ({ missionId, missionName, pointId, pointName }: PointLink): SQL => sql`
+  missionId = ${missionId}, pointId = ${pointId}, pointName = ${pointName},
+  missionName = iif(photos.pointId is ${pointId}, missionName, ${missionName}),
+  stampRevision = stampRevision + ((photos.pointId, pointName) is not (${pointId}, ${pointName})),
+  searchText = ${normalizeSearchText(pointName ?? '')}
+    || substr(${searchTextWithValues}, instr(photos.searchText, ${POINT_TEXT_SEPARATOR}))`;
+
+/** Applies `assignments` in one statement, and clears their export marks. A null `link` keeps the stamped names. */
+export const writePhotoAssignments = (
+  transaction: Database,
+  assignments: PhotoAssignment[],
+  link: PointLink | null,
+): void => {
+  transaction.run(sql`
+    update photos set
+      surveyId = surveys.id, templateId = surveys.templateId, photoStepIndex = iif(value ->> 2, null, photoStepIndex),
+      editedAt = ${Date.now()}, exportedAt = null,
+      ${link ? buildLinkAssignments(link) : sql`searchText = ${searchTextWithValues}`}
+    from json_each(${JSON.stringify(assignments)}) cross join surveys on surveys.id = value ->> 1
+    where photos.id = value ->> 0`);
 };
 
-/** The columns of a photo that depend on its survey. */
-export type PhotoAssignment = Pick<Photo, keyof typeof ASSIGNED_COLUMNS>;
-
-export type AssignablePhoto = PhotoAssignment & Pick<Photo, 'note' | 'photoStep' | 'status'>;
-
-export type AssignedSurvey = Pick<Survey, 'id' | 'templateId' | 'searchText'>;
-
-export const listAssignablePhotos = (database: Database, condition: SQL): AssignablePhoto[] =>
-  database
-    .select({ ...ASSIGNED_COLUMNS, note: photos.note, photoStep: photos.photoStep, status: photos.status })
-    .from(photos)
-    .where(condition)
-    .all();
-
-/** Returns the columns that make `photo` a photo of `survey`, stamped with the names of `link`. */
-export const buildPhotoAssignment = (
-  photo: AssignablePhoto,
-  survey: AssignedSurvey,
-  { missionId, missionName, pointId, pointName }: PointLink,
-): PhotoAssignment => ({
-  id: photo.id,
-  surveyId: survey.id,
-  templateId: survey.templateId,
-  missionId,
-  missionName,
-  pointId,
-  pointName,
-  photoStepIndex: photo.photoStepIndex,
-  searchText: buildSearchText({ note: photo.note, photoStep: photo.photoStep, pointName }, survey),
-  stampRevision: photo.stampRevision + (pointName === photo.pointName && missionName === photo.missionName ? 0 : 1),
-  editedAt: Date.now(),
-  exportedAt: null,
-});
-
-export const writePhotoAssignments = (transaction: Database, assignments: PhotoAssignment[]): void => {
-  if (assignments.length > 0) transaction.run(buildBulkUpdate('photos', assignments));
-};
-
-/**
- * Gives the point and the values of `survey` to the photos that match `condition`, by default its own, and clears their
- * export marks. A photo that is already at that point keeps the names on its stamp. Runs inside `commitWrite`.
- */
+/** Gives the point and the values of the stored `survey` to the photos that match `condition`, by default its own. */
 export const assignPhotos = (
   transaction: Database,
-  survey: Survey,
+  survey: Pick<Survey, 'id' | 'pointId'>,
   condition = eq(photos.surveyId, survey.id),
 ): void => {
-  const link = readPointLink(transaction, survey.pointId);
-  const assignments = listAssignablePhotos(transaction, condition).map((photo) =>
-    buildPhotoAssignment(photo, survey, link.pointId === null || link.pointId === photo.pointId ? photo : link),
+  const rows = transaction.select({ id: photos.id }).from(photos).where(condition).all();
+  const link = survey.pointId === null ? null : readPointLink(transaction, survey.pointId);
+  writePhotoAssignments(
+    transaction,
+    rows.map(({ id }) => [id, survey.id, false]),
+    link,
   );
-  writePhotoAssignments(transaction, assignments);
+};
+
+/** Copies what `assignments` will overwrite to a temporary table, replacing the previous snapshot. */
+export const snapshotAssignments = (transaction: Database, assignments: PhotoAssignment[]): void => {
+  const isAssigned = isInList(
+    photos.id,
+    assignments.map(([photoId]) => photoId),
+  );
+  transaction.run(sql`drop table if exists temp.assignmentSnapshot`);
+  transaction.run(sql`create temp table assignmentSnapshot (id text primary key, ${RESTORED_COLUMNS})`);
+  transaction.run(sql`insert into assignmentSnapshot select id, ${RESTORED_COLUMNS} from photos where ${isAssigned}`);
+};
+
+export const restoreAssignmentSnapshot = (transaction: Database): void => {
+  transaction.run(sql`
+    update photos set
+      (${RESTORED_COLUMNS}) = (select ${RESTORED_COLUMNS} from assignmentSnapshot where id = photos.id),
+      stampRevision = stampRevision + 1
+    where id in (select id from assignmentSnapshot)`);
 };

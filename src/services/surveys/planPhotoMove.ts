@@ -1,76 +1,82 @@
 import { v4 as createUuid } from 'uuid';
 import type { Survey } from '@/types/survey.types';
-import type { AssignablePhoto } from './photoAssignments';
+import type { PhotoAssignment } from './photoAssignments';
 import { findJoinableSurvey } from './surveyQueries';
-import { buildValueColumns } from './surveyRows';
+
+/** The columns of a survey that a move reads or changes. */
+export type SurveyPlacement = Pick<
+  Survey,
+  'id' | 'state' | 'pointId' | 'templateId' | 'hasProblem' | 'isCurrent' | 'creationOrder' | 'exportedAt'
+>;
 
 /** A survey of which at least one photo is to be moved. */
 export interface MoveSource {
-  survey: Survey;
-  movedPhotos: AssignablePhoto[];
-  /** Its other photos, including those in the trash. */
-  otherPhotos: AssignablePhoto[];
+  survey: SurveyPlacement;
+  movedPhotoIds: string[];
+  /** True if these are all its active photos. */
+  isWhole: boolean;
+  trashedPhotoIds: string[];
 }
 
-export interface MoveTarget {
+interface MoveTarget {
   /** Null unlinks the photos. */
   pointId: string | null;
   /** The point's surveys, latest first. */
-  surveys: Survey[];
+  surveys: SurveyPlacement[];
   nextCreationOrder: number;
 }
 
 export interface MovePlan {
-  newSurveys: Survey[];
-  /** The new state of the source surveys that change. */
-  changedSurveys: Survey[];
-  transfers: { photos: AssignablePhoto[]; survey: Survey; isJoining: boolean }[];
+  assignments: PhotoAssignment[];
+  changedSurveys: SurveyPlacement[];
+  /** Each takes some photos of the survey `sourceId`. */
+  newSurveys: { survey: SurveyPlacement; sourceId: string }[];
 }
 
-const BLANK_CONTENT = { ...buildValueColumns([], {}), measuredPosition: null };
-
-const movesEveryPhoto = ({ otherPhotos }: MoveSource): boolean =>
-  otherPhotos.every(({ status }) => status !== 'active');
-
 // Whole surveys move first, and surveys with a template before those without, so that the later photos can join them.
-const getMoveRank = (source: MoveSource): number =>
-  (source.survey.templateId === null ? 2 : 0) + (movesEveryPhoto(source) ? 0 : 1);
+const getMoveRank = ({ survey, isWhole }: MoveSource): number =>
+  (survey.templateId === null ? 2 : 0) + (isWhole ? 0 : 1);
 
 /**
  * Photos join the target's survey of their template. If it has none, a survey moves with all its photos, and some of its
- * photos start a blank one. Unlinked photos keep their values. `sources` are oldest first.
+ * photos start another.
  */
-export const planPhotoMove = (sources: MoveSource[], target: MoveTarget): MovePlan => {
-  const { pointId } = target;
-  const plan: MovePlan = { newSurveys: [], changedSurveys: [], transfers: [] };
+export const planPhotoMove = (sources: MoveSource[], { pointId, surveys, nextCreationOrder }: MoveTarget): MovePlan => {
+  const plan: MovePlan = { assignments: [], changedSurveys: [], newSurveys: [] };
+  const currentSurveys = surveys.filter(({ isCurrent }) => isCurrent);
   // The surveys that this move has brought to the point, latest first.
-  const arrivedSurveys: Survey[] = [];
+  const arrivedSurveys: SurveyPlacement[] = [];
+  const addAssignments = (photoIds: string[], surveyId: string, isJoining: boolean): void =>
+    photoIds.forEach((photoId) => plan.assignments.push([photoId, surveyId, isJoining]));
+  const sortedSources = [...sources].sort(
+    (first, second) =>
+      getMoveRank(first) - getMoveRank(second) || first.survey.creationOrder - second.survey.creationOrder,
+  );
 
-  [...sources]
-    .sort((first, second) => getMoveRank(first) - getMoveRank(second))
-    .forEach((source, index) => {
-      const { survey, movedPhotos, otherPhotos } = source;
-      const isWhole = movesEveryPhoto(source);
-      // A whole survey does not join one that has just arrived, which would lose its values.
-      const joinedSurvey =
-        findJoinableSurvey(target.surveys, survey.templateId) ??
-        (isWhole && survey.templateId !== null ? null : findJoinableSurvey(arrivedSurveys, survey.templateId));
+  for (const [index, { survey, movedPhotoIds, isWhole, trashedPhotoIds }] of sortedSources.entries()) {
+    // A whole survey does not join one that has just arrived, which would lose its values.
+    const joinedSurvey =
+      findJoinableSurvey(currentSurveys, survey.templateId) ??
+      (isWhole && survey.templateId !== null ? null : findJoinableSurvey(arrivedSurveys, survey.templateId));
+    if (joinedSurvey) {
+      addAssignments(movedPhotoIds, joinedSurvey.id, true);
+      const isUnreachable = survey.pointId === null && isWhole && trashedPhotoIds.length === 0;
+      if (isUnreachable) plan.changedSurveys.push({ ...survey, state: 'discarded' });
+      continue;
+    }
 
-      if (joinedSurvey) {
-        plan.transfers.push({ photos: movedPhotos, survey: joinedSurvey, isJoining: true });
-        const isUnreachable = survey.pointId === null && otherPhotos.length === 0;
-        if (isUnreachable) plan.changedSurveys.push({ ...survey, state: 'discarded' });
-        return;
-      }
-
-      const movedSurvey = { ...survey, pointId, creationOrder: target.nextCreationOrder + index, exportedAt: null };
-      const arrivedSurvey = isWhole
-        ? movedSurvey
-        : { ...movedSurvey, ...(pointId !== null && BLANK_CONTENT), id: createUuid() };
-      (isWhole ? plan.changedSurveys : plan.newSurveys).push(arrivedSurvey);
-      const photos = isWhole ? [...movedPhotos, ...otherPhotos] : movedPhotos;
-      plan.transfers.push({ photos, survey: arrivedSurvey, isJoining: false });
-      if (pointId !== null) arrivedSurveys.unshift({ ...arrivedSurvey, isCurrent: survey.state === 'saved' });
-    });
+    const arrivedSurvey = {
+      ...survey,
+      id: isWhole ? survey.id : createUuid(),
+      pointId,
+      isCurrent: pointId !== null && survey.state === 'saved',
+      creationOrder: nextCreationOrder + index,
+      exportedAt: null,
+    };
+    if (isWhole) plan.changedSurveys.push(arrivedSurvey);
+    else plan.newSurveys.push({ survey: arrivedSurvey, sourceId: survey.id });
+    addAssignments(isWhole ? [...movedPhotoIds, ...trashedPhotoIds] : movedPhotoIds, arrivedSurvey.id, false);
+    if (arrivedSurvey.isCurrent) arrivedSurveys.unshift(arrivedSurvey);
+  }
   return plan;
 };

@@ -57,7 +57,10 @@ export const listPointRecords = (database: Database, pointId: string): SurveyRec
  * Returns the survey that a further photo joins: the point's current one of `templateId`, or of any template if that is
  * null. The proof of a problem is never joined, since its photos would stand for steps. `pointSurveys` are latest first.
  */
-export const findJoinableSurvey = (pointSurveys: Survey[], templateId: string | null): Survey | null =>
+export const findJoinableSurvey = <Row extends Pick<Survey, 'isCurrent' | 'hasProblem' | 'templateId'>>(
+  pointSurveys: Row[],
+  templateId: string | null,
+): Row | null =>
   pointSurveys.find(
     (survey) => survey.isCurrent && !survey.hasProblem && (templateId === null || survey.templateId === templateId),
   ) ?? null;

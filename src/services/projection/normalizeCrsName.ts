@@ -31,6 +31,8 @@ const EQUIVALENT_CODE_RANGES = [
   [6330, 6348, 32601], // NAD83(2011) UTM zones
   [28348, 28358, 32748], // GDA94 MGA zones
   [7846, 7859, 32746], // GDA2020 MGA zones
+  [31971, 31976, 32617], // SIRGAS 2000 UTM zones
+  [31977, 31985, 32717],
   [5698, 5698, 2154], // Lambert-93 with NGF-IGN69 heights
   [9793, 9793, 2154], // RGF93 v2
   [9794, 9794, 2154], // RGF93 v2b

@@ -42,7 +42,7 @@ const DATUM_PATTERNS: [DatumName, RegExp][] = [
 ];
 /** The methods for which proj4's reading of well-known text agrees with GDAL's. */
 const VERIFIED_METHOD_PATTERN =
-  /(PROJECTION|METHOD)\["(Transverse.Mercator|Gauss.Kruger|Lambert.(Conformal.Conic|Conic.Conformal)(.\(?[12]SP\)?)?|Lambert.Azimuthal.Equal.Area|Albers[^"]*|Mercator(_[12]SP)?|(Oblique|Double).Stereographic)"/i;
+  /(PROJECTION|METHOD)\["(Transverse.Mercator|Gauss.Kruger|Lambert.(Conformal.Conic|Conic.Conformal)(.\(?[12]SP\)?)?|Lambert.Azimuthal.Equal.Area|Albers[^"]*|Mercator(_[12]SP)?|(Oblique|Double).Stereographic|Hotine_Oblique_Mercator_Azimuth_(Center|Natural_Origin))"/i;
 const REVERSED_AXIS_PATTERN = /AXIS\["[^"]*",\s*(WEST|SOUTH)|"Scale_Factor",\s*-/i;
 const DEGREES_FROM_GREENWICH_PATTERN = /PRIMEM\["Greenwich".*UNIT\["(Decimal.)?Degree/is;
 const ROOT_AUTHORITY_PATTERN = /(?:AUTHORITY|ID)\["EPSG",\s*"?(\d+)"?\]\s*\]$/i;

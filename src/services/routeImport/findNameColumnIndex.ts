@@ -44,7 +44,7 @@ const UNRELATED_HEADER_PATTERN =
   /commune|insee|post(al| ?code)|zip|ville|\bcity|town|\btel|phone|\bfile|fichier|folder|owner|proprietaire|\buser|technici|surveyor/;
 const SURROGATE_HEADER_PATTERN = /^(object ?id|(ogc )?fid|gid|oid|global ?id|[gu]uid)$/;
 const UUID_PATTERN = /^\{?[\da-f]{8}-[\da-f]{4}-/i;
-const CODE_PATTERN = /^(?=.*\d)(?=.*[a-z])[^\s.,:]{2,30}$|^0\d+$/i;
+const CODE_PATTERN = /^(?!\d{4}-\d\d-\d\d)(?=.*\d)(?=.*[a-z])[^\s.,:]{2,30}$|^0\d+$/i;
 /** Excludes numbers, timestamps, links, structured values and long text. */
 const LABEL_PATTERN = /^(?!\d{4}-\d\d-\d\d|\w+:\/\/|[[{])(?=.*[a-z]).{1,60}$/i;
 

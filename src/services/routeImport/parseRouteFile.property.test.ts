@@ -1,9 +1,13 @@
 import fc from 'fast-check';
+import { unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { createRandom } from '@dev/createRandom';
 import { coordinatesArbitrary } from '@test/support/arbitraries';
 import { mutateBytes, MUTATION_COUNT } from '@test/support/mutateBytes';
+import { createSourceFile, readerAdapters } from '@test/support/parseRouteBytes';
 import { listRouteFixtures, parseRouteContent, readRouteFixture } from '@test/support/routeFiles';
+import { readShapeLayers } from './readShapeLayers';
+import { RouteRejectionError } from './routeRejectionError';
 
 const nameArbitrary = fc
   .string({ unit: fc.constantFrom(...'aZ09é’œ📍 ,;|"\'<>&/=\\'), maxLength: 12 })
@@ -30,8 +34,27 @@ const isValidPoint = ({ name, lat, lon }) => name !== '' && Math.abs(lat) <= 90 
 const expectValidResult = async (bytes) => {
   const { status, points = [] } = await parseRouteContent(bytes, { crs: 'EPSG:2154' });
 
-  expect(['imported', 'needsMapping', 'rejected']).toContain(status);
+  expect(['imported', 'needsLayer', 'needsMapping', 'rejected']).toContain(status);
   expect(points.filter((point) => !isValidPoint(point))).toEqual([]);
+};
+
+const expectValidShapes = async (bytes) => {
+  const layers = await readShapeLayers(readerAdapters, [createSourceFile('lines.dat', bytes)], {
+    maxVertexCount: 1000,
+  }).catch((error) => (error instanceof RouteRejectionError ? [] : Promise.reject(error)));
+  const values = layers.flatMap(({ features }) => features.flatMap(({ geometry }) => geometry.coordinates.flat(3)));
+
+  expect(values.filter((value) => !(Math.abs(value) <= 180))).toEqual([]);
+};
+
+/** Usually mutates one entry of an archive, since a mutation of its compressed bytes rarely reaches a parser. */
+const mutateFile = (bytes, random) => {
+  const isArchive = Buffer.from(bytes).indexOf('PK') === 0;
+  if (!isArchive || random() < 0.2) return mutateBytes(bytes, random);
+  const entries = unzipSync(bytes, { filter: ({ originalSize }) => originalSize > 0 });
+  const entryNames = Object.keys(entries);
+  const entryName = entryNames[Math.floor(random() * entryNames.length)];
+  return zipSync({ ...entries, [entryName]: mutateBytes(entries[entryName], random) }, { level: 0 });
 };
 
 it.each([
@@ -64,6 +87,8 @@ it('returns a valid result for mutated fixtures', async () => {
   const random = createRandom(1);
 
   for (let index = 0; index < MUTATION_COUNT; index += 1) {
-    await expectValidResult(mutateBytes(fixtures[index % fixtures.length], random));
+    const bytes = mutateFile(fixtures[index % fixtures.length], random);
+    await expectValidResult(bytes);
+    await expectValidShapes(bytes);
   }
 });

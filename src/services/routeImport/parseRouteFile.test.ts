@@ -16,6 +16,8 @@ describe('imported files', () => {
     'poles.geojson',
     'poles.kml',
     'poles.kmz',
+    'poles_esri.json',
+    'poles_records.json',
   ])('recognizes %s by its content', async (fileName) => {
     expect(await parseFixture(fileName)).toMatchObject({ points: POLES, skippedRows: [], crs: null });
   });
@@ -144,11 +146,14 @@ describe('rejected files', () => {
     expect((await parseRouteContent(buildCsv(2000))).points).toHaveLength(2000);
   });
 
-  it.each(['poles.gpx', 'poles.geojson', 'poles.kml', 'poles.kmz'])('rejects a truncated %s', async (fileName) => {
-    const result = await parseRouteContent(readRouteFixture(fileName).slice(0, -30));
+  it.each(['poles.gpx', 'poles.geojson', 'poles_records.json', 'poles.kml', 'poles.kmz', 'poles.xlsx'])(
+    'rejects a truncated %s',
+    async (fileName) => {
+      const result = await parseRouteContent(readRouteFixture(fileName).slice(0, -30));
 
-    expect(result).toEqual({ status: 'rejected', rejectionReason: 'truncated_file' });
-  });
+      expect(result).toEqual({ status: 'rejected', rejectionReason: 'truncated_file' });
+    },
+  );
 
   it('rejects a file over 20 MB', async () => {
     const result = await parseRouteContent(new Uint8Array(20_000_001));

@@ -1,6 +1,6 @@
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 
-const SLICE_LENGTH = 200;
+const SLICE_LENGTH = 50;
 
 /** Calls `visitItem` for each item, and lets the event loop run between slices. */
 export const forEachInSlices = async <Item>(

@@ -11,7 +11,7 @@ const ENCRYPTED_FLAG = 0x1;
 const UTF8_NAME_FLAG = 0x800;
 const STORED_METHOD = 0;
 /** Deflate expands at most a thousandfold, and XML about twentyfold. */
-const COMPRESSED_CHUNK_SIZE_BYTES = 8 * 1024;
+const COMPRESSED_CHUNK_SIZE_BYTES = 4 * 1024;
 
 const readCentralDirectory = (bytes: Uint8Array): Map<string, UnzipFileInfo> => {
   const entriesByName = new Map<string, UnzipFileInfo>();

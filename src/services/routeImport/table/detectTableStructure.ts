@@ -56,12 +56,18 @@ export const findNamedStructure = (sampleRows: TableRow[]): TableStructure | nul
 
 /** Finds the coordinates by their values. The header is the widest row above the data; titles are narrower. */
 export const inferStructure = (sampleRows: TableRow[]): TableStructure => {
+  const coordinateColumns = inferCoordinateColumns(sampleRows);
   let headerRow: TableRow | null = null;
   for (const row of sampleRows) {
     if (countNumbers(row) > 1 || inferCoordinateColumns([row])) break;
-    if (countValues(row) > countValues(headerRow)) headerRow = row;
+    const { latColumnIndex = 0, lonColumnIndex = 0 } = coordinateColumns ?? {};
+    const isTitle =
+      coordinateColumns && ![latColumnIndex, lonColumnIndex].every((index) => /\D/.test(row.cells[index] ?? ''));
+    // A title above a table without a header stands as a header without cells, so that it is not reported as skipped.
+    const candidateRow = isTitle ? { ...row, cells: [] } : row;
+    if (countValues(headerRow) === 0 || countValues(candidateRow) > countValues(headerRow)) headerRow = candidateRow;
   }
-  return evaluateStructure(headerRow, inferCoordinateColumns(sampleRows), sampleRows);
+  return evaluateStructure(headerRow, coordinateColumns, sampleRows);
 };
 
 export const detectTableStructure = (rows: TableRow[]): TableStructure => {

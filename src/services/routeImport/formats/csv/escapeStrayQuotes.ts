@@ -1,6 +1,6 @@
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 
-const PROGRESS_INTERVAL_CELL_COUNT = 5000;
+const PROGRESS_INTERVAL_CELL_COUNT = 2000;
 
 /** Matches a cell that starts with a quote. The second group is set if the cell is not valid CSV. */
 const buildQuotedCellPattern = (delimiter: string): RegExp => {

@@ -1,4 +1,4 @@
-import { parseRouteContent, readRouteFixture } from '@test/support/routeFiles';
+import { matchPoint, parseAndConfirm, parseRouteContent, readRouteFixture } from '@test/support/routeFiles';
 
 const POINT = { name: 'P1', lat: 45.777, lon: 3.087 };
 
@@ -153,4 +153,38 @@ it('reads quoted cells across chunk boundaries', async () => {
   const { points } = await parseRouteContent(['name,lat,lon,note', ...rows].join('\n'));
 
   expect(points).toEqual(names.map((name) => ({ name, lat: 45.1, lon: 3.1, importedAttributes: { note } })));
+});
+
+describe('stray quotes', () => {
+  it.each([
+    ['"Les Aulnes" route basse', '"Les Aulnes" route basse'],
+    ['"Nord; sud" route', '"Nord; sud" route'],
+    ['"Poteau "bois" 8 m"', 'Poteau "bois" 8 m'],
+    ['"Tube 2" PVC"', 'Tube 2" PVC'],
+    ['"Les Aulnes', '"Les Aulnes'],
+    ['Tube 2"', 'Tube 2"'],
+  ])('reads the cell %s and the rows after it', async (cell, expected) => {
+    const { points } = await parseRouteContent(`name;note;lat;lon\nP1;${cell};45.1;3.1\nP2;"a;b";45.2;3.2\n`);
+
+    expect(points.map(({ importedAttributes }) => importedAttributes.note)).toEqual([expected, 'a;b']);
+  });
+});
+
+describe('survey listings', () => {
+  it('reads columns separated by spaces, with the description as one cell', async () => {
+    expect(await parseAndConfirm(readRouteFixture('poles_listing.txt'))).toMatchObject({
+      crs: 'EPSG:2154',
+      points: [{ name: '2001', importedAttributes: { D: '1012.40', E: 'POT bois 8 m' } }, { name: '2002' }],
+      skippedRows: [],
+    });
+  });
+
+  it.each([
+    ['a header', 'Point X Y Z\n2001 700000.00 6600000.00 412.5'],
+    ['decimal commas', '2001 700000,00 6600000,00 412,5'],
+    ['the northing first', '2001,6600000.00,700000.00,1412.5'],
+    ['whole metres', '2001;700000;6600000;1412'],
+  ])('reads a listing with %s', async (_description, text) => {
+    expect((await parseAndConfirm(text)).points).toMatchObject([matchPoint({ name: '2001', lat: 46.5, lon: 3 })]);
+  });
 });

@@ -31,8 +31,8 @@ const findBestStructure = async (
   const samples: { delimiter: string; rows: TableRow[] }[] = [];
   const namedStructures: CsvStructure[] = [];
   for (const delimiter of delimiters) {
+    const rows = await readSampleRows(text, delimiter, reportProgress);
     await reportProgress(0);
-    const rows = await readSampleRows(text, delimiter);
     const structure = findNamedStructure(rows);
     samples.push({ delimiter, rows });
     if (structure) namedStructures.push({ ...structure, delimiter });

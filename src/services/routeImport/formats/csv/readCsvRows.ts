@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
-import { createStageReporter } from '../../slicedWork';
+import { createStageReporter, forEachInSlices } from '../../slicedWork';
 import { assertTableSize, type TableRow } from '../../sourceLayer';
 import { STRUCTURE_SAMPLE_ROW_COUNT } from '../../table/detectTableStructure';
 import { escapeStrayQuotes } from './escapeStrayQuotes';
@@ -28,20 +28,26 @@ const groupListingWords = (words: string[]): string[] => {
   return [...words.slice(0, descriptionIndex), words.slice(descriptionIndex).join(' ')];
 };
 
-const listNonBlankRows = (records: string[][], delimiter: string, firstRowNumber: number): TableRow[] =>
-  records
-    .map((record) => record.map(normalizeCell))
-    .map((cells, index) => ({
-      rowNumber: firstRowNumber + index,
-      cells: delimiter === LISTING_DELIMITER ? groupListingWords(cells.filter(Boolean)) : cells,
-    }))
-    .filter(({ cells }) => cells.some(Boolean));
+const buildRow = (record: string[], delimiter: string, rowNumber: number): TableRow => {
+  const cells = record.map(normalizeCell);
+  return { rowNumber, cells: delimiter === LISTING_DELIMITER ? groupListingWords(cells.filter(Boolean)) : cells };
+};
+
+const hasValue = ({ cells }: TableRow): boolean => cells.some(Boolean);
 
 /** Returns the first non-blank rows. Ignores syntax errors, because `delimiter` is only a candidate. */
-export const readSampleRows = async (text: string, delimiter: string): Promise<TableRow[]> => {
-  const sampleText = await escapeStrayQuotes(text.slice(0, CHUNK_LENGTH), delimiter, () => Promise.resolve());
+export const readSampleRows = async (
+  text: string,
+  delimiter: string,
+  reportProgress: ProgressReporter,
+): Promise<TableRow[]> => {
+  const sampleText = await escapeStrayQuotes(text.slice(0, CHUNK_LENGTH), delimiter, () => reportProgress(0));
+  await reportProgress(0);
   const { data } = Papa.parse<string[]>(sampleText, { delimiter, newline: '\n', preview: SAMPLE_LINE_COUNT });
-  return listNonBlankRows(data, delimiter, 1).slice(0, STRUCTURE_SAMPLE_ROW_COUNT);
+  return data
+    .map((record, index) => buildRow(record, delimiter, index + 1))
+    .filter(hasValue)
+    .slice(0, STRUCTURE_SAMPLE_ROW_COUNT);
 };
 
 const assertValidChunk = (
@@ -63,12 +69,14 @@ const parseInChunks = (text: string, delimiter: string, reportProgress: Progress
 
     const appendChunk = async (chunk: Papa.ParseResult<string[]>): Promise<void> => {
       assertValidChunk(chunk, text, rowOffset);
-      for (const row of listNonBlankRows(chunk.data, delimiter, rowOffset + 1)) {
+      const reportChunkProgress = (): Promise<void> => reportProgress(chunk.meta.cursor / text.length);
+      await forEachInSlices(chunk.data, reportChunkProgress, (record, index) => {
+        const row = buildRow(record, delimiter, rowOffset + index + 1);
+        if (!hasValue(row)) return;
         assertTableSize(rows.length, row.cells.length);
         rows.push(row);
-      }
+      });
       rowOffset += chunk.data.length;
-      await reportProgress(chunk.meta.cursor / text.length);
     };
 
     Papa.parse<string[]>(text, {

@@ -11,7 +11,7 @@ export interface XmlHandler {
   filterChunk?: (chunk: string, path: readonly string[]) => string;
 }
 
-const CHUNK_LENGTH = 32 * 1024;
+const CHUNK_LENGTH = 8 * 1024;
 const MAX_ELEMENT_DEPTH = 200;
 
 /** Parses a document in chunks, with the handler that `createHandler` returns for its root element. */

@@ -1,0 +1,56 @@
+import { writeXlsx } from 'hucre/xlsx';
+import { createSourceFile, readerAdapters } from '@test/support/parseRouteBytes';
+import { parseRouteContent, POLES, readRouteFixture } from '@test/support/routeFiles';
+import { parseRouteFile } from '../../parseRouteFile';
+
+const buildSheet = (name, pointNames) => ({
+  name,
+  rows: [['name', 'lat', 'lon'], ...pointNames.map((pointName) => [pointName, 45.1, 3.1])],
+});
+
+// The list is on the second sheet, under a title. Its coordinates are displayed rounded, and two rows are grouped.
+describe.each(['poles.xlsx', 'poles.xls', 'poles.ods'])('%s', (fileName) => {
+  it('has the displayed names and the stored coordinates', async () => {
+    expect(await parseRouteContent(readRouteFixture(fileName))).toMatchObject({
+      layerName: 'Appuis',
+      points: POLES,
+      skippedRows: [],
+    });
+  });
+
+  it('has dates in ISO form, and no text from a cell comment', async () => {
+    const { points } = await parseRouteContent(readRouteFixture(fileName));
+
+    expect(points[0].importedAttributes).toEqual({ état: 'À remplacer', hauteur: '8.5', pose: '1998-05-04' });
+  });
+});
+
+describe('a workbook with several lists', () => {
+  const sheets = [buildSheet('North', ['N1', 'N2']), { name: 'Notes', rows: [['Lot 4']] }, buildSheet('South', ['S1'])];
+
+  it('offers each list with its point count', async () => {
+    const files = [createSourceFile('job.xlsx', await writeXlsx({ sheets }))];
+
+    const { source, result } = await parseRouteFile(readerAdapters, { files });
+
+    expect(result).toEqual({ status: 'needsLayer' });
+    expect(source.layerOptions).toEqual([
+      { name: 'North', pointCount: 2 },
+      { name: 'South', pointCount: 1 },
+    ]);
+  });
+
+  it('imports the chosen one', async () => {
+    const { points } = await parseRouteContent(await writeXlsx({ sheets }), { layerName: 'South' });
+
+    expect(points).toMatchObject([{ name: 'S1' }]);
+  });
+});
+
+it.each([
+  ['XLSX', () => writeXlsx({ sheets: [buildSheet('A', ['P1'])], encryption: { password: 'secret', spinCount: 1 } })],
+  ['XLS', () => readRouteFixture('password.xls')],
+  ['ODS', () => readRouteFixture('password.ods')],
+])('names the password as the cause for a protected %s', async (_format, readBytes) => {
+  expect((await parseRouteContent(await readBytes())).rejectionReason).toBe('password_protected');
+});

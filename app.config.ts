@@ -48,6 +48,7 @@ const config: ExpoConfig = {
     'expo-speech-recognition',
     ['expo-splash-screen', { image: LOGO_PATH, imageWidth: 280, backgroundColor: NAVY }],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    './plugins/withDocumentTypes.js',
     './plugins/withoutAndroidDataTransfer.js',
     './plugins/withoutMlKitTelemetry.js',
   ],

@@ -20,7 +20,7 @@ import { PreviewCamera } from './PreviewCamera';
 import { previewCompassSensors } from './previewCompassSensors';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { previewDictation } from './previewDictation';
-import { pickPreviewFile, pickPreviewFiles, sharePreviewFiles } from './previewFileExchange';
+import { incomingFileEmitter, pickPreviewFile, pickPreviewFiles, sharePreviewFiles } from './previewFileExchange';
 import { previewLocation } from './previewLocation';
 import { PreviewScannerView } from './PreviewScannerView';
 import { runWorkletDirectly } from './runWorkletDirectly';
@@ -65,6 +65,7 @@ export const createPreviewAdapters = async (storageName: string): Promise<Adapte
     runWorklet: runWorkletDirectly,
     pickFile: pickPreviewFile,
     pickFiles: pickPreviewFiles,
+    subscribeToIncomingFiles: incomingFileEmitter.subscribe,
     shareFiles: sharePreviewFiles,
     openSystemSettings: () => Promise.resolve(updateSimulator({ isPanelOpen: true })),
     openNavigationApp: async ({ lat, lon }) => {

@@ -1,12 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile, ShareOutcome, ShareRequest } from '@/types/storage.types';
+import { createEmitter } from '@/utils/createEmitter';
 import { getSimulatorState, updateSimulator } from '../simulator/simulatorState';
 
 const SHARED_CONTENT_DURATION_MS = 8000;
 
 let sharedContentTimer: ReturnType<typeof setTimeout> | undefined;
 
-const toPickedFile = (file: File): PickedFile => ({
+/** The simulator panel emits the files that another app would open with Jalon. */
+export const incomingFileEmitter = createEmitter<PickedFile>();
+
+export const toPickedFile = (file: File): PickedFile => ({
   fileName: file.name,
   sizeBytes: file.size,
   readBytes: async () => new Uint8Array(await file.arrayBuffer()),

@@ -1,8 +1,9 @@
 import { Fragment, type FC, type ReactNode } from 'react';
+import { incomingFileEmitter, toPickedFile } from '../adapters/previewFileExchange';
 import { simulateSettingsVisit } from './simulateSettingsVisit';
 import { getSimulatorState, updateSimulator, type SimulatorState } from './simulatorState';
 
-type FieldLabels = Partial<Record<keyof SimulatorState, string>>;
+type FieldLabels = Partial<Record<keyof SimulatorState | 'incomingFile', string>>;
 
 const NUMBER_FIELDS: FieldLabels = {
   lat: 'Latitude',
@@ -38,6 +39,11 @@ const changePermission = (key: string, status: string): void => {
   void simulateSettingsVisit();
 };
 
+const openIncomingFile = (input: HTMLInputElement): void => {
+  if (input.files?.[0]) incomingFileEmitter.emit(toPickedFile(input.files[0]));
+  input.value = '';
+};
+
 export const SimulatorPanel: FC = () => (
   <aside className="panel">
     <h2>Simulator</h2>
@@ -57,6 +63,9 @@ export const SimulatorPanel: FC = () => (
         accept="image/jpeg"
         onChange={({ target }) => updateSimulator({ cameraImage: target.files?.[0] ?? null })}
       />
+    ))}
+    {renderFields({ incomingFile: 'Open with Jalon' }, (key) => (
+      <input id={key} type="file" onChange={({ target }) => openIncomingFile(target)} />
     ))}
     {renderFields(TEXT_FIELDS, (key, value) => (
       <input

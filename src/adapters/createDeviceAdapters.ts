@@ -14,6 +14,7 @@ import { deviceExternalStorage } from './deviceExternalStorage';
 import { pickDeviceFile, pickDeviceFiles } from './deviceFilePicker';
 import { deviceFileStorage } from './deviceFileStorage';
 import { computeDeviceSha256 } from './deviceHashing';
+import { subscribeToDeviceIncomingFiles } from './deviceIncomingFiles';
 import { deviceLocation } from './deviceLocation';
 import { deviceMapFileAccess } from './deviceMapFileAccess';
 import { DeviceMapView } from './DeviceMapView';
@@ -41,6 +42,7 @@ export const createDeviceAdapters = (): Adapters => ({
   runWorklet: createWorkletRunner(),
   pickFile: pickDeviceFile,
   pickFiles: pickDeviceFiles,
+  subscribeToIncomingFiles: subscribeToDeviceIncomingFiles,
   shareFiles: shareDeviceFiles,
   openSystemSettings: openDeviceSettings,
   openNavigationApp: openDeviceNavigationApp,

@@ -2,6 +2,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import type { PickedFile } from '@/types/storage.types';
 
+export const toPickedFile = (file: File, fileName: string): PickedFile => ({
+  fileName,
+  sizeBytes: file.size,
+  readBytes: () => file.bytes(),
+});
+
 const pickDocuments = async (options: { multiple: boolean }): Promise<PickedFile[]> => {
   const { assets } = await getDocumentAsync({
     ...options,
@@ -10,10 +16,7 @@ const pickDocuments = async (options: { multiple: boolean }): Promise<PickedFile
     // The library would copy a file of any size on the UI thread, and never delete the copy.
     copyToCacheDirectory: false,
   });
-  return (assets ?? []).map(({ uri, name }) => {
-    const file = new File(uri);
-    return { fileName: name, sizeBytes: file.size, readBytes: () => file.bytes() };
-  });
+  return (assets ?? []).map(({ uri, name }) => toPickedFile(new File(uri), name));
 };
 
 export const pickDeviceFile = async (): Promise<PickedFile | null> =>

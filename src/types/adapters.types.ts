@@ -53,6 +53,8 @@ export interface ServiceAdapters {
   pickFile: () => Promise<PickedFile | null>;
   /** Allows several files, such as the parts of a shapefile. Resolves to an empty array if the user cancels. */
   pickFiles: () => Promise<PickedFile[]>;
+  /** Reports each file that another app opens with Jalon, including the one that launched it. */
+  subscribeToIncomingFiles: (onFile: (file: PickedFile) => void) => () => void;
   /** The files must come from `createShareDirectoryPath`. */
   shareFiles: (request: ShareRequest) => Promise<ShareOutcome>;
   openSystemSettings: (page: 'app' | 'location') => Promise<void>;

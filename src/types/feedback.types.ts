@@ -85,5 +85,6 @@ export interface FeedbackState {
   progress: TaskProgress | null;
   /** The most recently mounted host, which is the one on top. */
   activeHostId: string | undefined;
+  isModalOpen: boolean;
   registerHost: (hostId: string) => () => void;
 }

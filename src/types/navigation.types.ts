@@ -32,8 +32,8 @@ export type RootStackParamList = {
   Templates: undefined;
   TemplateEditor: { templateId: string | null };
   TemplatePicker: undefined;
-  NewMission: undefined;
   MissionSettings: { missionId: string };
+  NewMission: { heldFilesId: number } | undefined;
   PointDetail: { pointId: string };
   HistoryEntry: { pointId: string; entryId: string };
   MapFiles: undefined;

@@ -7,6 +7,7 @@ import { createMemoryMapFileAccess } from '@dev/adapters/map/createMemoryMapFile
 import { openSqlJsDatabase } from '@dev/adapters/openSqlJsDatabase';
 import { openMemoryDatabaseFile } from '@dev/adapters/openMemoryDatabaseFile';
 import { runWorkletDirectly } from '@dev/adapters/runWorkletDirectly';
+import { createEmitter } from '@/utils/createEmitter';
 import { createFakeAudio } from './createFakeAudio';
 import { createFakeCompassSensors } from './createFakeCompassSensors';
 import { createFakeDictation } from './createFakeDictation';
@@ -32,6 +33,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
   const system = {
     freeBytes: 50e9,
     pickedFile: null,
+    incomingFiles: createEmitter(),
     shareOutcome: 'shared',
     shareRequests: [],
     openedSettingsPages: [],
@@ -68,6 +70,7 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     runWorklet: runWorkletDirectly,
     pickFile: async () => system.pickedFile,
     pickFiles: async () => [system.pickedFile ?? []].flat(),
+    subscribeToIncomingFiles: system.incomingFiles.subscribe,
     shareFiles: async (request) => {
       system.shareRequests.push(request);
       return system.shareOutcome;

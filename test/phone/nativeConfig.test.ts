@@ -49,6 +49,21 @@ const describeAndroidManifest = () => {
     ]);
   });
 
+  it.each(['text/csv', 'application/json', 'application/zip', 'application/octet-stream'])(
+    'opens %s documents',
+    (mimeType) => {
+      const viewFilter = application.activity[0]['intent-filter'].find(({ data = [] }) =>
+        data.some(({ $ }) => $['android:scheme'] === 'content' && $['android:mimeType'] === mimeType),
+      );
+
+      expect(listNodeNames(viewFilter.action)).toEqual(['android.intent.action.VIEW']);
+    },
+  );
+
+  it('links the module that names a document', () => {
+    expect(autolinkedModules).toContain('document-name');
+  });
+
   it('disables the system backup', () => {
     expect(application.$).toMatchObject({
       'android:allowBackup': 'false',
@@ -100,6 +115,13 @@ const describeIosProject = () => {
   it('declares the scene delegate that the iOS 27 SDK requires', () => {
     expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
       UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
+  it('opens a copy of a list or a template', () => {
+    expect(infoPlist).toMatchObject({
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [{ LSItemContentTypes: expect.arrayContaining(['public.json', 'org.ogc.geopackage']) }],
     });
   });
 

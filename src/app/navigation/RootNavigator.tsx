@@ -27,6 +27,7 @@ import {
   loadPointDetailScreen,
   loadPointPickerScreen,
 } from './deferredScreens';
+import { IncomingFileRouter } from './IncomingFileRouter';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -46,7 +47,10 @@ export const RootNavigator: FC = () => {
 
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => <IncomingFileRouter state={state}>{children}</IncomingFileRouter>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SurveyForm" component={SurveyFormScreen} />
         <Stack.Screen name="PhotoDetail" component={PhotoDetailScreen} />

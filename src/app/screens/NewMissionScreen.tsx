@@ -13,7 +13,7 @@ interface CreatedMission {
   route: ImportedRoute | null;
 }
 
-export const NewMissionScreen: FC<RootScreenProps<'NewMission'>> = ({ navigation }) => {
+export const NewMissionScreen: FC<RootScreenProps<'NewMission'>> = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const [createdMission, setCreatedMission] = useState<CreatedMission | null>(null);
   usePositionTracking();
@@ -34,7 +34,12 @@ export const NewMissionScreen: FC<RootScreenProps<'NewMission'>> = ({ navigation
 
   return (
     <Screen tone="light" header={<ScreenHeader title={t('routeImport.title')} onBack={() => navigation.goBack()} />}>
-      {!createdMission && <NewMissionForm onCreated={(missionId, route) => setCreatedMission({ missionId, route })} />}
+      {!createdMission && (
+        <NewMissionForm
+          heldFilesId={params?.heldFilesId}
+          onCreated={(missionId, route) => setCreatedMission({ missionId, route })}
+        />
+      )}
       {createdMission?.route && (
         <ImportResult route={createdMission.route} onOpenMission={() => openMission(createdMission)} />
       )}

@@ -19,11 +19,12 @@ import { RouteFileReview } from './RouteFileReview';
 import { RoutePreview } from './RoutePreview';
 
 interface NewMissionFormProps {
+  heldFilesId?: number;
   /** `route` is null for a mission created without a file. */
   onCreated: (missionId: string, route: ImportedRoute | null) => void;
 }
 
-export const NewMissionForm: FC<NewMissionFormProps> = ({ onCreated }) => {
+export const NewMissionForm: FC<NewMissionFormProps> = ({ heldFilesId, onCreated }) => {
   const { t } = useTranslation();
   const services = useServices();
   const { isRunning, runSingleFlight } = useSingleFlight();
@@ -36,7 +37,7 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ onCreated }) => {
     if (isNameTyped || source.layerOptions.length === 0) return;
     form.reset({ name: truncateText(getBaseName(source.fileName), MAX_NAME_LENGTH - 1) });
   };
-  const routeFile = useRouteFile({ onFileRead: prefillName });
+  const routeFile = useRouteFile({ heldFilesId, onFileRead: prefillName });
   const { parsedFile } = routeFile;
   const route = parsedFile?.result.status === 'imported' ? parsedFile.result : null;
 

@@ -23,7 +23,7 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
   const [progress, setProgress] = useState<TaskProgress | null>(null);
   const [menu, setMenu] = useState<MenuRequest | null>(null);
   const { toast, setToast, dismissToastOnChange } = useToastController();
-  const [activeHostId, registerHost] = useIdStack();
+  const [activeHostId, registerHost, hostCount] = useIdStack();
   const [activeOutletId, registerOutlet] = useIdStack();
 
   const feedback = useMemo((): Feedback => {
@@ -92,6 +92,7 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
       closeMenu: () => setMenu(null),
       toast,
       activeHostId,
+      isModalOpen: hostCount > 1,
       registerHost,
       activeOutletId,
       registerOutlet,

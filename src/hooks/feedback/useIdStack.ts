@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-/** Returns the most recently registered id, and the function that registers an id until its result is called. */
-export const useIdStack = (): [topId: string | undefined, registerId: (id: string) => () => void] => {
+/** Returns the most recently registered id, the function that registers an id until its result is called, and the count. */
+export const useIdStack = (): [topId: string | undefined, registerId: (id: string) => () => void, idCount: number] => {
   const [ids, setIds] = useState<string[]>([]);
 
   const registerId = useCallback((newId: string) => {
@@ -9,5 +9,5 @@ export const useIdStack = (): [topId: string | undefined, registerId: (id: strin
     return () => setIds((previousIds) => previousIds.filter((id) => id !== newId));
   }, []);
 
-  return [ids.at(-1), registerId];
+  return [ids.at(-1), registerId, ids.length];
 };

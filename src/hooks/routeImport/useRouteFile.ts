@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
+import { getHeldFiles } from '@/services/routeImport/heldFiles';
 import { restoreChoices } from '@/services/routeImport/mapping/importSettings';
 import {
   type MappingOptions,
@@ -14,8 +15,8 @@ import type { ImportSettings, RouteChoices } from '@/types/routeImport.types';
 import type { PickedFile } from '@/types/storage.types';
 
 interface RouteFileOptions {
-  /** Read on mount, instead of waiting for the picker. */
-  initialFile?: PickedFile | null;
+  /** Identifies files to read on mount, instead of waiting for the picker. */
+  heldFilesId?: number;
   /** The settings of the mission's last import. */
   importSettings?: ImportSettings | null;
   onFileRead?: (parsedFile: ParsedRouteFile) => void;
@@ -31,7 +32,7 @@ export interface RouteFileState {
 }
 
 /** Picks, parses and maps a route file, with progress. Cancelling keeps the previous result. */
-export const useRouteFile = ({ initialFile, importSettings, onFileRead }: RouteFileOptions): RouteFileState => {
+export const useRouteFile = ({ heldFilesId, importSettings, onFileRead }: RouteFileOptions): RouteFileState => {
   const { t } = useTranslation();
   const services = useServices();
   const { positionTracker } = services;
@@ -64,8 +65,8 @@ export const useRouteFile = ({ initialFile, importSettings, onFileRead }: RouteF
       runAction(() => runParser((options) => remapRouteFile(parsedFile, buildChoices(parsedFile), options)));
   };
 
-  const readInitialFile = useEffectEvent(() => runAction(() => readFiles(initialFile ? [initialFile] : [])));
-  useEffect(() => readInitialFile(), []);
+  const readHeldFiles = useEffectEvent(() => runAction(() => readFiles(getHeldFiles(heldFilesId))));
+  useEffect(() => readHeldFiles(), []);
 
   // A file that another app opens is usually read before the first fix.
   const canRankReadings = hasFix && !wasMappedWithFix && parsedFile?.result.status === 'needsMapping';

@@ -3,12 +3,13 @@ import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { importTemplate, type ConflictResolver } from '@/services/templates/importTemplate';
 import { readTemplateFile } from '@/services/templates/templateFile';
+import type { PickedFile } from '@/types/storage.types';
 
-/** Returns the action that picks a template file and imports it. */
-export const useImportTemplate = (): (() => void) => {
+/** Returns the function that imports a template file and reports the result. Call it inside `runAction`. */
+export const useImportTemplateFile = (): ((file: PickedFile) => Promise<void>) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { runAction, requestChoice, showToast } = useFeedback();
+  const { requestChoice, showToast } = useFeedback();
 
   const resolveConflict: ConflictResolver = ({ name }) =>
     requestChoice({
@@ -20,11 +21,20 @@ export const useImportTemplate = (): (() => void) => {
       ],
     });
 
+  return async (file) => {
+    const { status, name } = await importTemplate(services, await readTemplateFile(file), resolveConflict);
+    showToast({ message: t(`templates.file.${status}`, { name }) });
+  };
+};
+
+/** Returns the action that picks a template file and imports it. */
+export const useImportTemplate = (): (() => void) => {
+  const { pickFile } = useServices();
+  const { runAction } = useFeedback();
+  const importTemplateFile = useImportTemplateFile();
   return () =>
     runAction(async () => {
-      const file = await services.pickFile();
-      if (!file) return;
-      const { status, name } = await importTemplate(services, await readTemplateFile(file), resolveConflict);
-      showToast({ message: t(`templates.file.${status}`, { name }) });
+      const file = await pickFile();
+      if (file) await importTemplateFile(file);
     });
 };

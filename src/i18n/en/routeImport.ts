@@ -6,6 +6,7 @@ export const routeImport = {
   formats: 'Excel, ODS, CSV, shapefile, GeoPackage, KML, GPX or GeoJSON',
   createWithoutFile: 'Create without a file',
   reading: 'Reading the file',
+  fileWaiting: '{{fileName}} will open when you finish here',
   import: 'Import',
   openMission: 'Open mission',
 

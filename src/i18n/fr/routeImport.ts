@@ -8,6 +8,7 @@ export const routeImport: typeof english.routeImport = {
   formats: 'Excel, ODS, CSV, shapefile, GeoPackage, KML, GPX ou GeoJSON',
   createWithoutFile: 'Créer sans fichier',
   reading: 'Lecture du fichier',
+  fileWaiting: '{{fileName}} s’ouvrira quand vous aurez terminé ici',
   import: 'Importer',
   openMission: 'Ouvrir la mission',
 

@@ -49,6 +49,10 @@ export const serializeTemplate = ({ name, photoSteps, fields }: TemplateContent)
   return `${JSON.stringify(document, null, 2)}\n`;
 };
 
+/** True if `file` claims to be a template, valid or not. */
+export const isTemplateFile = async (file: PickedFile): Promise<boolean> =>
+  file.sizeBytes <= MAX_FILE_SIZE_BYTES && ensureString(await file.readBytes()).includes(`"${FORMAT_NAME}"`);
+
 /** Rejects with a `UserFacingError` unless `file` is a valid template. An oversized file is not read. */
 export const readTemplateFile = async (file: PickedFile): Promise<TemplateContent> => {
   if (file.sizeBytes > MAX_FILE_SIZE_BYTES) {

@@ -2,7 +2,7 @@ import { and, desc, eq, lt, ne, not } from 'drizzle-orm';
 import type { CoreServices } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
-import type { RenderedPhoto } from '@/types/photo.types';
+import type { Photo, RenderedPhoto } from '@/types/photo.types';
 import { createEmitter, type Emitter } from '@/utils/createEmitter';
 import { UserFacingError } from '@/utils/errors';
 import { describePhoto } from '@/utils/photoLabels';

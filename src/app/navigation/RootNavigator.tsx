@@ -1,4 +1,4 @@
-import { DarkTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type FC } from 'react';
 import { AnnotationScreen } from '@/app/screens/AnnotationScreen';
@@ -12,10 +12,9 @@ import { TrashScreen } from '@/app/screens/TrashScreen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackgroundWork } from '@/hooks/useBackgroundWork';
 import { useLanguageSetting } from '@/hooks/settings/useLanguageSetting';
-import { findInterruptedDraft } from '@/services/surveys/draftQueries';
 import { palette } from '@/theme/palette';
 import type { RootStackParamList } from '@/types/navigation.types';
-import type { Database } from '@/types/storage.types';
+import { buildInitialState } from './buildInitialState';
 import {
   loadBackupScreen,
   loadExportScreen,
@@ -34,14 +33,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.navy } };
 
-const buildInitialState = (database: Database): InitialState | undefined => {
-  const surveyId = findInterruptedDraft(database)?.surveyId;
-  return surveyId ? { routes: [{ name: 'Tabs' }, { name: 'SurveyForm', params: { surveyId } }] } : undefined;
-};
-
 export const RootNavigator: FC = () => {
-  const { database } = useServices();
-  const [initialState] = useState(() => buildInitialState(database));
+  const services = useServices();
+  const [initialState] = useState(() => buildInitialState(services));
   useLanguageSetting();
   useBackgroundWork();
 

@@ -13,7 +13,9 @@ export const AnnotationScreen: FC<RootScreenProps<'Annotation'>> = ({ navigation
   const query = useGetPhotoToAnnotateQuery(route.params.photoId);
   const handleBack = (): void => navigation.goBack();
 
-  if (query.data) return <AnnotationEditor photo={query.data} onBack={handleBack} />;
+  if (query.data?.photo) {
+    return <AnnotationEditor photo={query.data.photo} draftStrokes={query.data.draftStrokes} onBack={handleBack} />;
+  }
   return (
     <Screen header={<ScreenHeader title={t('annotation.title')} onBack={handleBack} />}>
       <QueryView query={query}>{() => <PhotoNotFoundView />}</QueryView>

@@ -7,11 +7,11 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useFeedback } from '@/contexts/FeedbackContext';
-import { useAnnotationExit } from '@/hooks/annotation/useAnnotationExit';
+import { useAnnotationStorage } from '@/hooks/annotation/useAnnotationStorage';
 import { useStrokeHistory } from '@/hooks/annotation/useStrokeHistory';
 import { useImageZoom } from '@/hooks/photo/useImageZoom';
 import { spacing } from '@/theme/dimensions';
-import type { AnnotationTool, Pen } from '@/types/annotation.types';
+import type { AnnotationTool, Pen, Stroke } from '@/types/annotation.types';
 import type { Photo } from '@/types/photo.types';
 import { DrawingCanvas } from './DrawingCanvas';
 import { PenToolbar } from './PenToolbar';
@@ -19,10 +19,12 @@ import { ToolSelector } from './ToolSelector';
 
 interface AnnotationEditorProps {
   photo: Photo;
+  /** The unsaved strokes of an interrupted annotation. */
+  draftStrokes: Stroke[] | null;
   onBack: () => void;
 }
 
-export const AnnotationEditor: FC<AnnotationEditorProps> = ({ photo, onBack }) => {
+export const AnnotationEditor: FC<AnnotationEditorProps> = ({ photo, draftStrokes, onBack }) => {
   const { t } = useTranslation();
   const { dismissToast } = useFeedback();
   const [tool, setTool] = useState<AnnotationTool>('freehand');
@@ -30,8 +32,9 @@ export const AnnotationEditor: FC<AnnotationEditorProps> = ({ photo, onBack }) =
   const zoom = useImageZoom(tool === 'pan' ? 1 : 2);
   const { strokes, hasChanges, canUndo, addStroke, clearStrokes, undoChange } = useStrokeHistory(
     photo.annotationStrokes ?? [],
+    draftStrokes,
   );
-  const saveAndClose = useAnnotationExit(photo.id, strokes, hasChanges);
+  const saveAndClose = useAnnotationStorage(photo.id, strokes, hasChanges);
 
   // The previous screen's toast would resize the canvas in mid-stroke when it expires.
   useEffect(dismissToast, [dismissToast]);

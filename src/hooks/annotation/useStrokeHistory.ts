@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { shallowEqual } from 'react-redux';
+import isDeepEqual from 'fast-deep-equal';
+import { useMemo, useState } from 'react';
 import type { Stroke } from '@/types/annotation.types';
 
 interface StrokeHistory {
@@ -11,15 +11,18 @@ interface StrokeHistory {
   undoChange: () => void;
 }
 
-/** Undo reverts a clear as well as a stroke, and continues through `savedStrokes`. */
-export const useStrokeHistory = (savedStrokes: Stroke[]): StrokeHistory => {
+/** Undo reverts a clear as well as a stroke, and continues through the strokes that it starts with. */
+export const useStrokeHistory = (savedStrokes: Stroke[], draftStrokes: Stroke[] | null): StrokeHistory => {
   const [initialStrokes] = useState(savedStrokes);
-  const [changes, setChanges] = useState<(Stroke | 'clear')[]>(savedStrokes);
-  const strokes = changes.slice(changes.lastIndexOf('clear') + 1).filter((change) => change !== 'clear');
+  const [changes, setChanges] = useState<(Stroke | 'clear')[]>(draftStrokes ?? savedStrokes);
+  const strokes = useMemo(
+    () => changes.slice(changes.lastIndexOf('clear') + 1).filter((change) => change !== 'clear'),
+    [changes],
+  );
 
   return {
     strokes,
-    hasChanges: !shallowEqual(strokes, initialStrokes),
+    hasChanges: !isDeepEqual(strokes, initialStrokes),
     canUndo: changes.length > 0,
     addStroke: (stroke) => setChanges((previous) => [...previous, stroke]),
     clearStrokes: () => setChanges((previous) => [...previous, 'clear']),

@@ -1,3 +1,4 @@
+import { deleteAnnotationDraft } from '@/services/annotation/annotationDrafts';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { editPhoto } from '@/services/photos/editPhoto';
@@ -27,4 +28,5 @@ export const saveAnnotation = (services: Services, photoId: string, strokes: Str
   } else {
     commitWrite(services, 'photos', (transaction) => editPhoto(transaction, photo, { annotationStrokes }));
   }
+  deleteAnnotationDraft(services, photoId);
 };

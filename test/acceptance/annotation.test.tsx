@@ -2,7 +2,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createTestPhone, launchApp, layOutFittedImage, pressButton, selectOption } from '@test/support/app';
+import {
+  createTestPhone,
+  launchApp,
+  layOutFittedImage,
+  pressButton,
+  relaunchApp,
+  selectOption,
+} from '@test/support/app';
 import { createSavedPhoto, listPhotos } from '@test/support/records';
 import * as penGesture from '@/hooks/annotation/usePenGesture';
 import { saveAnnotation } from '@/services/surveys/storedAnnotation';

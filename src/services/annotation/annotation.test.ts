@@ -2,13 +2,14 @@ import fc from 'fast-check';
 import { createTestServices } from '@test/support/createTestServices';
 import { insertOrientationTag, inspectImage } from '@test/support/images';
 import { captureDraftPhoto, createSavedPhoto } from '@test/support/records';
-import { discardDrafts } from '@/services/drafts/closeDraft';
-import { autosaveForm, openDraft } from '@/services/drafts/editDraft';
 import { getPhoto } from '@/services/photos/photoQueries';
 import { writeSetting } from '@/services/settings/storedSettings';
 import { encodeJpeg, rasterizeImage } from '@/services/stamp/imageCodec';
+import { discardDraft } from '@/services/surveys/closeDraft';
+import { autosaveForm } from '@/services/surveys/editDraft';
+import { openSurveyForm } from '@/services/surveys/openDraft';
+import { findPhotoToAnnotate, saveAnnotation } from '@/services/surveys/storedAnnotation';
 import { createStrokeRecorder } from './createStrokeRecorder';
-import { findPhotoToAnnotate, saveAnnotation } from './storedAnnotation';
 
 const PORTRAIT = { width: 750, height: 1000 };
 const LANDSCAPE = { width: 1000, height: 750 };
@@ -118,11 +119,11 @@ describe('strokes in the stamped JPEG', () => {
 
 describe('saveAnnotation', () => {
   it('loses the strokes of a discarded edit', async () => {
-    const { id } = await createSavedPhoto(services);
-    openDraft(services, id);
+    const { id, surveyId } = await createSavedPhoto(services);
+    openSurveyForm(services, surveyId);
 
     saveAnnotation(services, id, [buildLine(0.2)]);
-    discardDrafts(services, { notes: { [id]: '' }, templateInputs: {} });
+    discardDraft(services, surveyId);
 
     expect(getPhoto(services.database, id).annotationStrokes).toBeNull();
   });
@@ -139,8 +140,8 @@ describe('saveAnnotation', () => {
 
 describe('findPhotoToAnnotate', () => {
   it('returns the note and strokes of the draft', async () => {
-    const { id } = await captureDraftPhoto(services);
-    autosaveForm(services.database, { notes: { [id]: 'Pole 12' }, templateInputs: {} });
+    const { id, surveyId } = await captureDraftPhoto(services);
+    autosaveForm(services, surveyId, { notes: { [id]: 'Pole 12' }, templateInputs: {} });
     saveAnnotation(services, id, [buildLine(0.2)]);
 
     const photo = findPhotoToAnnotate(services.database, id);

@@ -9,6 +9,7 @@ import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { loadBulkLibrary } from './sampleData/loadBulkLibrary';
 import { loadSampleData } from './sampleData/loadSampleData';
 import { exposeTapGuard } from './simulator/exposeTapGuard';
+import { createSampleLayers } from './sampleData/map/createSampleLayers';
 import { createSampleMap } from './sampleData/map/createSampleMap';
 import { PreviewFrame } from './simulator/PreviewFrame';
 import { persistPermissions } from './simulator/simulatedPermissions';
@@ -25,6 +26,7 @@ const seedOnFirstStart = async (adapters: Adapters, seed: string): Promise<void>
   const services = await createServices(adapters, database, skia);
   await loadSampleData(services);
   await createSampleMap(services);
+  await createSampleLayers(services);
   if (Number(seed) > 0) await loadBulkLibrary(services, Number(seed));
 };
 

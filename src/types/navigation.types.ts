@@ -36,6 +36,7 @@ export type RootStackParamList = {
   NewMission: { heldFilesId: number } | undefined;
   PointDetail: { pointId: string };
   HistoryEntry: { pointId: string; entryId: string };
+  MissionLayers: { missionId: string };
   MapFiles: undefined;
   Guidance: { pointId: string };
   /** Selects Capture's point or, with `photoIds`, the point to move those photos to. */

@@ -26,3 +26,12 @@ export const computeInitialBearing = (from: Coordinates, to: Coordinates): numbe
   const north = Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lonDelta);
   return normalizeDegrees(toDegrees(Math.atan2(east, north)));
 };
+
+/** Returns the point at `distanceM` from `origin`, on the great circle that starts at `bearingDeg` from true north. */
+export const computeDestination = (origin: Coordinates, bearingDeg: number, distanceM: number): Coordinates => {
+  const [originLat, bearing, arc] = [toRadians(origin.lat), toRadians(bearingDeg), distanceM / MEAN_EARTH_RADIUS_M];
+  const latSine = Math.sin(originLat) * Math.cos(arc) + Math.cos(originLat) * Math.sin(arc) * Math.cos(bearing);
+  const east = Math.sin(bearing) * Math.sin(arc) * Math.cos(originLat);
+  const lonDelta = Math.atan2(east, Math.cos(arc) - Math.sin(originLat) * latSine);
+  return { lat: toDegrees(Math.asin(latSine)), lon: origin.lon + toDegrees(lonDelta) };
+};

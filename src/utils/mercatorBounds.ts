@@ -1,6 +1,6 @@
 import type { MercatorPosition } from '@/types/geo.types';
 import type { MercatorBounds } from '@/types/mapCluster.types';
-import { MERCATOR_WORLD_SIZE } from './mercator';
+import { MERCATOR_WORLD_SIZE, projectToMercator } from './mercator';
 
 /** Bounds in the range of the stored positions. Adding `offsetX` converts an X back to the original range. */
 export interface WrappedBounds extends MercatorBounds {
@@ -41,3 +41,9 @@ export const intersectBounds = (first: MercatorBounds, second: MercatorBounds): 
 
 export const containsPosition = (bounds: MercatorBounds, { mercatorX, mercatorY }: MercatorPosition): boolean =>
   mercatorX >= bounds.minX && mercatorX <= bounds.maxX && mercatorY >= bounds.minY && mercatorY <= bounds.maxY;
+
+export const projectBounds = ([west = NaN, south = NaN, east = NaN, north = NaN]: number[]): MercatorBounds => {
+  const northWest = projectToMercator({ lat: north, lon: west });
+  const southEast = projectToMercator({ lat: south, lon: east });
+  return { minX: northWest.mercatorX, maxX: southEast.mercatorX, minY: northWest.mercatorY, maxY: southEast.mercatorY };
+};

@@ -155,6 +155,16 @@ describe('markers', () => {
     expect(screen.getByText(/Locked gate/)).toBeVisible();
   });
 
+  it('names the defect of a point on its marker and its card', async () => {
+    insertMission(phone, { points: [{ visited: true }] });
+    phone.connection.run('update missionPoints set defectCount = 1');
+    await launchOfflineMap();
+
+    await pressButton('P-001 · Done · Defect');
+
+    expect(await screen.findByText('Defect')).toBeVisible();
+  });
+
   it('links the next photo to the point after "Shoot here"', async () => {
     const { points } = insertMission(phone);
     await launchOfflineMap();
@@ -240,7 +250,7 @@ describe('missions', () => {
 
   it('finds a point by its name, and draws a line to it', async () => {
     await pressButton('Find a point');
-    await enterText('Point name', 'ETE');
+    await enterText('Name or address', 'ETE');
     await waitUntilAbsent('To visit · Clermont nord');
     await pressButton('Chambre été');
 

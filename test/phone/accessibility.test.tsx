@@ -37,6 +37,7 @@ const CASES = [
   ['Trash', 'confirmation', ['Library', 'Trash', 'Empty trash'], 'Delete'],
   ['Map', 'cluster card', [...MAP_STEPS, /^P-001 · 1 photo/], /^Open photo/],
   ['Guidance', 'arrival', [...MAP_STEPS, /^P-001 · 1 photo/, 'Guide me'], 'Drive there'],
+  ['MissionLayers', 'empty list', [...MAP_STEPS, 'Layers', 'Manage lines and areas'], 'Add from a file'],
   ['MapFiles', 'empty list', ['Settings', 'Offline maps'], 'Import a map file'],
   ['Map', 'layers', [...MAP_STEPS, 'Layers'], 'Satellite'],
   ['MissionList', 'list', ['Missions'], 'Clermont nord'],

@@ -1,8 +1,10 @@
 import { generatePhotoRows } from '@dev/sampleData/generatePhotoRows';
 import { insertPhotosWithSurveys } from '@dev/sampleData/insertPhotosWithSurveys';
+import { spans } from '@/services/database/schema';
 import { MARKER_LAYERS } from '@/services/map/layerChoices';
 import { projectToMercator } from '@/utils/mercator';
 import { GOOD_FIX } from '../fakes/createFakeLocation';
+import { createSavedPhoto } from './records';
 
 export const ALL_MARKERS = { markerLayers: MARKER_LAYERS, missionId: null };
 
@@ -17,3 +19,19 @@ export const insertGeotaggedPhotos = ({ database }, photoOverrides) => {
 };
 
 export const sumProperty = (items, propertyName) => items.reduce((total, item) => total + item[propertyName], 0);
+
+/** Saves a survey at `pointId` with one span. `spanValues` overrides 38 m at 44° from true north. */
+export const insertSpan = async (services, pointId, spanValues) => {
+  const { surveyId } = await createSavedPhoto(services, { pointId });
+  const measurements = {
+    lengthM: 38,
+    isLengthMeasured: true,
+    azimuthDeg: 44,
+    azimuthRef: 'true',
+    isAzimuthMeasured: true,
+  };
+  services.database
+    .insert(spans)
+    .values({ id: surveyId, surveyId, order: 0, targetLabel: '', templateValues: {}, ...measurements, ...spanValues })
+    .run();
+};

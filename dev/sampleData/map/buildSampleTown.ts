@@ -1,11 +1,10 @@
 import type { Feature, Geometry, LineString, Position } from 'geojson';
 import type { Coordinates } from '@/types/geo.types';
-import { measureProximity } from '@/services/map/shapeGeometry';
-import { computeGreatCircleDistance, computeInitialBearing, toRadians } from '@/utils/geodesy';
+import { measureProximity } from '@/utils/shapeGeometry';
+import { computeDestination, computeGreatCircleDistance, computeInitialBearing, toRadians } from '@/utils/geodesy';
 import { createRandom } from '../../createRandom';
 import { SAMPLE_POSITION } from '../samplePosition';
 
-const METRES_PER_DEGREE = 111_195;
 const HOUSE_SPACING_M = 21;
 const SIDE_STREET_SPACING_M = 150;
 const SIDE_STREET_NAMES = ['des Lilas', 'du Moulin', 'des Écoles', 'du Stade', 'des Noyers', 'du Lavoir', 'de la Gare'];
@@ -26,13 +25,8 @@ interface StreetAxis {
 
 const createLocator =
   (origin: Coordinates, bearingDeg: number): StreetAxis['locate'] =>
-  (alongM, rightM) => {
-    const [sine, cosine] = [Math.sin(toRadians(bearingDeg)), Math.cos(toRadians(bearingDeg))];
-    return {
-      lat: origin.lat + (alongM * cosine - rightM * sine) / METRES_PER_DEGREE,
-      lon: origin.lon + (alongM * sine + rightM * cosine) / METRES_PER_DEGREE / Math.cos(toRadians(origin.lat)),
-    };
-  };
+  (alongM, rightM) =>
+    computeDestination(computeDestination(origin, bearingDeg, alongM), bearingDeg + 90, rightM);
 
 const toPosition = ({ lat, lon }: Coordinates): Position => [lon, lat];
 

@@ -20,6 +20,7 @@ import {
   loadExportScreen,
   loadGuidanceScreen,
   loadMapFilesScreen,
+  loadMissionLayersScreen,
   loadNewMissionScreen,
   loadMissionSettingsScreen,
   loadHistoryEntryScreen,
@@ -58,6 +59,7 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="HistoryEntry" getComponent={loadHistoryEntryScreen} />
         <Stack.Screen name="PointDetail" getComponent={loadPointDetailScreen} />
         <Stack.Screen name="MapFiles" getComponent={loadMapFilesScreen} />
+        <Stack.Screen name="MissionLayers" getComponent={loadMissionLayersScreen} />
         <Stack.Screen name="Guidance" getComponent={loadGuidanceScreen} />
         <Stack.Screen name="PointPicker" getComponent={loadPointPickerScreen} />
         <Stack.Screen name="NewMission" getComponent={loadNewMissionScreen} />

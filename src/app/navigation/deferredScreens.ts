@@ -7,6 +7,7 @@ type HistoryEntryModule = typeof import('@/app/screens/HistoryEntryScreen');
 type PointDetailModule = typeof import('@/app/screens/PointDetailScreen');
 type MapModule = typeof import('@/app/screens/MapScreen');
 type MapFilesModule = typeof import('@/app/screens/MapFilesScreen');
+type MissionLayersModule = typeof import('@/app/screens/MissionLayersScreen');
 type GuidanceModule = typeof import('@/app/screens/GuidanceScreen');
 type PointPickerModule = typeof import('@/app/screens/PointPickerScreen');
 type NewMissionModule = typeof import('@/app/screens/NewMissionScreen');
@@ -32,6 +33,9 @@ export const loadMapScreen = (): MapModule['MapScreen'] => (require('@/app/scree
 
 export const loadMapFilesScreen = (): MapFilesModule['MapFilesScreen'] =>
   (require('@/app/screens/MapFilesScreen') as MapFilesModule).MapFilesScreen;
+
+export const loadMissionLayersScreen = (): MissionLayersModule['MissionLayersScreen'] =>
+  (require('@/app/screens/MissionLayersScreen') as MissionLayersModule).MissionLayersScreen;
 
 export const loadGuidanceScreen = (): GuidanceModule['GuidanceScreen'] =>
   (require('@/app/screens/GuidanceScreen') as GuidanceModule).GuidanceScreen;

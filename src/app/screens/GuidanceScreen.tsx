@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GuidanceActions } from '@/components/guidance/GuidanceActions';
@@ -8,16 +9,27 @@ import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { usePositionTracking } from '@/hooks/position/usePosition';
-import { useGetMissionPointQuery } from '@/store/missionEndpoints';
+import { getPointCaption } from '@/services/missions/pointColumns';
+import { useGetMissionPointQuery, useGetMissionSummaryQuery } from '@/store/missionEndpoints';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const GuidanceScreen: FC<RootScreenProps<'Guidance'>> = ({ navigation, route }) => {
   const { t } = useTranslation();
   const query = useGetMissionPointQuery(route.params.pointId);
+  const { data: mission } = useGetMissionSummaryQuery(query.data?.missionId ?? skipToken);
+  const caption = mission && query.data && getPointCaption(mission, query.data);
   const locationProblem = usePositionTracking();
 
   return (
-    <Screen header={<ScreenHeader title={query.data?.name ?? ''} onBack={() => navigation.goBack()} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={query.data?.name ?? ''}
+          subtitle={caption ?? undefined}
+          onBack={() => navigation.goBack()}
+        />
+      }
+    >
       {locationProblem && <LocationBanner problem={locationProblem} />}
       <QueryView query={query}>
         {(point) =>

@@ -19,7 +19,5 @@ export const MapScreen: FC = () => {
     );
   }
 
-  // The remembered mission may have been deleted or archived.
-  const missionId = missions.find(({ id }) => id === choices.missionId)?.id ?? null;
-  return <MapWorkspace choices={{ ...choices, missionId }} missions={missions} />;
+  return <MapWorkspace storedChoices={choices} allMissions={missions} />;
 };

@@ -7,12 +7,12 @@ import type { MapBaseState } from '@/hooks/map/useMapBase';
 import type { MapCamera } from '@/hooks/map/useMapCamera';
 import type { MapSelection } from '@/hooks/map/useMapSelection';
 import { useShapeLayers } from '@/hooks/map/useShapeLayers';
-import type { UpdateLayerChoices } from '@/hooks/map/useUpdateLayerChoices';
+import type { UpdateLayerChoices } from '@/hooks/map/useLayerChoices';
 import { describeCluster } from '@/services/map/describeCluster';
 import { findPressedCluster, findPressedShape } from '@/services/map/findPressTarget';
 import { MARKER_LAYERS, type LayerChoices } from '@/services/map/layerChoices';
 import { computeExpansionRegion, MIN_POINT_NAME_ZOOM, OVERSCAN_DP } from '@/services/map/mapFraming';
-import { serializeShapes } from '@/services/map/shapeGeometry';
+import { serializeShapes } from '@/utils/shapeText';
 import { useListClustersQuery } from '@/store/mapEndpoints';
 import { markerZIndexes, shapeStyles } from '@/theme/mapStyles';
 import type { MercatorPosition } from '@/types/geo.types';
@@ -41,13 +41,16 @@ interface ClusterMapProps {
 
 /** The clusters and the lines of `region` on the map, with the card of the selected one. */
 export const ClusterMap: FC<ClusterMapProps> = (props) => {
-  const { size, region, camera, base, choices, selection, onChoicesChange, onSelectionChange } = props;
+  const { size, region, camera, base, choices, onChoicesChange, onSelectionChange } = props;
   const { t } = useTranslation();
   const filter = { markerLayers: choices.markerLayers, missionId: choices.missionId };
   const bounds = computeRegionBounds(region, size, OVERSCAN_DP);
   const clustersQuery = useListClustersQuery(useIsFocused() ? { bounds, zoom: region.zoom, filter } : skipToken);
   const clusters = clustersQuery.data ?? [];
   const shapeLayers = useShapeLayers(choices);
+  // A shape's layer may have been hidden or deleted since it was selected.
+  const selectedLayerId = props.selection?.type === 'shape' && props.selection.layerId;
+  const selection = !selectedLayerId || shapeLayers.some(({ id }) => id === selectedLayerId) ? props.selection : null;
   const highlight = useMemo(() => selection?.type === 'shape' && serializeShapes([selection.geometry]), [selection]);
 
   const handleClusterPress = (cluster: MapCluster): void => {
@@ -94,10 +97,12 @@ export const ClusterMap: FC<ClusterMapProps> = (props) => {
     const handleClose = (): void => onSelectionChange(null);
     if (!selection) {
       return (
-        <EmptyMapCard
-          filter={filter}
-          onShowAll={() => onChoicesChange({ markerLayers: MARKER_LAYERS, missionId: null })}
-        />
+        shapeLayers.length === 0 && (
+          <EmptyMapCard
+            filter={filter}
+            onShowAll={() => onChoicesChange({ markerLayers: MARKER_LAYERS, missionId: null })}
+          />
+        )
       );
     }
     if (selection.type === 'shape')

@@ -10,7 +10,7 @@ import { useMapBase } from '@/hooks/map/useMapBase';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMapRequest } from '@/hooks/map/useMapRequest';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
-import { useUpdateLayerChoices } from '@/hooks/map/useUpdateLayerChoices';
+import { useLayerChoices } from '@/hooks/map/useLayerChoices';
 import { usePositionTracking } from '@/hooks/position/usePosition';
 import type { LayerChoices } from '@/services/map/layerChoices';
 import { getClusterId } from '@/services/map/listClusters';
@@ -25,15 +25,15 @@ import { LayersDialog } from './controls/LayersDialog';
 import { MapHeader } from './controls/MapHeader';
 
 interface MapWorkspaceProps {
-  choices: LayerChoices;
-  missions: Pick<Mission, 'id' | 'name'>[];
+  storedChoices: LayerChoices;
+  allMissions: Mission[];
 }
 
 /** Holds the camera, the base and the selection, which the header, the map and the Layers dialog share. */
-export const MapWorkspace: FC<MapWorkspaceProps> = ({ choices, missions }) => {
+export const MapWorkspace: FC<MapWorkspaceProps> = ({ storedChoices, allMissions }) => {
   const { t } = useTranslation();
   const locationProblem = usePositionTracking();
-  const updateChoices = useUpdateLayerChoices(choices);
+  const { choices, missions, updateChoices } = useLayerChoices(storedChoices, allMissions);
   const [size, handleLayout] = useLayoutSize();
   const camera = useMapCamera(size, choices);
   const base = useMapBase(choices, camera.region, size);
@@ -49,8 +49,9 @@ export const MapWorkspace: FC<MapWorkspaceProps> = ({ choices, missions }) => {
   const showPoint = ({ missionId, visitOutcome, mercatorX, mercatorY }: MapPoint): void => {
     const position = { mercatorX, mercatorY };
     const memberBounds = [{ minX: mercatorX, maxX: mercatorX, minY: mercatorY, maxY: mercatorY }];
+    const isArchived = allMissions.some((mission) => mission.id === missionId && mission.isArchived);
     updateChoices({
-      missionId: choices.missionId && missionId,
+      missionId: choices.missionId !== null || isArchived ? missionId : null,
       markerLayers: [...new Set([...choices.markerLayers, visitOutcome ? 'visitedPoints' : 'pendingPoints'] as const)],
     });
     camera.setRegion(computeStreetRegion(position, camera.region?.zoom));
@@ -109,6 +110,7 @@ export const MapWorkspace: FC<MapWorkspaceProps> = ({ choices, missions }) => {
       </View>
       {isDialogOpen && (
         <LayersDialog
+          missionId={choices.missionId ?? (missions.length === 1 ? missions[0]?.id : undefined)}
           choices={choices}
           onChange={updateChoices}
           onMapFileSelect={showMapFile}

@@ -10,6 +10,7 @@ import { guidance } from './guidance';
 import { library } from './library';
 import { map } from './map';
 import { mapFiles } from './mapFiles';
+import { missionLayers } from './missionLayers';
 import { missions } from './missions';
 import { note } from './note';
 import { photo } from './photo';
@@ -38,6 +39,7 @@ export const englishTranslations = {
   library,
   map,
   mapFiles,
+  missionLayers,
   missions,
   note,
   photo,

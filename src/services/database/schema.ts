@@ -116,6 +116,8 @@ export const missionLayers = sqliteTable(
     sourceFile: text().notNull(),
     featureCount: integer().notNull(),
     vertexCount: integer().notNull(),
+    /** One entry for each feature of `geojson`, whose own properties are empty so that the map can take it as it is. */
+    attributes: text({ mode: 'json' }).$type<ImportedAttributes[]>().notNull().default([]),
     geojson: text().notNull(),
   },
   (table) => [index('missionLayersByMission').on(table.missionId)],
@@ -254,7 +256,7 @@ export const photos = sqliteTable(
       index('photosByDay').on(table.status, ...libraryColumns, table.missionId, table.templateId),
       index('photosByMission').on(table.missionId, table.status, ...libraryColumns, table.templateId),
       index('photosByTemplate').on(table.templateId, table.status, ...libraryColumns, table.missionId),
-      index('photosByPosition').on(table.status, table.mercatorX, table.mercatorY),
+      index('photosByPosition').on(table.status, table.mercatorX, table.mercatorY, table.missionId),
       index('photosByPoint').on(table.pointId, table.status, table.createdAt),
       index('photosBySurvey').on(table.surveyId, table.status, table.photoStep),
       index('photosByExportTime').on(table.status, table.exportedAt),

@@ -5,7 +5,8 @@ import { toLngLat } from '@/utils/mapLibreCamera';
 import { panRegion } from '@/utils/mapRegion';
 import { projectToMercator } from '@/utils/mercator';
 import { findPressedShape } from './findPressTarget';
-import { buildCircle, buildSegment, serializeShapes } from './shapeGeometry';
+import { buildCircle, buildSegment } from '@/utils/shapeGeometry';
+import { serializeShapes } from '@/utils/shapeText';
 
 const REGION = { ...projectToMercator(GOOD_FIX), zoom: 18 };
 

@@ -1,17 +1,13 @@
-import type { FeatureCollection } from 'geojson';
 import { sizes } from '@/theme/dimensions';
 import type { MercatorPosition } from '@/types/geo.types';
 import type { MapCluster } from '@/types/mapCluster.types';
-import { computeMetresPerDp, computeViewOffset } from '@/utils/mapRegion';
+import type { ShapeLayerProps } from '@/types/mapView.types';
+import { computeMetresPerDp, computeViewOffset, panRegion } from '@/utils/mapRegion';
 import { unprojectFromMercator } from '@/utils/mercator';
-import { measureProximity, type ShapeGeometry } from './shapeGeometry';
+import { measureProximity, type ShapeGeometry } from '@/utils/shapeGeometry';
+import { indexShapes } from '@/utils/shapeText';
 
 const TOUCH_RADIUS_DP = sizes.touchTarget / 2;
-
-interface SerializedLayer {
-  id: string;
-  geojson: string;
-}
 
 export interface ShapeReference {
   layerId: string;
@@ -30,40 +26,35 @@ export const findPressedCluster = (
     return Math.hypot(x, y) <= TOUCH_RADIUS_DP;
   }) ?? null;
 
-/** A layer is parsed at the first press, since drawing it takes no parsing. */
-const geometriesByLayer = new WeakMap<SerializedLayer, ShapeGeometry[]>();
-
-const getGeometries = (layer: SerializedLayer): ShapeGeometry[] => {
-  const geometries =
-    geometriesByLayer.get(layer) ??
-    (JSON.parse(layer.geojson) as FeatureCollection<ShapeGeometry>).features.map(({ geometry }) => geometry);
-  geometriesByLayer.set(layer, geometries);
-  return geometries;
-};
-
 /**
  * Returns the nearest line or outline within a touch target of `position`, or else the innermost area around it.
  * A tie goes to the later layer, which is drawn on top.
  */
 export const findPressedShape = (
-  layers: SerializedLayer[],
+  layers: Pick<ShapeLayerProps, 'id' | 'geojson'>[],
   position: MercatorPosition,
   zoom: number,
 ): ShapeReference | null => {
   const origin = unprojectFromMercator(position);
-  const metresPerDp = computeMetresPerDp({ ...position, zoom });
+  const region = { ...position, zoom };
+  const metresPerDp = computeMetresPerDp(region);
+  const southWest = unprojectFromMercator(panRegion(region, { x: -TOUCH_RADIUS_DP, y: TOUCH_RADIUS_DP }));
+  const northEast = unprojectFromMercator(panRegion(region, { x: TOUCH_RADIUS_DP, y: -TOUCH_RADIUS_DP }));
   let nearestShape: ShapeReference | null = null;
   let nearestDistanceDp = Infinity;
 
   for (const layer of layers) {
-    getGeometries(layer).forEach((geometry, featureIndex) => {
+    for (const [featureIndex, { boundingBox, parseGeometry }] of indexShapes(layer.geojson).entries()) {
+      const [west, south, east, north] = boundingBox;
+      if (west > northEast.lon || east < southWest.lon || south > northEast.lat || north < southWest.lat) continue;
+      const geometry = parseGeometry();
       const { distanceM, isInside } = measureProximity(geometry, origin);
       const distanceDp = Math.round(distanceM / metresPerDp);
       if ((isInside || distanceDp <= TOUCH_RADIUS_DP) && distanceDp <= nearestDistanceDp) {
         nearestShape = { layerId: layer.id, featureIndex, geometry };
         nearestDistanceDp = distanceDp;
       }
-    });
+    }
   }
   return nearestShape;
 };

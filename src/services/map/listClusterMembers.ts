@@ -1,4 +1,4 @@
-import { and, between, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { missionPoints, missions, photos } from '@/services/database/schema';
 import { photoSummaryColumns } from '@/services/library/photoSummaryColumns';
 import type { MarkerFilter, MercatorBounds } from '@/types/mapCluster.types';
@@ -6,6 +6,7 @@ import type { MissionPoint } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import { splitAtAntimeridian } from '@/utils/mercatorBounds';
+import { buildMissionCondition } from './positionQueries';
 
 const PHOTO_COLUMNS = { ...photoSummaryColumns, accuracyM: photos.accuracyM };
 
@@ -14,6 +15,7 @@ const POINT_COLUMNS = {
   name: missionPoints.name,
   lat: missionPoints.lat,
   lon: missionPoints.lon,
+  defectCount: missionPoints.defectCount,
   visitOutcome: missionPoints.visitOutcome,
   visitComment: missionPoints.visitComment,
 };
@@ -39,7 +41,7 @@ const isMember = (
   { memberBounds, filter }: ClusterMemberQuery,
 ): SQL | undefined =>
   and(
-    filter.missionId === null ? undefined : eq(table.missionId, filter.missionId),
+    sql.raw(buildMissionCondition(filter.missionId)),
     or(
       ...memberBounds
         .flatMap(splitAtAntimeridian)

@@ -57,6 +57,20 @@ describe('listClusters', () => {
     ]);
   });
 
+  it('omits the points and the photos of an archived mission', () => {
+    const { mission } = insertMission(services, { isArchived: true });
+    insertGeotaggedPhotos(services, [{ missionId: mission.id }, { missionId: null }]);
+
+    expect(listClustersAtZoom(10)).toMatchObject([{ pointCount: 0, photoCount: 1 }]);
+  });
+
+  it('counts the points that have a defect', () => {
+    insertMission(services, { points: [{}, {}, {}] });
+    services.connection.run('update missionPoints set defectCount = "order"');
+
+    expect(listClustersAtZoom(10)).toMatchObject([{ pointCount: 3, defectPointCount: 2 }]);
+  });
+
   it('keeps only the points and the photos of one mission', () => {
     const missionId = "mission ' or true";
     insertMission(services, { id: missionId, points: [{ name: 'CH-01' }] });

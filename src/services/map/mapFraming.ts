@@ -1,5 +1,6 @@
 import type { Services } from '@/services/createServices';
 import { coversPosition, coversView, toRegionZoom } from '@/services/mapFiles/mapFileCoverage';
+import { findLayerExtent } from '@/services/missionLayers/missionLayerQueries';
 import { sizes, spacing } from '@/theme/dimensions';
 import type { MercatorPosition } from '@/types/geo.types';
 import type { Size } from '@/types/graphics.types';
@@ -78,13 +79,13 @@ export const computeStreetRegion = (
   zoom: Math.max(currentZoom, STREET_ZOOM),
 });
 
-/** Frames the markers that match `filter`, or else the own position. Returns null if there is neither. */
+/** Frames the markers that match `filter`, else a mission's layer, else the own position. Returns null without any. */
 export const computeDefaultRegion = (
   { database, positionTracker }: Services,
   filter: MarkerFilter,
   size: Size,
 ): MapRegion | null => {
-  const extent = findMapExtent(database, filter);
+  const extent = findMapExtent(database, filter) ?? findLayerExtent(database, filter.missionId);
   if (extent) return computeFittedRegion(extent, size);
   const fix = positionTracker.readFix();
   return fix && computeStreetRegion(projectToMercator(fix));

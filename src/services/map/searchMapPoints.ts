@@ -1,10 +1,12 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { missionPoints, missions } from '@/services/database/schema';
+import { isMissionInScope } from '@/services/missions/missionScope';
+import { listMatchingValues } from '@/services/missions/pointSearch';
 import type { MissionPoint } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
-import { filterByName } from '@/utils/filterByName';
+import { splitSearchTerms } from '@/utils/text';
 
-const MAX_RESULT_COUNT = 200;
+const MAX_RESULT_COUNT = 100;
 
 export type MapPoint = Pick<MissionPoint, 'id' | 'missionId' | 'name' | 'visitOutcome' | 'mercatorX' | 'mercatorY'>;
 
@@ -13,18 +15,33 @@ export interface MapPointSearch {
   missionId: string | null;
 }
 
-/** Returns the first points whose name contains every term of `searchText`, by mission and in route order. */
+/** Returns the first points that contain every term. Those that match by name come before those that match by a value. */
 export const searchMapPoints = (
   database: Database,
   { searchText, missionId }: MapPointSearch,
-): (MapPoint & { missionName: string })[] => {
-  const { id, name, visitOutcome, mercatorX, mercatorY } = missionPoints;
-  const candidates = database
-    .select({ id, name, visitOutcome, mercatorX, mercatorY, missionId: missions.id, missionName: missions.name })
+): (MapPoint & { missionName: string; matchingValues: string[] })[] => {
+  const { id, name, visitOutcome, mercatorX, mercatorY, importedAttributes } = missionPoints;
+  // A point's search text starts with its name.
+  const termOffsets = splitSearchTerms(searchText).map((term) => sql`instr(${missionPoints.searchText}, ${term})`);
+  return database
+    .select({
+      point: { id, name, visitOutcome, mercatorX, mercatorY, missionId: missionPoints.missionId },
+      missionName: missions.name,
+      attributes: importedAttributes,
+    })
     .from(missionPoints)
     .innerJoin(missions, eq(missions.id, missionPoints.missionId))
-    .where(missionId === null ? undefined : eq(missions.id, missionId))
-    .orderBy(desc(missions.createdAt), missionPoints.order)
-    .all();
-  return filterByName(candidates, searchText).slice(0, MAX_RESULT_COUNT);
+    .where(and(isMissionInScope(missionId), ...termOffsets))
+    .orderBy(
+      ...termOffsets.map((offset) => sql`${offset} > length(${name})`),
+      desc(missions.createdAt),
+      missionPoints.order,
+    )
+    .limit(MAX_RESULT_COUNT)
+    .all()
+    .map(({ point, missionName, attributes }) => ({
+      ...point,
+      missionName,
+      matchingValues: listMatchingValues(attributes, searchText),
+    }));
 };

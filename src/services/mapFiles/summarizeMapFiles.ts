@@ -19,6 +19,7 @@ export const summarizeMapFiles = async (
   const [mission] = database
     .select({ id: missions.id, name: missions.name })
     .from(missions)
+    .where(eq(missions.isArchived, false))
     .orderBy(sql`${missions.id} is not ${missionId}`, desc(missions.createdAt))
     .limit(1)
     .all();

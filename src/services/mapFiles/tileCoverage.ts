@@ -1,6 +1,6 @@
 import type { MercatorBounds } from '@/types/mapCluster.types';
-import { MERCATOR_WORLD_SIZE, projectToMercator } from '@/utils/mercator';
-import { intersectBounds } from '@/utils/mercatorBounds';
+import { MERCATOR_WORLD_SIZE } from '@/utils/mercator';
+import { intersectBounds, projectBounds } from '@/utils/mercatorBounds';
 import type { TileIndex } from './tileArchive.types';
 
 /** Bounds the memory that a file's coverage takes, whatever its size. */
@@ -16,12 +16,10 @@ export const computeTileBounds = (zoom: number, northWest: TileIndex, southEast 
   };
 };
 
-/** Projects `[west, south, east, north]`. Returns null unless it is a rectangle with an area. */
-export const projectDeclaredBounds = ([west = 0, south = 0, east = 0, north = 0]: number[]): MercatorBounds | null => {
-  if (!(west < east && south < north)) return null;
-  const northWest = projectToMercator({ lat: north, lon: west });
-  const southEast = projectToMercator({ lat: south, lon: east });
-  return { minX: northWest.mercatorX, maxX: southEast.mercatorX, minY: northWest.mercatorY, maxY: southEast.mercatorY };
+/** Returns null unless `[west, south, east, north]` is a rectangle with an area. */
+export const projectDeclaredBounds = (degrees: number[]): MercatorBounds | null => {
+  const bounds = projectBounds(degrees);
+  return bounds.minX < bounds.maxX && bounds.minY < bounds.maxY ? bounds : null;
 };
 
 const countTiles = ({ minX, maxX, minY, maxY }: MercatorBounds, zoom: number): number => {

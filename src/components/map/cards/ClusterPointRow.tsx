@@ -11,6 +11,7 @@ import { useCourseToPoint } from '@/hooks/missions/useCourseToPoint';
 import { useShootAtPoint } from '@/hooks/missions/useShootAtPoint';
 import type { ClusterPoint } from '@/services/map/listClusterMembers';
 import { spacing } from '@/theme/dimensions';
+import { defectStyle } from '@/theme/mapStyles';
 import { pointStatusStyles } from '@/theme/pointStatusStyles';
 import { joinLabels } from '@/utils/photoLabels';
 
@@ -31,7 +32,7 @@ export const ClusterPointRow: FC<ClusterPointRowProps> = ({ point }) => {
     <View style={styles.row}>
       <Touchable
         label={t('map.openPoint', { pointName: point.name })}
-        accessibilityHint={joinLabels([statusName, caption])}
+        accessibilityHint={joinLabels([statusName, point.defectCount > 0 && t('map.defect'), caption])}
         style={styles.summary}
         onPress={() => navigation.navigate('PointDetail', { pointId: point.id })}
       >
@@ -45,6 +46,7 @@ export const ClusterPointRow: FC<ClusterPointRowProps> = ({ point }) => {
         </View>
         <View style={styles.badges}>
           <StatusBadge text={statusName} {...pointStatusStyles[status]} />
+          {point.defectCount > 0 && <StatusBadge text={t('map.defect')} {...defectStyle} />}
         </View>
         <Icon name="chevron-right" />
       </Touchable>

@@ -3,6 +3,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeCoverage } from '@/components/mapFiles/describeCoverage';
+import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow, type RowButton } from '@/components/shared/ButtonRow';
 import { CheckboxTile } from '@/components/shared/CheckboxTile';
@@ -14,11 +15,12 @@ import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { Section } from '@/components/shared/Section';
-import type { UpdateLayerChoices } from '@/hooks/map/useUpdateLayerChoices';
+import type { UpdateLayerChoices } from '@/hooks/map/useLayerChoices';
 import { useImportMapFile } from '@/hooks/mapFiles/useImportMapFile';
 import { useMapFileSummaries } from '@/hooks/mapFiles/useMapFileSummaries';
 import { formatByteSize } from '@/i18n/localizedFormats';
 import { MARKER_LAYERS, type BaseLayer, type LayerChoices } from '@/services/map/layerChoices';
+import { useListMissionLayersQuery } from '@/store/mapShapeEndpoints';
 import { spacing } from '@/theme/dimensions';
 import type { MarkerLayer } from '@/types/mapCluster.types';
 import type { MapFile } from '@/types/mapFile.types';
@@ -28,17 +30,22 @@ const BUILT_IN_BASE_LAYERS = ['streets', 'satellite', 'grid'] as const;
 
 interface LayersDialogProps {
   choices: LayerChoices;
+  /** The mission whose layers can be edited from here. */
+  missionId: string | undefined;
   onChange: UpdateLayerChoices;
   onMapFileSelect: (mapFile: MapFile) => void;
   onClose: () => void;
 }
 
-export const LayersDialog: FC<LayersDialogProps> = ({ choices, onChange, onMapFileSelect, onClose }) => {
+export const LayersDialog: FC<LayersDialogProps> = ({ choices, missionId, onChange, onMapFileSelect, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: summaries = [] } = useMapFileSummaries();
   const importMapFile = useImportMapFile(onMapFileSelect);
   const { baseLayer, mapFileId, markerLayers, hasLines } = choices;
+
+  const { data: missionLayers = [] } = useListMissionLayersQuery(choices.missionId);
+  const omittedLayerCount = missionLayers.filter(({ isDrawn }) => !isDrawn).length;
 
   const toggleLayer = (layer: MarkerLayer): void => {
     const otherLayers = markerLayers.filter((other) => other !== layer);
@@ -95,6 +102,22 @@ export const LayersDialog: FC<LayersDialogProps> = ({ choices, onChange, onMapFi
                 onChange={(isChecked) => onChange({ hasLines: isChecked })}
               />
             </View>
+            {omittedLayerCount > 0 && (
+              <AppText variant="caption" color="caption">
+                {t('missionLayers.notDrawn', { count: omittedLayerCount })}
+              </AppText>
+            )}
+            {missionId !== undefined && (
+              <Button
+                variant="secondary"
+                icon="polyline"
+                label={t('missionLayers.manage')}
+                onPress={() => {
+                  onClose();
+                  navigation.navigate('MissionLayers', { missionId });
+                }}
+              />
+            )}
           </Section>
         </ScrollContent>
         <FooterBar style={styles.footer}>

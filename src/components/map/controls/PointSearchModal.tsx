@@ -51,7 +51,11 @@ export const PointSearchModal: FC<PointSearchModalProps> = ({ missionId, scopeNa
                   <NavigationCard
                     icon={pointStatusStyles[status].icon}
                     label={point.name}
-                    caption={joinLabels([t(`missions.pointStatus.${status}`), missionId === null && point.missionName])}
+                    caption={joinLabels([
+                      t(`missions.pointStatus.${status}`),
+                      ...point.matchingValues,
+                      missionId === null && point.missionName,
+                    ])}
                     onPress={() => onSelect(point)}
                   />
                 );

@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { buildGraticule, buildGraticuleGeometry, positionGraticuleLabels } from '@/services/map/buildGraticule';
-import { serializeShapes } from '@/services/map/shapeGeometry';
+import { serializeShapes } from '@/utils/shapeText';
 import { useAppSettings } from '@/store/storeHooks';
 import { baseMapColors, markerZIndexes, shapeStyles } from '@/theme/mapStyles';
 import type { Size } from '@/types/graphics.types';

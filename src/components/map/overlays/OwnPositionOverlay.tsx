@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useCurrentFix } from '@/hooks/position/usePosition';
-import { buildCircle, buildSegment, serializeShapes } from '@/services/map/shapeGeometry';
+import { buildCircle, buildSegment } from '@/utils/shapeGeometry';
+import { serializeShapes } from '@/utils/shapeText';
 import { shapeStyles } from '@/theme/mapStyles';
 import type { MercatorPosition } from '@/types/geo.types';
 import type { MapComponents } from '@/types/mapView.types';

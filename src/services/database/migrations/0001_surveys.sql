@@ -50,6 +50,7 @@ CREATE TABLE `missionLayers` (
 	`sourceFile` text NOT NULL,
 	`featureCount` integer NOT NULL,
 	`vertexCount` integer NOT NULL,
+	`attributes` text DEFAULT '[]' NOT NULL,
 	`geojson` text NOT NULL,
 	FOREIGN KEY (`missionId`) REFERENCES `missions`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -180,7 +181,7 @@ CREATE INDEX `photosByTime` ON `photos` (`status`,`createdAt`);--> statement-bre
 CREATE INDEX `photosByDay` ON `photos` (`status`,`localDate`,`createdAt`,`accuracyClass`,`voiceNoteId`,`searchText`,`pointId`,`missionId`,`templateId`);--> statement-breakpoint
 CREATE INDEX `photosByMission` ON `photos` (`missionId`,`status`,`localDate`,`createdAt`,`accuracyClass`,`voiceNoteId`,`searchText`,`pointId`,`templateId`);--> statement-breakpoint
 CREATE INDEX `photosByTemplate` ON `photos` (`templateId`,`status`,`localDate`,`createdAt`,`accuracyClass`,`voiceNoteId`,`searchText`,`pointId`,`missionId`);--> statement-breakpoint
-CREATE INDEX `photosByPosition` ON `photos` (`status`,`mercatorX`,`mercatorY`);--> statement-breakpoint
+CREATE INDEX `photosByPosition` ON `photos` (`status`,`mercatorX`,`mercatorY`,`missionId`);--> statement-breakpoint
 CREATE INDEX `photosByPoint` ON `photos` (`pointId`,`status`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `photosBySurvey` ON `photos` (`surveyId`,`status`,`photoStep`);--> statement-breakpoint
 CREATE INDEX `photosByExportTime` ON `photos` (`status`,`exportedAt`);--> statement-breakpoint

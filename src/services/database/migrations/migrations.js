@@ -1,5 +1,5 @@
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
-// SQL checksum 20c2370e
+// SQL checksum b5d1daf8
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial_schema.sql';

@@ -1,6 +1,6 @@
 import type { LineString, MultiLineString, MultiPolygon, Polygon, Position } from 'geojson';
 import type { Coordinates } from '@/types/geo.types';
-import { toRadians } from '@/utils/geodesy';
+import { computeDestination, toRadians } from './geodesy';
 
 const METRES_PER_DEGREE = 111_195;
 const CIRCLE_SEGMENT_COUNT = 48;
@@ -13,13 +13,6 @@ export const listPaths = (geometry: ShapeGeometry): Position[][] => {
   return geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : geometry.coordinates;
 };
 
-/** Returns the `geojson` of a shape layer. */
-export const serializeShapes = (geometries: ShapeGeometry[]): string =>
-  JSON.stringify({
-    type: 'FeatureCollection',
-    features: geometries.map((geometry) => ({ type: 'Feature', properties: {}, geometry })),
-  });
-
 /** The longitude of `to` continues past ±180° if that is the shorter way. */
 export const buildSegment = (from: Coordinates, to: Coordinates): LineString => ({
   type: 'LineString',
@@ -29,12 +22,14 @@ export const buildSegment = (from: Coordinates, to: Coordinates): LineString => 
   ],
 });
 
-export const buildCircle = ({ lat, lon }: Coordinates, radiusM: number): Polygon => {
-  const latRadius = radiusM / METRES_PER_DEGREE;
-  const lonRadius = latRadius / Math.cos(toRadians(lat));
+export const buildCircle = (center: Coordinates, radiusM: number): Polygon => {
   const ring = Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) => {
-    const angle = (2 * Math.PI * (index % CIRCLE_SEGMENT_COUNT)) / CIRCLE_SEGMENT_COUNT;
-    return [lon + lonRadius * Math.cos(angle), lat + latRadius * Math.sin(angle)];
+    const { lat, lon } = computeDestination(
+      center,
+      (-360 * (index % CIRCLE_SEGMENT_COUNT)) / CIRCLE_SEGMENT_COUNT,
+      radiusM,
+    );
+    return [lon, lat];
   });
   return { type: 'Polygon', coordinates: [ring] };
 };

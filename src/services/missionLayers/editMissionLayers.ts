@@ -1,0 +1,94 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Feature } from 'geojson';
+import { v4 as createUuid } from 'uuid';
+import { getCurrentLanguage } from '@/i18n/i18n';
+import type { Services } from '@/services/createServices';
+import { commitWrite } from '@/services/database/commitWrite';
+import { missionLayers } from '@/services/database/schema';
+import type { Database } from '@/types/storage.types';
+import type { TaskControl } from '@/types/task.types';
+import { createProgressReporter } from '@/utils/createProgressReporter';
+import { UserFacingError } from '@/utils/errors';
+import { listPaths, type ShapeGeometry } from '@/utils/shapeGeometry';
+import { joinFeatures, serializeFeature } from '@/utils/shapeText';
+
+/** For all the layers of a mission: 5,000 cables of 40 vertices. */
+export const MAX_VERTEX_COUNT = 200_000;
+/** Google Maps has one native view for each line or area. */
+export const MAX_FEATURE_COUNT = 20_000;
+
+const FEATURES_PER_BATCH = 100;
+
+export interface NewMissionLayer {
+  name: string;
+  /** In WGS 84. */
+  features: Feature<ShapeGeometry, Record<string, string>>[];
+}
+
+const countVertices = (features: NewMissionLayer['features']): number =>
+  features.flatMap(({ geometry }) => listPaths(geometry)).reduce((total, path) => total + path.length, 0);
+
+const assertWithinLimits = (database: Database, missionId: string, newFeatures: NewMissionLayer['features']): void => {
+  const [stored] = database
+    .select({ vertexCount: sql<number>`total(vertexCount)`, featureCount: sql<number>`total(featureCount)` })
+    .from(missionLayers)
+    .where(eq(missionLayers.missionId, missionId))
+    .all();
+  const vertexCount = (stored?.vertexCount ?? 0) + countVertices(newFeatures);
+  const featureCount = (stored?.featureCount ?? 0) + newFeatures.length;
+  if (vertexCount <= MAX_VERTEX_COUNT && featureCount <= MAX_FEATURE_COUNT) return;
+  throw new UserFacingError(
+    `Mission layers exceed a limit: vertexCount=${vertexCount}, featureCount=${featureCount}`,
+    'missionLayers.tooLarge',
+    {
+      maxVertexCount: MAX_VERTEX_COUNT.toLocaleString(getCurrentLanguage()),
+      maxFeatureCount: MAX_FEATURE_COUNT.toLocaleString(getCurrentLanguage()),
+    },
+  );
+};
+
+/** Adds all of `layers` to the mission or, past a limit, none. */
+export const addMissionLayers = async (
+  services: Services,
+  missionId: string,
+  sourceFile: string,
+  layers: NewMissionLayer[],
+  control: Partial<TaskControl> = {},
+): Promise<void> => {
+  assertWithinLimits(
+    services.database,
+    missionId,
+    layers.flatMap(({ features }) => features),
+  );
+  const reportProgress = createProgressReporter(control);
+  const rows: (typeof missionLayers.$inferInsert)[] = [];
+
+  for (const { name, features } of layers) {
+    const featureTexts: string[] = [];
+    for (const [index, { geometry }] of features.entries()) {
+      if (index % FEATURES_PER_BATCH === 0)
+        await reportProgress((rows.length + index / features.length) / layers.length);
+      featureTexts.push(serializeFeature(geometry));
+    }
+    const attributes = features.map(({ properties }) => properties);
+    const counts = { featureCount: features.length, vertexCount: countVertices(features) };
+    rows.push({
+      id: createUuid(),
+      missionId,
+      name,
+      sourceFile,
+      ...counts,
+      attributes,
+      geojson: joinFeatures(featureTexts),
+    });
+  }
+
+  commitWrite(services, 'missions', (transaction) => {
+    for (const row of rows) transaction.insert(missionLayers).values(row).run();
+  });
+};
+
+export const deleteMissionLayer = (services: Services, layerId: string): void =>
+  commitWrite(services, 'missions', (transaction) => {
+    transaction.delete(missionLayers).where(eq(missionLayers.id, layerId)).run();
+  });

@@ -1,0 +1,57 @@
+import type { Feature, Position } from 'geojson';
+import { listPaths, type ShapeGeometry } from './shapeGeometry';
+
+// A shape layer's `geojson` has one feature on each line, which starts with its bounding box. A press then parses only
+// the few features around it.
+
+/** About 1 cm. */
+const COORDINATE_SCALE = 1e7;
+const COLLECTION_PREFIX = '{"type":"FeatureCollection","features":[';
+const FEATURE_SEPARATOR = ',\n';
+const COLLECTION_SUFFIX = ']}';
+
+type BoundingBox = [west: number, south: number, east: number, north: number];
+
+const roundCoordinates = (coordinates: ShapeGeometry['coordinates'] | Position): unknown[] =>
+  coordinates.map((item) =>
+    typeof item === 'number' ? Math.round(item * COORDINATE_SCALE) / COORDINATE_SCALE : roundCoordinates(item),
+  );
+
+const computeBoundingBox = (positions: Position[]): BoundingBox => {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon = 0, lat = 0] of positions) {
+    west = Math.min(west, lon);
+    east = Math.max(east, lon);
+    south = Math.min(south, lat);
+    north = Math.max(north, lat);
+  }
+  return [west, south, east, north];
+};
+
+export const serializeFeature = (geometry: ShapeGeometry): string =>
+  JSON.stringify({
+    bbox: roundCoordinates(computeBoundingBox(listPaths(geometry).flat())),
+    type: 'Feature',
+    properties: {},
+    geometry: { type: geometry.type, coordinates: roundCoordinates(geometry.coordinates) },
+  });
+
+export const joinFeatures = (featureTexts: string[]): string =>
+  COLLECTION_PREFIX + featureTexts.join(FEATURE_SEPARATOR) + COLLECTION_SUFFIX;
+
+export const serializeShapes = (geometries: ShapeGeometry[]): string => joinFeatures(geometries.map(serializeFeature));
+
+/** Lists the features of a serialized layer, which has at least one, without parsing their coordinates. */
+export const indexShapes = (geojson: string): { boundingBox: BoundingBox; parseGeometry: () => ShapeGeometry }[] =>
+  geojson
+    .slice(COLLECTION_PREFIX.length, -COLLECTION_SUFFIX.length)
+    .split(FEATURE_SEPARATOR)
+    .map((featureText) => ({
+      boundingBox: JSON.parse(featureText.slice(featureText.indexOf('['), featureText.indexOf(']') + 1)) as BoundingBox,
+      parseGeometry: () => (JSON.parse(featureText) as Feature<ShapeGeometry>).geometry,
+    }));
+
+export const computeShapesExtent = (geojson: string): BoundingBox =>
+  computeBoundingBox(
+    indexShapes(geojson).flatMap(({ boundingBox }) => [boundingBox.slice(0, 2), boundingBox.slice(2)]),
+  );

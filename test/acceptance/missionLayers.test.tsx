@@ -1,0 +1,59 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { GOOD_FIX } from '@test/fakes/createFakeLocation';
+import { createTestPhone, expectText, launchApp, layOutMap, openTab, pressButton } from '@test/support/app';
+import { createPickedFile } from '@test/support/files';
+import { insertSpan } from '@test/support/mapRecords';
+import { insertMission } from '@test/support/records';
+import { buildSegment } from '@/utils/shapeGeometry';
+
+const CABLE_MIDPOINT = { lat: GOOD_FIX.lat, lon: GOOD_FIX.lon + 0.001 };
+const CABLE = {
+  type: 'Feature',
+  geometry: buildSegment(GOOD_FIX, { lat: GOOD_FIX.lat, lon: GOOD_FIX.lon + 0.002 }),
+  properties: { cb_code: 'CAB-0043' },
+};
+
+let phone;
+
+const waitForLayerCount = (expectedCount) =>
+  waitFor(() => {
+    const { grid, accuracy, ...layers } = phone.map.geometriesByLayerId;
+    expect(Object.keys(layers)).toHaveLength(expectedCount);
+  });
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  const { points } = insertMission(phone, { points: [{}, {}] });
+  await insertSpan(phone, points[0].id, { targetPointId: points[1].id });
+  const geojson = JSON.stringify({ type: 'FeatureCollection', features: [CABLE] });
+  phone.system.pickedFile = createPickedFile('cables.geojson', Buffer.from(geojson));
+  await launchApp(phone);
+  await openTab('Map');
+  await layOutMap();
+  for (const buttonName of ['Layers', 'Manage lines and areas', 'Add from a file', 'Show on map'])
+    await pressButton(buttonName);
+  await waitForLayerCount(2);
+});
+
+it('shows the attributes of a pressed cable', async () => {
+  await phone.map.pressAt(CABLE_MIDPOINT);
+
+  await expectText('CAB-0043');
+});
+
+it('shows the length of a pressed span', async () => {
+  await phone.map.pressAt({ lat: GOOD_FIX.lat + 0.0005, lon: GOOD_FIX.lon });
+
+  await expectText('Span P-001 – P-002');
+  await expectText('38 m');
+});
+
+it('sends neither the cables nor the spans again after a pan or a new fix', async () => {
+  phone.map.sentLayerIds = [];
+
+  await phone.map.moveTo({ lat: 46, lon: 3 }, 17);
+  await act(async () => phone.location.emitFix({ accuracyM: 20 }));
+  await waitFor(() => expect(phone.map.markers).toEqual([]));
+
+  expect(new Set(phone.map.sentLayerIds)).toEqual(new Set(['accuracy', 'grid']));
+});

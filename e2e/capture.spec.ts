@@ -23,3 +23,15 @@ test('reopens the draft after a reload', async ({ page }) => {
 
   await expect(getTextField(page, 'Note')).toHaveValue('Pole 12');
 });
+
+test('gives the viewfinder at least half of a small screen during a survey', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Choose a template');
+  await pressButton(page, /^Add .Pole survey/);
+  await expect(page.getByRole('radio', { name: 'Overview' })).toBeChecked();
+
+  const { height } = await page.getByTestId('viewfinder').boundingBox();
+
+  expect(height).toBeGreaterThanOrEqual(320);
+});

@@ -44,9 +44,9 @@ describe('acceptance 4: scanner', () => {
   });
 
   it('lets a Library search find the photo', async () => {
-    await createSavedPhoto(phone, { note: '[REF:CAB-0044]' });
     await scanIntoNote('CAB-0043');
     await pressButton('Save');
+    await createSavedPhoto(phone, { note: '[REF:CAB-0044]' });
     await openTab('Library');
     await enterText('Search', 'CAB-0043');
 

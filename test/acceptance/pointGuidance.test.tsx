@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestPhone,
   enterText,
@@ -172,7 +172,9 @@ describe('Capture with a selected point', () => {
 
   it('clears the point when its outcome is recorded in Point Detail', async () => {
     await openMission();
-    await pressButton('P-001');
+    const [pointButton] = await screen.findAllByRole('button', { name: 'P-001' });
+    await act(async () => fireEvent.press(pointButton));
+    await pressButton('More actions');
     await pressButton('Record visit');
     await selectOption('Inaccessible');
     await pressButton('Save');

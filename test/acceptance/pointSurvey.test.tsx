@@ -321,6 +321,16 @@ describe('survey record', () => {
     expect(readPointValues(phone.database, points[0].id)).toEqual({ Material: 'Wood' });
   });
 
+  it('needs a photo if it has no point', async () => {
+    await arrangeMission(['Head']);
+    await phone.preferences.setItem('captureSelection', JSON.stringify({ templateId: template.id, pointId: null }));
+    await launchApp(phone);
+    await pressButton('Skip');
+    await saveWithRequiredValue();
+
+    await expectText('Add a photo first');
+  });
+
   it('keeps a skipped step across a relaunch', async () => {
     await arrangeMission();
     await launchApp(phone);

@@ -6,6 +6,9 @@ import { Touchable } from '@/components/shared/Touchable';
 import { sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 
+// A longer value needs its whole line on a 360 dp screen.
+const MAX_SHORT_VALUE_LENGTH = 7;
+
 interface HeaderSelectorProps extends PropsWithChildren {
   icon?: IconName;
   /** The accessibility label of the action. */
@@ -18,7 +21,7 @@ interface HeaderSelectorProps extends PropsWithChildren {
   onPress: () => void;
 }
 
-/** Shows the selected point or template and opens its picker. Its children follow the value. */
+/** Shows a selection and opens its picker. Its children follow a short value, or start the caption. */
 export const HeaderSelector: FC<HeaderSelectorProps> = ({
   icon,
   value,
@@ -27,26 +30,25 @@ export const HeaderSelector: FC<HeaderSelectorProps> = ({
   children,
   ...touchableProps
 }) => {
+  const isValueShort = value.length <= MAX_SHORT_VALUE_LENGTH;
   const content = (
     <>
-      <View style={styles.valueRow}>
+      <View style={styles.row}>
         {icon && <Icon name={icon} size={20} color={palette.accent} />}
         {/* Point names share a prefix and differ in their last characters. */}
-        <AppText
-          variant={caption ? 'heading' : 'control'}
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          style={styles.value}
-        >
+        <AppText variant={caption ? 'heading' : 'control'} numberOfLines={1} ellipsizeMode="middle" style={styles.text}>
           {value}
         </AppText>
-        {children}
+        {isValueShort && children}
         {!isLocked && <Icon name="expand-more" size={20} />}
       </View>
       {caption !== undefined && (
-        <AppText variant="caption" color="accent" numberOfLines={1}>
-          {caption}
-        </AppText>
+        <View style={styles.row}>
+          {!isValueShort && children}
+          <AppText variant="caption" color="accent" numberOfLines={1} style={styles.text}>
+            {caption}
+          </AppText>
+        </View>
       )}
     </>
   );
@@ -60,6 +62,6 @@ export const HeaderSelector: FC<HeaderSelectorProps> = ({
 
 const styles = StyleSheet.create({
   selector: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
-  valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
 });

@@ -20,7 +20,7 @@ interface ViewfinderPromptProps {
 export const ViewfinderPrompt: FC<ViewfinderPromptProps> = ({ message, color, buttons, disabled }) => {
   const isInline = buttons.length === 1;
   return (
-    <View style={[styles.card, { borderColor: color }, isInline && styles.row]}>
+    <View style={[styles.card, { borderColor: color }, isInline && styles.row, buttons.length === 0 && styles.compact]}>
       <AppText aria-live="polite" variant="badge" style={[styles.message, { color }, isInline && styles.fill]}>
         {message}
       </AppText>
@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.navy,
     boxShadow: overlayShadow,
   },
+  compact: { alignSelf: 'flex-end' },
   row: { flexDirection: 'row', alignItems: 'center' },
   message: { padding: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.xs },

@@ -55,7 +55,7 @@ export const StepBar: FC<StepBarProps> = ({ view: { steps, currentStep }, disabl
         icon="add"
         label={t('capture.addPhoto')}
         disabled={disabled}
-        style={currentStep !== null && styles.unselected}
+        style={currentStep === null ? styles.selected : styles.unselected}
         onPress={() => runAction(() => selectStep('additional'))}
       />
     </View>
@@ -65,5 +65,6 @@ export const StepBar: FC<StepBarProps> = ({ view: { steps, currentStep }, disabl
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.xs },
   steps: { flexGrow: 1, gap: spacing.xs },
+  selected: { borderWidth: 2, borderColor: palette.white },
   unselected: { backgroundColor: palette.navy },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable, type TouchableProps } from '@/components/shared/Touchable';
-import { radii } from '@/theme/dimensions';
+import { radii, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { SurveyStep } from '@/types/survey.types';
 
@@ -30,7 +30,7 @@ export const StepChip: FC<StepChipProps> = ({ step: { name, photo, isSkipped }, 
       {photo && isCurrent && <Icon name="replay" size={ICON_SIZE} />}
       {photo && !isCurrent && <Icon name="check" size={ICON_SIZE} color={palette.good} />}
       {isSkipped && !isCurrent && <Icon name="redo" size={ICON_SIZE} color={palette.fair} />}
-      <AppText variant="badge" numberOfLines={2} style={styles.name}>
+      <AppText variant="badge" numberOfLines={1} style={styles.name}>
         {name}
       </AppText>
     </Touchable>
@@ -40,16 +40,14 @@ export const StepChip: FC<StepChipProps> = ({ step: { name, photo, isSkipped }, 
 const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: 4,
+    paddingHorizontal: spacing.xs,
     borderWidth: 2,
     borderRadius: radii.card,
     borderColor: palette.navy,
     backgroundColor: palette.navy,
   },
   current: { borderColor: palette.white, backgroundColor: palette.primary },
-  name: { maxWidth: 112, textAlign: 'center' },
+  name: { maxWidth: 200, textAlign: 'center' },
 });

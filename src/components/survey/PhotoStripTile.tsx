@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   selected: {
     borderColor: palette.primary,
     backgroundColor: palette.primary,
-    outlineWidth: 2,
+    outlineWidth: 1,
     outlineStyle: 'solid',
     outlineColor: palette.primary,
   },

@@ -34,7 +34,7 @@ export const useSurveyExit = (
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useNavigation();
-  const { requestConfirmation, showToast } = useFeedback();
+  const { requestConfirmation, showNotice, showToast } = useFeedback();
   const { runSingleFlight } = useSingleFlight();
   const promptToSave = useSavePrompt();
   const { openCapture } = useCaptureActions();
@@ -51,14 +51,20 @@ export const useSurveyExit = (
       await exit();
     });
 
-  const saveForm = form.handleSubmit((values) => {
-    saveSurvey(services, survey.id, values);
-    exitScreen();
-  });
+  const saveForm = (closeForm: () => void): Promise<void> => {
+    // A survey is reached through its point or its photos.
+    if (survey.pointId === null && entries.length === 0) {
+      return showNotice({ title: t('note.photoRequiredTitle'), message: t('note.photoRequiredMessage') });
+    }
+    return form.handleSubmit((values) => {
+      saveSurvey(services, survey.id, values);
+      closeForm();
+    })();
+  };
 
-  const discardForm = (): void => {
+  const discardForm = (closeForm: () => void): void => {
     const { surveyId, trashedPhotoIds, revertChange } = discardDraft(services, survey.id, form.getValues());
-    exitScreen();
+    closeForm();
     if (trashedPhotoIds.length === 0) return;
     const reopenForm = (): void => {
       revertChange();
@@ -70,34 +76,38 @@ export const useSurveyExit = (
     });
   };
 
-  const confirmDiscard = async (): Promise<void> => {
+  const confirmDiscard = async (closeForm: () => void): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t(survey.state === 'open' ? 'note.discardSurveyTitle' : 'note.discardEditTitle'),
       message: discardMessage,
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) discardForm();
+    if (isConfirmed) discardForm(closeForm);
   };
 
-  const goBack = (): void => {
+  const goBack = (closeForm: () => void): void => {
     if (isCapturePending) {
       resumeCapture(services, survey.id, draft.selectedStep);
-      exitScreen();
+      closeForm();
     } else if (hasUnsavedChanges(services.database, survey.id, form.getValues())) {
-      promptToSave({ message: discardMessage, onSave: saveForm, onDiscard: discardForm });
+      promptToSave({
+        message: discardMessage,
+        onSave: () => saveForm(closeForm),
+        onDiscard: () => discardForm(closeForm),
+      });
     } else {
-      discardForm();
+      discardForm(closeForm);
     }
   };
 
-  const exitScreen = useExitGuard(true, () => runExit(goBack));
+  const exitScreen = useExitGuard(true, (closeForm) => runExit(() => goBack(closeForm)));
   const exitToCapture = (): void => exitScreen(openCapture);
   // Rejecting the photo that has just been taken is routine, so it has Undo and no question.
   const isSingleShot = newPhotoCount === 1 && entries.length === 1 && !isCapturePending;
 
   return {
-    saveAndClose: () => runExit(saveForm),
+    saveAndClose: () => runExit(() => saveForm(exitScreen)),
     completePoint: (pointId) =>
       runExit(
         form.handleSubmit((values) => {
@@ -105,7 +115,7 @@ export const useSurveyExit = (
           exitToCapture();
         }),
       ),
-    discardAndClose: () => runExit(isSingleShot ? discardForm : confirmDiscard),
+    discardAndClose: () => runExit(() => (isSingleShot ? discardForm(exitScreen) : confirmDiscard(exitScreen))),
     takePhoto: (step) =>
       runExit(() => {
         resumeCapture(services, survey.id, step);

@@ -7,6 +7,8 @@ export const note = {
   retake: 'Retake',
   doneNext: 'Done, next',
   formClosed: 'This form is already closed',
+  photoRequiredTitle: 'Add a photo first',
+  photoRequiredMessage: 'This survey has no point, so it needs at least one photo.',
   discardSurveyTitle: 'Discard this survey?',
   discardEditTitle: 'Discard these changes?',
   unsavedPhotoMessage_one: 'If you discard, the new photo goes to the trash.',

@@ -9,6 +9,8 @@ export const note: typeof english.note = {
   retake: 'Refaire',
   doneNext: 'Fait, suivant',
   formClosed: 'Cette fiche est déjà fermée',
+  photoRequiredTitle: 'Ajoutez d’abord une photo',
+  photoRequiredMessage: 'Ce relevé n’a pas de point, il lui faut donc au moins une photo.',
   discardSurveyTitle: 'Abandonner ce relevé ?',
   discardEditTitle: 'Abandonner ces modifications ?',
   unsavedPhotoMessage_one: 'Si vous abandonnez, la nouvelle photo ira à la corbeille.',

@@ -24,7 +24,7 @@ interface Prompt {
 
 /** Capture's prompts to select, switch or close a point. None of them blocks the shutter. */
 export const PointGuidance: FC<PointGuidanceProps> = ({ view, disabled }) => {
-  const { point, currentMissionId, surveyId, isInProgress, isAwaitingVisit } = view;
+  const { point, template, currentMissionId, surveyId, isInProgress, isAwaitingVisit } = view;
   const { t } = useTranslation();
   const services = useServices();
   const { runAction, requestConfirmation } = useFeedback();
@@ -92,7 +92,9 @@ export const PointGuidance: FC<PointGuidanceProps> = ({ view, disabled }) => {
       onPress: () => runAction(() => selectPoint(reachedPoint.id)),
     };
     const visitButton = buildVisitButton(reachedPoint.id, 'secondary');
-    return buildArrivalPrompt(reachedPoint, point ? [visitButton] : [visitButton, shootButton]);
+    if (!point) return buildArrivalPrompt(reachedPoint, [visitButton, shootButton]);
+    // With a template, the form closes the point.
+    return buildArrivalPrompt(reachedPoint, template ? [] : [visitButton]);
   };
 
   const prompt = choosePrompt();

@@ -18,3 +18,15 @@ export interface DeliverySettings {
 }
 
 export type DeliveredFileKind = 'image' | 'note' | 'voice' | 'original';
+
+/** A file that the office holds. */
+export interface DeliveredFile {
+  /** The mission that the photo had when it was sent. Empty if it had none. */
+  missionId: string;
+  path: string;
+  photoId: string;
+  kind: DeliveredFileKind;
+  /** Null for a note that version 1 sent. */
+  sha256: string | null;
+  deliveredAt: number;
+}

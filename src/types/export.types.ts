@@ -1,7 +1,8 @@
 import type { ParseKeys } from 'i18next';
 import type { DateRange } from './datePicker.types';
+import type { DeliveredFile, DeliveredFileKind } from './delivery.types';
 import type { Mission, MissionPoint, PointVisit } from './mission.types';
-import type { Photo, RenderedPhoto } from './photo.types';
+import type { Photo, VoiceNote } from './photo.types';
 import type { SurveyRecord } from './survey.types';
 import type { TaskControl } from './task.types';
 
@@ -15,15 +16,12 @@ export type ExportScope =
   | { kind: 'notExported'; missionId?: string }
   | { kind: 'dateRange'; range: DateRange; missionId?: string };
 
-export interface ExportRequest {
-  scope: ExportScope;
-  includesOriginals: boolean;
-}
-
 export interface ExportSummary {
   photoCount: number;
   /** The photos that are left out because their survey has not been saved since they were taken. */
   unfinishedPhotoCount: number;
+  /** The files that were sent, and whose photo has since been deleted or has left its mission. */
+  withdrawnFileCount: number;
   voiceNoteCount: number;
   pointCount: number;
   missionNames: string[];
@@ -59,15 +57,6 @@ export interface ExportContent {
   photos: Photo[];
 }
 
-/** A photo as it was archived. Paths are relative to the archive's root. */
-export interface ArchivedPhoto {
-  photo: RenderedPhoto;
-  baseName: string;
-  imagePath: string;
-  originalPath: string | null;
-  voiceNote: { path: string; durationSec: number } | null;
-}
-
 export interface PhotoName {
   /** Without an extension, like `relativePath`. */
   baseName: string;
@@ -87,18 +76,43 @@ export interface FileProducer<Result> {
   saveFailureKey: ParseKeys;
 }
 
-export interface ExportArchive {
-  path: string;
-  marks: ExportMarks;
+/**
+ * With `lastGoodCopy` or `outdatedCopy`, the original is damaged and the archive has the last stamped JPEG, which in the
+ * second case predates an edit. With any other reason, the file is left out.
+ */
+export interface FileProblem {
+  kind: DeliveredFileKind;
+  reason: 'missing' | 'damaged' | 'freed' | 'oversized' | 'lastGoodCopy' | 'outdatedCopy';
 }
 
-/** The rows that an archive holds as they were at `revision`. */
-export interface ExportMarks {
-  revision: number;
-  photoIds: string[];
-  surveyIds: string[];
-  visitIds: string[];
-  pointIds: string[];
+/** A photo and its files in an archive. */
+export interface PhotoEntry extends PhotoName {
+  photo: Photo;
+  voiceNote: VoiceNote | null;
+  /** Empty if the photo has no image to deliver. */
+  includedKinds: DeliveredFileKind[];
+  problems: FileProblem[];
+}
+
+/** What has become of a file that the office holds. */
+export interface FileChange {
+  file: DeliveredFile;
+  /** `replaced` means that the archive has other content at the same path. */
+  kind: 'renamed' | 'replaced' | 'deleted';
+  /** The file's path now, if it has another. */
+  newPath: string | null;
+}
+
+/** The content of all the parts of an archive. */
+export interface WrittenArchive {
+  scope: ExportScope;
+  content: ExportContent;
+  entries: PhotoEntry[];
+  checksumsByPath: Map<string, string>;
+}
+
+export interface ExportResult extends WrittenArchive {
+  changes: FileChange[];
 }
 
 export type CellValue = string | number | boolean | null;

@@ -42,6 +42,8 @@ export type RootStackParamList = {
   /** Selects Capture's point or, with `photoIds`, the point to move those photos to. */
   PointPicker: { photoIds: string[] } | undefined;
   Export: { source: ExportSource };
+  /** A null `missionId` edits the app's defaults. */
+  DeliverySettings: { missionId: string | null };
   Backup: undefined;
 };
 

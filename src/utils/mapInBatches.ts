@@ -1,5 +1,5 @@
 // About 10 ms of database work in Node.
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 /** Concatenates the results of `mapBatch` for consecutive slices of `items`, and awaits `onBatchEnd` after each. */
 export const mapInBatches = async <Item, Result>(

@@ -49,7 +49,12 @@ const CASES = [
   ['Settings', 'list', ['Settings'], 'Backup'],
   ['Templates', 'menu', ['Settings', 'Templates', 'Actions for Pole survey'], 'Duplicate'],
   ['TemplateEditor', 'choice field', ['Settings', 'Templates', 'Pole survey', 'Material'], 'Add a choice'],
-  ['Export', 'date range and file names', ['Settings', 'Export', 'Date range', 'File names'], 'Pattern'],
+  [
+    'DeliverySettings',
+    'file names',
+    ['Settings', 'Export', 'Date range', 'Delivery settings', 'File names'],
+    'Pattern',
+  ],
   ['Export', 'report', [...MISSION_STEPS, 'Export mission'], 'PDF report'],
   ['Backup', 'status', ['Settings', 'Backup'], 'Restore a backup'],
 ];

@@ -20,9 +20,25 @@ export const readArchiveEntries = async (bytes) => {
   return entries;
 };
 
-export const exportEntries = async (services, { scope = { kind: 'library' }, includesOriginals = false } = {}) => {
-  const { path } = await createExportArchive(services, { scope, includesOriginals }, createTaskControl());
-  return readArchiveEntries(await services.fileStorage.readFile(path));
+/** Resolves to the export's result and the `paths` of its ZIP files. By default it accepts missing files. */
+export const createArchive = async (
+  services,
+  { scope = { kind: 'library' }, ...request } = {},
+  control = createTaskControl(),
+) => {
+  const paths = [];
+  const defaults = {
+    movesFiles: false,
+    confirmProblems: async () => true,
+    onFileWritten: async (path) => paths.push(path),
+  };
+  return { ...(await createExportArchive(services, { scope, ...defaults, ...request }, control)), paths };
+};
+
+/** Resolves to the entries of an export that has one part. */
+export const exportEntries = async (services, request?) => {
+  const { paths } = await createArchive(services, request);
+  return readArchiveEntries(await services.fileStorage.readFile(paths[0]));
 };
 
 export const parseCsvRecords = (content, delimiter = ',') =>
@@ -32,7 +48,5 @@ export const exportRecords = async (services, path, request?) =>
   parseCsvRecords((await exportEntries(services, request))[path]);
 
 /** Exports, and records the archive as received by the office. */
-export const deliverExport = async (services, { scope = { kind: 'library' }, includesOriginals = false } = {}) => {
-  const { marks } = await createExportArchive(services, { scope, includesOriginals }, createTaskControl());
-  markExported(services, marks);
-};
+export const deliverExport = async (services, request?) =>
+  markExported(services, await createArchive(services, request));

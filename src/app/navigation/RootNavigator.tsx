@@ -17,6 +17,7 @@ import type { RootStackParamList } from '@/types/navigation.types';
 import { buildInitialState } from './buildInitialState';
 import {
   loadBackupScreen,
+  loadDeliverySettingsScreen,
   loadExportScreen,
   loadGuidanceScreen,
   loadMapFilesScreen,
@@ -64,6 +65,7 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="PointPicker" getComponent={loadPointPickerScreen} />
         <Stack.Screen name="NewMission" getComponent={loadNewMissionScreen} />
         <Stack.Screen name="Export" getComponent={loadExportScreen} />
+        <Stack.Screen name="DeliverySettings" getComponent={loadDeliverySettingsScreen} />
         <Stack.Screen name="Backup" getComponent={loadBackupScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -11,6 +11,7 @@ type MissionLayersModule = typeof import('@/app/screens/MissionLayersScreen');
 type GuidanceModule = typeof import('@/app/screens/GuidanceScreen');
 type PointPickerModule = typeof import('@/app/screens/PointPickerScreen');
 type NewMissionModule = typeof import('@/app/screens/NewMissionScreen');
+type DeliverySettingsModule = typeof import('@/app/screens/DeliverySettingsScreen');
 type ExportModule = typeof import('@/app/screens/ExportScreen');
 type BackupModule = typeof import('@/app/screens/BackupScreen');
 
@@ -45,6 +46,9 @@ export const loadPointPickerScreen = (): PointPickerModule['PointPickerScreen'] 
 
 export const loadNewMissionScreen = (): NewMissionModule['NewMissionScreen'] =>
   (require('@/app/screens/NewMissionScreen') as NewMissionModule).NewMissionScreen;
+
+export const loadDeliverySettingsScreen = (): DeliverySettingsModule['DeliverySettingsScreen'] =>
+  (require('@/app/screens/DeliverySettingsScreen') as DeliverySettingsModule).DeliverySettingsScreen;
 
 export const loadExportScreen = (): ExportModule['ExportScreen'] =>
   (require('@/app/screens/ExportScreen') as ExportModule).ExportScreen;

@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeliverySettingsCard } from '@/components/export/settings/DeliverySettingsCard';
 import { ColumnSettings } from '@/components/missions/settings/ColumnSettings';
 import { NameSetting } from '@/components/missions/settings/NameSetting';
 import { TemplateSetting } from '@/components/missions/settings/TemplateSetting';
@@ -27,6 +28,7 @@ export const MissionSettingsScreen: FC<RootScreenProps<'MissionSettings'>> = ({ 
               <NameSetting mission={mission} />
               <TemplateSetting mission={mission} />
               <ColumnSettings mission={mission} />
+              <DeliverySettingsCard missionId={mission.id} />
             </ScrollContent>
           ) : (
             <MessageView icon="flag" title={t('missions.notFoundTitle')} />

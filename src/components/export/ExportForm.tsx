@@ -4,21 +4,19 @@ import { StyleSheet } from 'react-native';
 import { ReportCard } from '@/components/report/ReportCard';
 import { Button } from '@/components/shared/Button';
 import { FooterBar } from '@/components/shared/FooterBar';
-import { NavigationCard } from '@/components/shared/NavigationCard';
-import { OptionTiles } from '@/components/shared/OptionTiles';
 import { QueryView } from '@/components/shared/QueryView';
 import { ScrollContent } from '@/components/shared/ScrollContent';
-import { Section } from '@/components/shared/Section';
-import { useExampleFileName } from '@/hooks/export/useExampleFileName';
-import { useExportActions } from '@/hooks/export/useExportActions';
+import { useExportArchive } from '@/hooks/export/useExportArchive';
+import { getScopeMissionId } from '@/services/export/exportQueries';
 import { isExportEmpty } from '@/services/export/summarizeExport';
 import { useGetExportSummaryQuery } from '@/store/exportEndpoints';
-import { useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import type { ExportScope, ExportSource } from '@/types/export.types';
 import { ExportSummaryCard } from './ExportSummaryCard';
-import { FileNameDialog } from './FileNameDialog';
-import { LibraryScopeField } from './LibraryScopeField';
+import { RestampCard } from './RestampCard';
+import { ScopeField } from './ScopeField';
+import { DeliverySettingsCard } from './settings/DeliverySettingsCard';
+import { WorkbookCard } from './WorkbookCard';
 
 interface ExportFormProps {
   source: ExportSource;
@@ -26,40 +24,24 @@ interface ExportFormProps {
 
 export const ExportForm: FC<ExportFormProps> = ({ source }) => {
   const { t } = useTranslation();
-  const [libraryScope, setLibraryScope] = useState<ExportScope>({ kind: 'library' });
-  const [includesOriginals, setIncludesOriginals] = useState(false);
-  const [isEditingPattern, setIsEditingPattern] = useState(false);
-  const exampleFileName = useExampleFileName(useAppSettings().fileNamePattern);
-  const scope = source.kind === 'library' ? libraryScope : source;
-  const summaryQuery = useGetExportSummaryQuery({ scope, includesOriginals });
-  const { shareExport, saveExport } = useExportActions({ scope, includesOriginals });
-  const isDisabled = !summaryQuery.data || isExportEmpty(summaryQuery.data);
+  const [scope, setScope] = useState<ExportScope>(source);
+  const summaryQuery = useGetExportSummaryQuery(scope);
+  const exportArchive = useExportArchive(scope);
+  const { data: summary } = summaryQuery;
+  const isDisabled = !summary || isExportEmpty(summary);
+  const hasRows = summary !== undefined && summary.photoCount + summary.pointCount > 0;
 
   return (
     <>
       <ScrollContent>
-        {source.kind === 'library' && <LibraryScopeField scope={scope} onChange={setLibraryScope} />}
+        {source.kind !== 'selection' && <ScopeField source={source} scope={scope} onChange={setScope} />}
         <QueryView query={summaryQuery}>
-          {(summary) => <ExportSummaryCard scopeKind={scope.kind} summary={summary} />}
+          {(data) => <ExportSummaryCard scopeKind={scope.kind} summary={data} />}
         </QueryView>
-        {source.kind !== 'library' && !isDisabled && <ReportCard source={source} />}
-        <Section title={t('exporting.originals')}>
-          <OptionTiles
-            label={t('exporting.originals')}
-            options={[
-              { value: false, label: t('exporting.excludeOriginals') },
-              { value: true, label: t('exporting.includeOriginals') },
-            ]}
-            value={includesOriginals}
-            onChange={setIncludesOriginals}
-          />
-        </Section>
-        <NavigationCard
-          icon="drive-file-rename-outline"
-          label={t('exporting.fileNames')}
-          caption={exampleFileName}
-          onPress={() => setIsEditingPattern(true)}
-        />
+        <DeliverySettingsCard missionId={getScopeMissionId(source)} />
+        {hasRows && <WorkbookCard scope={scope} />}
+        {hasRows && source.kind !== 'library' && <ReportCard source={source} />}
+        <RestampCard source={source} />
       </ScrollContent>
       <FooterBar style={styles.footer}>
         <Button
@@ -67,11 +49,15 @@ export const ExportForm: FC<ExportFormProps> = ({ source }) => {
           variant="secondary"
           disabled={isDisabled}
           style={styles.action}
-          onPress={saveExport}
+          onPress={() => exportArchive('directory')}
         />
-        <Button label={t('exporting.share')} disabled={isDisabled} style={styles.action} onPress={shareExport} />
+        <Button
+          label={t('exporting.share')}
+          disabled={isDisabled}
+          style={styles.action}
+          onPress={() => exportArchive('shareSheet')}
+        />
       </FooterBar>
-      {isEditingPattern && <FileNameDialog onClose={() => setIsEditingPattern(false)} />}
     </>
   );
 };

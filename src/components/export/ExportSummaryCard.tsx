@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
+import { Banner } from '@/components/shared/Banner';
 import { Card } from '@/components/shared/Card';
 import { formatByteSize } from '@/i18n/localizedFormats';
 import { isExportEmpty } from '@/services/export/summarizeExport';
@@ -16,9 +17,10 @@ interface ExportSummaryCardProps {
 
 export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summary }) => {
   const { t } = useTranslation();
-  const { photoCount, unfinishedPhotoCount, voiceNoteCount, pointCount, missionNames, sizeBytes } = summary;
+  const { photoCount, unfinishedPhotoCount, withdrawnFileCount, voiceNoteCount, pointCount, missionNames, sizeBytes } =
+    summary;
   const unfinishedNotice = unfinishedPhotoCount > 0 && (
-    <AppText>{t('exporting.unfinished', { count: unfinishedPhotoCount })}</AppText>
+    <Banner icon="warning" message={t('exporting.unfinished', { count: unfinishedPhotoCount })} />
   );
 
   if (isExportEmpty(summary)) {
@@ -45,6 +47,11 @@ export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summa
       <AppText variant="caption" color="caption">
         {t(photoCount === 0 ? 'exporting.pointsOnly' : 'exporting.contents')}
       </AppText>
+      {withdrawnFileCount > 0 && (
+        <AppText variant="caption" color="caption">
+          {t('exporting.withdrawn', { count: withdrawnFileCount })}
+        </AppText>
+      )}
       {unfinishedNotice}
     </Card>
   );

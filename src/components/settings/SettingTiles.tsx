@@ -5,13 +5,17 @@ import { useUpdateSetting } from '@/hooks/settings/useUpdateSetting';
 import { useAppSettings } from '@/store/storeHooks';
 import type { AppSettings } from '@/types/appSettings.types';
 
-interface SettingTilesProps<Key extends keyof AppSettings> {
+type ScalarSettingKey = {
+  [Key in keyof AppSettings]: AppSettings[Key] extends string | number ? Key : never;
+}[keyof AppSettings];
+
+interface SettingTilesProps<Key extends ScalarSettingKey> {
   settingKey: Key;
   title: string;
   options: { value: AppSettings[Key]; label: string; accessibilityLabel?: string }[];
 }
 
-export const SettingTiles = <Key extends keyof AppSettings>({
+export const SettingTiles = <Key extends ScalarSettingKey>({
   settingKey,
   title,
   options,

@@ -4,6 +4,7 @@ import { capture } from './capture';
 import { common, errors, tabs } from './common';
 import { compass } from './compass';
 import { dates } from './dates';
+import { delivery } from './delivery';
 import { dictation } from './dictation';
 import { exporting } from './exporting';
 import { guidance } from './guidance';
@@ -32,6 +33,7 @@ export const englishTranslations = {
   common,
   compass,
   dates,
+  delivery,
   dictation,
   errors,
   exporting,

@@ -1,73 +1,144 @@
 import type { Services } from '@/services/createServices';
-import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
+import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
 import { populateShareDirectory } from '@/services/sharing/populateShareDirectory';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
-import type { ArchivedPhoto, ExportArchive, ExportMarks, ExportRequest } from '@/types/export.types';
+import type { ExportResult, ExportScope, FileWrittenListener, PhotoEntry } from '@/types/export.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter } from '@/utils/createProgressReporter';
-import { archivePhoto } from './archivePhoto';
+import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { CancellationError } from '@/utils/errors';
+import { archivePhotos, measureEntries } from './archive/archivePhotos';
+import { createPartWriter, ENTRY_OVERHEAD_BYTES, type PartWriter } from './archive/createPartWriter';
+import { inspectPhotoFiles } from './archive/inspectPhotoFiles';
+import { reservePhotoEntries } from './archive/photoEntries';
 import { buildExportName } from './buildExportName';
-import { createArchiveWriter, type ArchiveWriter } from './createArchiveWriter';
-import { buildExportMarks } from './exportMarks';
+import { listFileChanges } from './deliveredFiles';
+import { getScopeMissionId } from './exportQueries';
 import { readExportContent } from './readExportContent';
-import { summarizeExport } from './summarizeExport';
-import { buildTableContext } from './tables/buildTableContext';
+import { estimateTableBytes, summarizeExport } from './summarizeExport';
 import { listTableFiles } from './tables/listTableFiles';
+import { indexContent, readTableContext, type ContentIndex } from './tables/tableContext';
 
-const PHOTOS_PROGRESS_FRACTION = 0.95;
+// The fractions of the progress at which two of the phases end.
+const INSPECTION_END = 0.2;
+const PHOTOS_END = 0.9;
+
+interface ArchiveRequest {
+  scope: ExportScope;
+  /** Receives each ZIP file once it is complete. */
+  onFileWritten: FileWrittenListener;
+  /** True if `onFileWritten` takes each file off the phone. */
+  movesFiles: boolean;
+  /** Asks whether to go on despite the problems of `entries`: before writing, and again if reading reveals more. */
+  confirmProblems: (entries: PhotoEntry[]) => Promise<boolean>;
+}
+
+interface ArchivePlan {
+  index: ContentIndex;
+  entries: PhotoEntry[];
+  sizeBytes: number;
+  maxPartSizeBytes: number;
+}
 
 // The receiving app reads a shared archive after the share sheet closes, so it is kept until the next export.
-const previousArchivePaths = new WeakMap<Services, string>();
+const previousDirectories = new WeakMap<Services, string>();
 
-const writeEntries = async (
-  services: Services,
-  archive: ArchiveWriter,
-  { scope, includesOriginals }: ExportRequest,
-  control: TaskControl,
-): Promise<ExportMarks> => {
-  const reportProgress = createProgressReporter(control);
-  const content = await readExportContent(services.database, scope, () => reportProgress(0));
-  const photoIds = content.photos.map(({ id }) => id);
-  const getName = await reservePhotoNames(services.database, photoIds);
-  const archivedPhotos: ArchivedPhoto[] = [];
-
-  for (const photoId of photoIds) {
-    const entryRequest = { photoId, baseName: getName(photoId).baseName, includesOriginal: includesOriginals };
-    archivedPhotos.push(await archivePhoto(services, archive, entryRequest));
-    await reportProgress((PHOTOS_PROGRESS_FRACTION * archivedPhotos.length) / photoIds.length);
-  }
-  for (const { path, chunks } of listTableFiles(buildTableContext(content, archivedPhotos))) {
-    await archive.addText(path, [...chunks].join(''));
-    await reportProgress(PHOTOS_PROGRESS_FRACTION);
-  }
-  await archive.finalizeArchive();
-  await reportProgress(1);
-  return buildExportMarks(content, photoIds);
+const assertProblemsAccepted = async ({ confirmProblems }: ArchiveRequest, entries: PhotoEntry[]): Promise<void> => {
+  const problemEntries = entries.filter(({ problems }) => problems.length > 0);
+  if (problemEntries.length > 0 && !(await confirmProblems(problemEntries))) throw new CancellationError();
 };
 
-/** Writes the ZIP archive to a share directory, replacing this launch's previous one. A failure leaves no file. */
+const planArchive = async (
+  services: Services,
+  scope: ExportScope,
+  reportProgress: ProgressReporter,
+): Promise<ArchivePlan> => {
+  const yieldIfBusy = (): Promise<void> => reportProgress(0);
+  const { includesOriginals, maxPartSizeBytes } = readDeliverySettings(services.database, getScopeMissionId(scope));
+  const content = await readExportContent(services.database, scope, yieldIfBusy);
+  const entries: PhotoEntry[] = [];
+  let sizeBytes = estimateTableBytes(content.photos.length, content.points.length);
+  for (const entry of await reservePhotoEntries(services.database, content.photos, includesOriginals, yieldIfBusy)) {
+    const inspectedEntry = await inspectPhotoFiles(services, entry);
+    entries.push(inspectedEntry);
+    sizeBytes += measureEntries(services, [inspectedEntry]);
+    await reportProgress((INSPECTION_END * entries.length) / content.photos.length);
+  }
+  return {
+    index: indexContent(services.database, content),
+    entries,
+    sizeBytes,
+    maxPartSizeBytes: maxPartSizeBytes ?? Infinity,
+  };
+};
+
+const writeArchive = async (
+  services: Services,
+  writer: PartWriter,
+  request: ArchiveRequest,
+  plan: ArchivePlan,
+  reportProgress: ProgressReporter,
+): Promise<ExportResult> => {
+  const entries = await archivePhotos(
+    services,
+    writer,
+    { ...plan, hasPartLimit: Number.isFinite(plan.maxPartSizeBytes) },
+    (fraction) => reportProgress(INSPECTION_END + fraction * (PHOTOS_END - INSPECTION_END)),
+  );
+  await assertProblemsAccepted(
+    request,
+    entries.filter(({ problems }, index) => problems !== plan.entries[index]?.problems),
+  );
+
+  let fraction = PHOTOS_END;
+  const yieldIfBusy = (): Promise<void> => reportProgress(fraction);
+  const archive = {
+    scope: request.scope,
+    content: plan.index.content,
+    entries,
+    checksumsByPath: writer.checksumsByPath,
+  };
+  const changes = await listFileChanges(services.database, archive, yieldIfBusy);
+  const context = await readTableContext(services.database, plan.index, entries, yieldIfBusy);
+
+  const tableFiles = listTableFiles(context, changes, yieldIfBusy);
+  for (const { path, createContent } of tableFiles) {
+    const bytes = await createContent();
+    if (!writer.hasRoomFor(bytes.length + ENTRY_OVERHEAD_BYTES)) await writer.endPart();
+    await writer.addFile(path, bytes);
+    fraction += (1 - PHOTOS_END) / (tableFiles.length + 1);
+  }
+  await writer.endLastPart();
+  return { ...archive, changes };
+};
+
+/** Writes the ZIP files to a share directory, replacing this launch's previous ones. A failure leaves no file. */
 export const createExportArchive = async (
   services: Services,
-  request: ExportRequest,
+  request: ArchiveRequest,
   control: TaskControl,
-): Promise<ExportArchive> => {
+): Promise<ExportResult> => {
   const { database, fileStorage } = services;
-  const previousPath = previousArchivePaths.get(services);
-  if (previousPath !== undefined) fileStorage.deleteFile(previousPath);
+  const previousDirectory = previousDirectories.get(services);
+  if (previousDirectory !== undefined) fileStorage.deleteDirectory(previousDirectory);
 
-  const { sizeBytes, pendingRenderBytes } = summarizeExport(services, request);
-  await assertFreeSpace(fileStorage, sizeBytes + pendingRenderBytes);
+  await assertFreeSpace(fileStorage, summarizeExport(services, request.scope).pendingRenderBytes);
+  const reportProgress = createProgressReporter(control);
+  const plan = await planArchive(services, request.scope, reportProgress);
+  const { maxPartSizeBytes } = plan;
+  await assertFreeSpace(fileStorage, request.movesFiles ? Math.min(plan.sizeBytes, maxPartSizeBytes) : plan.sizeBytes);
+  await assertProblemsAccepted(request, plan.entries);
 
   return populateShareDirectory(services, async (directory) => {
-    const fileName = `${buildExportName(database, request.scope, 'Jalon')}.zip`;
-    const path = `${directory}/${fileName}`;
-    previousArchivePaths.set(services, path);
-    const output = fileStorage.openFileWriter(path);
+    previousDirectories.set(services, directory);
+    const writer = createPartWriter(services, {
+      basePath: `${directory}/${buildExportName(database, request.scope, 'Jalon')}`,
+      maxPartSizeBytes,
+      onFileWritten: request.onFileWritten,
+    });
     try {
-      const marks = await writeEntries(services, createArchiveWriter(services, output), request, control);
-      return { path, marks };
+      return await writeArchive(services, writer, request, plan, reportProgress);
     } finally {
-      output.close();
+      writer.closeOutput();
     }
   });
 };

@@ -1,55 +1,145 @@
-import { and, getTableName, sql, type Column, type SQL, type Table } from 'drizzle-orm';
+import { and, eq, getTableName, sql, type Column, type SQL, type Table } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
-import { missionPoints, photos, pointVisits, spans, surveys } from '@/services/database/schema';
-import type { ExportContent, ExportMarks } from '@/types/export.types';
-
-export const buildExportMarks = (content: ExportContent, photoIds: string[]): ExportMarks => ({
-  revision: content.revision,
-  photoIds,
-  surveyIds: content.surveys.flatMap(({ survey }) => (survey.exportedAt === null ? survey.id : [])),
-  visitIds: content.points
-    .flatMap(({ visits }) => visits)
-    .flatMap(({ id, exportedAt }) => (exportedAt === null ? id : [])),
-  pointIds: content.points.flatMap(({ point }) => (point.hasUnexportedChange ? point.id : [])),
-});
+import { buildBulkInsert } from '@/services/database/jsonRows';
+import { deliveredFiles, missionPoints, photos, pointVisits, spans, surveys } from '@/services/database/schema';
+import type { DeliveredFile } from '@/types/delivery.types';
+import type { ExportResult, PhotoEntry, WrittenArchive } from '@/types/export.types';
+import type { Database } from '@/types/storage.types';
+import { createProgressReporter } from '@/utils/createProgressReporter';
+import { groupByKey } from '@/utils/groupByKey';
+import { mapInBatches } from '@/utils/mapInBatches';
+import { getArchivePath } from './archive/photoEntries';
+import { buildRecipientCondition } from './exportQueries';
 
 // The unary plus makes the query planner use the range of revisions, which is nearly always empty.
 const selectChangedIds = (table: Table, revision: number): SQL =>
   sql`(select rowKey from rowChanges where revision > ${revision} and +tableName = ${getTableName(table)})`;
 
-/** Marks the rows that are unchanged since `revision`. */
-export const markExported = ({ database, changes }: Services, marks: ExportMarks): void => {
-  const isRowUnchanged = (table: Table, id: Column): SQL =>
-    sql`${id} not in ${selectChangedIds(table, marks.revision)}`;
-  // A deleted row no longer names its parent, so any change to its table counts.
-  const isTableUnchanged = (table: Table): SQL => sql`not exists ${selectChangedIds(table, marks.revision)}`;
-  const exportedAt = Date.now();
+const isRowUnchanged = (table: Table, id: Column, revision: number): SQL =>
+  sql`${id} not in ${selectChangedIds(table, revision)}`;
 
-  database.transaction((transaction) => {
-    const isPhotoUnchanged = and(isRowUnchanged(photos, photos.id), isRowUnchanged(surveys, photos.surveyId));
-    const isSurveyUnchanged = and(isRowUnchanged(surveys, surveys.id), isTableUnchanged(spans));
-    const isPointUnchanged = and(isRowUnchanged(missionPoints, missionPoints.id), isTableUnchanged(surveys));
+/** For the children of a row: a deleted one no longer names its parent, so any change to their table counts. */
+const isTableUnchanged = (table: Table, revision: number): SQL => sql`not exists ${selectChangedIds(table, revision)}`;
+
+/** A damaged original does not matter to the office if the stamped JPEG that it received is current. */
+const isFullyDelivered = ({ problems }: PhotoEntry): boolean =>
+  problems.every(({ reason }) => reason === 'lastGoodCopy');
+
+const deleteDeliveredFiles = (transaction: Database, files: DeliveredFile[], condition?: SQL): void => {
+  for (const [missionId, missionFiles] of groupByKey(files, (file) => file.missionId)) {
+    const hasPath = isInList(
+      deliveredFiles.path,
+      missionFiles.map(({ path }) => path),
+    );
     transaction
-      .update(photos)
-      .set({ exportedAt })
-      .where(and(isInList(photos.id, marks.photoIds), isPhotoUnchanged))
+      .delete(deliveredFiles)
+      .where(and(eq(deliveredFiles.missionId, missionId), hasPath, condition))
       .run();
-    transaction
+  }
+};
+
+/** Returns the photos that it has marked. */
+const markPhotos = (
+  transaction: Database,
+  archive: WrittenArchive,
+  entries: PhotoEntry[],
+  exportedAt: number,
+): unknown[] => {
+  const files = entries.flatMap((entry) =>
+    entry.includedKinds.map((kind): DeliveredFile => {
+      const path = getArchivePath(entry, kind);
+      const sha256 = archive.checksumsByPath.get(path) ?? null;
+      return {
+        missionId: entry.photo.missionId ?? '',
+        path,
+        photoId: entry.photo.id,
+        kind,
+        sha256,
+        deliveredAt: exportedAt,
+      };
+    }),
+  );
+  deleteDeliveredFiles(transaction, files);
+  transaction.run(buildBulkInsert('deliveredFiles', files));
+
+  const { revision } = archive.content;
+  const isDelivered = isInList(
+    photos.id,
+    entries.filter(isFullyDelivered).map(({ photo }) => photo.id),
+  );
+  return transaction
+    .update(photos)
+    .set({ exportedAt })
+    .where(
+      and(isDelivered, isRowUnchanged(photos, photos.id, revision), isRowUnchanged(surveys, photos.surveyId, revision)),
+    )
+    .returning({ id: photos.id })
+    .all();
+};
+
+/**
+ * Records that the office has received `archive`, and resolves to the number of photos marked. A row
+ * edited since it was read stays unmarked. Each batch commits alone: what a kill leaves unmarked is only sent again.
+ */
+export const markExported = async (services: Services, archive: ExportResult): Promise<number> => {
+  const { database } = services;
+  const { revision, points, surveys: surveyRecords } = archive.content;
+  const exportedAt = Date.now();
+  const reportProgress = createProgressReporter({});
+  const runBatches = <Item>(items: Item[], writeBatch: (batch: Item[]) => unknown): Promise<unknown[]> =>
+    mapInBatches(
+      items,
+      (batch) => [writeBatch(batch)],
+      () => reportProgress(0),
+    );
+
+  const isRecipient = buildRecipientCondition(archive.scope, archive.content.missions);
+  await runBatches(archive.changes, (batch) =>
+    deleteDeliveredFiles(
+      database,
+      batch.map(({ file }) => file),
+      isRecipient,
+    ),
+  );
+  const markedPhotos = await runBatches(archive.entries, (entries) =>
+    database.transaction((transaction) => markPhotos(transaction, archive, entries, exportedAt)),
+  );
+
+  const surveyIds = surveyRecords.flatMap(({ survey }) => (survey.exportedAt === null ? survey.id : []));
+  const isSurveyUnchanged = and(isRowUnchanged(surveys, surveys.id, revision), isTableUnchanged(spans, revision));
+  await runBatches(surveyIds, (ids) =>
+    database
       .update(surveys)
       .set({ exportedAt })
-      .where(and(isInList(surveys.id, marks.surveyIds), isSurveyUnchanged))
-      .run();
-    transaction
+      .where(and(isInList(surveys.id, ids), isSurveyUnchanged))
+      .run(),
+  );
+
+  const visitIds = points.flatMap(({ visits }) =>
+    visits.filter((visit) => visit.exportedAt === null).map(({ id }) => id),
+  );
+  const isVisitUnchanged = isRowUnchanged(pointVisits, pointVisits.id, revision);
+  await runBatches(visitIds, (ids) =>
+    database
       .update(pointVisits)
       .set({ exportedAt })
-      .where(and(isInList(pointVisits.id, marks.visitIds), isRowUnchanged(pointVisits, pointVisits.id)))
-      .run();
-    transaction
+      .where(and(isInList(pointVisits.id, ids), isVisitUnchanged))
+      .run(),
+  );
+
+  const pointIds = points.flatMap(({ point }) => (point.hasUnexportedChange ? point.id : []));
+  const isPointUnchanged = and(
+    isRowUnchanged(missionPoints, missionPoints.id, revision),
+    isTableUnchanged(surveys, revision),
+  );
+  await runBatches(pointIds, (ids) =>
+    database
       .update(missionPoints)
       .set({ hasUnexportedChange: false })
-      .where(and(isInList(missionPoints.id, marks.pointIds), isPointUnchanged))
-      .run();
-  });
-  changes.emit('photos');
+      .where(and(isInList(missionPoints.id, ids), isPointUnchanged))
+      .run(),
+  );
+  services.changes.emit('photos');
+  return markedPhotos.flat().length;
 };

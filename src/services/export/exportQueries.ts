@@ -2,7 +2,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { and, count, eq, gte, inArray, isNull, lte, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
-import { missionPoints, missions, photos, pointVisits, surveys } from '@/services/database/schema';
+import { deliveredFiles, missionPoints, missions, photos, pointVisits, surveys } from '@/services/database/schema';
 import { buildDateRangeCondition, isPhotoActive, isPhotoUnfinished } from '@/services/photos/photoConditions';
 import { countPhotos } from '@/services/photos/photoQueries';
 import type { DateRange } from '@/types/datePicker.types';
@@ -76,6 +76,28 @@ export const countUnexported = (database: Database): UnexportedCounts => ({
   pointCount: countPoints(database, buildUnexportedPointCondition(database)),
 });
 
+/** Matches a delivered file whose photo has been deleted or has left the mission that it was sent for. */
+const isFileWithdrawn = sql`not exists (
+  select 1 from photos
+  where photos.id = deliveredFiles.photoId and status = 'active' and coalesce(photos.missionId, '') = deliveredFiles.missionId
+)`;
+
+/**
+ * Matches the files that the recipient of an export holds: those of its `exportedMissions` and, for the library, those of
+ * photos without a mission or of a deleted one.
+ */
+export const buildRecipientCondition = (scope: ExportScope, exportedMissions: Mission[]): SQL | undefined => {
+  const isInMission = isInList(
+    deliveredFiles.missionId,
+    exportedMissions.map(({ id }) => id),
+  );
+  if (scope.kind === 'selection' || getScopeMissionId(scope) !== null) return isInMission;
+  return or(isInMission, sql`${deliveredFiles.missionId} not in (select id from missions)`);
+};
+
+export const buildWithdrawnCondition = (scope: ExportScope, exportedMissions: Mission[]): SQL | undefined =>
+  and(buildRecipientCondition(scope, exportedMissions), isFileWithdrawn);
+
 const isTimeInRange = (time: Column, { startDate, endDate }: DateRange): SQL | undefined =>
   and(
     startDate === null ? undefined : gte(time, parseISO(startDate).getTime()),
@@ -95,8 +117,13 @@ const buildWorkCondition = (database: Database, scope: ExportScope): SQL | undef
       return undefined;
     case 'selection':
       return hasPhoto;
-    case 'notExported':
-      return or(hasPhoto, hasPoint(buildUnexportedPointCondition(database)));
+    case 'notExported': {
+      const withdrawnIds = database
+        .select({ id: deliveredFiles.missionId })
+        .from(deliveredFiles)
+        .where(isFileWithdrawn);
+      return or(hasPhoto, hasPoint(buildUnexportedPointCondition(database)), inArray(missions.id, withdrawnIds));
+    }
     case 'dateRange': {
       const isSurveyInRange = isTimeInRange(surveys.updatedAt, scope.range);
       const isVisitInRange = isTimeInRange(pointVisits.createdAt, scope.range);

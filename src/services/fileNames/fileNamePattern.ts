@@ -18,7 +18,7 @@ export const FILE_NAME_TOKENS = [
 ] as const;
 
 /** Stands for an imported column of the photo's point, or for a field of its survey. */
-export type DataToken = `${'column' | 'field'}:${string}`;
+type DataToken = `${'column' | 'field'}:${string}`;
 
 export type FileNameToken = (typeof FILE_NAME_TOKENS)[number] | DataToken;
 

@@ -42,7 +42,7 @@ export const createReport = async (
   control: TaskControl,
 ): Promise<{ path: string; fileName: string }> => {
   const { database, fileStorage } = services;
-  const summary = summarizeExport(services, { scope: source, includesOriginals: false });
+  const summary = summarizeExport(services, source);
   assertReportPhotoCount(summary.photoCount);
   const reportBytes = summary.photoCount * MAX_IMAGE_BYTES + summary.pointCount * TEXT_BYTES_PER_POINT;
   await assertFreeSpace(fileStorage, reportBytes + summary.pendingRenderBytes);

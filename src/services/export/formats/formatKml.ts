@@ -1,9 +1,11 @@
 import { formatTemplateValue } from '@/i18n/localizedFormats';
 import { sanitizeFileName } from '@/utils/sanitizeFileName';
-import type { ArchivedPhoto, Table, TableColumn } from '@/types/export.types';
+import type { PhotoEntry, Table, TableColumn } from '@/types/export.types';
 import { createNameAllocator } from '@/utils/createNameAllocator';
+import { getArchivePath } from '../archive/photoEntries';
+import { escapeMarkup } from './escapeMarkup';
 
-interface KmlField extends Pick<TableColumn<ArchivedPhoto>, 'getValue'> {
+interface KmlField extends Pick<TableColumn<PhotoEntry>, 'getValue'> {
   dataName: string;
   escapedHeader: string;
 }
@@ -14,14 +16,8 @@ const MAX_DATA_NAME_LENGTH = 60;
 const RESERVED_DATA_NAMES =
   'name description timestamp begin end altitudeMode tessellate extrude visibility drawOrder icon snippet'.split(' ');
 
-const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
-
-/** Escapes text for XML and HTML, and replaces the characters that XML 1.0 forbids with a space. */
-const escapeMarkup = (text: string): string =>
-  text.replace(/[&<>"]|[^\t\n\r\u0020-\ufffd]/g, (character) => ENTITIES[character] ?? ' ');
-
 /** Data names are ASCII, because GDAL replaces each byte of an accented letter with an underscore. */
-const buildFields = (columns: TableColumn<ArchivedPhoto>[]): KmlField[] => {
+const buildFields = (columns: TableColumn<PhotoEntry>[]): KmlField[] => {
   const { allocateName } = createNameAllocator();
   RESERVED_DATA_NAMES.forEach(allocateName);
   return columns.map(({ header, getValue }) => ({
@@ -31,8 +27,9 @@ const buildFields = (columns: TableColumn<ArchivedPhoto>[]): KmlField[] => {
   }));
 };
 
-const formatPlacemark = (fields: KmlField[], row: ArchivedPhoto): string => {
-  const { photo, baseName, imagePath } = row;
+const formatPlacemark = (fields: KmlField[], row: PhotoEntry): string => {
+  const { photo, baseName } = row;
+  const imagePath = getArchivePath(row, 'image');
   const balloonRows: string[] = [];
   const dataElements: string[] = [];
   for (const { dataName, escapedHeader, getValue } of fields) {
@@ -54,7 +51,7 @@ const formatPlacemark = (fields: KmlField[], row: ArchivedPhoto): string => {
 };
 
 /** Yields one placemark per photo, whose balloon links to the image by a relative path. */
-export function* formatKml({ columns, rows }: Table<ArchivedPhoto>): Generator<string> {
+export function* formatKml({ columns, rows }: Table<PhotoEntry>): Generator<string> {
   const fields = buildFields(columns);
   yield '<?xml version="1.0" encoding="UTF-8"?>\n';
   yield '<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>photos</name>\n';

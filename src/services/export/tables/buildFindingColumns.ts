@@ -5,7 +5,7 @@ import { listDefects, type Defect } from '@/services/templates/listDefects';
 import type { TableColumn } from '@/types/export.types';
 import type { Photo } from '@/types/photo.types';
 import type { SurveyRecord } from '@/types/survey.types';
-import type { TableContext } from './buildTableContext';
+import type { TableContext } from './tableContext';
 import { buildValueColumns, listTemplates } from './buildValueColumns';
 import { joinValues, qualifySharedHeaders } from './tableColumns';
 
@@ -15,13 +15,13 @@ const formatLabelledValue = (label: string | null, value: string): string =>
 const formatDefect = ({ field, answer }: Defect): string =>
   answer === true ? field.label : formatLabelledValue(field.label, formatTemplateValue(answer));
 
-const listSurveyDefects = ({ template, survey }: SurveyRecord): Defect[] =>
+export const listSurveyDefects = ({ template, survey }: SurveyRecord): Defect[] =>
   listDefects(template?.fields ?? [], survey.templateValues);
 
-const listNotes = ({ photos }: SurveyRecord): string[] =>
+export const listNotes = ({ photos }: SurveyRecord): string[] =>
   photos.filter(({ note }) => note !== '').map(({ photoStep, note }) => formatLabelledValue(photoStep, note));
 
-const listOtherPhotos = ({ template, photos }: SurveyRecord): Photo[] => {
+export const listOtherPhotos = ({ template, photos }: SurveyRecord): Photo[] => {
   const stepPhotos = (template?.photoSteps ?? []).map((photoStep) => findStepPhoto(photos, photoStep));
   return photos.filter((photo) => !stepPhotos.includes(photo));
 };

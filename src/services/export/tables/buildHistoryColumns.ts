@@ -3,19 +3,9 @@ import type { TableColumn } from '@/types/export.types';
 import type { PointVisit } from '@/types/mission.types';
 import type { SurveyRecord } from '@/types/survey.types';
 import { buildFindingColumns } from './buildFindingColumns';
-import type { TableContext } from './buildTableContext';
+import { buildAuthorColumns, buildMeasurementColumns, buildPointLinkColumns } from './sharedColumns';
+import type { TableContext } from './tableContext';
 import { deduplicateHeaders, formatTimestamp } from './tableColumns';
-
-const buildPointLinkColumns = <Row>(
-  { missionsById, pointsById }: TableContext,
-  getPointId: (row: Row) => string | null,
-): TableColumn<Row>[] => [
-  {
-    header: i18n.t('exporting.columns.mission'),
-    getValue: (row) => missionsById.get(pointsById.get(getPointId(row))?.missionId ?? null)?.name ?? null,
-  },
-  { header: i18n.t('exporting.columns.point'), getValue: (row) => pointsById.get(getPointId(row))?.name ?? null },
-];
 
 /** The columns of `surveys.csv`. */
 export const buildSurveyColumns = (context: TableContext): TableColumn<SurveyRecord>[] => {
@@ -26,7 +16,12 @@ export const buildSurveyColumns = (context: TableContext): TableColumn<SurveyRec
     { header: headers.isCurrent, getValue: ({ survey }) => (survey.pointId === null ? null : survey.isCurrent) },
     { header: headers.hasProblem, getValue: ({ survey }) => survey.hasProblem },
     ...buildFindingColumns(context, context.content.surveys, (record) => [record]),
-    { header: headers.surveyor, getValue: ({ survey }) => survey.surveyorName || null },
+    ...buildMeasurementColumns(
+      context,
+      context.content.surveys,
+      ({ survey: { measuredPosition, pointId } }) => measuredPosition && { ...measuredPosition, pointId },
+    ),
+    ...buildAuthorColumns<SurveyRecord>(context, ({ survey }) => survey),
     { header: headers.editedAt, textFormat: 'dateTime', getValue: ({ survey }) => formatTimestamp(survey.updatedAt) },
     { header: headers.surveyId, getValue: ({ survey }) => survey.id },
   ]);
@@ -42,7 +37,7 @@ export const buildVisitColumns = (context: TableContext): TableColumn<PointVisit
     { header: headers.visitedAt, textFormat: 'dateTime', getValue: ({ createdAt }) => formatTimestamp(createdAt) },
     { header: headers.visitOutcome, getValue: ({ outcome }) => (outcome ? outcomeLabels[outcome] : untickedLabel) },
     { header: headers.visitComment, getValue: ({ comment }) => comment },
-    { header: headers.surveyor, getValue: ({ surveyorName }) => surveyorName || null },
+    ...buildAuthorColumns<PointVisit>(context, (visit) => visit),
     { header: headers.surveyId, getValue: ({ surveyId }) => (context.surveysById.has(surveyId) ? surveyId : null) },
   ];
 };

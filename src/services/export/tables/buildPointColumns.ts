@@ -2,11 +2,15 @@ import { i18n } from '@/i18n/i18n';
 import type { PointRecord, TableColumn } from '@/types/export.types';
 import type { SurveyRecord } from '@/types/survey.types';
 import { buildFindingColumns } from './buildFindingColumns';
-import type { TableContext } from './buildTableContext';
+import { buildAuthorColumns, buildMeasurementColumns } from './sharedColumns';
+import type { TableContext } from './tableContext';
 import { buildProjectedColumns, deduplicateHeaders, formatTimestamp } from './tableColumns';
 
 const listCurrentSurveys = ({ surveys }: PointRecord): SurveyRecord[] =>
   surveys.filter(({ survey }) => survey.isCurrent);
+
+const findSurveyorName = (record: PointRecord): string =>
+  (listCurrentSurveys(record).at(-1)?.survey ?? record.visits.at(-1))?.surveyorName ?? '';
 
 const buildAttributeColumn = (name: string): TableColumn<PointRecord> => ({
   header: name,
@@ -23,6 +27,7 @@ export const buildPointColumns = (context: TableContext): TableColumn<PointRecor
   const { missions, points } = context.content;
   const headers = i18n.t('exporting.columns', { returnObjects: true });
   const outcomeLabels = i18n.t('missions.pointStatus', { returnObjects: true });
+  const originLabels = i18n.t('exporting.origins', { returnObjects: true });
   const attributeNames = new Set(points.flatMap(({ point }) => Object.keys(point.importedAttributes)));
 
   return deduplicateHeaders<PointRecord>([
@@ -41,6 +46,17 @@ export const buildPointColumns = (context: TableContext): TableColumn<PointRecor
     { header: headers.visitComment, getValue: ({ point }) => point.visitComment },
     { header: headers.photoCount, getValue: ({ surveys }) => surveys.flatMap(({ photos }) => photos).length },
     ...buildFindingColumns(context, points, listCurrentSurveys),
+    ...buildMeasurementColumns(context, points, ({ point: { id, lat, lon, measuredAccuracyM } }) =>
+      measuredAccuracyM === null ? null : { pointId: id, lat, lon, accuracyM: measuredAccuracyM },
+    ),
+    {
+      header: headers.origin,
+      getValue: ({ point }) => originLabels[point.isRemovedFromList ? 'removed' : point.origin],
+    },
+    ...buildAuthorColumns<PointRecord>(context, (record) => ({
+      pointId: record.point.id,
+      surveyorName: findSurveyorName(record),
+    })),
     ...[...attributeNames].map(buildAttributeColumn),
   ]);
 };

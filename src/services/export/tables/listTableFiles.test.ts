@@ -1,5 +1,7 @@
+import { createHash } from 'node:crypto';
 import { kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
+import { lightFormat } from 'date-fns/lightFormat';
 import fc from 'fast-check';
 import { SaxesParser } from 'saxes';
 import { coordinatesArbitrary } from '@test/support/arbitraries';
@@ -73,6 +75,14 @@ describe('photos.csv', () => {
         Template: 'Pole survey',
         Height: '7.5',
         Guyed: 'No',
+        Surveyor: '',
+        Company: '',
+        Order: '',
+        'Last edited': lightFormat(photo.editedAt, 'yyyy-MM-dd HH:mm:ss'),
+        'SHA-256 of the original': createHash('sha256')
+          .update(services.fileStorage.files.get(photo.originalPath))
+          .digest('hex'),
+        'Survey ID': photo.surveyId,
       },
     ]);
   });
@@ -93,7 +103,7 @@ describe('photos.csv', () => {
   it('escapes a field label that is a formula', async () => {
     await createPhoto({ templateId: insertTemplate(services, { fields: [{ label: '+/- height' }] }).id });
 
-    expect(await exportText('photos.csv')).toContain(',"\t+/- height"\r\n');
+    expect(await exportText('photos.csv')).toContain(',"\t+/- height",');
   });
 
   it('gives fields with the same label separate columns', async () => {
@@ -233,7 +243,7 @@ describe('points.csv', () => {
       fc.string({ unit: 'grapheme' }).map((name) => name.trim() || 'P'),
     );
     const attributesArbitrary = fc.dictionary(
-      fc.constantFrom('Name', 'nom', 'latitude', 'lat', 'lon', 'X', 'Y', 'Hauteur; m'),
+      fc.constantFrom('Name', 'nom', 'latitude', 'LONGITUDE_WGS84', 'lat', 'lon', 'X', 'Y', 'Hauteur; m'),
       fc.oneof(nameArbitrary, fc.constant('45.5')),
       { noNullPrototype: true },
     );

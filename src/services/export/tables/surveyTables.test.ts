@@ -148,7 +148,7 @@ describe('survey record in the export', () => {
   it('counts the photos of an unfinished survey as left out', async () => {
     await captureDraftPhotos(services, pointIds[0], 2);
 
-    expect(summarizeExport(services, { scope: NOT_EXPORTED })).toMatchObject({
+    expect(summarizeExport(services, NOT_EXPORTED)).toMatchObject({
       photoCount: 0,
       unfinishedPhotoCount: 2,
     });

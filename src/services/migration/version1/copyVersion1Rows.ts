@@ -5,6 +5,7 @@ import type { ImportedAttributes } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { copyPhotos } from './copyPhotos';
+import { recordDeliveredFiles } from './recordDeliveredFiles';
 
 // A migration names its columns in SQL and does not use the schema module, which describes only the latest version.
 
@@ -85,6 +86,7 @@ export const copyVersion1Rows = async (database: Database, reportProgress: Progr
   await copyPhotos(database, reportProgress);
   for (const statement of COPY_STATEMENTS) database.run(statement);
   await writePointSearchTexts(database, reportProgress);
+  await recordDeliveredFiles(database, reportProgress);
 
   for (const tableName of COPIED_TABLES) {
     const [expectedCount, rowCount] = [countRows(database, `v1_${tableName}`), countRows(database, tableName)];

@@ -1,23 +1,24 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Section } from '@/components/shared/Section';
-import { FILE_NAME_TOKENS, hasPatternToken, togglePatternToken } from '@/services/fileNames/fileNamePattern';
+import { hasPatternToken, togglePatternToken, type FileNameToken } from '@/services/fileNames/fileNamePattern';
 import { spacing } from '@/theme/dimensions';
 
 interface TokenChipsProps {
+  title: string;
+  options: { token: FileNameToken; label: string }[];
   pattern: string;
   onChange: (pattern: string) => void;
 }
 
 /** Edits a file name pattern without the keyboard. */
-export const TokenChips: FC<TokenChipsProps> = ({ pattern, onChange }) => {
-  const { t } = useTranslation();
+export const TokenChips: FC<TokenChipsProps> = ({ title, options, pattern, onChange }) => {
+  if (options.length === 0) return null;
   return (
-    <Section title={t('exporting.tokensTitle')}>
+    <Section title={title}>
       <View style={styles.chips}>
-        {FILE_NAME_TOKENS.map((token) => {
+        {options.map(({ token, label }) => {
           const isIncluded = hasPatternToken(pattern, token);
           return (
             <Button
@@ -25,7 +26,7 @@ export const TokenChips: FC<TokenChipsProps> = ({ pattern, onChange }) => {
               role="checkbox"
               aria-checked={isIncluded}
               icon={isIncluded ? 'check' : 'add'}
-              label={t(`exporting.tokens.${token}`)}
+              label={label}
               variant={isIncluded ? 'primary' : 'secondary'}
               style={styles.chip}
               onPress={() => onChange(togglePatternToken(pattern, token))}

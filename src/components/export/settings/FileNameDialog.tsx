@@ -1,0 +1,88 @@
+import { useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { Section } from '@/components/shared/Section';
+import { TextField } from '@/components/shared/TextField';
+import { useExampleFileName } from '@/hooks/export/useExampleFileName';
+import type { DeliveryForm } from '@/services/export/deliverySettings';
+import { FILE_NAME_TOKENS, findPatternError, MAX_PATTERN_LENGTH } from '@/services/fileNames/fileNamePattern';
+import { DEFAULT_SETTINGS } from '@/services/settings/storedSettings';
+import { SettingDialog } from './SettingDialog';
+import { TokenChips } from './TokenChips';
+
+interface FileNameDialogProps {
+  form: DeliveryForm;
+  onSave: (pattern: string) => void;
+  onClose: () => void;
+}
+
+export const FileNameDialog: FC<FileNameDialogProps> = ({ form, onSave, onClose }) => {
+  const { t } = useTranslation();
+  const savedPattern = form.values.fileNamePattern;
+  const [pattern, setPattern] = useState(savedPattern);
+  const exampleFileName = useExampleFileName(pattern, form.exampleValues);
+  const error = findPatternError(pattern);
+
+  return (
+    <SettingDialog
+      title={t('delivery.fileNames')}
+      isDirty={pattern !== savedPattern}
+      hasError={error !== null}
+      onSave={() => onSave(pattern.trim())}
+      onClose={onClose}
+    >
+      <Section
+        title={t('delivery.pattern')}
+        errorMessage={error ? t(`delivery.patternErrors.${error.reason}`, { token: error.token }) : undefined}
+      >
+        <TextField
+          multiline
+          label={t('delivery.pattern')}
+          value={pattern}
+          hasError={error !== null}
+          maxLength={MAX_PATTERN_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          onChangeText={setPattern}
+        />
+        {!error && (
+          <AppText aria-live="polite" variant="badge" color="accent">
+            {t('delivery.example', { fileName: exampleFileName })}
+          </AppText>
+        )}
+      </Section>
+      <TokenChips
+        title={t('delivery.tokensTitle')}
+        options={FILE_NAME_TOKENS.map((token) => ({ token, label: t(`delivery.tokens.${token}`) }))}
+        pattern={pattern}
+        onChange={setPattern}
+      />
+      <TokenChips
+        title={t('delivery.columnsTitle')}
+        options={form.columnNames.map((label) => ({ token: `column:${label}`, label }))}
+        pattern={pattern}
+        onChange={setPattern}
+      />
+      <TokenChips
+        title={t('delivery.fieldsTitle')}
+        options={form.fieldLabels.map((label) => ({ token: `field:${label}`, label }))}
+        pattern={pattern}
+        onChange={setPattern}
+      />
+      <AppText variant="caption" color="caption">
+        {t('delivery.patternHint')}
+      </AppText>
+      {pattern !== DEFAULT_SETTINGS.fileNamePattern && (
+        <Button
+          icon="restart-alt"
+          label={t('delivery.resetPattern')}
+          variant="secondary"
+          onPress={() => setPattern(DEFAULT_SETTINGS.fileNamePattern)}
+        />
+      )}
+    </SettingDialog>
+  );
+};

@@ -1,0 +1,37 @@
+import type { Services } from '@/services/createServices';
+import { populateShareDirectory } from '@/services/sharing/populateShareDirectory';
+import { assertFreeSpace } from '@/services/storage/freeSpace';
+import type { ExportScope } from '@/types/export.types';
+import type { TaskControl } from '@/types/task.types';
+import { createProgressReporter } from '@/utils/createProgressReporter';
+import { reservePhotoEntries } from './archive/photoEntries';
+import { buildExportName } from './buildExportName';
+import { readExportContent } from './readExportContent';
+import { indexContent, readTableContext } from './tables/tableContext';
+import { listSheets } from './workbook/listSheets';
+import { writeWorkbook } from './workbook/writeWorkbook';
+
+/**
+ * Writes the workbook of a scope that has a point or a photo to a share directory, and resolves to its path. Its links
+ * are those of the scope's archive. No photo is rendered or marked.
+ */
+export const createWorkbookFile = async (
+  services: Services,
+  scope: ExportScope,
+  control: TaskControl,
+): Promise<string> => {
+  const { database, fileStorage } = services;
+  const reportProgress = createProgressReporter(control);
+  const content = await readExportContent(database, scope, () => reportProgress(0.1));
+  const entries = await reservePhotoEntries(database, content.photos, false, () => reportProgress(0.3));
+  const context = await readTableContext(database, indexContent(database, content), entries, () => reportProgress(0.4));
+  const bytes = await writeWorkbook(listSheets(context), () => reportProgress(0.6));
+  await assertFreeSpace(fileStorage, bytes.length);
+
+  return populateShareDirectory(services, async (directory) => {
+    const path = `${directory}/${buildExportName(database, scope, 'Jalon')}.xlsx`;
+    fileStorage.writeFile(path, bytes);
+    await reportProgress(1);
+    return path;
+  });
+};

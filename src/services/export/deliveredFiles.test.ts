@@ -1,0 +1,91 @@
+import { deliverExport, exportEntries, exportRecords } from '@test/support/archives';
+import { createTestServices } from '@test/support/createTestServices';
+import { createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
+import { editPhoto } from '@/services/photos/editPhoto';
+import { trashPhotos } from '@/services/photos/trash';
+import { movePhotosToPoint } from '@/services/surveys/movePhotos';
+import { updateDeliverySettings } from './deliverySettings';
+import { isExportEmpty, summarizeExport } from './summarizeExport';
+
+const NOT_EXPORTED = { kind: 'notExported' };
+
+let services;
+let mission;
+let points;
+let photo;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  const templateId = insertTemplate(services, { photoSteps: ['Overview'] }).id;
+  ({ mission, points } = insertMission(services, { templateId, points: [{}, {}] }));
+  updateDeliverySettings(services, null, { fileNamePattern: '{pointName}_{stepNumber}' });
+  photo = await createSavedPhoto(services, { pointId: points[0].id });
+  await deliverExport(services);
+});
+
+const exportChanges = async (scope = NOT_EXPORTED) =>
+  (await exportRecords(services, 'changes.csv', { scope })).map((row) => [row.File, row.Change, row['New file']]);
+
+describe('changes.csv', () => {
+  it('is absent when nothing that was sent has changed', async () => {
+    expect(Object.keys(await exportEntries(services))).not.toContain('changes.csv');
+  });
+
+  it('lists a photo that was moved to another pole as renamed', async () => {
+    await movePhotosToPoint(services, [photo.id], points[1].id);
+
+    expect(await exportChanges()).toEqual([['photos/P-001_1.jpg', 'Renamed', 'photos/P-002_1.jpg']]);
+  });
+
+  it('lists an edited photo as replaced', async () => {
+    editPhoto(services.database, photo, { note: 'Split' });
+
+    expect(await exportChanges()).toEqual([['photos/P-001_1.jpg', 'Replaced', '']]);
+  });
+
+  it('lists a trashed photo as deleted', async () => {
+    trashPhotos(services, [photo.id]);
+
+    expect(await exportChanges()).toEqual([['photos/P-001_1.jpg', 'Deleted', '']]);
+  });
+
+  it('lists a cleared note as deleted', async () => {
+    editPhoto(services.database, photo, { note: 'Split' });
+    await deliverExport(services);
+    editPhoto(services.database, photo, { note: '' });
+
+    expect(await exportChanges()).toContainEqual(['notes/P-001_1.txt', 'Deleted', '']);
+  });
+
+  it('lists a path that a retake has taken as replaced', async () => {
+    trashPhotos(services, [photo.id]);
+    await createSavedPhoto(services, { pointId: points[0].id, note: 'Sharper' });
+
+    expect(await exportChanges()).toEqual([['photos/P-001_1.jpg', 'Replaced', '']]);
+  });
+
+  it('lists a change only until it has been delivered', async () => {
+    trashPhotos(services, [photo.id]);
+    await deliverExport(services, { scope: NOT_EXPORTED });
+
+    expect(isExportEmpty(summarizeExport(services, NOT_EXPORTED))).toBe(true);
+  });
+
+  it('tells the first mission of a photo that was moved to another and sent with it', async () => {
+    const other = insertMission(services, { points: [{ name: 'B-1' }] });
+    await movePhotosToPoint(services, [photo.id], other.points[0].id);
+    await deliverExport(services, { scope: { kind: 'mission', missionId: other.mission.id } });
+
+    expect(await exportChanges({ ...NOT_EXPORTED, missionId: mission.id })).toEqual([
+      ['photos/P-001_1.jpg', 'Deleted', ''],
+    ]);
+  });
+
+  it('lists the files that a new setting renames', async () => {
+    updateDeliverySettings(services, mission.id, { hasPointDirectories: true });
+
+    expect(await exportChanges({ kind: 'library' })).toEqual([
+      ['photos/P-001_1.jpg', 'Renamed', 'photos/P-001/P-001_1.jpg'],
+    ]);
+  });
+});

@@ -1,0 +1,70 @@
+import { Zip, ZipDeflate } from 'fflate';
+import { getZipTime } from '../archive/getZipTime';
+import { concatenateBlocks, encodeText } from '../formats/encodeText';
+import type { Sheet } from './createSheet';
+import {
+  formatContentTypes,
+  formatRelationships,
+  NAMESPACES,
+  STYLES_XML,
+  XML_DECLARATION,
+  type Relationship,
+} from './workbookXml';
+
+const DEFLATE_BLOCK_BYTES = 32_768;
+
+const formatWorkbook = (sheets: Sheet[]): string[] => [
+  `${XML_DECLARATION}<workbook ${NAMESPACES}><bookViews><workbookView/></bookViews><sheets>`,
+  ...sheets.map(({ name }, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`),
+  '</sheets><definedNames>',
+  // Excel needs this name to sort a filtered range.
+  ...sheets.map(
+    ({ name, absoluteRange }, index) =>
+      `<definedName name="_xlnm._FilterDatabase" localSheetId="${index}" hidden="1">'${name}'!${absoluteRange}</definedName>`,
+  ),
+  '</definedNames></workbook>',
+];
+
+/**
+ * Writes an XLSX file, awaiting `yieldIfBusy` between blocks. hucre, which reads workbooks for route import, builds
+ * one with several sheets or with links in a single block of about 2.5 ms a row.
+ */
+export const writeWorkbook = async (sheets: Sheet[], yieldIfBusy: () => Promise<void>): Promise<Uint8Array> => {
+  const blocks: Uint8Array[] = [];
+  const zip = new Zip((error, block) => {
+    if (error) throw error;
+    blocks.push(block);
+  });
+
+  const addPart = async (path: string, bytes: Uint8Array): Promise<void> => {
+    const entry = Object.assign(new ZipDeflate(path, { level: 1 }), { mtime: getZipTime() });
+    zip.add(entry);
+    for (let offset = 0; offset < bytes.length; offset += DEFLATE_BLOCK_BYTES) {
+      const end = offset + DEFLATE_BLOCK_BYTES;
+      entry.push(bytes.subarray(offset, end), end >= bytes.length);
+      await yieldIfBusy();
+    }
+  };
+  const addText = async (path: string, chunks: Iterable<string>): Promise<void> =>
+    addPart(path, await encodeText(chunks, yieldIfBusy));
+
+  const sheetPaths = sheets.map((_sheet, index) => `worksheets/sheet${index + 1}.xml`);
+  const sheetRelationships = sheetPaths.map((target): Relationship => ({ type: 'worksheet', target }));
+  await addText('[Content_Types].xml', formatContentTypes(sheetPaths));
+  await addText('_rels/.rels', formatRelationships([{ type: 'officeDocument', target: 'xl/workbook.xml' }]));
+  await addText('xl/workbook.xml', formatWorkbook(sheets));
+  await addText(
+    'xl/_rels/workbook.xml.rels',
+    formatRelationships([...sheetRelationships, { type: 'styles', target: 'styles.xml' }]),
+  );
+  await addText('xl/styles.xml', [STYLES_XML]);
+
+  for (const [index, { encodeXml }] of sheets.entries()) {
+    const { bytes, linkTargets } = await encodeXml(yieldIfBusy);
+    await addPart(`xl/worksheets/sheet${index + 1}.xml`, bytes);
+    const links = linkTargets.map((target): Relationship => ({ type: 'hyperlink', target }));
+    if (links.length > 0) await addText(`xl/worksheets/_rels/sheet${index + 1}.xml.rels`, formatRelationships(links));
+  }
+  zip.end();
+  return concatenateBlocks(blocks);
+};

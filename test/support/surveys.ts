@@ -1,4 +1,4 @@
-import { skipRemainingSteps } from '@/services/capture/captureCommands';
+import { selectStep } from '@/services/capture/captureCommands';
 import { readCaptureState } from '@/services/capture/captureState';
 import { saveSurvey } from '@/services/surveys/closeDraft';
 import { findSurveyForm } from '@/services/surveys/draftQueries';
@@ -43,7 +43,8 @@ export const surveyPoint = async (services, pointId, inputsByLabel = {}, photoCo
   const selection = { pointId, templateId: null };
   const missingSteps = readCaptureState(services.database, selection).steps.filter(({ photo }) => !photo);
   const photos = await captureDraftPhotos(services, pointId, photoCount ?? Math.max(1, missingSteps.length));
-  const { surveyId } = skipRemainingSteps(services, selection);
+  if (photos.length === 0) selectStep(services, selection, 'additional');
+  const { surveyId } = readCaptureState(services.database, selection);
   const savedId = saveSurvey(services, surveyId, buildFormValues(services, surveyId, inputsByLabel));
   return { surveyId: savedId, photoIds: photos.map(({ id }) => id) };
 };

@@ -1,15 +1,14 @@
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { readPointLink } from '@/services/missions/pointQueries';
-import { discardDraft } from '@/services/surveys/closeDraft';
-import { findCapturingDraft, getSurveyDraft, hasUnsavedChanges } from '@/services/surveys/draftQueries';
+import { findCapturingDraft, getSurveyDraft } from '@/services/surveys/draftQueries';
 import { ensureSurveyDraft, readCurrentValues, startSurvey, writeSurveyDraft } from '@/services/surveys/openDraft';
+import { releaseDrafts } from '@/services/surveys/releaseDrafts';
 import { findSurvey, getSurvey } from '@/services/surveys/surveyQueries';
 import { findTemplateVersion } from '@/services/templates/templateVersions';
 import type { CaptureTarget } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import type { StepChoice, SurveyDraft } from '@/types/survey.types';
-import { UserFacingError } from '@/utils/errors';
 import { findSelectedTemplate, readDraftState, resolveCaptureTarget, type CaptureSelection } from './captureState';
 
 /** Gives the survey of `target` the capturing draft, and starts that survey if it is new. Runs inside `commitWrite`. */
@@ -43,14 +42,6 @@ export const skipStep = (services: Services, selection: CaptureSelection): Surve
     return advanceCapture(transaction, draft.surveyId, currentStep?.photo === null ? [currentStep.name] : []);
   });
 
-/** Skips the remaining steps, which opens the form. */
-export const skipRemainingSteps = (services: Services, selection: CaptureSelection): SurveyDraft =>
-  commitWrite(services, 'drafts', (transaction) => {
-    const target = resolveCaptureTarget(transaction, selection);
-    ensureCapturingDraft(transaction, target);
-    return advanceCapture(transaction, target.surveyId, target.template?.photoSteps ?? []);
-  });
-
 /** Makes the next photo that of `selectedStep`: a retake if the step has one. */
 export const selectStep = (services: Services, selection: CaptureSelection, selectedStep: StepChoice): void =>
   commitWrite(services, 'drafts', (transaction) => {
@@ -61,11 +52,7 @@ export const selectStep = (services: Services, selection: CaptureSelection, sele
 /** Closes the capturing draft, so that the selection applies again. Throws if the draft has unsaved work. */
 export const releaseCapture = (services: Services): void => {
   const surveyId = findCapturingDraft(services.database)?.surveyId;
-  if (surveyId === undefined) return;
-  if (hasUnsavedChanges(services.database, surveyId)) {
-    throw new UserFacingError(`Survey is in progress: surveyId=${surveyId}`, 'capture.finishSeriesFirst');
-  }
-  discardDraft(services, surveyId);
+  if (surveyId !== undefined) releaseDrafts(services, [surveyId]);
 };
 
 /**

@@ -7,13 +7,13 @@ import { markPointsChanged } from '@/services/missions/pointRows';
 import { isSurveyUnreachable } from '@/services/photos/deletePhotoRow';
 import { markPhotosActive, markPhotosTrashed } from '@/services/photos/trash';
 import type { Reversal } from '@/types/task.types';
-import { assertNoDraft } from './assertNoDraft';
+import { releaseDrafts } from './releaseDrafts';
 import { getSurvey, readSurveyRecord } from './surveyQueries';
 
 /** Removes a survey from its point and trashes its photos. Its row stays until the last of them is purged. */
 export const deleteSurvey = (services: Services, surveyId: string): Reversal => {
   const { database } = services;
-  assertNoDraft(database, [surveyId], 'capture.finishSeriesFirst');
+  releaseDrafts(services, [surveyId]);
   const { survey, photos } = readSurveyRecord(database, getSurvey(database, surveyId));
   const photoIds = photos.map(({ id }) => id);
   commitWrite(services, 'photos', (transaction) => {

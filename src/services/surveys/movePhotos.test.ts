@@ -1,6 +1,7 @@
 import { buildCriteria } from '@test/support/library';
 import { captureDraftPhoto, createSavedPhoto } from '@test/support/records';
 import { createSurveyJob, readPointValues, readSurveyValues, surveyPoint } from '@test/support/surveys';
+import { selectStep } from '@/services/capture/captureCommands';
 import { readLibraryPage } from '@/services/library/readLibraryPage';
 import { getPoint } from '@/services/missions/pointQueries';
 import { recordVisit } from '@/services/missions/pointVisits';
@@ -120,5 +121,13 @@ it('adds a photo without a template to the latest survey of the point', async ()
 it('refuses to move a photo of the open survey', async () => {
   const { id } = await captureDraftPhoto(services, { pointId: emptyPointId });
 
-  await expect(movePhotosToPoint(services, [id], targetId)).rejects.toThrow('Survey has a draft');
+  await expect(movePhotosToPoint(services, [id], targetId)).rejects.toThrow('Survey is in progress');
+});
+
+it('moves a photo to a point at which only a step has been selected', async () => {
+  selectStep(services, { pointId: targetId, templateId: null }, 'additional');
+
+  await movePhotosToPoint(services, [source.photoIds[0]], targetId);
+
+  expect(getPhoto(database, source.photoIds[0]).surveyId).toBe(target.surveyId);
 });

@@ -13,7 +13,7 @@ import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
 import type { Reversal, TaskControl } from '@/types/task.types';
 import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
-import { assertNoDraft } from './assertNoDraft';
+import { releaseDrafts } from './releaseDrafts';
 import { restoreAssignmentSnapshot, snapshotAssignments, writePhotoAssignments } from './photoAssignments';
 import { planPhotoMove, type MovePlan, type MoveSource, type SurveyPlacement } from './planPhotoMove';
 import { listSurveysAtPoint } from './surveyQueries';
@@ -105,7 +105,7 @@ export const movePhotosToPoint = async (
   const reportProgress = createProgressReporter(control);
   const targetSurveys = listSurveysAtPoint(database, pointId);
   const sourceIds = listSourceIds(database, photoIds, pointId);
-  assertNoDraft(database, [...sourceIds, ...targetSurveys.map(({ id }) => id)], 'capture.finishSeriesFirst');
+  releaseDrafts(services, [...sourceIds, ...targetSurveys.map(({ id }) => id)]);
 
   const movedIds = new Set(photoIds);
   const sources = await mapBatches(sourceIds, reportProgress, (batch) => readMoveSources(database, batch, movedIds));

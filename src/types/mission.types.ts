@@ -1,5 +1,6 @@
 import type { DeliverySettings } from './delivery.types';
 import type { Coordinates, MercatorPosition } from './geo.types';
+import type { ImportSettings } from './routeImport.types';
 
 export type MissionStatus = 'open' | 'completed';
 
@@ -21,6 +22,8 @@ export interface Mission {
   isArchived: boolean;
   /** The mission that this one repeats, which may have been deleted. */
   previousMissionId: string | null;
+  /** Null if no list has been read for it since these were first stored. */
+  importSettings: ImportSettings | null;
   /** The key of `ImportedAttributes` whose value is shown under each point's name. */
   captionColumn: string | null;
   /** The key of `ImportedAttributes` whose value is an instruction to the surveyor. */

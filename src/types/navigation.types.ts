@@ -34,6 +34,7 @@ export type RootStackParamList = {
   TemplatePicker: undefined;
   MissionSettings: { missionId: string };
   NewMission: { heldFilesId: number } | undefined;
+  MissionUpdate: { missionId: string; heldFilesId?: number };
   PointDetail: { pointId: string };
   HistoryEntry: { pointId: string; entryId: string };
   MissionLayers: { missionId: string };

@@ -11,12 +11,16 @@ import {
 } from '@test/support/app';
 import { listRowNames } from '@test/support/checklist';
 import { createPickedFile } from '@test/support/files';
+import { insertTemplate } from '@test/support/records';
+import { readRouteFixture } from '@test/support/routeFiles';
+import { missionLayers } from '@/services/database/schema';
 import { listMissionSummaries } from '@/services/missions/missionQueries';
 
-let phone;
+let phone, template;
 
 beforeEach(async () => {
   phone = await createTestPhone();
+  template = insertTemplate(phone, { name: 'Pole survey' });
   await launchApp(phone);
   await openTab('Missions');
   await pressButton('New mission');
@@ -55,6 +59,40 @@ describe('new mission', () => {
 
     await expectText('1 point imported, 0 skipped');
     expect(listMissionSummaries(phone.database)).toMatchObject([{ crs: 'EPSG:2154' }]);
+  });
+
+  it('suggests the order of coordinates that lies nearest the phone', async () => {
+    await chooseFile('name;geopoint\nA;3.09, 45.78\n');
+
+    expect(await screen.findByRole('radio', { name: 'Longitude, latitude', checked: true })).toBeOnTheScreen();
+  });
+
+  it('keeps the rows of one town in a list that is too long', async () => {
+    await chooseFile(`town,lat,lon\n${'Riom,45.8,3.1\n'.repeat(2000)}Mozac,45.9,3.1\n`);
+    await pressButton('Rows to keep');
+    await pressButton('town');
+    await pressControl('checkbox', 'Mozac');
+    await pressButton('Keep 1 row');
+
+    await expectText('1 point found');
+  });
+
+  it('leaves out a placeholder at 0, 0 on request', async () => {
+    await chooseFile('name,lat,lon\nA,45.8,3.1\nB,0,0\n');
+    await pressControl('checkbox', 'Leave it out');
+
+    await expectText('1 point found');
+  });
+
+  it('stores the chosen template and the lines of the file', async () => {
+    await chooseFile(readRouteFixture('poles.gpkg'));
+    await screen.findByText('3 points found');
+    await pressButton('Template');
+    await selectOption('Pole survey');
+    await pressButton('Import');
+
+    await waitFor(() => expect(phone.database.select().from(missionLayers).all()).toHaveLength(2));
+    expect(listMissionSummaries(phone.database)).toMatchObject([{ templateId: template.id }]);
   });
 
   it('keeps a name that was typed before choosing the file', async () => {

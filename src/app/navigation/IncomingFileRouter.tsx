@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback, useFeedbackState } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useImportTemplateFile } from '@/hooks/templates/useImportTemplate';
-import { holdFiles } from '@/services/routeImport/heldFiles';
+import { holdFiles } from '@/services/storage/heldFiles';
 import { isTemplateFile } from '@/services/templates/templateFile';
 import type { RootStackParamList } from '@/types/navigation.types';
 import type { PickedFile } from '@/types/storage.types';
@@ -20,7 +20,11 @@ const INTERRUPTIBLE_ROUTE_NAMES: string[] = [
   'Templates',
   'Export',
   'Backup',
+  'HistoryEntry',
+  'MapFiles',
+  'MissionLayers',
   'NewMission',
+  'MissionUpdate',
 ] satisfies (keyof RootStackParamList)[];
 
 interface IncomingFileRouterProps extends PropsWithChildren {

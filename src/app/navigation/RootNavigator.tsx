@@ -22,6 +22,7 @@ import {
   loadGuidanceScreen,
   loadMapFilesScreen,
   loadMissionLayersScreen,
+  loadMissionUpdateScreen,
   loadNewMissionScreen,
   loadMissionSettingsScreen,
   loadHistoryEntryScreen,
@@ -64,6 +65,7 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="Guidance" getComponent={loadGuidanceScreen} />
         <Stack.Screen name="PointPicker" getComponent={loadPointPickerScreen} />
         <Stack.Screen name="NewMission" getComponent={loadNewMissionScreen} />
+        <Stack.Screen name="MissionUpdate" getComponent={loadMissionUpdateScreen} />
         <Stack.Screen name="Export" getComponent={loadExportScreen} />
         <Stack.Screen name="DeliverySettings" getComponent={loadDeliverySettingsScreen} />
         <Stack.Screen name="Backup" getComponent={loadBackupScreen} />

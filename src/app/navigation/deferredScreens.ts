@@ -12,6 +12,7 @@ type GuidanceModule = typeof import('@/app/screens/GuidanceScreen');
 type PointPickerModule = typeof import('@/app/screens/PointPickerScreen');
 type NewMissionModule = typeof import('@/app/screens/NewMissionScreen');
 type DeliverySettingsModule = typeof import('@/app/screens/DeliverySettingsScreen');
+type MissionUpdateModule = typeof import('@/app/screens/MissionUpdateScreen');
 type ExportModule = typeof import('@/app/screens/ExportScreen');
 type BackupModule = typeof import('@/app/screens/BackupScreen');
 
@@ -49,6 +50,9 @@ export const loadNewMissionScreen = (): NewMissionModule['NewMissionScreen'] =>
 
 export const loadDeliverySettingsScreen = (): DeliverySettingsModule['DeliverySettingsScreen'] =>
   (require('@/app/screens/DeliverySettingsScreen') as DeliverySettingsModule).DeliverySettingsScreen;
+
+export const loadMissionUpdateScreen = (): MissionUpdateModule['MissionUpdateScreen'] =>
+  (require('@/app/screens/MissionUpdateScreen') as MissionUpdateModule).MissionUpdateScreen;
 
 export const loadExportScreen = (): ExportModule['ExportScreen'] =>
   (require('@/app/screens/ExportScreen') as ExportModule).ExportScreen;

@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useState, type FC } from 'react';
+import { useEffect, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ImportResult } from '@/components/routeImport/ImportResult';
 import { NewMissionForm } from '@/components/routeImport/NewMissionForm';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { usePositionTracking } from '@/hooks/position/usePosition';
+import { useOpenMission } from '@/hooks/routeImport/useOpenMission';
 import type { RootScreenProps } from '@/types/navigation.types';
 import type { ImportedRoute } from '@/types/routeImport.types';
 
@@ -16,20 +17,12 @@ interface CreatedMission {
 export const NewMissionScreen: FC<RootScreenProps<'NewMission'>> = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const [createdMission, setCreatedMission] = useState<CreatedMission | null>(null);
+  const openMission = useOpenMission();
   usePositionTracking();
-
-  const openMission = useCallback(
-    ({ missionId }: CreatedMission) =>
-      navigation.popTo('Tabs', {
-        screen: 'Missions',
-        params: { screen: 'MissionDetail', params: { missionId }, initial: false },
-      }),
-    [navigation],
-  );
 
   // Without a file there is no result to show. The form must unmount first, since it intercepts navigation.
   useEffect(() => {
-    if (createdMission?.route === null) openMission(createdMission);
+    if (createdMission?.route === null) openMission(createdMission.missionId);
   }, [createdMission, openMission]);
 
   return (
@@ -41,7 +34,7 @@ export const NewMissionScreen: FC<RootScreenProps<'NewMission'>> = ({ navigation
         />
       )}
       {createdMission?.route && (
-        <ImportResult route={createdMission.route} onOpenMission={() => openMission(createdMission)} />
+        <ImportResult route={createdMission.route} onOpenMission={() => openMission(createdMission.missionId)} />
       )}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 
 const NOTICE_STYLES = {
+  information: { icon: 'info-outline', iconColor: palette.primary, borderColor: palette.primary },
   question: { icon: 'help-outline', iconColor: palette.primary, borderColor: palette.primary },
   warning: { icon: 'wrong-location', iconColor: palette.navy, borderColor: palette.fair },
   error: { icon: 'error-outline', iconColor: palette.error, borderColor: palette.error },

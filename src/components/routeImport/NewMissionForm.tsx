@@ -1,6 +1,9 @@
-import type { FC } from 'react';
+import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NameField } from '@/components/missions/forms/NameField';
+import { MissionTemplateField } from '@/components/missions/settings/MissionTemplateField';
+import { Section } from '@/components/shared/Section';
+import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
@@ -9,10 +12,14 @@ import { useExitGuard } from '@/hooks/navigation/useExitGuard';
 import { useRouteFile } from '@/hooks/routeImport/useRouteFile';
 import { createMission } from '@/services/missions/editMission';
 import { MAX_NAME_LENGTH } from '@/services/missions/missionInputs';
+import { createImportedMission, importListShapes } from '@/services/routeImport/createImportedMission';
 import type { ParsedRouteFile } from '@/services/routeImport/parseRouteFile';
 import { getBaseName } from '@/services/routeImport/sourceLayer';
+import { useListTemplatesQuery } from '@/store/templateEndpoints';
 import type { ImportedRoute } from '@/types/routeImport.types';
 import { truncateText } from '@/utils/text';
+import { CheckboxCard } from './CheckboxCard';
+import { RevisedListNotice } from './RevisedListNotice';
 import { RouteFileCard } from './RouteFileCard';
 import { RouteFileForm } from './RouteFileForm';
 import { RouteFileReview } from './RouteFileReview';
@@ -27,30 +34,42 @@ interface NewMissionFormProps {
 export const NewMissionForm: FC<NewMissionFormProps> = ({ heldFilesId, onCreated }) => {
   const { t } = useTranslation();
   const services = useServices();
+  const { runWithProgress } = useFeedback();
   const { isRunning, runSingleFlight } = useSingleFlight();
   const confirmDiscard = useDiscardConfirmation();
+  const { data: templates = [] } = useListTemplatesQuery();
+  const [templateId, setTemplateId] = useState<string | null>(null);
+  const [importsShapes, setImportsShapes] = useState(true);
   const form = useNameForm('');
   const { isDirty: isNameTyped } = form.formState;
-  useExitGuard(isNameTyped, confirmDiscard);
+  const exitScreen = useExitGuard(isNameTyped, confirmDiscard);
 
   const prefillName = ({ source }: ParsedRouteFile): void => {
     if (isNameTyped || source.layerOptions.length === 0) return;
     form.reset({ name: truncateText(getBaseName(source.fileName), MAX_NAME_LENGTH - 1) });
   };
   const routeFile = useRouteFile({ heldFilesId, onFileRead: prefillName });
-  const { parsedFile } = routeFile;
-  const route = parsedFile?.result.status === 'imported' ? parsedFile.result : null;
+  const { importedFile } = routeFile;
+  const shapeCount = importedFile?.source.shapeCount ?? 0;
 
-  const submitForm = form.handleSubmit(({ name }) => {
-    const sourceFile = parsedFile?.source.fileName;
-    onCreated(createMission(services, { name, sourceFile, crs: route?.crs, points: route?.points }), route);
+  const submitForm = form.handleSubmit(async ({ name }) => {
+    const mission = { name, templateId };
+    if (!importedFile) return onCreated(createMission(services, mission), null);
+    const missionId = createImportedMission(services, mission, importedFile);
+    onCreated(missionId, importedFile.result);
+    // The mission stays if its lines are refused or cancelled.
+    if (importsShapes && shapeCount > 0) {
+      await runWithProgress(t('missionLayers.adding'), (control) =>
+        importListShapes(services, missionId, importedFile, control),
+      );
+    }
   });
 
   return (
     <RouteFileForm
       routeFile={routeFile}
       submitButton={{
-        ...(route
+        ...(importedFile
           ? { icon: 'check', label: t('routeImport.import') }
           : { variant: 'secondary', label: t('routeImport.createWithoutFile') }),
         disabled: isRunning,
@@ -59,7 +78,23 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ heldFilesId, onCreated
     >
       <NameField form={form} label={t('missions.missionName')} />
       <RouteFileCard routeFile={routeFile} />
-      <RouteFileReview routeFile={routeFile}>{route && <RoutePreview route={route} />}</RouteFileReview>
+      <RouteFileReview routeFile={routeFile}>
+        {importedFile && <RevisedListNotice importedFile={importedFile} exitScreen={exitScreen} />}
+        {importedFile && <RoutePreview route={importedFile.result} />}
+        {templates.length > 0 && (importedFile !== null || !routeFile.parsedFile) && (
+          <Section title={t('missions.settings.template')}>
+            <MissionTemplateField templates={templates} templateId={templateId} onChange={setTemplateId} />
+          </Section>
+        )}
+        {shapeCount > 0 && (
+          <CheckboxCard
+            label={t('routeImport.importShapes')}
+            caption={t('missionLayers.featureCount', { count: shapeCount })}
+            isChecked={importsShapes}
+            onChange={setImportsShapes}
+          />
+        )}
+      </RouteFileReview>
     </RouteFileForm>
   );
 };

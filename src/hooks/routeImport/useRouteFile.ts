@@ -3,27 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
-import { getHeldFiles } from '@/services/routeImport/heldFiles';
-import { restoreChoices } from '@/services/routeImport/mapping/importSettings';
+import { getHeldFiles } from '@/services/storage/heldFiles';
 import {
+  type ImportedRouteFile,
+  isImportedFile,
   type MappingOptions,
   type ParsedRouteFile,
   parseRouteFile,
   remapRouteFile,
 } from '@/services/routeImport/parseRouteFile';
-import type { ImportSettings, RouteChoices } from '@/types/routeImport.types';
+import type { SourceLayer } from '@/services/routeImport/sourceLayer';
+import type { RouteChoices } from '@/types/routeImport.types';
 import type { PickedFile } from '@/types/storage.types';
 
 interface RouteFileOptions {
   /** Identifies files to read on mount, instead of waiting for the picker. */
   heldFilesId?: number;
-  /** The settings of the mission's last import. */
-  importSettings?: ImportSettings | null;
+  /** Returns the first choices for a file, and for each layer that the user then selects. */
+  buildChoices?: (layers: SourceLayer[], layerName?: string) => RouteChoices;
   onFileRead?: (parsedFile: ParsedRouteFile) => void;
 }
 
 export interface RouteFileState {
   parsedFile: ParsedRouteFile | null;
+  /** The same file, once it has points. */
+  importedFile: ImportedRouteFile | null;
   chooseFiles: () => void;
   /** Drops the choices that were made for another layer. */
   selectLayer: (layerName: string) => void;
@@ -32,7 +36,7 @@ export interface RouteFileState {
 }
 
 /** Picks, parses and maps a route file, with progress. Cancelling keeps the previous result. */
-export const useRouteFile = ({ heldFilesId, importSettings, onFileRead }: RouteFileOptions): RouteFileState => {
+export const useRouteFile = ({ heldFilesId, buildChoices, onFileRead }: RouteFileOptions): RouteFileState => {
   const { t } = useTranslation();
   const services = useServices();
   const { positionTracker } = services;
@@ -56,7 +60,7 @@ export const useRouteFile = ({ heldFilesId, importSettings, onFileRead }: RouteF
 
   const readFiles = async (files: PickedFile[]): Promise<void> => {
     if (files.length === 0) return;
-    const nextFile = await runParser((options) => parseRouteFile(services, { files, importSettings, ...options }));
+    const nextFile = await runParser((options) => parseRouteFile(services, { files, buildChoices, ...options }));
     onFileRead?.(nextFile);
   };
 
@@ -77,11 +81,9 @@ export const useRouteFile = ({ heldFilesId, importSettings, onFileRead }: RouteF
 
   return {
     parsedFile,
+    importedFile: isImportedFile(parsedFile) ? parsedFile : null,
     chooseFiles: () => runSingleFlight(async () => readFiles(await services.pickFiles())),
-    selectLayer: (layerName) =>
-      remapFile(({ source }) =>
-        importSettings ? restoreChoices(source.layers, { ...importSettings, layerName }) : { layerName },
-      ),
+    selectLayer: (layerName) => remapFile(({ source }) => buildChoices?.(source.layers, layerName) ?? { layerName }),
     applyChoices: (choices) => remapFile((file) => ({ ...file.choices, ...choices })),
   };
 };

@@ -8,6 +8,9 @@ export const routeImport = {
   reading: 'Reading the file',
   fileWaiting: '{{fileName}} will open when you finish here',
   import: 'Import',
+  revisedList: 'Most of these points are already in the mission “{{missionName}}”.',
+  updateInstead: 'Update that mission',
+  importShapes: 'Show its lines and areas on the map',
   openMission: 'Open mission',
 
   pointsFound_one: '{{count}} point found',

@@ -10,6 +10,9 @@ export const routeImport: typeof english.routeImport = {
   reading: 'Lecture du fichier',
   fileWaiting: '{{fileName}} s’ouvrira quand vous aurez terminé ici',
   import: 'Importer',
+  revisedList: 'La plupart de ces points sont déjà dans la mission « {{missionName}} ».',
+  updateInstead: 'Mettre à jour cette mission',
+  importShapes: 'Afficher ses lignes et zones sur la carte',
   openMission: 'Ouvrir la mission',
 
   pointsFound_one: '{{count}} point trouvé',

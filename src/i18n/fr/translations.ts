@@ -13,6 +13,7 @@ import { map } from './map';
 import { mapFiles } from './mapFiles';
 import { missionLayers } from './missionLayers';
 import { missions } from './missions';
+import { missionUpdate } from './missionUpdate';
 import { note } from './note';
 import { photo } from './photo';
 import { photoFiles } from './photoFiles';
@@ -43,6 +44,7 @@ export const frenchTranslations = {
   mapFiles,
   missionLayers,
   missions,
+  missionUpdate,
   note,
   photo,
   photoFiles,

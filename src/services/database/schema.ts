@@ -5,6 +5,7 @@ import type { DeliveredFileKind, DeliverySettings } from '@/types/delivery.types
 import type { AccuracyClass, AzimuthReference } from '@/types/geo.types';
 import type { ImportedAttributes, MissionPoint, VisitOutcome } from '@/types/mission.types';
 import type { OriginalState, PhotoStatus, StampOptions, VoiceNote } from '@/types/photo.types';
+import type { ImportSettings } from '@/types/routeImport.types';
 import type { VersionVector } from '@/types/storage.types';
 import type { MeasuredPosition, Span, StepChoice, SurveyState } from '@/types/survey.types';
 import type { TemplateField, TemplateInputs, TemplateValues } from '@/types/template.types';
@@ -51,7 +52,7 @@ export const missions = sqliteTable('missions', {
   instructionColumn: text(),
   orderReference: text().notNull().default(''),
   deliveryOverrides: text({ mode: 'json' }).$type<Partial<DeliverySettings>>().notNull().default({}),
-  importSettings: text({ mode: 'json' }),
+  importSettings: text({ mode: 'json' }).$type<ImportSettings>(),
 });
 
 export const missionPoints = sqliteTable(

@@ -4,6 +4,7 @@ import { commitWrite } from '@/services/database/commitWrite';
 import { missionPoints, photos } from '@/services/database/schema';
 import { editPhoto } from '@/services/photos/editPhoto';
 import type { Coordinates } from '@/types/geo.types';
+import type { Database } from '@/types/storage.types';
 import { nameSchema } from './missionInputs';
 import { getPoint } from './pointQueries';
 import { assertPointCount, buildPointRow, buildPointSearchText, deletePointRows } from './pointRows';
@@ -28,20 +29,21 @@ export const appendPoint = (services: Services, missionId: string, name: string,
     return row.id;
   });
 
-/** The point's photos are stamped with the new name, and so exported again. */
+/** The point's photos are stamped with the new name, and so exported again. Runs inside `commitWrite`. */
+export const writePointName = (transaction: Database, pointId: string, name: string): void => {
+  const point = getPoint(transaction, pointId);
+  if (name === point.name) return;
+  transaction
+    .update(missionPoints)
+    .set({ name, searchText: buildPointSearchText({ ...point, name }), hasUnexportedChange: true, isStale: true })
+    .where(eq(missionPoints.id, pointId))
+    .run();
+  const pointPhotos = transaction.select({ id: photos.id }).from(photos).where(eq(photos.pointId, pointId)).all();
+  for (const photo of pointPhotos) editPhoto(transaction, photo, { pointName: name });
+};
+
 export const renamePoint = (services: Services, pointId: string, typedName: string): void =>
-  commitWrite(services, 'photos', (transaction) => {
-    const point = getPoint(transaction, pointId);
-    const name = nameSchema.parse(typedName);
-    if (name === point.name) return;
-    transaction
-      .update(missionPoints)
-      .set({ name, searchText: buildPointSearchText({ ...point, name }), hasUnexportedChange: true, isStale: true })
-      .where(eq(missionPoints.id, pointId))
-      .run();
-    const pointPhotos = transaction.select({ id: photos.id }).from(photos).where(eq(photos.pointId, pointId)).all();
-    for (const photo of pointPhotos) editPhoto(transaction, photo, { pointName: name });
-  });
+  commitWrite(services, 'photos', (transaction) => writePointName(transaction, pointId, nameSchema.parse(typedName)));
 
 /** Its photos and their values stay in the library. */
 export const deletePoint = (services: Services, pointId: string): void =>

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/types/geo.types';
 import type {
-  ImportSettings,
+  ImportedRoute,
   LayerOption,
   RejectedRoute,
   RouteChoices,
@@ -8,7 +8,6 @@ import type {
 } from '@/types/routeImport.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
-import { restoreChoices } from './mapping/importSettings';
 import { listLayerOptions } from './mapping/layerSelection';
 import { mapSourceLayers } from './mapping/mapSourceLayers';
 import { readSourceLayers } from './readSourceLayers';
@@ -23,8 +22,8 @@ export interface MappingOptions extends Partial<TaskControl> {
 interface RouteParseRequest extends MappingOptions, RouteChoices {
   /** One file, or several that were picked together. */
   files: SourceFile[];
-  /** The settings of an earlier import, which apply as far as the file has their layer and columns. */
-  importSettings?: ImportSettings | null;
+  /** Returns the choices that depend on the file's layers, such as those of an earlier import. */
+  buildChoices?: (layers: SourceLayer[]) => RouteChoices;
 }
 
 interface RouteSource {
@@ -42,6 +41,10 @@ export interface ParsedRouteFile {
   source: RouteSource;
   choices: RouteChoices;
   result: RouteParseResult;
+}
+
+export interface ImportedRouteFile extends ParsedRouteFile {
+  result: ImportedRoute;
 }
 
 /** The share of the progress that reading takes, before mapping. */
@@ -79,14 +82,14 @@ export const parseRouteFile = async (
   adapters: ReaderAdapters,
   request: RouteParseRequest,
 ): Promise<ParsedRouteFile> => {
-  const { files, importSettings, devicePosition = null, signal, onProgress, ...requestedChoices } = request;
+  const { files, buildChoices, devicePosition = null, signal, onProgress, ...requestedChoices } = request;
   const reportProgress = createProgressReporter({ signal, onProgress });
   try {
     const layers = await readSourceLayers(adapters, files, {
       content: 'points',
       reportProgress: (fraction) => reportProgress(fraction * READ_FRACTION),
     });
-    const choices = { ...(importSettings && restoreChoices(layers, importSettings)), ...requestedChoices };
+    const choices = { ...buildChoices?.(layers), ...requestedChoices };
     return await mapSource(buildSource(files, layers), choices, devicePosition, (fraction) =>
       reportProgress(READ_FRACTION + fraction * (1 - READ_FRACTION)),
     );
@@ -101,3 +104,6 @@ export const remapRouteFile = (
   choices: RouteChoices,
   { devicePosition = null, ...control }: MappingOptions = {},
 ): Promise<ParsedRouteFile> => mapSource(source, choices, devicePosition, createProgressReporter(control));
+
+export const isImportedFile = (file: ParsedRouteFile | null): file is ImportedRouteFile =>
+  file?.result.status === 'imported';

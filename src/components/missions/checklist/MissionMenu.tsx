@@ -54,6 +54,11 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
     },
     { icon: 'add-location-alt', label: t('missions.addPoint'), onPress: () => setOpenDialog('addPoint') },
     {
+      icon: 'sync',
+      label: t('missionUpdate.title'),
+      onPress: () => navigation.navigate('MissionUpdate', { missionId }),
+    },
+    {
       icon: 'tune',
       label: t('missions.settings.title'),
       onPress: () => navigation.navigate('MissionSettings', { missionId }),

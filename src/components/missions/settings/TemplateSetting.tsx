@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { QueryView } from '@/components/shared/QueryView';
 import { Section } from '@/components/shared/Section';
-import { SelectField } from '@/components/shared/SelectField';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { updateMission } from '@/services/missions/editMission';
-import { formatTemplateSummary } from '@/services/templates/formatTemplateSummary';
 import { useListTemplatesQuery } from '@/store/templateEndpoints';
 import type { Mission } from '@/types/mission.types';
+import { MissionTemplateField } from './MissionTemplateField';
 
 interface TemplateSettingProps {
   mission: Mission;
@@ -26,18 +25,9 @@ export const TemplateSetting: FC<TemplateSettingProps> = ({ mission }) => {
     <Section title={title} errorMessage={isDeleted ? t('missions.settings.templateDeleted') : undefined}>
       <QueryView query={query}>
         {(templates) => (
-          <SelectField
-            icon="assignment"
-            label={title}
-            options={[
-              { value: null, name: t('missions.settings.noTemplate') },
-              ...templates.map((template) => ({
-                value: template.id,
-                name: template.name,
-                caption: formatTemplateSummary(template),
-              })),
-            ]}
-            value={mission.templateId}
+          <MissionTemplateField
+            templates={templates}
+            templateId={mission.templateId}
             onChange={(templateId) => runAction(() => updateMission(services, mission.id, { templateId }))}
           />
         )}

@@ -1,0 +1,66 @@
+import { and, between, count, desc, eq, sql } from 'drizzle-orm';
+import { isInList } from '@/services/database/conditions';
+import { missionPoints, missions } from '@/services/database/schema';
+import type { Coordinates } from '@/types/geo.types';
+import type { Mission } from '@/types/mission.types';
+import type { StoredPoint } from '@/types/missionUpdate.types';
+import type { Database } from '@/types/storage.types';
+
+/** About a kilometre. */
+const AREA_MARGIN_DEG = 0.01;
+
+/** Returns the points in route order. */
+export const listStoredPoints = (database: Database, missionId: string): StoredPoint[] => {
+  const { id, name, order, origin, listedName, listedLat, listedLon, isRemovedFromList, importedAttributes } =
+    missionPoints;
+  const hasVisit = sql`exists (select 1 from pointVisits where pointId = missionPoints.id)`.mapWith(Boolean);
+  const hasSurvey = sql`exists (select 1 from surveys where pointId = missionPoints.id)`.mapWith(Boolean);
+  return database
+    .select({
+      id,
+      name,
+      order,
+      origin,
+      listedName,
+      listedLat,
+      listedLon,
+      isRemovedFromList,
+      importedAttributes,
+      hasVisit,
+      hasSurvey,
+    })
+    .from(missionPoints)
+    .where(eq(missionPoints.missionId, missionId))
+    .orderBy(order)
+    .all();
+};
+
+/** Returns the mission that already has most of `points`, by name and in their area. */
+export const findRevisedMission = (
+  database: Database,
+  points: (Coordinates & { name: string })[],
+): Pick<Mission, 'id' | 'name'> | null => {
+  const getRange = (values: number[]): [number, number] => [
+    Math.min(...values) - AREA_MARGIN_DEG,
+    Math.max(...values) + AREA_MARGIN_DEG,
+  ];
+  const [mission] = database
+    .select({ id: missions.id, name: missions.name, sharedPointCount: count() })
+    .from(missionPoints)
+    .innerJoin(missions, eq(missions.id, missionPoints.missionId))
+    .where(
+      and(
+        eq(missions.isArchived, false),
+        between(missionPoints.listedLat, ...getRange(points.map(({ lat }) => lat))),
+        between(missionPoints.listedLon, ...getRange(points.map(({ lon }) => lon))),
+        isInList(
+          missionPoints.listedName,
+          points.map(({ name }) => name),
+        ),
+      ),
+    )
+    .groupBy(missions.id)
+    .orderBy(desc(count()), desc(missions.createdAt))
+    .all();
+  return mission && mission.sharedPointCount > points.length / 2 ? mission : null;
+};

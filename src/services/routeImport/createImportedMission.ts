@@ -1,0 +1,42 @@
+import type { Services } from '@/services/createServices';
+import { addMissionLayers, MAX_VERTEX_COUNT } from '@/services/missionLayers/editMissionLayers';
+import { createMission } from '@/services/missions/editMission';
+import type { Mission } from '@/types/mission.types';
+import type { TaskControl } from '@/types/task.types';
+import { normalizeHeader } from './headerMatching';
+import { buildImportSettings } from './mapping/importSettings';
+import type { ImportedRouteFile } from './parseRouteFile';
+import { readShapeLayers } from './readShapeLayers';
+
+const ADDRESS_HEADER_PATTERN = /^((full|site|street) )?(adresse|address)( complete| postale)?$|^(rue|voie|street)$/;
+
+/** Stores a mission with the points of a list and the choices that read it, and returns its id. */
+export const createImportedMission = (
+  services: Services,
+  mission: Pick<Mission, 'name' | 'templateId'>,
+  { source, choices, result: route }: ImportedRouteFile,
+): string => {
+  const addressColumn = route.columns.find(
+    ({ header }, index) =>
+      index !== route.columnMapping.nameColumnIndex && ADDRESS_HEADER_PATTERN.test(normalizeHeader(header)),
+  );
+  return createMission(services, {
+    ...mission,
+    sourceFile: source.fileName,
+    crs: route.crs,
+    points: route.points,
+    captionColumn: addressColumn?.header,
+    importSettings: buildImportSettings(route, choices),
+  });
+};
+
+/** Adds the lines and areas of a list's file to the mission's map. */
+export const importListShapes = async (
+  services: Services,
+  missionId: string,
+  { source }: ImportedRouteFile,
+  control: TaskControl,
+): Promise<void> => {
+  const layers = await readShapeLayers(services, source.files, { ...control, maxVertexCount: MAX_VERTEX_COUNT });
+  await addMissionLayers(services, missionId, source.fileName, layers, { signal: control.signal });
+};

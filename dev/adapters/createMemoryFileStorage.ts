@@ -54,6 +54,7 @@ export const createMemoryFileStorage = (
     listDirectory,
     listDirectoryAsync: (directory) => runAsynchronously(() => listDirectory(directory)),
     readFile: (path) => runAsynchronously(() => getFile(path)),
+    readFileRange: (path, offset, length) => getFile(path).subarray(offset, offset + length),
     writeFile: (path, content) =>
       createFile(path, typeof content === 'string' ? new TextEncoder().encode(content) : content),
     openFileWriter: (path) => {

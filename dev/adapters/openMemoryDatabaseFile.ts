@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/sql-js';
 import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
 import type { DatabaseFile } from '@/types/storage.types';
 import type { MemoryFileStorage } from './createMemoryFileStorage';
+import { querySqlJsRows } from './openSqlJsDatabase';
 
 /** sql.js works on a copy in its own file system, so `close` writes that copy back to `path`. */
 export const openMemoryDatabaseFile = (
@@ -13,6 +14,7 @@ export const openMemoryDatabaseFile = (
   return {
     database: drizzle(connection),
     sqlitePath: `/${connection.filename}`,
+    queryRows: (source) => querySqlJsRows(connection, source),
     close: () => {
       const bytes = connection.export();
       connection.close();

@@ -1,19 +1,19 @@
-import type { SqlJsStatic } from 'sql.js';
+import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
 import type { SqlRow, SqlValue, TemporaryDatabase } from '@/types/storage.types';
 
-export const openSqlJsDatabase = (sqlJs: SqlJsStatic, bytes: Uint8Array): TemporaryDatabase => {
-  const connection = new sqlJs.Database(bytes);
-
-  const readRows = (source: string, parameters?: SqlValue[]): SqlRow[] => {
+export const querySqlJsRows = (connection: SqlJsDatabase, source: string, parameters?: SqlValue[]): Promise<SqlRow[]> =>
+  new Promise((resolve) => {
     const statement = connection.prepare(source, parameters);
     const rows: SqlRow[] = [];
     while (statement.step()) rows.push(statement.getAsObject());
     statement.free();
-    return rows;
-  };
+    resolve(rows);
+  });
 
+export const openSqlJsDatabase = (sqlJs: SqlJsStatic, bytes: Uint8Array): TemporaryDatabase => {
+  const connection = new sqlJs.Database(bytes);
   return {
-    queryRows: (source, parameters) => new Promise((resolve) => resolve(readRows(source, parameters))),
+    queryRows: (source, parameters) => querySqlJsRows(connection, source, parameters),
     close: () => Promise.resolve(connection.close()),
   };
 };

@@ -6,7 +6,7 @@ import {
   type SQLiteExecuteSyncResult,
   type SQLiteStatement,
 } from 'expo-sqlite';
-import type { Database, DatabaseFile } from '@/types/storage.types';
+import type { Database, DatabaseFile, SqlRow } from '@/types/storage.types';
 import { createParentDirectory, resolveFile } from './deviceFileStorage';
 
 type ExecuteMethod = 'executeSync' | 'executeForRawResultSync';
@@ -60,6 +60,7 @@ export const openDeviceDatabaseFile = (path: string): DatabaseFile => {
     database: wrapConnection(connection),
     // expo-sqlite converts a URI to a path when it opens a file, but SQLite's ATTACH does not.
     sqlitePath: decodeURIComponent(new URL(file.uri).pathname),
+    queryRows: (source) => connection.getAllAsync<SqlRow>(source),
     close: () => connection.closeSync(),
   };
 };

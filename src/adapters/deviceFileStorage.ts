@@ -43,6 +43,16 @@ const writeFile: FileStorage['writeFile'] = (path, content) => {
   }
 };
 
+const readFileRange: FileStorage['readFileRange'] = (path, offset, length) => {
+  const handle = resolveFile(path).open();
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+};
+
 export const deviceFileStorage: FileStorage = {
   getUri: (path) => resolveFile(path).uri,
   getFileSize: (path) => {
@@ -61,6 +71,7 @@ export const deviceFileStorage: FileStorage = {
     return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
   readFile: (path) => resolveFile(path).bytes(),
+  readFileRange,
   writeFile,
   openFileWriter,
   importFile: (sourceUri, targetPath) => new File(sourceUri).move(createParentDirectory(resolveFile(targetPath))),

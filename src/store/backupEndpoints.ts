@@ -6,7 +6,7 @@ export const { useGetBackupStatusQuery } = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     getBackupStatus: build.query<BackupStatus, void>({
       query: () => readBackupStatus,
-      providesTags: ['backups', 'photos'],
+      providesTags: ['backups', 'photos', 'missions', 'templates'],
     }),
   }),
 });

@@ -1,99 +1,119 @@
-import type { AppSettings } from './appSettings.types';
 import type { ExternalDirectory, ExternalFile } from './externalStorage.types';
-import type { Mission, MissionPoint } from './mission.types';
-import type { Photo, PhotoDraft, VoiceNote } from './photo.types';
-import type { Template } from './template.types';
+import type { OriginalState } from './photo.types';
 
-/** A photo and the rows that depend on it. */
-export interface PhotoRows {
-  photo: Photo;
-  voiceNote: VoiceNote | null;
-  /** Only for a photo that has never been saved. */
-  draft: PhotoDraft | null;
-}
-
-export interface ManifestPhoto extends PhotoRows {
-  /** Size in bytes by file name. A file that the phone had lost has no entry. */
-  fileSizes: Record<string, number>;
-}
-
-/** The rows that have no files. */
-export interface StandaloneRows {
-  settings: Partial<AppSettings>;
-  templates: Template[];
-  missions: Mission[];
-  missionPoints: MissionPoint[];
-  photoSequences: { id: string; photoIds: string[] }[];
-}
-
-export interface BackupManifest extends StandaloneRows {
-  formatVersion: number;
-  createdAt: number;
-  photos: ManifestPhoto[];
-}
-
-export type ManifestParseResult = { status: 'valid'; manifest: BackupManifest } | { status: 'damaged' | 'newerFormat' };
-
-export interface ValidBackup {
-  status: 'valid';
-  directory: ExternalDirectory;
-  manifest: BackupManifest;
-  /** Manifests that are more recent than `manifest` but invalid, newest first. */
-  damagedManifestNames: string[];
-}
-
-/** The directory of one installation. It is `incomplete` if it has no manifest. */
-export type FoundBackup =
-  ValidBackup | { status: 'damaged' | 'newerFormat' | 'incomplete'; directory: ExternalDirectory };
-
-/** A file that is missing, unreadable or of the wrong size. */
-export interface DamagedFile {
-  photo: Photo;
+/** An index on a drive, or a version 1 manifest. */
+export interface IndexFile {
   fileName: string;
+  file: ExternalFile;
+  /** The installation that wrote it. */
+  installationId: string;
+  sequenceNumber: number;
+  /** Null for a version 1 manifest. */
+  checksum: string | null;
+}
+
+/** A validated copy of an index in the phone's temporary files, at the current schema version. */
+export interface StagedIndex {
+  stagingPath: string;
+  createdAt: number;
+  /** Without the deleted photos. */
+  photoCount: number;
+  /** Earlier indexes that have rows which this one could not carry forward. They are never pruned. */
+  retainedFileNames: string[];
+}
+
+/** The indexes that one installation has written in one directory. */
+export interface BackupSource {
+  directory: ExternalDirectory;
+  installationId: string;
+  /** The picked directory and the backup's subdirectory, for display. */
+  location: string;
+}
+
+export interface ValidBackup extends BackupSource, StagedIndex {
+  status: 'valid';
+  indexFile: IndexFile;
+  /** True if a later index lists this one in `retainedFileNames`. */
+  isRetained: boolean;
+  /** Indexes that are more recent than `indexFile` but invalid, newest first. */
+  damagedFileNames: string[];
+}
+
+/** A backup is `incomplete` if its directory has no index. */
+export type FoundBackup = ValidBackup | (BackupSource & { status: 'damaged' | 'newerFormat' | 'incomplete' });
+
+/** What is known of a file's content. Version 1 recorded sizes, but a hash only for stamped JPEGs. */
+export interface FileDigest {
+  sizeBytes: number | null;
+  sha256: string | null;
+}
+
+export interface MeasuredDigest extends FileDigest {
+  sizeBytes: number;
+  sha256: string;
+}
+
+export interface PhotoFile {
+  kind: 'original' | 'capture' | 'stamped' | 'thumbnail' | 'voice';
+  path: string;
+  fileName: string;
+  /** From the row that refers to the file. */
+  rowDigest: FileDigest;
+  /** From the backup that copied the file. Null if none has. */
+  copyDigest: FileDigest | null;
+}
+
+/** The files that the rows of one photo refer to. */
+export interface PhotoFileSet {
+  photoId: string;
+  originalState: OriginalState;
+  /** The original comes first. */
+  files: [PhotoFile, ...PhotoFile[]];
+}
+
+/** The files that are missing, unreadable or different from their digest. */
+export interface DamageReport {
+  fileCount: number;
+  /** The first few. */
+  listedFiles: { photoLabel: string; fileName: string }[];
 }
 
 export interface BackupResult {
   photoCount: number;
   copiedBytes: number;
-  damagedFiles: DamagedFile[];
+  /** Files of which neither the phone nor the drive has an intact copy. */
+  damage: DamageReport;
+  /** Originals that are damaged on the phone and intact on the drive. */
+  repairableCount: number;
+  /** Freed photos whose images are on another drive. */
+  absentImageCount: number;
+  /** Rows of which the drive has a later version than the phone. */
+  newerRowCount: number;
 }
 
-export interface LastBackup {
-  createdAt: number;
-  /** The picked directory and this installation's subdirectory, for display. */
-  location: string;
-  photoCount: number;
+export interface CheckResult {
+  fileCount: number;
+  /** Damaged copies that were replaced with the phone's intact file. */
+  repairedCount: number;
+  damage: DamageReport;
+}
+
+export interface LastBackup extends Pick<ValidBackup, 'createdAt' | 'location' | 'photoCount'> {
+  // Version 1 stored none of these.
+  installationId?: string;
+  /** The backup has every change of this database up to `revision`. */
+  replicaId?: string;
+  revision?: number;
+  damagedFileCount?: number;
+  checkedAt?: number;
 }
 
 export interface BackupStatus {
+  /** `rebuilt` means that the database has been emptied or replaced since `lastBackup`. */
+  state: 'none' | 'current' | 'outdated' | 'damaged' | 'rebuilt';
   lastBackup: LastBackup | null;
-  /** Photos taken since `lastBackup`, outside the trash. */
-  newPhotoCount: number;
-}
-
-export interface RestorableFile {
-  fileName: string;
-  sizeBytes: number;
-  source: ExternalFile;
-}
-
-export interface PhotoRestoreJob {
-  rows: PhotoRows;
-  /** False if the phone has the photo and lacks only some of its files. */
-  isNewPhoto: boolean;
-  files: RestorableFile[];
-}
-
-/** What a restore adds to this phone. */
-export interface RestorePlan extends StandaloneRows {
-  photoJobs: PhotoRestoreJob[];
-  sizeBytes: number;
-  /** Photos that are active in the backup and stay in this phone's trash. */
-  locallyTrashedCount: number;
-  damagedFiles: DamagedFile[];
-}
-
-export interface RestoreResult {
-  photoCount: number;
-  damagedFiles: DamagedFile[];
+  /** Photos taken or changed since `lastBackup`. */
+  pendingPhotoCount: number;
+  /** Other rows changed since `lastBackup`. */
+  pendingChangeCount: number;
 }

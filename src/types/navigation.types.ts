@@ -46,6 +46,7 @@ export type RootStackParamList = {
   /** A null `missionId` edits the app's defaults. */
   DeliverySettings: { missionId: string | null };
   Backup: undefined;
+  Storage: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;

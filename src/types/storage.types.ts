@@ -25,6 +25,8 @@ export interface DatabaseFile {
   database: Database;
   /** The name by which another connection can `ATTACH` the file, until `close` is called. */
   sqlitePath: string;
+  /** For a long query. On a phone, it runs outside the JavaScript thread. */
+  queryRows: (source: string) => Promise<SqlRow[]>;
   close: () => void;
 }
 
@@ -48,6 +50,8 @@ export interface FileStorage {
   /** Like `listDirectory`, without blocking the JavaScript thread. For a directory of thousands of entries. */
   listDirectoryAsync: (path: string) => Promise<string[]>;
   readFile: (path: string) => Promise<Uint8Array>;
+  /** Reads `length` bytes from `offset`. The range must be inside the file. */
+  readFileRange: (path: string, offset: number, length: number) => Uint8Array;
   writeFile: (path: string, content: Uint8Array | string) => void;
   openFileWriter: (path: string) => FileWriter;
   /** Moves a file that the camera or the recorder wrote into the storage. */

@@ -25,3 +25,8 @@ export const throwIfAborted = (signal: AbortSignal): void => {
 };
 
 export const getErrorMessage = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+
+/** Tests the message of `error` and those of its causes, since Drizzle wraps the errors of SQLite. */
+export const matchesErrorChain = (error: unknown, pattern: RegExp): boolean =>
+  pattern.test(getErrorMessage(error)) ||
+  (error instanceof Error && error.cause !== undefined && matchesErrorChain(error.cause, pattern));

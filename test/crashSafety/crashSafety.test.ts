@@ -3,7 +3,7 @@ import { backUpToDrive, createPhoneWithDrive, readPhoneContent, restoreFromDrive
 import { i18n } from '@/i18n/i18n';
 import { reconcileStorage } from '@/services/recovery/reconcileStorage';
 import { collectViolations, inspectStorage, listLostValues } from './inspectStorage';
-import { SCENARIOS } from './scenarios';
+import { REPAIR_SCENARIO, SCENARIOS } from './scenarios';
 import {
   openSnapshot,
   relaunchApp,
@@ -129,8 +129,8 @@ describe('crash safety', () => {
     }
   });
 
-  it('completes a killed restore when it is repeated', async () => {
-    const { baseline, runs } = await getKillResult('restore');
+  it.each(['restore', 'restore of an update'])('completes a killed %s when it is repeated', async (name) => {
+    const { baseline, runs } = await getKillResult(name);
     const expectedContent = readPhoneContent(await openSnapshot(baseline.finalSnapshot));
 
     for (const { relaunchSnapshot } of runs) {
@@ -140,6 +140,19 @@ describe('crash safety', () => {
 
       expect(readPhoneContent(services)).toEqual(expectedContent);
     }
+  });
+
+  it('completes a killed repair of an original when it is repeated', async () => {
+    const baseline = await runBaseline(REPAIR_SCENARIO);
+
+    for (const { snapshot } of await simulateKills(REPAIR_SCENARIO, baseline)) {
+      const services = await relaunchApp(snapshot);
+
+      await restoreFromDrive(services);
+
+      expect(inspectStorage(services)).toEqual(baseline.finalState);
+    }
+    expect(baseline.finalState.damagedPaths).toEqual([]);
   });
 
   describe.each(Object.keys(SCENARIOS))('%s, with a full disk at each write', (name) => {

@@ -1,7 +1,8 @@
 import { MEMORY_URI_PREFIX } from '@dev/adapters/createMemoryFileStorage';
 import { listFilePaths } from '@test/support/files';
 
-const WRITE_STATEMENT_PATTERN = /^(insert|update|delete|commit)/i;
+// A write to the attached index, which is a temporary file, is no fault point.
+const WRITE_STATEMENT_PATTERN = /^\s*((insert (or \w+ )?into|update|delete from) (?!"?backup\b)|commit)/i;
 
 const truncateContent = (content) => content.slice(0, Math.floor(content.length / 2));
 
@@ -23,6 +24,7 @@ const interceptFileWrites = (storage, volume, onFaultPoint) => {
     importFile: { applyPartially: (uri, path) => copyPartially(uri.slice(MEMORY_URI_PREFIX.length), path) },
     moveFile: {},
     moveDirectory: {},
+    syncPaths: {},
     deleteFile: { isDeletion: true },
     deleteDirectory: { isDeletion: true, applyPartially: (path) => files.delete(listFilePaths(storage, path)[0]) },
   };
@@ -60,7 +62,8 @@ export const injectFault = (services, { faultIndex, onFault, canFail }) => {
   interceptFileWrites(services.externalStorage.driveStorage, 'drive', onFaultPoint);
   interceptMethod(services.preferences, 'setItem', (key) => onFaultPoint({ label: `set ${key}`, volume: 'phone' }));
   interceptMethod(services.connection, 'prepare', (statement) => {
-    if (WRITE_STATEMENT_PATTERN.test(statement)) onFaultPoint({ label: statement.slice(0, 40), volume: 'phone' });
+    if (WRITE_STATEMENT_PATTERN.test(statement))
+      onFaultPoint({ label: statement.trim().slice(0, 40), volume: 'phone' });
   });
   return fault;
 };

@@ -14,18 +14,22 @@ const selectRows = (connection, query) =>
 const listVisibleRows = (connection) => {
   const voiceNotes = selectRows(connection, 'select * from voiceNotes');
   const drafts = selectRows(connection, "select photoId, note, voiceNote ->> 'path' as voicePath from photoDrafts");
-  return selectRows(connection, "select * from photos where status <> 'deleted'").map((photo) => ({
+  return selectRows(
+    connection,
+    "select photos.*, templateValues from photos join surveys on surveys.id = surveyId where status <> 'deleted'",
+  ).map((photo) => ({
     photo,
     voiceNote: voiceNotes.find(({ photoId }) => photoId === photo.id),
     draft: drafts.find(({ photoId }) => photoId === photo.id),
   }));
 };
 
+const isFreed = ({ photo }) => photo.originalState === 'freed';
+
 const listReferencedPaths = ({ photo, voiceNote, draft }) =>
   [
     `photos/${photo.id}/capture.json`,
-    photo.originalPath,
-    photo.stampedPath,
+    ...(isFreed({ photo }) ? [] : [photo.originalPath, photo.stampedPath]),
     photo.thumbnailPath,
     voiceNote?.path,
     draft?.voicePath,
@@ -34,9 +38,9 @@ const listReferencedPaths = ({ photo, voiceNote, draft }) =>
 /** Omits generated ids, paths and times, which differ between two runs of one operation. */
 const summarizePhoto = (files, { photo, voiceNote, draft }) => {
   const readAudio = (path) => path && new TextDecoder().decode(files.get(path));
-  const { status, createdAt, lat, note, templateValues, annotationStrokes, stampRevision } = photo;
+  const { status, createdAt, lat, note, templateValues, annotationStrokes, stampRevision, originalState } = photo;
   return {
-    ...{ status, createdAt, lat, note, templateValues, annotationStrokes, stampRevision },
+    ...{ status, createdAt, lat, note, templateValues, annotationStrokes, stampRevision, originalState },
     audio: readAudio(voiceNote?.path),
     draft: draft && { note: draft.note, audio: readAudio(draft.voicePath) },
   };
@@ -60,8 +64,8 @@ export const inspectStorage = (services) => {
   return {
     damagedPaths: [
       ...referencedPaths.filter((path) => !files.has(path)),
-      ...rows.filter((row) => !hasIntactOriginal(row)).map(({ photo }) => photo.originalPath),
-      ...rows.filter((row) => !hasIntactRender(row)).map(({ photo }) => photo.stampedPath),
+      ...rows.filter((row) => !isFreed(row) && !hasIntactOriginal(row)).map(({ photo }) => photo.originalPath),
+      ...rows.filter((row) => !isFreed(row) && !hasIntactRender(row)).map(({ photo }) => photo.stampedPath),
     ],
     unreferencedPaths: listFilePaths(services.fileStorage).filter(
       (path) => !referencedPaths.includes(path) && !path.startsWith(HARDWARE_CACHE_PREFIX),

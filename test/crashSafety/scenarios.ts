@@ -1,6 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { backUpToDrive, createSampleLibrary, restoreFromDrive } from '@test/support/backup';
-import { createTestServices } from '@test/support/createTestServices';
+import {
+  backUpToDrive,
+  createPhoneWithDrive,
+  createSampleLibrary,
+  restoreFromDrive,
+  truncateFile,
+} from '@test/support/backup';
 import {
   buildTestRecord,
   captureDraftPhoto,
@@ -8,19 +13,21 @@ import {
   getSmallJpeg,
   insertTemplate,
 } from '@test/support/records';
-import { saveAnnotation } from '@/services/surveys/storedAnnotation';
+import { createTaskControl } from '@test/support/taskControls';
 import { prepareCaptureStorage } from '@/services/capture/storeCapture';
 import { photos } from '@/services/database/schema';
-import { discardDrafts, saveDrafts } from '@/services/drafts/closeDraft';
-import { autosaveForm, openDraft } from '@/services/drafts/editDraft';
 import { createMission } from '@/services/missions/editMission';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { isPhotoTrashed } from '@/services/photos/photoConditions';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
 import { purgeExpiredPhotos, trashPhotos } from '@/services/photos/trash';
+import { planImageRemoval, removePhotoImages } from '@/services/storageUsage/freeUpSpace';
+import { discardDraft, saveSurvey } from '@/services/surveys/closeDraft';
+import { autosaveForm } from '@/services/surveys/editDraft';
+import { openSurveyForm } from '@/services/surveys/openDraft';
+import { saveAnnotation } from '@/services/surveys/storedAnnotation';
 import { recordVoiceNote } from '@/services/voice/voiceNoteAudio';
 
-// More than one INSERT statement holds.
 const ROUTE_POINT_COUNT = 120;
 
 const recordAudio = async (services, photoId, durationSec) => {
@@ -39,24 +46,25 @@ const prepareOpenSeries = async (services) => {
   const head = await captureDraftPhoto(services, { templateId, photoStepIndex: 0 });
   const base = await captureDraftPhoto(services, { templateId, photoStepIndex: 1 });
   const formValues = { notes: { [head.id]: 'Cracked', [base.id]: 'Rotten' }, templateInputs: { [fields[0].id]: 'B7' } };
-  autosaveForm(services.database, formValues);
+  autosaveForm(services, head.surveyId, formValues);
   await recordAudio(services, head.id, 25);
-  return { formValues, record: buildTestRecord(services, { templateId, photoStepIndex: 0 }) };
+  return { surveyId: head.surveyId, formValues, record: buildTestRecord(services, { templateId, photoStepIndex: 0 }) };
 };
 
 const prepareOpenEdit = async (services) => {
-  const { id: photoId } = await createSavedPhoto(services, { note: 'Leaning', hasVoiceNote: true });
+  const { id: photoId, surveyId } = await createSavedPhoto(services, { note: 'Leaning', hasVoiceNote: true });
   const formValues = { notes: { [photoId]: 'Leaning north' }, templateInputs: {} };
-  openDraft(services, photoId);
-  autosaveForm(services.database, formValues);
+  openSurveyForm(services, surveyId);
+  autosaveForm(services, surveyId, formValues);
   await recordAudio(services, photoId, 25);
-  return { photoId, formValues };
+  return { photoId, surveyId, formValues };
 };
 
 const prepareRenderedPhoto = async (services) =>
   services.renderQueue.ensureRendered((await createSavedPhoto(services, { note: 'Leaning' })).id);
 
-const createSaveOperation = (services, context) => async () => saveDrafts(services, context.formValues);
+const createSaveOperation = (services, context) => async () =>
+  saveSurvey(services, context.surveyId, context.formValues);
 
 const createRenderOperation = (services, photo) => () => services.renderQueue.ensureRendered(photo.id);
 
@@ -74,7 +82,7 @@ export const SCENARIOS = {
   'edit save': { prepareStorage: prepareOpenEdit, createOperation: createSaveOperation },
   'edit discard': {
     prepareStorage: prepareOpenEdit,
-    createOperation: (services, context) => async () => discardDrafts(services, context.formValues),
+    createOperation: (services, context) => async () => discardDraft(services, context.surveyId, context.formValues),
   },
   'voice save': {
     prepareStorage: prepareOpenEdit,
@@ -124,14 +132,43 @@ export const SCENARIOS = {
   },
   restore: {
     prepareStorage: async (services) => {
-      const oldPhone = await createTestServices();
+      const oldPhone = await createPhoneWithDrive(services);
       const { id } = await createSavedPhoto(oldPhone, { note: 'Cracked', hasVoiceNote: true });
       await oldPhone.renderQueue.ensureRendered(id);
       createMission(oldPhone, { name: 'Riom', points: [{ name: 'P-1', lat: 45, lon: 3, importedAttributes: {} }] });
       await backUpToDrive(oldPhone);
-      services.externalStorage.driveStorage = oldPhone.externalStorage.driveStorage;
       await prepareRenderedPhoto(services);
     },
     createOperation: (services) => () => restoreFromDrive(services),
   },
+  'restore of an update': {
+    prepareStorage: async (services) => {
+      const otherPhone = await createPhoneWithDrive(services);
+      const photo = await prepareRenderedPhoto(otherPhone);
+      await backUpToDrive(otherPhone);
+      await restoreFromDrive(services);
+      editPhoto(otherPhone.database, photo, { note: 'Leaning north' });
+      await otherPhone.renderQueue.ensureRendered(photo.id);
+      await backUpToDrive(otherPhone);
+    },
+    createOperation: (services) => () => restoreFromDrive(services),
+  },
+  'free up space': {
+    prepareStorage: async (services) => {
+      await prepareRenderedPhoto(services);
+      return planImageRemoval(services, await services.externalStorage.pickDirectory(), null, createTaskControl());
+    },
+    createOperation: (services, plan) => () => removePhotoImages(services, plan, createTaskControl()),
+  },
+};
+
+/** Not one of `SCENARIOS`, whose tests expect intact files from the start. */
+export const REPAIR_SCENARIO = {
+  prepareStorage: async (services) => {
+    const photo = await prepareRenderedPhoto(services);
+    await backUpToDrive(services);
+    truncateFile(services.fileStorage, photo.originalPath);
+    await services.renderQueue.ensureRendered(photo.id);
+  },
+  createOperation: (services) => () => restoreFromDrive(services),
 };

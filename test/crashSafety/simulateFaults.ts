@@ -9,10 +9,15 @@ import { inspectStorage } from './inspectStorage';
 
 const INSTALLATION_ID = '0a1b2c3d';
 
-/** Copies what survives the process. Exporting closes the connection, which rolls back an open transaction. */
+const rollBackOpenTransaction = (connection) => {
+  // A savepoint is valid whether or not a transaction is open, and makes the rollback valid.
+  connection.run('savepoint kill; rollback');
+};
+
+/** Copies what survives the process. */
 export const takeSnapshot = ({ connection, fileStorage, externalStorage }) => {
+  rollBackOpenTransaction(connection);
   const databaseBytes = connection.export();
-  connection.run('PRAGMA foreign_keys = ON');
   return { databaseBytes, files: new Map(fileStorage.files), driveFiles: new Map(externalStorage.driveStorage.files) };
 };
 

@@ -1,18 +1,24 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { applyRestorePlan } from '@/services/backup/applyRestorePlan';
+import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters';
+import { checkBackup } from '@/services/backup/checkBackup';
 import { createBackup } from '@/services/backup/createBackup';
-import { findBackups, requireValidBackup } from '@/services/backup/findBackups';
-import { planRestore } from '@/services/backup/planRestore';
+import { findBackups, releaseBackups, requireValidBackup } from '@/services/backup/findBackups';
 import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import { editPhoto } from '@/services/photos/editPhoto';
-import { trashPhotos } from '@/services/photos/trash';
+import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
+import { deletePhotosForever, trashPhotos } from '@/services/photos/trash';
+import { reconcileStorage } from '@/services/recovery/reconcileStorage';
+import { applyRestorePlan } from '@/services/restore/applyRestorePlan';
+import { getDefaultChoices, planRestore } from '@/services/restore/planRestore';
 import { writeSetting } from '@/services/settings/storedSettings';
 import { createTestServices } from './createTestServices';
 import { listFilePaths } from './files';
 import { createSavedPhoto, insertMission, insertTemplate } from './records';
 import { createTaskControl } from './taskControls';
 
-const FIXTURE_DIRECTORY = 'test/fixtures/formats/backup-v1';
+/** The tables that describe one database, and that a backup omits. */
+export const LOCAL_TABLE_NAMES = ['__drizzle_migrations', 'sqlite_sequence', 'replica', 'rowChanges'];
+
 const STROKE = {
   color: 'red',
   width: 'thin',
@@ -22,7 +28,7 @@ const STROKE = {
   ],
 };
 
-/** Fills every table but `photoDrafts`: a rendered photo with all its content, a pending one and a trashed one. */
+/** Adds a mission, a template, a rendered photo with all its content, a pending one and a trashed one. */
 export const createSampleLibrary = async (services) => {
   const template = insertTemplate(services, { fields: [{ label: 'Hauteur', type: 'number' }] });
   const { mission, points } = insertMission(services, {
@@ -59,34 +65,81 @@ export const backUpToDrive = async (services, { control = createTaskControl(), d
 export const findDriveBackups = async (services, directory?) =>
   findBackups(services, directory ?? (await services.externalStorage.pickDirectory()), createTaskControl());
 
-/** Plans the restore of the drive's newest backup. */
-export const planDriveRestore = async (services) =>
-  planRestore(services, requireValidBackup((await findDriveBackups(services))[0]), createTaskControl());
-
-export const restoreFromDrive = async (services, { control = createTaskControl(), plan = undefined } = {}) =>
-  applyRestorePlan(services, plan ?? (await planDriveRestore(services)), control);
-
-/** Reads the tables from SQLite's catalogue, so that a table that the backup omits fails a comparison. */
-export const readPhoneContent = ({ connection, fileStorage }) => {
-  const [{ values: tableNames }] = connection.exec(
-    "select name from sqlite_master where type = 'table' and name <> '__drizzle_migrations'",
-  );
-  return {
-    tables: Object.fromEntries(tableNames.map(([name]) => [name, connection.exec(`select * from ${name} order by 1`)])),
-    files: Object.fromEntries(
-      [...fileStorage.files].map(([path, bytes]) => [path, Buffer.from(bytes).toString('base64')]),
-    ),
-  };
+/** Returns the services of the next launch of a phone whose database file has been emptied, after recovery. */
+export const relaunchWithEmptyDatabase = async (services) => {
+  const { connection, database } = await createFakeServiceAdapters();
+  const relaunchedServices = await createTestServices({ ...services, connection, database });
+  await reconcileStorage(relaunchedServices);
+  return relaunchedServices;
 };
 
-/** Takes the path of a photo's file on the phone, or the name of a manifest. */
+export const deletePhotos = (services, photoIds) => {
+  trashPhotos(services, photoIds);
+  deletePhotosForever(services, photoIds);
+  return removeDeletedPhotos(services);
+};
+
+/** Runs `task` on the first of the drive's backups that `isSelected` accepts. */
+const withDriveBackup = async (services, { isSelected = (_backup) => true }, task) => {
+  const backups = await findDriveBackups(services);
+  try {
+    return await task(requireValidBackup(backups.find(isSelected)));
+  } finally {
+    releaseBackups(services, backups);
+  }
+};
+
+export const checkDriveBackup = (services, options = {}) =>
+  withDriveBackup(services, options, (backup) => checkBackup(services, backup, createTaskControl()));
+
+export const planDriveRestore = (services, options = {}) =>
+  withDriveBackup(services, options, (backup) => planRestore(services, backup, createTaskControl()));
+
+/** Options: `includesDeleted`, `takesBackup` for every conflict, `control`, `isSelected`, and `onPlan` before it applies. */
+export const restoreFromDrive = (services, options = {}) =>
+  withDriveBackup(services, options, async (backup) => {
+    const plan = await planRestore(services, backup, createTaskControl());
+    const choices = getDefaultChoices(plan);
+    if (options.includesDeleted) choices.groupKeys = plan.optionalGroups.map(({ groupKey }) => groupKey);
+    if (options.takesBackup) choices.backupConflictKeys = plan.conflicts.map(({ conflictKey }) => conflictKey);
+    options.onPlan?.(plan, choices);
+    return applyRestorePlan(services, plan, choices, options.control ?? createTaskControl());
+  });
+
+/** Reads the tables from SQLite's catalogue, so that a table that the backup omits fails a comparison. */
+export const readTables = ({ database }) =>
+  Object.fromEntries(
+    database
+      .all("select name from sqlite_master where type = 'table'")
+      .filter(({ name }) => !LOCAL_TABLE_NAMES.includes(name))
+      .map(({ name }) => [name, database.all(`select * from ${name} order by 1, 2`)]),
+  );
+
+export const readPhoneContent = (services) => ({
+  tables: readTables(services),
+  files: Object.fromEntries(
+    [...services.fileStorage.files].map(([path, bytes]) => [path, Buffer.from(bytes).toString('base64')]),
+  ),
+});
+
+/** Takes the path of a photo's file on the phone. */
 export const findDrivePath = ({ externalStorage }, path) =>
   listFilePaths(externalStorage.driveStorage).find((drivePath) => drivePath.endsWith(path.replace(/^photos/, '')));
 
+export const listIndexPaths = ({ externalStorage }) =>
+  listFilePaths(externalStorage.driveStorage).filter((path) => path.endsWith('.sqlite'));
+
 export const truncateFile = ({ files }, path) => files.set(path, files.get(path).subarray(0, 10));
 
-/** Returns the files of the version 1 fixture as `[drivePath, bytes]` pairs. */
-export const readBackupFixture = () =>
-  readdirSync(FIXTURE_DIRECTORY, { recursive: true })
-    .filter((path) => statSync(`${FIXTURE_DIRECTORY}/${path}`).isFile())
-    .map((path) => [`USB/${path.replaceAll('\\', '/')}`, new Uint8Array(readFileSync(`${FIXTURE_DIRECTORY}/${path}`))]);
+/** Changes one byte, and keeps the size and the end of the file. */
+export const corruptFile = ({ files }, path) => files.set(path, files.get(path).with(-5, files.get(path).at(-5) + 1));
+
+/** Copies a backup that version 1 wrote to the drive of `services`. */
+export const copyFixtureToDrive = ({ externalStorage }, fixtureName) => {
+  const directory = `test/fixtures/formats/${fixtureName}`;
+  for (const path of readdirSync(directory, { recursive: true })) {
+    if (!statSync(`${directory}/${path}`).isFile()) continue;
+    const bytes = new Uint8Array(readFileSync(`${directory}/${path}`));
+    externalStorage.driveStorage.writeFile(`USB/${path.replaceAll('\\', '/')}`, bytes);
+  }
+};

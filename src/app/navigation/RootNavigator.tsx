@@ -28,6 +28,7 @@ import {
   loadHistoryEntryScreen,
   loadPointDetailScreen,
   loadPointPickerScreen,
+  loadStorageScreen,
 } from './deferredScreens';
 import { IncomingFileRouter } from './IncomingFileRouter';
 import { TabNavigator } from './TabNavigator';
@@ -68,6 +69,7 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="MissionUpdate" getComponent={loadMissionUpdateScreen} />
         <Stack.Screen name="Export" getComponent={loadExportScreen} />
         <Stack.Screen name="DeliverySettings" getComponent={loadDeliverySettingsScreen} />
+        <Stack.Screen name="Storage" getComponent={loadStorageScreen} />
         <Stack.Screen name="Backup" getComponent={loadBackupScreen} />
       </Stack.Navigator>
     </NavigationContainer>

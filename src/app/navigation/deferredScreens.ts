@@ -14,6 +14,7 @@ type NewMissionModule = typeof import('@/app/screens/NewMissionScreen');
 type DeliverySettingsModule = typeof import('@/app/screens/DeliverySettingsScreen');
 type MissionUpdateModule = typeof import('@/app/screens/MissionUpdateScreen');
 type ExportModule = typeof import('@/app/screens/ExportScreen');
+type StorageModule = typeof import('@/app/screens/StorageScreen');
 type BackupModule = typeof import('@/app/screens/BackupScreen');
 
 export const loadMissionNavigator = (): MissionNavigatorModule['MissionNavigator'] =>
@@ -56,6 +57,9 @@ export const loadMissionUpdateScreen = (): MissionUpdateModule['MissionUpdateScr
 
 export const loadExportScreen = (): ExportModule['ExportScreen'] =>
   (require('@/app/screens/ExportScreen') as ExportModule).ExportScreen;
+
+export const loadStorageScreen = (): StorageModule['StorageScreen'] =>
+  (require('@/app/screens/StorageScreen') as StorageModule).StorageScreen;
 
 export const loadBackupScreen = (): BackupModule['BackupScreen'] =>
   (require('@/app/screens/BackupScreen') as BackupModule).BackupScreen;

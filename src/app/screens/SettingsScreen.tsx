@@ -9,6 +9,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ScrollContent } from '@/components/shared/ScrollContent';
+import { StorageCard } from '@/components/storage/StorageCard';
 import { TemplatesCard } from '@/components/templates/TemplatesCard';
 
 export const SettingsScreen: FC = () => {
@@ -20,6 +21,7 @@ export const SettingsScreen: FC = () => {
         <MapFilesCard />
         <ExportCard />
         <BackupCard />
+        <StorageCard />
         <DisplaySettings />
         <RetentionSetting />
         <AppText variant="caption" color="caption">

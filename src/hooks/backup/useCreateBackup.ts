@@ -19,7 +19,7 @@ export const useCreateBackup = (): (() => void) => {
         createBackup(services, directory, control),
       );
       await showNotice({
-        title: t(result.damagedFiles.length > 0 ? 'backup.backupResult.partialTitle' : 'backup.backupResult.title'),
+        title: t(result.damage.fileCount > 0 ? 'backup.backupResult.partialTitle' : 'backup.backupResult.title'),
         message: describeBackupResult(result),
       });
     });

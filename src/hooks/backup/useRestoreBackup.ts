@@ -1,64 +1,37 @@
+import { useState } from 'react';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { applyLanguage } from '@/i18n/applyLanguage';
 import { i18n } from '@/i18n/i18n';
-import { applyRestorePlan } from '@/services/backup/applyRestorePlan';
-import {
-  describeInstallation,
-  describeRestorePlan,
-  describeRestoreResult,
-  listPlanAdditions,
-} from '@/services/backup/backupMessages';
-import { getInstallationId } from '@/services/backup/backupStatus';
-import { findBackups, requireValidBackup } from '@/services/backup/findBackups';
-import { planRestore } from '@/services/backup/planRestore';
+import { applyRestorePlan } from '@/services/restore/applyRestorePlan';
+import { getDefaultChoices, planRestore } from '@/services/restore/planRestore';
+import { describeEmptyPlan, describeRestoreResult, hasRequiredChanges } from '@/services/restore/restoreMessages';
 import { readSettings } from '@/services/settings/storedSettings';
 import { replaceSettings } from '@/store/settingsSlice';
 import { useAppDispatch } from '@/store/storeHooks';
-import type { FoundBackup, RestorePlan, ValidBackup } from '@/types/backup.types';
+import type { ValidBackup } from '@/types/backup.types';
+import type { RestoreChoices, RestorePlan, RestoreReviewRequest } from '@/types/restore.types';
+import { useSelectBackup } from './useSelectBackup';
+
+interface RestoreFlow {
+  startRestore: () => void;
+  /** The plan that is waiting for the user's choices. */
+  review: RestoreReviewRequest | null;
+}
 
 /**
- * Returns the action that asks for a directory and a backup, shows what it adds, and restores it once confirmed.
- * It translates with `i18n.t`, because a restore can change the language before its result is shown.
+ * Asks for a backup, has the user review what it changes, and restores it. It translates with `i18n.t`, because a
+ * restore can change the language before its result is shown.
  */
-export const useRestoreBackup = (): (() => void) => {
+export const useRestoreBackup = (): RestoreFlow => {
   const services = useServices();
   const dispatch = useAppDispatch();
-  const { runAction, runWithProgress, requestChoice, requestConfirmation, showNotice } = useFeedback();
+  const { runAction, runWithProgress, showNotice } = useFeedback();
+  const selectBackup = useSelectBackup();
+  const [review, setReview] = useState<RestoreReviewRequest | null>(null);
 
-  const selectBackup = async (): Promise<FoundBackup | null> => {
-    const directory = await services.externalStorage.pickDirectory();
-    if (!directory) return null;
-
-    const backups = await runWithProgress(i18n.t('backup.progress.searching'), (control) =>
-      findBackups(services, directory, control),
-    );
-    if (backups.length === 1) return backups[0] ?? null;
-
-    const installationId = await getInstallationId(services);
-    return requestChoice({
-      title: i18n.t('backup.choice.title'),
-      message: i18n.t('backup.choice.message'),
-      choices: backups.map((backup) => ({
-        label: describeInstallation(backup, installationId),
-        value: backup,
-        variant: backup.status === 'valid' ? 'primary' : 'secondary',
-      })),
-    });
-  };
-
-  const confirmPlan = async (backup: ValidBackup, plan: RestorePlan): Promise<boolean> => {
-    const message = describeRestorePlan(backup, plan);
-    if (listPlanAdditions(plan).length === 0) {
-      await showNotice({ title: i18n.t('backup.plan.emptyTitle'), message });
-      return false;
-    }
-    return requestConfirmation({
-      title: i18n.t('backup.plan.title'),
-      message,
-      confirmLabel: i18n.t('backup.plan.confirm'),
-    });
-  };
+  const requestChoices = (plan: RestorePlan): Promise<RestoreChoices | null> =>
+    new Promise<RestoreChoices | null>((onClose) => setReview({ plan, onClose })).finally(() => setReview(null));
 
   const reloadSettings = (): void => {
     const settings = readSettings(services.database);
@@ -66,25 +39,25 @@ export const useRestoreBackup = (): (() => void) => {
     applyLanguage(settings.language);
   };
 
-  return () =>
-    runAction(async () => {
-      const selectedBackup = await selectBackup();
-      if (!selectedBackup) return;
+  const restoreBackup = async (backup: ValidBackup): Promise<void> => {
+    const plan = await runWithProgress(i18n.t('restore.comparing'), (control) =>
+      planRestore(services, backup, control),
+    );
+    // An empty plan is applied too: it may bring export records and file numbers, and it updates the backup status.
+    const isEmpty = !hasRequiredChanges(plan) && plan.optionalGroups.length === 0;
+    const choices = isEmpty ? getDefaultChoices(plan) : await requestChoices(plan);
+    if (!choices) return;
 
-      const backup = requireValidBackup(selectedBackup);
-      const plan = await runWithProgress(i18n.t('backup.progress.checking'), (control) =>
-        planRestore(services, backup, control),
-      );
-      if (!(await confirmPlan(backup, plan))) return;
+    const result = await runWithProgress(i18n.t(isEmpty ? 'restore.comparing' : 'restore.restoring'), (control) =>
+      applyRestorePlan(services, plan, choices, control),
+    ).finally(reloadSettings);
+    const titleKey = result.damage.fileCount > 0 ? 'restore.result.partialTitle' : 'restore.result.title';
+    await showNotice(
+      isEmpty
+        ? { title: i18n.t('restore.emptyTitle'), message: describeEmptyPlan(plan) }
+        : { title: i18n.t(titleKey), message: describeRestoreResult(result) },
+    );
+  };
 
-      const result = await runWithProgress(i18n.t('backup.progress.restoring'), (control) =>
-        applyRestorePlan(services, plan, control),
-      ).finally(reloadSettings);
-      await showNotice({
-        title: i18n.t(
-          result.damagedFiles.length > 0 ? 'backup.restoreResult.partialTitle' : 'backup.restoreResult.title',
-        ),
-        message: describeRestoreResult(result),
-      });
-    });
+  return { review, startRestore: () => runAction(() => selectBackup(restoreBackup)) };
 };

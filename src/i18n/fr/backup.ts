@@ -6,20 +6,39 @@ export const backup: typeof english.backup = {
   backUpHint:
     'Choisissez un dossier sur une clé USB ou une carte SD, et laissez Jalon ouvert. La prochaine fois, reprenez le même dossier : seules les nouveautés seront copiées.',
   restore: 'Restaurer une sauvegarde',
-  restoreHint: 'Ajoute les photos, missions et modèles absents de ce téléphone. Rien n’est remplacé ni supprimé.',
+  restoreHint:
+    'Récupère ce qui manque à ce téléphone, et les modifications faites sur un autre. Vous voyez d’abord ce qui change.',
+  check: 'Vérifier la sauvegarde',
+  checkHint: 'Relit chaque fichier du support, et remplace les copies endommagées par celles de ce téléphone.',
   status: {
     none: 'Aucune sauvegarde',
     lastBackupTitle: 'Dernière sauvegarde',
-    lastBackup: 'Dernière : {{time}}',
-    newPhotos_one: '{{count}} photo à sauvegarder',
-    newPhotos_other: '{{count}} photos à sauvegarder',
-    noNewPhotos: 'Aucune photo prise depuis',
+    badge: {
+      none: 'Non sauvegardé',
+      current: 'À jour',
+      outdated: 'À refaire',
+      damaged: 'Endommagée',
+      rebuilt: 'À restaurer',
+    },
+    advice: {
+      none: 'Sans sauvegarde, vos photos n’existent que sur ce téléphone.',
+      current: 'La sauvegarde contient tout votre travail enregistré.',
+      outdated: 'Sauvegardez à nouveau pour être sûr d’y retrouver votre travail récent.',
+      rebuilt:
+        'Le carnet a été reconstruit depuis. Restaurez cette sauvegarde pour retrouver vos notes, valeurs et missions.',
+    },
+    pendingPhotos_one: '{{count}} photo à sauvegarder',
+    pendingPhotos_other: '{{count}} photos à sauvegarder',
+    pendingChanges_one: '{{count}} modification à sauvegarder',
+    pendingChanges_other: '{{count}} modifications à sauvegarder',
+    damagedFiles_one: '{{count}} fichier est manquant ou endommagé. Vérifiez la sauvegarde pour savoir lequel.',
+    damagedFiles_other: '{{count}} fichiers sont manquants ou endommagés. Vérifiez la sauvegarde pour savoir lesquels.',
+    checked: 'Vérifiée : {{time}}',
   },
   progress: {
     backingUp: 'Sauvegarde en cours',
     searching: 'Recherche des sauvegardes',
     checking: 'Vérification de la sauvegarde',
-    restoring: 'Restauration en cours',
   },
   backupResult: {
     title: 'Sauvegarde terminée',
@@ -29,54 +48,39 @@ export const backup: typeof english.backup = {
     content_other:
       'La sauvegarde contient {{count}} photos (corbeille comprise), ainsi que vos missions, modèles et réglages.',
     copiedSize: 'Copié cette fois : {{size}}.',
+    repairable_one:
+      '{{count}} original est endommagé sur ce téléphone, et intact sur le support. Restaurez la sauvegarde pour le réparer.',
+    repairable_other:
+      '{{count}} originaux sont endommagés sur ce téléphone, et intacts sur le support. Restaurez la sauvegarde pour les réparer.',
+    absentImages_one:
+      'Les images de {{count}} photo ne sont pas sur ce support, mais sur celui qui a servi à libérer de l’espace. Conservez-le.',
+    absentImages_other:
+      'Les images de {{count}} photos ne sont pas sur ce support, mais sur celui qui a servi à libérer de l’espace. Conservez-le.',
+    newerRows:
+      'Le support contient du travail absent de ce téléphone. Il a été conservé : restaurez la sauvegarde pour le récupérer.',
     ejectAdvice: 'Si le téléphone propose d’éjecter le support, faites-le avant de le débrancher.',
   },
   choice: {
     title: 'Quelle sauvegarde ?',
     message: 'Ce dossier contient les sauvegardes de plusieurs téléphones ou installations de Jalon.',
     thisPhone: 'Ce téléphone',
+    otherPhone: 'Téléphone {{installationId}}',
+    retained: 'Versions antérieures',
     damaged: 'Endommagée',
     incomplete: 'Inachevée',
     newerFormat: 'Mise à jour de Jalon requise',
   },
-  plan: {
-    title: 'Restaurer cette sauvegarde ?',
-    confirm: 'Restaurer',
-    emptyTitle: 'Rien à restaurer',
-    fallback:
-      'La dernière sauvegarde est endommagée ({{fileName}}). Celle-ci est antérieure : le travail le plus récent n’y figure pas.',
-    additions: 'Cette sauvegarde ({{time}}) ajoute :',
-    noAdditions: 'Cette sauvegarde ({{time}}) n’a rien à ajouter à ce téléphone.',
-    mergeRule: 'Il faut {{size}}. Les photos supprimées depuis reviennent. Rien n’est remplacé sur ce téléphone.',
-    trashed_one: '{{count}} de ces photos retourne dans la corbeille. Sortez-la pour la conserver.',
-    trashed_other: '{{count}} de ces photos retournent dans la corbeille. Sortez-les pour les conserver.',
-    locallyTrashed_one:
-      '{{count}} photo de cette sauvegarde est dans la corbeille de ce téléphone, d’où vous pouvez la restaurer.',
-    locallyTrashed_other:
-      '{{count}} photos de cette sauvegarde sont dans la corbeille de ce téléphone, d’où vous pouvez les restaurer.',
-  },
-  additions: {
-    photos_one: '{{count}} photo',
-    photos_other: '{{count}} photos',
-    files_one: '{{count}} fichier perdu d’une photo de ce téléphone',
-    files_other: '{{count}} fichiers perdus de photos de ce téléphone',
-    missions_one: '{{count}} mission',
-    missions_other: '{{count}} missions',
-    points_one: '{{count}} point d’une mission de ce téléphone',
-    points_other: '{{count}} points de missions de ce téléphone',
-    templates_one: '{{count}} modèle',
-    templates_other: '{{count}} modèles',
-    settings_one: '{{count}} réglage',
-    settings_other: '{{count}} réglages',
-  },
-  restoreResult: {
-    title: 'Restauration terminée',
-    partialTitle: 'Restauration partielle',
-    photos_one: '{{count}} photo a été ajoutée.',
-    photos_other: '{{count}} photos ont été ajoutées.',
-    complete: 'Vous pouvez débrancher le support. La sauvegarde y est conservée.',
-    partial:
-      'Tout le reste a été restauré. Si vous avez une autre copie de la sauvegarde, restaurez-la pour ajouter ce qui manque.',
+  fallback:
+    'La dernière sauvegarde est endommagée. Celle-ci est antérieure : le travail le plus récent n’y figure pas.',
+  checkResult: {
+    title: 'Sauvegarde intacte',
+    repairedTitle: 'Sauvegarde réparée',
+    damagedTitle: 'Sauvegarde endommagée',
+    filesRead_one: '{{count}} fichier de cette sauvegarde ({{time}}) a été relu.',
+    filesRead_other: '{{count}} fichiers de cette sauvegarde ({{time}}) ont été relus.',
+    repaired_one: '{{count}} copie endommagée a été remplacée par le fichier de ce téléphone.',
+    repaired_other: '{{count}} copies endommagées ont été remplacées par les fichiers de ce téléphone.',
+    advice: 'Ce support est peut-être défaillant. Sauvegardez aussi sur un autre.',
   },
   damagedFiles: {
     onPhone_one: '{{count}} fichier manquant ou endommagé n’a pas été copié :',
@@ -92,6 +96,8 @@ export const backup: typeof english.backup = {
       'Impossible d’écrire la sauvegarde. Vérifiez que le support est branché et qu’il n’est ni plein ni verrouillé, puis réessayez. Les sauvegardes précédentes sont intactes.',
     readFailed:
       'Impossible de lire la sauvegarde. Vérifiez que le support est branché, puis relancez la restauration : elle reprendra là où elle s’est arrêtée.',
+    checkFailed:
+      'Impossible de vérifier la sauvegarde. Assurez-vous que le support est branché et déverrouillé, puis réessayez.',
     unverified:
       'La nouvelle sauvegarde n’a pas pu être relue : elle n’est pas fiable. Sauvegardez sur un autre support.',
     unsupportedLocation:

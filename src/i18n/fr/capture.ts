@@ -16,7 +16,7 @@ export const capture: typeof english.capture = {
   keepPhoto: 'Garder',
   stepNotTaken: 'Pas encore de photo',
   retakeHint: 'Toucher pour refaire',
-  lowStorage: 'Stockage presque plein : il reste {{freeSize}}. Exportez vos photos, puis libérez de l’espace.',
+  lowStorage: 'Stockage presque plein : il reste {{freeSize}}. Déplacez des photos sur une clé USB ou une carte SD.',
   fixAge: 'Il y a {{ageSec}} s',
   stepSkipped: 'Étape passée',
   addPhoto: 'Ajouter une photo',

@@ -20,9 +20,11 @@ import { photoFiles } from './photoFiles';
 import { point } from './point';
 import { position } from './position';
 import { report } from './report';
+import { restore } from './restore';
 import { routeImport } from './routeImport';
 import { scanner } from './scanner';
 import { settings } from './settings';
+import { storage } from './storage';
 import { templates } from './templates';
 import { trash } from './trash';
 import { voice } from './voice';
@@ -51,9 +53,11 @@ export const frenchTranslations = {
   point,
   position,
   report,
+  restore,
   routeImport,
   scanner,
   settings,
+  storage,
   tabs,
   templates,
   trash,

@@ -1,50 +1,71 @@
-import { getFileName } from '@/services/storage/getFileName';
-import type { DamagedFile, ManifestPhoto, PhotoRows } from '@/types/backup.types';
-import type { ExternalDirectory } from '@/types/externalStorage.types';
-import type { FileStorage } from '@/types/storage.types';
-import { assertNamesPreserved } from './backupLayout';
-import { listIrreplaceablePaths, listPhotoPaths } from './photoPaths';
+import { assertNamesPreserved } from '@/services/backupIndex/backupLayout';
+import { getDriveExpectation, stageDriveFile, verifyFile } from '@/services/backupIndex/verifyFiles';
+import type { Services } from '@/services/createServices';
+import type { MeasuredDigest, PhotoFile } from '@/types/backup.types';
+import type { ExternalDirectory, ExternalFile } from '@/types/externalStorage.types';
 
-interface PhotoBackupResult extends Pick<ManifestPhoto, 'fileSizes'> {
-  copiedBytes: number;
-  damagedFiles: DamagedFile[];
+type MeasuredFile = PhotoFile & MeasuredDigest;
+
+interface PhotoBackupResult {
+  /** Copies that were already on the drive, and were read and found intact. */
+  verifiedFiles: MeasuredFile[];
+  copiedFiles: MeasuredFile[];
+  /** Intact neither on the drive nor on the phone. */
+  missingFiles: PhotoFile[];
 }
 
-/**
- * Copies the photo's files that `directory` lacks. A file never changes under its name, so the shorter of two copies is
- * truncated: a shorter one on the drive is replaced, and a longer one is never touched.
- */
+/** `size` trusts a copy that an earlier backup has recorded if it still has its size. `content` reads every copy. */
+type Verification = 'size' | 'content';
+
+const verifyCopy = async (services: Services, file: PhotoFile, copy: ExternalFile): Promise<MeasuredDigest | null> => {
+  const { fileStorage, temporaryFiles } = services;
+  // Nothing vouches for a copy that an interrupted backup has left, unless the phone's file is the shorter one.
+  const isUnverifiable = file.copyDigest === null && file.rowDigest.sha256 === null;
+  if (isUnverifiable && copy.getSize() <= (fileStorage.getFileSize(file.path) ?? 0)) return null;
+
+  const stagingDirectory = temporaryFiles.createStagingPath();
+  try {
+    return await stageDriveFile(services, file, copy, stagingDirectory);
+  } finally {
+    fileStorage.deleteDirectory(stagingDirectory);
+  }
+};
+
+/** Gives `directory` an intact copy of each of `files`. A copy is only ever replaced by a file that has been verified. */
 export const backUpPhotoFiles = async (
-  fileStorage: FileStorage,
-  rows: PhotoRows,
+  services: Services,
+  files: PhotoFile[],
   directory: ExternalDirectory,
+  verification: Verification,
 ): Promise<PhotoBackupResult> => {
   const existingCopies = directory.listEntries().files;
-  const result: PhotoBackupResult = { fileSizes: {}, copiedBytes: 0, damagedFiles: [] };
-  const pathsToCopy: string[] = [];
+  const result: PhotoBackupResult = { verifiedFiles: [], copiedFiles: [], missingFiles: [] };
 
-  for (const path of listPhotoPaths(rows)) {
-    const fileName = getFileName(path);
-    const existingCopy = existingCopies.get(fileName);
-    const localSize = fileStorage.getFileSize(path) ?? 0;
-    const externalSize = existingCopy?.getSize() ?? 0;
-    // An earlier backup's copy stands in for a file that is missing or truncated on the phone.
-    const expectedSize = Math.max(localSize, externalSize);
+  for (const file of files) {
+    const copy = existingCopies.get(file.fileName);
+    const expected = getDriveExpectation(file);
+    if (verification === 'size' && file.copyDigest && copy?.getSize() === expected.sizeBytes) continue;
 
-    if (expectedSize > 0) result.fileSizes[fileName] = expectedSize;
-    if (externalSize < expectedSize) {
-      existingCopy?.delete();
-      pathsToCopy.push(path);
-      result.copiedBytes += expectedSize;
+    const copyDigest = copy && (await verifyCopy(services, file, copy));
+    if (copyDigest) {
+      result.verifiedFiles.push({ ...file, ...copyDigest });
+      continue;
     }
-    const isLost = expectedSize === 0 && listIrreplaceablePaths(rows).includes(path);
-    const isTruncated = localSize > 0 && localSize < externalSize;
-    if (isLost || isTruncated) result.damagedFiles.push({ photo: rows.photo, fileName });
+    const phoneDigest = await verifyFile(services, file.path, expected);
+    if (phoneDigest) {
+      copy?.delete();
+      result.copiedFiles.push({ ...file, ...phoneDigest });
+    } else {
+      result.missingFiles.push(file);
+    }
   }
 
-  if (pathsToCopy.length > 0) {
-    const copyNames = await directory.copyFromStorage(pathsToCopy);
-    assertNamesPreserved(pathsToCopy.map(getFileName), copyNames);
+  if (result.copiedFiles.length > 0) {
+    const copyNames = await directory.copyFromStorage(result.copiedFiles.map(({ path }) => path));
+    assertNamesPreserved(
+      result.copiedFiles.map(({ fileName }) => fileName),
+      copyNames,
+    );
   }
   return result;
 };

@@ -1,19 +1,24 @@
 import {
   backUpToDrive,
+  checkDriveBackup,
+  corruptFile,
   createPhoneWithDrive,
   createSampleLibrary,
+  deletePhotos,
   findDriveBackups,
   findDrivePath,
-  readPhoneContent,
+  listIndexPaths,
   restoreFromDrive,
   truncateFile,
 } from '@test/support/backup';
 import { createTestServices } from '@test/support/createTestServices';
-import { createSavedPhoto } from '@test/support/records';
-import { createCancellingControl } from '@test/support/taskControls';
+import { listFilePaths } from '@test/support/files';
+import { createSavedPhoto, getSmallJpeg, insertTemplate } from '@test/support/records';
+import { getPhoto } from '@/services/photos/photoQueries';
 import { deletePhotosForever } from '@/services/photos/trash';
-import { readBackupStatus } from './backupStatus';
 import { getFileName } from '@/services/storage/getFileName';
+import { describePhoto } from '@/utils/photoLabels';
+import { readBackupStatus } from './backupStatus';
 
 let phone, drive, library, originalPath;
 
@@ -24,131 +29,194 @@ beforeEach(async () => {
   originalPath = library.renderedPhoto.originalPath;
 });
 
-it('copies only new files and a new manifest the second time', async () => {
-  await backUpToDrive(phone);
-  await createSavedPhoto(phone);
-  const writeFile = jest.spyOn(drive, 'writeFile');
+const readDriveCopy = (path) => drive.files.get(findDrivePath(phone, path));
 
-  await backUpToDrive(phone);
+describe('directory', () => {
+  it('leaves the backup of another installation intact', async () => {
+    await backUpToDrive(phone);
+    const earlierFiles = [...drive.files];
+    await backUpToDrive(await createPhoneWithDrive(phone));
 
-  const writtenNames = writeFile.mock.calls.map(([path]) => getFileName(path));
-  expect(writtenNames).toEqual(['original.jpg', 'capture.json', 'manifest-000002.json']);
-});
+    expect(earlierFiles.filter(([path, bytes]) => drive.files.get(path) !== bytes)).toEqual([]);
+    expect(await findDriveBackups(phone)).toHaveLength(2);
+  });
 
-it('lists each directory of photos once', async () => {
-  await backUpToDrive(phone);
-  const listDirectory = jest.spyOn(drive, 'listDirectory');
+  it('reuses its own directory if the user picks it', async () => {
+    await backUpToDrive(phone);
+    const [{ directory }] = await findDriveBackups(phone);
 
-  await backUpToDrive(phone);
+    expect(await backUpToDrive(phone, { directory })).toMatchObject({ copiedBytes: 0 });
+  });
 
-  const listedPaths = listDirectory.mock.calls.flat().filter((path) => path.includes('/photos'));
-  expect(listedPaths).toEqual([...new Set(listedPaths)]);
-});
+  it('refuses to write inside the directory of an installation that it has not restored', async () => {
+    await backUpToDrive(phone);
+    const otherPhone = await createPhoneWithDrive(phone);
+    const [{ directory }] = await findDriveBackups(otherPhone);
 
-it('leaves the backup of another installation intact', async () => {
-  await backUpToDrive(phone);
-  const earlierFiles = [...drive.files];
+    await expect(backUpToDrive(otherPhone, { directory })).rejects.toMatchObject({
+      messageKey: 'backup.errors.otherInstallation',
+    });
+  });
 
-  await backUpToDrive(await createPhoneWithDrive(phone));
+  it('copies no file again after a restore, and keeps an index for each phone', async () => {
+    await backUpToDrive(phone);
+    const newPhone = await createPhoneWithDrive(phone);
+    await restoreFromDrive(newPhone);
 
-  expect(earlierFiles.filter(([path, bytes]) => drive.files.get(path) !== bytes)).toEqual([]);
-  expect(await findDriveBackups(phone)).toHaveLength(2);
-});
+    expect(await backUpToDrive(newPhone)).toMatchObject({ photoCount: 3, copiedBytes: 0 });
+    expect(await findDriveBackups(phone)).toMatchObject([{ status: 'valid' }, { status: 'valid' }]);
+  });
 
-it('reuses its own directory if the user picks it', async () => {
-  await backUpToDrive(phone);
-  const [{ directory }] = await findDriveBackups(phone);
+  it('refuses a provider that hides names', async () => {
+    const root = await phone.externalStorage.pickDirectory();
+    const directory = { ...root, createDirectory: () => root.createDirectory('1042') };
 
-  expect(await backUpToDrive(phone, { directory })).toMatchObject({ copiedBytes: 0 });
-});
-
-it('refuses to write inside the directory of another installation', async () => {
-  await backUpToDrive(phone);
-  const otherPhone = await createPhoneWithDrive(phone);
-  const [{ directory }] = await findDriveBackups(otherPhone);
-
-  await expect(backUpToDrive(otherPhone, { directory })).rejects.toMatchObject({
-    messageKey: 'backup.errors.otherInstallation',
+    await expect(backUpToDrive(phone, { directory })).rejects.toMatchObject({
+      messageKey: 'backup.errors.unsupportedLocation',
+    });
   });
 });
 
-it('refuses a provider that hides names', async () => {
-  const root = await phone.externalStorage.pickDirectory();
-  const directory = { ...root, createDirectory: () => root.createDirectory('1042') };
+describe('index', () => {
+  it('keeps the last three', async () => {
+    for (let count = 0; count < 5; count += 1) await backUpToDrive(phone);
 
-  await expect(backUpToDrive(phone, { directory })).rejects.toMatchObject({
-    messageKey: 'backup.errors.unsupportedLocation',
+    expect(listIndexPaths(phone).map((path) => path.split('-').at(-2))).toEqual(['000003', '000004', '000005']);
+  });
+
+  it('stores a template once, however many photos use it', async () => {
+    const template = insertTemplate(phone, { name: 'Large', fields: [{ label: 'Distinctive label' }] });
+    for (let count = 0; count < 5; count += 1) await createSavedPhoto(phone, { templateId: template.id });
+    await backUpToDrive(phone);
+
+    // Once in the template, and once in its version.
+    expect(
+      Buffer.from(drive.files.get(listIndexPaths(phone)[0]))
+        .toString()
+        .match(/Distinctive label/g),
+    ).toHaveLength(2);
+  });
+
+  it('omits a photo that is marked deleted', async () => {
+    deletePhotosForever(phone, [library.trashedPhoto.id]);
+
+    expect(await backUpToDrive(phone)).toMatchObject({ photoCount: 2 });
+  });
+
+  it('is not written after a cancellation', async () => {
+    const controller = new AbortController();
+    const onProgress = () => drive.files.size > 0 && controller.abort();
+
+    await expect(backUpToDrive(phone, { control: { signal: controller.signal, onProgress } })).rejects.toThrow(
+      'cancelled',
+    );
+
+    expect(await findDriveBackups(phone)).toMatchObject([{ status: 'incomplete' }]);
+    expect((await readBackupStatus(phone)).lastBackup).toBeNull();
+  });
+
+  it('fails the backup if it does not read back', async () => {
+    jest.spyOn(drive, 'readFile').mockResolvedValue(new Uint8Array(100));
+
+    await expect(backUpToDrive(phone)).rejects.toMatchObject({ messageKey: 'backup.errors.unverified' });
+  });
+
+  it('is never pruned after a backup could not read it', async () => {
+    await backUpToDrive(phone);
+    await deletePhotos(phone, [library.renderedPhoto.id]);
+    jest.spyOn(drive, 'readFile').mockRejectedValueOnce(new Error('EIO'));
+    for (let count = 0; count < 4; count += 1) await backUpToDrive(phone);
+
+    expect(await findDriveBackups(phone)).toMatchObject([{ photoCount: 2 }, { photoCount: 3, isRetained: true }]);
   });
 });
 
-it('omits a photo that is marked deleted', async () => {
-  deletePhotosForever(phone, [library.trashedPhoto.id]);
+describe('files', () => {
+  it('copies only new files and a new index the second time', async () => {
+    await backUpToDrive(phone);
+    await createSavedPhoto(phone);
+    const writeFile = jest.spyOn(drive, 'writeFile');
+    await backUpToDrive(phone);
 
-  expect(await backUpToDrive(phone)).toMatchObject({ photoCount: 2 });
-});
-
-it('records no backup after a cancellation', async () => {
-  await expect(backUpToDrive(phone, { control: createCancellingControl(2) })).rejects.toThrow('cancelled');
-
-  expect(await findDriveBackups(phone)).toMatchObject([{ status: 'incomplete' }]);
-  expect((await readBackupStatus(phone)).lastBackup).toBeNull();
-});
-
-it('explains a failed write', async () => {
-  jest.spyOn(drive, 'writeFile').mockImplementation(() => {
-    throw new Error('ENOSPC');
+    const writtenNames = writeFile.mock.calls.map(([path]) => getFileName(path));
+    expect(writtenNames).toEqual(['original.jpg', 'capture.json', expect.stringMatching(/^index-\w+-000002-/)]);
   });
 
-  await expect(backUpToDrive(phone)).rejects.toMatchObject({ messageKey: 'backup.errors.writeFailed' });
-});
+  it('lists each directory of photos once', async () => {
+    await backUpToDrive(phone);
+    const listDirectory = jest.spyOn(drive, 'listDirectory');
+    await backUpToDrive(phone);
 
-it('fails if the manifest does not read back', async () => {
-  jest.spyOn(drive, 'readFile').mockResolvedValue(new Uint8Array(100));
+    const listedPaths = listDirectory.mock.calls.flat().filter((path) => path.includes('/photos'));
+    expect(listedPaths).toEqual([...new Set(listedPaths)]);
+  });
 
-  await expect(backUpToDrive(phone)).rejects.toMatchObject({ messageKey: 'backup.errors.unverified' });
-});
+  it('explains a failed write', async () => {
+    jest.spyOn(drive, 'writeFile').mockImplementation(() => {
+      throw new Error('ENOSPC');
+    });
 
-it('replaces a truncated copy', async () => {
-  await backUpToDrive(phone);
-  truncateFile(drive, findDrivePath(phone, originalPath));
+    await expect(backUpToDrive(phone)).rejects.toMatchObject({ messageKey: 'backup.errors.writeFailed' });
+  });
 
-  await backUpToDrive(phone);
+  it.each([
+    ['truncated', (bytes) => bytes.subarray(0, 10)],
+    ['corrupt and longer', (bytes) => new Uint8Array(bytes.length + 10)],
+  ])('replaces a copy that is %s', async (_name, damageBytes) => {
+    await backUpToDrive(phone);
+    drive.files.set(findDrivePath(phone, originalPath), damageBytes(readDriveCopy(originalPath)));
 
-  expect(drive.files.get(findDrivePath(phone, originalPath))).toEqual(phone.fileStorage.files.get(originalPath));
-});
+    expect(await backUpToDrive(phone)).toMatchObject({ damage: { fileCount: 0 }, repairableCount: 0 });
+    expect(readDriveCopy(originalPath)).toEqual(getSmallJpeg(phone));
+  });
 
-it('names a file that is truncated on the phone and keeps its complete copy', async () => {
-  await backUpToDrive(phone);
-  const expectedSize = phone.fileStorage.getFileSize(originalPath);
-  truncateFile(phone.fileStorage, originalPath);
+  it('keeps the copy of an original that is truncated on the phone, and says that it can repair it', async () => {
+    await backUpToDrive(phone);
+    truncateFile(phone.fileStorage, originalPath);
 
-  expect(await backUpToDrive(phone)).toMatchObject({ damagedFiles: [{ fileName: 'original.jpg' }] });
-  expect(drive.getFileSize(findDrivePath(phone, originalPath))).toBe(expectedSize);
-});
+    expect(await backUpToDrive(phone)).toMatchObject({ damage: { fileCount: 0 }, repairableCount: 1 });
+    expect(readDriveCopy(originalPath)).toEqual(getSmallJpeg(phone));
+  });
 
-it('names an original that the phone has lost and backs up the rest', async () => {
-  phone.fileStorage.deleteFile(originalPath);
+  it.each([
+    ['missing', (storage, path) => storage.deleteFile(path)],
+    ['truncated', truncateFile],
+    ['corrupt', corruptFile],
+  ])('names and flags an original that is %s, and does not copy it', async (_name, damageFile) => {
+    damageFile(phone.fileStorage, originalPath);
 
-  expect(await backUpToDrive(phone)).toMatchObject({
-    photoCount: 3,
-    damagedFiles: [{ photo: library.renderedPhoto, fileName: 'original.jpg' }],
+    expect(await backUpToDrive(phone)).toMatchObject({
+      photoCount: 3,
+      damage: { listedFiles: [{ photoLabel: describePhoto(library.renderedPhoto), fileName: 'original.jpg' }] },
+    });
+    expect(readDriveCopy(originalPath)).toBeUndefined();
+    expect(getPhoto(phone.database, library.renderedPhoto.id).originalState).toBe('damaged');
   });
 });
 
-it('keeps a file restorable after the phone has lost it', async () => {
-  await backUpToDrive(phone);
-  const expectedContent = readPhoneContent(phone);
-  phone.fileStorage.deleteFile(originalPath);
+describe('check', () => {
+  beforeEach(() => backUpToDrive(phone));
 
-  await backUpToDrive(phone);
-  await restoreFromDrive(phone);
+  it('reads every file', async () => {
+    const readFile = jest.spyOn(drive, 'readFile');
 
-  expect(readPhoneContent(phone)).toEqual(expectedContent);
-});
+    expect(await checkDriveBackup(phone)).toMatchObject({ fileCount: 9, repairedCount: 0, damage: { fileCount: 0 } });
+    expect(readFile.mock.calls.flat().sort()).toEqual(listFilePaths(drive));
+  });
 
-it('counts the photos taken since the last backup', async () => {
-  await backUpToDrive(phone);
-  await createSavedPhoto(phone, { recordValues: { createdAt: Date.now() + 1 } });
+  it('replaces a copy that is corrupt at the same size', async () => {
+    corruptFile(drive, findDrivePath(phone, originalPath));
 
-  expect(await readBackupStatus(phone)).toMatchObject({ lastBackup: { photoCount: 3 }, newPhotoCount: 1 });
+    expect(await checkDriveBackup(phone)).toMatchObject({ repairedCount: 1, damage: { fileCount: 0 } });
+    expect(readDriveCopy(originalPath)).toEqual(getSmallJpeg(phone));
+  });
+
+  it('names a corrupt copy of a deleted photo, and marks the backup as damaged', async () => {
+    await deletePhotos(phone, [library.renderedPhoto.id]);
+    await backUpToDrive(phone);
+    corruptFile(drive, findDrivePath(phone, originalPath));
+
+    expect(await checkDriveBackup(phone)).toMatchObject({ damage: { listedFiles: [{ fileName: 'original.jpg' }] } });
+    expect(await readBackupStatus(phone)).toMatchObject({ state: 'damaged' });
+  });
 });

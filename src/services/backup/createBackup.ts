@@ -1,91 +1,156 @@
+import {
+  createDirectoryCache,
+  formatLocation,
+  getInstallationDirectoryName,
+  listIndexFiles,
+} from '@/services/backupIndex/backupLayout';
+import {
+  initializeIndex,
+  readIndexSummary,
+  withAttachedIndex,
+  withDatabaseFile,
+  writeIndexInfo,
+} from '@/services/backupIndex/indexDatabase';
+import type { BatchCallback } from '@/services/backupIndex/mergeSql';
+import { assertIndexRowsValid } from '@/services/backupIndex/validateIndex';
 import type { Services } from '@/services/createServices';
-import type { BackupManifest, BackupResult } from '@/types/backup.types';
+import { readRevision } from '@/services/database/versionedTables';
+import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
+import type { BackupResult, BackupSource, IndexFile, StagedIndex, ValidBackup } from '@/types/backup.types';
 import type { ExternalDirectory } from '@/types/externalStorage.types';
 import type { TaskControl } from '@/types/task.types';
+import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
 import { UserFacingError } from '@/utils/errors';
-import {
-  assertNamesPreserved,
-  createDirectoryIndex,
-  formatManifestName,
-  getInstallationDirectoryName,
-  getPhotoSegments,
-  listManifestFiles,
-} from './backupLayout';
-import { backUpPhotoFiles } from './backUpPhotoFiles';
-import { listPhotoRows, readStandaloneRows } from './backupQueries';
-import { getInstallationId, writeLastBackup } from './backupStatus';
-import { processWithProgress, runDriveTask } from './backupTasks';
-import { readBackup } from './findBackups';
-import { BACKUP_FORMAT_VERSION } from './parseManifest';
+import { backUpLibraryFiles } from './backUpLibraryFiles';
+import { getInstallationId, listRestoredDirectoryNames, readReplicaId, writeLastBackup } from './backupStatus';
+import { requireValidBackup, stageLatestBackup } from './findBackups';
+import { mergeIntoIndex } from './mergeIntoIndex';
+import { publishIndex } from './publishIndex';
+import { runDriveTask } from './runDriveTask';
 
-/** The picker reopens where it was last used, so the user may pick an installation's directory and not its parent. */
-const openInstallationDirectory = (pickedDirectory: ExternalDirectory, installationId: string): ExternalDirectory => {
-  const directoryName = getInstallationDirectoryName(installationId);
-  if (pickedDirectory.name === directoryName) return pickedDirectory;
-  if (listManifestFiles(pickedDirectory).length > 0) {
+/** The share of the progress bar before the files, and again after them. */
+const INDEX_FRACTION = 0.03;
+
+interface BaseIndex extends Pick<StagedIndex, 'stagingPath' | 'retainedFileNames'> {
+  /** Null if the index is empty or comes from another installation. */
+  ownIndexFile: IndexFile | null;
+}
+
+/**
+ * A phone backs up to its own directory or, failing that, to one that it has restored, whose files it then shares.
+ * The picker reopens where it was last used, so the user may pick that directory and not its parent.
+ */
+const openBackupDirectory = async (
+  services: Services,
+  pickedDirectory: ExternalDirectory,
+): Promise<ExternalDirectory> => {
+  const ownName = getInstallationDirectoryName(await getInstallationId(services));
+  const knownNames = [ownName, ...(await listRestoredDirectoryNames(services))];
+  if (pickedDirectory.name === ownName) return pickedDirectory;
+  if (listIndexFiles(pickedDirectory).length > 0) {
+    if (knownNames.includes(pickedDirectory.name)) return pickedDirectory;
     throw new UserFacingError(
       `Directory belongs to another installation: name=${pickedDirectory.name}`,
       'backup.errors.otherInstallation',
     );
   }
-  return createDirectoryIndex(pickedDirectory).ensureDirectory([directoryName]);
+  const { findDirectory, ensureDirectory } = createDirectoryCache(pickedDirectory);
+  return ensureDirectory([knownNames.find((name) => findDirectory([name])) ?? ownName]);
 };
 
-const writeManifest = async (
-  { fileStorage, temporaryFiles }: Services,
+/** Stages the index to merge into: the installation's latest, else the directory's latest, else an empty one. */
+const stageBaseIndex = async (
+  services: Services,
+  source: BackupSource,
+  onBatchEnd: BatchCallback,
+): Promise<BaseIndex> => {
+  const indexFiles = listIndexFiles(source.directory);
+  const ownFiles = indexFiles.filter(({ installationId }) => installationId === source.installationId);
+  const backup = await stageLatestBackup(services, source, ownFiles.length > 0 ? ownFiles : indexFiles, onBatchEnd);
+  if (backup.status === 'valid' || backup.status === 'newerFormat') {
+    const { stagingPath, indexFile, retainedFileNames, damagedFileNames } = requireValidBackup(backup);
+    // An index that could not be read this time may be readable later.
+    return ownFiles.length > 0
+      ? { stagingPath, ownIndexFile: indexFile, retainedFileNames: [...retainedFileNames, ...damagedFileNames] }
+      : { stagingPath, ownIndexFile: null, retainedFileNames: [] };
+  }
+
+  const stagingPath = services.temporaryFiles.createStagingPath();
+  await withDatabaseFile(services, stagingPath, ({ database }) => initializeIndex(database));
+  return { stagingPath, ownIndexFile: null, retainedFileNames: ownFiles.map(({ fileName }) => fileName) };
+};
+
+const updateIndex = (
+  services: Services,
   directory: ExternalDirectory,
-  manifest: BackupManifest,
-): Promise<void> => {
-  const fileName = formatManifestName((listManifestFiles(directory)[0]?.sequenceNumber ?? 0) + 1);
-  const stagingDirectory = temporaryFiles.createStagingPath();
-  const stagingPath = `${stagingDirectory}/${fileName}`;
+  { stagingPath, ownIndexFile, retainedFileNames }: BaseIndex,
+  reportProgress: ProgressReporter,
+): Promise<{ index: StagedIndex; result: BackupResult }> =>
+  withAttachedIndex(services, stagingPath, async (indexDatabase) => {
+    const isOwnManifest = ownIndexFile?.checksum === null;
+    const { conflictCount, newerRowCount } = await mergeIntoIndex(services.database, isOwnManifest, () =>
+      reportProgress(INDEX_FRACTION),
+    );
+    await assertIndexRowsValid(indexDatabase, () => reportProgress(INDEX_FRACTION));
+    const fileResult = await backUpLibraryFiles(services, indexDatabase, directory, (fraction) =>
+      reportProgress(INDEX_FRACTION + fraction * (1 - 2 * INDEX_FRACTION)),
+    );
+
+    const overwrittenNames = conflictCount > 0 && ownIndexFile ? [ownIndexFile.fileName] : [];
+    writeIndexInfo(indexDatabase, {
+      createdAt: Date.now(),
+      retainedFileNames: [...retainedFileNames, ...overwrittenNames],
+    });
+    const index = { stagingPath, ...readIndexSummary(indexDatabase) };
+    return { index, result: { ...fileResult, newerRowCount, photoCount: index.photoCount } };
+  });
+
+/** Backs up, then calls `processBackup` while the new index is still staged. Runs inside `runDriveTask`. */
+export const withNewBackup = async <Result>(
+  services: Services,
+  pickedDirectory: ExternalDirectory,
+  reportProgress: ProgressReporter,
+  processBackup: (result: BackupResult, backup: ValidBackup) => Promise<Result> | Result,
+): Promise<Result> => {
+  const { database, fileStorage } = services;
+  const directory = await openBackupDirectory(services, pickedDirectory);
+  const installationId = await getInstallationId(services);
+  const source = { directory, installationId, location: formatLocation(pickedDirectory, directory) };
+  await removeDeletedPhotos(services);
+  const revision = readRevision(database);
+
+  const baseIndex = await stageBaseIndex(services, source, () => reportProgress(0));
   try {
-    fileStorage.writeFile(stagingPath, JSON.stringify(manifest));
-    assertNamesPreserved([fileName], await directory.copyFromStorage([stagingPath]));
+    const { index, result } = await updateIndex(services, directory, baseIndex, reportProgress);
+    const indexFile = await publishIndex(services, source, index);
+    await writeLastBackup(services, {
+      createdAt: index.createdAt,
+      location: source.location,
+      photoCount: index.photoCount,
+      installationId,
+      replicaId: readReplicaId(database),
+      revision,
+      damagedFileCount: result.damage.fileCount,
+    });
+    return await processBackup(result, {
+      ...source,
+      ...index,
+      status: 'valid',
+      indexFile,
+      isRetained: false,
+      damagedFileNames: [],
+    });
   } finally {
-    fileStorage.deleteDirectory(stagingDirectory);
+    fileStorage.deleteFile(baseIndex.stagingPath);
   }
 };
 
-const assertNewestManifestValid = async (directory: ExternalDirectory): Promise<void> => {
-  const backup = await readBackup(directory);
-  if (backup.status === 'valid' && backup.damagedManifestNames.length === 0) return;
-  throw new UserFacingError(`Invalid manifest after write: directory=${directory.name}`, 'backup.errors.unverified');
-};
-
-/** Copies the files that the drive lacks, then writes a new manifest and reads it back as a restore would. */
+/** Merges the phone into its previous index, copies the files that the drive lacks, and writes the result as a new index. */
 export const createBackup = (
   services: Services,
   pickedDirectory: ExternalDirectory,
   control: TaskControl,
 ): Promise<BackupResult> =>
-  runDriveTask(services, 'backup.errors.writeFailed', async () => {
-    const { database, fileStorage } = services;
-    const directory = openInstallationDirectory(pickedDirectory, await getInstallationId(services));
-    const directoryIndex = createDirectoryIndex(directory);
-    const photoRows = listPhotoRows(database);
-    const manifest: BackupManifest = {
-      formatVersion: BACKUP_FORMAT_VERSION,
-      createdAt: Date.now(),
-      ...readStandaloneRows(database),
-      photos: [],
-    };
-    const result: BackupResult = { photoCount: photoRows.length, copiedBytes: 0, damagedFiles: [] };
-
-    await processWithProgress(photoRows, control, async (rows) => {
-      const photoDirectory = directoryIndex.ensureDirectory(getPhotoSegments(rows.photo.id));
-      const { fileSizes, copiedBytes, damagedFiles } = await backUpPhotoFiles(fileStorage, rows, photoDirectory);
-      manifest.photos.push({ ...rows, fileSizes });
-      result.copiedBytes += copiedBytes;
-      result.damagedFiles.push(...damagedFiles);
-    });
-
-    await writeManifest(services, directory, manifest);
-    await assertNewestManifestValid(directory);
-    await writeLastBackup(services, {
-      createdAt: manifest.createdAt,
-      location: directory === pickedDirectory ? directory.name : `${pickedDirectory.name} / ${directory.name}`,
-      photoCount: result.photoCount,
-    });
-    return result;
-  });
+  runDriveTask(services, 'backup.errors.writeFailed', () =>
+    withNewBackup(services, pickedDirectory, createProgressReporter(control), (result) => result),
+  );

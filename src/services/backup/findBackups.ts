@@ -1,58 +1,94 @@
+import { formatLocation, hasInstallationName, listIndexFiles } from '@/services/backupIndex/backupLayout';
+import type { BatchCallback } from '@/services/backupIndex/mergeSql';
+import { stageIndex } from '@/services/backupIndex/stageIndex';
 import type { Services } from '@/services/createServices';
-import { BYTES_PER_MEGABYTE } from '@/services/storage/freeSpace';
-import type { FoundBackup, ManifestParseResult, ValidBackup } from '@/types/backup.types';
-import type { ExternalDirectory, ExternalFile } from '@/types/externalStorage.types';
+import type { BackupSource, FoundBackup, IndexFile, ValidBackup } from '@/types/backup.types';
+import type { ExternalDirectory } from '@/types/externalStorage.types';
 import type { TaskControl } from '@/types/task.types';
+import { createProgressReporter } from '@/utils/createProgressReporter';
 import { UserFacingError } from '@/utils/errors';
-import { hasInstallationName, listManifestFiles } from './backupLayout';
-import { processWithProgress, runDriveTask } from './backupTasks';
-import { parseManifest } from './parseManifest';
+import { groupByKey } from '@/utils/groupByKey';
+import { runDriveTask } from './runDriveTask';
 
-const MAX_MANIFEST_BYTES = 200 * BYTES_PER_MEGABYTE;
-
-const readManifest = async (file: ExternalFile): Promise<ManifestParseResult> => {
-  try {
-    return file.getSize() > MAX_MANIFEST_BYTES ? { status: 'damaged' } : parseManifest(await file.readBytes());
-  } catch {
-    return { status: 'damaged' };
+/** Stages the first valid one of `indexFiles`. A newer format has no fallback, since an update can read it. */
+export const stageLatestBackup = async (
+  services: Services,
+  source: BackupSource,
+  indexFiles: IndexFile[],
+  onBatchEnd: BatchCallback,
+): Promise<FoundBackup> => {
+  const damagedFileNames: string[] = [];
+  for (const indexFile of indexFiles) {
+    const result = await stageIndex(services, source.directory, indexFile, onBatchEnd);
+    if (result === 'newerFormat') return { ...source, status: result };
+    if (result !== 'damaged')
+      return { ...source, ...result, status: 'valid', indexFile, isRetained: false, damagedFileNames };
+    damagedFileNames.push(indexFile.fileName);
   }
+  return { ...source, status: indexFiles.length > 0 ? 'damaged' : 'incomplete' };
 };
 
-/** Reads the newest valid manifest of an installation. A newer format has no fallback, since an update can read it. */
-export const readBackup = async (directory: ExternalDirectory): Promise<FoundBackup> => {
-  const damagedManifestNames: string[] = [];
-  for (const { fileName, file } of listManifestFiles(directory)) {
-    const result = await readManifest(file);
-    if (result.status === 'valid') return { ...result, directory, damagedManifestNames };
-    if (result.status === 'newerFormat') return { ...result, directory };
-    damagedManifestNames.push(fileName);
-  }
-  return { status: damagedManifestNames.length > 0 ? 'damaged' : 'incomplete', directory };
+/** Deletes the staged indexes of `backups`. */
+export const releaseBackups = ({ fileStorage }: Services, backups: FoundBackup[]): void => {
+  for (const backup of backups) if (backup.status === 'valid') fileStorage.deleteFile(backup.stagingPath);
 };
 
-const listInstallationDirectories = (pickedDirectory: ExternalDirectory): ExternalDirectory[] =>
-  listManifestFiles(pickedDirectory).length > 0
+const listBackupDirectories = (pickedDirectory: ExternalDirectory): ExternalDirectory[] =>
+  listIndexFiles(pickedDirectory).length > 0
     ? [pickedDirectory]
     : [...pickedDirectory.listEntries().directories.values()].filter(hasInstallationName);
 
-const getCreationTime = (backup: FoundBackup): number => (backup.status === 'valid' ? backup.manifest.createdAt : 0);
+const listBackupSources = (pickedDirectory: ExternalDirectory): { source: BackupSource; indexFiles: IndexFile[] }[] =>
+  listBackupDirectories(pickedDirectory).flatMap((directory) => {
+    const location = formatLocation(pickedDirectory, directory);
+    const filesByInstallation = groupByKey(listIndexFiles(directory), ({ installationId }) => installationId);
+    if (filesByInstallation.size === 0)
+      return [{ source: { directory, location, installationId: '' }, indexFiles: [] }];
+    return [...filesByInstallation].map(([installationId, indexFiles]) => ({
+      source: { directory, location, installationId },
+      indexFiles,
+    }));
+  });
 
-/** Resolves to one backup for each installation in `pickedDirectory`, newest first. Rejects if there is none. */
+const getSortTime = (backup: FoundBackup): number =>
+  backup.status === 'valid' && !backup.isRetained ? backup.createdAt : -1;
+
+/**
+ * Resolves to the latest backup of each installation in `pickedDirectory`, newest first, then the earlier ones that
+ * these retain. Rejects if there is none. The caller passes the result to `releaseBackups`.
+ */
 export const findBackups = (
   services: Services,
   pickedDirectory: ExternalDirectory,
   control: TaskControl,
 ): Promise<FoundBackup[]> =>
   runDriveTask(services, 'backup.errors.readFailed', async () => {
-    const directories = listInstallationDirectories(pickedDirectory);
-    if (directories.length === 0) {
+    const sources = listBackupSources(pickedDirectory);
+    if (sources.length === 0) {
       throw new UserFacingError(`No backup found: directory=${pickedDirectory.name}`, 'backup.errors.notFound');
     }
+
+    const reportProgress = createProgressReporter(control);
     const backups: FoundBackup[] = [];
-    await processWithProgress(directories, control, async (directory) => {
-      backups.push(await readBackup(directory));
-    });
-    return backups.sort((first, second) => getCreationTime(second) - getCreationTime(first));
+    try {
+      for (const [index, { source, indexFiles }] of sources.entries()) {
+        const onBatchEnd = (): Promise<void> => reportProgress((index + 0.5) / sources.length);
+        const latestBackup = await stageLatestBackup(services, source, indexFiles, onBatchEnd);
+        backups.push(latestBackup);
+        if (latestBackup.status !== 'valid') continue;
+
+        for (const indexFile of indexFiles.filter(({ fileName }) =>
+          latestBackup.retainedFileNames.includes(fileName),
+        )) {
+          const backup = await stageLatestBackup(services, source, [indexFile], onBatchEnd);
+          if (backup.status === 'valid') backups.push({ ...backup, isRetained: true });
+        }
+      }
+    } catch (error) {
+      releaseBackups(services, backups);
+      throw error;
+    }
+    return backups.sort((first, second) => getSortTime(second) - getSortTime(first));
   });
 
 /** Throws the cause if `backup` cannot be restored. */

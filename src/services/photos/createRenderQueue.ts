@@ -52,8 +52,11 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
     if (await renderOnce(photoId)) return renderUntilCurrent(photoId);
 
     const damagedPhoto = getPhoto(database, photoId);
-    if (!hasStampedFile(fileStorage, damagedPhoto)) throw createUnavailableError(damagedPhoto);
-    return damagedPhoto;
+    if (hasStampedFile(fileStorage, damagedPhoto)) {
+      const sha256 = await services.computeSha256(await fileStorage.readFile(damagedPhoto.stampedPath));
+      if (sha256 === damagedPhoto.stampedSha256) return damagedPhoto;
+    }
+    throw createUnavailableError(damagedPhoto);
   };
 
   const findPendingPhotoId = (): string | undefined =>

@@ -20,6 +20,9 @@ export const deleteUnreferencedFiles = (
   operation: RevisingOperation,
   photoId: string,
 ): void => {
+  // Recovery may yet adopt the files of a photo that has no row.
+  if (!findPhoto(database, photoId)) return;
+
   const referencedPaths = listReferencedPaths(database, photoId);
   for (const path of listRevisionPaths(fileStorage, photoId, FILE_KINDS_BY_OPERATION[operation])) {
     if (!referencedPaths.includes(path)) fileStorage.deleteFile(path);

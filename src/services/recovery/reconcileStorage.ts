@@ -1,5 +1,6 @@
 import type { Services } from '@/services/createServices';
 import { deleteUnreferencedFiles } from '@/services/photos/fileCleanup';
+import { replayPhotoBatch } from '@/services/photos/photoBatchJournal';
 import { purgeExpiredPhotos } from '@/services/photos/trash';
 import { attemptEach } from '@/services/storage/attemptEach';
 import { purgeDiscardedSurveys } from '@/services/surveys/deleteSurvey';
@@ -22,6 +23,10 @@ export const reconcileStorage = async (services: Services): Promise<void> => {
     deleteStaleFiles,
     () => replayJournal('voice', (photoId) => deleteUnreferencedFiles(services, 'voice', photoId)),
     () => replayJournal('capture', (photoId, entryPath) => recoverStagedCapture(fileStorage, photoId, entryPath)),
+    () =>
+      photoFileLock.runExclusively(() =>
+        replayJournal('batch', (_batchId, entryPath) => replayPhotoBatch(services, entryPath)),
+      ),
     () => purgeExpiredPhotos(services),
     () => recoverPhotos(services),
     () => purgeDiscardedSurveys(services),

@@ -3,7 +3,7 @@ import { parseCaptureFile } from '@/services/capture/captureFile';
 import { buildCaptureRecord, buildPlainTarget, buildShutterReading } from '@/services/capture/captureRecord';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
-import { photos } from '@/services/database/schema';
+import { photos, voiceNotes } from '@/services/database/schema';
 import { readPointLink } from '@/services/missions/pointQueries';
 import { buildPhotoRow } from '@/services/photos/buildPhotoRow';
 import {
@@ -18,9 +18,12 @@ import { findSurveyDraft, readPhotoDraft } from '@/services/surveys/draftQueries
 import { writePhotoDraft } from '@/services/surveys/editDraft';
 import { findJoinableSurvey, findSurvey, listSurveysAtPoint } from '@/services/surveys/surveyQueries';
 import { insertSurvey } from '@/services/surveys/surveyRows';
-import type { CaptureRecord } from '@/types/photo.types';
+import type { CaptureRecord, Photo, VoiceNote } from '@/types/photo.types';
 import type { Database, VersionVector } from '@/types/storage.types';
+import type { TaskControl } from '@/types/task.types';
+import { createProgressReporter } from '@/utils/createProgressReporter';
 import { yieldToEventLoop } from '@/utils/scheduling';
+import { findSurvivingRender, findSurvivingVoiceNote } from './findSurvivingFiles';
 
 const BATCH_SIZE = 2000;
 
@@ -36,7 +39,12 @@ const readCaptureRecord = async ({ database, fileStorage }: Services, photoId: s
   }
 };
 
-const insertRecoveredRows = (transaction: Database, record: CaptureRecord): void => {
+const insertRecoveredRows = (
+  transaction: Database,
+  record: CaptureRecord,
+  render: Partial<Photo> | null,
+  voiceNote: VoiceNote | null,
+): void => {
   const { surveyId, template, createdAt } = record;
   const { pointId } = readPointLink(transaction, record.pointId);
   const versionVector = RECOVERED_VERSION;
@@ -47,26 +55,30 @@ const insertRecoveredRows = (transaction: Database, record: CaptureRecord): void
     insertSurvey(transaction, { id: surveyId, state: 'saved', pointId, template, createdAt, versionVector });
   // The survey may have been moved since the capture.
   const link = survey.pointId === pointId ? {} : readPointLink(transaction, survey.pointId);
-  const photo = buildPhotoRow({ ...record, ...link }, survey);
+  const photo = { ...buildPhotoRow({ ...record, ...link }, survey), ...render, voiceNoteId: voiceNote?.id ?? null };
   transaction
     .insert(photos)
     .values({ ...photo, versionVector })
     .run();
+  if (voiceNote) transaction.insert(voiceNotes).values(voiceNote).run();
   if (findSurveyDraft(transaction, survey.id)) {
     writePhotoDraft(transaction, { ...readPhotoDraft(transaction, photo), isNewPhoto: true });
   }
 };
 
 const recoverPhoto = async (services: Services, photoId: string): Promise<void> => {
-  if (services.fileStorage.getFileSize(`${getPhotoDirectory(photoId)}/${ORIGINAL_FILE_NAME}`) === null) return;
+  const originalPath = `${getPhotoDirectory(photoId)}/${ORIGINAL_FILE_NAME}`;
+  const render = await findSurvivingRender(services, photoId, originalPath);
+  if (!render && services.fileStorage.getFileSize(originalPath) === null) return;
 
   const record = await readCaptureRecord(services, photoId);
+  const voiceNote = await findSurvivingVoiceNote(services, record);
   if (findPhoto(services.database, photoId)) return;
-  commitWrite(services, 'photos', (transaction) => insertRecoveredRows(transaction, record));
+  commitWrite(services, 'photos', (transaction) => insertRecoveredRows(transaction, record, render, voiceNote));
 };
 
-/** Inserts a row for each directory that has an original but no row. */
-export const recoverPhotos = async (services: Services): Promise<void> => {
+/** Inserts a row for each directory that has a full-size image but no row. */
+export const recoverPhotos = async (services: Services, control: Partial<TaskControl> = {}): Promise<void> => {
   const directoryNames = await services.fileStorage.listDirectoryAsync(PHOTOS_DIRECTORY);
   const orphanIds: string[] = [];
   for (let offset = 0; offset < directoryNames.length; offset += BATCH_SIZE) {
@@ -77,5 +89,14 @@ export const recoverPhotos = async (services: Services): Promise<void> => {
     );
     orphanIds.push(...orphans.map(({ id }) => id));
   }
-  await attemptEach(orphanIds, (photoId) => recoverPhoto(services, photoId));
+  if (orphanIds.length === 0) return;
+
+  const reportProgress = createProgressReporter(control);
+  // The lock keeps a backup or a restore from seeing half of the library.
+  await services.photoFileLock.runExclusively(() =>
+    attemptEach([...orphanIds.entries()], async ([index, photoId]) => {
+      await reportProgress(index / orphanIds.length);
+      await recoverPhoto(services, photoId);
+    }),
+  );
 };

@@ -7,7 +7,7 @@ const STAGING_ROOT = 'tmp';
 const SHARE_ROOT = 'cache/share';
 const JOURNAL_ROOT = 'journal';
 
-type JournaledOperation = 'capture' | 'render' | 'voice';
+type JournaledOperation = 'capture' | 'render' | 'voice' | 'batch';
 
 export interface TemporaryFiles {
   /** Returns an unused path from which a move into `photos/` is an atomic rename. */

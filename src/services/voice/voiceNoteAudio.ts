@@ -57,7 +57,7 @@ export const copyVoiceNote = async (
 
   const voiceNote = { ...source, id: createUuid(), photoId, path: createRevisionPath(photoId, 'voice') };
   scheduleCleanup(services, 'voice', photoId);
-  await services.fileStorage.copyFile(source.path, voiceNote.path);
+  await services.temporaryFiles.writeFileAtomically(voiceNote.path, await services.fileStorage.readFile(source.path));
   await services.fileStorage.syncPaths([voiceNote.path, getPhotoDirectory(photoId)]);
   return voiceNote;
 };

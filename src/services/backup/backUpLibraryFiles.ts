@@ -1,0 +1,99 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { createDirectoryCache, getPhotoSegments } from '@/services/backupIndex/backupLayout';
+import { countRows, forEachRowBatch, selectValues } from '@/services/backupIndex/mergeSql';
+import {
+  createDamageReport,
+  isSourceFile,
+  readPhotoFileSets,
+  reportDamagedFiles,
+} from '@/services/backupIndex/photoFileSets';
+import { getDriveExpectation } from '@/services/backupIndex/verifyFiles';
+import type { Services } from '@/services/createServices';
+import { readIntactOriginal } from '@/services/photos/originalIntegrity';
+import { getPhoto } from '@/services/photos/photoQueries';
+import type { BackupResult, MeasuredDigest, PhotoFileSet } from '@/types/backup.types';
+import type { ExternalDirectory } from '@/types/externalStorage.types';
+import type { OriginalState } from '@/types/photo.types';
+import type { Database } from '@/types/storage.types';
+import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { backUpPhotoFiles } from './backUpPhotoFiles';
+
+type FileBackupResult = Omit<BackupResult, 'photoCount' | 'newerRowCount'>;
+
+type FileRecord = MeasuredDigest & { photoId: string; fileName: string };
+
+const insertFileRecords = (database: Database, records: FileRecord[]): void => {
+  if (records.length === 0) return;
+  database.run(sql`
+    insert or replace into backup.backupFiles (photoId, fileName, sizeBytes, sha256)
+    select value ->> 'photoId', value ->> 'fileName', value ->> 'sizeBytes', value ->> 'sha256'
+    from json_each(${JSON.stringify(records)})`);
+};
+
+const listPhotoIds = (database: Database, condition: SQL): string[] =>
+  selectValues(database, sql`select id as value from main.photos source where ${condition} and +status <> 'deleted'`);
+
+/** Copies the files that the drive lacks for each photo of the phone, and records their digests in the attached index. */
+export const backUpLibraryFiles = async (
+  services: Services,
+  indexDatabase: Database,
+  directory: ExternalDirectory,
+  reportProgress: ProgressReporter,
+): Promise<FileBackupResult> => {
+  const { database, fileStorage } = services;
+  const directoryCache = createDirectoryCache(directory);
+  const result = { copiedBytes: 0, repairableCount: 0, absentImageCount: 0, damage: createDamageReport() };
+
+  /** Reads the original, and flags the photo if it is damaged. */
+  const isOriginalDamaged = async (photoId: string): Promise<boolean> =>
+    (await readIntactOriginal(services, getPhoto(database, photoId))) === null;
+
+  const backUpPhoto = async ({ photoId, files }: PhotoFileSet, phoneState: OriginalState): Promise<FileRecord[]> => {
+    const original = files[0];
+    const phoneSize = fileStorage.getFileSize(original.path);
+    const hasExpectedSize = phoneSize === (getDriveExpectation(original).sizeBytes ?? phoneSize);
+    const isSuspect = phoneState === 'damaged' || (phoneState === 'present' && !hasExpectedSize);
+    const isDamaged = isSuspect && (await isOriginalDamaged(photoId));
+
+    const photoDirectory = directoryCache.ensureDirectory(getPhotoSegments(photoId));
+    const { verifiedFiles, copiedFiles, missingFiles } = await backUpPhotoFiles(
+      services,
+      files,
+      photoDirectory,
+      isDamaged ? 'content' : 'size',
+    );
+
+    const isOriginalMissing = missingFiles.includes(original);
+    const isOnAnotherDrive = isOriginalMissing && phoneState === 'freed' && original.copyDigest === null;
+    if (isOriginalMissing && phoneState === 'present') await isOriginalDamaged(photoId);
+    if (isOnAnotherDrive) result.absentImageCount += 1;
+    if (isDamaged && !isOriginalMissing) result.repairableCount += 1;
+    const damagedFiles = missingFiles.filter((file) => isSourceFile(file) && !(isOnAnotherDrive && file === original));
+    reportDamagedFiles(result.damage, indexDatabase, photoId, damagedFiles);
+    for (const { sizeBytes } of copiedFiles) result.copiedBytes += sizeBytes;
+    return [...verifiedFiles, ...copiedFiles].map(({ fileName, sizeBytes, sha256 }) => ({
+      photoId,
+      fileName,
+      sizeBytes,
+      sha256,
+    }));
+  };
+
+  const photoCount = countRows(database, sql`main.photos`);
+  let processedCount = 0;
+  const onBatchEnd = (): Promise<void> => reportProgress(processedCount / photoCount);
+  await forEachRowBatch(database, 'main.photos', onBatchEnd, async (isInBatch) => {
+    const flaggedPhotos = database.all<{ id: string; originalState: OriginalState }>(
+      sql`select id, originalState from main.photos source where ${isInBatch} and originalState <> 'present'`,
+    );
+    const statesById = new Map(flaggedPhotos.map(({ id, originalState }) => [id, originalState]));
+    const records: FileRecord[] = [];
+    for (const fileSet of readPhotoFileSets(database, 'backup', listPhotoIds(database, isInBatch))) {
+      records.push(...(await backUpPhoto(fileSet, statesById.get(fileSet.photoId) ?? 'present')));
+      processedCount += 1;
+      await onBatchEnd();
+    }
+    insertFileRecords(database, records);
+  });
+  return result;
+};

@@ -1,0 +1,90 @@
+import { sql } from 'drizzle-orm';
+import type { Services } from '@/services/createServices';
+import { dropTriggers } from '@/services/database/triggers';
+import { upgradeSchema } from '@/services/migration/migrateDatabase';
+import type { StagedIndex } from '@/types/backup.types';
+import type { Database, DatabaseFile } from '@/types/storage.types';
+import { countRows } from './mergeSql';
+
+export type IndexSummary = Omit<StagedIndex, 'stagingPath'>;
+
+const CHECKSUM_BLOCK_BYTES = 4 * 1024 * 1024;
+const CHECKSUM_LENGTH = 16;
+
+/** The tables that an index has besides those of the app. docs/backup-format.md describes them. */
+const INDEX_TABLES = [
+  'backupInfo (createdAt integer not null, retainedFileNames text not null)',
+  `backupFiles (photoId text, fileName text, sizeBytes integer not null, sha256 text, primary key (photoId, fileName))
+   without rowid`,
+  'deletedRows (tableName text, rowKey text, versionVector text not null, primary key (tableName, rowKey)) without rowid',
+  'deletedSurveys (id text primary key) without rowid',
+];
+
+/** Opens a temporary database. It needs no durability, since an interrupted task starts again from the drive. */
+export const withDatabaseFile = async <Result>(
+  { openDatabaseFile }: Services,
+  path: string,
+  task: (file: DatabaseFile) => Promise<Result>,
+): Promise<Result> => {
+  const file = openDatabaseFile(path);
+  try {
+    file.database.run(sql`PRAGMA synchronous = OFF`);
+    return await task(file);
+  } finally {
+    file.close();
+  }
+};
+
+/** Attaches the file at `path` to `database` as `backup`. `task` also gets a connection to that file alone. */
+export const withAttachedIndex = <Result>(
+  services: Services,
+  path: string,
+  task: (indexDatabase: Database) => Promise<Result>,
+  database = services.database,
+): Promise<Result> =>
+  withDatabaseFile(services, path, async (file) => {
+    database.run(sql`attach ${file.sqlitePath} as backup`);
+    try {
+      database.run(sql`PRAGMA backup.synchronous = OFF`);
+      return await task(file.database);
+    } finally {
+      database.run(sql`detach backup`);
+    }
+  });
+
+/** Brings an empty or version 1 database to the current schema, and makes it an index. */
+export const initializeIndex = async (database: Database): Promise<void> => {
+  await upgradeSchema(database);
+  dropTriggers(database);
+  for (const definition of INDEX_TABLES) database.run(sql.raw(`create table ${definition}`));
+};
+
+export const writeIndexInfo = (
+  indexDatabase: Database,
+  { createdAt, retainedFileNames }: Omit<IndexSummary, 'photoCount'>,
+): void => {
+  indexDatabase.run(sql`delete from backupInfo`);
+  indexDatabase.run(sql`insert into backupInfo values (${createdAt}, ${JSON.stringify(retainedFileNames)})`);
+};
+
+export const readIndexSummary = (indexDatabase: Database): IndexSummary => {
+  const [info] = indexDatabase.all<{ createdAt: number; retainedFileNames: string }>(sql`select * from backupInfo`);
+  if (!info) throw new Error('Index has no row in backupInfo');
+  const deletedCount = countRows(indexDatabase, sql`deletedRows where tableName = 'photos'`);
+  return {
+    createdAt: info.createdAt,
+    retainedFileNames: JSON.parse(info.retainedFileNames) as string[],
+    photoCount: countRows(indexDatabase, sql`photos`) - deletedCount,
+  };
+};
+
+/** Hashes the hashes of the file's blocks, so that the file is never in memory as a whole. */
+export const computeIndexChecksum = async ({ fileStorage, computeSha256 }: Services, path: string): Promise<string> => {
+  const sizeBytes = fileStorage.getFileSize(path) ?? 0;
+  let blockHashes = '';
+  for (let offset = 0; offset < sizeBytes; offset += CHECKSUM_BLOCK_BYTES) {
+    const length = Math.min(CHECKSUM_BLOCK_BYTES, sizeBytes - offset);
+    blockHashes += await computeSha256(fileStorage.readFileRange(path, offset, length));
+  }
+  return (await computeSha256(new TextEncoder().encode(blockHashes))).slice(0, CHECKSUM_LENGTH);
+};

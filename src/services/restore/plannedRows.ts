@@ -1,0 +1,76 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { isInList } from '@/services/database/conditions';
+import type { RestoreChoices } from '@/types/restore.types';
+import type { Database } from '@/types/storage.types';
+
+// The plan is a table of the staged index, so that it never passes through JavaScript as a whole.
+
+/** `resolvePlan` turns each `conflict` into `takeBackup` or `keepPhone`. `files` restores a photo's files but not its row. */
+type RowAction = 'add' | 'update' | 'remove' | 'conflict' | 'takeBackup' | 'keepPhone' | 'files';
+
+export interface PlannedRow {
+  rowKey: string;
+  action: RowAction;
+  /** Null unless the row belongs to an optional group. */
+  groupKey: string | null;
+}
+
+/** Values of `tableName` for work other than copying a row. */
+export const PLAN_LISTS = {
+  /** Photos of the phone that have a missing or damaged file. */
+  damagedFiles: 'damagedFiles',
+  /** Photos whose full-size images were removed by Free up space. */
+  freedImages: 'freedImages',
+  /** Discarded surveys that a backup held as saved. */
+  deletedSurveys: 'deletedSurveys',
+} as const;
+
+export const TEMPLATES_GROUP_KEY = 'deleted/templates';
+
+export const createPlanTable = (database: Database): void => {
+  database.run(sql`drop table if exists backup.plannedRows`);
+  database.run(sql`
+    create table backup.plannedRows (
+      tableName text, rowKey text, action text, groupKey text, sizeBytes integer default 0,
+      primary key (tableName, rowKey))`);
+  database.run(sql`create index backup.plannedRowsByTable on plannedRows (tableName)`);
+};
+
+/** Drops the groups that the user has left out, and gives each conflict its outcome. */
+export const resolvePlan = (database: Database, { groupKeys, backupConflictKeys }: RestoreChoices): void => {
+  database.run(
+    sql`delete from backup.plannedRows where groupKey is not null and not ${isInList(sql`groupKey`, groupKeys)}`,
+  );
+  database.run(sql`
+    update backup.plannedRows
+    set action = iif(${isInList(sql`tableName || '/' || rowKey`, backupConflictKeys)}, 'takeBackup', 'keepPhone')
+    where action = 'conflict'`);
+  database.run(sql`
+    insert or ignore into backup.plannedRows (tableName, rowKey, action)
+    select 'photos', rowKey, 'files' from backup.plannedRows
+    where tableName in ${[PLAN_LISTS.damagedFiles, PLAN_LISTS.freedImages]}`);
+};
+
+/** In the backup's order. A negative `limit` means none. */
+export const listPlannedRows = (database: Database, tableName: string, condition: SQL, limit = -1): PlannedRow[] =>
+  database.all(sql`
+    select rowKey, action, groupKey from backup.plannedRows where tableName = ${tableName} and ${condition}
+    order by ${limit < 0 ? sql`+rowid` : sql`rowid`} limit ${limit}`);
+
+export const deletePlannedRows = (database: Database, tableName: string, rowKeys: string[]): void => {
+  database.run(
+    sql`delete from backup.plannedRows where tableName = ${tableName} and ${isInList(sql`rowKey`, rowKeys)}`,
+  );
+};
+
+/** Tests whether the plan has yet to write the row of `rowKey`. */
+export const buildPendingTest = (tableName: string, rowKey: SQL): SQL =>
+  sql`exists (select 1 from backup.plannedRows where tableName = ${tableName} and rowKey = ${rowKey} and action <> 'files')`;
+
+export const listRowKeys = (rows: PlannedRow[]): string[] => rows.map(({ rowKey }) => rowKey);
+
+export const isCopied = ({ action }: PlannedRow): boolean =>
+  action === 'add' || action === 'update' || action === 'takeBackup';
+
+export const isResolvedConflict = ({ action }: PlannedRow): boolean =>
+  action === 'takeBackup' || action === 'keepPhone';

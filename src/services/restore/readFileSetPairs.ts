@@ -1,0 +1,37 @@
+import { sql } from 'drizzle-orm';
+import { selectValues } from '@/services/backupIndex/mergeSql';
+import { readPhotoFileSets } from '@/services/backupIndex/photoFileSets';
+import { getDriveExpectation } from '@/services/backupIndex/verifyFiles';
+import { isInList } from '@/services/database/conditions';
+import type { PhotoFileSet } from '@/types/backup.types';
+import type { Database } from '@/types/storage.types';
+
+export interface FileSetPair {
+  backupSet: PhotoFileSet;
+  /** Undefined if the phone does not have the photo. */
+  phoneSet: PhotoFileSet | undefined;
+}
+
+/**
+ * Returns the files of each of `photoIds` on both sides, with one digest for their original. That is the phone's, unless
+ * it has none or measured it after a recovery, when the file may already have been damaged.
+ */
+export const readFileSetPairs = (database: Database, photoIds: string[]): FileSetPair[] => {
+  const phoneSets = new Map(readPhotoFileSets(database, 'main', photoIds).map((fileSet) => [fileSet.photoId, fileSet]));
+  const trustedIds = new Set(
+    selectValues(
+      database,
+      sql`select id as value from main.photos
+        where ${isInList(sql`id`, photoIds)} and originalSha256 is not null and versionVector ->> 'created'`,
+    ),
+  );
+
+  return readPhotoFileSets(database, 'backup', photoIds).map((backupSet) => {
+    const phoneSet = phoneSets.get(backupSet.photoId);
+    const isTrusted = phoneSet !== undefined && trustedIds.has(backupSet.photoId);
+    const rowDigest = isTrusted ? phoneSet.files[0].rowDigest : getDriveExpectation(backupSet.files[0]);
+    backupSet.files[0].rowDigest = rowDigest;
+    if (phoneSet) phoneSet.files[0].rowDigest = rowDigest;
+    return { backupSet, phoneSet };
+  });
+};

@@ -1,0 +1,79 @@
+import { sql } from 'drizzle-orm';
+import type { DirectoryCache } from '@/services/backupIndex/backupLayout';
+import type { Services } from '@/services/createServices';
+import { isInList } from '@/services/database/conditions';
+import { runPhotoBatch } from '@/services/photos/photoBatchJournal';
+import { PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
+import type { ValidBackup } from '@/types/backup.types';
+import type { Database } from '@/types/storage.types';
+import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { listPlannedRows, listRowKeys, PLAN_LISTS, type PlannedRow } from './plannedRows';
+import { readFileSetPairs } from './readFileSetPairs';
+import { installPhotoFiles, stagePhotoFiles, type PhotoJob, type StagedPhoto } from './stagePhotoFiles';
+import { writePhotoRows } from './writePhotoRows';
+import { commitBatch } from './writePlannedRows';
+
+const PHOTOS_PER_BATCH = 50;
+
+/** Returns the next photos of the plan. A survey's photos are in one batch, so no commit leaves a survey half restored. */
+export const listNextPhotoBatch = (database: Database): PlannedRow[] => {
+  const firstIds = listRowKeys(listPlannedRows(database, 'photos', sql`true`, PHOTOS_PER_BATCH));
+  const surveyIds = sql`select surveyId from backup.photos where ${isInList(sql`id`, firstIds)}`;
+  return listPlannedRows(
+    database,
+    'photos',
+    sql`rowKey in (select id from backup.photos where surveyId in (${surveyIds}))`,
+  );
+};
+
+const listPhotoJobs = (database: Database, rows: PlannedRow[]): PhotoJob[] => {
+  const photoIds = listRowKeys(rows);
+  const freedIds = listRowKeys(listPlannedRows(database, PLAN_LISTS.freedImages, isInList(sql`rowKey`, photoIds)));
+  const pairs = new Map(readFileSetPairs(database, photoIds).map((pair) => [pair.backupSet.photoId, pair]));
+  return rows.map((row) => {
+    const pair = pairs.get(row.rowKey);
+    if (!pair) throw new Error(`Planned photo is not in the index: photoId=${row.rowKey}`);
+    return { ...pair, row, includesFreedImages: freedIds.includes(row.rowKey) };
+  });
+};
+
+/** A drive that has been unplugged must not be taken for one whose files are missing. */
+const assertDriveConnected = ({ indexFile }: ValidBackup): void => {
+  if (!indexFile.file.getSize()) throw new Error(`Index is no longer available: fileName=${indexFile.fileName}`);
+};
+
+/** Stages and verifies the files of `rows`, moves them into place, and only then commits the rows. */
+export const restorePhotoBatch = async (
+  services: Services,
+  { backup, directoryCache }: { backup: ValidBackup; directoryCache: DirectoryCache },
+  rows: PlannedRow[],
+  reportProgress: ProgressReporter,
+): Promise<StagedPhoto[]> => {
+  const { database, fileStorage, temporaryFiles } = services;
+  const batchDirectory = temporaryFiles.createStagingPath();
+  const stagedPhotos: StagedPhoto[] = [];
+
+  const installBatch = async (): Promise<void> => {
+    for (const stagedPhoto of stagedPhotos) {
+      await installPhotoFiles(services, stagedPhoto, `${batchDirectory}/${stagedPhoto.row.rowKey}`);
+      await reportProgress(1);
+    }
+    if (stagedPhotos.some(({ stagedFiles }) => stagedFiles.length > 0)) await fileStorage.syncPaths([PHOTOS_DIRECTORY]);
+    commitBatch(database, (transaction) => writePhotoRows(transaction, stagedPhotos));
+  };
+
+  try {
+    for (const job of listPhotoJobs(database, rows)) {
+      const stagedPhoto = await stagePhotoFiles(services, directoryCache, job, `${batchDirectory}/${job.row.rowKey}`);
+      if (stagedPhoto.missingFiles.length > 0) assertDriveConnected(backup);
+      stagedPhotos.push(stagedPhoto);
+      await reportProgress(stagedPhotos.length / rows.length);
+    }
+    const listIds = (hasDirectory: boolean): string[] =>
+      stagedPhotos.filter((photo) => photo.hasDirectory === hasDirectory).map(({ row }) => row.rowKey);
+    await runPhotoBatch(services, { addedPhotoIds: listIds(false), changedPhotoIds: listIds(true) }, installBatch);
+    return stagedPhotos;
+  } finally {
+    fileStorage.deleteDirectory(batchDirectory);
+  }
+};

@@ -1,0 +1,18 @@
+import { sql } from 'drizzle-orm';
+import { buildRowPairs, buildSourceFilter, copyRows, selectValues } from '@/services/backupIndex/mergeSql';
+import { DEFAULT_SETTINGS } from '@/services/settings/storedSettings';
+import type { Database } from '@/types/storage.types';
+
+/** A setting is restored unless the user has set it on this phone. */
+export const listRestorableSettings = (database: Database): string[] => {
+  const wouldPurgeTrash = sql`source.key = 'retentionDays' and source.value ->> '$' < ${DEFAULT_SETTINGS.retentionDays}
+    and exists (select 1 from main.photos where status = 'trashed')`;
+  return selectValues(
+    database,
+    sql`select source.key as value from ${buildRowPairs('backup', 'appSettings')}
+      where target.key is null and ${buildSourceFilter('key', Object.keys(DEFAULT_SETTINGS))} and not (${wouldPurgeTrash})`,
+  );
+};
+
+export const restoreSettings = (database: Database): void =>
+  copyRows(database, 'backup', 'appSettings', buildSourceFilter('key', listRestorableSettings(database)));

@@ -1,0 +1,112 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, or, sql, type SQL } from 'drizzle-orm';
+import { OWNED_TABLES } from '@/services/backupIndex/backupTables';
+import { buildSourceFilter, copyRows, selectValues, type SchemaName } from '@/services/backupIndex/mergeSql';
+import { isInList } from '@/services/database/conditions';
+import { surveys } from '@/services/database/schema';
+import { hasNoPhoto, isSurveyUnreachable } from '@/services/photos/deletePhotoRow';
+import { getPhoto } from '@/services/photos/photoQueries';
+import { computeExpiryTime } from '@/services/photos/trash';
+import { applyPhotoDraft } from '@/services/surveys/applyDraft';
+import { readPhotoDraft } from '@/services/surveys/draftQueries';
+import type { VoiceNote } from '@/types/photo.types';
+import type { Database } from '@/types/storage.types';
+import { buildPendingTest, isCopied, listPlannedRows, listRowKeys } from './plannedRows';
+import { completeSurveyBatch, writeSurveys } from './restoreRecords';
+import type { StagedPhoto } from './stagePhotoFiles';
+import { listAbsentRows, writePlannedRows } from './writePlannedRows';
+
+const MIN_REMAINING_TRASH_DAYS = 3;
+const RENDER_COLUMNS = ['stampedPath', 'thumbnailPath', 'stampedSize', 'stampedCrc32', 'stampedSha256'];
+
+const listPhotoIds = (stagedPhotos: StagedPhoto[]): string[] => stagedPhotos.map(({ row }) => row.rowKey);
+
+const listSurveyIds = (transaction: Database, schemaName: SchemaName, photoIds: string[]): string[] =>
+  selectValues(
+    transaction,
+    sql`select distinct surveyId as value from ${sql.identifier(schemaName)}.photos where ${isInList(sql`id`, photoIds)}`,
+  );
+
+const buildOverrides = (transaction: Database, stagedPhotos: StagedPhoto[]): Record<string, SQL> => {
+  const wasDeleted = buildSourceFilter('id', listPhotoIds(stagedPhotos.filter(({ row }) => row.groupKey !== null)));
+  const lacksRender = buildSourceFilter(
+    'id',
+    listPhotoIds(stagedPhotos.filter(({ hasStampedFile }) => !hasStampedFile)),
+  );
+  const minTrashedAt = computeExpiryTime(transaction) + MIN_REMAINING_TRASH_DAYS * millisecondsInDay;
+  // The phone's stamped JPEG stays until the next render, which a damaged original may prevent.
+  const renderOverrides = RENDER_COLUMNS.map((name): [string, SQL] => [
+    name,
+    sql`iif(${lacksRender}, ${sql.raw(`target.${name}, source.${name}`)})`,
+  ]);
+  return {
+    ...Object.fromEntries(renderOverrides),
+    status: sql`iif(${wasDeleted}, 'active', source.status)`,
+    trashedAt: sql`case when ${wasDeleted} then null when source.trashedAt < ${minTrashedAt} then ${Date.now()} else source.trashedAt end`,
+    originalSize: sql`coalesce(source.originalSize, target.originalSize)`,
+    originalSha256: sql`coalesce(source.originalSha256, target.originalSha256)`,
+    backupLocation: sql`coalesce(target.backupLocation, source.backupLocation)`,
+  };
+};
+
+/** Records what the restore found of each photo's files, and queues a render for those that lack one. */
+const writeFileStates = (transaction: Database, stagedPhotos: StagedPhoto[]): void => {
+  const states = stagedPhotos.map(({ row, originalState, originalDigest, hasStampedFile, missingFiles }) => ({
+    id: row.rowKey,
+    originalState,
+    ...originalDigest,
+    hasRender: hasStampedFile && !missingFiles.some(({ kind }) => kind === 'thumbnail'),
+  }));
+  const columns = sql`(originalState, originalSize, originalSha256, backupLocation, renderedRevision)`;
+  const values = sql`(
+    value ->> 'originalState', coalesce(value ->> 'sizeBytes', originalSize), coalesce(value ->> 'sha256', originalSha256),
+    iif(value ->> 'originalState' = 'freed', backupLocation, null), iif(value ->> 'hasRender', renderedRevision, 0))`;
+  transaction.run(sql`
+    update main.photos as photo set ${columns} = ${values} from json_each(${JSON.stringify(states)})
+    where photo.id = value ->> 'id' and ${columns} is not ${values}`);
+};
+
+/** Recovery can have adopted a recording that is more recent than the backup. */
+const listUnknownVoiceNotes = (transaction: Database, photoIds: string[]): VoiceNote[] =>
+  transaction.all(sql`
+    select voice.* from main.photos photo cross join main.voiceNotes voice on voice.photoId = photo.id
+    where ${isInList(sql`photo.id`, photoIds)} and versionVector = '{}' and not exists (
+      select 1 from backup.backupFiles copy where copy.photoId = photo.id and instr(voice.path, fileName))`);
+
+/** Deletes the surveys that their photos have left, if nothing leads to them or recovery made them. */
+const deleteEmptiedSurveys = (transaction: Database, surveyIds: string[]): void => {
+  if (surveyIds.length === 0) return;
+  const isEmptied = or(isSurveyUnreachable, and(hasNoPhoto, sql`versionVector = '{}'`));
+  transaction
+    .delete(surveys)
+    .where(and(isInList(surveys.id, surveyIds), isEmptied, sql`not ${buildPendingTest('surveys', sql`surveys.id`)}`))
+    .run();
+};
+
+/** Writes a batch of photos, whose files are in place, with the surveys that they belong to. Runs inside `commitBatch`. */
+export const writePhotoRows = (transaction: Database, stagedPhotos: StagedPhoto[]): void => {
+  const rows = stagedPhotos.map(({ row }) => row);
+  const copiedIds = listRowKeys(rows.filter(isCopied));
+  const previousSurveyIds = listSurveyIds(transaction, 'main', copiedIds);
+  const surveyIds = listSurveyIds(transaction, 'backup', copiedIds);
+  const unknownVoiceNotes = listUnknownVoiceNotes(transaction, copiedIds);
+
+  writeSurveys(transaction, listPlannedRows(transaction, 'surveys', isInList(sql`rowKey`, surveyIds)));
+  writeSurveys(transaction, listAbsentRows(transaction, 'surveys', buildSourceFilter('id', surveyIds)));
+  writePlannedRows(transaction, 'photos', rows, buildOverrides(transaction, stagedPhotos));
+  writeFileStates(transaction, stagedPhotos);
+  for (const { tableName, ownerColumn } of OWNED_TABLES.filter(({ ownerTable }) => ownerTable === 'photos')) {
+    transaction.run(
+      sql`delete from main.${sql.identifier(tableName)} where ${isInList(sql.identifier(ownerColumn), copiedIds)}`,
+    );
+    copyRows(transaction, 'backup', tableName, buildSourceFilter(ownerColumn, copiedIds));
+  }
+  for (const voiceNote of unknownVoiceNotes) {
+    const photo = getPhoto(transaction, voiceNote.photoId);
+    applyPhotoDraft(transaction, { photo, draft: { ...readPhotoDraft(transaction, photo), voiceNote } });
+  }
+
+  deleteEmptiedSurveys(transaction, previousSurveyIds);
+  const mergedIds = listRowKeys(rows.filter(({ action }) => action !== 'files'));
+  completeSurveyBatch(transaction, listSurveyIds(transaction, 'main', mergedIds));
+};

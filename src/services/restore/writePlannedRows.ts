@@ -1,0 +1,70 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { getVersionedTable } from '@/services/backupIndex/backupTables';
+import {
+  buildEqualityTest,
+  buildRowPairs,
+  buildSourceFilter,
+  copyRows,
+  selectValues,
+} from '@/services/backupIndex/mergeSql';
+import { isInList } from '@/services/database/conditions';
+import { refreshPointStates } from '@/services/database/refreshPointStates';
+import type { Database } from '@/types/storage.types';
+import { deletePlannedRows, isCopied, isResolvedConflict, listRowKeys, type PlannedRow } from './plannedRows';
+
+/** Like `commitWrite`, but emits nothing: refreshing the screens after each batch would take longer than the batch. */
+export const commitBatch = (database: Database, writeBatch: (transaction: Database) => void): void =>
+  database.transaction((transaction) => {
+    writeBatch(transaction);
+    refreshPointStates(transaction);
+  });
+
+/** Gives each row a version that descends from its own and from the backup's, so that neither wins over it later. */
+const advanceVersions = (transaction: Database, tableName: string, rowKeys: string[]): void => {
+  if (rowKeys.length === 0) return;
+  const table = sql.identifier(tableName);
+  transaction.run(sql`
+    insert or replace into main.rowChanges (tableName, rowKey, isDeleted)
+    select ${tableName}, value, false from json_each(${JSON.stringify(rowKeys)})`);
+  transaction.run(sql`
+    update main.${table} as target set versionVector = (
+      select json_group_object(key, latestRevision) from (
+        select key, max(value) as latestRevision from (
+          select key, value from json_each(target.versionVector)
+          union all select key, value from json_each((select versionVector from backup.${table} where id = target.id))
+          union all select replica.id, revision from main.replica, main.rowChanges
+            where tableName = ${tableName} and rowKey = target.id
+        ) group by key))
+    where ${isInList(sql`target.id`, rowKeys)}`);
+};
+
+/** Applies `rows` to a versioned table of the phone, and takes them off the plan. Runs inside `commitBatch`. */
+export const writePlannedRows = (
+  transaction: Database,
+  tableName: string,
+  rows: PlannedRow[],
+  overrides?: Record<string, SQL>,
+): void => {
+  if (rows.length === 0) return;
+  const removedKeys = listRowKeys(rows.filter(({ action }) => action === 'remove'));
+  if (removedKeys.length > 0) {
+    transaction.run(sql`delete from main.${sql.identifier(tableName)} where ${isInList(sql`id`, removedKeys)}`);
+  }
+
+  const isCopiedRow = buildSourceFilter('id', listRowKeys(rows.filter(isCopied)));
+  copyRows(transaction, 'backup', tableName, isCopiedRow, overrides);
+  const overriddenKeys = selectValues(
+    transaction,
+    sql`select source.id as value from ${buildRowPairs('backup', tableName)}
+      where ${isCopiedRow} and not ${buildEqualityTest(getVersionedTable(tableName).contentColumns)}`,
+  );
+  advanceVersions(transaction, tableName, [...overriddenKeys, ...listRowKeys(rows.filter(isResolvedConflict))]);
+  deletePlannedRows(transaction, tableName, listRowKeys(rows));
+};
+
+/** Returns an `add` for each row of the backup that matches `condition` and that the phone lacks. */
+export const listAbsentRows = (transaction: Database, tableName: string, condition: SQL): PlannedRow[] =>
+  selectValues(
+    transaction,
+    sql`select source.id as value from ${buildRowPairs('backup', tableName)} where ${condition} and target.id is null`,
+  ).map((rowKey) => ({ rowKey, action: 'add', groupKey: null }));

@@ -3,7 +3,9 @@ import { listClusterMembers, type ClusterMemberQuery, type ClusterMembers } from
 import { listClusters, type ClusterQuery } from '@/services/map/listClusters';
 import { hasMapContent } from '@/services/map/positionQueries';
 import { searchMapPoints, type MapPointSearch } from '@/services/map/searchMapPoints';
+import { listAllMissions } from '@/services/missions/missionScope';
 import type { MapCluster, MarkerFilter } from '@/types/mapCluster.types';
+import type { Mission } from '@/types/mission.types';
 import { serviceApi } from './serviceApi';
 
 export const mapApi = serviceApi.injectEndpoints({
@@ -24,6 +26,10 @@ export const mapApi = serviceApi.injectEndpoints({
       query: (search) => (services) => searchMapPoints(services.database, search),
       providesTags: ['missions'],
     }),
+    listAllMissions: build.query<Mission[], void>({
+      query: () => (services) => listAllMissions(services.database),
+      providesTags: ['missions'],
+    }),
     getLayerChoices: build.query<LayerChoices, void>({
       query: () => (services) => readLayerChoices(services.preferences),
     }),
@@ -35,5 +41,6 @@ export const {
   useListClusterMembersQuery,
   useHasMapContentQuery,
   useSearchMapPointsQuery,
+  useListAllMissionsQuery,
   useGetLayerChoicesQuery,
 } = mapApi;

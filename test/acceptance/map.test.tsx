@@ -162,7 +162,7 @@ describe('markers', () => {
 
     await pressButton('P-001 · Done · Defect');
 
-    expect(await screen.findByText('Defect')).toBeVisible();
+    expect(await screen.findByText('1 defect')).toBeVisible();
   });
 
   it('links the next photo to the point after "Shoot here"', async () => {

@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { GOOD_FIX } from '@test/fakes/createFakeLocation';
 import { createTestPhone, expectText, launchApp, layOutMap, openTab, pressButton } from '@test/support/app';
 import { createPickedFile } from '@test/support/files';
-import { insertSpan } from '@test/support/mapRecords';
+import { insertSpans } from '@test/support/mapRecords';
 import { insertMission } from '@test/support/records';
 import { buildSegment } from '@/utils/shapeGeometry';
 
@@ -24,7 +24,7 @@ const waitForLayerCount = (expectedCount) =>
 beforeEach(async () => {
   phone = await createTestPhone();
   const { points } = insertMission(phone, { points: [{}, {}] });
-  await insertSpan(phone, points[0].id, { targetPointId: points[1].id });
+  await insertSpans(phone, points[0].id, [{ targetPointId: points[1].id }]);
   const geojson = JSON.stringify({ type: 'FeatureCollection', features: [CABLE] });
   phone.system.pickedFile = createPickedFile('cables.geojson', Buffer.from(geojson));
   await launchApp(phone);

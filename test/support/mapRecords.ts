@@ -1,5 +1,6 @@
 import { generatePhotoRows } from '@dev/sampleData/generatePhotoRows';
 import { insertPhotosWithSurveys } from '@dev/sampleData/insertPhotosWithSurveys';
+import { insertRows } from '@/services/database/insertRows';
 import { spans } from '@/services/database/schema';
 import { MARKER_LAYERS } from '@/services/map/layerChoices';
 import { projectToMercator } from '@/utils/mercator';
@@ -20,18 +21,11 @@ export const insertGeotaggedPhotos = ({ database }, photoOverrides) => {
 
 export const sumProperty = (items, propertyName) => items.reduce((total, item) => total + item[propertyName], 0);
 
-/** Saves a survey at `pointId` with one span. `spanValues` overrides 38 m at 44° from true north. */
-export const insertSpan = async (services, pointId, spanValues) => {
+/** Saves a survey at `pointId`. Each of `spanOverrides` overrides a span of 38 m at 44° from true north. */
+export const insertSpans = async (services, pointId, spanOverrides) => {
   const { surveyId } = await createSavedPhoto(services, { pointId });
-  const measurements = {
-    lengthM: 38,
-    isLengthMeasured: true,
-    azimuthDeg: 44,
-    azimuthRef: 'true',
-    isAzimuthMeasured: true,
-  };
-  services.database
-    .insert(spans)
-    .values({ id: surveyId, surveyId, order: 0, targetLabel: '', templateValues: {}, ...measurements, ...spanValues })
-    .run();
+  const measurements = { lengthM: 38, isLengthMeasured: true, azimuthDeg: 44, isAzimuthMeasured: true };
+  const span = { surveyId, targetLabel: '', azimuthRef: 'true', templateValues: {}, ...measurements };
+  const rows = spanOverrides.map((overrides, order) => ({ ...span, id: `${surveyId}-${order}`, order, ...overrides }));
+  insertRows(services.database, spans, rows);
 };

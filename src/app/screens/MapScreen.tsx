@@ -2,12 +2,11 @@ import type { FC } from 'react';
 import { MapWorkspace } from '@/components/map/MapWorkspace';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
-import { useGetLayerChoicesQuery } from '@/store/mapEndpoints';
-import { useListMissionSummariesQuery } from '@/store/missionEndpoints';
+import { useGetLayerChoicesQuery, useListAllMissionsQuery } from '@/store/mapEndpoints';
 
 export const MapScreen: FC = () => {
   const choicesQuery = useGetLayerChoicesQuery();
-  const missionsQuery = useListMissionSummariesQuery();
+  const missionsQuery = useListAllMissionsQuery();
   const { data: choices } = choicesQuery;
   const { data: missions } = missionsQuery;
 

@@ -5,6 +5,7 @@ import { ColumnSettings } from '@/components/missions/settings/ColumnSettings';
 import { NameSetting } from '@/components/missions/settings/NameSetting';
 import { TemplateSetting } from '@/components/missions/settings/TemplateSetting';
 import { MessageView } from '@/components/shared/MessageView';
+import { NavigationCard } from '@/components/shared/NavigationCard';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -29,6 +30,11 @@ export const MissionSettingsScreen: FC<RootScreenProps<'MissionSettings'>> = ({ 
               <TemplateSetting mission={mission} />
               <ColumnSettings mission={mission} />
               <DeliverySettingsCard missionId={mission.id} />
+              <NavigationCard
+                icon="polyline"
+                label={t('missionLayers.title')}
+                onPress={() => navigation.navigate('MissionLayers', { missionId: mission.id })}
+              />
             </ScrollContent>
           ) : (
             <MessageView icon="flag" title={t('missions.notFoundTitle')} />

@@ -1,6 +1,6 @@
 import { GOOD_FIX } from '@test/fakes/createFakeLocation';
 import { createTestServices } from '@test/support/createTestServices';
-import { insertSpan } from '@test/support/mapRecords';
+import { insertSpans } from '@test/support/mapRecords';
 import { insertMission } from '@test/support/records';
 import { computeGreatCircleDistance, computeInitialBearing } from '@/utils/geodesy';
 import { listMapSpans } from './listMapSpans';
@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 it('joins two points', async () => {
-  await insertSpan(services, points[0].id, { targetPointId: points[1].id });
+  await insertSpans(services, points[0].id, [{ targetPointId: points[1].id }]);
 
   expect(listMapSpans(services.database, null)).toMatchObject([
     { originName: 'P-001', targetName: 'P-002', geometry: { coordinates: points.map(({ lat, lon }) => [lon, lat]) } },
@@ -22,7 +22,7 @@ it('joins two points', async () => {
 });
 
 it('reaches a label by its length and azimuth', async () => {
-  await insertSpan(services, points[0].id, { targetLabel: 'Façade' });
+  await insertSpans(services, points[0].id, [{ targetLabel: 'Façade' }]);
 
   const [lon, lat] = listMapSpans(services.database, null)[0].geometry.coordinates[1];
   expect(computeGreatCircleDistance(GOOD_FIX, { lat, lon })).toBeCloseTo(38, 0);
@@ -30,13 +30,13 @@ it('reaches a label by its length and azimuth', async () => {
 });
 
 it.each([{ lengthM: null }, { azimuthRef: 'magnetic' }])('omits a span to a label with %j', async (values) => {
-  await insertSpan(services, points[0].id, values);
+  await insertSpans(services, points[0].id, [values]);
 
   expect(listMapSpans(services.database, null)).toEqual([]);
 });
 
 it('omits the spans of another mission', async () => {
-  await insertSpan(services, points[0].id, {});
+  await insertSpans(services, points[0].id, [{}]);
 
   expect(listMapSpans(services.database, insertMission(services).mission.id)).toEqual([]);
 });

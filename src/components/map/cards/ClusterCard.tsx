@@ -21,6 +21,7 @@ export const ClusterCard: FC<ClusterCardProps> = ({ query, onClose }) => {
   const membersQuery = useListClusterMembersQuery(query);
   const { points = [], photos = [] } = membersQuery.data ?? {};
   const members = [...points, ...photos];
+  const photoIds = photos.map(({ id }) => id);
   const isEmpty = membersQuery.isSuccess && members.length === 0;
   const hasHeader = members.length > 1 && points.length !== 1;
 
@@ -39,7 +40,7 @@ export const ClusterCard: FC<ClusterCardProps> = ({ query, onClose }) => {
               'visitOutcome' in item ? (
                 <ClusterPointRow point={item} />
               ) : (
-                <ClusterPhotoRow photo={item} isCompact={members.length > 1} />
+                <ClusterPhotoRow photo={item} photoIds={photoIds} isCompact={members.length > 1} />
               )
             }
           />

@@ -17,10 +17,12 @@ const LARGE_THUMBNAIL_SIZE = 88;
 
 interface ClusterPhotoRowProps {
   photo: ClusterPhoto;
+  /** The photos of the card, which Photo Detail swipes through. */
+  photoIds: string[];
   isCompact: boolean;
 }
 
-export const ClusterPhotoRow: FC<ClusterPhotoRowProps> = ({ photo, isCompact }) => {
+export const ClusterPhotoRow: FC<ClusterPhotoRowProps> = ({ photo, photoIds, isCompact }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -29,7 +31,7 @@ export const ClusterPhotoRow: FC<ClusterPhotoRowProps> = ({ photo, isCompact }) 
       label={t('map.openPhoto', { photo: describePhoto(photo) })}
       accessibilityHint={photo.note}
       style={styles.row}
-      onPress={() => navigation.navigate('PhotoDetail', { photoId: photo.id })}
+      onPress={() => navigation.navigate('PhotoDetail', { photoId: photo.id, list: { photoIds } })}
     >
       <PhotoThumbnail photo={photo} size={isCompact ? sizes.touchTarget : LARGE_THUMBNAIL_SIZE} />
       <View style={styles.texts}>

@@ -26,13 +26,14 @@ export const ClusterPointRow: FC<ClusterPointRowProps> = ({ point }) => {
   const course = useCourseToPoint(point);
   const status = point.visitOutcome ?? 'pending';
   const statusName = t(`missions.pointStatus.${status}`);
+  const defects = point.defectCount > 0 && t('missions.defectCount', { count: point.defectCount });
   const caption = joinLabels([course?.distanceText ?? null, point.visitComment, point.missionName]);
 
   return (
     <View style={styles.row}>
       <Touchable
         label={t('map.openPoint', { pointName: point.name })}
-        accessibilityHint={joinLabels([statusName, point.defectCount > 0 && t('map.defect'), caption])}
+        accessibilityHint={joinLabels([statusName, defects, caption])}
         style={styles.summary}
         onPress={() => navigation.navigate('PointDetail', { pointId: point.id })}
       >
@@ -46,7 +47,7 @@ export const ClusterPointRow: FC<ClusterPointRowProps> = ({ point }) => {
         </View>
         <View style={styles.badges}>
           <StatusBadge text={statusName} {...pointStatusStyles[status]} />
-          {point.defectCount > 0 && <StatusBadge text={t('map.defect')} {...defectStyle} />}
+          {defects && <StatusBadge text={defects} {...defectStyle} />}
         </View>
         <Icon name="chevron-right" />
       </Touchable>

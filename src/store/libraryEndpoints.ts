@@ -1,4 +1,4 @@
-import { countLibraryPhotos, listNamedGroups } from '@/services/library/libraryGroups';
+import { countLibraryPhotos, hasAnyDefect, listNamedGroups } from '@/services/library/libraryGroups';
 import { readLibraryPage } from '@/services/library/readLibraryPage';
 import { readTrashPage } from '@/services/library/trashQueries';
 import type {
@@ -12,28 +12,37 @@ import type {
 import { yieldToEventLoop } from '@/utils/scheduling';
 import { serviceApi } from './serviceApi';
 
-export const { useGetLibraryPageQuery, useGetLibraryCountsQuery, useListNamedGroupsQuery, useGetTrashPageQuery } =
-  serviceApi.injectEndpoints({
-    endpoints: (build) => ({
-      getLibraryPage: build.query<LibraryPage, { criteria: LibraryCriteria; limit: number }>({
-        query: (request) => (services) => readLibraryPage(services.database, request.criteria, request.limit),
-        providesTags: ['photos', 'missions', 'templates'],
-      }),
-      getLibraryCounts: build.query<LibraryCounts, LibraryCriteria>({
-        query: (criteria) => async (services) => {
-          // The page is drawn before the count blocks the thread.
-          await yieldToEventLoop();
-          return countLibraryPhotos(services.database, criteria);
-        },
-        providesTags: ['photos'],
-      }),
-      listNamedGroups: build.query<NamedGroup[], NamedGrouping>({
-        query: (grouping) => (services) => listNamedGroups(services.database, grouping),
-        providesTags: ['photos', 'missions', 'templates'],
-      }),
-      getTrashPage: build.query<TrashPage, number>({
-        query: (limit) => (services) => readTrashPage(services.database, limit),
-        providesTags: ['photos'],
-      }),
+export const {
+  useGetLibraryPageQuery,
+  useGetLibraryCountsQuery,
+  useListNamedGroupsQuery,
+  useHasAnyDefectQuery,
+  useGetTrashPageQuery,
+} = serviceApi.injectEndpoints({
+  endpoints: (build) => ({
+    getLibraryPage: build.query<LibraryPage, { criteria: LibraryCriteria; limit: number }>({
+      query: (request) => (services) => readLibraryPage(services.database, request.criteria, request.limit),
+      providesTags: ['photos', 'missions', 'templates'],
     }),
-  });
+    getLibraryCounts: build.query<LibraryCounts, LibraryCriteria>({
+      query: (criteria) => async (services) => {
+        // The page is drawn before the count blocks the thread.
+        await yieldToEventLoop();
+        return countLibraryPhotos(services.database, criteria);
+      },
+      providesTags: ['photos'],
+    }),
+    listNamedGroups: build.query<NamedGroup[], NamedGrouping>({
+      query: (grouping) => (services) => listNamedGroups(services.database, grouping),
+      providesTags: ['photos', 'missions', 'templates'],
+    }),
+    hasAnyDefect: build.query<boolean, void>({
+      query: () => (services) => hasAnyDefect(services.database),
+      providesTags: ['photos'],
+    }),
+    getTrashPage: build.query<TrashPage, number>({
+      query: (limit) => (services) => readTrashPage(services.database, limit),
+      providesTags: ['photos'],
+    }),
+  }),
+});

@@ -3,7 +3,7 @@ import type { AccuracyClass } from './geo.types';
 import type { Photo } from './photo.types';
 
 export type NamedGrouping = 'mission' | 'template';
-export type Grouping = 'day' | NamedGrouping;
+export type Grouping = 'day' | 'point' | NamedGrouping;
 
 /** A photo must satisfy every field. */
 export interface LibraryFilters {
@@ -11,11 +11,15 @@ export interface LibraryFilters {
   dateRange: DateRange;
   /** Null matches every photo, and `UNASSIGNED_KEY` the photos without a mission. */
   missionId: string | null;
+  /** Null matches every photo, and `UNASSIGNED_KEY` the photos without a point. */
+  pointId: string | null;
   /** Null matches every photo, and `UNASSIGNED_KEY` the photos without a template. */
   templateId: string | null;
   /** Empty matches every class. */
   accuracyClasses: AccuracyClass[];
   requiresVoiceNote: boolean;
+  /** Matches the photos whose survey has a defect. */
+  requiresDefect: boolean;
 }
 
 export interface LibraryCriteria {
@@ -25,7 +29,7 @@ export interface LibraryCriteria {
 
 export interface GroupMember {
   id: string;
-  /** The photo's local date, mission id or template id, depending on the grouping, or `UNASSIGNED_KEY`. */
+  /** The photo's local date, point id, mission id or template id, depending on the grouping, or `UNASSIGNED_KEY`. */
   groupKey: string;
 }
 
@@ -40,11 +44,13 @@ type PhotoSummary = Pick<
   'id' | 'createdAt' | 'utcOffsetMinutes' | 'pointName' | 'photoStep' | 'note' | 'thumbnailPath' | 'originalPath'
 >;
 
-export type LibraryPhoto = PhotoSummary & GroupMember & Pick<Photo, 'accuracyClass' | 'voiceNoteId'>;
+export type LibraryPhoto = PhotoSummary &
+  GroupMember &
+  Pick<Photo, 'accuracyClass' | 'voiceNoteId'> & { hasDefect: boolean };
 
 export type TrashedPhoto = PhotoSummary & { remainingDays: number };
 
-/** A mission or a template that has active photos. */
+/** A point, a mission or a template that has active photos. */
 export interface NamedGroup {
   groupKey: string;
   /** The current name or, if `isDeleted`, the newest photo's copy. Null for the unassigned group. */
@@ -57,7 +63,7 @@ export interface LibraryPage {
   /** The criteria that produced this page. It stays on screen while the page for newer criteria loads. */
   criteria: LibraryCriteria;
   photos: LibraryPhoto[];
-  /** Empty when grouping by day. */
+  /** Empty when grouping by day. When grouping by point, only the groups of `photos`. */
   namedGroups: NamedGroup[];
   hasMore: boolean;
   isLibraryEmpty: boolean;

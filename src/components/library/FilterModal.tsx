@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 import type { LibraryFilters } from '@/types/library.types';
 import { AccuracyFilter } from './AccuracyFilter';
 import { CheckboxTile } from '@/components/shared/CheckboxTile';
+import { DefectFilter } from './DefectFilter';
 import { NamedGroupFilter } from './NamedGroupFilter';
 
 interface FilterModalProps {
@@ -50,6 +51,10 @@ export const FilterModal: FC<FilterModalProps> = ({ onClose }) => {
     <ModalView onClose={onClose}>
       <Screen header={<ScreenHeader title={t('library.filters')} onBack={onClose} />}>
         <FormLayout actions={actions}>
+          <DefectFilter
+            isChecked={filters.requiresDefect}
+            onChange={(requiresDefect) => handleChange({ requiresDefect })}
+          />
           <Section title={t('dates.title')}>
             <DateRangeField range={filters.dateRange} onChange={(dateRange) => handleChange({ dateRange })} />
           </Section>

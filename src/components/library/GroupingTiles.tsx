@@ -5,7 +5,7 @@ import { selectLibraryCriteria, setGrouping } from '@/store/filtersSlice';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 import type { Grouping } from '@/types/library.types';
 
-const GROUPINGS: Grouping[] = ['day', 'mission', 'template'];
+const GROUPINGS: Grouping[] = ['day', 'point', 'mission', 'template'];
 
 export const GroupingTiles: FC = () => {
   const { t } = useTranslation();
@@ -13,6 +13,7 @@ export const GroupingTiles: FC = () => {
   const { grouping } = useAppSelector(selectLibraryCriteria);
   return (
     <OptionTiles
+      isCompact
       label={t('library.groupBy')}
       options={GROUPINGS.map((value) => ({ value, label: t(`library.grouping.${value}`) }))}
       value={grouping}

@@ -41,7 +41,12 @@ export const PhotoTile: FC<PhotoTileProps> = ({ photo, isSelecting, isSelected, 
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? isSelected : undefined}
       label={describePhoto(photo)}
-      accessibilityHint={joinLabels([photo.note, accuracyText, hasVoiceNote && t('library.voiceNote')])}
+      accessibilityHint={joinLabels([
+        photo.hasDefect && t('library.defect'),
+        photo.note,
+        accuracyText,
+        hasVoiceNote && t('library.voiceNote'),
+      ])}
       style={styles.tile}
       onPress={isSelecting ? onToggle : onOpen}
       onLongPress={onToggle}
@@ -61,6 +66,11 @@ export const PhotoTile: FC<PhotoTileProps> = ({ photo, isSelecting, isSelected, 
           {hasVoiceNote && <Icon name="mic" size={CAPTION_ICON_SIZE} />}
         </View>
       </View>
+      {photo.hasDefect && (
+        <View style={styles.defectMark}>
+          <Icon name="warning" size={18} color={palette.poor} />
+        </View>
+      )}
       {isSelected && <View style={styles.selectedOutline} />}
       {isSelecting && <SelectionMark isSelected={isSelected} style={styles.mark} />}
     </Touchable>
@@ -85,6 +95,14 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     borderColor: palette.primary,
     borderRadius: radii.card,
+  },
+  defectMark: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.input,
+    backgroundColor: palette.navy,
   },
   mark: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

@@ -8,6 +8,8 @@ interface OptionTilesProps<Value> {
   label: string;
   options: { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value | null;
+  /** Sizes each tile by its label, so that more of them fit in a row. */
+  isCompact?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -16,13 +18,14 @@ export const OptionTiles = <const Value extends string | number | boolean>({
   label,
   options,
   value,
+  isCompact,
   onChange,
 }: OptionTilesProps<Value>): ReactNode => (
   <View role="radiogroup" aria-label={label} style={styles.group}>
     {options.map((option) => (
       <View
         key={String(option.value)}
-        style={[styles.cell, [2, 4].includes(options.length) ? styles.halfWidth : styles.thirdWidth]}
+        style={[styles.cell, !isCompact && ([2, 4].includes(options.length) ? styles.halfWidth : styles.thirdWidth)]}
       >
         <Button
           role="radio"

@@ -6,20 +6,22 @@ import type { Database } from '@/types/storage.types';
 import { UNBOUNDED_DATE_RANGE } from '@/utils/dateRange';
 import { normalizeSearchText, splitSearchTerms } from '@/utils/text';
 
-/** The group key and filter value of the photos that have no mission, or no template. */
+/** The group key and filter value of the photos that have no point, no mission or no template. */
 export const UNASSIGNED_KEY = 'unassigned';
 
 export const EMPTY_FILTERS: LibraryFilters = {
   searchQuery: '',
   dateRange: UNBOUNDED_DATE_RANGE,
   missionId: null,
+  pointId: null,
   templateId: null,
   accuracyClasses: [],
   requiresVoiceNote: false,
+  requiresDefect: false,
 };
 
 /** The field of `LibraryFilters`, and the column of `photos`, that holds each grouping's id. */
-export const GROUP_ID_FIELDS = { mission: 'missionId', template: 'templateId' } as const;
+export const GROUP_ID_FIELDS = { point: 'pointId', mission: 'missionId', template: 'templateId' } as const;
 
 /** A term matches the photo's own text, the imported columns of its point, or the name of its mission. */
 const buildTermCondition = (database: Database, term: string): SQL | undefined => {
@@ -42,18 +44,28 @@ const buildTermCondition = (database: Database, term: string): SQL | undefined =
 const buildIdCondition = (column: SQLWrapper, id: string): SQL =>
   id === UNASSIGNED_KEY ? isNull(column) : eq(column, id);
 
+// An index entry has the rowid and not the surveyId, so this form reads no row of the other photos.
+const isPhotoOfDefect = sql`+${photos}.rowid in (
+  select candidate.rowid from surveys cross join photos candidate on candidate.surveyId = surveys.id
+  where surveys.defectCount > 0
+)`;
+
 const listFilterConditions = (filters: LibraryFilters): SQL[] => {
-  const { dateRange, missionId, templateId, accuracyClasses } = filters;
+  const { dateRange, missionId, pointId, templateId, accuracyClasses } = filters;
   // The unary plus excludes photosByTemplate from the query plan, since photosByMission is more selective.
   const templateColumn = missionId === null ? photos.templateId : sql`+${photos.templateId}`;
+  // Likewise for photosByPoint, which has the unassigned photos in another order than the Library's.
+  const pointColumn = pointId === UNASSIGNED_KEY ? sql`+${photos.pointId}` : photos.pointId;
 
   const dateCondition = buildDateRangeCondition(dateRange);
   const conditions: SQL[] = [];
   if (dateCondition) conditions.push(dateCondition);
   if (missionId !== null) conditions.push(buildIdCondition(photos.missionId, missionId));
+  if (pointId !== null) conditions.push(buildIdCondition(pointColumn, pointId));
   if (templateId !== null) conditions.push(buildIdCondition(templateColumn, templateId));
   if (accuracyClasses.length > 0) conditions.push(inArray(photos.accuracyClass, accuracyClasses));
   if (filters.requiresVoiceNote) conditions.push(isNotNull(photos.voiceNoteId));
+  if (filters.requiresDefect) conditions.push(isPhotoOfDefect);
   return conditions;
 };
 

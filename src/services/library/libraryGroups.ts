@@ -1,6 +1,6 @@
-import { and, count, sql, type SQL } from 'drizzle-orm';
+import { and, count, gt, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
-import { missions, photos, templates } from '@/services/database/schema';
+import { missions, photos, surveys, templates } from '@/services/database/schema';
 import { photoTemplateName } from '@/services/photos/photoQueries';
 import type {
   Grouping,
@@ -14,7 +14,12 @@ import type {
 import type { Database } from '@/types/storage.types';
 import { buildFilterCondition, EMPTY_FILTERS, narrowFiltersToGroup, UNASSIGNED_KEY } from './libraryFilters';
 
-const GROUP_COLUMNS = { day: photos.localDate, mission: photos.missionId, template: photos.templateId };
+const GROUP_COLUMNS = {
+  day: photos.localDate,
+  point: photos.pointId,
+  mission: photos.missionId,
+  template: photos.templateId,
+};
 
 const NAME_SOURCES = {
   mission: { table: missions, copiedName: photos.missionName },
@@ -74,6 +79,9 @@ export const countLibraryPhotos = (database: Database, { filters, grouping }: Li
   };
 };
 
+export const hasAnyDefect = (database: Database): boolean =>
+  database.select({ id: surveys.id }).from(surveys).where(gt(surveys.defectCount, 0)).limit(1).all().length > 0;
+
 const listMembers = (database: Database, grouping: Grouping, condition: SQL | undefined): GroupMember[] =>
   database
     .select({ id: photos.id, groupKey: buildGroupKey(grouping) })
@@ -96,8 +104,10 @@ export const listSelectedPhotos = (
   const visibleIds = new Set(
     listMembers(database, grouping, and(isSelected, buildFilterCondition(database, filters))).map(({ id }) => id),
   );
-  return listMembers(database, grouping, and(isSelected, buildFilterCondition(database, EMPTY_FILTERS))).map((member) => ({
-    ...member,
-    isHidden: !visibleIds.has(member.id),
-  }));
+  return listMembers(database, grouping, and(isSelected, buildFilterCondition(database, EMPTY_FILTERS))).map(
+    (member) => ({
+      ...member,
+      isHidden: !visibleIds.has(member.id),
+    }),
+  );
 };

@@ -24,6 +24,7 @@ export const describeFilters = (filters: LibraryFilters, groups: Record<NamedGro
     missionId && formatGroupLabel('mission', missionId, groups.mission),
     templateId && formatGroupLabel('template', templateId, groups.template),
     classNames && i18n.t('library.accuracySummary', { classNames }),
+    filters.requiresDefect && i18n.t('library.hasDefect'),
     filters.requiresVoiceNote && i18n.t('library.hasVoice'),
   ]);
 };

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { photos } from '@/services/database/schema';
 
 /** Selects a `PhotoSummary`, which has no JSON column to parse. */
@@ -10,4 +11,12 @@ export const photoSummaryColumns = {
   note: photos.note,
   thumbnailPath: photos.thumbnailPath,
   originalPath: photos.originalPath,
+};
+
+/** Selects a `LibraryPhoto`, except for its `groupKey`. */
+export const libraryPhotoColumns = {
+  ...photoSummaryColumns,
+  accuracyClass: photos.accuracyClass,
+  voiceNoteId: photos.voiceNoteId,
+  hasDefect: sql`(select defectCount > 0 from surveys where surveys.id = photos.surveyId)`.mapWith(Boolean),
 };

@@ -1,11 +1,12 @@
 import { desc } from 'drizzle-orm';
 import { photos } from '@/services/database/schema';
 import { findLatestPhoto } from '@/services/photos/photoQueries';
-import type { LibraryCriteria, LibraryPage, LibraryPhoto, NamedGroup } from '@/types/library.types';
+import type { LibraryCriteria, LibraryFilters, LibraryPage, LibraryPhoto, NamedGrouping } from '@/types/library.types';
 import type { Database } from '@/types/storage.types';
-import { buildFilterCondition, GROUP_ID_FIELDS, narrowFiltersToGroup } from './libraryFilters';
+import { buildFilterCondition, GROUP_ID_FIELDS, narrowFiltersToGroup, UNASSIGNED_KEY } from './libraryFilters';
 import { buildGroupKey, listNamedGroups } from './libraryGroups';
-import { photoSummaryColumns } from './photoSummaryColumns';
+import { listPhotosByPoint, listPointGroups } from './listPhotosByPoint';
+import { libraryPhotoColumns } from './photoSummaryColumns';
 
 export const FIRST_PAGE_SIZE = 60;
 
@@ -13,9 +14,7 @@ export const FIRST_PAGE_SIZE = 60;
 const listNewestPhotos = (database: Database, { filters, grouping }: LibraryCriteria, limit: number): LibraryPhoto[] =>
   database
     .select({
-      ...photoSummaryColumns,
-      accuracyClass: photos.accuracyClass,
-      voiceNoteId: photos.voiceNoteId,
+      ...libraryPhotoColumns,
       groupKey: buildGroupKey(grouping),
     })
     .from(photos)
@@ -24,35 +23,54 @@ const listNewestPhotos = (database: Database, { filters, grouping }: LibraryCrit
     .limit(limit)
     .all();
 
-const listAllowedGroups = (database: Database, { filters, grouping }: LibraryCriteria): NamedGroup[] => {
-  if (grouping === 'day') return [];
-  const requiredKey = filters[GROUP_ID_FIELDS[grouping]];
-  return listNamedGroups(database, grouping).filter(({ groupKey }) => requiredKey === null || groupKey === requiredKey);
-};
+type GroupedPhotos = Pick<LibraryPage, 'photos' | 'namedGroups'>;
 
 const listPhotosInGroupOrder = (
   database: Database,
   criteria: LibraryCriteria,
-  groups: NamedGroup[],
+  groupKeys: string[],
   limit: number,
 ): LibraryPhoto[] => {
   let rows: LibraryPhoto[] = [];
-  for (const { groupKey } of groups) {
+  for (const groupKey of groupKeys) {
+    if (rows.length === limit) break;
     const filters = narrowFiltersToGroup(criteria, groupKey);
     rows = rows.concat(listNewestPhotos(database, { ...criteria, filters }, limit - rows.length));
-    if (rows.length === limit) break;
   }
   return rows;
 };
 
-/** Returns the first `limit` photos that match `criteria`, group by group and newest first. It counts nothing. */
+const readNamedGroups = (
+  database: Database,
+  filters: LibraryFilters,
+  grouping: NamedGrouping,
+  limit: number,
+): GroupedPhotos => {
+  const requiredKey = filters[GROUP_ID_FIELDS[grouping]];
+  const namedGroups = listNamedGroups(database, grouping).filter(
+    ({ groupKey }) => requiredKey === null || groupKey === requiredKey,
+  );
+  const groupKeys = namedGroups.map(({ groupKey }) => groupKey);
+  return { namedGroups, photos: listPhotosInGroupOrder(database, { filters, grouping }, groupKeys, limit) };
+};
+
+const readPointGroups = (database: Database, criteria: LibraryCriteria, limit: number): GroupedPhotos => {
+  const pointPhotos = listPhotosByPoint(database, criteria.filters, limit);
+  const unassignedPhotos = listPhotosInGroupOrder(database, criteria, [UNASSIGNED_KEY], limit - pointPhotos.length);
+  return { namedGroups: listPointGroups(database, pointPhotos), photos: [...pointPhotos, ...unassignedPhotos] };
+};
+
+const readGroupedPhotos = (database: Database, criteria: LibraryCriteria, limit: number): GroupedPhotos => {
+  const { filters, grouping } = criteria;
+  if (grouping === 'day') return { namedGroups: [], photos: listNewestPhotos(database, criteria, limit) };
+  if (grouping === 'point') return readPointGroups(database, criteria, limit);
+  return readNamedGroups(database, filters, grouping, limit);
+};
+
+/** Returns the first `limit` photos that match `criteria`, group by group, newest group first. It counts nothing. */
 export const readLibraryPage = (database: Database, criteria: LibraryCriteria, limit: number): LibraryPage => {
-  const namedGroups = listAllowedGroups(database, criteria);
   // The extra row determines `hasMore`.
-  const rows =
-    criteria.grouping === 'day'
-      ? listNewestPhotos(database, criteria, limit + 1)
-      : listPhotosInGroupOrder(database, criteria, namedGroups, limit + 1);
+  const { namedGroups, photos: rows } = readGroupedPhotos(database, criteria, limit + 1);
   return {
     criteria,
     namedGroups,

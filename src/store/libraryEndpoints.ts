@@ -24,12 +24,14 @@ export const {
       query: (request) => (services) => readLibraryPage(services.database, request.criteria, request.limit),
       providesTags: ['photos', 'missions', 'templates'],
     }),
-    getLibraryCounts: build.query<LibraryCounts, LibraryCriteria>({
-      query: (criteria) => async (services) => {
-        // The page is drawn before the count blocks the thread.
-        await yieldToEventLoop();
-        return countLibraryPhotos(services.database, criteria);
-      },
+    getLibraryCounts: build.query<LibraryCounts, { criteria: LibraryCriteria; loadedGroupKeys?: string[] }>({
+      query:
+        ({ criteria, loadedGroupKeys }) =>
+        async (services) => {
+          // The page is drawn before the count blocks the thread.
+          await yieldToEventLoop();
+          return countLibraryPhotos(services.database, criteria, loadedGroupKeys);
+        },
       providesTags: ['photos'],
     }),
     listNamedGroups: build.query<NamedGroup[], NamedGrouping>({

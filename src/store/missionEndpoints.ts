@@ -45,6 +45,8 @@ export const {
     getChecklist: build.query<Checklist | null, string>({
       query: (missionId) => (services) => readChecklist(services.database, missionId),
       providesTags: ['missions', 'templates'],
+      // Comparing 2,000 points costs more than rendering the few mounted rows again.
+      structuralSharing: false,
     }),
     getPointSearchIndex: build.query<PointSearchIndex, string>({
       query: (missionId) => (services) => readPointSearchIndex(services.database, missionId),

@@ -26,7 +26,7 @@ export const FilterModal: FC<FilterModalProps> = ({ onClose }) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const criteria = useAppSelector(selectLibraryCriteria);
-  const { data: counts } = useGetLibraryCountsQuery(criteria);
+  const { data: counts } = useGetLibraryCountsQuery({ criteria });
   const { filters } = criteria;
 
   const handleChange = (changes: Partial<LibraryFilters>): void => void dispatch(updateFilters(changes));

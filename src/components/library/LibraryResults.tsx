@@ -18,8 +18,11 @@ interface LibraryResultsProps {
 
 export const LibraryResults: FC<LibraryResultsProps> = ({ page, selection, onLoadMore }) => {
   const isFocused = useIsFocused();
+  const loadedGroupKeys = page.namedGroups.map(({ groupKey }) => groupKey);
   // The criteria come from the loaded page, so counting starts only after that page has rendered.
-  const { data: counts } = useGetLibraryCountsQuery(isFocused ? page.criteria : skipToken);
+  const { data: counts } = useGetLibraryCountsQuery(
+    isFocused ? { criteria: page.criteria, loadedGroupKeys } : skipToken,
+  );
   const { filters } = page.criteria;
 
   if (page.isLibraryEmpty) return <EmptyLibraryMessage />;

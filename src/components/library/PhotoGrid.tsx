@@ -28,7 +28,7 @@ export const PhotoGrid: FC<PhotoGridProps> = ({ page, counts, selection, onLoadM
         selection={selection}
       />
     ) : (
-      <PhotoRow photos={row.photos} selection={selection} />
+      <PhotoRow photos={row.photos} criteria={page.criteria} selection={selection} />
     );
 
   return (

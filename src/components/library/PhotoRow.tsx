@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import type { LibrarySelection } from '@/hooks/library/useLibrarySelection';
 import { GRID_COLUMN_COUNT } from '@/services/library/buildGridRows';
 import { spacing } from '@/theme/dimensions';
-import type { LibraryPhoto } from '@/types/library.types';
+import type { LibraryCriteria, LibraryPhoto } from '@/types/library.types';
 import { PhotoTile } from './PhotoTile';
 
 interface PhotoRowProps {
   photos: LibraryPhoto[];
+  /** The result that Photo Detail pages through. */
+  criteria: LibraryCriteria;
   selection: LibrarySelection;
 }
 
-export const PhotoRow: FC<PhotoRowProps> = ({ photos, selection }) => {
+export const PhotoRow: FC<PhotoRowProps> = ({ photos, criteria, selection }) => {
   const navigation = useNavigation();
   const cells = Array.from({ length: GRID_COLUMN_COUNT }, (_, columnIndex) => photos[columnIndex]);
 
@@ -26,7 +28,7 @@ export const PhotoRow: FC<PhotoRowProps> = ({ photos, selection }) => {
               photo={photo}
               isSelecting={selection.isSelecting}
               isSelected={selection.selectedPhotos.has(photo.id)}
-              onOpen={() => navigation.navigate('PhotoDetail', { photoId: photo.id })}
+              onOpen={() => navigation.navigate('PhotoDetail', { photoId: photo.id, list: { criteria } })}
               onToggle={() => selection.togglePhoto(photo)}
             />
           )}

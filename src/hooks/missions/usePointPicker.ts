@@ -39,7 +39,10 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
     dispatch(endLibrarySelection());
     showToast({
       message: name === null ? t('missions.unlinked', { count }) : t('missions.moved', { count, name }),
-      action: { label: t('common.undo'), onPress: reversal.revertChange },
+      action: {
+        label: t('common.undo'),
+        onPress: () => runWithProgress(t('missions.undoingMove'), async () => reversal.revertChange()),
+      },
     });
   };
 

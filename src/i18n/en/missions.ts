@@ -107,6 +107,7 @@ export const missions = {
   selectedPoint: 'Selected',
   moving_one: 'Moving the photo',
   moving_other: 'Moving {{count}} photos',
+  undoingMove: 'Undoing the move',
   moveTitle_one: 'Move the photo',
   moveTitle_other: 'Move {{count}} photos',
   moved_one: 'Photo moved to {{name}}',

@@ -113,6 +113,7 @@ export const missions: typeof english.missions = {
   selectedPoint: 'Sélectionné',
   moving_one: 'Rattachement de la photo',
   moving_other: 'Rattachement de {{count}} photos',
+  undoingMove: 'Annulation du rattachement',
   moveTitle_one: 'Rattacher la photo',
   moveTitle_other: 'Rattacher {{count}} photos',
   moved_one: 'Photo rattachée à {{name}}',

@@ -1,7 +1,7 @@
-import { and, count, gt, sql, type SQL } from 'drizzle-orm';
+import { and, count, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
 import { missions, photos, surveys, templates } from '@/services/database/schema';
-import { photoTemplateName } from '@/services/photos/photoQueries';
+import { countPhotos, photoTemplateName } from '@/services/photos/photoQueries';
 import type {
   Grouping,
   GroupMember,
@@ -65,17 +65,38 @@ export const listNamedGroups = (database: Database, grouping: NamedGrouping): Na
   }));
 };
 
-/** Reads an index entry for each candidate photo, so it must not precede the first page. */
-export const countLibraryPhotos = (database: Database, { filters, grouping }: LibraryCriteria): LibraryCounts => {
-  const groups = database
-    .select({ groupKey: buildGroupKey(grouping), photoCount: count() })
-    .from(photos)
-    .where(buildFilterCondition(database, filters))
-    .groupBy(GROUP_COLUMNS[grouping])
-    .all();
+const countByGroup = (database: Database, grouping: Grouping, condition: SQL | undefined): Record<string, number> =>
+  Object.fromEntries(
+    database
+      .select({ groupKey: buildGroupKey(grouping), photoCount: count() })
+      .from(photos)
+      .where(condition)
+      .groupBy(GROUP_COLUMNS[grouping])
+      .all()
+      .map(({ groupKey, photoCount }) => [groupKey, photoCount]),
+  );
+
+/**
+ * Reads an index entry for each candidate photo, so it must not precede the first page. Of the points, which can be
+ * thousands, it counts only those in `loadedGroupKeys`.
+ */
+export const countLibraryPhotos = (
+  database: Database,
+  { filters, grouping }: LibraryCriteria,
+  loadedGroupKeys: string[] = [],
+): LibraryCounts => {
+  const condition = buildFilterCondition(database, filters);
+  if (grouping === 'point') {
+    const isLoaded = or(isInList(photos.pointId, loadedGroupKeys), isNull(photos.pointId));
+    return {
+      totalCount: countPhotos(database, condition),
+      countsByGroupKey: countByGroup(database, grouping, and(condition, isLoaded)),
+    };
+  }
+  const countsByGroupKey = countByGroup(database, grouping, condition);
   return {
-    totalCount: groups.reduce((sum, { photoCount }) => sum + photoCount, 0),
-    countsByGroupKey: Object.fromEntries(groups.map(({ groupKey, photoCount }) => [groupKey, photoCount])),
+    totalCount: Object.values(countsByGroupKey).reduce((sum, photoCount) => sum + photoCount, 0),
+    countsByGroupKey,
   };
 };
 

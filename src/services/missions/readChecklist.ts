@@ -1,4 +1,5 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
+import { readRowsAsJson } from '@/services/database/readRowsAsJson';
 import { missionPoints } from '@/services/database/schema';
 import { findTemplate } from '@/services/templates/templateQueries';
 import type { Checklist } from '@/types/checklist.types';
@@ -18,17 +19,14 @@ export const readChecklist = (database: Database, missionId: string): Checklist 
   if (!mission) return null;
 
   const template = findTemplate(database, mission.templateId);
-  const points = database
-    .select({
-      ...pointSummaryColumns,
-      isRemovedFromList: missionPoints.isRemovedFromList,
-      caption: selectAttribute(mission.captionColumn),
-      instruction: selectAttribute(mission.instructionColumn),
-    })
-    .from(missionPoints)
-    .where(eq(missionPoints.missionId, missionId))
-    .orderBy(missionPoints.order)
-    .all();
+  const fields = {
+    ...pointSummaryColumns,
+    isRemovedFromList: missionPoints.isRemovedFromList,
+    caption: selectAttribute(mission.captionColumn),
+    instruction: selectAttribute(mission.instructionColumn),
+  };
+  const source = sql`${missionPoints} where ${eq(missionPoints.missionId, missionId)}`;
+  const points = readRowsAsJson(database, fields, source, missionPoints.order);
   const hasDefectAnswer = (template?.fields ?? []).some(({ defectAnswers = [] }) => defectAnswers.length > 0);
   const usesDefects = hasDefectAnswer || points.some(({ defectCount }) => defectCount > 0);
   return { mission, template, usesDefects, points };

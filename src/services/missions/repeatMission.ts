@@ -17,7 +17,8 @@ const copyRows = (
   overrides: Record<string, SQL | string | number>,
 ): string[] => {
   const table = sql.identifier(tableName);
-  const columnNames = VERSIONED_TABLES.flatMap((entry) => (entry.tableName === tableName ? entry.contentColumns : []));
+  const contentColumns = VERSIONED_TABLES.find((entry) => entry.tableName === tableName)?.contentColumns ?? [];
+  const columnNames = [...new Set([...contentColumns, ...Object.keys(overrides)])];
   const columns = columnNames.map((name) => sql.identifier(name));
   const values = columnNames.map((name) => sql`${overrides[name] ?? sql`source.${sql.identifier(name)}`}`);
   const sourceRows = transaction.all<{ id: string }>(sql`select id from ${table} where ${condition} order by rowid`);
@@ -49,6 +50,7 @@ export const repeatMission = (services: Services, previousMissionId: string, typ
     copyRows(transaction, 'missionPoints', sql`${isInPreviousMission} and not isRemovedFromList`, {
       missionId,
       previousPointId: sql`source.id`,
+      searchText: sql`source.searchText`,
     });
     return missionId;
   });

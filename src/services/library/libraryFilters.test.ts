@@ -1,9 +1,21 @@
 import fc from 'fast-check';
 import { createTestServices } from '@test/support/createTestServices';
 import { buildCriteria, insertPhotoRows, listIds } from '@test/support/library';
+import { insertMission } from '@test/support/records';
 import { photos } from '@/services/database/schema';
 import { EMPTY_FILTERS, hasActiveFilters, UNASSIGNED_KEY } from './libraryFilters';
 import { readLibraryPage } from './readLibraryPage';
+
+const TEMPLATE = {
+  id: 'poles',
+  name: 'Pole survey',
+  photoSteps: [],
+  fields: [
+    { id: 'material', label: 'Material', type: 'text', required: false, choices: [] },
+    { id: 'height', label: 'Height', type: 'number', required: false, choices: [] },
+    { id: 'leaning', label: 'Leaning', type: 'bool', required: false, choices: [], defectAnswers: [true] },
+  ],
+};
 
 let services;
 
@@ -18,6 +30,11 @@ describe('search', () => {
     ['12', { note: 'Pole 12' }],
     ['0043', { note: '[REF:CAB-0043]' }],
     ['CAB-0043', { note: '[REF:CAB-0043]' }],
+    ['CAB0043', { note: '[REF:CAB-0043]' }],
+    ['P002', { pointName: 'P-002' }],
+    ['boitier, rue', { note: 'Boîtier côté rue' }],
+    ['1,20', { note: 'Depth 1.20 m' }],
+    ['1,20', { template: TEMPLATE, templateValues: { height: 1.2 } }],
     ['100%', { note: 'Duct 100% full' }],
     ['a_b', { note: 'Tray a_b' }],
     ['cote', { note: 'Côté rue' }],
@@ -26,12 +43,28 @@ describe('search', () => {
     ["l'appui", { note: 'Sur l’appui' }],
     ['  wire   slack ', { note: 'Slack guy wire' }],
     ['p-012', { pointName: 'P-012' }],
-    ['beton', { templateValues: { material: 'Béton' } }],
-    ['7,5', { templateValues: { height: 7.5 } }],
-    ['7.5', { templateValues: { height: 7.5 } }],
+    ['beton', { template: TEMPLATE, templateValues: { material: 'Béton' } }],
+    ['7,5', { template: TEMPLATE, templateValues: { height: 7.5 } }],
+    ['7.5', { template: TEMPLATE, templateValues: { height: 7.5 } }],
     ['p-012 rusty', { pointName: 'P-012', note: 'Rusty bolt' }],
   ])('matches %j in %j', (searchQuery, values) => {
     const [expectedPhoto] = insertPhotoRows(services, [values, { note: 'Slack cable, 1000 m, tray axb' }]);
+
+    expect(findPhotoIds({ searchQuery })).toEqual([expectedPhoto.id]);
+  });
+
+  it.each([
+    ['an imported column of its point', 'route de durtol'],
+    ['the name of its mission', 'clermont nord'],
+    ['its note, its address and its mission at once', 'rusty durtol clermont'],
+  ])('finds a photo by %s', (_description, searchQuery) => {
+    const { mission, points } = insertMission(services, {
+      points: [{ importedAttributes: { Address: '10, route de Durtol' } }],
+    });
+    const [expectedPhoto] = insertPhotoRows(services, [
+      { note: 'Rusty', missionId: mission.id, pointId: points[0].id },
+      { note: 'Rusty' },
+    ]);
 
     expect(findPhotoIds({ searchQuery })).toEqual([expectedPhoto.id]);
   });
@@ -88,15 +121,26 @@ describe('filters', () => {
     expect(findPhotoIds({ accuracyClasses: ['poor', 'none'] })).toEqual(listIds(rows.slice(0, 2)));
   });
 
-  it.each(['missionId', 'templateId'])('matches a null %s with UNASSIGNED_KEY', (field) => {
+  it.each(['day', 'point'])('matches the photos of a survey with a defect when grouping by %s', (grouping) => {
+    const [expectedPhoto] = insertPhotoRows(
+      services,
+      [true, false].map((leaning) => ({ pointId: 'first', template: TEMPLATE, templateValues: { leaning } })),
+    );
+
+    const page = readLibraryPage(services.database, buildCriteria({ grouping, requiresDefect: true }), 100);
+
+    expect(page.photos).toMatchObject([{ id: expectedPhoto.id, hasDefect: true }]);
+  });
+
+  it.each(['pointId', 'missionId', 'templateId'])('matches a null %s with UNASSIGNED_KEY', (field) => {
     const [expectedPhoto] = insertPhotoRows(services, [{}, { [field]: 'other' }]);
 
     expect(findPhotoIds({ [field]: UNASSIGNED_KEY })).toEqual([expectedPhoto.id]);
   });
 
-  it.each(['day', 'mission', 'template'])('requires every filter when grouping by %s', (grouping) => {
+  it.each(['day', 'point', 'mission', 'template'])('requires every filter when grouping by %s', (grouping) => {
     const ids = { missionId: 'north', templateId: 'poles' };
-    const matchingValues = { ...ids, note: 'rust', accuracyClass: 'fair', voiceNoteId: 'voice' };
+    const matchingValues = { ...ids, pointId: 'first', note: 'rust', accuracyClass: 'fair', voiceNoteId: 'voice' };
     const mismatches = [
       { note: '' },
       { missionId: 'south' },

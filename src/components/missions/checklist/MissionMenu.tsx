@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OverflowMenu } from '@/components/shared/OverflowMenu';
+import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDeletionConfirmation } from '@/hooks/missions/useDeletionConfirmation';
 import { useMissionArchiving } from '@/hooks/missions/useMissionArchiving';
@@ -26,11 +27,15 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useNavigation();
+  const { runWithProgress } = useFeedback();
   const confirmDeletion = useDeletionConfirmation();
   const { archiveMission, unarchiveMission } = useMissionArchiving(mission);
   const [openDialog, setOpenDialog] = useState<'addPoint' | 'repeat' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const missionId = mission.id;
+
+  const repeatAndOpen = async (name: string): Promise<void> =>
+    onRepeated(await runWithProgress(t('missions.repeating'), async () => repeatMission(services, missionId, name)));
 
   const archiveAndClose = (): void => {
     archiveMission();
@@ -81,7 +86,7 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
           initialName={suggestRepeatName(mission.name)}
           caption={t('missions.repeatMessage')}
           submitLabel={t('missions.createRepeat')}
-          onSubmit={(name) => onRepeated(repeatMission(services, missionId, name))}
+          onSubmit={repeatAndOpen}
           onClose={closeDialog}
         />
       )}

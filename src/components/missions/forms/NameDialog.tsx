@@ -17,8 +17,8 @@ interface NameDialogProps {
   submitLabel: string;
   isSubmitDisabled?: boolean;
   isNameTaken?: (name: string) => boolean;
-  /** The dialog stays open if this throws. */
-  onSubmit: (name: string) => void;
+  /** The dialog stays open if this throws or rejects. */
+  onSubmit: (name: string) => unknown;
   onClose: () => void;
 }
 
@@ -39,8 +39,8 @@ export const NameDialog: FC<NameDialogProps> = ({
   const form = useNameForm(initialName, isNameTaken);
   const { isDirty } = form.formState;
 
-  const submitForm = form.handleSubmit(({ name }) => {
-    onSubmit(name);
+  const submitForm = form.handleSubmit(async ({ name }) => {
+    await onSubmit(name);
     onClose();
   });
 

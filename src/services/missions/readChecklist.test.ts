@@ -1,0 +1,105 @@
+import { createTestServices } from '@test/support/createTestServices';
+import { createSavedPhoto, insertMission } from '@test/support/records';
+import { createSurveyJob, POLE_TEMPLATE, surveyPoint } from '@test/support/surveys';
+import { updateMission } from './editMission';
+import { getPointInstruction, listImportedColumns } from './pointColumns';
+import { countPointsByFilter } from './pointFilters';
+import { listPointSummaries } from './pointQueries';
+import { recordVisit } from './pointVisits';
+import { readChecklist } from './readChecklist';
+
+const DEFECT_TEMPLATE = {
+  name: 'Inspection',
+  fields: [{ label: 'Leaning', type: 'bool', defectAnswers: [true] }],
+};
+
+describe('readChecklist', () => {
+  it('reads the same summary of a point as the query builder', async () => {
+    const { services, database, mission, pointIds } = await createSurveyJob();
+    await surveyPoint(services, pointIds[0], { Height: '8' }, 2);
+    recordVisit(services, pointIds[0], 'done');
+
+    expect(readChecklist(database, mission.id).points[0]).toMatchObject(listPointSummaries(database, mission.id)[0]);
+  });
+
+  it.each([
+    [false, POLE_TEMPLATE],
+    [true, DEFECT_TEMPLATE],
+  ])('derives usesDefects=%s from the template', async (expected, template) => {
+    const { database, mission } = await createSurveyJob(template);
+
+    expect(readChecklist(database, mission.id).usesDefects).toBe(expected);
+  });
+
+  it('uses defects without a template if a point has one', async () => {
+    const { services, database, mission, pointIds } = await createSurveyJob(DEFECT_TEMPLATE);
+    await surveyPoint(services, pointIds[0], { Leaning: true });
+    updateMission(services, mission.id, { templateId: null });
+
+    expect(readChecklist(database, mission.id).usesDefects).toBe(true);
+  });
+});
+
+describe('countPointsByFilter', () => {
+  it('counts a defect, a visit without a survey and an untouched point under one filter each', async () => {
+    const { services, database, mission, pointIds } = await createSurveyJob(DEFECT_TEMPLATE);
+    await surveyPoint(services, pointIds[0], { Leaning: true });
+    recordVisit(services, pointIds[0], 'done');
+    recordVisit(services, pointIds[1], 'done');
+
+    expect(countPointsByFilter(readChecklist(database, mission.id).points)).toEqual({
+      toVisit: 1,
+      incomplete: 1,
+      defects: 1,
+      all: 3,
+    });
+  });
+
+  it('counts a point that was photographed without the template of its mission as incomplete', async () => {
+    const { services, database, template } = await createSurveyJob();
+    const { mission, points } = insertMission(services, { points: [{ visited: true }] });
+    await createSavedPhoto(services, { pointId: points[0].id });
+    updateMission(services, mission.id, { templateId: template.id });
+
+    expect(countPointsByFilter(readChecklist(database, mission.id).points).incomplete).toBe(1);
+  });
+});
+
+describe('imported columns', () => {
+  const instructionColumn = 'Safety "A.1"';
+  let database;
+  let mission;
+  let points;
+
+  beforeAll(async () => {
+    const services = await createTestServices();
+    ({ database } = services);
+    ({ mission, points } = insertMission(services, {
+      captionColumn: 'Street',
+      instructionColumn,
+      points: [
+        { importedAttributes: { Street: 'Rue Blatin', Blank: '', [instructionColumn]: '', Material: 'Wood' } },
+        { importedAttributes: { [instructionColumn]: 'Do not climb', Material: 'Concrete' } },
+      ],
+    }));
+  });
+
+  it('gives each row its caption and its instruction', () => {
+    expect(readChecklist(database, mission.id).points).toMatchObject([
+      { caption: 'Rue Blatin', instruction: null },
+      { caption: null, instruction: 'Do not climb' },
+    ]);
+  });
+
+  it('gives a single point its instruction', () => {
+    expect(points.map((point) => getPointInstruction(mission, point))).toEqual([null, 'Do not climb']);
+  });
+
+  it('offers the columns that have a value, with their first one', () => {
+    expect(listImportedColumns(database, mission.id)).toEqual([
+      { name: 'Street', sampleValue: 'Rue Blatin' },
+      { name: 'Material', sampleValue: 'Wood' },
+      { name: instructionColumn, sampleValue: 'Do not climb' },
+    ]);
+  });
+});

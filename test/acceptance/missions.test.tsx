@@ -7,11 +7,15 @@ import {
   openTab,
   pressButton,
   pressControl,
+  pressMenuAction,
   selectOption,
+  takeAndSavePhoto,
+  waitUntilAbsent,
 } from '@test/support/app';
 import { listRowNames } from '@test/support/checklist';
-import { createSavedPhoto, insertMission } from '@test/support/records';
+import { createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
 import { getPoint } from '@/services/missions/pointQueries';
+import * as checklistQueries from '@/services/missions/readChecklist';
 import * as geodesy from '@/utils/geodesy';
 
 let phone;
@@ -48,9 +52,10 @@ describe('acceptance 7: mission tick', () => {
 
   it('reopens the mission when a point is unticked', async () => {
     await screen.findByText('Completed');
-    await pressControl('checkbox', 'P-001 visited');
+    await pressControl('checkbox', 'P-004 visited');
+    await pressButton('Back');
 
-    await expectText('Open');
+    await expectText('In progress');
   });
 });
 
@@ -66,20 +71,17 @@ describe('Mission Detail', () => {
     expect(computeBearing).toHaveBeenCalledTimes(mountedRowCount + 1);
   });
 
-  it('keeps the nearest-first order at a new fix, until it is requested again', async () => {
+  it('keeps the nearest-first order at a new fix', async () => {
     await openMission({ points: [{ lat: 45.9 }, { lat: 45.8 }] });
-    await selectOption('Nearest');
+    await pressMenuAction('Sort nearest first');
     await act(async () => phone.location.emitFix({ lat: 45.9 }));
     expect(listRowNames()).toEqual(['P-002', 'P-001']);
-
-    await selectOption('Nearest');
-    expect(listRowNames()).toEqual(['P-001', 'P-002']);
   });
 
   it('finds a point by its imported address, and shows that address', async () => {
     await openMission({ points: [{}, { importedAttributes: { Address: 'Place de l’Église' } }] });
     await pressButton('Search points');
-    await enterText('Search points', 'eGLi');
+    await enterText('Search', 'eGLi');
 
     await expectText('Place de l’Église');
     expect(listRowNames()).toEqual(['P-002']);
@@ -95,8 +97,8 @@ describe('Mission Detail', () => {
 
   it('asks before an edited name is lost', async () => {
     await openMission();
-    await pressButton('More actions');
-    await pressButton('Rename');
+    await pressMenuAction('Mission settings');
+    await pressButton('Rename mission');
     await enterText('Mission name', 'Sector 4');
     await pressButton('Cancel');
 
@@ -109,9 +111,9 @@ describe('Mission Detail', () => {
     });
     await createSavedPhoto(phone, { pointId: points[0].id });
     await openFromMissionsTab('Clermont nord');
-    await pressControl('switch', 'Incomplete points only');
+    await selectOption('Incomplete, 1');
 
-    await waitFor(() => expect(listRowNames()).toEqual(['P-002', 'P-004']));
+    await waitFor(() => expect(listRowNames()).toEqual(['P-002']));
   });
 
   it('restores the outcome and the comment when an untick is undone', async () => {
@@ -124,20 +126,92 @@ describe('Mission Detail', () => {
     expect(getPoint(phone.database, point.id)).toEqual(point);
   });
 
-  it('opens a point with its imported attributes', async () => {
-    await openMission({ points: [{ importedAttributes: { Material: 'Wood' } }] });
-    await pressButton('P-001');
+  it('keeps a ticked point among those to visit until the filter is pressed again', async () => {
+    await openMission({ points: [{}, {}] });
+    await pressControl('checkbox', 'P-001 visited');
+    await screen.findByRole('radio', { name: 'To visit, 1' });
+    expect(listRowNames()).toEqual(['P-001', 'P-002']);
 
-    await expectText('Wood');
+    await selectOption('To visit, 1');
+    expect(listRowNames()).toEqual(['P-002']);
+  });
+
+  it('has no defects filter if neither the template nor a point uses defects', async () => {
+    await openMission();
+
+    expect(screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual([
+      'To visit, 1',
+      'Incomplete, 0',
+      'All, 1',
+    ]);
+  });
+
+  it('does not read its points for a photo that is saved from Capture', async () => {
+    await openMission();
+    await pressButton('Shoot here');
+    const readChecklist = jest.spyOn(checklistQueries, 'readChecklist');
+    await takeAndSavePhoto();
+
+    expect(readChecklist).not.toHaveBeenCalled();
+  });
+
+  it('shows the column that is chosen as an instruction', async () => {
+    await openMission({ points: [{ importedAttributes: { Safety: 'Do not climb' } }] });
+    await pressMenuAction('Mission settings');
+    await pressButton('Column shown as an instruction');
+    await selectOption('Safety');
+    await pressButton('Back');
+
+    await expectText('Do not climb');
+  });
+
+  it('makes a point that was shot with no template incomplete once the mission has one', async () => {
+    insertTemplate(phone);
+    const { points } = insertMission(phone, { points: [{ visited: true }] });
+    await createSavedPhoto(phone, { pointId: points[0].id });
+    await openFromMissionsTab('Clermont nord');
+    await pressMenuAction('Mission settings');
+    await pressButton('Template');
+    await selectOption('Pole survey');
+    await pressButton('Back');
+    await selectOption('Incomplete, 1');
+
+    await expectText('Not surveyed with the mission’s template');
   });
 
   it('renames the mission', async () => {
     await openMission();
-    await pressButton('More actions');
-    await pressButton('Rename');
+    await pressMenuAction('Mission settings');
+    await pressButton('Rename mission');
     await enterText('Mission name', 'Sector 4');
     await pressButton('Save');
+    await pressButton('Back');
 
     await expectText('Sector 4');
+  });
+});
+
+describe('archiving the mission of the selected point', () => {
+  beforeEach(async () => {
+    await openMission();
+    await pressButton('Shoot here');
+    await openTab('Missions');
+    await pressMenuAction('Archive mission');
+  });
+
+  it('leaves Capture with no point selected or suggested', async () => {
+    await openTab('Capture');
+    await screen.findByRole('button', { name: 'Take photo' });
+
+    await waitUntilAbsent(/P-001/);
+  });
+
+  it('is reverted from the archived missions', async () => {
+    await pressButton('Archived missions');
+    await pressButton('Clermont nord');
+    await pressButton('Unarchive');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Clermont nord' })).toBeOnTheScreen();
   });
 });

@@ -65,6 +65,11 @@ export const pressControl = async (role, name) => {
 
 export const pressButton = (name) => pressControl('button', name);
 
+export const pressMenuAction = async (name) => {
+  await pressButton('More actions');
+  await pressButton(name);
+};
+
 export const openTab = (name) => pressControl('tab', name);
 
 export const selectOption = (name) => pressControl('radio', name);

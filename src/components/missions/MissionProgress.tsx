@@ -23,6 +23,7 @@ export const MissionProgress: FC<MissionProgressProps> = ({ mission: { visitedCo
         </AppText>
         <StatusBadge
           text={t(`missions.status.${status}`)}
+          icon={status === 'completed' ? 'check' : 'timelapse'}
           color={status === 'completed' ? palette.good : palette.accent}
         />
       </View>

@@ -7,7 +7,6 @@ import { getDateLocale, i18n } from '@/i18n/i18n';
 import type { MissingItem } from '@/services/missions/pointCompleteness';
 import { palette } from '@/theme/palette';
 import type { ChecklistPoint } from '@/types/checklist.types';
-import type { PointSummary } from '@/types/mission.types';
 import type { SurveyRecord } from '@/types/survey.types';
 import { joinLabels } from '@/utils/photoLabels';
 import type { IconCaptionProps } from './IconCaption';
@@ -32,12 +31,20 @@ export const formatVisitDateTime = (time: number): string =>
 export const describePhotoCount = (count: number, t: TFunction): string =>
   count > 0 ? t('common.photoCount', { count }) : t('missions.noPhotos');
 
-/** Returns "4 photos · 14:21" or "Inaccessible · 6 Jan", and an empty string for a point with no visit or photo. */
-export const describePointProgress = ({ visitOutcome, visitedAt, photoCount }: PointSummary, t: TFunction): string =>
+/**
+ * Returns "4 photos · 14:21" or "Inaccessible · 6 Jan", and an empty string for a point with no visit or photo. The time
+ * is omitted if a caption shares the line.
+ */
+export const describePointProgress = (
+  { visitOutcome, visitedAt, photoCount, caption }: ChecklistPoint,
+  t: TFunction,
+): string =>
   joinLabels([
     visitOutcome !== null && visitOutcome !== 'done' && t(`missions.pointStatus.${visitOutcome}`),
     (visitOutcome === 'done' || photoCount > 0) && describePhotoCount(photoCount, t),
-    visitedAt !== null && (isToday(visitedAt) ? format(visitedAt, 'HH:mm') : formatShortDate(visitedAt)),
+    visitedAt !== null &&
+      caption === null &&
+      (isToday(visitedAt) ? format(visitedAt, 'HH:mm') : formatShortDate(visitedAt)),
   ]);
 
 /** Returns the lines that follow a point's caption on navy. */

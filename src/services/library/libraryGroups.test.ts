@@ -25,7 +25,7 @@ describe('named groups', () => {
 
   it('uses the current name of a renamed template', () => {
     const template = insertTemplate(services, { name: 'Poles' });
-    insertPhotoRows(services, [{ templateId: template.id, templateSnapshot: { name: 'Previous name' } }]);
+    insertPhotoRows(services, [{ template: { ...template, name: 'Previous name' } }]);
 
     expect(listGroupLabels('template')).toEqual(['Poles']);
   });
@@ -37,7 +37,7 @@ describe('named groups', () => {
   });
 
   it('uses the copied name of a deleted template', () => {
-    insertPhotoRows(services, [{ templateId: 'deleted', templateSnapshot: { name: 'Poles' } }]);
+    insertPhotoRows(services, [{ template: { id: 'deleted', name: 'Poles', fields: [], photoSteps: [] } }]);
 
     expect(listGroupLabels('template')).toEqual(['Poles (template deleted)']);
   });

@@ -47,7 +47,7 @@ describe('createMission', () => {
   it('stores nothing if the last insert fails', () => {
     const points = [...buildPoints(150), { ...buildPoints(1)[0], name: null }];
 
-    expect(() => createMission(services, { name: 'East', points })).toThrow('NOT NULL');
+    expect(() => createMission(services, { name: 'East', points })).toThrow('insert into "missionPoints"');
     expect(listMissionSummaries(services.database)).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState, type FC } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LocationBanner } from '@/components/position/LocationBanner';
 import { MessageView } from '@/components/shared/MessageView';
@@ -15,7 +15,6 @@ import { MissionHeader } from './MissionHeader';
 import { MissionMenu } from './MissionMenu';
 import { NoPointsView } from './NoPointsView';
 import { PointChecklist } from './PointChecklist';
-import { PointSearch } from './PointSearch';
 
 interface MissionChecklistProps {
   missionId: string;
@@ -29,10 +28,9 @@ export const MissionChecklist: FC<MissionChecklistProps> = ({ missionId, onClose
   // The screen stays mounted behind Capture, where every saved photo would read all of its points again.
   const query = useGetChecklistQuery(useIsFocused() ? missionId : skipToken);
   const { sortedPoints, order, setOrder } = usePointOrder(query.data?.points ?? [], 'route');
-  const [isSearching, setIsSearching] = useState(false);
 
   const header = query.data ? (
-    <MissionHeader checklist={query.data} onBack={onClose} onSearch={() => setIsSearching(true)}>
+    <MissionHeader checklist={query.data} onBack={onClose}>
       <MissionMenu
         mission={query.data.mission}
         order={order}
@@ -53,11 +51,7 @@ export const MissionChecklist: FC<MissionChecklistProps> = ({ missionId, onClose
         {(checklist) => {
           if (!checklist) return <MessageView icon="flag" title={t('missions.notFoundTitle')} />;
           if (checklist.points.length === 0) return <NoPointsView mission={checklist.mission} />;
-          return isSearching ? (
-            <PointSearch missionId={missionId} points={sortedPoints} onClose={() => setIsSearching(false)} />
-          ) : (
-            <PointChecklist checklist={checklist} sortedPoints={sortedPoints} />
-          );
+          return <PointChecklist checklist={checklist} sortedPoints={sortedPoints} />;
         }}
       </QueryView>
     </Screen>

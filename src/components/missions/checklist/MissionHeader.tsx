@@ -11,11 +11,10 @@ import { joinLabels } from '@/utils/photoLabels';
 interface MissionHeaderProps extends PropsWithChildren {
   checklist: Checklist;
   onBack: () => void;
-  onSearch: () => void;
 }
 
-/** Its children follow the search and export buttons. */
-export const MissionHeader: FC<MissionHeaderProps> = ({ checklist, onBack, onSearch, children }) => {
+/** Its children follow the export button. */
+export const MissionHeader: FC<MissionHeaderProps> = ({ checklist, onBack, children }) => {
   const { t } = useTranslation();
   const { id, name, visitedCount, pointCount } = checklist.mission;
   const exportMission = useExportMission(id);
@@ -23,7 +22,6 @@ export const MissionHeader: FC<MissionHeaderProps> = ({ checklist, onBack, onSea
   return (
     <>
       <ScreenHeader title={name} subtitle={joinLabels([progressText, checklist.template?.name])} onBack={onBack}>
-        <IconButton icon="search" label={t('missions.searchPoints')} disabled={pointCount === 0} onPress={onSearch} />
         <IconButton icon="ios-share" label={t('missions.exportMission')} onPress={exportMission} />
         {children}
       </ScreenHeader>

@@ -11,6 +11,7 @@ import {
   selectOption,
   waitUntilAbsent,
 } from '@test/support/app';
+import { pressPointRow } from '@test/support/checklist';
 import { insertMission, insertTemplate } from '@test/support/records';
 import { captureDraftPhotos, POLE_TEMPLATE, surveyPoint } from '@test/support/surveys';
 import { getPoint } from '@/services/missions/pointQueries';
@@ -36,7 +37,7 @@ const openMission = async () => {
 
 const openPoint = async (name = 'P-001') => {
   await openMission();
-  await pressButton(name);
+  await pressPointRow(name);
   await screen.findByText('Coordinates');
 };
 
@@ -49,14 +50,14 @@ describe('survey record after a photo is moved from another surveyed point', () 
     await openPoint('P-002');
     await pressButton('Overview');
     await pressButton('Move to a point');
-    await pressButton('P-001');
+    await pressPointRow('P-001');
     await screen.findByText('Photo moved to P-001');
   });
 
   it('shows only the values of the target point', async () => {
     await pressButton('Back');
     await pressButton('Back');
-    await pressButton('P-001');
+    await pressPointRow('P-001');
 
     await expectText('8');
     expect(screen.queryByText('11')).not.toBeOnTheScreen();
@@ -95,7 +96,7 @@ describe('survey record in Point detail', () => {
     recordVisit(phone, pointIds[0], 'inaccessible', 'Locked gate');
     await openMission();
     await pressControl('checkbox', 'P-001 visited');
-    await pressButton('P-001');
+    await pressPointRow('P-001');
     await screen.findByText('Earlier surveys and visits');
 
     await expectText('Locked gate');

@@ -4,6 +4,7 @@ import { createTestPhone, launchApp, layOutMap } from '@test/support/app';
 import { listInaccessibleControls } from '@test/support/controls';
 import { createPickedFile } from '@test/support/files';
 import { createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
+import { startNewSurvey } from '@/services/capture/captureCommands';
 import { trashPhotos } from '@/services/photos/trash';
 
 const NAVIGATOR_ROUTE_NAMES = ['Tabs', 'Missions'];
@@ -67,6 +68,12 @@ const CASES = [
   ['Backup', 'status', ['Settings', 'Backup'], 'Restore a backup'],
 ];
 
+const surveyTwice = async (phone, selection) => {
+  await createSavedPhoto(phone, selection);
+  startNewSurvey(phone, selection);
+  await createSavedPhoto(phone, selection);
+};
+
 const launchWithData = async () => {
   const phone = await createTestPhone();
   const { points } = insertMission(phone, { points: [{}, { visited: true }] });
@@ -79,8 +86,10 @@ const launchWithData = async () => {
     ],
     photoSteps: ['Overview', 'Head'],
   });
+  await surveyTwice(phone, { pointId: points[1].id, templateId: template.id });
   trashPhotos(phone, [(await createSavedPhoto(phone)).id]);
   await createSavedPhoto(phone, { pointId: points[0].id, templateId: template.id, hasVoiceNote: true });
+  insertMission(phone, { name: 'Last year', isArchived: true });
   phone.system.pickedFile = createPickedFile('east.csv', 'nom;X;Y\nA;706762,5;6519718,3\n');
   await launchApp(phone);
 };

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import type { LengthUnit } from '@/types/appSettings.types';
-import type { TemplateValue } from '@/types/template.types';
+import type { TemplateField, TemplateValue } from '@/types/template.types';
 import { formatLength } from '@/utils/geoFormatting';
 import { getCurrentLanguage, getDateLocale, i18n } from './i18n';
 
@@ -36,7 +36,15 @@ export const formatDayLabel = (localDate: string): string => {
   return format(date, isThisYear(date) ? 'EEE d MMMM' : 'EEE d MMMM yyyy', { locale: getDateLocale() });
 };
 
+/** Formats a value for a table cell, without a unit. */
 export const formatTemplateValue = (value: TemplateValue): string => {
   if (typeof value === 'boolean') return i18n.t(value ? 'common.yes' : 'common.no');
+  if (Array.isArray(value)) return value.join(' | ');
   return typeof value === 'number' ? formatDecimal(value) : value;
+};
+
+/** Formats an answer for reading: "8.5 m" or "Fibre, Copper". */
+export const formatFieldValue = ({ unit }: Pick<TemplateField, 'unit'>, value: TemplateValue): string => {
+  if (Array.isArray(value)) return value.join(', ');
+  return typeof value === 'number' && unit ? `${formatDecimal(value)} ${unit}` : formatTemplateValue(value);
 };

@@ -28,6 +28,8 @@ export interface Mission {
   captionColumn: string | null;
   /** The key of `ImportedAttributes` whose value is an instruction to the surveyor. */
   instructionColumn: string | null;
+  /** The key of `ImportedAttributes` that prefills a field, by `getFieldKey`. Null is none, and no entry matches by name. */
+  fieldColumns: Record<string, string | null>;
   /** The client's reference for the job. */
   orderReference: string;
   deliveryOverrides: Partial<DeliverySettings>;

@@ -41,6 +41,7 @@ export interface Span {
   id: string;
   /** Null if the span ends at `targetLabel`. */
   targetPointId: string | null;
+  /** With a target point, its name when the span was entered, which remains if the point is deleted. */
   targetLabel: string;
   lengthM: number | null;
   /** False if the value was computed from the positions of the two points. */
@@ -49,6 +50,12 @@ export interface Span {
   azimuthRef: AzimuthReference | null;
   isAzimuthMeasured: boolean;
   templateValues: TemplateValues;
+}
+
+/** A span with the current name of its target, and with computed values that follow the current positions. */
+export interface ResolvedSpan extends Span {
+  /** From the surveyed asset to the target. Null if either position is unknown. */
+  line: [Coordinates, Coordinates] | null;
 }
 
 export interface SurveyRecord {

@@ -44,7 +44,7 @@ export const TemplateFieldInput: FC<TemplateFieldInputProps> = ({ field: { id, l
         <OptionTiles
           label={label}
           options={optionValues.map((option) => ({ value: option, label: formatTemplateValue(option) }))}
-          value={value}
+          value={Array.isArray(value) ? null : value}
           onChange={handleOptionPress}
         />
       )}

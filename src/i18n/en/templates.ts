@@ -22,6 +22,7 @@ export const templates = {
   input: {
     required: '{{label}} is required',
     invalidNumber: 'Enter a number, such as 7.5 or -2',
+    outOfRange: 'Enter a value in this range: {{range}}',
     scan: 'Scan into {{label}}',
     scanConflict: 'You scanned “{{code}}”, and this field already holds “{{text}}”.',
     replaceText: 'Replace',

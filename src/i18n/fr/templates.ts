@@ -23,6 +23,7 @@ export const templates: typeof english.templates = {
   input: {
     required: 'Le champ « {{label}} » est obligatoire',
     invalidNumber: 'Saisissez un nombre, par exemple 7,5 ou -2',
+    outOfRange: 'Valeur attendue : {{range}}',
     scan: 'Scanner un code pour « {{label}} »',
     scanConflict: 'Vous avez scanné « {{code}} », et ce champ contient déjà « {{text}} ».',
     replaceText: 'Remplacer',

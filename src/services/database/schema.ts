@@ -3,7 +3,7 @@ import { index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from
 import type { Stroke } from '@/types/annotation.types';
 import type { DeliveredFileKind, DeliverySettings } from '@/types/delivery.types';
 import type { AccuracyClass, AzimuthReference } from '@/types/geo.types';
-import type { ImportedAttributes, MissionPoint, VisitOutcome } from '@/types/mission.types';
+import type { ImportedAttributes, Mission, MissionPoint, VisitOutcome } from '@/types/mission.types';
 import type { OriginalState, PhotoStatus, StampOptions, VoiceNote } from '@/types/photo.types';
 import type { ImportSettings } from '@/types/routeImport.types';
 import type { VersionVector } from '@/types/storage.types';
@@ -50,6 +50,7 @@ export const missions = sqliteTable('missions', {
   previousMissionId: text(),
   captionColumn: text(),
   instructionColumn: text(),
+  fieldColumns: text({ mode: 'json' }).$type<Mission['fieldColumns']>().notNull().default({}),
   orderReference: text().notNull().default(''),
   deliveryOverrides: text({ mode: 'json' }).$type<Partial<DeliverySettings>>().notNull().default({}),
   importSettings: text({ mode: 'json' }).$type<ImportSettings>(),

@@ -20,7 +20,7 @@ interface NewSurvey extends Pick<Survey, 'state' | 'pointId'> {
 // A yes/no field is found by its label when the answer is yes.
 const getSearchTerm = ({ label }: TemplateField, value: TemplateValue | undefined): string => {
   if (value === undefined || value === false) return '';
-  return value === true ? label : String(value);
+  return value === true ? label : [value].flat().join(' ');
 };
 
 /** Returns `templateValues` with the columns that derive from it. */

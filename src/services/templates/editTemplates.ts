@@ -2,10 +2,18 @@ import { eq } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
 import { templates } from '@/services/database/schema';
-import type { Template, TemplateContent, TemplateDefinition } from '@/types/template.types';
+import type {
+  Template,
+  TemplateContent,
+  TemplateDefinition,
+  TemplateField,
+  TemplateFieldContent,
+} from '@/types/template.types';
 import { findUnusedName } from './templateNames';
 import { findDeletedTemplateId, listTemplates } from './templateQueries';
 import { buildTemplateVersion, storeTemplateVersion } from './templateVersions';
+
+const assignFieldId = (field: TemplateFieldContent): TemplateField => ({ ...field, id: createUuid() });
 
 /**
  * Stores `content`. A name that is in use gets a copy number, so this also duplicates a template. With the name of a
@@ -17,8 +25,9 @@ export const createTemplate = ({ database, changes }: Services, content: Templat
   const template: Template = {
     id: findDeletedTemplateId(database, name) ?? createUuid(),
     name,
-    fields: content.fields.map((field) => ({ ...field, id: createUuid() })),
+    fields: content.fields.map(assignFieldId),
     photoSteps: content.photoSteps,
+    spanFields: content.spanFields?.map(assignFieldId) ?? null,
     createdAt,
     updatedAt: createdAt,
   };
@@ -31,11 +40,11 @@ export const createTemplate = ({ database, changes }: Services, content: Templat
 export const updateTemplate = (
   { database, changes }: Services,
   templateId: string,
-  { name, fields, photoSteps }: TemplateDefinition,
+  { name, fields, photoSteps, spanFields = null }: TemplateDefinition,
 ): void => {
   database
     .update(templates)
-    .set({ name, fields, photoSteps, updatedAt: Date.now() })
+    .set({ name, fields, photoSteps, spanFields, updatedAt: Date.now() })
     .where(eq(templates.id, templateId))
     .run();
   changes.emit('templates');

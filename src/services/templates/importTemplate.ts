@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
-import type { Template, TemplateContent, TemplateField } from '@/types/template.types';
+import type { Template, TemplateContent, TemplateField, TemplateFieldContent } from '@/types/template.types';
 import { CancellationError } from '@/utils/errors';
 import { createTemplate, updateTemplate } from './editTemplates';
 import { serializeTemplate } from './templateFile';
@@ -22,10 +22,10 @@ const isCopyOf = (template: Template, content: TemplateContent): boolean =>
   serializeTemplate({ ...template, name: content.name }) === serializeTemplate(content);
 
 /** A field keeps the id of the local field with its label, so that a point's latest values still prefill it. */
-const assignFieldIds = (content: TemplateContent, localTemplate: Template): TemplateField[] =>
-  content.fields.map((field) => ({
+const assignFieldIds = (fields: TemplateFieldContent[], localFields: TemplateField[]): TemplateField[] =>
+  fields.map((field) => ({
     ...field,
-    id: localTemplate.fields.find(({ label }) => isSameLabel(label, field.label))?.id ?? createUuid(),
+    id: localFields.find(({ label }) => isSameLabel(label, field.label))?.id ?? createUuid(),
   }));
 
 /** Importing the same content again changes nothing. A local template is replaced only through `resolveConflict`. */
@@ -43,7 +43,11 @@ export const importTemplate = async (
     const resolution = await resolveConflict(localTemplate);
     if (resolution === null) throw new CancellationError();
     if (resolution === 'replace') {
-      updateTemplate(services, localTemplate.id, { ...content, fields: assignFieldIds(content, localTemplate) });
+      updateTemplate(services, localTemplate.id, {
+        ...content,
+        fields: assignFieldIds(content.fields, localTemplate.fields),
+        spanFields: content.spanFields && assignFieldIds(content.spanFields, localTemplate.spanFields ?? []),
+      });
       return { status: 'replaced', name: content.name };
     }
   }

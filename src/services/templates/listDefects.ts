@@ -8,5 +8,9 @@ export interface Defect {
 /** Returns the answers in `values` that `fields` mark as defects. */
 export const listDefects = (fields: TemplateField[], values: TemplateValues): Defect[] =>
   fields.flatMap((field) =>
-    (field.defectAnswers ?? []).filter((answer) => answer === values[field.id]).map((answer) => ({ field, answer })),
+    (field.defectAnswers ?? [])
+      .filter((answer) => [values[field.id]].flat().includes(answer))
+      .map((answer) => ({ field, answer })),
   );
+
+export const canBeDefect = ({ defectAnswers = [] }: TemplateField): boolean => defectAnswers.length > 0;

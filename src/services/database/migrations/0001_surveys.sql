@@ -107,6 +107,7 @@ CREATE TABLE `missions` (
 	`previousMissionId` text,
 	`captionColumn` text,
 	`instructionColumn` text,
+	`fieldColumns` text DEFAULT '{}' NOT NULL,
 	`orderReference` text DEFAULT '' NOT NULL,
 	`deliveryOverrides` text DEFAULT '{}' NOT NULL,
 	`importSettings` text

@@ -1,3 +1,4 @@
+import { formatTemplateValue } from '@/i18n/localizedFormats';
 import { getFieldKey } from '@/services/templates/fieldIdentity';
 import { listDefects } from '@/services/templates/listDefects';
 import type { TableColumn } from '@/types/export.types';
@@ -58,7 +59,8 @@ export const buildFieldColumns = <Row>(
       qualifier: templateName,
       getValue: (row) => {
         const { field, values } = findAnswer(row);
-        return (field && values[field.id]) ?? null;
+        const value = (field && values[field.id]) ?? null;
+        return Array.isArray(value) ? formatTemplateValue(value) : value;
       },
       isDefect: (row) => {
         const { field, values } = findAnswer(row);

@@ -44,7 +44,7 @@ export const SurveyFooter: FC<SurveyFooterProps> = ({ photoDraft, voiceEditor, o
           style={onComplete ? styles.secondary : styles.primary}
           onPress={onSave}
         />
-        {onComplete && <Button icon="check" label={t('note.doneNext')} style={styles.primary} onPress={onComplete} />}
+        {onComplete && <Button label={t('note.doneNext')} style={styles.primary} onPress={onComplete} />}
       </View>
     </View>
   );

@@ -9,6 +9,8 @@ const listCoveredControls = (page: Page) =>
     for (let x = left + 2; x < right; x += 16) {
       for (let y = top + 2; y < bottom - 1; y += 16) {
         for (const element of document.elementsFromPoint(x, y)) {
+          // The inactive tabs stay mounted behind the screen.
+          if (element.closest('[aria-hidden="true"]')) continue;
           if (element.matches('button, input, [tabindex="0"]') && !toast.contains(element))
             labels.add(element.ariaLabel);
         }

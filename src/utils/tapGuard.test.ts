@@ -36,3 +36,17 @@ it('gives an area that is guarded again a whole new window', () => {
 
   expect(acceptTap(FIRST_TAP)).toBe(false);
 });
+
+describe('a repeatable control', () => {
+  it('accepts consecutive taps', () => {
+    acceptTap(FIRST_TAP, true);
+
+    expect(acceptTap(FIRST_TAP, true)).toBe(true);
+  });
+
+  it('rejects the second tap of a double tap on another control', () => {
+    acceptTap(FIRST_TAP);
+
+    expect(acceptTap(FIRST_TAP, true)).toBe(false);
+  });
+});

@@ -36,12 +36,13 @@ export const guardArea = (area: ScreenArea): void => {
   }, DOUBLE_TAP_WINDOW_MS);
 };
 
-/** Returns false for a tap in a guarded area. Otherwise guards the area around the tap and returns true. */
-export const acceptTap = ({ pageX, pageY }: TapPosition): boolean => {
+/** Returns false for a tap in a guarded area. An accepted tap guards the area around it, unless `isRepeatable`. */
+export const acceptTap = ({ pageX, pageY }: TapPosition, isRepeatable = false): boolean => {
   const isGuarded = [...guardedAreas].some(
     ({ left, top, right, bottom }) => pageX >= left && pageX <= right && pageY >= top && pageY <= bottom,
   );
   if (isGuarded) return false;
+  if (isRepeatable) return true;
 
   guardArea({
     left: pageX - DOUBLE_TAP_SLOP,

@@ -13,7 +13,7 @@ import { acceptTap } from '@/utils/tapGuard';
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** The accessibility label. */
   label: string;
-  /** Exempts a harmless control that is meant to be tapped in quick succession, such as zoom, from the tap guard. */
+  /** For a control that is meant to be tapped in quick succession, such as zoom. */
   isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -26,7 +26,7 @@ export const Touchable: FC<TouchableProps> = ({ label, isRepeatable, style, onPr
   const handlePress = (event: GestureResponderEvent): void => {
     // A screen reader's activation has no position, and a press fired by a test has no event.
     const isTap = event?.nativeEvent.pageX !== undefined;
-    if (!isTap || isRepeatable || acceptTap(event.nativeEvent)) onPress?.(event);
+    if (!isTap || acceptTap(event.nativeEvent, isRepeatable)) onPress?.(event);
   };
 
   return (

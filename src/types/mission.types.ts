@@ -91,6 +91,8 @@ export interface MissionPoint extends PointState {
   listedLon: number;
   listedMercatorX: number;
   listedMercatorY: number;
+  /** The accuracy of the position that a point added on site was measured at. */
+  siteAccuracyM: number | null;
   isRemovedFromList: boolean;
   /** The same point in the mission that this one repeats, which may have been deleted. */
   previousPointId: string | null;

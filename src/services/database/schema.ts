@@ -72,6 +72,7 @@ export const missionPoints = sqliteTable(
     listedLon: real().notNull(),
     listedMercatorX: integer().notNull(),
     listedMercatorY: integer().notNull(),
+    siteAccuracyM: real(),
     isRemovedFromList: integer({ mode: 'boolean' }).notNull().default(false),
     previousPointId: text(),
     hasUnexportedChange: integer({ mode: 'boolean' }).notNull().default(false),

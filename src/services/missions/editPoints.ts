@@ -10,7 +10,12 @@ import { getPoint } from './pointQueries';
 import { assertPointCount, buildPointRow, buildPointSearchText, deletePointRows } from './pointRows';
 
 /** Appends an unvisited point to the route, which reopens a completed mission, and returns its id. */
-export const appendPoint = (services: Services, missionId: string, name: string, { lat, lon }: Coordinates): string =>
+export const appendPoint = (
+  services: Services,
+  missionId: string,
+  name: string,
+  { lat, lon, accuracyM }: Coordinates & { accuracyM?: number },
+): string =>
   commitWrite(services, 'missions', (transaction) => {
     const [route] = transaction
       .select({ pointCount: count(), lastOrder: max(missionPoints.order) })
@@ -24,7 +29,7 @@ export const appendPoint = (services: Services, missionId: string, name: string,
     );
     transaction
       .insert(missionPoints)
-      .values({ ...row, hasUnexportedChange: true })
+      .values({ ...row, siteAccuracyM: accuracyM, hasUnexportedChange: true })
       .run();
     return row.id;
   });

@@ -68,6 +68,7 @@ CREATE TABLE `missionPoints` (
 	`listedLon` real NOT NULL,
 	`listedMercatorX` integer NOT NULL,
 	`listedMercatorY` integer NOT NULL,
+	`siteAccuracyM` real,
 	`isRemovedFromList` integer DEFAULT false NOT NULL,
 	`previousPointId` text,
 	`hasUnexportedChange` integer DEFAULT false NOT NULL,

@@ -34,7 +34,7 @@ const UPDATE_POINTS = `
         coalesce(measuredPosition ->> 'lat', listedLat), coalesce(measuredPosition ->> 'lon', listedLon),
         coalesce(measuredPosition ->> 'mercatorX', listedMercatorX),
         coalesce(measuredPosition ->> 'mercatorY', listedMercatorY),
-        measuredPosition ->> 'accuracyM'
+        coalesce(measuredPosition ->> 'accuracyM', siteAccuracyM)
       from (select 1) left join surveys on ${IS_AT_POINT} and +state = 'saved' and measuredPosition is not null
       order by creationOrder desc, surveys.id desc limit 1
     ),

@@ -68,10 +68,11 @@ const CASES = [
   ['Backup', 'status', ['Settings', 'Backup'], 'Restore a backup'],
 ];
 
+/** The photos have no position, so that they are not on the map. */
 const surveyTwice = async (phone, selection) => {
-  await createSavedPhoto(phone, selection);
+  await createSavedPhoto(phone, { ...selection, fix: null });
   startNewSurvey(phone, selection);
-  await createSavedPhoto(phone, selection);
+  await createSavedPhoto(phone, { ...selection, fix: null });
 };
 
 const launchWithData = async () => {

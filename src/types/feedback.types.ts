@@ -61,7 +61,7 @@ export interface Feedback {
   /** Starts `action` synchronously and shows the cause if it fails. Every user-triggered write goes through it. */
   runAction: (action: () => unknown) => void;
   /** Blocks the screen with a progress bar and Cancel until `task` settles. Call it inside `runAction`. */
-  runWithProgress: <Result>(title: string, task: (control: TaskControl) => Promise<Result>) => Promise<Result>;
+  runWithProgress: <Result>(title: string, task: (control: TaskControl) => Result | Promise<Result>) => Promise<Result>;
 }
 
 export interface PendingChoice extends ChoiceRequest<unknown> {

@@ -41,7 +41,7 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
       message: name === null ? t('missions.unlinked', { count }) : t('missions.moved', { count, name }),
       action: {
         label: t('common.undo'),
-        onPress: () => runWithProgress(t('missions.undoingMove'), async () => reversal.revertChange()),
+        onPress: () => runWithProgress(t('missions.undoingMove'), reversal.revertChange),
       },
     });
   };

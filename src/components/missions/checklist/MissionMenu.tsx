@@ -35,7 +35,7 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
   const missionId = mission.id;
 
   const repeatAndOpen = async (name: string): Promise<void> =>
-    onRepeated(await runWithProgress(t('missions.repeating'), async () => repeatMission(services, missionId, name)));
+    onRepeated(await runWithProgress(t('missions.repeating'), () => repeatMission(services, missionId, name)));
 
   const archiveAndClose = (): void => {
     archiveMission();

@@ -17,6 +17,8 @@ export interface DeliverySettings {
   stampExtras: StampExtra[];
 }
 
+export type SizeLimits = Pick<DeliverySettings, 'maxLongSidePx' | 'maxFileSizeBytes'>;
+
 export type DeliveredFileKind = 'image' | 'note' | 'voice' | 'original';
 
 /** A file that the office holds. */

@@ -1,5 +1,6 @@
 import type { Stroke } from './annotation.types';
 import type { CoordinateFormat, Language, LengthUnit, StampPosition } from './appSettings.types';
+import type { SizeLimits } from './delivery.types';
 import type { AccuracyClass, AzimuthReference } from './geo.types';
 import type { TemplateVersion } from './template.types';
 
@@ -100,6 +101,8 @@ export interface Photo extends Omit<CaptureRecord, 'template'>, PendingRenderOut
   /** The stamped JPEG is current when `renderedRevision` equals `stampRevision`. */
   stampRevision: number;
   renderedRevision: number;
+  /** The limits with which the stamped JPEG was rendered. Null means none. */
+  renderedLimits: SizeLimits | null;
 }
 
 export type RenderedPhoto = Photo & RenderOutput;

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { Stroke } from '@/types/annotation.types';
-import type { DeliveredFileKind, DeliverySettings } from '@/types/delivery.types';
+import type { DeliveredFileKind, DeliverySettings, SizeLimits } from '@/types/delivery.types';
 import type { AccuracyClass, AzimuthReference } from '@/types/geo.types';
 import type { ImportedAttributes, Mission, MissionPoint, VisitOutcome } from '@/types/mission.types';
 import type { OriginalState, PhotoStatus, StampOptions, VoiceNote } from '@/types/photo.types';
@@ -244,6 +244,7 @@ export const photos = sqliteTable(
     stampedSha256: text(),
     stampRevision: integer().notNull(),
     renderedRevision: integer().notNull(),
+    renderedLimits: text({ mode: 'json' }).$type<SizeLimits>(),
     stampOptions: text({ mode: 'json' }).$type<StampOptions>().notNull(),
     voiceNoteId: text(),
     note: text().notNull(),

@@ -67,6 +67,7 @@ export const VERSIONED_TABLES = [
     'stampedSha256',
     'stampRevision',
     'renderedRevision',
+    'renderedLimits',
   ]),
 ];
 

@@ -31,6 +31,7 @@ export const buildPhotoRow = (
     exportedAt: null,
     stampRevision: 1,
     renderedRevision: 0,
+    renderedLimits: null,
     stampedPath: null,
     thumbnailPath: null,
     stampedSize: null,

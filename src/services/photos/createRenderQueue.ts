@@ -8,7 +8,7 @@ import { UserFacingError } from '@/utils/errors';
 import { describePhoto } from '@/utils/photoLabels';
 import { hasExpectedOriginalSize, readIntactOriginal } from './originalIntegrity';
 import { getPhoto } from './photoQueries';
-import { hasCurrentRender, hasStampedFile, renderPhoto } from './renderPhoto';
+import { hasCurrentLimits, hasCurrentRender, hasStampedFile, renderPhoto } from './renderPhoto';
 
 /** Renders one photo at a time, under `photoFileLock`. Pending work is derived from the rows, so it survives a relaunch. */
 export interface RenderQueue {
@@ -45,7 +45,7 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
   const renderUntilCurrent = async (photoId: string): Promise<RenderedPhoto> => {
     const photo = getPhoto(database, photoId);
     if (photo.originalState === 'freed') throw createUnavailableError(photo);
-    if (hasCurrentRender(fileStorage, photo)) {
+    if (hasCurrentRender(fileStorage, photo) && hasCurrentLimits(database, photo)) {
       const isDamaged = !hasExpectedOriginalSize(services, photo) && !(await readIntactOriginal(services, photo));
       return isDamaged ? { ...photo, originalState: 'damaged' } : photo;
     }

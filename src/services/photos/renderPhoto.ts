@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { CoreServices } from '@/services/createServices';
 import { photos } from '@/services/database/schema';
-import { renderStampedJpeg } from '@/services/stamp/renderStampedJpeg';
+import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
+import { NO_SIZE_LIMITS, renderStampedJpeg } from '@/services/stamp/renderStampedJpeg';
 import { computeCrc32 } from '@/services/storage/computeCrc32';
+import type { SizeLimits } from '@/types/delivery.types';
 import type { Photo, RenderedPhoto } from '@/types/photo.types';
-import type { FileStorage } from '@/types/storage.types';
+import type { Database, FileStorage } from '@/types/storage.types';
 import { completeCleanup, scheduleCleanup } from './fileCleanup';
 import { readIntactOriginal } from './originalIntegrity';
 import { createRevisionPath, getPhotoDirectory } from './photoFiles';
@@ -19,6 +21,18 @@ export const hasCurrentRender = (fileStorage: FileStorage, photo: Photo): photo 
   hasStampedFile(fileStorage, photo) &&
   Boolean(fileStorage.getFileSize(photo.thumbnailPath));
 
+const readSizeLimits = (database: Database, { missionId }: Photo): SizeLimits => {
+  const { maxLongSidePx, maxFileSizeBytes } = readDeliverySettings(database, missionId);
+  return { maxLongSidePx, maxFileSizeBytes };
+};
+
+/** A restore or the deletion of a mission changes a photo's limits without changing its `stampRevision`. */
+export const hasCurrentLimits = (database: Database, photo: Photo): boolean => {
+  const { maxLongSidePx, maxFileSizeBytes } = photo.renderedLimits ?? NO_SIZE_LIMITS;
+  const limits = readSizeLimits(database, photo);
+  return maxLongSidePx === limits.maxLongSidePx && maxFileSizeBytes === limits.maxFileSizeBytes;
+};
+
 /**
  * The render job. It commits the revision that it started from, so an edit made meanwhile is rendered next. Resolves to
  * false, and keeps the last stamped JPEG, if the original is damaged.
@@ -28,7 +42,8 @@ export const renderPhoto = async (services: CoreServices, photo: Photo): Promise
   const originalBytes = await readIntactOriginal(services, photo);
   if (!originalBytes) return false;
 
-  const { jpeg, thumbnail } = await renderStampedJpeg(graphics, originalBytes, photo);
+  const limits = readSizeLimits(database, photo);
+  const { jpeg, thumbnail } = await renderStampedJpeg(graphics, originalBytes, photo, limits);
 
   const output = {
     stampedPath: createRevisionPath(photo.id, 'stamped'),
@@ -37,6 +52,7 @@ export const renderPhoto = async (services: CoreServices, photo: Photo): Promise
     stampedCrc32: await computeCrc32(jpeg),
     stampedSha256: await computeSha256(jpeg),
     renderedRevision: photo.stampRevision,
+    renderedLimits: limits,
   };
   scheduleCleanup(services, 'render', photo.id);
   try {

@@ -17,7 +17,14 @@ import type { StagedPhoto } from './stagePhotoFiles';
 import { listAbsentRows, writePlannedRows } from './writePlannedRows';
 
 const MIN_REMAINING_TRASH_DAYS = 3;
-const RENDER_COLUMNS = ['stampedPath', 'thumbnailPath', 'stampedSize', 'stampedCrc32', 'stampedSha256'];
+const RENDER_COLUMNS = [
+  'stampedPath',
+  'thumbnailPath',
+  'stampedSize',
+  'stampedCrc32',
+  'renderedLimits',
+  'stampedSha256',
+];
 
 const listPhotoIds = (stagedPhotos: StagedPhoto[]): string[] => stagedPhotos.map(({ row }) => row.rowKey);
 

@@ -3,7 +3,7 @@ import type { RasterSkia, Size } from '@/types/graphics.types';
 
 // The caller disposes every SkImage returned here. Pixel memory is native, and garbage collection frees it too late.
 
-export interface JpegOptions {
+interface JpegOptions {
   size: Size;
   /** From 0 to 100. */
   quality: number;

@@ -1,21 +1,20 @@
 import type { SkImage, SkPicture } from '@shopify/react-native-skia';
 import { insertMetadata } from '@/services/exif/insertMetadata';
+import type { SizeLimits } from '@/types/delivery.types';
 import type { RasterSkia, Size } from '@/types/graphics.types';
 import type { StampContent } from './buildStampLines';
 import type { Graphics } from './createGraphics';
 import { decodePhotoImage } from './decodePhotoImage';
 import { drawStamp } from './drawStamp';
-import {
-  drawScaledImage,
-  encodeJpeg,
-  encodeScaledJpeg,
-  getImageSize,
-  limitSize,
-  rasterizeImage,
-  type JpegOptions,
-} from './imageCodec';
+import { drawScaledImage, encodeJpeg, encodeScaledJpeg, getImageSize, limitSize, rasterizeImage } from './imageCodec';
 
-const JPEG_QUALITY = 90;
+export const NO_SIZE_LIMITS: SizeLimits = { maxLongSidePx: null, maxFileSizeBytes: null };
+
+/** Below the last quality, fewer pixels keep more detail than stronger compression does. */
+const JPEG_QUALITIES = [90, 80, 70];
+/** Compensates for the higher number of bytes per pixel of a downscaled image. */
+const RETRY_SCALE = 0.9;
+const MIN_SIDE_PX = 64;
 const THUMBNAIL_QUALITY = 80;
 const THUMBNAIL_SIDE_PX = 400;
 
@@ -34,51 +33,75 @@ const recordStamp = (graphics: Graphics, size: Size, content: StampContent): SkP
   return picture;
 };
 
-/** Scales `originalImage` to `options.jpeg.size`, then draws `stamp`, which was recorded at that size. */
+/** Scales `originalImage` to `size`, then draws `stamp`, which was recorded at that size. */
+const rasterizeStampedImage = (skia: RasterSkia, originalImage: SkImage, stamp: SkPicture, size: Size): SkImage => {
+  'worklet';
+  return rasterizeImage(skia, size, (canvas) => {
+    drawScaledImage(skia, canvas, originalImage, size);
+    canvas.drawPicture(stamp);
+  });
+};
+
+/** Tries `JPEG_QUALITIES` in order. If none fits `maxJpegBytes`, `jpeg` is the last attempt and `thumbnail` is null. */
 const encodeStampedImages = (
   skia: RasterSkia,
   originalImage: SkImage,
   stamp: SkPicture,
-  options: Record<keyof StampedImages, JpegOptions>,
-): StampedImages => {
+  { size, maxJpegBytes }: { size: Size; maxJpegBytes: number },
+): { jpeg: Uint8Array; thumbnail: Uint8Array | null } => {
   'worklet';
-  const { size, quality } = options.jpeg;
-  const stampedImage = rasterizeImage(skia, size, (canvas) => {
-    drawScaledImage(skia, canvas, originalImage, size);
-    canvas.drawPicture(stamp);
-  });
+  const stampedImage = rasterizeStampedImage(skia, originalImage, stamp, size);
   try {
-    return {
-      jpeg: encodeJpeg(skia, stampedImage, quality),
-      thumbnail: encodeScaledJpeg(skia, stampedImage, options.thumbnail),
-    };
+    let jpeg: Uint8Array = new Uint8Array();
+    for (const quality of JPEG_QUALITIES) {
+      jpeg = encodeJpeg(skia, stampedImage, quality);
+      if (jpeg.length > maxJpegBytes) continue;
+      const thumbnailOptions = { size: limitSize(size, THUMBNAIL_SIDE_PX), quality: THUMBNAIL_QUALITY };
+      return { jpeg, thumbnail: encodeScaledJpeg(skia, stampedImage, thumbnailOptions) };
+    }
+    return { jpeg, thumbnail: null };
   } finally {
     stampedImage.dispose();
   }
 };
 
-/** Decodes `originalBytes` once for both images. */
+/**
+ * Decodes `originalBytes` once for both images. To fit `maxFileSizeBytes`, metadata included, it lowers the quality and
+ * then the dimensions. Rejects if the JPEG is still too large at `MIN_SIDE_PX`.
+ */
 export const renderStampedJpeg = async (
   graphics: Graphics,
   originalBytes: Uint8Array,
   content: StampContent,
+  { maxLongSidePx, maxFileSizeBytes }: SizeLimits = NO_SIZE_LIMITS,
 ): Promise<StampedImages> => {
   const originalImage = decodePhotoImage(graphics.skia, originalBytes, content);
-  let stamp: SkPicture | undefined;
+  const maxFileBytes = maxFileSizeBytes ?? Infinity;
+
+  const renderWithinLimit = async (size: Size, maxJpegBytes: number): Promise<StampedImages> => {
+    const stamp = recordStamp(graphics, size, content);
+    const images = await graphics
+      .runRasterWorklet(encodeStampedImages, originalImage, stamp, { size, maxJpegBytes })
+      .finally(() => stamp.dispose());
+    const jpeg = insertMetadata(images.jpeg, originalBytes, { ...content, ...size });
+    if (images.thumbnail && jpeg.length <= maxFileBytes) {
+      const thumbnailContent = { ...content, ...limitSize(size, THUMBNAIL_SIDE_PX) };
+      return { jpeg, thumbnail: insertMetadata(images.thumbnail, originalBytes, thumbnailContent) };
+    }
+
+    // The size of the metadata is known only now, and does not depend on the dimensions.
+    const availableBytes = Math.max(0, maxFileBytes - (jpeg.length - images.jpeg.length));
+    const scale = RETRY_SCALE * Math.min(1, Math.sqrt(availableBytes / images.jpeg.length));
+    const longSidePx = scale * Math.max(size.width, size.height);
+    if (longSidePx < MIN_SIDE_PX) {
+      throw new Error(`Cannot fit the stamped JPEG: photoId=${content.id}, maxFileSizeBytes=${maxFileBytes}`);
+    }
+    return renderWithinLimit(limitSize(getImageSize(originalImage), longSidePx), availableBytes);
+  };
+
   try {
-    const size = getImageSize(originalImage);
-    const options = {
-      jpeg: { size, quality: JPEG_QUALITY },
-      thumbnail: { size: limitSize(size, THUMBNAIL_SIDE_PX), quality: THUMBNAIL_QUALITY },
-    };
-    stamp = recordStamp(graphics, size, content);
-    const { jpeg, thumbnail } = await graphics.runRasterWorklet(encodeStampedImages, originalImage, stamp, options);
-    return {
-      jpeg: insertMetadata(jpeg, originalBytes, { ...content, ...options.jpeg.size }),
-      thumbnail: insertMetadata(thumbnail, originalBytes, { ...content, ...options.thumbnail.size }),
-    };
+    return await renderWithinLimit(limitSize(getImageSize(originalImage), maxLongSidePx ?? Infinity), maxFileBytes);
   } finally {
     originalImage.dispose();
-    stamp?.dispose();
   }
 };

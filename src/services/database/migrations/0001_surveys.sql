@@ -171,6 +171,7 @@ CREATE TABLE `photos` (
 	`stampedSha256` text,
 	`stampRevision` integer NOT NULL,
 	`renderedRevision` integer NOT NULL,
+	`renderedLimits` text,
 	`stampOptions` text NOT NULL,
 	`voiceNoteId` text,
 	`note` text NOT NULL,

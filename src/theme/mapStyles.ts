@@ -24,7 +24,7 @@ export const baseMapColors = {
 export const shapeStyles = {
   grid: { zIndex: 0, color: '#C4C4C4', widthDp: 1 },
   selection: { zIndex: 1, color: palette.fair, widthDp: 13 },
-  missionLayer: { zIndex: 2, color: '#8E24D6', widthDp: 3, fillOpacity: 0.08, hasCasing: true },
+  missionLayer: { zIndex: 2, color: '#8E24D6', widthDp: 3, fillOpacity: 0.04, hasCasing: true },
   span: { zIndex: 3, color: '#0066FF', widthDp: 5, hasCasing: true },
   accuracy: { zIndex: 4, color: palette.orange, widthDp: 1, fillOpacity: 0.2 },
   course: { zIndex: 4, color: palette.orange, widthDp: 3, isDashed: true },

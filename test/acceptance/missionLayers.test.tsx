@@ -25,7 +25,10 @@ beforeEach(async () => {
   phone = await createTestPhone();
   const { points } = insertMission(phone, { points: [{}, {}] });
   await insertSpans(phone, points[0].id, [{ targetPointId: points[1].id }]);
-  const geojson = JSON.stringify({ type: 'FeatureCollection', features: [CABLE] });
+  const geojson = JSON.stringify({
+    type: 'FeatureCollection',
+    features: [{ ...CABLE, properties: { cb_code: 'CAB-0042' } }, CABLE],
+  });
   phone.system.pickedFile = createPickedFile('cables.geojson', Buffer.from(geojson));
   await launchApp(phone);
   await openTab('Map');
@@ -39,6 +42,14 @@ it('shows the attributes of a pressed cable', async () => {
   await phone.map.pressAt(CABLE_MIDPOINT);
 
   await expectText('CAB-0043');
+});
+
+it('reaches a cable that lies under another', async () => {
+  await phone.map.pressAt(CABLE_MIDPOINT);
+
+  await pressButton('1 of 2 here. Show the next');
+
+  await expectText('CAB-0042');
 });
 
 it('shows the length of a pressed span', async () => {

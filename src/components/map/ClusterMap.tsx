@@ -9,7 +9,7 @@ import type { MapSelection } from '@/hooks/map/useMapSelection';
 import { useShapeLayers } from '@/hooks/map/useShapeLayers';
 import type { UpdateLayerChoices } from '@/hooks/map/useLayerChoices';
 import { describeCluster } from '@/services/map/describeCluster';
-import { findPressedCluster, findPressedShape } from '@/services/map/findPressTarget';
+import { findPressedCluster, findPressedShapes } from '@/services/map/findPressTarget';
 import { MARKER_LAYERS, type LayerChoices } from '@/services/map/layerChoices';
 import { computeExpansionRegion, MIN_POINT_NAME_ZOOM, OVERSCAN_DP } from '@/services/map/mapFraming';
 import { serializeShapes } from '@/utils/shapeText';
@@ -49,9 +49,12 @@ export const ClusterMap: FC<ClusterMapProps> = (props) => {
   const clusters = clustersQuery.data ?? [];
   const shapeLayers = useShapeLayers(choices);
   // A shape's layer may have been hidden or deleted since it was selected.
-  const selectedLayerId = props.selection?.type === 'shape' && props.selection.layerId;
+  const selectedLayerId = props.selection?.type === 'shape' && props.selection.shape.layerId;
   const selection = !selectedLayerId || shapeLayers.some(({ id }) => id === selectedLayerId) ? props.selection : null;
-  const highlight = useMemo(() => selection?.type === 'shape' && serializeShapes([selection.geometry]), [selection]);
+  const highlight = useMemo(
+    () => selection?.type === 'shape' && serializeShapes([selection.shape.geometry]),
+    [selection],
+  );
 
   const handleClusterPress = (cluster: MapCluster): void => {
     const expansionRegion = computeExpansionRegion(cluster, region.zoom, size);
@@ -63,8 +66,9 @@ export const ClusterMap: FC<ClusterMapProps> = (props) => {
     const cluster = findPressedCluster(clusters, position, region.zoom);
     if (cluster) return handleClusterPress(cluster);
     // A zone can fill the view, so a press that closes a card selects nothing.
-    const shape = selection ? null : findPressedShape(shapeLayers, position, region.zoom);
-    onSelectionChange(shape && { type: 'shape', id: `${shape.layerId}:${shape.featureIndex}`, ...shape, ...position });
+    const overlappingShapes = selection ? [] : findPressedShapes(shapeLayers, position, region.zoom);
+    const [shape] = overlappingShapes;
+    onSelectionChange(shape ? { type: 'shape', id: shape.layerId, shape, overlappingShapes, ...position } : null);
   };
 
   const buildMarker = (cluster: MapCluster): MapMarker => {
@@ -105,8 +109,17 @@ export const ClusterMap: FC<ClusterMapProps> = (props) => {
         )
       );
     }
-    if (selection.type === 'shape')
-      return <ShapeCard shape={selection} missionId={choices.missionId} onClose={handleClose} />;
+    if (selection.type === 'shape') {
+      return (
+        <ShapeCard
+          shape={selection.shape}
+          overlappingShapes={selection.overlappingShapes}
+          missionId={choices.missionId}
+          onShapeChange={(shape) => onSelectionChange({ ...selection, shape })}
+          onClose={handleClose}
+        />
+      );
+    }
     // The selected bounds keep the photos that a zoom has split off, and the current ones add those taken since.
     const currentBounds = clusters.find(({ id }) => id === selection.id)?.memberBounds ?? [];
     return (

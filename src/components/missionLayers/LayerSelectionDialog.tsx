@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { CheckboxTile } from '@/components/shared/CheckboxTile';
-import { DialogFrame } from '@/components/shared/DialogFrame';
+import { FooterBar } from '@/components/shared/FooterBar';
 import { ModalView } from '@/components/shared/ModalView';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { ScrollContent } from '@/components/shared/ScrollContent';
 import type { NewMissionLayer } from '@/services/missionLayers/editMissionLayers';
 import { spacing } from '@/theme/dimensions';
 
@@ -23,23 +26,31 @@ export const LayerSelectionDialog: FC<LayerSelectionDialogProps> = ({ layers, on
 
   return (
     <ModalView onClose={onClose}>
-      <DialogFrame title={t('missionLayers.chooseTitle')}>
-        {layers.map((layer, index) => (
-          <CheckboxTile
-            key={index}
-            label={`${layer.name} (${layer.features.length})`}
-            isChecked={checkedLayers.includes(layer)}
-            style={styles.checkbox}
-            onChange={(isChecked) => handleChange(layer, isChecked)}
+      <Screen header={<ScreenHeader title={t('missionLayers.chooseTitle')} onBack={onClose} />}>
+        <ScrollContent>
+          {layers.map((layer, index) => (
+            <CheckboxTile
+              key={index}
+              label={`${layer.name} (${layer.features.length})`}
+              isChecked={checkedLayers.includes(layer)}
+              style={styles.checkbox}
+              onChange={(isChecked) => handleChange(layer, isChecked)}
+            />
+          ))}
+        </ScrollContent>
+        <FooterBar style={styles.footer}>
+          <Button
+            label={t('missionLayers.addChosen')}
+            disabled={checkedLayers.length === 0}
+            onPress={() => onConfirm(checkedLayers)}
           />
-        ))}
-        <Button label={t('missionLayers.addChosen')} disabled={checkedLayers.length === 0} onPress={() => onConfirm(checkedLayers)} />
-        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-      </DialogFrame>
+        </FooterBar>
+      </Screen>
     </ModalView>
   );
 };
 
 const styles = StyleSheet.create({
   checkbox: { justifyContent: 'flex-start', paddingHorizontal: spacing.md },
+  footer: { padding: spacing.md },
 });

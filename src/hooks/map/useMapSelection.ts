@@ -7,7 +7,8 @@ import type { MapCluster } from '@/types/mapCluster.types';
 
 type ClusterSelection = { type: 'cluster' } & Pick<MapCluster, 'id' | 'pointCount' | 'memberBounds'>;
 
-type ShapeSelection = { type: 'shape'; id: string } & ShapeReference;
+/** `overlappingShapes` includes `shape`. */
+type ShapeSelection = { type: 'shape'; id: string; shape: ShapeReference; overlappingShapes: ShapeReference[] };
 
 export type MapSelection = MercatorPosition & (ClusterSelection | ShapeSelection);
 

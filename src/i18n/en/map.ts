@@ -29,6 +29,7 @@ export const map = {
   pendingPointCount: '{{pendingPointCount}} to visit',
   defect: 'Defect',
   defectPointCount: '{{defectPointCount}} with a defect',
+  nextShape: '{{shapeNumber}} of {{shapeCount}} here. Show the next',
   span: 'Span {{originName}} – {{targetName}}',
   spanLength: 'Length',
   spanAzimuth: 'Azimuth',

@@ -31,6 +31,7 @@ export const map: typeof english.map = {
   pendingPointCount: '{{pendingPointCount}} à visiter',
   defect: 'Défaut',
   defectPointCount: '{{defectPointCount}} avec un défaut',
+  nextShape: '{{shapeNumber}} sur {{shapeCount}} ici. Afficher le suivant',
   span: 'Portée {{originName}} – {{targetName}}',
   spanLength: 'Longueur',
   spanAzimuth: 'Azimut',

@@ -4,7 +4,7 @@ import { computeGreatCircleDistance } from '@/utils/geodesy';
 import { toLngLat } from '@/utils/mapLibreCamera';
 import { panRegion } from '@/utils/mapRegion';
 import { projectToMercator } from '@/utils/mercator';
-import { findPressedShape } from './findPressTarget';
+import { findPressedShapes } from './findPressTarget';
 import { buildCircle, buildSegment } from '@/utils/shapeGeometry';
 import { serializeShapes } from '@/utils/shapeText';
 
@@ -22,17 +22,20 @@ const buildRing = (outerRadiusM, innerRadiusM) => ({
 });
 
 it.each([
-  ['a line between its vertices', [buildLine(27)], 0],
-  ['no line beyond the touch target', [buildLine(30)], undefined],
-  ['no line beyond its end', [buildLine(0, 40)], undefined],
-  ['the nearer of two lines', [buildLine(-5), buildLine(20)], 0],
-  ['the inner of two areas', [buildCircle(GOOD_FIX, 100), buildCircle(GOOD_FIX, 900)], 0],
-  ['a line over the area around it', [buildLine(20), buildCircle(GOOD_FIX, 100)], 0],
-  ['no area through its hole', [buildRing(900, 100)], undefined],
-])('finds %s', (_name, geometries, expectedIndex) => {
+  ['a line between its vertices', [buildLine(27)], [0]],
+  ['no line beyond the touch target', [buildLine(30)], []],
+  ['no line beyond its end', [buildLine(0, 40)], []],
+  ['the nearer of two lines', [buildLine(-5), buildLine(20)], [0]],
+  ['overlapping lines from the top down', [buildLine(9), buildLine(10), buildLine(20)], [1, 0]],
+  ['the inner of two areas', [buildCircle(GOOD_FIX, 100), buildCircle(GOOD_FIX, 900)], [0]],
+  ['a line over the area around it', [buildLine(20), buildCircle(GOOD_FIX, 100)], [0]],
+  ['no area through its hole', [buildRing(900, 100)], []],
+])('finds %s', (_name, geometries, expectedIndexes) => {
   const layers = [{ id: 'layer', geojson: serializeShapes(geometries) }];
 
-  expect(findPressedShape(layers, REGION, REGION.zoom)?.featureIndex).toBe(expectedIndex);
+  expect(findPressedShapes(layers, REGION, REGION.zoom).map(({ featureIndex }) => featureIndex)).toEqual(
+    expectedIndexes,
+  );
 });
 
 it('draws a circle to scale at any latitude', () => {

@@ -8,6 +8,8 @@ import { measureProximity, type ShapeGeometry } from '@/utils/shapeGeometry';
 import { indexShapes } from '@/utils/shapeText';
 
 const TOUCH_RADIUS_DP = sizes.touchTarget / 2;
+/** Lines that are this close hide each other. */
+const OVERLAP_DP = 2;
 
 export interface ShapeReference {
   layerId: string;
@@ -28,20 +30,19 @@ export const findPressedCluster = (
 
 /**
  * Returns the nearest line or outline within a touch target of `position`, or else the innermost area around it.
- * A tie goes to the later layer, which is drawn on top.
+ * Cables share ducts and poles, so it also returns the shapes that overlap that one, from the top down.
  */
-export const findPressedShape = (
+export const findPressedShapes = (
   layers: Pick<ShapeLayerProps, 'id' | 'geojson'>[],
   position: MercatorPosition,
   zoom: number,
-): ShapeReference | null => {
+): ShapeReference[] => {
   const origin = unprojectFromMercator(position);
   const region = { ...position, zoom };
   const metresPerDp = computeMetresPerDp(region);
   const southWest = unprojectFromMercator(panRegion(region, { x: -TOUCH_RADIUS_DP, y: TOUCH_RADIUS_DP }));
   const northEast = unprojectFromMercator(panRegion(region, { x: TOUCH_RADIUS_DP, y: -TOUCH_RADIUS_DP }));
-  let nearestShape: ShapeReference | null = null;
-  let nearestDistanceDp = Infinity;
+  const candidates: { shape: ShapeReference; distanceDp: number }[] = [];
 
   for (const layer of layers) {
     for (const [featureIndex, { boundingBox, parseGeometry }] of indexShapes(layer.geojson).entries()) {
@@ -49,12 +50,16 @@ export const findPressedShape = (
       if (west > northEast.lon || east < southWest.lon || south > northEast.lat || north < southWest.lat) continue;
       const geometry = parseGeometry();
       const { distanceM, isInside } = measureProximity(geometry, origin);
-      const distanceDp = Math.round(distanceM / metresPerDp);
-      if ((isInside || distanceDp <= TOUCH_RADIUS_DP) && distanceDp <= nearestDistanceDp) {
-        nearestShape = { layerId: layer.id, featureIndex, geometry };
-        nearestDistanceDp = distanceDp;
+      const distanceDp = distanceM / metresPerDp;
+      if (isInside || distanceDp <= TOUCH_RADIUS_DP) {
+        candidates.push({ shape: { layerId: layer.id, featureIndex, geometry }, distanceDp });
       }
     }
   }
-  return nearestShape;
+
+  const minDistanceDp = candidates.reduce((minimum, { distanceDp }) => Math.min(minimum, distanceDp), Infinity);
+  return candidates
+    .filter(({ distanceDp }) => distanceDp <= minDistanceDp + OVERLAP_DP)
+    .map(({ shape }) => shape)
+    .reverse();
 };

@@ -10,6 +10,7 @@ import type { MapRegion } from '@/types/mapView.types';
 import { clampZoom, computeUnitsPerDp, computeZoomForSpan, MAX_MAP_ZOOM, panRegion } from '@/utils/mapRegion';
 import { projectToMercator } from '@/utils/mercator';
 import { computeBoundsUnion } from '@/utils/mercatorBounds';
+import { clampNumber } from '@/utils/numbers';
 import { MARKER_SPACING_DP } from './listClusters';
 import { findMapExtent } from './positionQueries';
 
@@ -59,8 +60,17 @@ export const computeFittedRegion = (bounds: MercatorBounds, size: Size, maxZoom 
     const widthZoom = computeAxisZoom(bounds.maxX - bounds.minX, size.width - topLeft.sideDp - bottomRight.sideDp);
     const heightZoom = computeAxisZoom(bounds.maxY - bounds.minY, size.height - topLeft.endDp - bottomRight.endDp);
     const zoom = clampZoom(Math.min(widthZoom, heightZoom, maxZoom));
-    const offset = { x: (bottomRight.sideDp - topLeft.sideDp) / 2, y: (bottomRight.endDp - topLeft.endDp) / 2 };
-    return panRegion({ ...center, zoom }, offset);
+    const unitsPerDp = computeUnitsPerDp(zoom);
+    const marginX = (size.width - (bounds.maxX - bounds.minX) / unitsPerDp) / 2;
+    const marginY = (size.height - (bounds.maxY - bounds.minY) / unitsPerDp) / 2;
+    // The bounds leave the centre of the view only as far as the paddings require.
+    return panRegion(
+      { ...center, zoom },
+      {
+        x: clampNumber(0, bottomRight.sideDp - marginX, marginX - topLeft.sideDp),
+        y: clampNumber(0, bottomRight.endDp - marginY, marginY - topLeft.endDp),
+      },
+    );
   };
 
   const { left, right } = BUTTON_COLUMN_HEIGHTS_DP;

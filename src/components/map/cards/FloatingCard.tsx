@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
@@ -8,7 +8,7 @@ import { palette } from '@/theme/palette';
 
 interface FloatingCardProps extends Pick<ViewProps, 'style' | 'children'> {
   /** Adds a header with a Close button. */
-  header?: { title: string; onClose: () => void };
+  header?: { title: string; accessory?: ReactNode; onClose: () => void };
 }
 
 export const FloatingCard: FC<FloatingCardProps> = ({ header, style, children }) => {
@@ -20,6 +20,7 @@ export const FloatingCard: FC<FloatingCardProps> = ({ header, style, children })
           <AppText role="heading" variant="label" numberOfLines={2} style={styles.title}>
             {header.title}
           </AppText>
+          {header.accessory}
           <IconButton icon="close" label={t('common.close')} onPress={header.onClose} />
         </View>
       )}

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { DetailRow } from '@/components/shared/DetailRow';
+import { Icon } from '@/components/shared/Icon';
+import { Touchable } from '@/components/shared/Touchable';
 import type { ShapeReference } from '@/services/map/findPressTarget';
 import { SPAN_LAYER_ID, type MapSpan } from '@/services/map/listMapSpans';
 import type { ShapeAttributes } from '@/services/missionLayers/missionLayerQueries';
@@ -16,12 +18,16 @@ import { FloatingCard } from './FloatingCard';
 
 interface ShapeCardProps {
   shape: ShapeReference;
+  /** Includes `shape`. */
+  overlappingShapes: ShapeReference[];
   missionId: string | null;
+  onShapeChange: (shape: ShapeReference) => void;
   onClose: () => void;
 }
 
 /** The attributes of a line, an area or a span. It closes once that no longer exists. */
-export const ShapeCard: FC<ShapeCardProps> = ({ shape: { layerId, featureIndex, geometry }, missionId, onClose }) => {
+export const ShapeCard: FC<ShapeCardProps> = ({ shape, overlappingShapes, missionId, onShapeChange, onClose }) => {
+  const { layerId, featureIndex, geometry } = shape;
   const { t } = useTranslation();
   const { units } = useAppSettings();
   const isSpan = layerId === SPAN_LAYER_ID;
@@ -47,8 +53,21 @@ export const ShapeCard: FC<ShapeCardProps> = ({ shape: { layerId, featureIndex, 
 
   if (!details) return null;
   const entries = Object.entries(details.attributes);
+  const shapeNumber = overlappingShapes.indexOf(shape) + 1;
+  const shapeCount = overlappingShapes.length;
+  const nextButton = shapeCount > 1 && (
+    <Touchable
+      label={t('map.nextShape', { shapeNumber, shapeCount })}
+      style={styles.nextButton}
+      onPress={() => onShapeChange(overlappingShapes[shapeNumber % shapeCount] ?? shape)}
+    >
+      <AppText variant="control" color="accent">{`${shapeNumber}/${shapeCount}`}</AppText>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+
   return (
-    <FloatingCard header={{ title: details.layerName, onClose }}>
+    <FloatingCard header={{ title: details.layerName, accessory: nextButton, onClose }}>
       <ScrollView contentContainerStyle={styles.rows}>
         {entries.map(([label, value]) => (
           <DetailRow key={label} label={label} value={String(value)} />
@@ -65,5 +84,6 @@ export const ShapeCard: FC<ShapeCardProps> = ({ shape: { layerId, featureIndex, 
 
 const styles = StyleSheet.create({
   rows: { paddingHorizontal: spacing.md },
+  nextButton: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
   empty: { paddingVertical: spacing.md },
 });

@@ -23,7 +23,7 @@ const waitForLayerCount = (expectedCount) =>
 
 beforeEach(async () => {
   phone = await createTestPhone();
-  const { points } = insertMission(phone, { points: [{}, {}] });
+  const { points } = insertMission(phone, { points: [{}, { lat: GOOD_FIX.lat + 0.001234567891 }] });
   await insertSpans(phone, points[0].id, [{ targetPointId: points[1].id }]);
   const geojson = JSON.stringify({
     type: 'FeatureCollection',

@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import isDeepEqual from 'fast-deep-equal';
 import { useEffect, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { useGetShapeAttributesQuery, useListMapSpansQuery } from '@/store/mapSha
 import { useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import { formatAzimuth, formatLength } from '@/utils/geoFormatting';
+import { serializeFeature } from '@/utils/shapeText';
 import { FloatingCard } from './FloatingCard';
 
 interface ShapeCardProps {
@@ -42,9 +42,11 @@ export const ShapeCard: FC<ShapeCardProps> = ({ shape, overlappingShapes, missio
     },
   });
 
-  // A new survey shifts the indexes of the spans.
-  const span = spans && (spans.find((candidate) => isDeepEqual(candidate.geometry, geometry)) ?? null);
-  const details = isSpan ? span && describeSpan(span) : layerShape;
+  // A new survey can shift another span to `featureIndex`.
+  const span = spans?.[featureIndex];
+  const spanDetails =
+    span && serializeFeature(span.geometry) === serializeFeature(geometry) ? describeSpan(span) : null;
+  const details = isSpan ? spans && spanDetails : layerShape;
   const isDeleted = details === null;
 
   useEffect(() => {

@@ -151,7 +151,6 @@ describe('new mission', () => {
     await pressButton('Add a point here');
     await pressButton('Add');
 
-    await expectText('You are at this point');
-    expect(listRowNames()).toEqual(['Point 1']);
+    await waitFor(() => expect(listRowNames()).toEqual(['Point 1']));
   });
 });

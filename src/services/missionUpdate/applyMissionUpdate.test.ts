@@ -64,6 +64,12 @@ describe('mission update', () => {
     await expect(mission.applyUpdate(formatList(...rows))).rejects.toThrow('pointCount=2001');
   });
 
+  it('keeps a point whose row has lost its position', async () => {
+    await mission.applyUpdate(formatList(ROW_A, 'B,,3,k2', ROW_C));
+
+    expect(mission.listNames()).toEqual(['A', 'B', 'C']);
+  });
+
   it('ignores the rounding of a position, and matches a name in another case', async () => {
     const { revisions } = await mission.planUpdate(formatList('a,45.100001,3,k1'));
 

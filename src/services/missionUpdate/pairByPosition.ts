@@ -17,7 +17,8 @@ const hasSameAttributes = ({ storedPoint, listedPoint }: PointPair): boolean =>
   isEqual(storedPoint.importedAttributes, listedPoint.importedAttributes);
 
 const isIdentical = (pair: PointPair): boolean =>
-  !pair.listedPoint.isNameGenerated && pair.storedPoint.listedName === pair.listedPoint.name && hasSameAttributes(pair);
+  (pair.listedPoint.isNameGenerated ?? pair.storedPoint.listedName === pair.listedPoint.name) &&
+  hasSameAttributes(pair);
 
 /** Pairs the points that have the same position. Where several share one, those with equal values pair first. */
 export const pairByPosition = (storedPoints: StoredPoint[], listedPoints: RoutePoint[]): PointPair[] => {

@@ -6,7 +6,7 @@ import type {
   StoredPoint,
   ValueChange,
 } from '@/types/missionUpdate.types';
-import type { ImportedRoute, RoutePoint } from '@/types/routeImport.types';
+import type { ImportedRoute, RoutePoint, SkippedRow } from '@/types/routeImport.types';
 import { getAttribute, matchPoints } from './matchPoints';
 import { measurePairDistance, SAME_POSITION_TOLERANCE_M } from './pairByPosition';
 import { createListAttributeFilter, findPointTableLanguage, readTableVisit } from './pointTable';
@@ -102,11 +102,16 @@ const orderPoints = (
 const planListChanges = (
   storedPoints: StoredPoint[],
   listedPoints: RoutePoint[],
+  skippedRows: SkippedRow[],
   matches: PointMatches,
 ): ListChanges => {
   const { pairs, ambiguousKeys, unmatched } = matches;
   const addedPoints = unmatched.listedPoints;
-  const removedPoints = unmatched.storedPoints.filter((point) => point.origin === 'list' && !point.isRemovedFromList);
+  // A row with a faulty position is still in the list, so its point stays as it is.
+  const skippedNames = new Set(skippedRows.map(({ name }) => name));
+  const removedPoints = unmatched.storedPoints.filter(
+    (point) => point.origin === 'list' && !point.isRemovedFromList && !skippedNames.has(point.listedName),
+  );
   const deletedPoints = new Set(removedPoints.filter((point) => !isKeptWhenRemoved(point)));
   renumberUnnamedPoints(addedPoints, storedPoints);
 
@@ -120,7 +125,7 @@ const planListChanges = (
 /** Compares a mission's points, in route order, with a revised list or with a colleague's point table. */
 export const planMissionUpdate = (
   storedPoints: StoredPoint[],
-  { points, columns }: ImportedRoute,
+  { points, columns, skippedRows }: ImportedRoute,
   { keyHeader, updatesList }: MissionUpdateOptions,
 ): MissionUpdatePlan => {
   const headers = columns.map(({ header }) => header);
@@ -129,14 +134,18 @@ export const planMissionUpdate = (
     // Copies, since an added point can be renumbered.
     const listedPoints = points.map((point) => ({ ...point }));
     const matches = matchPoints({ storedPoints, listedPoints }, keyHeader, false);
-    return { ...planListChanges(storedPoints, listedPoints, matches), isPointTable: false, offeredVisits: [] };
+    return {
+      ...planListChanges(storedPoints, listedPoints, skippedRows, matches),
+      isPointTable: false,
+      offeredVisits: [],
+    };
   }
 
   const listHeaders = new Set(storedPoints.flatMap(({ importedAttributes }) => Object.keys(importedAttributes)));
   const listedPoints = points.map(createListAttributeFilter([...listHeaders], headers, language));
   const visitsByRow = new Map(points.map((point, index) => [listedPoints[index], readTableVisit(point, language)]));
   const matches = matchPoints({ storedPoints, listedPoints }, keyHeader, true);
-  const changes = updatesList ? planListChanges(storedPoints, listedPoints, matches) : NO_LIST_CHANGES;
+  const changes = updatesList ? planListChanges(storedPoints, listedPoints, skippedRows, matches) : NO_LIST_CHANGES;
   const offeredVisits = [
     ...matches.pairs
       .filter((pair) => !pair.storedPoint.hasVisit && measurePairDistance(pair) <= MAX_VISIT_DISTANCE_M)

@@ -34,7 +34,7 @@ beforeEach(async () => {
 });
 
 describe('mission update: the point table of a colleague', () => {
-  describe.each(['points.csv', 'points.geojson'])('%s', (path) => {
+  describe.each(['points.csv', 'points.geojson', 'survey.xlsx'])('%s', (path) => {
     it.each(['en', 'fr'])('adds its visits in %s, and leaves the list as it is', async (language) => {
       await mission.applyUpdate(await exportColleagueFile(path, language));
 

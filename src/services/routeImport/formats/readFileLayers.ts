@@ -15,7 +15,8 @@ import { readXmlLayer } from './xml/readXmlLayer';
 const FORMAT_PREFIX_LENGTH = 1024;
 const BINARY_CONTENT_PATTERN = /^%PDF|[\x01-\x08]|(\0[^\0]){4}/;
 const SHAPEFILE_COMPANION_PATTERN = /\.(dbf|shx|prj|cpg|sbn|sbx|qix|qpj|qmd|shp\.xml)$/i;
-const DATA_ENTRY_PATTERN = /\.(shp|gpkg|kmz|gpx|(geo)?json|[ct]sv|txt|xls[xmb]?|ods)$/i;
+const GEOGRAPHIC_ENTRY_PATTERN = /\.(shp|gpkg|kmz|gpx|(geo)?json)$/i;
+const TABLE_ENTRY_PATTERN = /\.([ct]sv|txt|xls[xmb]?|ods)$/i;
 
 const readTextLayer = (name: string, text: string, context: ReadContext): Promise<SourceLayer> => {
   const prefix = text.trimStart().slice(0, FORMAT_PREFIX_LENGTH);
@@ -55,22 +56,31 @@ const readStandaloneFile = async (file: SourceFile, context: ReadContext, isEntr
   return [await readTextLayer(name, ensureString(bytes), context)];
 };
 
-const isUnrelatedFileError = (error: unknown): boolean =>
-  error instanceof RouteRejectionError &&
-  ['unrecognized_format', 'empty_file'].includes(error.rejection.rejectionReason);
+/** The tables of an archive come after its geographic files, and have no shapes. */
+const listDataEntries = (entries: SourceFile[], { content }: ReadContext): SourceFile[] =>
+  (content === 'shapes' ? [GEOGRAPHIC_ENTRY_PATTERN] : [GEOGRAPHIC_ENTRY_PATTERN, TABLE_ENTRY_PATTERN]).flatMap(
+    (pattern) => entries.filter(({ fileName }) => pattern.test(fileName)),
+  );
+
+/** A README is not data, and a delivery can have a table of a million fibres beside its point layers. */
+const isIgnorableError = (error: unknown, { fileName }: SourceFile, layers: SourceLayer[]): boolean => {
+  if (!(error instanceof RouteRejectionError)) return false;
+  if (['unrecognized_format', 'empty_file'].includes(error.rejection.rejectionReason)) return true;
+  return TABLE_ENTRY_PATTERN.test(fileName) && layers.some(({ headerCells, rows }) => !headerCells && rows.length > 0);
+};
 
 /**
  * Reads files that were picked together, or the entries of an archive. The parts of a shapefile are found by name, and
- * any other file is recognized by its content. Among several files, one that is not data, such as a README, is ignored.
+ * any other file is recognized by its content.
  */
 export const readFileLayers = async (
   files: SourceFile[],
   context: ReadContext,
   areEntries = false,
 ): Promise<SourceLayer[]> => {
-  const dataFiles = files.filter(({ fileName }) =>
-    areEntries ? DATA_ENTRY_PATTERN.test(fileName) : !SHAPEFILE_COMPANION_PATTERN.test(fileName),
-  );
+  const dataFiles = areEntries
+    ? listDataEntries(files, context)
+    : files.filter(({ fileName }) => !SHAPEFILE_COMPANION_PATTERN.test(fileName));
   const companionFile = files.find(({ fileName }) => SHAPEFILE_COMPANION_PATTERN.test(fileName));
   if (companionFile && dataFiles.length === 0) throw createMissingPartError(companionFile, 'shp');
 
@@ -82,7 +92,7 @@ export const readFileLayers = async (
       if (/\.shp$/i.test(file.fileName)) layers.push(await readShapefileLayer(file, files, fileContext));
       else layers.push(...(await readStandaloneFile(file, fileContext, areEntries)));
     } catch (error) {
-      if (files.length === 1 || !isUnrelatedFileError(error)) throw error;
+      if (files.length === 1 || !isIgnorableError(error, file, layers)) throw error;
     }
   }
   return layers;

@@ -43,6 +43,12 @@ it('reads uppercase parts in a directory, beside the metadata of macOS and a nes
   expect((await parseRouteContent(archive)).points).toMatchObject(EXPECTED_POINTS);
 });
 
+it('reads the points of a delivery that also has a table past the limits', async () => {
+  const archive = zipSync({ 'fibres.csv': Buffer.from('a;b'.repeat(1001)), ...PARTS });
+
+  expect((await parseRouteContent(archive)).points).toMatchObject(EXPECTED_POINTS);
+});
+
 it('leaves out a deleted record', async () => {
   const dbf = Buffer.from(PARTS['poles.dbf']);
   const firstRecordOffset = dbf.readUInt16LE(8);

@@ -49,6 +49,9 @@ const formatStoredValue = (value: CellValue | undefined): string => {
   return String(value ?? '');
 };
 
+/** The library groups thousands with a comma, which a French reader takes for the decimal separator. */
+const removeGrouping = (numberFormat: string): string => numberFormat.replace(/([#0]),(?=[#0])/g, '$1');
+
 const readSheetRows = async (sheet: Sheet, reportProgress: ProgressReporter): Promise<SheetRows> => {
   const { formatValue } = loadWorkbookLibrary();
   const sheetRows: SheetRows = { name: sheet.name, rows: [] };
@@ -60,7 +63,7 @@ const readSheetRows = async (sheet: Sheet, reportProgress: ProgressReporter): Pr
     const cells = storedCells.map((storedText, columnIndex) => {
       const value = values[columnIndex];
       const format = typeof value === 'number' && sheet.cells?.get(`${rowIndex},${columnIndex}`)?.style?.numFmt;
-      return format && /[0#]/.test(format) ? formatValue(value, format).trim() : storedText;
+      return format && /[0#]/.test(format) ? formatValue(value, removeGrouping(format)).trim() : storedText;
     });
     appendSheetRow(sheetRows, { rowNumber: rowIndex + 1, cells, storedCells });
   });

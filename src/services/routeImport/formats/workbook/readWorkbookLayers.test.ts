@@ -25,6 +25,18 @@ describe.each(['poles.xlsx', 'poles.xls', 'poles.ods'])('%s', (fileName) => {
   });
 });
 
+it('formats a number without its thousands separator', async () => {
+  const rows = [
+    ['name', 'lat', 'lon', 'length'],
+    ['P1', 45.1, 3.1, 1250],
+  ];
+  const cells = new Map([['1,3', { value: 1250, style: { numFmt: '#,##0" m"' } }]]);
+
+  const { points } = await parseRouteContent(await writeXlsx({ sheets: [{ name: 'A', rows, cells }] }));
+
+  expect(points[0].importedAttributes).toEqual({ length: '1250 m' });
+});
+
 describe('a workbook with several lists', () => {
   const sheets = [buildSheet('North', ['N1', 'N2']), { name: 'Notes', rows: [['Lot 4']] }, buildSheet('South', ['S1'])];
 

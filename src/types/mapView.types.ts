@@ -21,7 +21,7 @@ export interface OfflineBase {
   styleJson: string;
 }
 
-export type MapBase = OnlineBase | OfflineBase;
+type MapBase = OnlineBase | OfflineBase;
 
 /** What set a region: the app, or a gesture on the map with that base. */
 export type RegionSource = 'app' | MapBase['type'];

@@ -11,6 +11,8 @@ export const loadBulkLibrary = async (
 ): Promise<void> => {
   const image = renderStreetScene(graphics.skia, { width: 120, height: 160 }, 1);
   const checksums = {
+    originalSize: image.length,
+    originalSha256: await computeSha256(image),
     stampedSize: image.length,
     stampedCrc32: await computeCrc32(image),
     stampedSha256: await computeSha256(image),

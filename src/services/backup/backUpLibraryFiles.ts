@@ -1,6 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { createDirectoryCache, getPhotoSegments } from '@/services/backupIndex/backupLayout';
-import { countRows, forEachRowBatch, selectValues } from '@/services/backupIndex/mergeSql';
+import { countRows, forEachRowBatch } from '@/services/backupIndex/mergeSql';
 import {
   createDamageReport,
   isSourceFile,
@@ -10,28 +10,27 @@ import {
 import { getDriveExpectation } from '@/services/backupIndex/verifyFiles';
 import type { Services } from '@/services/createServices';
 import { readIntactOriginal } from '@/services/photos/originalIntegrity';
+import { getPhotoDirectory, ORIGINAL_FILE_NAME } from '@/services/photos/photoFiles';
 import { getPhoto } from '@/services/photos/photoQueries';
-import type { BackupResult, MeasuredDigest, PhotoFileSet } from '@/types/backup.types';
+import type { BackupResult, PhotoFileSet } from '@/types/backup.types';
 import type { ExternalDirectory } from '@/types/externalStorage.types';
 import type { OriginalState } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { backUpPhotoFiles } from './backUpPhotoFiles';
+import { listRecordedPhotos } from './listRecordedPhotos';
 
 type FileBackupResult = Omit<BackupResult, 'photoCount' | 'newerRowCount'>;
 
-type FileRecord = MeasuredDigest & { photoId: string; fileName: string };
+type FileRecord = [photoId: string, fileName: string, sizeBytes: number, sha256: string];
 
 const insertFileRecords = (database: Database, records: FileRecord[]): void => {
   if (records.length === 0) return;
   database.run(sql`
     insert or replace into backup.backupFiles (photoId, fileName, sizeBytes, sha256)
-    select value ->> 'photoId', value ->> 'fileName', value ->> 'sizeBytes', value ->> 'sha256'
+    select value ->> 0, value ->> 1, value ->> 2, value ->> 3
     from json_each(${JSON.stringify(records)})`);
 };
-
-const listPhotoIds = (database: Database, condition: SQL): string[] =>
-  selectValues(database, sql`select id as value from main.photos source where ${condition} and +status <> 'deleted'`);
 
 /** Copies the files that the drive lacks for each photo of the phone, and records their digests in the attached index. */
 export const backUpLibraryFiles = async (
@@ -47,6 +46,14 @@ export const backUpLibraryFiles = async (
   /** Reads the original, and flags the photo if it is damaged. */
   const isOriginalDamaged = async (photoId: string): Promise<boolean> =>
     (await readIntactOriginal(services, getPhoto(database, photoId))) === null;
+
+  const isUnchanged = (photoId: string, phoneState: OriginalState, copySizes: Record<string, number>): boolean => {
+    const originalSize = fileStorage.getFileSize(`${getPhotoDirectory(photoId)}/${ORIGINAL_FILE_NAME}`);
+    if (phoneState === 'damaged' || (phoneState === 'present' && originalSize !== copySizes[ORIGINAL_FILE_NAME]))
+      return false;
+    const copies = directoryCache.findDirectory(getPhotoSegments(photoId))?.listEntries().files;
+    return Object.keys(copySizes).every((fileName) => copies?.get(fileName)?.getSize() === copySizes[fileName]);
+  };
 
   const backUpPhoto = async ({ photoId, files }: PhotoFileSet, phoneState: OriginalState): Promise<FileRecord[]> => {
     const original = files[0];
@@ -71,24 +78,28 @@ export const backUpLibraryFiles = async (
     const damagedFiles = missingFiles.filter((file) => isSourceFile(file) && !(isOnAnotherDrive && file === original));
     reportDamagedFiles(result.damage, indexDatabase, photoId, damagedFiles);
     for (const { sizeBytes } of copiedFiles) result.copiedBytes += sizeBytes;
-    return [...verifiedFiles, ...copiedFiles].map(({ fileName, sizeBytes, sha256 }) => ({
+    return [...verifiedFiles, ...copiedFiles].map(({ fileName, sizeBytes, sha256 }) => [
       photoId,
       fileName,
       sizeBytes,
       sha256,
-    }));
+    ]);
   };
 
   const photoCount = countRows(database, sql`main.photos`);
   let processedCount = 0;
   const onBatchEnd = (): Promise<void> => reportProgress(processedCount / photoCount);
   await forEachRowBatch(database, 'main.photos', onBatchEnd, async (isInBatch) => {
-    const flaggedPhotos = database.all<{ id: string; originalState: OriginalState }>(
-      sql`select id, originalState from main.photos source where ${isInBatch} and originalState <> 'present'`,
-    );
-    const statesById = new Map(flaggedPhotos.map(({ id, originalState }) => [id, originalState]));
+    const statesById = new Map<string, OriginalState>();
+    for (const [photoId, phoneState, copySizes] of listRecordedPhotos(database, isInBatch)) {
+      if (copySizes && isUnchanged(photoId, phoneState, copySizes)) processedCount += 1;
+      else statesById.set(photoId, phoneState);
+      await onBatchEnd();
+    }
+    if (statesById.size === 0) return;
+
     const records: FileRecord[] = [];
-    for (const fileSet of readPhotoFileSets(database, 'backup', listPhotoIds(database, isInBatch))) {
+    for (const fileSet of readPhotoFileSets(database, 'backup', [...statesById.keys()])) {
       records.push(...(await backUpPhoto(fileSet, statesById.get(fileSet.photoId) ?? 'present')));
       processedCount += 1;
       await onBatchEnd();

@@ -12,7 +12,6 @@ import {
   writeIndexInfo,
 } from '@/services/backupIndex/indexDatabase';
 import type { BatchCallback } from '@/services/backupIndex/mergeSql';
-import { assertIndexRowsValid } from '@/services/backupIndex/validateIndex';
 import type { Services } from '@/services/createServices';
 import { readRevision } from '@/services/database/versionedTables';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
@@ -66,11 +65,15 @@ const stageBaseIndex = async (
 ): Promise<BaseIndex> => {
   const indexFiles = listIndexFiles(source.directory);
   const ownFiles = indexFiles.filter(({ installationId }) => installationId === source.installationId);
-  const backup = await stageLatestBackup(services, source, ownFiles.length > 0 ? ownFiles : indexFiles, onBatchEnd);
+  const isOwn = ownFiles.length > 0;
+  const backup = await stageLatestBackup(services, source, isOwn ? ownFiles : indexFiles, {
+    onBatchEnd,
+    trustsChecksum: isOwn,
+  });
   if (backup.status === 'valid' || backup.status === 'newerFormat') {
     const { stagingPath, indexFile, retainedFileNames, damagedFileNames } = requireValidBackup(backup);
     // An index that could not be read this time may be readable later.
-    return ownFiles.length > 0
+    return isOwn
       ? { stagingPath, ownIndexFile: indexFile, retainedFileNames: [...retainedFileNames, ...damagedFileNames] }
       : { stagingPath, ownIndexFile: null, retainedFileNames: [] };
   }
@@ -91,7 +94,6 @@ const updateIndex = (
     const { conflictCount, newerRowCount } = await mergeIntoIndex(services.database, isOwnManifest, () =>
       reportProgress(INDEX_FRACTION),
     );
-    await assertIndexRowsValid(indexDatabase, () => reportProgress(INDEX_FRACTION));
     const fileResult = await backUpLibraryFiles(services, indexDatabase, directory, (fraction) =>
       reportProgress(INDEX_FRACTION + fraction * (1 - 2 * INDEX_FRACTION)),
     );

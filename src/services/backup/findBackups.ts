@@ -1,6 +1,5 @@
 import { formatLocation, hasInstallationName, listIndexFiles } from '@/services/backupIndex/backupLayout';
-import type { BatchCallback } from '@/services/backupIndex/mergeSql';
-import { stageIndex } from '@/services/backupIndex/stageIndex';
+import { stageIndex, type StagingOptions } from '@/services/backupIndex/stageIndex';
 import type { Services } from '@/services/createServices';
 import type { BackupSource, FoundBackup, IndexFile, ValidBackup } from '@/types/backup.types';
 import type { ExternalDirectory } from '@/types/externalStorage.types';
@@ -15,11 +14,11 @@ export const stageLatestBackup = async (
   services: Services,
   source: BackupSource,
   indexFiles: IndexFile[],
-  onBatchEnd: BatchCallback,
+  options: StagingOptions,
 ): Promise<FoundBackup> => {
   const damagedFileNames: string[] = [];
   for (const indexFile of indexFiles) {
-    const result = await stageIndex(services, source.directory, indexFile, onBatchEnd);
+    const result = await stageIndex(services, source.directory, indexFile, options);
     if (result === 'newerFormat') return { ...source, status: result };
     if (result !== 'damaged')
       return { ...source, ...result, status: 'valid', indexFile, isRetained: false, damagedFileNames };
@@ -73,14 +72,14 @@ export const findBackups = (
     try {
       for (const [index, { source, indexFiles }] of sources.entries()) {
         const onBatchEnd = (): Promise<void> => reportProgress((index + 0.5) / sources.length);
-        const latestBackup = await stageLatestBackup(services, source, indexFiles, onBatchEnd);
+        const latestBackup = await stageLatestBackup(services, source, indexFiles, { onBatchEnd });
         backups.push(latestBackup);
         if (latestBackup.status !== 'valid') continue;
 
         for (const indexFile of indexFiles.filter(({ fileName }) =>
           latestBackup.retainedFileNames.includes(fileName),
         )) {
-          const backup = await stageLatestBackup(services, source, [indexFile], onBatchEnd);
+          const backup = await stageLatestBackup(services, source, [indexFile], { onBatchEnd });
           if (backup.status === 'valid') backups.push({ ...backup, isRetained: true });
         }
       }

@@ -7,10 +7,12 @@ import {
   buildSourceFilter,
   copyRows,
   forEachRowBatch,
+  selectValues,
   type BatchCallback,
   type RowRelation,
 } from '@/services/backupIndex/mergeSql';
 import { mergeUnversionedRows } from '@/services/backupIndex/mergeUnversionedRows';
+import { assertRowsValid } from '@/services/backupIndex/validateIndex';
 import { VERSIONED_TABLES, type VersionedTable } from '@/services/database/versionedTables';
 import type { Database } from '@/types/storage.types';
 
@@ -37,22 +39,40 @@ const recordDeletedSurveys = (database: Database, isCopied: SQL): void => {
     delete from backup.deletedSurveys where id in (select source.id from ${copiedPairs} and +source.state = 'saved')`);
 };
 
-const copyChangedRows = (database: Database, table: VersionedTable, isInBatch: SQL): RowRelation[] => {
-  const { tableName, keyColumn } = table;
+const copyChangedRows = async (
+  database: Database,
+  table: VersionedTable,
+  result: MergeResult,
+  onBatchEnd: BatchCallback,
+): Promise<void> => {
+  const { tableName } = table;
+  const rowPairs = buildRowPairs('main', tableName);
+  const isIncluded = tableName === 'photos' ? sql`source.status <> 'deleted'` : sql`true`;
+  const isChanged = sql`${isIncluded} and not ${buildEqualityTest(getTableShape(tableName).columnNames)}`;
   // Two phones create the row of one setting independently, so its versions cannot be compared.
   const relation = tableName === 'appSettings' ? sql`'newer'` : buildRowRelation(table);
-  const isIncluded = tableName === 'photos' ? sql`source.status <> 'deleted'` : sql`true`;
-  const changedRows = database.all<{ rowKey: string; relation: RowRelation }>(sql`
-    select source.${sql.identifier(keyColumn)} as rowKey, ${relation} as relation from ${buildRowPairs('main', tableName)}
-    where ${isInBatch} and ${isIncluded} and not ${buildEqualityTest(getTableShape(tableName).columnNames)}`);
-  const copiedKeys = changedRows.filter((row) => row.relation !== 'older').map(({ rowKey }) => rowKey);
 
-  if (copiedKeys.length > 0) {
-    const isCopied = buildSourceFilter(keyColumn, copiedKeys);
+  await forEachRowBatch(database, `main.${tableName}`, onBatchEnd, (isInBatch) => {
+    const rowids = selectValues<number>(
+      database,
+      sql`select source.rowid as value from ${rowPairs} where ${isInBatch} and ${isChanged}`,
+    );
+    if (rowids.length === 0) return;
+
+    const isListed = sql.raw(`source.rowid in (${rowids.join()})`);
+    const relations = selectValues<RowRelation>(
+      database,
+      sql`select ${relation} as value from ${rowPairs} where ${isListed}`,
+    );
+    result.conflictCount += relations.filter((value) => value === 'conflict').length;
+    result.newerRowCount += relations.filter((value) => value === 'older').length;
+
+    // A restore would refuse the whole index for one such row.
+    assertRowsValid(database, tableName, isListed);
+    const isCopied = sql`${isListed} and ${relation} <> 'older'`;
     if (tableName === 'surveys') recordDeletedSurveys(database, isCopied);
     copyRows(database, 'main', tableName, isCopied);
-  }
-  return changedRows.map((row) => row.relation);
+  });
 };
 
 /** Makes the index's rows of an owner those of the phone, unless the index has kept another version of that owner. */
@@ -91,16 +111,15 @@ const recordDeletions = async (
 ): Promise<void> => {
   for (const { tableName, keyColumn } of VERSIONED_TABLES) {
     const key = sql.identifier(keyColumn);
-    const isLogged = sql`exists (select 1 from main.rowChanges where tableName = ${tableName} and rowKey = source.${key})`;
+    const table = sql.identifier(tableName);
+    const isLogged = sql`${key} in (select rowKey from main.rowChanges where tableName = ${tableName} and isDeleted)`;
     database.run(sql`
       delete from backup.deletedRows
-      where tableName = ${tableName} and exists (select 1 from main.${sql.identifier(tableName)} where ${key} = rowKey)`);
-    await forEachRowBatch(database, `backup.${tableName}`, onBatchEnd, (isInBatch) => {
-      database.run(sql`
-        insert or ignore into backup.deletedRows
-        select ${tableName}, source.${key}, source.versionVector from ${buildRowPairs('backup', tableName)}
-        where ${isInBatch} and target.${key} is null and ${infersDeletions ? sql`true` : isLogged}`);
-    });
+      where tableName = ${tableName} and exists (select 1 from main.${table} where ${key} = rowKey)`);
+    database.run(sql`
+      insert or ignore into backup.deletedRows select ${tableName}, ${key}, versionVector from backup.${table}
+      where ${infersDeletions ? sql`${key} not in (select ${key} from main.${table})` : isLogged}`);
+    await onBatchEnd();
   }
   for (const { tableName, parentTable, parentColumn } of CHILD_TABLES) {
     database.run(sql`
@@ -132,13 +151,7 @@ export const mergeIntoIndex = async (
   const result: MergeResult = { conflictCount: 0, newerRowCount: 0 };
   await deleteReportedDeliveries(database, onBatchEnd);
   await mergeUnversionedRows(database, 'main', onBatchEnd);
-  for (const table of VERSIONED_TABLES) {
-    await forEachRowBatch(database, `main.${table.tableName}`, onBatchEnd, (isInBatch) => {
-      const relations = copyChangedRows(database, table, isInBatch);
-      result.conflictCount += relations.filter((relation) => relation === 'conflict').length;
-      result.newerRowCount += relations.filter((relation) => relation === 'older').length;
-    });
-  }
+  for (const table of VERSIONED_TABLES) await copyChangedRows(database, table, result, onBatchEnd);
   await mirrorOwnedRows(database, onBatchEnd);
 
   const infersDeletions = isOwnManifest && hasMigratedRows(database);

@@ -46,6 +46,8 @@ export const withAttachedIndex = <Result>(
     database.run(sql`attach ${file.sqlitePath} as backup`);
     try {
       database.run(sql`PRAGMA backup.synchronous = OFF`);
+      // With the default 2 MB, a merge reads the pages of each SQL index many times.
+      database.run(sql`PRAGMA backup.cache_size = -16000`);
       return await task(file.database);
     } finally {
       database.run(sql`detach backup`);

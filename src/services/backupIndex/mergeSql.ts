@@ -93,14 +93,14 @@ export const forEachRowBatch = async (
   onBatchEnd: BatchCallback,
   processBatch: (isInBatch: SQL) => Promise<void> | void,
 ): Promise<void> => {
-  const table = sql.raw(qualifiedTableName);
-  for (let previousRowid = Number.MIN_SAFE_INTEGER; ;) {
-    const rowids = sql`select rowid as id from ${table} where rowid > ${previousRowid} order by rowid limit ${ROWS_PER_BATCH}`;
-    const [lastRowid = null] = selectValues<number | null>(database, sql`select max(id) as value from (${rowids})`);
-    if (lastRowid === null) return;
-    if (!Number.isSafeInteger(lastRowid)) throw new Error(`Invalid rowid: table=${qualifiedTableName}`);
-    await processBatch(sql`(source.rowid > ${previousRowid} and source.rowid <= ${lastRowid})`);
+  for (let endRowid = Number.MIN_SAFE_INTEGER; ;) {
+    const [firstRow] = database.all<{ rowid: number }>(
+      sql.raw(`select rowid from ${qualifiedTableName} where rowid >= ${endRowid} order by rowid limit 1`),
+    );
+    if (!firstRow) return;
+    endRowid = firstRow.rowid + ROWS_PER_BATCH;
+    if (!Number.isSafeInteger(endRowid)) throw new Error(`Invalid rowid: table=${qualifiedTableName}`);
+    await processBatch(sql.raw(`(source.rowid >= ${firstRow.rowid} and source.rowid < ${endRowid})`));
     await onBatchEnd();
-    previousRowid = lastRowid;
   }
 };

@@ -22,15 +22,12 @@ interface PhotoFileRow extends Omit<PhotoFileSet, 'files'> {
 
 const buildFileSet = ({ photoId, originalState, copyDigests, ...row }: PhotoFileRow): PhotoFileSet => {
   const buildFile = (kind: PhotoFile['kind'], reference: FileReference): PhotoFile => {
-    const path = reference[0] ?? '';
-    const fileName = getFileName(path);
+    const fileName = getFileName(reference[0] ?? '');
+    const path = `${getPhotoDirectory(photoId)}/${fileName}`;
     const rowDigest = { sha256: reference[1] ?? null, sizeBytes: reference[2] ?? null };
     return { kind, path, fileName, rowDigest, copyDigest: copyDigests[fileName] ?? null };
   };
-  const files: PhotoFileSet['files'] = [
-    buildFile('original', row.original),
-    buildFile('capture', [`${getPhotoDirectory(photoId)}/${CAPTURE_FILE_NAME}`]),
-  ];
+  const files: PhotoFileSet['files'] = [buildFile('original', row.original), buildFile('capture', [CAPTURE_FILE_NAME])];
   if (row.stamped[0]) files.push(buildFile('stamped', row.stamped));
   if (row.thumbnail[0]) files.push(buildFile('thumbnail', row.thumbnail));
   if (row.voice[0]) files.push(buildFile('voice', row.voice));

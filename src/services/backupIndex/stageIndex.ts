@@ -11,6 +11,12 @@ import { assertIndexIntegrity, assertIndexRowsValid } from './validateIndex';
 import { addDeletedPhotos } from './version1/addDeletedPhotos';
 import { loadManifest } from './version1/loadManifest';
 
+export interface StagingOptions {
+  onBatchEnd: BatchCallback;
+  /** True when a backup continues its own index, whose rows it validated as it wrote them. */
+  trustsChecksum?: boolean;
+}
+
 type StagingResult = StagedIndex | 'damaged' | 'newerFormat';
 
 /** Copies an index from the drive to `stagingPath`. Rejects unless it has the checksum that its name gives. */
@@ -27,7 +33,7 @@ export const stageIndex = async (
   services: Services,
   directory: ExternalDirectory,
   indexFile: IndexFile,
-  onBatchEnd: BatchCallback,
+  { onBatchEnd, trustsChecksum }: StagingOptions,
 ): Promise<StagingResult> => {
   const { fileStorage, temporaryFiles } = services;
   const stagingPath = temporaryFiles.createStagingPath();
@@ -48,10 +54,11 @@ export const stageIndex = async (
       }
       if (readDatabaseVersion(database) > DATABASE_VERSION) return 'newerFormat';
 
-      await assertIndexIntegrity(file);
+      const needsValidation = isManifest || !trustsChecksum;
+      if (needsValidation) await assertIndexIntegrity(file);
       await upgradeSchema(database);
       dropTriggers(database);
-      await assertIndexRowsValid(database, onBatchEnd);
+      if (needsValidation) await assertIndexRowsValid(database, onBatchEnd);
       return { stagingPath, ...readIndexSummary(database) };
     });
   } catch (error) {

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { ORIGINAL_FILE_NAME, PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { Database, DatabaseFile } from '@/types/storage.types';
@@ -8,8 +8,8 @@ import { countRows, forEachRowBatch, type BatchCallback } from './mergeSql';
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
 const MAX_UTC_OFFSET_MINUTES = 24 * 60;
 
-const ARRAY_COLUMN_PATTERN = /(fields|steps|strokes|labels|photoIds|spans)$/i;
-const OBJECT_COLUMN_PATTERN = /(vector|options|values|inputs|attributes|overrides|position|voiceNote)$/i;
+const ARRAY_COLUMNS = 'fields spanFields photoSteps skippedSteps annotationStrokes strokes photoIds spans'.split(' ');
+const OBJECT_COLUMNS = 'versionVector stampOptions templateValues templateInputs importedAttributes'.split(' ');
 
 const buildTypeRule = ({ name, dataType }: SQLiteColumn): string => {
   const column = `source."${name}"`;
@@ -17,8 +17,8 @@ const buildTypeRule = ({ name, dataType }: SQLiteColumn): string => {
   // Text and blobs sort after every number, so a range test checks the type too.
   if (dataType !== 'json')
     return `${column} between ${name.endsWith('At') ? `-${MAX_TIMESTAMP} and ${MAX_TIMESTAMP}` : '-1e308 and 1e308'}`;
-  if (ARRAY_COLUMN_PATTERN.test(name)) return `json_type(${column}) = 'array'`;
-  return OBJECT_COLUMN_PATTERN.test(name) ? `json_type(${column}) = 'object'` : `json_valid(${column})`;
+  if (ARRAY_COLUMNS.includes(name)) return `json_type(${column}) = 'array'`;
+  return OBJECT_COLUMNS.includes(name) ? `json_type(${column}) = 'object'` : `json_valid(${column})`;
 };
 
 const buildColumnRule = (column: SQLiteColumn): string =>
@@ -74,24 +74,26 @@ export const assertIndexIntegrity = async ({ queryRows }: DatabaseFile): Promise
   if (fault) throw new Error(`Invalid index: ${String(fault.description)}`);
 };
 
-/** Rejects if a value has the wrong type or range, or if a path leaves the directory of its photo. */
-export const assertIndexRowsValid = async (indexDatabase: Database, onBatchEnd: BatchCallback): Promise<void> => {
-  const assertRules = (tableName: string, rules: string[]): Promise<void> => {
-    const isInvalid = sql.raw(`(${rules.map((rule) => `(${rule})`).join(' and ')}) is not true`);
-    // Fails on a missing column, even if the table is empty.
-    indexDatabase.all(sql`select ${isInvalid} from ${sql.raw(tableName)} source limit 0`);
-    return forEachRowBatch(indexDatabase, tableName, onBatchEnd, (isInBatch) => {
-      const invalidCount = countRows(
-        indexDatabase,
-        sql`${sql.raw(tableName)} source where ${isInBatch} and ${isInvalid}`,
-      );
-      if (invalidCount > 0) throw new Error(`Invalid rows: tableName=${tableName}, invalidCount=${invalidCount}`);
-    });
-  };
+const buildViolationTest = (tableName: string): SQL => {
+  const rules = [...getTableShape(tableName).columns.map(buildColumnRule), ...(TABLE_RULES[tableName] ?? [])];
+  return sql.raw(`(${rules.map((rule) => `(${rule})`).join(' and ')}) is not true`);
+};
 
-  await assertRules('backupInfo', [`abs(createdAt) <= ${MAX_TIMESTAMP}`, `json_type(retainedFileNames) = 'array'`]);
+/** Throws if a `source` row that matches `condition` has a wrong type or range, or a path outside its photo's directory. */
+export const assertRowsValid = (database: Database, tableName: string, condition: SQL): void => {
+  const invalidRows = sql`main.${sql.identifier(tableName)} source where ${condition} and ${buildViolationTest(tableName)}`;
+  const invalidCount = countRows(database, invalidRows);
+  if (invalidCount > 0) throw new Error(`Invalid rows: tableName=${tableName}, invalidCount=${invalidCount}`);
+};
+
+export const assertIndexRowsValid = async (indexDatabase: Database, onBatchEnd: BatchCallback): Promise<void> => {
+  const validInfo = sql`backupInfo where abs(createdAt) <= ${MAX_TIMESTAMP} and json_type(retainedFileNames) = 'array'`;
+  if (countRows(indexDatabase, validInfo) !== 1) throw new Error('Invalid rows: tableName=backupInfo');
   for (const tableName of BACKED_UP_TABLE_NAMES) {
-    const columnRules = getTableShape(tableName).columns.map(buildColumnRule);
-    await assertRules(tableName, [...columnRules, ...(TABLE_RULES[tableName] ?? [])]);
+    // Fails on a missing column, even if the table is empty.
+    assertRowsValid(indexDatabase, tableName, sql`source.rowid is null`);
+    await forEachRowBatch(indexDatabase, tableName, onBatchEnd, (isInBatch) =>
+      assertRowsValid(indexDatabase, tableName, isInBatch),
+    );
   }
 };

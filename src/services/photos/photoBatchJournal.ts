@@ -47,10 +47,12 @@ export const runPhotoBatch = async (
   const { fileStorage, temporaryFiles } = services;
   const entryPath = temporaryFiles.getJournalPath('batch', createUuid());
   await temporaryFiles.writeFileAtomically(entryPath, new TextEncoder().encode(JSON.stringify(batch)));
+  let isCommitted = false;
   try {
     await writeBatch();
+    isCommitted = true;
   } finally {
-    await cleanUpBatch(services, batch);
+    await cleanUpBatch(services, isCommitted ? { ...batch, addedPhotoIds: [] } : batch);
     fileStorage.deleteFile(entryPath);
   }
 };

@@ -7,6 +7,7 @@ import { countRows, type BatchCallback } from '@/services/backupIndex/mergeSql';
 import { mergeUnversionedRows } from '@/services/backupIndex/mergeUnversionedRows';
 import { createDamageReport, isSourceFile, reportDamagedFiles } from '@/services/backupIndex/photoFileSets';
 import { CHANGE_TOPICS, type Services } from '@/services/createServices';
+import { refreshPointStates } from '@/services/database/refreshPointStates';
 import { readRevision, VERSIONED_TABLES } from '@/services/database/versionedTables';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { ValidBackup } from '@/types/backup.types';
@@ -20,7 +21,7 @@ import { computeRestoreSize, planRestore } from './planRestore';
 import { listNextPhotoBatch, restorePhotoBatch } from './restorePhotoBatch';
 import { restoreDeletedSurveys, restorePoints, restoreSpans, restoreSurveys, restoreTemplates } from './restoreRecords';
 import { restoreSettings } from './restoreSettings';
-import { commitBatch, writePlannedRows } from './writePlannedRows';
+import { writePlannedRows } from './writePlannedRows';
 
 const ROWS_PER_BATCH = 100;
 
@@ -39,16 +40,29 @@ const BATCH_WRITERS: Record<string, (transaction: Database, rows: PlannedRow[]) 
   [PLAN_LISTS.deletedSurveys]: restoreDeletedSurveys,
 };
 
+const restoreTable = async (database: Database, tableName: string, onBatchEnd: BatchCallback): Promise<void> => {
+  const writeBatch =
+    BATCH_WRITERS[tableName] ?? ((transaction, rows) => writePlannedRows(transaction, tableName, rows));
+  const listNextBatch = (): PlannedRow[] => listPlannedRows(database, tableName, sql`true`, ROWS_PER_BATCH);
+  for (let rows = listNextBatch(); rows.length > 0; rows = listNextBatch()) {
+    writeBatch(database, rows);
+    refreshPointStates(database);
+    await onBatchEnd();
+  }
+};
+
+/**
+ * Uses one transaction, so that no mission is left with part of its points. It stays open while the loop yields:
+ * nothing else writes meanwhile, since the progress dialog blocks the screen and the lock the background jobs.
+ */
 const restoreTables = async (database: Database, tableNames: string[], onBatchEnd: BatchCallback): Promise<void> => {
-  for (const tableName of tableNames) {
-    const writeBatch =
-      BATCH_WRITERS[tableName] ?? ((transaction, rows) => writePlannedRows(transaction, tableName, rows));
-    for (;;) {
-      const rows = listPlannedRows(database, tableName, sql`true`, ROWS_PER_BATCH);
-      if (rows.length === 0) break;
-      commitBatch(database, (transaction) => writeBatch(transaction, rows));
-      await onBatchEnd();
-    }
+  database.run(sql`begin`);
+  try {
+    for (const tableName of tableNames) await restoreTable(database, tableName, onBatchEnd);
+    database.run(sql`commit`);
+  } catch (error) {
+    database.run(sql`rollback`);
+    throw error;
   }
 };
 
@@ -83,7 +97,7 @@ const restorePhotos = async (
   return result;
 };
 
-/** Commits in batches, so a restore that is interrupted keeps its work and the next one adds the rest. */
+/** Commits photos in batches, so a restore that is interrupted keeps its work and the next one adds the rest. */
 export const applyRestorePlan = async (
   services: Services,
   confirmedPlan: RestorePlan,

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { i18n } from '@/i18n/i18n';
-import { formatDecimal, formatTemplateValue } from '@/i18n/localizedFormats';
+import { formatDecimal, formatFieldValue } from '@/i18n/localizedFormats';
 import { formatBackupTime } from '@/services/backup/backupMessages';
 import { selectValues } from '@/services/backupIndex/mergeSql';
 import { missions, pointVisits, spans } from '@/services/database/schema';
@@ -28,9 +28,12 @@ const formatPosition = ({ lat, lon }: Coordinates): Detail =>
   formatDetail('position', `${lat.toFixed(6)}, ${lon.toFixed(6)}`);
 
 const formatValues = (fields: TemplateField[], values: TemplateValues): Detail[] =>
-  fields.map(({ id, label }) => {
-    const value = values[id];
-    return value !== undefined && i18n.t('restore.details.field', { label, value: formatTemplateValue(value) });
+  fields.map((field) => {
+    const value = values[field.id];
+    return (
+      value !== undefined &&
+      i18n.t('restore.details.field', { label: field.label, value: formatFieldValue(field, value) })
+    );
   });
 
 const describeDraft = (database: Database, surveyId: string): Detail =>

@@ -69,8 +69,12 @@ export const buildPendingTest = (tableName: string, rowKey: SQL): SQL =>
 
 export const listRowKeys = (rows: PlannedRow[]): string[] => rows.map(({ rowKey }) => rowKey);
 
-export const isCopied = ({ action }: PlannedRow): boolean =>
-  action === 'add' || action === 'update' || action === 'takeBackup';
-
 export const isResolvedConflict = ({ action }: PlannedRow): boolean =>
   action === 'takeBackup' || action === 'keepPhone';
+
+export const isAdded = ({ action }: PlannedRow): boolean => action === 'add';
+
+/** Returns whether the backup's row takes the place of one of the phone. */
+export const isReplaced = ({ action }: PlannedRow): boolean => action === 'update' || action === 'takeBackup';
+
+export const isCopied = (row: PlannedRow): boolean => isAdded(row) || isReplaced(row);

@@ -10,6 +10,8 @@ export interface FileSetPair {
   backupSet: PhotoFileSet;
   /** Undefined if the phone does not have the photo. */
   phoneSet: PhotoFileSet | undefined;
+  /** True if the backup's row already has the hash that the original is expected to have. */
+  hasRowHash: boolean;
 }
 
 /**
@@ -22,7 +24,7 @@ export const readFileSetPairs = (database: Database, photoIds: string[]): FileSe
     selectValues(
       database,
       sql`select id as value from main.photos
-        where ${isInList(sql`id`, photoIds)} and originalSha256 is not null and versionVector ->> 'created'`,
+        where ${isInList(sql`id`, [...phoneSets.keys()])} and originalSha256 is not null and versionVector ->> 'created'`,
     ),
   );
 
@@ -30,8 +32,9 @@ export const readFileSetPairs = (database: Database, photoIds: string[]): FileSe
     const phoneSet = phoneSets.get(backupSet.photoId);
     const isTrusted = phoneSet !== undefined && trustedIds.has(backupSet.photoId);
     const rowDigest = isTrusted ? phoneSet.files[0].rowDigest : getDriveExpectation(backupSet.files[0]);
+    const hasRowHash = rowDigest.sha256 !== null && rowDigest.sha256 === backupSet.files[0].rowDigest.sha256;
     backupSet.files[0].rowDigest = rowDigest;
     if (phoneSet) phoneSet.files[0].rowDigest = rowDigest;
-    return { backupSet, phoneSet };
+    return { backupSet, phoneSet, hasRowHash };
   });
 };

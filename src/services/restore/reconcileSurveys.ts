@@ -69,7 +69,7 @@ const reconcilePhotos = (transaction: Database, surveyId: string, surveyPhotos: 
 
 /**
  * Makes the photos of `surveyIds` agree with their survey and its point, after a merge has taken these rows from
- * different sides. A photo loses its export mark only if this changes it. Runs inside `commitBatch`.
+ * different sides. A photo loses its export mark only if this changes it. Runs inside a transaction.
  */
 export const reconcileSurveys = (transaction: Database, surveyIds: string[]): void => {
   if (surveyIds.length === 0) return;

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { DirectoryCache } from '@/services/backupIndex/backupLayout';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
+import { refreshPointStates } from '@/services/database/refreshPointStates';
 import { runPhotoBatch } from '@/services/photos/photoBatchJournal';
 import { PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { ValidBackup } from '@/types/backup.types';
@@ -11,14 +12,13 @@ import { listPlannedRows, listRowKeys, PLAN_LISTS, type PlannedRow } from './pla
 import { readFileSetPairs } from './readFileSetPairs';
 import { installPhotoFiles, stagePhotoFiles, type PhotoJob, type StagedPhoto } from './stagePhotoFiles';
 import { writePhotoRows } from './writePhotoRows';
-import { commitBatch } from './writePlannedRows';
 
 const PHOTOS_PER_BATCH = 50;
 
 /** Returns the next photos of the plan. A survey's photos are in one batch, so no commit leaves a survey half restored. */
 export const listNextPhotoBatch = (database: Database): PlannedRow[] => {
-  const firstIds = listRowKeys(listPlannedRows(database, 'photos', sql`true`, PHOTOS_PER_BATCH));
-  const surveyIds = sql`select surveyId from backup.photos where ${isInList(sql`id`, firstIds)}`;
+  const firstIds = sql`select rowKey from backup.plannedRows where tableName = 'photos' order by rowid limit ${PHOTOS_PER_BATCH}`;
+  const surveyIds = sql`select surveyId from backup.photos where id in (${firstIds})`;
   return listPlannedRows(
     database,
     'photos',
@@ -59,7 +59,11 @@ export const restorePhotoBatch = async (
       await reportProgress(1);
     }
     if (stagedPhotos.some(({ stagedFiles }) => stagedFiles.length > 0)) await fileStorage.syncPaths([PHOTOS_DIRECTORY]);
-    commitBatch(database, (transaction) => writePhotoRows(transaction, stagedPhotos));
+    // Not `commitWrite`: refreshing the screens after each batch would take longer than the batch.
+    database.transaction((transaction) => {
+      writePhotoRows(transaction, stagedPhotos);
+      refreshPointStates(transaction);
+    });
   };
 
   try {

@@ -7,13 +7,19 @@ import { listStoredEntries } from '@/services/surveys/draftQueries';
 import { findUnusedName } from '@/services/templates/templateNames';
 import { listTemplates } from '@/services/templates/templateQueries';
 import type { Database } from '@/types/storage.types';
-import { deletePlannedRows, isCopied, listRowKeys, PLAN_LISTS, type PlannedRow } from './plannedRows';
+import {
+  deletePlannedRows,
+  isAdded,
+  isCopied,
+  isReplaced,
+  listRowKeys,
+  PLAN_LISTS,
+  type PlannedRow,
+} from './plannedRows';
 import { reconcileSurveys } from './reconcileSurveys';
 import { listAbsentRows, writePlannedRows } from './writePlannedRows';
 
-// Each function here writes one batch of the plan and what depends on it, inside `commitBatch`.
-
-const listAddedKeys = (rows: PlannedRow[]): string[] => listRowKeys(rows.filter(({ action }) => action === 'add'));
+// Each function here writes one batch of the plan and what depends on it, inside a transaction.
 
 /** A name that is in use gets a copy number, because the template editor refuses a duplicate. */
 export const restoreTemplates = (transaction: Database, rows: PlannedRow[]): void => {
@@ -44,7 +50,7 @@ export const restorePoints = (transaction: Database, rows: PlannedRow[]): void =
     isStale: sql`true`,
     hasUnexportedChange: sql`source.hasUnexportedChange or coalesce(target.hasUnexportedChange, false)`,
   });
-  copyRows(transaction, 'backup', 'pointVisits', buildSourceFilter('pointId', listAddedKeys(rows)));
+  copyRows(transaction, 'backup', 'pointVisits', buildSourceFilter('pointId', listRowKeys(rows.filter(isAdded))));
   relinkSpans(transaction, listRowKeys(rows.filter(({ groupKey }) => groupKey !== null)));
 
   const isAtPoint = isInList(sql`pointId`, listRowKeys(rows.filter(isCopied)));
@@ -75,20 +81,23 @@ export const restoreSpans = (transaction: Database, rows: PlannedRow[]): void =>
 /** Leaves the photos of these surveys to `reconcileSurveys`. An unfinished survey opens its form at the next launch. */
 export const writeSurveys = (transaction: Database, rows: PlannedRow[]): void => {
   if (rows.length === 0) return;
-  const copiedIds = listRowKeys(rows.filter(isCopied));
+  const replacedIds = listRowKeys(rows.filter(isReplaced));
   // No trigger sees a copied `isCurrent`. The backup knows whether the office has learnt that a survey left its point.
   transaction.run(sql`
     update main.missionPoints as point
     set isStale = true, hasUnexportedChange = hasUnexportedChange
       or exists (select 1 from backup.missionPoints where id = point.id and hasUnexportedChange)
-    where id in (select pointId from main.surveys where ${isInList(sql`id`, copiedIds)})`);
+    where id in (select pointId from main.surveys where ${isInList(sql`id`, replacedIds)})`);
   writePlannedRows(transaction, 'surveys', rows, {
     pointId: sql`(select id from main.missionPoints where id = source.pointId)`,
   });
-  writeSpans(transaction, listAbsentRows(transaction, 'spans', buildSourceFilter('surveyId', listAddedKeys(rows))));
+  writeSpans(
+    transaction,
+    listAbsentRows(transaction, 'spans', buildSourceFilter('surveyId', listRowKeys(rows.filter(isAdded)))),
+  );
 
-  transaction.run(sql`delete from main.surveyDrafts where ${isInList(sql`surveyId`, copiedIds)}`);
-  copyRows(transaction, 'backup', 'surveyDrafts', buildSourceFilter('surveyId', copiedIds), {
+  transaction.run(sql`delete from main.surveyDrafts where ${isInList(sql`surveyId`, replacedIds)}`);
+  copyRows(transaction, 'backup', 'surveyDrafts', buildSourceFilter('surveyId', listRowKeys(rows.filter(isCopied))), {
     isCapturing: sql`false`,
     isFormOpen: sql`true`,
   });

@@ -25,6 +25,8 @@ export interface StagedPhoto {
   hasStampedFile: boolean;
   originalState: OriginalState;
   originalDigest: MeasuredDigest | null;
+  /** True if the backup's row is copied, and describes the files as they now are. */
+  isAsInBackup: boolean;
 }
 
 /** A deleted photo that the user has asked for comes with its images, if this drive has them. */
@@ -71,6 +73,8 @@ export const stagePhotoFiles = async (
     hasStampedFile: files.some((file) => file.kind === 'stamped' && !missingFiles.includes(file)),
     originalState: isFreed ? 'freed' : verifiedState,
     originalDigest,
+    isAsInBackup:
+      isCopied(row) && backupSet.originalState === 'present' && !isFreed && missingFiles.length === 0 && job.hasRowHash,
   };
 };
 

@@ -11,7 +11,7 @@ import { applyPhotoDraft } from '@/services/surveys/applyDraft';
 import { readPhotoDraft } from '@/services/surveys/draftQueries';
 import type { VoiceNote } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
-import { buildPendingTest, isCopied, listPlannedRows, listRowKeys } from './plannedRows';
+import { buildPendingTest, isCopied, isReplaced, listPlannedRows, listRowKeys } from './plannedRows';
 import { completeSurveyBatch, writeSurveys } from './restoreRecords';
 import type { StagedPhoto } from './stagePhotoFiles';
 import { listAbsentRows, writePlannedRows } from './writePlannedRows';
@@ -90,21 +90,25 @@ const deleteEmptiedSurveys = (transaction: Database, surveyIds: string[]): void 
     .run();
 };
 
-/** Writes a batch of photos, whose files are in place, with the surveys that they belong to. Runs inside `commitBatch`. */
+/** Writes a batch of photos, whose files are in place, with the surveys that they belong to. Runs inside a transaction. */
 export const writePhotoRows = (transaction: Database, stagedPhotos: StagedPhoto[]): void => {
   const rows = stagedPhotos.map(({ row }) => row);
   const copiedIds = listRowKeys(rows.filter(isCopied));
-  const previousSurveyIds = listSurveyIds(transaction, 'main', copiedIds);
+  const replacedIds = listRowKeys(rows.filter(isReplaced));
+  const previousSurveyIds = listSurveyIds(transaction, 'main', replacedIds);
   const surveyIds = listSurveyIds(transaction, 'backup', copiedIds);
-  const unknownVoiceNotes = listUnknownVoiceNotes(transaction, copiedIds);
+  const unknownVoiceNotes = listUnknownVoiceNotes(transaction, replacedIds);
 
   writeSurveys(transaction, listPlannedRows(transaction, 'surveys', isInList(sql`rowKey`, surveyIds)));
   writeSurveys(transaction, listAbsentRows(transaction, 'surveys', buildSourceFilter('id', surveyIds)));
   writePlannedRows(transaction, 'photos', rows, buildOverrides(transaction, stagedPhotos));
-  writeFileStates(transaction, stagedPhotos);
+  writeFileStates(
+    transaction,
+    stagedPhotos.filter(({ isAsInBackup }) => !isAsInBackup),
+  );
   for (const { tableName, ownerColumn } of OWNED_TABLES.filter(({ ownerTable }) => ownerTable === 'photos')) {
     transaction.run(
-      sql`delete from main.${sql.identifier(tableName)} where ${isInList(sql.identifier(ownerColumn), copiedIds)}`,
+      sql`delete from main.${sql.identifier(tableName)} where ${isInList(sql.identifier(ownerColumn), replacedIds)}`,
     );
     copyRows(transaction, 'backup', tableName, buildSourceFilter(ownerColumn, copiedIds));
   }
@@ -114,6 +118,6 @@ export const writePhotoRows = (transaction: Database, stagedPhotos: StagedPhoto[
   }
 
   deleteEmptiedSurveys(transaction, previousSurveyIds);
-  const mergedIds = listRowKeys(rows.filter(({ action }) => action !== 'files'));
-  completeSurveyBatch(transaction, listSurveyIds(transaction, 'main', mergedIds));
+  const keptIds = listRowKeys(rows.filter(({ action }) => action === 'keepPhone'));
+  completeSurveyBatch(transaction, [...surveyIds, ...listSurveyIds(transaction, 'main', keptIds)]);
 };

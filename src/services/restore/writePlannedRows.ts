@@ -8,16 +8,8 @@ import {
   selectValues,
 } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
-import { refreshPointStates } from '@/services/database/refreshPointStates';
 import type { Database } from '@/types/storage.types';
 import { deletePlannedRows, isCopied, isResolvedConflict, listRowKeys, type PlannedRow } from './plannedRows';
-
-/** Like `commitWrite`, but emits nothing: refreshing the screens after each batch would take longer than the batch. */
-export const commitBatch = (database: Database, writeBatch: (transaction: Database) => void): void =>
-  database.transaction((transaction) => {
-    writeBatch(transaction);
-    refreshPointStates(transaction);
-  });
 
 /** Gives each row a version that descends from its own and from the backup's, so that neither wins over it later. */
 const advanceVersions = (transaction: Database, tableName: string, rowKeys: string[]): void => {
@@ -38,7 +30,7 @@ const advanceVersions = (transaction: Database, tableName: string, rowKeys: stri
     where ${isInList(sql`target.id`, rowKeys)}`);
 };
 
-/** Applies `rows` to a versioned table of the phone, and takes them off the plan. Runs inside `commitBatch`. */
+/** Applies `rows` to a versioned table of the phone, and takes them off the plan. Runs inside a transaction. */
 export const writePlannedRows = (
   transaction: Database,
   tableName: string,

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createRandom } from '@dev/createRandom';
 import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters';
 import {
   backUpToDrive,
@@ -13,6 +14,7 @@ import {
 } from '@test/support/backup';
 import { createTestServices } from '@test/support/createTestServices';
 import { listFilePaths } from '@test/support/files';
+import { mutateBytes, MUTATION_COUNT } from '@test/support/mutateBytes';
 import { listPhotos } from '@test/support/records';
 import { readPointValues } from '@test/support/surveys';
 import { createOriginalHasher } from '@/services/photos/createOriginalHasher';
@@ -180,6 +182,19 @@ describe('a version 1 manifest', () => {
     editManifest(phone, editJson);
 
     expect(await readStatus()).toBe('damaged');
+  });
+
+  it('is refused after a random mutation, or restores only into photo directories', async () => {
+    const random = createRandom(1);
+    const bytes = phone.externalStorage.driveStorage.files.get(findManifestPath(phone));
+    // Each case migrates a database, which takes far longer than the other parsers do.
+    for (let index = 0; index < MUTATION_COUNT / 10; index += 1) {
+      writeManifest(phone, mutateBytes(bytes, random));
+      if ((await readStatus()) !== 'valid') continue;
+      const paths = listFilePaths((await restoreOnNewPhone(phone)).fileStorage);
+      expect(paths.filter((path) => !/^photos\/[\da-f-]{36}\/[\w.-]+$/.test(path))).toEqual([]);
+    }
+    expect.hasAssertions();
   });
 
   it('is damaged wherever it is cut', async () => {

@@ -1,0 +1,29 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { CAPTURE_FILE_NAME, ORIGINAL_FILE_NAME, PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
+import type { OriginalState } from '@/types/photo.types';
+import type { Database } from '@/types/storage.types';
+
+/** `copySizes` gives the size of each recorded copy by file name. It is null if a current file has no record. */
+export type RecordedPhoto = [photoId: string, originalState: OriginalState, copySizes: Record<string, number> | null];
+
+// Plain text, since it interpolates only constants.
+const HAS_EVERY_RECORD = sql.raw(`total(
+  case fileName
+    when '${CAPTURE_FILE_NAME}' then true
+    when '${ORIGINAL_FILE_NAME}' then sizeBytes = coalesce(originalSize, sizeBytes)
+    else concat('${PHOTOS_DIRECTORY}/', source.id, '/', fileName) in (stampedPath, thumbnailPath, voice.path)
+  end
+) = 2 + (stampedPath is not null) + (thumbnailPath is not null) + (voice.path is not null)
+and source.id not in (select photoId from main.photoDrafts)`);
+
+/** Returns the little that a backup needs to skip an unchanged photo, for those of the phone that match `condition`. */
+export const listRecordedPhotos = (database: Database, condition: SQL): RecordedPhoto[] => {
+  const [row] = database.all<{ elements: string | null }>(sql`
+    select group_concat(element) as elements from (
+      select json_array(source.id, originalState, iif(${HAS_EVERY_RECORD}, json_group_object(coalesce(fileName, ''), sizeBytes), null)) as element
+      from main.photos source
+      left join main.voiceNotes voice on voice.photoId = source.id
+      left join backup.backupFiles copy on copy.photoId = source.id
+      where ${condition} and +status <> 'deleted' group by source.rowid)`);
+  return JSON.parse(`[${row?.elements ?? ''}]`) as RecordedPhoto[];
+};

@@ -38,13 +38,10 @@ const readAsset = async (assetModuleId: number): Promise<Uint8Array> =>
 
 export const createPreviewAdapters = async (storageName: string): Promise<Adapters> => {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
-  const [database, fileStorage] = await Promise.all([
-    createPreviewDatabase(sqlJs, storageName),
-    createPreviewFileStorage(storageName),
-  ]);
+  const fileStorage = await createPreviewFileStorage(storageName);
   registerMapProtocols(sqlJs, fileStorage);
   return {
-    openDatabase: () => database,
+    ...(await createPreviewDatabase(sqlJs, storageName, fileStorage)),
     openTemporaryDatabase: (bytes) => Promise.resolve(openSqlJsDatabase(sqlJs, bytes)),
     openDatabaseFile: (path) => openMemoryDatabaseFile(sqlJs, fileStorage, path),
     fileStorage,

@@ -1,21 +1,19 @@
 import { drizzle } from 'drizzle-orm/sql-js';
 import { createStore, get } from 'idb-keyval';
-import type { SqlJsStatic } from 'sql.js';
-import type { Database } from '@/types/storage.types';
+import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
+import type { ServiceAdapters } from '@/types/adapters.types';
+import type { Database, FileStorage } from '@/types/storage.types';
 import { createStoreWriter } from './createStoreWriter';
 
-/** SQLite in memory, saved to IndexedDB after each synchronous run of writes. */
-export const createPreviewDatabase = async (sqlJs: SqlJsStatic, storageName: string): Promise<Database> => {
-  const store = createStore(`${storageName}-database`, 'database');
-  const writeEntry = createStoreWriter(store);
-  const connection = new sqlJs.Database(await get<Uint8Array>(storageName, store));
+/** Calls `onSave` after each synchronous run of writes. */
+const wrapConnection = (connection: SqlJsDatabase, onSave: (bytes: Uint8Array) => void): Database => {
   let isSavePending = false;
   let isInTransaction = false;
 
   const saveDatabase = (): void => {
     isSavePending = false;
     // export() throws inside a transaction, such as a migration's. The commit schedules another save.
-    if (!isInTransaction) writeEntry(storageName, connection.export());
+    if (!isInTransaction) onSave(connection.export());
   };
 
   const logQuery = (query: string): void => {
@@ -27,4 +25,24 @@ export const createPreviewDatabase = async (sqlJs: SqlJsStatic, storageName: str
   };
 
   return drizzle(connection, { logger: { logQuery } });
+};
+
+/** SQLite in memory, saved to IndexedDB. */
+export const createPreviewDatabase = async (
+  sqlJs: SqlJsStatic,
+  storageName: string,
+  fileStorage: FileStorage,
+): Promise<Pick<ServiceAdapters, 'openDatabase' | 'moveDatabase'>> => {
+  const store = createStore(`${storageName}-database`, 'database');
+  const writeEntry = createStoreWriter(store);
+  let connection = new sqlJs.Database(await get<Uint8Array>(storageName, store));
+
+  return {
+    openDatabase: () => wrapConnection(connection, (bytes) => writeEntry(storageName, bytes)),
+    moveDatabase: async (targetPath) => {
+      fileStorage.writeFile(targetPath, (await get<Uint8Array>(storageName, store)) ?? '');
+      connection = new sqlJs.Database();
+      writeEntry(storageName, undefined);
+    },
+  };
 };

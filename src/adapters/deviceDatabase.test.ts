@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { File } from 'expo-file-system';
 import initSqlJs from 'sql.js';
 import { createFakeExpoSqlite } from '@test/fakes/createFakeExpoSqlite';
 
@@ -17,7 +18,7 @@ let database;
 
 const nativeModule = createFakeExpoSqlite(() => connection);
 globalThis.expo.modules.ExpoSQLite = nativeModule;
-const { openDeviceDatabase, openDeviceDatabaseFile } = jest.requireActual('./deviceDatabase');
+const { moveDeviceDatabase, openDeviceDatabase, openDeviceDatabaseFile } = jest.requireActual('./deviceDatabase');
 
 beforeEach(async () => {
   connection = new (await initSqlJs()).Database();
@@ -80,6 +81,23 @@ it('keeps the text that follows a NUL', () => {
   database.insert(notes).values({ content: 'Pole\0 12' }).run();
 
   expect(database.select().from(notes).all()[0].content).toBe('Pole 12');
+});
+
+it('closes the database, then moves its write-ahead log and its file', async () => {
+  const moves = [];
+  jest.spyOn(File.prototype, 'exists', 'get').mockImplementation(function () {
+    return !this.uri.endsWith('-shm');
+  });
+  jest.spyOn(File.prototype, 'move').mockImplementation(async function (target) {
+    moves.push([this.uri, target.uri, nativeModule.openPaths.size]);
+  });
+
+  await moveDeviceDatabase('damaged/jalon.db').finally(jest.restoreAllMocks);
+
+  expect(moves).toEqual([
+    ['file:///mock/document/SQLite/jalon.db-wal', 'file:///mock/document/media/damaged/jalon.db-wal', 0],
+    ['file:///mock/document/SQLite/jalon.db', 'file:///mock/document/media/damaged/jalon.db', 0],
+  ]);
 });
 
 describe('a database file', () => {

@@ -1,5 +1,7 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
+import { File } from 'expo-file-system';
 import {
+  defaultDatabaseDirectory,
   openDatabaseSync,
   type SQLiteBindValue,
   type SQLiteDatabase,
@@ -17,6 +19,7 @@ type BufferedResult = Pick<
 /** The members of `SQLiteStatement` that Drizzle's driver calls. */
 type DriverStatement = Record<ExecuteMethod, (parameters: SQLiteBindValue[]) => BufferedResult>;
 
+const DATABASE_NAME = 'jalon.db';
 const EMPTY_RESULT: BufferedResult = { changes: 0, lastInsertRowId: 0, getAllSync: () => [], getFirstSync: () => null };
 
 // iOS binds text as a C string, which would drop everything after a NUL.
@@ -51,7 +54,23 @@ const wrapConnection = (connection: SQLiteDatabase): Database => {
   return drizzle(client as SQLiteDatabase);
 };
 
-export const openDeviceDatabase = (): Database => wrapConnection(openDatabaseSync('jalon.db'));
+// expo-sqlite counts the references to a cached connection, so each one that was opened has to be closed.
+const appConnections: SQLiteDatabase[] = [];
+
+export const openDeviceDatabase = (): Database => {
+  const connection = openDatabaseSync(DATABASE_NAME);
+  appConnections.push(connection);
+  return wrapConnection(connection);
+};
+
+export const moveDeviceDatabase = async (targetPath: string): Promise<void> => {
+  appConnections.splice(0).forEach((connection) => connection.closeSync());
+  // Closing leaves the write-ahead log if it cannot apply it. The database moves last, since that starts the rebuild.
+  for (const suffix of ['-shm', '-wal', '']) {
+    const file = new File(`file://${defaultDatabaseDirectory}`, DATABASE_NAME + suffix);
+    if (file.exists) await file.move(createParentDirectory(resolveFile(targetPath + suffix)), { overwrite: true });
+  }
+};
 
 export const openDeviceDatabaseFile = (path: string): DatabaseFile => {
   const file = createParentDirectory(resolveFile(path));

@@ -3,22 +3,23 @@ import * as skia from '@shopify/react-native-skia';
 import { loadAsync as loadFonts } from 'expo-font';
 import { bundledFonts } from '@/assets/bundledFonts';
 import { applyLanguage } from '@/i18n/applyLanguage';
-import { createServices, type Services } from '@/services/createServices';
-import { migrateDatabase } from '@/services/migration/migrateDatabase';
+import type { Services } from '@/services/createServices';
+import { openServices, type StartupProgress } from '@/services/recovery/openServices';
 import { createAppStore, type AppStore } from '@/store/createAppStore';
 import { fontFamilies } from '@/theme/typography';
 import type { ServiceAdapters } from '@/types/adapters.types';
-import type { TaskControl } from '@/types/task.types';
 
 export interface AppRuntime {
   services: Services;
   store: AppStore;
+  /** True if this launch has rebuilt a damaged database. */
+  isRebuilt: boolean;
 }
 
-/** Does what must precede the first frame. Only a migration makes its duration depend on the size of the library. */
+/** Does what must precede the first frame. Only a migration or a rebuild takes longer with a larger library. */
 export const startApp = async (
   adapters: ServiceAdapters,
-  onMigrationProgress: TaskControl['onProgress'],
+  onProgress: (progress: StartupProgress) => void,
 ): Promise<AppRuntime> => {
   // The failure screen needs a language and the fonts even if the database does not open.
   applyLanguage('system');
@@ -29,10 +30,8 @@ export const startApp = async (
     ...MaterialIcons.font,
   });
 
-  const database = adapters.openDatabase();
-  await migrateDatabase(database, { onProgress: onMigrationProgress });
-  const services = await createServices(adapters, database, skia);
+  const { services, isRebuilt } = await openServices(adapters, skia, onProgress);
   const store = await createAppStore(services);
   applyLanguage(store.getState().settings.language);
-  return { services, store };
+  return { services, store, isRebuilt };
 };

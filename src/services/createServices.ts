@@ -18,6 +18,8 @@ export interface CoreServices extends ServiceAdapters {
   database: Database;
   /** Every write emits its topic after the commit, which refreshes the queries that provide it. */
   changes: Emitter<ChangeTopic>;
+  /** Emits the origin of each failure that a damaged database has caused. */
+  databaseDamage: Emitter<'action' | 'background'>;
   graphics: Graphics;
   /** Held by renders, deletions, backups and restores. A holder must not await the render queue, which would deadlock. */
   photoFileLock: Lock;
@@ -40,6 +42,7 @@ export const createServices = async (
     ...adapters,
     database,
     changes: createEmitter(),
+    databaseDamage: createEmitter(),
     graphics: await createGraphics(skia, adapters),
     photoFileLock: createLock(),
     temporaryFiles: createTemporaryFiles(adapters.fileStorage),

@@ -1,5 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { CHANGE_TOPICS, type Services } from '@/services/createServices';
+import { reportDatabaseDamage } from '@/services/database/databaseDamage';
 import { getErrorMessage } from '@/utils/errors';
 
 type ServiceQuery = (services: Services) => unknown;
@@ -8,6 +9,7 @@ const runServiceQuery: BaseQueryFn<ServiceQuery, unknown, string> = async (query
   try {
     return { data: await query(extra as Services) };
   } catch (error) {
+    reportDatabaseDamage(extra as Services, error, 'background');
     return { error: getErrorMessage(error) };
   }
 };

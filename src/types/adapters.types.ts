@@ -26,6 +26,8 @@ import type {
 /** Adapters that do not depend on React. */
 export interface ServiceAdapters {
   openDatabase: () => Database;
+  /** Closes the app's database and moves it to `targetPath` of `fileStorage`. `openDatabase` then gives an empty one. */
+  moveDatabase: (targetPath: string) => Promise<void>;
   openTemporaryDatabase: (bytes: Uint8Array) => Promise<TemporaryDatabase>;
   /** Opens the file at `path` of `fileStorage`, and creates it if it does not exist. */
   openDatabaseFile: (path: string) => DatabaseFile;

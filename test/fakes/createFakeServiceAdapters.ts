@@ -27,7 +27,7 @@ const FONT_PATHS = {
 export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
   const sqlJs = await initSqlJs();
   const connection = new sqlJs.Database(databaseBytes);
-  const database = drizzle(connection);
+  let database = drizzle(connection);
   const preferenceValues = new Map();
   // Tests set `freeBytes`, `pickedFile` and `shareOutcome` (an array for several files), and read the rest.
   const system = {
@@ -47,6 +47,11 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     connection,
     database,
     openDatabase: () => database,
+    // A test passes the damaged file as `databaseBytes`.
+    moveDatabase: async (targetPath) => {
+      fileStorage.writeFile(targetPath, databaseBytes);
+      database = drizzle(new sqlJs.Database());
+    },
     openTemporaryDatabase: async (bytes) => openSqlJsDatabase(sqlJs, bytes),
     openDatabaseFile: (path) => openMemoryDatabaseFile(sqlJs, fileStorage, path),
     fileStorage,

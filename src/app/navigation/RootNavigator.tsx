@@ -37,9 +37,15 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.navy } };
 
-export const RootNavigator: FC = () => {
+const BACKUP_STATE = { routes: [{ name: 'Tabs' }, { name: 'Backup' }] };
+
+interface RootNavigatorProps {
+  startsAtBackup: boolean;
+}
+
+export const RootNavigator: FC<RootNavigatorProps> = ({ startsAtBackup }) => {
   const services = useServices();
-  const [initialState] = useState(() => buildInitialState(services));
+  const [initialState] = useState(() => (startsAtBackup ? BACKUP_STATE : buildInitialState(services)));
   useLanguageSetting();
   useBackgroundWork();
 

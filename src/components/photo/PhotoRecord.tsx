@@ -11,6 +11,7 @@ import type { AdjacentPhotos } from '@/services/library/findAdjacentPhotos';
 import type { PhotoView } from '@/services/surveys/surveyViews';
 import { spacing } from '@/theme/dimensions';
 import { CaptureDetails } from './CaptureDetails';
+import { OriginalStateBanner } from './OriginalStateBanner';
 import { PhotoPager } from './PhotoPager';
 import { PositionDetails } from './PositionDetails';
 import { StampedImage } from './StampedImage';
@@ -35,6 +36,7 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ view, adjacentPhotos, onPhot
           action={{ label: t('common.retry'), onPress: retryRender }}
         />
       )}
+      <OriginalStateBanner photo={photo} />
       {isTrashed && <Banner icon="delete" message={t('photo.inTrash')} />}
       {hasDraft && !isTrashed && <Banner icon="burst-mode" message={t('photo.seriesInProgress')} />}
       <PhotoPager {...adjacentPhotos} onPhotoChange={onPhotoChange}>

@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Touchable } from '@/components/shared/Touchable';
 import type { Size } from '@/types/graphics.types';
 import type { Photo } from '@/types/photo.types';
+import { findSubstituteImagePath } from '@/utils/findSubstituteImagePath';
 import { EnlargedImageModal } from './EnlargedImageModal';
 import { FittedImage } from './FittedImage';
 import { StampOverlay } from './StampOverlay';
@@ -19,8 +20,9 @@ interface StampedImageProps {
 export const StampedImage: FC<StampedImageProps> = ({ photo, stampedPath, style }) => {
   const { t } = useTranslation();
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const path = stampedPath ?? photo.originalPath;
-  const renderStamp = (size: Size): ReactNode => stampedPath === null && <StampOverlay content={photo} size={size} />;
+  const renderedPath = stampedPath ?? findSubstituteImagePath(photo);
+  const path = renderedPath ?? photo.originalPath;
+  const renderStamp = (size: Size): ReactNode => renderedPath === null && <StampOverlay content={photo} size={size} />;
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { i18n } from '@/i18n/i18n';
+import { reportDatabaseDamage } from '@/services/database/databaseDamage';
 import { describeError } from '@/services/errors/describeError';
 import type {
   ChoiceRequest,
@@ -18,7 +19,7 @@ import { useToastController } from './useToastController';
 
 /** Holds the app-wide dialog queue, progress dialog, menu and toast. `feedback` keeps its identity across renders. */
 export const useFeedbackController = (): { feedback: Feedback; state: FeedbackState } => {
-  const { fileStorage } = useServices();
+  const services = useServices();
   const [choices, setChoices] = useState<PendingChoice[]>([]);
   const [progress, setProgress] = useState<TaskProgress | null>(null);
   const [menu, setMenu] = useState<MenuRequest | null>(null);
@@ -48,8 +49,8 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
       try {
         await action();
       } catch (error) {
-        if (error instanceof CancellationError) return;
-        await showNotice({ title: i18n.t('errors.title'), ...(await describeError(fileStorage, error)) });
+        if (error instanceof CancellationError || reportDatabaseDamage(services, error, 'action')) return;
+        await showNotice({ title: i18n.t('errors.title'), ...(await describeError(services.fileStorage, error)) });
       } finally {
         stopWatchingChanges();
       }
@@ -81,7 +82,7 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
         }
       },
     };
-  }, [fileStorage, setToast, dismissToastOnChange]);
+  }, [services, setToast, dismissToastOnChange]);
 
   return {
     feedback,

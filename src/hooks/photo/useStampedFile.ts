@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { describeError } from '@/services/errors/describeError';
+import { hasExpectedOriginalSize } from '@/services/photos/originalIntegrity';
 import { hasCurrentRender } from '@/services/photos/renderPhoto';
 import type { Photo } from '@/types/photo.types';
 
@@ -12,7 +13,7 @@ interface StampedFile {
   retryRender: () => void;
 }
 
-/** Verifies the stamped JPEG of a photo on view, and renders it again if needed. */
+/** Verifies the files of a photo on view, and renders it again if needed. */
 export const useStampedFile = (photo: Photo): StampedFile => {
   const { fileStorage, renderQueue } = useServices();
   const isFocused = useIsFocused();
@@ -21,7 +22,10 @@ export const useStampedFile = (photo: Photo): StampedFile => {
     () => (hasCurrentRender(fileStorage, photo) ? photo.stampedPath : null),
     [fileStorage, photo],
   );
-  const needsRender = isFocused && stampedPath === null && errorMessage === null;
+  // `OriginalStateBanner` explains the other states.
+  const isPresent = photo.originalState === 'present';
+  const isSuspect = useMemo(() => !hasExpectedOriginalSize(fileStorage, photo), [fileStorage, photo]);
+  const needsRender = isFocused && isPresent && (stampedPath === null || isSuspect) && errorMessage === null;
 
   useEffect(() => {
     if (!needsRender) return;
@@ -30,5 +34,9 @@ export const useStampedFile = (photo: Photo): StampedFile => {
       .catch(async (error) => setErrorMessage((await describeError(fileStorage, error)).message));
   }, [fileStorage, renderQueue, photo.id, needsRender]);
 
-  return { stampedPath, errorMessage: stampedPath ? null : errorMessage, retryRender: () => setErrorMessage(null) };
+  return {
+    stampedPath,
+    errorMessage: stampedPath || !isPresent ? null : errorMessage,
+    retryRender: () => setErrorMessage(null),
+  };
 };

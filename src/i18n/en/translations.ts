@@ -19,6 +19,7 @@ import { photo } from './photo';
 import { photoFiles } from './photoFiles';
 import { point } from './point';
 import { position } from './position';
+import { rebuild } from './rebuild';
 import { report } from './report';
 import { restore } from './restore';
 import { routeImport } from './routeImport';
@@ -52,6 +53,7 @@ export const englishTranslations = {
   photoFiles,
   point,
   position,
+  rebuild,
   report,
   restore,
   routeImport,

@@ -33,9 +33,9 @@ export const storage: typeof english.storage = {
   unexportedWarning_other:
     '{{count}} d’entre elles n’ont pas été exportées. Pour les exporter, il faudra d’abord restaurer la sauvegarde.',
   skipped_one:
-    '{{count}} photo reste sur le téléphone : elle n’est pas encore enregistrée ou horodatée, ou l’une de ses copies est endommagée.',
+    '{{count}} photo reste sur le téléphone : elle n’est pas enregistrée, son bandeau n’est pas prêt, ou l’une de ses copies est endommagée.',
   skipped_other:
-    '{{count}} photos restent sur le téléphone : elles ne sont pas encore enregistrées ou horodatées, ou l’une de leurs copies est endommagée.',
+    '{{count}} photos restent sur le téléphone : elles ne sont pas enregistrées, leur bandeau n’est pas prêt, ou l’une de leurs copies est endommagée.',
   confirm: 'Retirer du téléphone',
   nothingTitle: 'Rien à retirer',
   done: '{{size}} libérés. Éjectez le support avant de le débrancher.',

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import type { CoreServices } from '@/services/createServices';
 import type { Database } from '@/types/storage.types';
 import { matchesErrorChain } from '@/utils/errors';
 
@@ -8,12 +9,31 @@ const CORRUPTION_PATTERN =
 
 export const isCorruptionError = (error: unknown): boolean => matchesErrorChain(error, CORRUPTION_PATTERN);
 
+/** The check reads the whole file, so it runs at most once on a damaged one. */
+const damagedDatabases = new WeakSet<Database>();
+
+const passesIntegrityCheck = (database: Database): boolean => {
+  try {
+    return database.all<{ integrity_check: string }>(sql`PRAGMA main.integrity_check(1)`)[0]?.integrity_check === 'ok';
+  } catch (error) {
+    return !isCorruptionError(error);
+  }
+};
+
 /** Returns whether `error` comes from the app's own database, and not from an index, a map or an imported file. */
 export const isDatabaseDamaged = (database: Database, error: unknown): boolean => {
   if (!isCorruptionError(error)) return false;
-  try {
-    return database.all<{ integrity_check: string }>(sql`PRAGMA main.integrity_check(1)`)[0]?.integrity_check !== 'ok';
-  } catch (checkError) {
-    return isCorruptionError(checkError);
-  }
+  if (!damagedDatabases.has(database) && !passesIntegrityCheck(database)) damagedDatabases.add(database);
+  return damagedDatabases.has(database);
+};
+
+/** Has the app offer a rebuild if `error` comes from a damaged database. Returns whether it does. */
+export const reportDatabaseDamage = (
+  { database, databaseDamage }: CoreServices,
+  error: unknown,
+  origin: 'action' | 'background',
+): boolean => {
+  const isDamaged = isDatabaseDamaged(database, error);
+  if (isDamaged) databaseDamage.emit(origin);
+  return isDamaged;
 };

@@ -46,7 +46,7 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
     const photo = getPhoto(database, photoId);
     if (photo.originalState === 'freed') throw createUnavailableError(photo);
     if (hasCurrentRender(fileStorage, photo) && hasCurrentLimits(database, photo)) {
-      const isDamaged = !hasExpectedOriginalSize(services, photo) && !(await readIntactOriginal(services, photo));
+      const isDamaged = !hasExpectedOriginalSize(fileStorage, photo) && !(await readIntactOriginal(services, photo));
       return isDamaged ? { ...photo, originalState: 'damaged' } : photo;
     }
     if (await renderOnce(photoId)) return renderUntilCurrent(photoId);

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { CoreServices } from '@/services/createServices';
 import { photos } from '@/services/database/schema';
 import type { Photo } from '@/types/photo.types';
+import type { FileStorage } from '@/types/storage.types';
 import { isCompleteJpeg, isJpeg } from '@/utils/jpegSegments';
 
 export type OriginalDigest = Pick<Photo, 'originalSize' | 'originalSha256'>;
@@ -20,7 +21,7 @@ export const computeOriginalDigest = async (
 };
 
 /** A check that reads no content. False means that the original is missing or has changed. */
-export const hasExpectedOriginalSize = ({ fileStorage }: CoreServices, photo: VerifiablePhoto): boolean => {
+export const hasExpectedOriginalSize = (fileStorage: FileStorage, photo: VerifiablePhoto): boolean => {
   const size = fileStorage.getFileSize(photo.originalPath);
   return size !== null && size === (photo.originalSize ?? size);
 };

@@ -1,4 +1,5 @@
 import type { Services } from '@/services/createServices';
+import { reportDatabaseDamage } from '@/services/database/databaseDamage';
 import { createOriginalHasher } from './createOriginalHasher';
 import { removeDeletedPhotos } from './removeDeletedPhotos';
 
@@ -13,8 +14,13 @@ export const startBackgroundJobs = (services: Services): (() => void) => {
   let isStopped = false;
 
   const runJobs = async (): Promise<void> => {
-    await photoFileLock.runExclusively(() => removeDeletedPhotos(services));
-    if ((await renderQueue.renderNextPhoto()) || (await hashNextOriginals())) scheduleJobs();
+    try {
+      await photoFileLock.runExclusively(() => removeDeletedPhotos(services));
+      if ((await renderQueue.renderNextPhoto()) || (await hashNextOriginals())) scheduleJobs();
+    } catch (error) {
+      // A rebuild stops the jobs and closes their connection.
+      if (!isStopped && !reportDatabaseDamage(services, error, 'background')) throw error;
+    }
   };
 
   const scheduleJobs = (): void => {

@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
 import { listRevisionPaths } from '@/services/photos/photoFiles';
 import { computeCrc32 } from '@/services/storage/computeCrc32';
-import type { CaptureRecord, Photo, VoiceNote } from '@/types/photo.types';
+import type { Photo, VoiceNote } from '@/types/photo.types';
 import { isCompleteJpeg } from '@/utils/jpegSegments';
 
 /** The recorder's 64 kbit/s. */
@@ -11,7 +11,7 @@ const VOICE_BYTES_PER_SEC = 8000;
 /** Resolves to a voice note for the longest recording in the photo's directory. Its duration is estimated from its size. */
 export const findSurvivingVoiceNote = async (
   { fileStorage, computeSha256 }: Services,
-  { id: photoId, createdAt }: CaptureRecord,
+  { id: photoId, createdAt }: Pick<Photo, 'id' | 'createdAt'>,
 ): Promise<VoiceNote | null> => {
   const getSize = (path: string): number => fileStorage.getFileSize(path) ?? 0;
   const [path] = listRevisionPaths(fileStorage, photoId, ['voice']).sort(

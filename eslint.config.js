@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const tseslint = require('typescript-eslint');
@@ -11,6 +12,24 @@ const toSourcePaths = (directories) => directories.map((directory) => `./src/${d
 const layerZones = [...LAYERS.slice(1), BASE_LAYER].map((layer, index) => ({
   target: toSourcePaths(layer),
   from: toSourcePaths(LAYERS.slice(0, index + 1).flat()),
+}));
+
+// Bottom to top. A directory of src/services imports only those before it, so no cycle can form.
+const SERVICE_DIRECTORIES = [
+  ...['database', 'storage', 'errors', 'settings', 'projection', 'position', 'compass', 'guidance'],
+  ...['exif', 'annotation', 'stamp', 'templates', 'listedValues', 'photos', 'missions', 'spans', 'surveys'],
+  ...['voice', 'capture', 'recovery', 'fileNames', 'library'],
+  ...['missionLayers', 'mapFiles', 'mapStyle', 'map', 'sharing', 'export', 'report', 'routeImport', 'missionUpdate'],
+  ...['migration', 'backupIndex', 'backup', 'restore', 'storageUsage'],
+];
+const unlistedDirectory = readdirSync(`${__dirname}/src/services`, { withFileTypes: true }).find(
+  (entry) => entry.isDirectory() && !SERVICE_DIRECTORIES.includes(entry.name),
+);
+if (unlistedDirectory) throw new Error(`Directory missing from SERVICE_DIRECTORIES: name=${unlistedDirectory.name}`);
+const serviceZones = SERVICE_DIRECTORIES.slice(0, -1).map((directory, index) => ({
+  target: `./src/services/${directory}`,
+  from: SERVICE_DIRECTORIES.slice(index + 1).map((laterDirectory) => `./src/services/${laterDirectory}`),
+  message: 'A service directory imports only those before it in SERVICE_DIRECTORIES.',
 }));
 
 const ADAPTER_ONLY_MODULES = [
@@ -60,6 +79,19 @@ const UNSUPPORTED_STATIC_MEMBERS = {
 };
 const UNSUPPORTED_MESSAGE = 'Hermes and React Native do not implement this API.';
 
+const RESTRICTED_SYNTAX = [
+  {
+    selector: 'CallExpression[callee.property.name="transaction"] > :function[async=true]',
+    message: 'Drizzle commits before an async transaction callback settles. Pass a synchronous callback.',
+  },
+  { selector: 'ImportDeclaration[source.value="expo/fetch"]', message: NETWORK_MESSAGE },
+  { selector: 'BinaryExpression > Literal[value="web"]', message: 'Browser-specific code belongs in dev/.' },
+];
+const DATABASE_ACCESS = {
+  selector: ':matches(MemberExpression[property.name="database"], Property[key.name="database"])',
+  message: 'React code calls service commands and store queries.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'src/services/database/migrations']),
   expoConfig,
@@ -96,6 +128,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            ...serviceZones,
             { target: './src/adapters', from: toSourcePaths(LAYERS.flat()) },
             { target: toSourcePaths([...LAYERS.flat(), ...BASE_LAYER]), from: './src/adapters' },
             { target: './src', from: ['./dev', './test', './e2e', './bench'] },
@@ -115,15 +148,7 @@ module.exports = defineConfig([
           properties.map((property) => ({ object, property, message: UNSUPPORTED_MESSAGE })),
         ),
       ],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'CallExpression[callee.property.name="transaction"] > :function[async=true]',
-          message: 'Drizzle commits before an async transaction callback settles. Pass a synchronous callback.',
-        },
-        { selector: 'ImportDeclaration[source.value="expo/fetch"]', message: NETWORK_MESSAGE },
-        { selector: 'BinaryExpression > Literal[value="web"]', message: 'Browser-specific code belongs in dev/.' },
-      ],
+      'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
     },
   },
   {
@@ -135,5 +160,10 @@ module.exports = defineConfig([
         ...ADAPTER_ONLY_MODULES.map((name) => ({ name, message: 'Import this module only in src/adapters/.' })),
       ],
     },
+  },
+  {
+    files: ['src/{app/screens,components,hooks}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX, DATABASE_ACCESS] },
   },
 ]);

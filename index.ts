@@ -5,11 +5,11 @@ import './src/polyfills';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { createDeviceAdapters } from './src/adapters/createDeviceAdapters';
-import { deleteAbandonedMedia } from './src/adapters/deleteAbandonedMedia';
+import { deleteStaleCacheFiles } from './src/adapters/deleteStaleCacheFiles';
 import { App } from './src/app/App';
 
 void preventAutoHideAsync();
-deleteAbandonedMedia();
+deleteStaleCacheFiles();
 
 const adapters = createDeviceAdapters();
 registerRootComponent(() => createElement(App, { adapters }));

@@ -10,7 +10,7 @@ import { TemplatePickerScreen } from '@/app/screens/TemplatePickerScreen';
 import { TemplatesScreen } from '@/app/screens/TemplatesScreen';
 import { TrashScreen } from '@/app/screens/TrashScreen';
 import { useServices } from '@/contexts/ServicesContext';
-import { useBackgroundWork } from '@/hooks/useBackgroundWork';
+import { useBackgroundWork } from '@/hooks/startup/useBackgroundWork';
 import { useLanguageSetting } from '@/hooks/settings/useLanguageSetting';
 import { palette } from '@/theme/palette';
 import type { RootStackParamList } from '@/types/navigation.types';

@@ -20,7 +20,7 @@ interface TrashListProps {
 
 export const TrashList: FC<TrashListProps> = ({ page: { photos, totalCount }, onLoadMore }) => {
   const { t } = useTranslation();
-  const { database } = useServices();
+  const services = useServices();
   const { selectedItems, toggleItems, replaceItems } = useSelection();
   const { restoreWithUndo, confirmAndDelete, confirmAndEmptyTrash } = useTrashActions();
   const [enlargedPhoto, setEnlargedPhoto] = useState<TrashedPhoto | null>(null);
@@ -52,7 +52,7 @@ export const TrashList: FC<TrashListProps> = ({ page: { photos, totalCount }, on
           <TrashSummary
             totalCount={totalCount}
             selectedCount={selectedIds.length}
-            onToggleAll={() => toggleItems(listAllTrashedPhotos(database))}
+            onToggleAll={() => toggleItems(listAllTrashedPhotos(services))}
             onEmptyTrash={confirmAndEmptyTrash}
           />
         }

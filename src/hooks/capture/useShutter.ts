@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
 import { useStoreWithRetry } from '@/hooks/feedback/useStoreWithRetry';
-import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
-import { resolveCaptureTarget } from '@/services/capture/captureState';
+import { readShutterRecord } from '@/services/capture/readShutterRecord';
 import { deleteUnstoredCapture, prepareCaptureStorage } from '@/services/capture/storeCapture';
 import { consumeAzimuthLock } from '@/store/captureSlice';
 import { useAppDispatch, useAppSelector, useAppSettings } from '@/store/storeHooks';
@@ -22,7 +21,6 @@ interface Shutter {
 export const useShutter = (): Shutter => {
   const { t } = useTranslation();
   const services = useServices();
-  const { database, positionTracker, azimuthTracker } = services;
   const navigation = useNavigation();
   const { isRunning: isCapturing, runSingleFlight } = useSingleFlight();
   const storeWithRetry = useStoreWithRetry(t('capture.notStoredTitle'));
@@ -32,11 +30,8 @@ export const useShutter = (): Shutter => {
   const { lockedAzimuth } = useAzimuthLock();
 
   const capturePhoto = async (camera: CameraHandle): Promise<void> => {
-    const reading = buildShutterReading(
-      positionTracker.readFix(),
-      lockedAzimuth ?? azimuthTracker.readAzimuth(azimuthRef),
-    );
-    const record = buildCaptureRecord(database, reading, resolveCaptureTarget(database, selection));
+    const azimuth = lockedAzimuth ?? services.azimuthTracker.readAzimuth(azimuthRef);
+    const record = readShutterRecord(services, selection, azimuth);
     void impactAsync(ImpactFeedbackStyle.Heavy);
 
     const imageUri = await camera.takePicture().catch((error) => {

@@ -23,7 +23,8 @@ export interface LibrarySelection {
 
 /** The Library's selection mode. A new search keeps the selection, and Android's back button ends it. */
 export const useLibrarySelection = (criteria: LibraryCriteria): LibrarySelection => {
-  const { database, interceptBackButton } = useServices();
+  const services = useServices();
+  const { interceptBackButton } = services;
   const isFocused = useIsFocused();
   const dispatch = useAppDispatch();
   const isSelecting = useAppSelector((state) => state.librarySelection.isSelecting);
@@ -36,7 +37,7 @@ export const useLibrarySelection = (criteria: LibraryCriteria): LibrarySelection
 
   // New criteria hide or regroup selected photos, and another screen can trash them.
   const refreshSelection = useEffectEvent(() => {
-    if (selectedItems.size > 0) replaceItems(listSelectedPhotos(database, criteria, [...selectedItems.keys()]));
+    if (selectedItems.size > 0) replaceItems(listSelectedPhotos(services, criteria, [...selectedItems.keys()]));
   });
   useEffect(() => {
     if (isFocused) refreshSelection();
@@ -52,6 +53,6 @@ export const useLibrarySelection = (criteria: LibraryCriteria): LibrarySelection
       dispatch(startLibrarySelection());
       toggleItems([photo]);
     },
-    toggleGroup: (groupKey) => toggleItems(listGroupMembers(database, criteria, groupKey)),
+    toggleGroup: (groupKey) => toggleItems(listGroupMembers(services, criteria, groupKey)),
   };
 };

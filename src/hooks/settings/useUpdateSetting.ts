@@ -1,6 +1,6 @@
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { readSettings, writeSetting } from '@/services/settings/storedSettings';
+import { updateSetting } from '@/services/settings/updateSetting';
 import { replaceSettings } from '@/store/settingsSlice';
 import { useAppDispatch } from '@/store/storeHooks';
 import type { AppSettings } from '@/types/appSettings.types';
@@ -9,13 +9,9 @@ type UpdateSetting = <Key extends keyof AppSettings>(key: Key, value: AppSetting
 
 /** Writes the database before the store, so that the screen never shows a setting that was not saved. */
 export const useUpdateSetting = (): UpdateSetting => {
-  const { database } = useServices();
+  const services = useServices();
   const { runAction } = useFeedback();
   const dispatch = useAppDispatch();
 
-  return (key, value) =>
-    runAction(() => {
-      writeSetting(database, key, value);
-      dispatch(replaceSettings(readSettings(database)));
-    });
+  return (key, value) => runAction(() => dispatch(replaceSettings(updateSetting(services, key, value))));
 };

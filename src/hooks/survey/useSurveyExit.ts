@@ -90,7 +90,7 @@ export const useSurveyExit = (
     if (isCapturePending) {
       resumeCapture(services, survey.id, draft.selectedStep);
       closeForm();
-    } else if (hasUnsavedChanges(services.database, survey.id, form.getValues())) {
+    } else if (hasUnsavedChanges(services, survey.id, form.getValues())) {
       promptToSave({
         message: discardMessage,
         onSave: () => saveForm(closeForm),

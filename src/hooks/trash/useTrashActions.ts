@@ -37,7 +37,7 @@ export const useTrashActions = (): TrashActions => {
     confirmAndDelete: (photoIds) => runAction(() => deleteIfConfirmed(t('trash.deleteTitle'), photoIds)),
     confirmAndEmptyTrash: () =>
       runAction(() => {
-        const photoIds = listAllTrashedPhotos(services.database).map(({ id }) => id);
+        const photoIds = listAllTrashedPhotos(services).map(({ id }) => id);
         return deleteIfConfirmed(t('trash.emptyTrashTitle'), photoIds);
       }),
   };

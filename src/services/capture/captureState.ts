@@ -52,7 +52,7 @@ export const readDraftState = (database: Database, draft: SurveyDraft): CaptureS
     surveyId: survey.id,
     steps,
     currentStep: findCurrentStep(steps, draft.selectedStep),
-    isInProgress: hasUnsavedChanges(database, survey.id),
+    isInProgress: hasUnsavedChanges({ database }, survey.id),
   };
 };
 

@@ -35,5 +35,5 @@ export const readCaptureView = ({ database }: Services, selection: CaptureSelect
 /** Returns the survey of the capturing draft if it has unsaved photos or edits. */
 export const findSurveyInProgress = ({ database }: Services): Survey | null => {
   const draft = findCapturingDraft(database);
-  return draft && hasUnsavedChanges(database, draft.surveyId) ? getSurvey(database, draft.surveyId) : null;
+  return draft && hasUnsavedChanges({ database }, draft.surveyId) ? getSurvey(database, draft.surveyId) : null;
 };

@@ -61,7 +61,7 @@ describe('listGroupMembers', () => {
   it('applies the filters within the group', () => {
     const [photo] = insertPhotoRows(services, [{ note: 'rust' }, {}, { note: 'rust', createdAt: 0 }]);
 
-    const members = listGroupMembers(services.database, buildCriteria({ searchQuery: 'rust' }), photo.localDate);
+    const members = listGroupMembers(services, buildCriteria({ searchQuery: 'rust' }), photo.localDate);
 
     expect(listIds(members)).toEqual([photo.id]);
   });
@@ -71,11 +71,7 @@ describe('listSelectedPhotos', () => {
   it('returns the requested active photos with their current group', () => {
     const rows = insertPhotoRows(services, [{ missionId: 'north' }, { status: 'trashed' }, {}]);
 
-    const members = listSelectedPhotos(
-      services.database,
-      buildCriteria({ grouping: 'mission' }),
-      listIds(rows.slice(0, 2)),
-    );
+    const members = listSelectedPhotos(services, buildCriteria({ grouping: 'mission' }), listIds(rows.slice(0, 2)));
 
     expect(members).toEqual([{ id: rows[0].id, groupKey: 'north', isHidden: false }]);
   });

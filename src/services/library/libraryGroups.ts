@@ -1,4 +1,5 @@
 import { and, count, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
+import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { missions, photos, surveys, templates } from '@/services/database/schema';
 import { countPhotos, photoTemplateName } from '@/services/photos/photoQueries';
@@ -112,12 +113,12 @@ const listMembers = (database: Database, grouping: Grouping, condition: SQL | un
     .all();
 
 /** Returns every photo of the group `groupKey` that matches `criteria`, oldest first. */
-export const listGroupMembers = (database: Database, criteria: LibraryCriteria, groupKey: string): GroupMember[] =>
+export const listGroupMembers = ({ database }: Services, criteria: LibraryCriteria, groupKey: string): GroupMember[] =>
   listMembers(database, criteria.grouping, buildFilterCondition(database, narrowFiltersToGroup(criteria, groupKey)));
 
 /** Returns the active photos among `photoIds`, oldest first, with their group and visibility under `criteria`. */
 export const listSelectedPhotos = (
-  database: Database,
+  { database }: Services,
   { filters, grouping }: LibraryCriteria,
   photoIds: string[],
 ): SelectedPhoto[] => {

@@ -125,7 +125,7 @@ describe('for any library and grouping', () => {
       const { countsByGroupKey } = countPage(page);
 
       for (const [groupKey, photoCount] of Object.entries(countsByGroupKey)) {
-        expect(listGroupMembers(services.database, page.criteria, groupKey)).toHaveLength(photoCount);
+        expect(listGroupMembers(services, page.criteria, groupKey)).toHaveLength(photoCount);
       }
     }));
 });

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { desc } from 'drizzle-orm';
+import type { Services } from '@/services/createServices';
 import { photos } from '@/services/database/schema';
 import { isPhotoTrashed } from '@/services/photos/photoConditions';
 import { countPhotos } from '@/services/photos/photoQueries';
@@ -28,5 +29,5 @@ export const readTrashPage = (database: Database, limit: number): TrashPage => {
   };
 };
 
-export const listAllTrashedPhotos = (database: Database): Pick<Photo, 'id'>[] =>
+export const listAllTrashedPhotos = ({ database }: Services): Pick<Photo, 'id'>[] =>
   database.select({ id: photos.id }).from(photos).where(isPhotoTrashed).all();

@@ -20,7 +20,7 @@ export interface RenderQueue {
    */
   ensureRendered: (photoId: string) => Promise<RenderedPhoto>;
   /** Reports the failures of `renderNextPhoto`, which skips such a photo until `ensureRendered` or the next launch. */
-  subscribeToFailures: Emitter<string>['subscribe'];
+  subscribeToFailures: Emitter<Photo>['subscribe'];
 }
 
 const createUnavailableError = (photo: Photo): UserFacingError =>
@@ -32,7 +32,7 @@ const createUnavailableError = (photo: Photo): UserFacingError =>
 
 export const createRenderQueue = (services: CoreServices): RenderQueue => {
   const { database, fileStorage, changes, photoFileLock } = services;
-  const failures = createEmitter<string>();
+  const failures = createEmitter<Photo>();
   const failedPhotoIds = new Set<string>();
 
   const renderOnce = async (photoId: string): Promise<boolean> => {
@@ -80,10 +80,10 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
     if (photoId === undefined) return false;
 
     try {
-      if (!(await renderOnce(photoId))) failures.emit(photoId);
+      if (!(await renderOnce(photoId))) failures.emit(getPhoto(database, photoId));
     } catch {
       failedPhotoIds.add(photoId);
-      failures.emit(photoId);
+      failures.emit(getPhoto(database, photoId));
     }
     return true;
   };

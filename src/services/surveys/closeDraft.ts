@@ -140,7 +140,7 @@ export const reportProblem = (
 ): { visitId: string; surveyId: string | null } => {
   const { database } = services;
   const survey = listSurveysAtPoint(database, report.pointId).find(({ id }) => findSurveyDraft(database, id));
-  if (!survey || !hasUnsavedChanges(database, survey.id, formValues)) {
+  if (!survey || !hasUnsavedChanges(services, survey.id, formValues)) {
     if (survey) discardDraft(services, survey.id);
     return { visitId: recordVisit(services, report.pointId, report.outcome, report.comment), surveyId: null };
   }

@@ -1,5 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import isDeepEqual from 'fast-deep-equal';
+import type { Services } from '@/services/createServices';
 import { photoDrafts, photos, surveyDrafts } from '@/services/database/schema';
 import { findPhotoDraft, findVoiceNote } from '@/services/photos/photoQueries';
 import type { DraftEntry, Photo, PhotoDraft } from '@/types/photo.types';
@@ -61,7 +62,11 @@ export const findSurveyForm = (database: Database, surveyId: string): SurveyForm
 };
 
 /** `formValues` take precedence over the stored draft, which is behind until the next autosave. */
-export const hasUnsavedChanges = (database: Database, surveyId: string, formValues?: SurveyFormValues): boolean => {
+export const hasUnsavedChanges = (
+  { database }: Pick<Services, 'database'>,
+  surveyId: string,
+  formValues?: SurveyFormValues,
+): boolean => {
   const form = findSurveyForm(database, surveyId);
   if (!form) return false;
   const { survey, draft, entries } = form;

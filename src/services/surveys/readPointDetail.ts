@@ -63,7 +63,7 @@ export const readPointDetail = (database: Database, pointId: string): PointDetai
     missionTemplate: findTemplate(database, mission.templateId),
     latestVisit,
     currentRecords,
-    unsavedSurveyId: records.find(({ survey }) => hasUnsavedChanges(database, survey.id))?.survey.id ?? null,
+    unsavedSurveyId: records.find(({ survey }) => hasUnsavedChanges({ database }, survey.id))?.survey.id ?? null,
     history: buildHistory(earlierVisits, earlierRecords),
     comparison: findComparison(database, point, mission, currentRecords),
   };

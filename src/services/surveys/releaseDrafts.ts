@@ -10,7 +10,7 @@ export const releaseDrafts = (services: Services, surveyIds: string[]): void => 
   const { database } = services;
   const drafts = database.select().from(surveyDrafts).where(isInList(surveyDrafts.surveyId, surveyIds)).all();
   for (const { surveyId } of drafts) {
-    if (hasUnsavedChanges(database, surveyId)) {
+    if (hasUnsavedChanges(services, surveyId)) {
       throw new UserFacingError(`Survey is in progress: surveyId=${surveyId}`, 'capture.finishSeriesFirst');
     }
     discardDraft(services, surveyId);

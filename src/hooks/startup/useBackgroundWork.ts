@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { findPhoto } from '@/services/photos/photoQueries';
 import { startBackgroundJobs } from '@/services/photos/startBackgroundJobs';
 import { reconcileStorage } from '@/services/recovery/reconcileStorage';
 import { describePhoto } from '@/utils/photoLabels';
@@ -12,7 +11,7 @@ import { useIsAppInForeground } from '@/hooks/navigation/useAppLifecycle';
 export const useBackgroundWork = (): void => {
   const { t } = useTranslation();
   const services = useServices();
-  const { database, renderQueue, positionTracker } = services;
+  const { renderQueue, positionTracker } = services;
   const { runAction, showToast } = useFeedback();
   const isInForeground = useIsAppInForeground();
 
@@ -26,14 +25,13 @@ export const useBackgroundWork = (): void => {
 
   useEffect(
     () =>
-      renderQueue.subscribeToFailures((photoId) => {
-        const photo = findPhoto(database, photoId);
-        if (photo?.status !== 'active') return;
+      renderQueue.subscribeToFailures((photo) => {
+        if (photo.status !== 'active') return;
         showToast({
           message: t('photo.renderFailed', { photo: describePhoto(photo) }),
-          action: { label: t('common.retry'), onPress: () => renderQueue.ensureRendered(photoId) },
+          action: { label: t('common.retry'), onPress: () => renderQueue.ensureRendered(photo.id) },
         });
       }),
-    [database, renderQueue, showToast, t],
+    [renderQueue, showToast, t],
   );
 };

@@ -1,6 +1,6 @@
 import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { deleteAbandonedMedia } from './deleteAbandonedMedia';
+import { deleteStaleCacheFiles } from './deleteStaleCacheFiles';
 import { deviceFileStorage } from './deviceFileStorage';
 
 const RECORDING_PATH = Platform.select({ android: 'cache/Audio/1.m4a', ios: 'cache/ExpoAudio/1.m4a' });
@@ -10,7 +10,7 @@ afterEach(() => jest.restoreAllMocks());
 it.each(['cache/Camera/1.jpg', RECORDING_PATH])('deletes %s', (path) => {
   deviceFileStorage.writeFile(path, 'media');
 
-  deleteAbandonedMedia();
+  deleteStaleCacheFiles();
 
   expect(deviceFileStorage.getFileSize(path)).toBeNull();
 });
@@ -21,5 +21,5 @@ it('does not throw if a deletion fails', () => {
     throw new Error('EBUSY');
   });
 
-  expect(deleteAbandonedMedia).not.toThrow();
+  expect(deleteStaleCacheFiles).not.toThrow();
 });

@@ -5,7 +5,7 @@ import { INCOMING_FILE_DIRECTORY } from './deviceIncomingFiles';
 const OUTPUT_DIRECTORIES = ['cache/Camera', 'cache/Audio', 'cache/ExpoAudio'];
 
 /** Deletes the pictures, recordings and documents that an earlier launch left. Call it before the first capture. */
-export const deleteAbandonedMedia = (): void => {
+export const deleteStaleCacheFiles = (): void => {
   try {
     [...OUTPUT_DIRECTORIES, INCOMING_FILE_DIRECTORY].forEach(deviceFileStorage.deleteDirectory);
   } catch {

@@ -3,6 +3,7 @@ import { encodePmtiles } from '@dev/sampleData/map/encodePmtiles';
 import { exportEntries } from '@test/support/archives';
 import { backUpToDrive, createPhoneWithDrive, restoreFromDrive } from '@test/support/backup';
 import { createTestServices } from '@test/support/createTestServices';
+import { listFilePaths } from '@test/support/files';
 import { buildTileset } from '@test/support/mapFiles';
 import { createSavedPhoto, insertMission } from '@test/support/records';
 import { createTaskControl } from '@test/support/taskControls';
@@ -34,7 +35,7 @@ it("restores a mission's layers on another phone", async () => {
 });
 
 it.each([
-  ['a backup', async () => [...services.externalStorage.files.keys()]],
+  ['a backup', async () => listFilePaths(services.externalStorage.driveStorage)],
   ['an export', async () => Object.keys(await exportEntries(services))],
 ])('keeps map files out of %s', async (_name, listPaths) => {
   const paths = await listPaths();

@@ -154,7 +154,6 @@ export const exporting = {
   changeKinds: { renamed: 'Renamed', replaced: 'Replaced', deleted: 'Deleted' },
   sheets: { points: 'Points', defects: 'Defects', spans: 'Spans', photos: 'Photos' },
   stepPhotoHeader: 'Photo {{photoStep}}',
-  labelledValue: '{{label}}: {{value}}',
   untickedOutcome: 'Unticked',
   importedQualifier: 'imported',
 };

@@ -156,7 +156,6 @@ export const exporting: typeof english.exporting = {
   changeKinds: { renamed: 'Renommé', replaced: 'Remplacé', deleted: 'Supprimé' },
   sheets: { points: 'Points', defects: 'Défauts', spans: 'Portées', photos: 'Photos' },
   stepPhotoHeader: 'Photo {{photoStep}}',
-  labelledValue: '{{label}} : {{value}}',
   untickedOutcome: 'Décoché',
   importedQualifier: 'importé',
 };

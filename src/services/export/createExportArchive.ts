@@ -6,7 +6,7 @@ import type { ExportResult, ExportScope, FileWrittenListener, PhotoEntry } from 
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
 import { CancellationError } from '@/utils/errors';
-import { archivePhotos, measureEntries } from './archive/archivePhotos';
+import { archivePhotos, measureEntry } from './archive/archivePhotos';
 import { createPartWriter, ENTRY_OVERHEAD_BYTES, type PartWriter } from './archive/createPartWriter';
 import { inspectPhotoFiles } from './archive/inspectPhotoFiles';
 import { reservePhotoEntries } from './archive/photoEntries';
@@ -15,7 +15,8 @@ import { listFileChanges } from './deliveredFiles';
 import { getScopeMissionId } from './exportQueries';
 import { readExportContent } from './readExportContent';
 import { estimateTableBytes, summarizeExport } from './summarizeExport';
-import { listTableFiles } from './tables/listTableFiles';
+import { buildSheetTables } from './tables/buildSheetTables';
+import { listTableFiles, MAX_TABLE_FILE_COUNT } from './tables/listTableFiles';
 import { indexContent, readTableContext, type ContentIndex } from './tables/tableContext';
 
 // The fractions of the progress at which two of the phases end.
@@ -60,7 +61,7 @@ const planArchive = async (
   for (const entry of await reservePhotoEntries(services.database, content.photos, includesOriginals, yieldIfBusy)) {
     const inspectedEntry = await inspectPhotoFiles(services, entry);
     entries.push(inspectedEntry);
-    sizeBytes += measureEntries(services, [inspectedEntry]);
+    sizeBytes += measureEntry(services, inspectedEntry);
     await reportProgress((INSPECTION_END * entries.length) / content.photos.length);
   }
   return {
@@ -100,12 +101,12 @@ const writeArchive = async (
   const changes = await listFileChanges(services.database, archive, yieldIfBusy);
   const context = await readTableContext(services.database, plan.index, entries, yieldIfBusy);
 
-  const tableFiles = listTableFiles(context, changes, yieldIfBusy);
-  for (const { path, createContent } of tableFiles) {
-    const bytes = await createContent();
+  const tables = await buildSheetTables(context, yieldIfBusy);
+  for (const { path, createContent } of listTableFiles(context, tables, changes)) {
+    const bytes = await createContent(yieldIfBusy);
     if (!writer.hasRoomFor(bytes.length + ENTRY_OVERHEAD_BYTES)) await writer.endPart();
     await writer.addFile(path, bytes);
-    fraction += (1 - PHOTOS_END) / (tableFiles.length + 1);
+    fraction += (1 - PHOTOS_END) / MAX_TABLE_FILE_COUNT;
   }
   await writer.endLastPart();
   return { ...archive, changes };

@@ -7,9 +7,9 @@ import { createProgressReporter } from '@/utils/createProgressReporter';
 import { reservePhotoEntries } from './archive/photoEntries';
 import { buildExportName } from './buildExportName';
 import { readExportContent } from './readExportContent';
+import { buildSheetTables } from './tables/buildSheetTables';
 import { indexContent, readTableContext } from './tables/tableContext';
-import { listSheets } from './workbook/listSheets';
-import { writeWorkbook } from './workbook/writeWorkbook';
+import { listSheets, writeWorkbook } from './workbook/writeWorkbook';
 
 /**
  * Writes the workbook of a scope that has a point or a photo to a share directory, and resolves to its path. Its links
@@ -25,7 +25,8 @@ export const createWorkbookFile = async (
   const content = await readExportContent(database, scope, () => reportProgress(0.1));
   const entries = await reservePhotoEntries(database, content.photos, false, () => reportProgress(0.3));
   const context = await readTableContext(database, indexContent(database, content), entries, () => reportProgress(0.4));
-  const bytes = await writeWorkbook(listSheets(context), () => reportProgress(0.6));
+  const tables = await buildSheetTables(context, () => reportProgress(0.5));
+  const bytes = await writeWorkbook(listSheets(tables), () => reportProgress(0.6));
   await assertFreeSpace(fileStorage, bytes.length);
 
   return populateShareDirectory(services, async (directory) => {

@@ -11,6 +11,9 @@ import { groupByKey } from '@/utils/groupByKey';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { buildExportCondition, listExportMissions } from './exportQueries';
 
+// Each point brings its surveys and photos.
+const POINTS_PER_BATCH = 25;
+
 type TemplatesById = Map<string | null, TemplateVersion>;
 
 /** Leaves out a survey that is not saved and has no saved photo. */
@@ -99,7 +102,7 @@ export const readExportContent = async (
   const readPoints = (pointIds: string[]): PointRecord[] => readPointRecords(database, templatesById, pointIds);
   const pointsByMission: PointRecord[][] = [];
   for (const { id } of missions) {
-    pointsByMission.push(await mapInBatches(listPointIds(database, id), readPoints, onBatchEnd));
+    pointsByMission.push(await mapInBatches(listPointIds(database, id), readPoints, onBatchEnd, POINTS_PER_BATCH));
   }
   const points = pointsByMission.flat();
   const pointSurveys = points.flatMap((record) => record.surveys);

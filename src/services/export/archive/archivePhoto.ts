@@ -3,6 +3,7 @@ import { strToU8 } from 'fflate';
 import type { Services } from '@/services/createServices';
 import { photos } from '@/services/database/schema';
 import { readIntactOriginal } from '@/services/photos/originalIntegrity';
+import { getPhoto } from '@/services/photos/photoQueries';
 import type { PhotoEntry } from '@/types/export.types';
 import { invalidateStamps } from '../restampPhotos';
 import type { PartWriter } from './createPartWriter';
@@ -58,7 +59,10 @@ export const archivePhoto = async (
   }
 
   invalidateStamps(services.database, eq(photos.id, entry.photo.id));
-  const renderedEntry = await inspectPhotoFiles(services, entry);
+  const renderedEntry = await inspectPhotoFiles(services, {
+    ...entry,
+    photo: getPhoto(services.database, entry.photo.id),
+  });
   const outcome = await addStampedJpeg(services, writer, renderedEntry, maxFileSizeBytes);
   return outcome === 'added' ? addOtherFiles(services, writer, renderedEntry) : omitFile(entry, 'image', outcome);
 };

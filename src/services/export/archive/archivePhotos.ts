@@ -7,16 +7,14 @@ import { groupByKey } from '@/utils/groupByKey';
 import { encodeText } from '../formats/encodeText';
 import { formatCsv } from '../formats/formatCsv';
 import { buildPhotoColumns } from '../tables/buildPhotoColumns';
-import type { ContentIndex } from '../tables/tableContext';
+import { listArchivedEntries, type ContentIndex } from '../tables/tableContext';
 import { archivePhoto } from './archivePhoto';
 import { ENTRY_OVERHEAD_BYTES, type PartWriter } from './createPartWriter';
 import { measureFile } from './inspectPhotoFiles';
 
-/** Returns an upper bound on the space that the files of the inspected `entries` take in an archive. */
-export const measureEntries = (services: Services, entries: PhotoEntry[]): number =>
-  entries
-    .flatMap((entry) => entry.includedKinds.map((kind) => measureFile(services, entry, kind) + ENTRY_OVERHEAD_BYTES))
-    .reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+/** Returns an upper bound on the space that the files of an inspected `entry` take in an archive. */
+export const measureEntry = (services: Services, entry: PhotoEntry): number =>
+  entry.includedKinds.reduce((sum, kind) => sum + measureFile(services, entry, kind) + ENTRY_OVERHEAD_BYTES, 0);
 
 interface PhotoBatch {
   index: ContentIndex;
@@ -39,41 +37,43 @@ export const archivePhotos = async (
   const appSettings = readSettings(services.database);
   const archivedEntries = new Map<PhotoEntry, PhotoEntry>();
   const yieldIfBusy = (): Promise<void> => reportProgress(archivedEntries.size / entries.length);
-  const measureTable = (rows: PhotoEntry[]): number => strToU8([...formatCsv({ columns, rows })].join('')).length;
-  const emptyTableBytes = measureTable([]);
-  const measureRows = (rows: PhotoEntry[]): number => measureTable(rows) - emptyTableBytes;
   let partRows: PhotoEntry[] = [];
   let partRowBytes = 0;
 
   const addPartTable = async (): Promise<void> => {
-    const bytes = await encodeText(formatCsv({ columns, rows: partRows }), yieldIfBusy);
+    const bytes = await encodeText(formatCsv({ columns, rows: listArchivedEntries(partRows) }), yieldIfBusy);
     await writer.addFile(`photos-part${writer.getPartNumber()}.csv`, bytes);
     partRows = [];
     partRowBytes = 0;
   };
 
-  const makeRoomFor = async (rows: PhotoEntry[]): Promise<void> => {
-    if (!hasPartLimit) return;
-    const tableBytes = ENTRY_OVERHEAD_BYTES + emptyTableBytes + partRowBytes + measureRows(rows);
-    if (writer.hasRoomFor(measureEntries(services, rows) + tableBytes)) return;
+  const makeRoomFor = async (sizeBytes: number): Promise<void> => {
+    if (writer.hasRoomFor(sizeBytes + partRowBytes)) return;
     await addPartTable();
     await writer.endPart();
   };
 
-  for (const pointEntries of groupByKey(entries, ({ photo }) => photo.pointId ?? photo.surveyId).values()) {
-    await makeRoomFor(pointEntries);
-    for (const entry of pointEntries) {
-      await makeRoomFor([entry]);
+  const pointGroups = [...groupByKey(entries, ({ photo }) => photo.pointId ?? photo.surveyId).values()];
+  const tableLines = formatCsv({ columns, rows: hasPartLimit ? pointGroups.flat() : [] });
+  const measureNextLine = (): number => strToU8(tableLines.next().value ?? '').length;
+  const emptyTableBytes = measureNextLine() + ENTRY_OVERHEAD_BYTES;
+
+  for (const pointEntries of pointGroups) {
+    const measuredEntries = pointEntries.map((entry) => {
+      const rowBytes = measureNextLine();
+      return { entry, rowBytes, sizeBytes: rowBytes + measureEntry(services, entry) };
+    });
+    await makeRoomFor(measuredEntries.reduce((sum, { sizeBytes }) => sum + sizeBytes, emptyTableBytes));
+    for (const { entry, rowBytes, sizeBytes } of measuredEntries) {
+      await makeRoomFor(sizeBytes + emptyTableBytes);
       const { maxFileSizeBytes } = {
         ...appSettings,
         ...index.missionsById.get(entry.photo.missionId)?.deliveryOverrides,
       };
       const archivedEntry = await archivePhoto(services, writer, entry, maxFileSizeBytes ?? Infinity);
       archivedEntries.set(entry, archivedEntry);
-      if (hasPartLimit && archivedEntry.includedKinds.length > 0) {
-        partRows.push(archivedEntry);
-        partRowBytes += measureRows([archivedEntry]);
-      }
+      partRows.push(archivedEntry);
+      partRowBytes += rowBytes;
       await yieldIfBusy();
     }
   }

@@ -1,7 +1,10 @@
 import { strToU8 } from 'fflate';
 import type { Services } from '@/services/createServices';
+import { hasExpectedOriginalSize } from '@/services/photos/originalIntegrity';
+import { hasCurrentRender } from '@/services/photos/renderPhoto';
 import type { DeliveredFileKind } from '@/types/delivery.types';
 import type { FileProblem, PhotoEntry } from '@/types/export.types';
+import type { Photo } from '@/types/photo.types';
 import { UserFacingError } from '@/utils/errors';
 
 /** Records that a file cannot be delivered. Without its image, none of a photo's files is. */
@@ -14,25 +17,31 @@ export const omitFile = (entry: PhotoEntry, kind: DeliveredFileKind, reason: Fil
         problems: [...entry.problems, { kind, reason }],
       };
 
-/** Renders the stamped JPEG if it is outdated, and finds the problems that show without reading the files. */
-export const inspectPhotoFiles = async (
-  { fileStorage, renderQueue }: Services,
-  entry: PhotoEntry,
-): Promise<PhotoEntry> => {
-  if (entry.photo.originalState === 'freed') return omitFile(entry, 'image', 'freed');
-  const photo = await renderQueue.ensureRendered(entry.photo.id).catch((error: unknown) => {
+/** Resolves to null if the original is damaged and no stamped JPEG is left. */
+const ensureStampedJpeg = async (services: Services, photo: Photo): Promise<Photo | null> => {
+  // The queue would read the row again, which for thousands of photos is a quarter of the export's time.
+  if (hasExpectedOriginalSize(services, photo) && hasCurrentRender(services.fileStorage, photo)) return photo;
+  try {
+    return await services.renderQueue.ensureRendered(photo.id);
+  } catch (error) {
     if (error instanceof UserFacingError && error.messageKey === 'photoFiles.damagedError') return null;
     throw error;
-  });
+  }
+};
+
+/** Renders the stamped JPEG if it is outdated, and finds the problems that show without reading the files. */
+export const inspectPhotoFiles = async (services: Services, entry: PhotoEntry): Promise<PhotoEntry> => {
+  if (entry.photo.originalState === 'freed') return omitFile(entry, 'image', 'freed');
+  const photo = await ensureStampedJpeg(services, entry.photo);
   if (!photo) return omitFile(entry, 'image', 'damaged');
 
   let inspectedEntry: PhotoEntry = { ...entry, photo };
   if (photo.originalState === 'damaged') {
     const reason = photo.renderedRevision < photo.stampRevision ? 'outdatedCopy' : 'lastGoodCopy';
-    inspectedEntry.problems = [...entry.problems, { kind: 'image', reason }];
+    inspectedEntry.problems = [{ kind: 'image', reason }, ...entry.problems.filter(({ kind }) => kind !== 'image')];
     if (entry.includedKinds.includes('original')) inspectedEntry = omitFile(inspectedEntry, 'original', 'damaged');
   }
-  const hasVoiceFile = entry.voiceNote !== null && Boolean(fileStorage.getFileSize(entry.voiceNote.path));
+  const hasVoiceFile = entry.voiceNote !== null && Boolean(services.fileStorage.getFileSize(entry.voiceNote.path));
   return entry.includedKinds.includes('voice') && !hasVoiceFile
     ? omitFile(inspectedEntry, 'voice', 'missing')
     : inspectedEntry;

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-const BLOCK_LENGTH = 32_768;
+const BLOCK_LENGTH = 8192;
 
 /** Yields `chunks` as UTF-8, in blocks that take a few milliseconds each to format. */
 function* encodeBlocks(chunks: Iterable<string>): Generator<Uint8Array> {

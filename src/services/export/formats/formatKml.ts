@@ -1,8 +1,8 @@
-import { formatTemplateValue } from '@/i18n/localizedFormats';
 import { sanitizeFileName } from '@/utils/sanitizeFileName';
 import type { PhotoEntry, Table, TableColumn } from '@/types/export.types';
 import { createNameAllocator } from '@/utils/createNameAllocator';
 import { getArchivePath } from '../archive/photoEntries';
+import { createValueFormatter, type ValueFormatter } from './createValueFormatter';
 import { escapeMarkup } from './escapeMarkup';
 
 interface KmlField extends Pick<TableColumn<PhotoEntry>, 'getValue'> {
@@ -27,7 +27,7 @@ const buildFields = (columns: TableColumn<PhotoEntry>[]): KmlField[] => {
   }));
 };
 
-const formatPlacemark = (fields: KmlField[], row: PhotoEntry): string => {
+const formatPlacemark = (fields: KmlField[], row: PhotoEntry, formatValue: ValueFormatter): string => {
   const { photo, baseName } = row;
   const imagePath = getArchivePath(row, 'image');
   const balloonRows: string[] = [];
@@ -35,7 +35,7 @@ const formatPlacemark = (fields: KmlField[], row: PhotoEntry): string => {
   for (const { dataName, escapedHeader, getValue } of fields) {
     const value = getValue(row);
     if (value === null) continue;
-    const text = typeof value === 'number' ? String(value) : escapeMarkup(formatTemplateValue(value));
+    const text = typeof value === 'number' ? String(value) : escapeMarkup(formatValue(value));
     balloonRows.push(`<tr><td>${escapedHeader}</td><td>${text.replace(/\n/g, '<br>')}</td></tr>`);
     dataElements.push(`<Data name="${dataName}"><value>${text}</value></Data>`);
   }
@@ -53,8 +53,9 @@ const formatPlacemark = (fields: KmlField[], row: PhotoEntry): string => {
 /** Yields one placemark per photo, whose balloon links to the image by a relative path. */
 export function* formatKml({ columns, rows }: Table<PhotoEntry>): Generator<string> {
   const fields = buildFields(columns);
+  const formatValue = createValueFormatter();
   yield '<?xml version="1.0" encoding="UTF-8"?>\n';
   yield '<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>photos</name>\n';
-  for (const row of rows) yield `${formatPlacemark(fields, row)}\n`;
+  for (const row of rows) yield `${formatPlacemark(fields, row, formatValue)}\n`;
   yield '</Document></kml>\n';
 }

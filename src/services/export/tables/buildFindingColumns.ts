@@ -1,4 +1,4 @@
-import { i18n } from '@/i18n/i18n';
+import { getCurrentLanguage, i18n } from '@/i18n/i18n';
 import { formatTemplateValue } from '@/i18n/localizedFormats';
 import { findStepPhoto } from '@/services/surveys/surveySteps';
 import { listDefects, type Defect } from '@/services/templates/listDefects';
@@ -9,8 +9,11 @@ import type { TableContext } from './tableContext';
 import { buildValueColumns, listTemplates } from './buildValueColumns';
 import { joinValues, qualifySharedHeaders } from './tableColumns';
 
+// Not a translation key, since i18next would interpolate it for each note of each table.
+const LABEL_SEPARATORS = { en: ': ', fr: ' : ' } as const;
+
 const formatLabelledValue = (label: string | null, value: string): string =>
-  label === null ? value : i18n.t('exporting.labelledValue', { label, value });
+  label === null ? value : label + LABEL_SEPARATORS[getCurrentLanguage()] + value;
 
 const formatDefect = ({ field, answer }: Defect): string =>
   answer === true ? field.label : formatLabelledValue(field.label, formatTemplateValue(answer));

@@ -1,60 +1,61 @@
-import type { FileChange, Table } from '@/types/export.types';
+import type { FileChange } from '@/types/export.types';
 import { encodeText } from '../formats/encodeText';
 import { formatCsv } from '../formats/formatCsv';
 import { buildPointGeometry, formatGeoJson } from '../formats/formatGeoJson';
 import { formatKml } from '../formats/formatKml';
-import { listSheets } from '../workbook/listSheets';
-import { writeWorkbook } from '../workbook/writeWorkbook';
+import { listSheets, writeWorkbook } from '../workbook/writeWorkbook';
 import { buildSurveyColumns, buildVisitColumns } from './buildHistoryColumns';
 import { buildChangeTable, buildProblemTable } from './buildNoticeTables';
-import { buildPhotoColumns } from './buildPhotoColumns';
-import { buildPointColumns } from './buildPointColumns';
-import { buildSpanGeometry, buildSpanTable } from './buildSpanTable';
-import { listArchivedEntries, type TableContext } from './tableContext';
+import type { SheetTables } from './buildSheetTables';
+import { buildSpanGeometry } from './buildSpanTable';
+import type { TableContext } from './tableContext';
+
+export const MAX_TABLE_FILE_COUNT = 12;
 
 interface TableFile {
   path: string;
-  /** Deferred, so that only one file is in memory at a time. */
-  createContent: () => Promise<Uint8Array>;
+  createContent: (yieldIfBusy: () => Promise<void>) => Promise<Uint8Array>;
 }
 
-export const listTableFiles = (
+const describeTextFile = (path: string, chunks: Iterable<string>): TableFile => ({
+  path,
+  createContent: (yieldIfBusy) => encodeText(chunks, yieldIfBusy),
+});
+
+/** Lazy, so that only one file is built and in memory at a time. */
+export function* listTableFiles(
   context: TableContext,
+  tables: SheetTables,
   changes: FileChange[],
-  yieldIfBusy: () => Promise<void>,
-): TableFile[] => {
-  const { points, surveys } = context.content;
-  const photoTable = { columns: buildPhotoColumns(context), rows: listArchivedEntries(context.entries) };
-  const pointTable = { columns: buildPointColumns(context), rows: points };
-  const visitTable = { columns: buildVisitColumns(context), rows: points.flatMap(({ visits }) => visits) };
-  const spanTable = buildSpanTable(context);
-  const problemTable = buildProblemTable(context.entries);
-  const sheets = listSheets(context);
+): Generator<TableFile> {
+  const sheets = listSheets(tables);
+  if (sheets.length > 0)
+    yield { path: 'survey.xlsx', createContent: (yieldIfBusy) => writeWorkbook(sheets, yieldIfBusy) };
 
-  const describeText = (path: string, chunks: Iterable<string>): TableFile => ({
-    path,
-    createContent: () => encodeText(chunks, yieldIfBusy),
-  });
-  const hasRows = <Row>({ rows }: Table<Row>): boolean => rows.length > 0;
+  const { photos, points, spans } = tables;
+  yield describeTextFile('photos.csv', formatCsv(photos));
+  yield describeTextFile(
+    'photos.geojson',
+    formatGeoJson(photos, ({ photo }) => buildPointGeometry(photo)),
+  );
+  yield describeTextFile('photos.kml', formatKml(photos));
+  yield describeTextFile('points.csv', formatCsv(points));
+  yield describeTextFile(
+    'points.geojson',
+    formatGeoJson(points, ({ point }) => buildPointGeometry(point)),
+  );
+  yield describeTextFile(
+    'surveys.csv',
+    formatCsv({ columns: buildSurveyColumns(context), rows: context.content.surveys }),
+  );
+  const visits = points.rows.flatMap((record) => record.visits);
+  yield describeTextFile('visits.csv', formatCsv({ columns: buildVisitColumns(context), rows: visits }));
 
-  return [
-    sheets.length > 0 && { path: 'survey.xlsx', createContent: () => writeWorkbook(sheets, yieldIfBusy) },
-    describeText('photos.csv', formatCsv(photoTable)),
-    describeText(
-      'photos.geojson',
-      formatGeoJson(photoTable, ({ photo }) => buildPointGeometry(photo)),
-    ),
-    describeText('photos.kml', formatKml(photoTable)),
-    describeText('points.csv', formatCsv(pointTable)),
-    describeText(
-      'points.geojson',
-      formatGeoJson(pointTable, ({ point }) => buildPointGeometry(point)),
-    ),
-    describeText('surveys.csv', formatCsv({ columns: buildSurveyColumns(context), rows: surveys })),
-    describeText('visits.csv', formatCsv(visitTable)),
-    hasRows(spanTable) && describeText('spans.csv', formatCsv(spanTable)),
-    hasRows(spanTable) && describeText('spans.geojson', formatGeoJson(spanTable, buildSpanGeometry)),
-    changes.length > 0 && describeText('changes.csv', formatCsv(buildChangeTable(changes))),
-    hasRows(problemTable) && describeText('missing-or-damaged.csv', formatCsv(problemTable)),
-  ].filter((file) => file !== false);
-};
+  if (spans.rows.length > 0) {
+    yield describeTextFile('spans.csv', formatCsv(spans));
+    yield describeTextFile('spans.geojson', formatGeoJson(spans, buildSpanGeometry));
+  }
+  if (changes.length > 0) yield describeTextFile('changes.csv', formatCsv(buildChangeTable(changes)));
+  const problems = buildProblemTable(context.entries);
+  if (problems.rows.length > 0) yield describeTextFile('missing-or-damaged.csv', formatCsv(problems));
+}

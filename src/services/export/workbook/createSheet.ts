@@ -1,5 +1,5 @@
-import { formatTemplateValue } from '@/i18n/localizedFormats';
 import type { CellValue, Table, TableColumn } from '@/types/export.types';
+import { createValueFormatter } from '../formats/createValueFormatter';
 import { concatenateBlocks, encodeText } from '../formats/encodeText';
 import { escapeMarkup } from '../formats/escapeMarkup';
 import { CELL_STYLES, NAMESPACES, XML_DECLARATION } from './workbookXml';
@@ -69,6 +69,7 @@ export const createSheet = <Row>(name: string, { columns, rows }: Table<Row>): S
   const lastColumnName = formatColumnName(columns.length - 1);
   const range = `A1:${lastColumnName}${rows.length + 1}`;
   const links: CellLink[] = [];
+  const formatValue = createValueFormatter();
 
   const formatCell = (
     reference: string,
@@ -77,7 +78,7 @@ export const createSheet = <Row>(name: string, { columns, rows }: Table<Row>): S
     value: NonNullable<CellValue>,
   ): string => {
     if (typeof value === 'number') return formatNumberCell(reference, CELL_STYLES.number, value);
-    const text = formatTemplateValue(value);
+    const text = formatValue(value);
     if (textFormat === undefined)
       return formatTextCell(reference, CELL_STYLES[isDefect?.(row) ? 'defect' : 'text'], text);
     if (textFormat !== 'path')

@@ -1,7 +1,10 @@
 import { Zip, ZipDeflate } from 'fflate';
+import { i18n } from '@/i18n/i18n';
+import type { Table } from '@/types/export.types';
 import { getZipTime } from '../archive/getZipTime';
 import { concatenateBlocks, encodeText } from '../formats/encodeText';
-import type { Sheet } from './createSheet';
+import type { SheetTables } from '../tables/buildSheetTables';
+import { createSheet, type Sheet } from './createSheet';
 import {
   formatContentTypes,
   formatRelationships,
@@ -11,7 +14,20 @@ import {
   type Relationship,
 } from './workbookXml';
 
-const DEFLATE_BLOCK_BYTES = 32_768;
+const DEFLATE_BLOCK_BYTES = 8192;
+
+/** Returns a sheet for each table that has a row. */
+export const listSheets = ({ points, defects, spans, photos }: SheetTables): Sheet[] => {
+  const names = i18n.t('exporting.sheets', { returnObjects: true });
+  const createFilledSheet = <Row>(name: string, table: Table<Row>): Sheet[] =>
+    table.rows.length === 0 ? [] : [createSheet(name, table)];
+  return [
+    ...createFilledSheet(names.points, points),
+    ...createFilledSheet(names.defects, defects),
+    ...createFilledSheet(names.spans, spans),
+    ...createFilledSheet(names.photos, photos),
+  ];
+};
 
 const formatWorkbook = (sheets: Sheet[]): string[] => [
   `${XML_DECLARATION}<workbook ${NAMESPACES}><bookViews><workbookView/></bookViews><sheets>`,

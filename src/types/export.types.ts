@@ -53,6 +53,8 @@ export interface ExportContent {
   points: PointRecord[];
   /** The surveys of `points`, then those of the `photos` without a point. Each has all its saved photos. */
   surveys: SurveyRecord[];
+  /** The points at which the spans of `surveys` end, in any mission. */
+  spanTargets: MissionPoint[];
   /** The photos of the scope, oldest first. */
   photos: Photo[];
 }

@@ -4,6 +4,7 @@ import { missionPoints, photos, pointVisits, spans, surveys, templateVersions } 
 import { readRevision } from '@/services/database/versionedTables';
 import { sortSurveyPhotos } from '@/services/surveys/surveySteps';
 import type { ExportContent, ExportScope, PointRecord } from '@/types/export.types';
+import type { MissionPoint } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
 import type { Survey, SurveyRecord } from '@/types/survey.types';
 import type { TemplateVersion } from '@/types/template.types';
@@ -120,7 +121,12 @@ export const readExportContent = async (
   };
   const allSurveys = pointSurveys.concat(await mapInBatches([...otherSurveyIds], readSurveys, onBatchEnd));
 
+  const targetIds = allSurveys.flatMap((record) => record.spans).flatMap(({ targetPointId }) => targetPointId ?? []);
+  const readTargets = (pointIds: string[]): MissionPoint[] =>
+    database.select().from(missionPoints).where(isInList(missionPoints.id, pointIds)).all();
+  const spanTargets = await mapInBatches([...new Set(targetIds)], readTargets, onBatchEnd);
+
   const photosById = new Map(allSurveys.flatMap((record) => record.photos).map((photo) => [photo.id, photo]));
   const scopePhotos = photoLinks.flatMap(({ id }) => photosById.get(id) ?? []);
-  return { revision, missions, points, surveys: allSurveys, photos: scopePhotos };
+  return { revision, missions, points, surveys: allSurveys, spanTargets, photos: scopePhotos };
 };

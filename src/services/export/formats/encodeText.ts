@@ -2,33 +2,36 @@ import { strToU8 } from 'fflate';
 
 const BLOCK_LENGTH = 8192;
 
-/** Yields `chunks` as UTF-8, in blocks that take a few milliseconds each to format. */
-function* encodeBlocks(chunks: Iterable<string>): Generator<Uint8Array> {
+/** Resolves to `chunks` as UTF-8, in blocks that take a few milliseconds each to format or to compress. */
+export const encodeBlocks = async (
+  chunks: Iterable<string>,
+  yieldIfBusy: () => Promise<void>,
+): Promise<Uint8Array[]> => {
+  const blocks: Uint8Array[] = [];
   let text = '';
   for (const chunk of chunks) {
     text += chunk;
     if (text.length < BLOCK_LENGTH) continue;
-    yield strToU8(text);
+    blocks.push(strToU8(text));
     text = '';
+    await yieldIfBusy();
   }
-  yield strToU8(text);
-}
+  return [...blocks, strToU8(text)];
+};
 
-export const concatenateBlocks = (blocks: Uint8Array[]): Uint8Array => {
+export const concatenateBlocks = async (
+  blocks: Uint8Array[],
+  yieldIfBusy: () => Promise<void>,
+): Promise<Uint8Array> => {
   const bytes = new Uint8Array(blocks.reduce((sum, { length }) => sum + length, 0));
   let offset = 0;
   for (const block of blocks) {
     bytes.set(block, offset);
     offset += block.length;
+    await yieldIfBusy();
   }
   return bytes;
 };
 
-export const encodeText = async (chunks: Iterable<string>, yieldIfBusy: () => Promise<void>): Promise<Uint8Array> => {
-  const blocks: Uint8Array[] = [];
-  for (const block of encodeBlocks(chunks)) {
-    blocks.push(block);
-    await yieldIfBusy();
-  }
-  return concatenateBlocks(blocks);
-};
+export const encodeText = async (chunks: Iterable<string>, yieldIfBusy: () => Promise<void>): Promise<Uint8Array> =>
+  concatenateBlocks(await encodeBlocks(chunks, yieldIfBusy), yieldIfBusy);

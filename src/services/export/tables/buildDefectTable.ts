@@ -8,7 +8,7 @@ import { buildAuthorColumns, buildPointLinkColumns } from './sharedColumns';
 import { formatTimestamp, joinValues } from './tableColumns';
 import type { TableContext } from './tableContext';
 
-type DefectRow = Defect & { record: SurveyRecord };
+export type DefectRow = Defect & { record: SurveyRecord };
 
 /** One row for each defect of a current survey, or of a survey without a point. */
 export const buildDefectTable = (context: TableContext): Table<DefectRow> => {

@@ -1,5 +1,6 @@
 import { getCurrentLanguage, i18n } from '@/i18n/i18n';
 import { formatTemplateValue } from '@/i18n/localizedFormats';
+import { getListedValues, listDifferingFields } from '@/services/listedValues/listedValues';
 import { findStepPhoto } from '@/services/surveys/surveySteps';
 import { listDefects, type Defect } from '@/services/templates/listDefects';
 import type { TableColumn } from '@/types/export.types';
@@ -27,6 +28,17 @@ export const listNotes = ({ photos }: SurveyRecord): string[] =>
 export const listOtherPhotos = ({ template, photos }: SurveyRecord): Photo[] => {
   const stepPhotos = (template?.photoSteps ?? []).map((photoStep) => findStepPhoto(photos, photoStep));
   return photos.filter((photo) => !stepPhotos.includes(photo));
+};
+
+const listDifferingLabels = (
+  { missionsById, pointsById }: TableContext,
+  { template, survey }: SurveyRecord,
+): string[] => {
+  const point = pointsById.get(survey.pointId);
+  const mission = missionsById.get(point?.missionId ?? null);
+  if (!template || !point || !mission) return [];
+  const listedValues = getListedValues(mission, point, template.fields);
+  return listDifferingFields(template.fields, survey.templateValues, listedValues).map(({ label }) => label);
 };
 
 /** Returns one column for each template name and step. */
@@ -75,6 +87,10 @@ export const buildFindingColumns = <Row>(
       header: headers.defects,
       getValue: (row) => joinValues(listSurveys(row).flatMap(listSurveyDefects).map(formatDefect)),
       isDefect: () => true,
+    },
+    {
+      header: headers.changedFields,
+      getValue: (row) => joinValues(listSurveys(row).flatMap((record) => listDifferingLabels(context, record))),
     },
     { header: headers.notes, getValue: (row) => joinValues(listSurveys(row).flatMap(listNotes)) },
     ...buildStepColumns(context, records, listSurveys),

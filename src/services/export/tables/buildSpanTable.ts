@@ -1,14 +1,16 @@
 import type { Geometry } from 'geojson';
 import { i18n } from '@/i18n/i18n';
+import { resolveSpan } from '@/services/spans/resolveSpan';
 import type { Table } from '@/types/export.types';
 import type { Coordinates } from '@/types/geo.types';
+import type { MissionPoint } from '@/types/mission.types';
 import type { Span, SurveyRecord } from '@/types/survey.types';
 import { buildFieldColumns, listTemplates } from './buildValueColumns';
 import { buildAuthorColumns } from './sharedColumns';
 import { deduplicateHeaders, roundToHundredths } from './tableColumns';
 import type { ContentIndex } from './tableContext';
 
-interface SpanRow {
+export interface SpanRow {
   span: Span;
   record: SurveyRecord;
   start: Coordinates | null;
@@ -30,16 +32,23 @@ export const buildSpanTable = (index: ContentIndex): Table<SpanRow> => {
     ({ survey, spans }) => spans.length > 0 && (survey.isCurrent || survey.pointId === null),
   );
 
-  const buildRow = (record: SurveyRecord, span: Span): SpanRow => {
-    const start = pointsById.get(record.survey.pointId) ?? null;
-    return { span, record, start, end: pointsById.get(span.targetPointId) ?? null };
+  const spanTargetsById = new Map<string | null, MissionPoint>(content.spanTargets.map((point) => [point.id, point]));
+
+  const buildRow = (record: SurveyRecord, storedSpan: Span): SpanRow => {
+    const span = resolveSpan(
+      storedSpan,
+      pointsById.get(record.survey.pointId) ?? null,
+      spanTargetsById.get(storedSpan.targetPointId) ?? null,
+    );
+    const [start = null, end = null] = span.line ?? [];
+    return { span, record, start, end };
   };
 
   return {
     rows: records.flatMap((record) => record.spans.map((span) => buildRow(record, span))),
     columns: deduplicateHeaders<SpanRow>([
       { header: headers.spanStart, getValue: ({ record }) => pointsById.get(record.survey.pointId)?.name ?? null },
-      { header: headers.spanEnd, getValue: ({ span }) => pointsById.get(span.targetPointId)?.name ?? span.targetLabel },
+      { header: headers.spanEnd, getValue: ({ span }) => span.targetLabel },
       { header: headers.spanLength, getValue: ({ span }) => roundToHundredths(span.lengthM) },
       { header: headers.lengthSource, getValue: ({ span }) => describeSource(span.lengthM, span.isLengthMeasured) },
       { header: headers.azimuth, getValue: ({ span }) => roundToHundredths(span.azimuthDeg) },

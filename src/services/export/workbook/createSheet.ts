@@ -1,6 +1,6 @@
 import type { CellValue, Table, TableColumn } from '@/types/export.types';
 import { createValueFormatter } from '../formats/createValueFormatter';
-import { concatenateBlocks, encodeText } from '../formats/encodeText';
+import { encodeBlocks } from '../formats/encodeText';
 import { escapeMarkup } from '../formats/escapeMarkup';
 import { CELL_STYLES, NAMESPACES, XML_DECLARATION } from './workbookXml';
 
@@ -30,7 +30,7 @@ export interface Sheet {
   /** All its cells, such as `$A$1:$C$9`. */
   absoluteRange: string;
   /** The XML refers to each of `linkTargets` by its relationship id. */
-  encodeXml: (yieldIfBusy: () => Promise<void>) => Promise<{ bytes: Uint8Array; linkTargets: string[] }>;
+  encodeXml: (yieldIfBusy: () => Promise<void>) => Promise<{ blocks: Uint8Array[]; linkTargets: string[] }>;
 }
 
 const formatColumnName = (index: number): string =>
@@ -122,9 +122,9 @@ export const createSheet = <Row>(name: string, { columns, rows }: Table<Row>): S
     name,
     absoluteRange: `$A$1:$${lastColumnName}$${rows.length + 1}`,
     encodeXml: async (yieldIfBusy) => {
-      const body = await encodeText(formatRows(), yieldIfBusy);
-      const head = await encodeText(formatHead(), yieldIfBusy);
-      return { bytes: concatenateBlocks([head, body]), linkTargets: links.map(({ target }) => target) };
+      const body = await encodeBlocks(formatRows(), yieldIfBusy);
+      const head = await encodeBlocks(formatHead(), yieldIfBusy);
+      return { blocks: head.concat(body), linkTargets: links.map(({ target }) => target) };
     },
   };
 };

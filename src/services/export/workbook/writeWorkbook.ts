@@ -2,7 +2,7 @@ import { Zip, ZipDeflate } from 'fflate';
 import { i18n } from '@/i18n/i18n';
 import type { Table } from '@/types/export.types';
 import { getZipTime } from '../archive/getZipTime';
-import { concatenateBlocks, encodeText } from '../formats/encodeText';
+import { concatenateBlocks, encodeBlocks } from '../formats/encodeText';
 import type { SheetTables } from '../tables/buildSheetTables';
 import { createSheet, type Sheet } from './createSheet';
 import {
@@ -13,8 +13,6 @@ import {
   XML_DECLARATION,
   type Relationship,
 } from './workbookXml';
-
-const DEFLATE_BLOCK_BYTES = 8192;
 
 /** Returns a sheet for each table that has a row. */
 export const listSheets = ({ points, defects, spans, photos }: SheetTables): Sheet[] => {
@@ -52,17 +50,16 @@ export const writeWorkbook = async (sheets: Sheet[], yieldIfBusy: () => Promise<
     blocks.push(block);
   });
 
-  const addPart = async (path: string, bytes: Uint8Array): Promise<void> => {
+  const addPart = async (path: string, partBlocks: Uint8Array[]): Promise<void> => {
     const entry = Object.assign(new ZipDeflate(path, { level: 1 }), { mtime: getZipTime() });
     zip.add(entry);
-    for (let offset = 0; offset < bytes.length; offset += DEFLATE_BLOCK_BYTES) {
-      const end = offset + DEFLATE_BLOCK_BYTES;
-      entry.push(bytes.subarray(offset, end), end >= bytes.length);
+    for (const [index, block] of partBlocks.entries()) {
+      entry.push(block, index === partBlocks.length - 1);
       await yieldIfBusy();
     }
   };
   const addText = async (path: string, chunks: Iterable<string>): Promise<void> =>
-    addPart(path, await encodeText(chunks, yieldIfBusy));
+    addPart(path, await encodeBlocks(chunks, yieldIfBusy));
 
   const sheetPaths = sheets.map((_sheet, index) => `worksheets/sheet${index + 1}.xml`);
   const sheetRelationships = sheetPaths.map((target): Relationship => ({ type: 'worksheet', target }));
@@ -82,5 +79,5 @@ export const writeWorkbook = async (sheets: Sheet[], yieldIfBusy: () => Promise<
     if (links.length > 0) await addText(`xl/worksheets/_rels/sheet${index + 1}.xml.rels`, formatRelationships(links));
   }
   zip.end();
-  return concatenateBlocks(blocks);
+  return concatenateBlocks(blocks, yieldIfBusy);
 };

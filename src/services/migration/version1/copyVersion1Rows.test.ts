@@ -128,6 +128,16 @@ describe('version 1 migration', () => {
     expect(readPointValues(database, findPointByName('CH-2').id)).toEqual({ Reference: 'L2T', 'Depth (cm)': 90 });
   });
 
+  it('records each exported photo as delivered under its name', () => {
+    const names = JSON.parse(readFileSync(`${FIXTURE_PATH}.names.json`, 'utf8'));
+    const exportedPhotos = database.all('select id from photos where exportedAt is not null order by id');
+
+    const files = database.all("select path from deliveredFiles where kind = 'image' order by photoId");
+
+    expect(files).not.toEqual([]);
+    expect(files).toEqual(exportedPhotos.map(({ id }) => ({ path: `photos/${names[id]}.jpg` })));
+  });
+
   it('keeps every file name that was given', async () => {
     const expectedNames = JSON.parse(readFileSync(`${FIXTURE_PATH}.names.json`, 'utf8'));
     const photoIds = Object.keys(expectedNames);

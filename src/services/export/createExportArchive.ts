@@ -9,7 +9,7 @@ import { CancellationError } from '@/utils/errors';
 import { archivePhotos, measureEntry } from './archive/archivePhotos';
 import { createPartWriter, ENTRY_OVERHEAD_BYTES, type PartWriter } from './archive/createPartWriter';
 import { inspectPhotoFiles } from './archive/inspectPhotoFiles';
-import { reservePhotoEntries } from './archive/photoEntries';
+import { reservePhotoEntries } from './archive/reservePhotoEntries';
 import { buildExportName } from './buildExportName';
 import { listFileChanges } from './deliveredFiles';
 import { getScopeMissionId } from './exportQueries';
@@ -56,13 +56,14 @@ const planArchive = async (
   const yieldIfBusy = (): Promise<void> => reportProgress(0);
   const { includesOriginals, maxPartSizeBytes } = readDeliverySettings(services.database, getScopeMissionId(scope));
   const content = await readExportContent(services.database, scope, yieldIfBusy);
+  const namedEntries = await reservePhotoEntries(services.database, content, includesOriginals, yieldIfBusy);
   const entries: PhotoEntry[] = [];
   let sizeBytes = estimateTableBytes(content.photos.length, content.points.length);
-  for (const entry of await reservePhotoEntries(services.database, content.photos, includesOriginals, yieldIfBusy)) {
+  for (const entry of namedEntries) {
     const inspectedEntry = await inspectPhotoFiles(services, entry);
     entries.push(inspectedEntry);
     sizeBytes += measureEntry(services, inspectedEntry);
-    await reportProgress((INSPECTION_END * entries.length) / content.photos.length);
+    await reportProgress((INSPECTION_END * entries.length) / namedEntries.length);
   }
   return {
     index: indexContent(services.database, content),

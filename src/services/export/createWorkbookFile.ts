@@ -4,7 +4,7 @@ import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { ExportScope } from '@/types/export.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter } from '@/utils/createProgressReporter';
-import { reservePhotoEntries } from './archive/photoEntries';
+import { reservePhotoEntries } from './archive/reservePhotoEntries';
 import { buildExportName } from './buildExportName';
 import { readExportContent } from './readExportContent';
 import { buildSheetTables } from './tables/buildSheetTables';
@@ -23,7 +23,7 @@ export const createWorkbookFile = async (
   const { database, fileStorage } = services;
   const reportProgress = createProgressReporter(control);
   const content = await readExportContent(database, scope, () => reportProgress(0.1));
-  const entries = await reservePhotoEntries(database, content.photos, false, () => reportProgress(0.3));
+  const entries = await reservePhotoEntries(database, content, false, () => reportProgress(0.3));
   const context = await readTableContext(database, indexContent(database, content), entries, () => reportProgress(0.4));
   const tables = await buildSheetTables(context, () => reportProgress(0.5));
   const bytes = await writeWorkbook(listSheets(tables), () => reportProgress(0.6));

@@ -1,10 +1,20 @@
-import { deliverExport, exportEntries, exportRecords } from '@test/support/archives';
+import fc from 'fast-check';
+import {
+  createArchive,
+  deliverExport,
+  exportEntries,
+  exportRecords,
+  parseCsvRecords,
+  readArchiveEntries,
+} from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
-import { createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
+import { createSavedPhoto, insertMission, insertTemplate, listPhotos } from '@test/support/records';
+import { renamePoint } from '@/services/missions/editPoints';
 import { editPhoto } from '@/services/photos/editPhoto';
-import { trashPhotos } from '@/services/photos/trash';
+import { restorePhotos, trashPhotos } from '@/services/photos/trash';
 import { movePhotosToPoint } from '@/services/surveys/movePhotos';
 import { updateDeliverySettings } from './deliverySettings';
+import { markExported } from './exportMarks';
 import { isExportEmpty, summarizeExport } from './summarizeExport';
 
 const NOT_EXPORTED = { kind: 'notExported' };
@@ -71,6 +81,14 @@ describe('changes.csv', () => {
     expect(isExportEmpty(summarizeExport(services, NOT_EXPORTED))).toBe(true);
   });
 
+  it('sends a photo again if it is restored after its deletion was reported', async () => {
+    trashPhotos(services, [photo.id]);
+    await deliverExport(services);
+    restorePhotos(services, [photo.id]);
+
+    expect(summarizeExport(services, NOT_EXPORTED).photoCount).toBe(1);
+  });
+
   it('tells the first mission of a photo that was moved to another and sent with it', async () => {
     const other = insertMission(services, { points: [{ name: 'B-1' }] });
     await movePhotosToPoint(services, [photo.id], other.points[0].id);
@@ -88,4 +106,50 @@ describe('changes.csv', () => {
       ['photos/P-001_1.jpg', 'Renamed', 'photos/P-001/P-001_1.jpg'],
     ]);
   });
+});
+
+it('gives an office that applies each new export the files of a full one', async () => {
+  const listPhotoFiles = ({ checksumsByPath }) => [...checksumsByPath].filter(([path]) => path.includes('/'));
+  const commands = {
+    capture: ({ pointId }) => createSavedPhoto(services, { pointId }),
+    move: ({ target, pointId }) => target.status === 'active' && movePhotosToPoint(services, [target.id], pointId),
+    toggleNote: ({ target }) => editPhoto(services.database, target, { note: target.note ? '' : 'Split' }),
+    toggleTrash: ({ target }) => (target.status === 'active' ? trashPhotos : restorePhotos)(services, [target.id]),
+    rename: ({ pointId, index }) => renamePoint(services, pointId, `R-${index}`),
+    deliver: async ({ officeFiles }) => {
+      const archive = await createArchive(services, { scope: NOT_EXPORTED });
+      const entries = await readArchiveEntries(await services.fileStorage.readFile(archive.paths[0]));
+      for (const { File } of parseCsvRecords(entries['changes.csv'] ?? '')) officeFiles.delete(File);
+      for (const [path, sha256] of listPhotoFiles(archive)) officeFiles.set(path, sha256);
+      await markExported(services, archive);
+    },
+  };
+  const stepArbitrary = fc.tuple(fc.constantFrom('deliver', 'toggleTrash', ...Object.keys(commands)), fc.nat(5));
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(stepArbitrary, { minLength: 15 }),
+      fc.constantFrom('stepNumber', 'photoIndex'),
+      async (steps, token) => {
+        services = await createTestServices();
+        const templateId = insertTemplate(services, { photoSteps: ['Overview'] }).id;
+        const pointIds = insertMission(services, { templateId, points: [{}, {}] }).points.map(({ id }) => id);
+        updateDeliverySettings(services, null, { fileNamePattern: `{pointName}_{${token}}` });
+        const officeFiles = new Map();
+
+        for (const [name, index] of [['capture', 0], ...steps, ['deliver', 0]]) {
+          const photos = listPhotos(services);
+          await commands[name]({
+            officeFiles,
+            index,
+            pointId: pointIds[index % 2],
+            target: photos[index % photos.length],
+          });
+        }
+
+        expect(officeFiles).toEqual(new Map(listPhotoFiles(await createArchive(services))));
+      },
+    ),
+    { numRuns: Number(process.env.RUNS ?? 6), endOnFailure: true },
+  );
 });

@@ -29,13 +29,13 @@ const findChange = (
 ): FileChange | null => {
   const currentPath =
     entry && listFileKinds(entry.photo, true).includes(file.kind) ? getArchivePath(entry, file.kind) : null;
-  const newPath = currentPath === file.path ? null : currentPath;
   const sha256 = checksumsByPath.get(file.path);
-  if (sha256 === undefined) {
-    return currentPath === file.path ? null : { file, kind: newPath === null ? 'deleted' : 'renamed', newPath };
+  if (currentPath === file.path) {
+    const hasNewContent = sha256 !== undefined && file.sha256 !== null && sha256 !== file.sha256;
+    return hasNewContent ? { file, kind: 'replaced', newPath: null } : null;
   }
-  const isSameContent = file.sha256 === null ? currentPath === file.path : sha256 === file.sha256;
-  return isSameContent ? null : { file, kind: 'replaced', newPath };
+  if (sha256 !== undefined) return { file, kind: 'replaced', newPath: currentPath };
+  return { file, kind: currentPath === null ? 'deleted' : 'renamed', newPath: currentPath };
 };
 
 /** Lists the delivered files that `archive` renames or replaces, and those whose photo has left its missions. */

@@ -3,8 +3,9 @@ import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { buildBulkInsert } from '@/services/database/jsonRows';
 import { deliveredFiles, missionPoints, photos, pointVisits, spans, surveys } from '@/services/database/schema';
+import { isPhotoTrashed } from '@/services/photos/photoConditions';
 import type { DeliveredFile } from '@/types/delivery.types';
-import type { ExportResult, PhotoEntry, WrittenArchive } from '@/types/export.types';
+import type { ExportResult, FileChange, PhotoEntry, WrittenArchive } from '@/types/export.types';
 import type { Database } from '@/types/storage.types';
 import { createProgressReporter } from '@/utils/createProgressReporter';
 import { groupByKey } from '@/utils/groupByKey';
@@ -37,6 +38,18 @@ const deleteDeliveredFiles = (transaction: Database, files: DeliveredFile[], con
       .where(and(eq(deliveredFiles.missionId, missionId), hasPath, condition))
       .run();
   }
+};
+
+/** A trashed photo also loses its mark, so that it is sent again if it is restored. */
+const forgetChangedFiles = (transaction: Database, { scope, content }: WrittenArchive, changes: FileChange[]): void => {
+  const files = changes.map(({ file }) => file);
+  const photoIds = files.map(({ photoId }) => photoId);
+  deleteDeliveredFiles(transaction, files, buildRecipientCondition(scope, content.missions));
+  transaction
+    .update(photos)
+    .set({ exportedAt: null })
+    .where(and(isInList(photos.id, photoIds), isPhotoTrashed))
+    .run();
 };
 
 /** Returns the photos that it has marked. */
@@ -94,13 +107,8 @@ export const markExported = async (services: Services, archive: ExportResult): P
       () => reportProgress(0),
     );
 
-  const isRecipient = buildRecipientCondition(archive.scope, archive.content.missions);
-  await runBatches(archive.changes, (batch) =>
-    deleteDeliveredFiles(
-      database,
-      batch.map(({ file }) => file),
-      isRecipient,
-    ),
+  await runBatches(archive.changes, (changes) =>
+    database.transaction((transaction) => forgetChangedFiles(transaction, archive, changes)),
   );
   const markedPhotos = await runBatches(archive.entries, (entries) =>
     database.transaction((transaction) => markPhotos(transaction, archive, entries, exportedAt)),

@@ -13,6 +13,9 @@ import { listNamingRows, type NamingRow } from './listNamingRows';
 // formatBaseName never outputs two consecutive separators, so a suffixed name cannot equal an unsuffixed one.
 const SUFFIX_SEPARATOR = '--';
 
+/** Removes the suffix that distinguishes equal names from a path that has an extension. */
+export const removeNumberSuffix = (path: string): string => path.replace(/--\d+(?=\.\w+$)/, '');
+
 interface NamedRow {
   row: NamingRow;
   baseName: string;

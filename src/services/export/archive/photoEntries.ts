@@ -1,11 +1,6 @@
-import { isInList } from '@/services/database/conditions';
-import { voiceNotes } from '@/services/database/schema';
-import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import type { DeliveredFileKind } from '@/types/delivery.types';
 import type { PhotoEntry } from '@/types/export.types';
-import type { Photo, VoiceNote } from '@/types/photo.types';
-import type { Database } from '@/types/storage.types';
-import { mapInBatches } from '@/utils/mapInBatches';
+import type { Photo } from '@/types/photo.types';
 
 const FILE_LOCATIONS: Record<DeliveredFileKind, { directory: string; extension: string }> = {
   image: { directory: 'photos', extension: 'jpg' },
@@ -31,34 +26,4 @@ export const listFileKinds = (
   if (voiceNoteId !== null) kinds.push('voice');
   if (includesOriginal) kinds.push('original');
   return kinds;
-};
-
-/** Reserves the names of `photos`, and lists the files that each should have. No file is read. */
-export const reservePhotoEntries = async (
-  database: Database,
-  photos: Photo[],
-  includesOriginals: boolean,
-  yieldIfBusy: () => Promise<void>,
-): Promise<PhotoEntry[]> => {
-  const getName = await reservePhotoNames(
-    database,
-    photos.map(({ id }) => id),
-    yieldIfBusy,
-  );
-  const buildEntries = (batch: Photo[]): PhotoEntry[] => {
-    const voiceNoteIds = batch.flatMap(({ voiceNoteId }) => voiceNoteId ?? []);
-    const recordings: VoiceNote[] = database
-      .select()
-      .from(voiceNotes)
-      .where(isInList(voiceNotes.id, voiceNoteIds))
-      .all();
-    return batch.map((photo) => ({
-      ...getName(photo.id),
-      photo,
-      voiceNote: recordings.find(({ id }) => id === photo.voiceNoteId) ?? null,
-      includedKinds: listFileKinds(photo, includesOriginals),
-      problems: [],
-    }));
-  };
-  return mapInBatches(photos, buildEntries, yieldIfBusy);
 };

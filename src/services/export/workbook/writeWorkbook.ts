@@ -73,8 +73,8 @@ export const writeWorkbook = async (sheets: Sheet[], yieldIfBusy: () => Promise<
   await addText('xl/styles.xml', [STYLES_XML]);
 
   for (const [index, { encodeXml }] of sheets.entries()) {
-    const { bytes, linkTargets } = await encodeXml(yieldIfBusy);
-    await addPart(`xl/worksheets/sheet${index + 1}.xml`, bytes);
+    const { blocks: sheetBlocks, linkTargets } = await encodeXml(yieldIfBusy);
+    await addPart(`xl/worksheets/sheet${index + 1}.xml`, sheetBlocks);
     const links = linkTargets.map((target): Relationship => ({ type: 'hyperlink', target }));
     if (links.length > 0) await addText(`xl/worksheets/_rels/sheet${index + 1}.xml.rels`, formatRelationships(links));
   }

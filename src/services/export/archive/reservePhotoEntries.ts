@@ -1,0 +1,67 @@
+import { isInList } from '@/services/database/conditions';
+import { voiceNotes } from '@/services/database/schema';
+import { removeNumberSuffix, reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
+import type { ExportContent, PhotoEntry } from '@/types/export.types';
+import type { Photo } from '@/types/photo.types';
+import type { Database } from '@/types/storage.types';
+import { mapInBatches } from '@/utils/mapInBatches';
+import { listDeliveredImagePaths } from '../deliveredFiles';
+import { getArchivePath, listFileKinds } from './photoEntries';
+
+/**
+ * Returns the delivered photos outside the scope that have lost or gained the unsuffixed name of their step. They are sent
+ * again, since another photo would otherwise overwrite the office's only copy.
+ */
+const listDisplacedPhotos = async (
+  database: Database,
+  content: ExportContent,
+  yieldIfBusy: () => Promise<void>,
+): Promise<Photo[]> => {
+  const scopePhotos = new Set(content.photos);
+  const scopePointIds = new Set(content.photos.map(({ pointId }) => pointId));
+  const otherPhotos = content.surveys.flatMap(({ photos }) => photos).filter((photo) => !scopePhotos.has(photo));
+  const pathsByPhotoId = new Map(
+    await mapInBatches(otherPhotos, (batch) => listDeliveredImagePaths(database, batch), yieldIfBusy),
+  );
+  const candidates = otherPhotos.flatMap((photo) => {
+    const path = pathsByPhotoId.get(photo.id);
+    return path && (scopePointIds.has(photo.pointId) || path !== removeNumberSuffix(path)) ? { photo, path } : [];
+  });
+
+  const getName = await reservePhotoNames(
+    database,
+    candidates.map(({ photo }) => photo.id),
+    yieldIfBusy,
+  );
+  return candidates.flatMap(({ photo, path }) => {
+    const newPath = getArchivePath(getName(photo.id), 'image');
+    return newPath !== path && removeNumberSuffix(newPath) === removeNumberSuffix(path) ? photo : [];
+  });
+};
+
+/** Reserves the names of the photos to archive, and lists the files that each should have. No file is read. */
+export const reservePhotoEntries = async (
+  database: Database,
+  content: ExportContent,
+  includesOriginals: boolean,
+  yieldIfBusy: () => Promise<void>,
+): Promise<PhotoEntry[]> => {
+  const photos = (await listDisplacedPhotos(database, content, yieldIfBusy)).concat(content.photos);
+  const getName = await reservePhotoNames(
+    database,
+    photos.map(({ id }) => id),
+    yieldIfBusy,
+  );
+  const buildEntries = (batch: Photo[]): PhotoEntry[] => {
+    const voiceNoteIds = batch.flatMap(({ voiceNoteId }) => voiceNoteId ?? []);
+    const recordings = database.select().from(voiceNotes).where(isInList(voiceNotes.id, voiceNoteIds)).all();
+    return batch.map((photo) => ({
+      ...getName(photo.id),
+      photo,
+      voiceNote: recordings.find(({ id }) => id === photo.voiceNoteId) ?? null,
+      includedKinds: listFileKinds(photo, includesOriginals),
+      problems: [],
+    }));
+  };
+  return mapInBatches(photos, buildEntries, yieldIfBusy);
+};

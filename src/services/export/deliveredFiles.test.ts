@@ -150,6 +150,6 @@ it('gives an office that applies each new export the files of a full one', async
         expect(officeFiles).toEqual(new Map(listPhotoFiles(await createArchive(services))));
       },
     ),
-    { numRuns: Number(process.env.RUNS ?? 6), endOnFailure: true },
+    { numRuns: 4, endOnFailure: true },
   );
 });

@@ -9,9 +9,9 @@ const MAX_TEXT_LENGTH = 32_767;
 const MAX_LINK_COUNT = 65_530;
 
 // In characters. The header's padding leaves room for its filter button.
-const MAX_COLUMN_WIDTH = 60;
-const CELL_PADDING = 2;
-const HEADER_PADDING = 5;
+const MAX_COLUMN_WIDTH = 70;
+const CELL_PADDING = 4;
+const HEADER_PADDING = 6;
 
 const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
@@ -52,6 +52,9 @@ const formatTextCell = (reference: string, style: number, text: string): string 
 const formatNumberCell = (reference: string, style: number, value: number): string =>
   `<c r="${reference}" s="${style}"><v>${value}</v></c>`;
 
+const selectTextStyle = (text: string): 'paragraph' | 'text' =>
+  text.length > MAX_COLUMN_WIDTH || text.includes('\n') ? 'paragraph' : 'text';
+
 function* formatLinks(links: CellLink[]): Generator<string> {
   if (links.length === 0) return;
   yield '<hyperlinks>';
@@ -80,7 +83,7 @@ export const createSheet = <Row>(name: string, { columns, rows }: Table<Row>): S
     if (typeof value === 'number') return formatNumberCell(reference, CELL_STYLES.number, value);
     const text = formatValue(value);
     if (textFormat === undefined)
-      return formatTextCell(reference, CELL_STYLES[isDefect?.(row) ? 'defect' : 'text'], text);
+      return formatTextCell(reference, CELL_STYLES[isDefect?.(row) ? 'defect' : selectTextStyle(text)], text);
     if (textFormat !== 'path')
       return formatNumberCell(reference, CELL_STYLES[textFormat], convertToSerial(text, textFormat));
     if (links.length === MAX_LINK_COUNT) return formatTextCell(reference, CELL_STYLES.text, text);

@@ -18,6 +18,7 @@ export const CELL_STYLES = {
   dateTime: 5,
   link: 6,
   defect: 7,
+  paragraph: 8,
 } as const;
 
 const formatFont = (properties: string, color: string): string =>
@@ -26,12 +27,18 @@ const formatFont = (properties: string, color: string): string =>
 const formatFill = (color: string): string =>
   `<fill><patternFill patternType="solid"><fgColor rgb="FF${color}"/></patternFill></fill>`;
 
-const formatCellStyle = (numberFormatId: number, fontId = 0, fillId = 0): string =>
-  `<xf numFmtId="${numberFormatId}" fontId="${fontId}" fillId="${fillId}" borderId="0" xfId="0"` +
-  ' applyNumberFormat="1" applyFont="1" applyFill="1"/>';
-
 // A cell in this built-in format stays text when the user edits it.
 const TEXT_FORMAT_ID = 49;
+
+/** Text is indented, so that it stands apart from a right-aligned number in the previous column. */
+const formatCellStyle = (numberFormatId: number, { fontId = 0, fillId = 0, wrapsText = false } = {}): string => {
+  const indentation = numberFormatId === TEXT_FORMAT_ID ? ' horizontal="left" indent="1"' : '';
+  return (
+    `<xf numFmtId="${numberFormatId}" fontId="${fontId}" fillId="${fillId}" borderId="0" xfId="0"` +
+    ' applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1">' +
+    `<alignment vertical="top" wrapText="${Number(wrapsText)}"${indentation}/></xf>`
+  );
+};
 
 export const STYLES_XML = [
   `${XML_DECLARATION}<styleSheet ${NAMESPACES}><numFmts count="3">`,
@@ -49,15 +56,16 @@ export const STYLES_XML = [
   formatFill('023047'),
   formatFill('FFC7CE'),
   '</fills><borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>',
-  '<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs><cellXfs count="8">',
+  '<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs><cellXfs count="9">',
   formatCellStyle(0),
   formatCellStyle(TEXT_FORMAT_ID),
-  formatCellStyle(TEXT_FORMAT_ID, 1, 2),
+  formatCellStyle(TEXT_FORMAT_ID, { fontId: 1, fillId: 2 }),
   formatCellStyle(164),
   formatCellStyle(165),
   formatCellStyle(166),
-  formatCellStyle(TEXT_FORMAT_ID, 2),
-  formatCellStyle(TEXT_FORMAT_ID, 3, 3),
+  formatCellStyle(TEXT_FORMAT_ID, { fontId: 2 }),
+  formatCellStyle(TEXT_FORMAT_ID, { fontId: 3, fillId: 3, wrapsText: true }),
+  formatCellStyle(TEXT_FORMAT_ID, { wrapsText: true }),
   '</cellXfs><cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles></styleSheet>',
 ].join('');
 

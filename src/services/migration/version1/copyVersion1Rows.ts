@@ -5,7 +5,6 @@ import type { ImportedAttributes } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { copyPhotos } from './copyPhotos';
-import { recordDeliveredFiles } from './recordDeliveredFiles';
 
 // A migration names its columns in SQL and does not use the schema module, which describes only the latest version.
 
@@ -86,6 +85,8 @@ export const copyVersion1Rows = async (database: Database, reportProgress: Progr
   await copyPhotos(database, reportProgress);
   for (const statement of COPY_STATEMENTS) database.run(statement);
   await writePointSearchTexts(database, reportProgress);
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The naming code must not load at every start-up.
+  const { recordDeliveredFiles } = require('./recordDeliveredFiles') as typeof import('./recordDeliveredFiles');
   await recordDeliveredFiles(database, reportProgress);
 
   for (const tableName of COPIED_TABLES) {

@@ -20,7 +20,8 @@ export const omitFile = (entry: PhotoEntry, kind: DeliveredFileKind, reason: Fil
 /** Resolves to null if the original is damaged and no stamped JPEG is left. */
 const ensureStampedJpeg = async (services: Services, photo: Photo): Promise<Photo | null> => {
   // The queue would read the row again, which for thousands of photos is a quarter of the export's time.
-  if (hasExpectedOriginalSize(services, photo) && hasCurrentRender(services.fileStorage, photo)) return photo;
+  if (hasExpectedOriginalSize(services.fileStorage, photo) && hasCurrentRender(services.fileStorage, photo))
+    return photo;
   try {
     return await services.renderQueue.ensureRendered(photo.id);
   } catch (error) {

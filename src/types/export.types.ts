@@ -1,6 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { DateRange } from './datePicker.types';
-import type { DeliveredFile, DeliveredFileKind } from './delivery.types';
+import type { DeliveredFile, DeliveredFileKind, SizeLimits } from './delivery.types';
 import type { Mission, MissionPoint, PointVisit } from './mission.types';
 import type { Photo, VoiceNote } from './photo.types';
 import type { SurveyRecord } from './survey.types';
@@ -91,6 +91,7 @@ export interface FileProblem {
 export interface PhotoEntry extends PhotoName {
   photo: Photo;
   voiceNote: VoiceNote | null;
+  sizeLimits: SizeLimits;
   /** Empty if the photo has no image to deliver. */
   includedKinds: DeliveredFileKind[];
   problems: FileProblem[];

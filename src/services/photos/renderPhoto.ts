@@ -26,12 +26,14 @@ const readSizeLimits = (database: Database, { missionId }: Photo): SizeLimits =>
   return { maxLongSidePx, maxFileSizeBytes };
 };
 
-/** A restore or the deletion of a mission changes a photo's limits without changing its `stampRevision`. */
-export const hasCurrentLimits = (database: Database, photo: Photo): boolean => {
+export const isRenderedWithLimits = (photo: Photo, limits: SizeLimits): boolean => {
   const { maxLongSidePx, maxFileSizeBytes } = photo.renderedLimits ?? NO_SIZE_LIMITS;
-  const limits = readSizeLimits(database, photo);
   return maxLongSidePx === limits.maxLongSidePx && maxFileSizeBytes === limits.maxFileSizeBytes;
 };
+
+/** A restore or the deletion of a mission changes a photo's limits without changing its `stampRevision`. */
+export const hasCurrentLimits = (database: Database, photo: Photo): boolean =>
+  isRenderedWithLimits(photo, readSizeLimits(database, photo));
 
 /**
  * The render job. It commits the revision that it started from, so an edit made meanwhile is rendered next. Resolves to

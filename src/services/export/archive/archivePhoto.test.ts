@@ -5,6 +5,7 @@ import { createSavedPhoto, insertMission } from '@test/support/records';
 import { photos } from '@/services/database/schema';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { findVoiceNote, getPhoto } from '@/services/photos/photoQueries';
+import { writeSetting } from '@/services/settings/storedSettings';
 import { CancellationError } from '@/utils/errors';
 import { updateDeliverySettings } from '../deliverySettings';
 
@@ -127,4 +128,19 @@ it('lists a photo that has neither an original nor a stamped copy as missing', a
   [photo.originalPath, photo.stampedPath].forEach(services.fileStorage.deleteFile);
 
   expect(await exportProblems()).toEqual([[IMAGE_PATH, 'No', 'Original missing or damaged']]);
+});
+
+it('renders a photo again whose size limit a restore has changed', async () => {
+  writeSetting(services.database, 'maxLongSidePx', 100);
+
+  await createArchive(services);
+
+  expect(getPhoto(services.database, photo.id).renderedLimits.maxLongSidePx).toBe(100);
+});
+
+it('leaves out a last good copy that exceeds the maximum file size', async () => {
+  truncateOriginal();
+  updateDeliverySettings(services, null, { maxFileSizeBytes: stampedJpeg.length - 1 });
+
+  expect(await exportProblems()).toEqual([[IMAGE_PATH, 'No', 'Can’t be reduced to the maximum size']]);
 });

@@ -15,12 +15,11 @@ const addStampedJpeg = async (
   { fileStorage, computeSha256 }: Services,
   writer: PartWriter,
   entry: PhotoEntry,
-  maxFileSizeBytes: number,
 ): Promise<'added' | 'damaged' | 'oversized'> => {
   const { stampedPath, stampedCrc32, stampedSha256 } = entry.photo;
   if (stampedPath === null || stampedCrc32 === null) return 'damaged';
   const bytes = await fileStorage.readFile(stampedPath);
-  if (bytes.length > maxFileSizeBytes) return 'oversized';
+  if (bytes.length > (entry.sizeLimits.maxFileSizeBytes ?? Infinity)) return 'oversized';
   const sha256 = await computeSha256(bytes);
   if (sha256 !== stampedSha256) return 'damaged';
   await writer.addFile(getArchivePath(entry, 'image'), bytes, { crc32: stampedCrc32, sha256 });
@@ -47,14 +46,9 @@ const addOtherFiles = async (services: Services, writer: PartWriter, entry: Phot
  * Adds the files of an inspected `entry`, and resolves to it without those that turn out to be damaged. A stamped JPEG
  * that is damaged or larger than `maxFileSizeBytes` is rendered again, once.
  */
-export const archivePhoto = async (
-  services: Services,
-  writer: PartWriter,
-  entry: PhotoEntry,
-  maxFileSizeBytes: number,
-): Promise<PhotoEntry> => {
+export const archivePhoto = async (services: Services, writer: PartWriter, entry: PhotoEntry): Promise<PhotoEntry> => {
   if (entry.includedKinds.length === 0) return entry;
-  if ((await addStampedJpeg(services, writer, entry, maxFileSizeBytes)) === 'added') {
+  if ((await addStampedJpeg(services, writer, entry)) === 'added') {
     return addOtherFiles(services, writer, entry);
   }
 
@@ -63,6 +57,6 @@ export const archivePhoto = async (
     ...entry,
     photo: getPhoto(services.database, entry.photo.id),
   });
-  const outcome = await addStampedJpeg(services, writer, renderedEntry, maxFileSizeBytes);
+  const outcome = await addStampedJpeg(services, writer, renderedEntry);
   return outcome === 'added' ? addOtherFiles(services, writer, renderedEntry) : omitFile(entry, 'image', outcome);
 };

@@ -1,6 +1,5 @@
 import { strToU8 } from 'fflate';
 import type { Services } from '@/services/createServices';
-import { readSettings } from '@/services/settings/storedSettings';
 import type { PhotoEntry } from '@/types/export.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { groupByKey } from '@/utils/groupByKey';
@@ -34,7 +33,6 @@ export const archivePhotos = async (
   reportProgress: ProgressReporter,
 ): Promise<PhotoEntry[]> => {
   const columns = buildPhotoColumns(index);
-  const appSettings = readSettings(services.database);
   const archivedEntries = new Map<PhotoEntry, PhotoEntry>();
   const yieldIfBusy = (): Promise<void> => reportProgress(archivedEntries.size / entries.length);
   let partRows: PhotoEntry[] = [];
@@ -66,11 +64,7 @@ export const archivePhotos = async (
     await makeRoomFor(measuredEntries.reduce((sum, { sizeBytes }) => sum + sizeBytes, emptyTableBytes));
     for (const { entry, rowBytes, sizeBytes } of measuredEntries) {
       await makeRoomFor(sizeBytes + emptyTableBytes);
-      const { maxFileSizeBytes } = {
-        ...appSettings,
-        ...index.missionsById.get(entry.photo.missionId)?.deliveryOverrides,
-      };
-      const archivedEntry = await archivePhoto(services, writer, entry, maxFileSizeBytes ?? Infinity);
+      const archivedEntry = await archivePhoto(services, writer, entry);
       archivedEntries.set(entry, archivedEntry);
       partRows.push(archivedEntry);
       partRowBytes += rowBytes;

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 import type { Services } from '@/services/createServices';
 import { hasExpectedOriginalSize } from '@/services/photos/originalIntegrity';
-import { hasCurrentRender } from '@/services/photos/renderPhoto';
+import { hasCurrentRender, isRenderedWithLimits } from '@/services/photos/renderPhoto';
 import type { DeliveredFileKind } from '@/types/delivery.types';
 import type { FileProblem, PhotoEntry } from '@/types/export.types';
 import type { Photo } from '@/types/photo.types';
@@ -18,12 +18,16 @@ export const omitFile = (entry: PhotoEntry, kind: DeliveredFileKind, reason: Fil
       };
 
 /** Resolves to null if the original is damaged and no stamped JPEG is left. */
-const ensureStampedJpeg = async (services: Services, photo: Photo): Promise<Photo | null> => {
+const ensureStampedJpeg = async (services: Services, { photo, sizeLimits }: PhotoEntry): Promise<Photo | null> => {
+  const { fileStorage, renderQueue } = services;
+  const isReady =
+    isRenderedWithLimits(photo, sizeLimits) &&
+    hasExpectedOriginalSize(fileStorage, photo) &&
+    hasCurrentRender(fileStorage, photo);
   // The queue would read the row again, which for thousands of photos is a quarter of the export's time.
-  if (hasExpectedOriginalSize(services.fileStorage, photo) && hasCurrentRender(services.fileStorage, photo))
-    return photo;
+  if (isReady) return photo;
   try {
-    return await services.renderQueue.ensureRendered(photo.id);
+    return await renderQueue.ensureRendered(photo.id);
   } catch (error) {
     if (error instanceof UserFacingError && error.messageKey === 'photoFiles.damagedError') return null;
     throw error;
@@ -33,7 +37,7 @@ const ensureStampedJpeg = async (services: Services, photo: Photo): Promise<Phot
 /** Renders the stamped JPEG if it is outdated, and finds the problems that show without reading the files. */
 export const inspectPhotoFiles = async (services: Services, entry: PhotoEntry): Promise<PhotoEntry> => {
   if (entry.photo.originalState === 'freed') return omitFile(entry, 'image', 'freed');
-  const photo = await ensureStampedJpeg(services, entry.photo);
+  const photo = await ensureStampedJpeg(services, entry);
   if (!photo) return omitFile(entry, 'image', 'damaged');
 
   let inspectedEntry: PhotoEntry = { ...entry, photo };

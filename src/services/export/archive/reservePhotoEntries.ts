@@ -1,6 +1,7 @@
 import { isInList } from '@/services/database/conditions';
 import { voiceNotes } from '@/services/database/schema';
 import { removeNumberSuffix, reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
+import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
 import type { ExportContent, PhotoEntry } from '@/types/export.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
@@ -52,6 +53,8 @@ export const reservePhotoEntries = async (
     photos.map(({ id }) => id),
     yieldIfBusy,
   );
+  const appSettings = readDeliverySettings(database, null);
+  const settingsByMissionId = new Map(content.missions.map(({ id }) => [id, readDeliverySettings(database, id)]));
   const buildEntries = (batch: Photo[]): PhotoEntry[] => {
     const voiceNoteIds = batch.flatMap(({ voiceNoteId }) => voiceNoteId ?? []);
     const recordings = database.select().from(voiceNotes).where(isInList(voiceNotes.id, voiceNoteIds)).all();
@@ -59,6 +62,7 @@ export const reservePhotoEntries = async (
       ...getName(photo.id),
       photo,
       voiceNote: recordings.find(({ id }) => id === photo.voiceNoteId) ?? null,
+      sizeLimits: settingsByMissionId.get(photo.missionId ?? '') ?? appSettings,
       includedKinds: listFileKinds(photo, includesOriginals),
       problems: [],
     }));

@@ -1,4 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { createMission } from '@/services/missions/editMission';
@@ -40,12 +41,17 @@ const SAMPLE_MISSIONS: SampleMission[] = [
       { name: 'rue de la Fontaine', bearingDeg: 122, pointCount: 7 },
       { name: 'chemin des Vignes', bearingDeg: 25, pointCount: 8 },
     ],
-    buildAttributes: (index) => ({
-      Matériau: index % 5 === 3 ? 'Béton' : 'Bois',
-      Hauteur: `${7 + (index % 3)} m`,
-      'N° appui': `0${747_699 + index}`,
-      ...(index % 7 === 6 && { Consigne: 'Étiquette jaune, ne pas monter' }),
-    }),
+    buildAttributes: (index) => {
+      // Columns that have the labels of the starter's fields prefill them, in either language.
+      const labels = i18n.t('templates.starters.pole', { returnObjects: true });
+      return {
+        [labels.material]: (index % 5 === 3 ? labels.concrete : labels.wood).toUpperCase(),
+        [labels.height]: index === 8 ? '26 ft' : `${7 + (index % 3)} m`,
+        [labels.network]: labels.telecom,
+        'N° appui': `0${747_699 + index}`,
+        ...(index % 7 === 5 && { Consigne: 'Étiquette jaune, ne pas monter' }),
+      };
+    },
     instructionColumn: 'Consigne',
     inaccessibleComment: 'Behind a locked gate. The owner is back on Monday.',
   },

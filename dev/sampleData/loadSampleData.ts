@@ -7,6 +7,7 @@ import { prepareCaptureStorage } from '@/services/capture/storeCapture';
 import type { Services } from '@/services/createServices';
 import { missionPoints, missions } from '@/services/database/schema';
 import { saveSurvey } from '@/services/surveys/closeDraft';
+import { getSurveyDraft } from '@/services/surveys/draftQueries';
 import { updatePhotoDraft } from '@/services/surveys/editDraft';
 import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
 import { createTemplate } from '@/services/templates/editTemplates';
@@ -14,11 +15,12 @@ import { createRevisionPath } from '@/services/photos/photoFiles';
 import type { Stroke } from '@/types/annotation.types';
 import type { MissionPoint } from '@/types/mission.types';
 import type { CaptureRecord } from '@/types/photo.types';
-import type { Template, TemplateField } from '@/types/template.types';
+import type { Template } from '@/types/template.types';
 import { MEMORY_URI_PREFIX } from '../adapters/createMemoryFileStorage';
 import { encodeToneWav } from '../adapters/encodeToneWav';
 import { createSampleMissions } from './createSampleMissions';
 import { renderStreetScene } from './renderStreetScene';
+import { addSampleMeasurements, buildSampleInputs } from './sampleAnswers';
 
 const SAMPLE_NOTES = [
   'Slack guy wire, road side [REF:CAB-0043]',
@@ -49,14 +51,6 @@ const addSampleVoiceNote = (services: Services, { id: photoId, createdAt }: Capt
   });
 };
 
-const buildSampleInput = ({ type, choices }: TemplateField, { order }: MissionPoint): string | boolean =>
-  ({
-    text: `BX-${1200 + order}`,
-    number: String(7.5 + order),
-    choice: choices[order % choices.length] ?? '',
-    bool: order % 2 === 0,
-  })[type];
-
 const surveyPoint = async (
   services: Services,
   point: MissionPoint,
@@ -85,8 +79,9 @@ const surveyPoint = async (
     notes[record.id] = SAMPLE_NOTES[variant % SAMPLE_NOTES.length] ?? '';
   }
 
-  const templateInputs = Object.fromEntries(template.fields.map((field) => [field.id, buildSampleInput(field, point)]));
-  saveSurvey(services, surveyId, { notes, templateInputs });
+  if (template.spanFields) addSampleMeasurements(services, surveyId, point, template.spanFields);
+  const { initialInputs } = getSurveyDraft(database, surveyId);
+  saveSurvey(services, surveyId, { notes, templateInputs: buildSampleInputs(template.fields, point, initialInputs) });
   for (const photoId of Object.keys(notes)) await renderQueue.ensureRendered(photoId);
 };
 

@@ -5,7 +5,7 @@ export const { useGetSurveyFormViewQuery } = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     getSurveyFormView: build.query<SurveyFormView | null, string>({
       query: (surveyId) => (services) => findSurveyFormView(services, surveyId),
-      providesTags: ['photos', 'drafts'],
+      providesTags: ['photos', 'drafts', 'missions'],
     }),
   }),
 });

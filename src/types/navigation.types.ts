@@ -33,6 +33,7 @@ export type RootStackParamList = {
   TemplateEditor: { templateId: string | null };
   TemplatePicker: undefined;
   MissionSettings: { missionId: string };
+  ListedValues: { missionId: string };
   NewMission: { heldFilesId: number } | undefined;
   MissionUpdate: { missionId: string; heldFilesId?: number };
   PointDetail: { pointId: string };

@@ -20,6 +20,7 @@ import {
   loadDeliverySettingsScreen,
   loadExportScreen,
   loadGuidanceScreen,
+  loadListedValuesScreen,
   loadMapFilesScreen,
   loadMissionLayersScreen,
   loadMissionUpdateScreen,
@@ -65,6 +66,7 @@ export const RootNavigator: FC<RootNavigatorProps> = ({ startsAtBackup }) => {
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
         <Stack.Screen name="MissionSettings" getComponent={loadMissionSettingsScreen} />
+        <Stack.Screen name="ListedValues" getComponent={loadListedValuesScreen} />
         <Stack.Screen name="HistoryEntry" getComponent={loadHistoryEntryScreen} />
         <Stack.Screen name="PointDetail" getComponent={loadPointDetailScreen} />
         <Stack.Screen name="MapFiles" getComponent={loadMapFilesScreen} />

@@ -3,6 +3,7 @@
 type MissionNavigatorModule = typeof import('./MissionNavigator');
 type SettingsModule = typeof import('@/app/screens/SettingsScreen');
 type MissionSettingsModule = typeof import('@/app/screens/MissionSettingsScreen');
+type ListedValuesModule = typeof import('@/app/screens/ListedValuesScreen');
 type HistoryEntryModule = typeof import('@/app/screens/HistoryEntryScreen');
 type PointDetailModule = typeof import('@/app/screens/PointDetailScreen');
 type MapModule = typeof import('@/app/screens/MapScreen');
@@ -25,6 +26,9 @@ export const loadSettingsScreen = (): SettingsModule['SettingsScreen'] =>
 
 export const loadMissionSettingsScreen = (): MissionSettingsModule['MissionSettingsScreen'] =>
   (require('@/app/screens/MissionSettingsScreen') as MissionSettingsModule).MissionSettingsScreen;
+
+export const loadListedValuesScreen = (): ListedValuesModule['ListedValuesScreen'] =>
+  (require('@/app/screens/ListedValuesScreen') as ListedValuesModule).ListedValuesScreen;
 
 export const loadHistoryEntryScreen = (): HistoryEntryModule['HistoryEntryScreen'] =>
   (require('@/app/screens/HistoryEntryScreen') as HistoryEntryModule).HistoryEntryScreen;

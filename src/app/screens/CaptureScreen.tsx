@@ -1,6 +1,7 @@
 import { useRef, useState, type FC } from 'react';
 import { CaptureFooter } from '@/components/capture/CaptureFooter';
 import { CaptureHeader } from '@/components/capture/CaptureHeader';
+import { InstructionBanner } from '@/components/capture/InstructionBanner';
 import { LastPhotoButton } from '@/components/capture/LastPhotoButton';
 import { LowStorageBanner } from '@/components/capture/LowStorageBanner';
 import { Viewfinder } from '@/components/capture/Viewfinder';
@@ -35,8 +36,10 @@ export const CaptureScreen: FC = () => {
       <Viewfinder
         cameraRef={cameraRef}
         zoomKey={view?.currentStep?.name ?? ''}
+        guidePath={view?.guidePath ?? null}
         prompts={
           <>
+            {view?.instruction && <InstructionBanner instruction={view.instruction} numberOfLines={4} />}
             <WelcomeHint />
             {view && <PointGuidance view={view} disabled={isCapturing} />}
           </>

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeliverySettingsCard } from '@/components/export/settings/DeliverySettingsCard';
+import { ListedValuesCard } from '@/components/listedValues/ListedValuesCard';
 import { ColumnSettings } from '@/components/missions/settings/ColumnSettings';
 import { NameSetting } from '@/components/missions/settings/NameSetting';
 import { TemplateSetting } from '@/components/missions/settings/TemplateSetting';
@@ -28,6 +29,7 @@ export const MissionSettingsScreen: FC<RootScreenProps<'MissionSettings'>> = ({ 
             <ScrollContent>
               <NameSetting mission={mission} />
               <TemplateSetting mission={mission} />
+              <ListedValuesCard mission={mission} />
               <ColumnSettings mission={mission} />
               <DeliverySettingsCard missionId={mission.id} />
               <NavigationCard

@@ -12,6 +12,7 @@ import { palette } from '@/theme/palette';
 import type { CameraHandle } from '@/types/camera.types';
 import { fitSize } from '@/utils/fitSize';
 import { CameraGate } from './CameraGate';
+import { GuideImage } from './GuideImage';
 import { TorchButton } from './TorchButton';
 import { ZoomButtons } from './ZoomButtons';
 
@@ -22,6 +23,8 @@ interface ViewfinderProps extends PropsWithChildren {
   cameraRef: RefObject<CameraHandle | null>;
   /** Each key has its own zoom level. */
   zoomKey: string;
+  /** An earlier photo to show over the preview, which the user can hide. */
+  guidePath: string | null;
   /** Stacked at the top, beside the view options. */
   prompts: ReactNode;
   /** At the bottom left, opposite the zoom buttons. */
@@ -33,6 +36,7 @@ interface ViewfinderProps extends PropsWithChildren {
 export const Viewfinder: FC<ViewfinderProps> = ({
   cameraRef,
   zoomKey,
+  guidePath,
   prompts,
   cornerControl,
   onReadyChange,
@@ -44,6 +48,8 @@ export const Viewfinder: FC<ViewfinderProps> = ({
   const [bounds, handleLayout] = useLayoutSize();
   const [hasCamera, setHasCamera] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isGuideOn, setIsGuideOn] = useState(true);
+  const previewSize = fitSize(PREVIEW_ASPECT_RATIO, bounds);
   const { zoom, changeZoom, pinchGesture } = useCameraZoom(zoomKey);
 
   const attachCamera = useCallback(
@@ -61,7 +67,7 @@ export const Viewfinder: FC<ViewfinderProps> = ({
         {(handleError) => (
           <>
             <GestureDetector gesture={pinchGesture}>
-              <View collapsable={false} style={[styles.preview, fitSize(PREVIEW_ASPECT_RATIO, bounds)]}>
+              <View collapsable={false} style={[styles.preview, previewSize]}>
                 <CameraPreview
                   ref={attachCamera}
                   isTorchOn={isTorchOn}
@@ -69,6 +75,9 @@ export const Viewfinder: FC<ViewfinderProps> = ({
                   onReady={() => onReadyChange(true)}
                   onError={handleError}
                 />
+                {isGuideOn && guidePath !== null && (
+                  <GuideImage key={guidePath} path={guidePath} previewSize={previewSize} />
+                )}
               </View>
             </GestureDetector>
             <View style={[styles.overlay, styles.bottomControls]}>
@@ -90,6 +99,15 @@ export const Viewfinder: FC<ViewfinderProps> = ({
           onPress={() => navigation.navigate('Compass')}
         />
         {hasCamera && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
+        {hasCamera && guidePath !== null && (
+          <IconButton
+            variant="overlay"
+            icon="compare"
+            label={t('capture.guide')}
+            isOn={isGuideOn}
+            onPress={() => setIsGuideOn(!isGuideOn)}
+          />
+        )}
       </View>
     </View>
   );

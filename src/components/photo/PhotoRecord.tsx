@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MoveToPointButton } from '@/components/missions/picker/MoveToPointButton';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
+import { SurveyValueRows } from '@/components/survey/SurveyValueRows';
 import { TemplateValueDetails } from '@/components/templates/TemplateValueDetails';
 import { SavedVoiceNote } from '@/components/voice/SavedVoiceNote';
 import { useStampedFile } from '@/hooks/photo/useStampedFile';
@@ -45,7 +46,8 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ view, adjacentPhotos, onPhot
       <View style={styles.details}>
         {photo.note !== '' && <AppText selectable>{photo.note}</AppText>}
         {photo.voiceNoteId !== null && !hasDraft && <SavedVoiceNote photoId={photo.id} />}
-        {template && <TemplateValueDetails template={template} values={survey.templateValues} />}
+        {template && <TemplateValueDetails survey={survey} template={template} />}
+        {!template && survey.measuredPosition && <SurveyValueRows survey={survey} template={null} showsBlankFields />}
         <PositionDetails photo={photo} />
         <CaptureDetails photo={photo} />
         {!hasDraft && !isTrashed && <MoveToPointButton photoId={photo.id} />}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/dimensions';
 import { Button } from './Button';
+import { TileGrid } from './TileGrid';
 
 interface OptionTilesProps<Value> {
   /** The group's accessibility label. */
@@ -13,7 +14,7 @@ interface OptionTilesProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice, in two or three equal columns. A tile whose label is too long for a column takes more. */
+/** A single choice. */
 export const OptionTiles = <const Value extends string | number | boolean>({
   label,
   options,
@@ -21,31 +22,22 @@ export const OptionTiles = <const Value extends string | number | boolean>({
   isCompact,
   onChange,
 }: OptionTilesProps<Value>): ReactNode => (
-  <View role="radiogroup" aria-label={label} style={styles.group}>
+  <TileGrid role="radiogroup" label={label}>
     {options.map((option) => (
-      <View
+      <Button
         key={String(option.value)}
-        style={[styles.cell, !isCompact && ([2, 4].includes(options.length) ? styles.halfWidth : styles.thirdWidth)]}
-      >
-        <Button
-          role="radio"
-          label={option.label}
-          aria-label={option.accessibilityLabel ?? option.label}
-          aria-checked={option.value === value}
-          variant={option.value === value ? 'primary' : 'secondary'}
-          style={styles.tile}
-          onPress={() => onChange(option.value)}
-        />
-      </View>
+        role="radio"
+        label={option.label}
+        aria-label={option.accessibilityLabel ?? option.label}
+        aria-checked={option.value === value}
+        variant={option.value === value ? 'primary' : 'secondary'}
+        style={styles.tile}
+        onPress={() => onChange(option.value)}
+      />
     ))}
-  </View>
+  </TileGrid>
 );
 
 const styles = StyleSheet.create({
-  // Percentage widths ignore `gap`, so the cells are padded instead.
-  group: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { flexGrow: 1, maxWidth: '100%', padding: spacing.xs },
-  halfWidth: { minWidth: '49.9%' },
-  thirdWidth: { minWidth: '33.3%' },
   tile: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

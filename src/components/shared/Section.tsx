@@ -20,7 +20,7 @@ export const Section: FC<SectionProps> = ({ title, isRequired, aside, errorMessa
         {isRequired && <AppText color="error"> *</AppText>}
       </AppText>
       {aside !== undefined && (
-        <AppText variant="caption" color="caption">
+        <AppText variant="caption" color="caption" style={styles.aside}>
           {aside}
         </AppText>
       )}
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
   section: { gap: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   title: { flex: 1 },
+  aside: { maxWidth: '60%', textAlign: 'right' },
 });

@@ -2,10 +2,13 @@ import { useRef, useState, type FC } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { InstructionBanner } from '@/components/capture/InstructionBanner';
+import { PositionInput } from '@/components/measurement/PositionInput';
 import { ProblemDialog } from '@/components/missions/forms/ProblemDialog';
 import { PhotoNoteFields } from '@/components/note/PhotoNoteFields';
 import { FormLayout } from '@/components/shared/FormLayout';
 import { Screen } from '@/components/shared/Screen';
+import { SpanList } from '@/components/spans/SpanList';
 import { TemplateFieldList } from '@/components/templates/TemplateFieldList';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -29,7 +32,7 @@ interface SurveyEditorProps {
 
 /** The form of a survey. For one photo with no point and no steps, it is only that photo's note and its fields. */
 export const SurveyEditor: FC<SurveyEditorProps> = ({ view, startsAtNote }) => {
-  const { survey, template, draft, entries, closablePoint } = view;
+  const { survey, template, draft, entries, context, closablePoint } = view;
   const services = useServices();
   const { runAction } = useFeedback();
   const { form, fields } = useSurveyForm(view);
@@ -89,6 +92,7 @@ export const SurveyEditor: FC<SurveyEditorProps> = ({ view, startsAtNote }) => {
     <Screen tone="light" header={header}>
       <FormProvider {...form}>
         <FormLayout scrollRef={scrollRef} actions={footer}>
+          {context.instruction !== null && <InstructionBanner instruction={context.instruction} />}
           {isPlain ? (
             noteFields
           ) : (
@@ -100,7 +104,14 @@ export const SurveyEditor: FC<SurveyEditorProps> = ({ view, startsAtNote }) => {
               onTakePhoto={exit.takePhoto}
             />
           )}
-          <TemplateFieldList fields={fields} onScrollRequest={scrollToOffset} />
+          <TemplateFieldList
+            fields={fields}
+            listedValues={context.listedValues}
+            previousValues={context.previousValues}
+            onScrollRequest={scrollToOffset}
+          />
+          {template?.spanFields && <SpanList view={view} fields={template.spanFields} />}
+          {context.origin && <PositionInput view={view} />}
           {!isPlain && selectedEntry && (
             <View onLayout={handleNoteLayout}>
               <SelectedPhotoHeader

@@ -4,9 +4,9 @@ import { ScannerModal } from '@/components/scanner/ScannerModal';
 import { IconButton } from '@/components/shared/IconButton';
 import { TextField } from '@/components/shared/TextField';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { MAX_TEXT_LENGTH } from '@/services/templates/templateValues';
 import { truncateText } from '@/utils/text';
 
-const MAX_TEXT_LENGTH = 500;
 const MAX_QUOTED_LENGTH = 40;
 
 interface ScannableTextFieldProps {

@@ -1,51 +1,52 @@
 import type { FC } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { OptionTiles } from '@/components/shared/OptionTiles';
+import { describeListedValue } from '@/components/listedValues/describeListedValue';
+import { IconCaption } from '@/components/missions/IconCaption';
+import { NumberField } from '@/components/shared/NumberField';
 import { Section } from '@/components/shared/Section';
-import { TextField } from '@/components/shared/TextField';
-import { formatTemplateValue } from '@/i18n/localizedFormats';
-import type { TemplateInputError } from '@/services/templates/templateValues';
+import { formatFieldValue } from '@/i18n/localizedFormats';
+import { formatFieldRange } from '@/services/templates/formatFieldRange';
+import { parseTemplateInput, type TemplateInputError } from '@/services/templates/templateValues';
+import { palette } from '@/theme/palette';
 import type { SurveyFormValues } from '@/types/survey.types';
-import type { TemplateField } from '@/types/template.types';
+import type { ListedValue, TemplateField, TemplateValue } from '@/types/template.types';
+import { AnswerTiles } from './AnswerTiles';
 import { ScannableTextField } from './ScannableTextField';
-
-// The numeric keypads of iOS have no minus sign. Android's `numeric` is signed and decimal.
-const SIGNED_DECIMAL_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface TemplateFieldInputProps {
   field: TemplateField;
+  listedValue?: ListedValue;
+  /** The answer in the mission that this one repeats. */
+  previousValue?: TemplateValue;
 }
 
-export const TemplateFieldInput: FC<TemplateFieldInputProps> = ({ field: { id, label, type, required, choices } }) => {
+/** An input of the enclosing form's `templateInputs`. */
+export const TemplateFieldInput: FC<TemplateFieldInputProps> = ({ field, listedValue, previousValue }) => {
   const { t } = useTranslation();
+  const { id, label, type, required, unit, minimum = -Infinity } = field;
   const {
     field: { value = '', onChange },
     fieldState: { error, invalid },
   } = useController<SurveyFormValues, `templateInputs.${string}`>({ name: `templateInputs.${id}` });
   const textProps = { label, value: String(value), hasError: invalid, onChangeText: onChange };
-  const optionValues: (string | boolean)[] = type === 'bool' ? [true, false] : choices;
-
-  // Pressing the selected option clears an optional field.
-  const handleOptionPress = (option: string | boolean): void => onChange(option === value && !required ? '' : option);
+  const range = formatFieldRange(field);
 
   return (
     <Section
       title={label}
       isRequired={required}
-      errorMessage={error && t(`templates.input.${error.message as TemplateInputError}`, { label })}
+      aside={listedValue && describeListedValue(field, listedValue, parseTemplateInput(field, value))}
+      errorMessage={error && t(`templates.input.${error.message as TemplateInputError}`, { label, range })}
     >
       {type === 'text' && <ScannableTextField {...textProps} />}
-      {type === 'number' && (
-        <TextField {...textProps} keyboardType={SIGNED_DECIMAL_KEYBOARD} autoCorrect={false} enterKeyHint="done" />
-      )}
-      {(type === 'choice' || type === 'bool') && (
-        <OptionTiles
-          label={label}
-          options={optionValues.map((option) => ({ value: option, label: formatTemplateValue(option) }))}
-          value={Array.isArray(value) ? null : value}
-          onChange={handleOptionPress}
+      {type === 'number' && <NumberField {...textProps} unit={unit} isSigned={minimum < 0} placeholder={range} />}
+      {(type === 'choice' || type === 'bool') && <AnswerTiles field={field} value={value} onChange={onChange} />}
+      {previousValue !== undefined && (
+        <IconCaption
+          icon="history"
+          color={palette.caption}
+          text={t('templates.input.previousValue', { value: formatFieldValue(field, previousValue) })}
         />
       )}
     </Section>

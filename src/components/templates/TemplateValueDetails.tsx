@@ -1,31 +1,23 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/shared/AppText';
-import { DetailRow } from '@/components/shared/DetailRow';
 import { Section } from '@/components/shared/Section';
-import { formatTemplateValue } from '@/i18n/localizedFormats';
+import { SurveyValueRows } from '@/components/survey/SurveyValueRows';
 import { useGetTemplateQuery } from '@/store/templateEndpoints';
-import type { TemplateValues, TemplateVersion } from '@/types/template.types';
+import type { Survey } from '@/types/survey.types';
+import type { TemplateVersion } from '@/types/template.types';
 
 interface TemplateValueDetailsProps {
+  survey: Survey;
   template: TemplateVersion;
-  values: TemplateValues;
 }
 
-/** Shows a survey's values under the labels of its own template version. */
-export const TemplateValueDetails: FC<TemplateValueDetailsProps> = ({ template, values }) => {
+/** Shows a survey's values under the name and the labels of its own template version. */
+export const TemplateValueDetails: FC<TemplateValueDetailsProps> = ({ survey, template }) => {
   const { t } = useTranslation();
   const isTemplateDeleted = useGetTemplateQuery(template.templateId).currentData === null;
-
-  const blankValue = <AppText color="caption">{t('templates.blankValue')}</AppText>;
   return (
     <Section title={template.name} aside={isTemplateDeleted ? t('templates.deletedLabel') : undefined}>
-      {template.fields.map(({ id, label }) => {
-        const value = values[id];
-        return (
-          <DetailRow key={id} label={label} value={value === undefined ? blankValue : formatTemplateValue(value)} />
-        );
-      })}
+      <SurveyValueRows survey={survey} template={template} showsBlankFields />
     </Section>
   );
 };

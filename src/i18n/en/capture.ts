@@ -1,6 +1,7 @@
 export const capture = {
   takePhoto: 'Take photo',
   lastPhoto: 'Last photo',
+  guide: 'Show the previous photo',
   torch: 'Torch',
   cameraDeniedTitle: 'Jalon needs the camera',
   cameraDeniedMessage: 'Camera access is off. Allow it in the phone’s settings to take photos and scan labels.',

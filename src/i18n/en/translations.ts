@@ -9,8 +9,10 @@ import { dictation } from './dictation';
 import { exporting } from './exporting';
 import { guidance } from './guidance';
 import { library } from './library';
+import { listedValues } from './listedValues';
 import { map } from './map';
 import { mapFiles } from './mapFiles';
+import { measurement } from './measurement';
 import { missionLayers } from './missionLayers';
 import { missions } from './missions';
 import { missionUpdate } from './missionUpdate';
@@ -25,6 +27,7 @@ import { restore } from './restore';
 import { routeImport } from './routeImport';
 import { scanner } from './scanner';
 import { settings } from './settings';
+import { spans } from './spans';
 import { storage } from './storage';
 import { templates } from './templates';
 import { trash } from './trash';
@@ -43,8 +46,10 @@ export const englishTranslations = {
   exporting,
   guidance,
   library,
+  listedValues,
   map,
   mapFiles,
+  measurement,
   missionLayers,
   missions,
   missionUpdate,
@@ -59,6 +64,7 @@ export const englishTranslations = {
   routeImport,
   scanner,
   settings,
+  spans,
   storage,
   tabs,
   templates,

@@ -3,6 +3,7 @@ import type * as english from '../en/capture';
 export const capture: typeof english.capture = {
   takePhoto: 'Prendre une photo',
   lastPhoto: 'Dernière photo',
+  guide: 'Afficher la photo précédente',
   torch: 'Lampe',
   cameraDeniedTitle: 'Jalon a besoin de l’appareil photo',
   cameraDeniedMessage:

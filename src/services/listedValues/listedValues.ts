@@ -10,6 +10,11 @@ import { splitUnitSuffix } from './units';
 const appendHeaderUnit = (cellText: string, columnName: string): string =>
   /^[\d\s.,+-]*\d$/.test(cellText) ? `${cellText} ${splitUnitSuffix(columnName).unit}`.trim() : cellText;
 
+export const readListedCell = (field: TemplateField, columnName: string, cellText: string): ListedValue => {
+  const text = field.type === 'number' ? appendHeaderUnit(cellText, columnName) : cellText;
+  return { text, value: parseListedText(field, text) };
+};
+
 /** Returns what the office's list says about each of `fields` at `point`, whether or not it fits the field. */
 export const getListedValues = (
   mission: ColumnPairing,
@@ -21,9 +26,7 @@ export const getListedValues = (
   for (const field of fields) {
     const columnName = findFieldColumn(mission, field, [...cellsByColumn.keys()]);
     const cellText = columnName !== null && cellsByColumn.get(columnName)?.trim();
-    if (!cellText) continue;
-    const text = field.type === 'number' ? appendHeaderUnit(cellText, columnName) : cellText;
-    listedValues[field.id] = { text, value: parseListedText(field, text) };
+    if (cellText) listedValues[field.id] = readListedCell(field, columnName, cellText);
   }
   return listedValues;
 };

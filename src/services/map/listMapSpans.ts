@@ -3,9 +3,9 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import type { LineString } from 'geojson';
 import { missionPoints, missions, spans, surveys } from '@/services/database/schema';
 import { isMissionInScope } from '@/services/missions/missionScope';
+import { resolveSpan } from '@/services/spans/resolveSpan';
 import type { Database } from '@/types/storage.types';
 import type { Span } from '@/types/survey.types';
-import { computeDestination } from '@/utils/geodesy';
 import { buildSegment } from '@/utils/shapeGeometry';
 
 export const SPAN_LAYER_ID = 'spans';
@@ -19,11 +19,10 @@ export interface MapSpan extends Pick<Span, 'lengthM' | 'azimuthDeg' | 'azimuthR
 const targets = alias(missionPoints, 'targets');
 
 /** Lists the spans of the current surveys. One that ends at a label needs a length and an azimuth from true north. */
-export const listMapSpans = (database: Database, missionId: string | null): MapSpan[] => {
-  const { lengthM, azimuthDeg, azimuthRef, targetLabel } = spans;
-  return database
+export const listMapSpans = (database: Database, missionId: string | null): MapSpan[] =>
+  database
     .select({
-      span: { lengthM, azimuthDeg, azimuthRef, targetLabel },
+      span: spans,
       origin: { name: missionPoints.name, lat: missionPoints.lat, lon: missionPoints.lon },
       target: { name: targets.name, lat: targets.lat, lon: targets.lon },
     })
@@ -36,14 +35,8 @@ export const listMapSpans = (database: Database, missionId: string | null): MapS
     .orderBy(spans.id)
     .all()
     .flatMap(({ span, origin, target }) => {
-      const end =
-        target ??
-        (span.azimuthRef === 'true' &&
-          span.azimuthDeg !== null &&
-          span.lengthM !== null &&
-          computeDestination(origin, span.azimuthDeg, span.lengthM));
-      if (!end) return [];
-      const targetName = target?.name ?? span.targetLabel;
-      return { ...span, originName: origin.name, targetName, geometry: buildSegment(origin, end) };
+      const { line, targetLabel, lengthM, azimuthDeg, azimuthRef } = resolveSpan(span, origin, target);
+      if (!line) return [];
+      const geometry = buildSegment(...line);
+      return { lengthM, azimuthDeg, azimuthRef, originName: origin.name, targetName: targetLabel, geometry };
     });
-};

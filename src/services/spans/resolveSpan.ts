@@ -1,10 +1,9 @@
 import type { Coordinates } from '@/types/geo.types';
+import type { SpanPoint } from '@/types/span.types';
 import type { ResolvedSpan, Span } from '@/types/survey.types';
 import { computeDestination, computeGreatCircleDistance, computeInitialBearing } from '@/utils/geodesy';
 
-export interface SpanTarget extends Coordinates {
-  name: string;
-}
+type SpanTarget = Omit<SpanPoint, 'id'>;
 
 /** Updates the target's name and each value that was not measured. Two points at one position have no azimuth. */
 export const recomputeSpan = (span: Span, origin: Coordinates | null, target: SpanTarget | null): Span => {

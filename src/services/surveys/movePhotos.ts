@@ -9,6 +9,7 @@ import { photos, surveys } from '@/services/database/schema';
 import { readPointLink } from '@/services/missions/pointQueries';
 import { markPointsChanged } from '@/services/missions/pointRows';
 import { isPhotoActive } from '@/services/photos/photoConditions';
+import { retargetMovedSpans } from '@/services/spans/retargetSpans';
 import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
 import type { Reversal, TaskControl } from '@/types/task.types';
@@ -117,7 +118,8 @@ export const movePhotosToPoint = async (
     (batch) => buildNewSurveys(database, batch),
   );
 
-  commitWrite(services, 'photos', (transaction) => {
+  const sourceSurveys = sources.map(({ survey }) => survey);
+  const revertSpans = commitWrite(services, 'photos', (transaction) => {
     snapshotAssignments(transaction, plan.assignments);
     transaction.run(buildBulkInsert('surveys', newSurveys));
     writePlacements(transaction, plan.changedSurveys);
@@ -126,12 +128,11 @@ export const movePhotosToPoint = async (
       transaction,
       sources.map(({ survey }) => survey.pointId),
     );
+    return pointId === null ? null : retargetMovedSpans(transaction, sourceSurveys, pointId);
   });
   return createReversal(services, 'photos', (transaction) => {
-    writePlacements(
-      transaction,
-      sources.map(({ survey }) => survey),
-    );
+    writePlacements(transaction, sourceSurveys);
+    revertSpans?.(transaction);
     restoreAssignmentSnapshot(transaction);
     const newSurveyIds = plan.newSurveys.map(({ survey }) => survey.id);
     transaction.delete(surveys).where(isInList(surveys.id, newSurveyIds)).run();

@@ -8,6 +8,7 @@ import { buildTemplateVersion, findTemplateVersion } from '@/services/templates/
 import type { Database } from '@/types/storage.types';
 import type { Survey, SurveyDraft } from '@/types/survey.types';
 import type { Template, TemplateValues, TemplateVersion } from '@/types/template.types';
+import { copyCurrentSpans, readListedPrefill } from './surveyPrefill';
 import { findJoinableSurvey, getSurvey, listSurveysAtPoint, listSurveySpans } from './surveyQueries';
 import { insertSurvey } from './surveyRows';
 
@@ -53,10 +54,12 @@ export const readCurrentValues = (database: Database, { pointId, template }: Sur
   return transferValues(sourceFields, survey.templateValues, template.fields);
 };
 
-/** Stores an open survey and its draft, prefilled with `values`. Runs inside `commitWrite`. */
+/** Stores an open survey and its draft, prefilled with `values` over the listed ones. Runs inside `commitWrite`. */
 export const startSurvey = (transaction: Database, start: SurveyStart, values: TemplateValues): Survey => {
   const survey = insertSurvey(transaction, { ...start, state: 'open' });
-  ensureSurveyDraft(transaction, survey, values);
+  const { fields = [], spanFields } = start.template ?? {};
+  if (spanFields) copyCurrentSpans(transaction, survey, spanFields);
+  ensureSurveyDraft(transaction, survey, { ...readListedPrefill(transaction, start.pointId, fields), ...values });
   return survey;
 };
 

@@ -55,7 +55,8 @@ export const pairPhotos = (before: SurveyRecord, after: SurveyRecord | null): Co
   return [...stepPairs, ...otherPairs];
 };
 
-const findAnswer = (record: SurveyRecord | null, fieldKey: string): FieldAnswer | null => {
+/** `fieldKey` is a result of `getFieldKey`. */
+export const findAnswer = (record: SurveyRecord | null, fieldKey: string): FieldAnswer | null => {
   const field = record?.template?.fields.find((candidate) => getFieldKey(candidate) === fieldKey);
   const value = field && record?.survey.templateValues[field.id];
   return field && value !== undefined ? { field, value } : null;

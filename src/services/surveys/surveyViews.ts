@@ -8,12 +8,14 @@ import type { DraftEntry, Photo, PointLink } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import type { Survey, SurveyForm, SurveyRecord } from '@/types/survey.types';
 import { findSurveyDraft, findSurveyForm } from './draftQueries';
+import { readSurveyContext, type SurveyContext } from './surveyContext';
 import { getSurvey, listSurveysAtPoint } from './surveyQueries';
 import { buildSurveySteps, findCurrentStep } from './surveySteps';
 
 /** What the form shows. The photo of each entry has its unsaved content. */
 export interface SurveyFormView extends SurveyForm {
   link: PointLink;
+  context: SurveyContext;
   /** The point that Done or Problem would close. Null if the form only corrects a record. */
   closablePoint: MissionPoint | null;
   /** True if the form was opened while Capture still waits for a photo of this survey. */
@@ -57,6 +59,7 @@ export const findSurveyFormView = ({ database }: Services, surveyId: string): Su
     ...form,
     entries,
     link: readPointLink(database, survey.pointId),
+    context: readSurveyContext(database, survey, template, draft),
     closablePoint: findClosablePoint(database, survey),
     isCapturePending: draft.isCapturing && (draft.selectedStep ?? findCurrentStep(steps, null)) !== null,
   };

@@ -8,14 +8,13 @@ const buildOptionalField = (label: string, type: TemplateFieldType, choices: str
   choices,
 });
 
-/** Returns the pole survey, whose fields take one tap each, and the chamber inspection, in the current language. */
+/** Returns the pole survey and the chamber inspection, in the current language. */
 export const buildStarterTemplates = (): TemplateContent[] => {
   const { condition, pole, chamber } = i18n.t('templates.starters', { returnObjects: true });
-  const conditionField = buildOptionalField(condition.label, 'choice', [
-    condition.good,
-    condition.worn,
-    condition.damaged,
-  ]);
+  const conditionField = {
+    ...buildOptionalField(condition.label, 'choice', [condition.good, condition.worn, condition.damaged]),
+    defectAnswers: [condition.damaged],
+  };
   return [
     {
       name: pole.name,
@@ -26,9 +25,17 @@ export const buildStarterTemplates = (): TemplateContent[] => {
           required: true,
         },
         { ...conditionField, required: true },
+        { ...buildOptionalField(pole.height, 'number'), unit: 'm', minimum: 3, maximum: 30 },
         buildOptionalField(pole.network, 'choice', [pole.telecom, pole.power, pole.shared]),
         buildOptionalField(pole.guyWire, 'bool'),
-        buildOptionalField(pole.pruning, 'bool'),
+        { ...buildOptionalField(pole.pruning, 'bool'), defectAnswers: [true] },
+      ],
+      spanFields: [
+        {
+          ...buildOptionalField(pole.cables, 'choice', [pole.fibre, pole.copper, pole.coaxial, pole.power]),
+          allowsMultiple: true,
+        },
+        { ...buildOptionalField(pole.clearance, 'number'), unit: 'm', minimum: 0, maximum: 30 },
       ],
     },
     {
@@ -38,7 +45,7 @@ export const buildStarterTemplates = (): TemplateContent[] => {
         { ...buildOptionalField(chamber.reference, 'text'), required: true },
         buildOptionalField(chamber.location, 'choice', [chamber.footway, chamber.road, chamber.verge]),
         conditionField,
-        buildOptionalField(chamber.depth, 'number'),
+        { ...buildOptionalField(chamber.depth, 'number'), unit: 'm', minimum: 0 },
         buildOptionalField(chamber.flooded, 'bool'),
       ],
     },

@@ -1,32 +1,15 @@
 import { ensureString } from 'ensure-string';
 import { z } from 'zod';
-import { TEMPLATE_FIELD_TYPES, type TemplateContent } from '@/types/template.types';
+import type { TemplateContent, TemplateFieldContent } from '@/types/template.types';
 import type { PickedFile } from '@/types/storage.types';
 import { UserFacingError } from '@/utils/errors';
-import { createListSchema, labelSchema, LIST_RULES } from './templateRules';
+import { templateContentSchema } from './templateFileSchema';
 
 const FORMAT_NAME = 'jalon-template';
-const FORMAT_VERSION = 1;
-const MAX_FILE_SIZE_BYTES = 256_000;
+const FORMAT_VERSION = 2;
+const MAX_FILE_SIZE_BYTES = 512_000;
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().positive() });
-
-const commonFieldShape = { label: labelSchema, required: z.boolean() };
-
-const fieldSchema = z.discriminatedUnion('type', [
-  z.object({
-    ...commonFieldShape,
-    type: z.literal('choice'),
-    choices: createListSchema(labelSchema, LIST_RULES.choices, (choice) => choice),
-  }),
-  z.object({ ...commonFieldShape, type: z.enum(TEMPLATE_FIELD_TYPES).exclude(['choice']), choices: z.tuple([]) }),
-]);
-
-const contentSchema = z.object({
-  name: labelSchema,
-  photoSteps: createListSchema(labelSchema, LIST_RULES.photoSteps, (photoStep) => photoStep),
-  fields: createListSchema(fieldSchema, LIST_RULES.fields, ({ label }) => label, ['label']),
-});
 
 /** Returns undefined for invalid JSON. */
 const parseJson = (text: string): unknown => {
@@ -37,14 +20,23 @@ const parseJson = (text: string): unknown => {
   }
 };
 
+/** An option that is not set is undefined, so that JSON omits it. */
+const toFileField = (field: TemplateFieldContent): TemplateFieldContent => {
+  const { label, type, required, choices, unit, minimum, maximum } = field;
+  const allowsMultiple = field.allowsMultiple ? true : undefined;
+  const defectAnswers = field.defectAnswers?.length ? field.defectAnswers : undefined;
+  return { label, type, required, choices, unit, minimum, maximum, allowsMultiple, defectAnswers };
+};
+
 /** Equal content gives equal text: the keys have a fixed order, and ids and timestamps are omitted. */
-export const serializeTemplate = ({ name, photoSteps, fields }: TemplateContent): string => {
+export const serializeTemplate = ({ name, photoSteps, fields, spanFields }: TemplateContent): string => {
   const document = {
     format: FORMAT_NAME,
     version: FORMAT_VERSION,
     name,
     photoSteps,
-    fields: fields.map(({ label, type, required, choices }) => ({ label, type, required, choices })),
+    fields: fields.map(toFileField),
+    spanFields: spanFields?.map(toFileField),
   };
   return `${JSON.stringify(document, null, 2)}\n`;
 };
@@ -70,7 +62,7 @@ export const readTemplateFile = async (file: PickedFile): Promise<TemplateConten
     throw new UserFacingError(`Unsupported template format: version=${header.version}`, 'templates.file.newerVersion');
   }
 
-  const content = contentSchema.safeParse(document);
+  const content = templateContentSchema.safeParse(document);
   if (!content.success) {
     const path = z.core.toDotPath(content.error.issues[0]?.path ?? []);
     throw new UserFacingError(`Invalid template value: path=${path}`, 'templates.file.invalid', { path });

@@ -4,16 +4,21 @@ import { collapseWhitespace } from '@/utils/text';
 /** Applies to a template's name, and to each label, choice and photo step. */
 export const MAX_LABEL_LENGTH = 60;
 
+export const MAX_UNIT_LENGTH = 10;
+
 export const LIST_RULES = {
   fields: { minCount: 1, maxCount: 20, duplicateError: 'duplicateLabel' },
+  spanFields: { minCount: 0, maxCount: 10, duplicateError: 'duplicateLabel' },
   choices: { minCount: 1, maxCount: 30, duplicateError: 'duplicateChoice' },
+  defectAnswers: { minCount: 0, maxCount: 30, duplicateError: 'duplicateChoice' },
   photoSteps: { minCount: 0, maxCount: 10, duplicateError: 'duplicatePhotoStep' },
 } as const;
 
-export type ListRules = (typeof LIST_RULES)[keyof typeof LIST_RULES];
+type ListRules = (typeof LIST_RULES)[keyof typeof LIST_RULES];
 
 /** The message of an issue on a text value. */
-export type TemplateTextError = 'blank' | 'tooLong' | 'duplicateName' | ListRules['duplicateError'];
+export type TemplateTextError =
+  'blank' | 'tooLong' | 'duplicateName' | 'invalidNumber' | 'belowMinimum' | ListRules['duplicateError'];
 
 const normalizeLabel = (label: string): string => collapseWhitespace(label.normalize().replace(/[\0-\x1f]/g, ' '));
 
@@ -22,6 +27,8 @@ export const isSameLabel = (first: string, second: string): boolean =>
   normalizeLabel(first).toLowerCase() === normalizeLabel(second).toLowerCase();
 
 export const labelSchema = z.string().overwrite(normalizeLabel).min(1, 'blank').max(MAX_LABEL_LENGTH, 'tooLong');
+
+export const unitSchema = z.string().overwrite(normalizeLabel).max(MAX_UNIT_LENGTH, 'tooLong');
 
 /** A list of items with distinct labels. A repeated label gets an issue at `labelPath` within its item. */
 export const createListSchema = <Item, ItemInput>(

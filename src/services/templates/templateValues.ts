@@ -31,6 +31,13 @@ export const parseTemplateInput = (field: TemplateField, input: TemplateInput = 
   return (field.type === 'number' ? parseDecimal(input) : null) ?? input.trim();
 };
 
+/** Returns the input after a tap on `answer`. A tap on a selected answer clears it, except in a required single choice. */
+export const toggleAnswer = (field: TemplateField, input: TemplateInput, answer: string | boolean): TemplateInput => {
+  if (!field.allowsMultiple) return answer === input && !field.required ? '' : answer;
+  const answers = field.choices.filter((choice) => [input].flat().includes(choice) !== (choice === answer));
+  return answers.length > 0 ? answers : '';
+};
+
 const findInputError = (field: TemplateField, input: TemplateInput | undefined): TemplateInputError | null => {
   const value = parseTemplateInput(field, input);
   if (value === undefined) return field.required ? 'required' : null;

@@ -1,12 +1,11 @@
-import type { FC } from 'react';
+import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MeasurementReadout } from '@/components/measurement/MeasurementReadout';
 import { useServices } from '@/contexts/ServicesContext';
-import { useCurrentFix } from '@/hooks/position/usePosition';
+import { useMeasurement } from '@/hooks/measurement/useMeasurement';
 import { appendPoint } from '@/services/missions/editPoints';
-import { useAppSettings } from '@/store/storeHooks';
+import { isPointNameTaken } from '@/services/missions/isPointNameTaken';
 import type { MissionSummary } from '@/types/mission.types';
-import { formatAccuracy, formatCoordinates } from '@/utils/geoFormatting';
-import { joinLabels } from '@/utils/photoLabels';
 import { NameDialog } from './NameDialog';
 
 interface AddPointDialogProps {
@@ -15,17 +14,24 @@ interface AddPointDialogProps {
   onClose: () => void;
 }
 
-/** Adds an unlisted point at the current position. */
+/** Adds an unlisted point. Its position is measured while the user names it. */
 export const AddPointDialog: FC<AddPointDialogProps> = ({ mission, onAdded, onClose }) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { coordFormat } = useAppSettings();
-  const fix = useCurrentFix();
-  const positionText = fix && joinLabels([formatCoordinates(fix, coordFormat), formatAccuracy(fix.accuracyM)]);
+  const measurement = useMeasurement();
+  const { position } = measurement;
+  const isNameTaken = (name: string): boolean => isPointNameTaken(services, mission.id, name);
+
+  const [initialName] = useState(() => {
+    for (let number = mission.pointCount + 1; ; number += 1) {
+      const name = t('missions.numberedPointName', { number });
+      if (!isNameTaken(name)) return name;
+    }
+  });
 
   const addPoint = (name: string): void => {
-    if (!fix) return;
-    const pointId = appendPoint(services, mission.id, name, fix);
+    if (!position) return;
+    const pointId = appendPoint(services, mission.id, name, position);
     onAdded?.(pointId);
   };
 
@@ -33,12 +39,14 @@ export const AddPointDialog: FC<AddPointDialogProps> = ({ mission, onAdded, onCl
     <NameDialog
       title={t('missions.addPoint')}
       fieldLabel={t('missions.pointName')}
-      initialName={t('missions.numberedPointName', { number: mission.pointCount + 1 })}
-      caption={positionText ?? t('position.noFixYet')}
+      initialName={initialName}
       submitLabel={t('missions.add')}
-      isSubmitDisabled={!fix}
+      isSubmitDisabled={!position}
+      isNameTaken={isNameTaken}
       onSubmit={addPoint}
       onClose={onClose}
-    />
+    >
+      <MeasurementReadout measurement={measurement} />
+    </NameDialog>
   );
 };

@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
@@ -9,11 +9,11 @@ import { useNameForm } from '@/hooks/missions/useNameForm';
 import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import { NameField } from './NameField';
 
-interface NameDialogProps {
+interface NameDialogProps extends PropsWithChildren {
   title: string;
   fieldLabel: string;
   initialName: string;
-  caption: string;
+  caption?: string;
   submitLabel: string;
   isSubmitDisabled?: boolean;
   isNameTaken?: (name: string) => boolean;
@@ -32,6 +32,7 @@ export const NameDialog: FC<NameDialogProps> = ({
   isNameTaken,
   onSubmit,
   onClose,
+  children,
 }) => {
   const { t } = useTranslation();
   const { runAction } = useFeedback();
@@ -50,9 +51,12 @@ export const NameDialog: FC<NameDialogProps> = ({
     <ModalView onClose={handleCancel}>
       <DialogFrame title={title}>
         <NameField form={form} label={fieldLabel} />
-        <AppText variant="caption" color="caption">
-          {caption}
-        </AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" color="caption">
+            {caption}
+          </AppText>
+        )}
+        {children}
         <Button label={submitLabel} disabled={isSubmitDisabled} onPress={() => runAction(submitForm)} />
         <Button variant="secondary" label={t('common.cancel')} onPress={handleCancel} />
       </DialogFrame>

@@ -4,6 +4,7 @@ import { Button } from '@/components/shared/Button';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { Section } from '@/components/shared/Section';
+import { IncomingSpanRows } from '@/components/spans/IncomingSpanRows';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useSurveyActions } from '@/hooks/missions/useSurveyActions';
 import { listMissingItems } from '@/services/missions/pointCompleteness';
@@ -51,6 +52,9 @@ export const PointSections: FC<PointSectionsProps> = ({ detail }) => {
           isEditable={!record.survey.hasProblem}
         />
       ))}
+      {!currentRecords.some(({ survey, template }) => survey.isCurrent && template?.spanFields) && (
+        <IncomingSpanRows pointId={point.id} />
+      )}
       {missionTemplate && point.isSurveyMissing && (
         <Button
           variant="secondary"

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { DetailRow } from '@/components/shared/DetailRow';
 import { PhotoStrip } from '@/components/survey/PhotoStrip';
+import { SurveyValueRows } from '@/components/survey/SurveyValueRows';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useSurveyActions } from '@/hooks/missions/useSurveyActions';
 import type { Photo } from '@/types/photo.types';
 import type { StepChoice, SurveyRecord } from '@/types/survey.types';
 import { describeSurvey } from '../pointLabels';
-import { FieldValue } from './FieldValue';
 
 interface SurveySectionProps {
   record: SurveyRecord;
@@ -29,7 +28,6 @@ export const SurveySection: FC<SurveySectionProps> = ({ record, hasTitle, isEdit
   const { resumeSurvey } = useCaptureActions();
   const { editSurvey } = useSurveyActions();
   const { survey, template, photos } = record;
-  const fields = (template?.fields ?? []).filter(({ id }) => isEditable || id in survey.templateValues);
 
   const handlePhotoPress = (photo: Photo): void =>
     navigation.navigate('PhotoDetail', { photoId: photo.id, list: { photoIds: photos.map(({ id }) => id) } });
@@ -50,13 +48,7 @@ export const SurveySection: FC<SurveySectionProps> = ({ record, hasTitle, isEdit
           onPhotoPress={handlePhotoPress}
           onTakePhoto={isEditable ? handleTakePhoto : undefined}
         />
-        {fields.map((field) => (
-          <DetailRow
-            key={field.id}
-            label={field.label}
-            value={<FieldValue field={field} value={survey.templateValues[field.id]} />}
-          />
-        ))}
+        <SurveyValueRows survey={survey} template={template} showsBlankFields={isEditable} />
       </View>
       {isEditable && template && (
         <Button

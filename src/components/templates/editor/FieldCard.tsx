@@ -8,13 +8,14 @@ import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { Touchable } from '@/components/shared/Touchable';
-import type { TemplateFormValues } from '@/services/templates/templateForm';
+import type { FieldListName, FieldName, TemplateFormValues } from '@/services/templates/templateForm';
 import { LIST_RULES } from '@/services/templates/templateRules';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import { FieldSettings } from './FieldSettings';
 
 interface FieldCardProps {
+  listName: FieldListName;
   index: number;
   fieldCount: number;
   onMove: (targetIndex: number) => void;
@@ -22,14 +23,14 @@ interface FieldCardProps {
 }
 
 /** A field's summary and order buttons. It expands to its settings when it is new, pressed or invalid. */
-export const FieldCard: FC<FieldCardProps> = ({ index, fieldCount, onMove, onRemove }) => {
+export const FieldCard: FC<FieldCardProps> = ({ listName, index, fieldCount, onMove, onRemove }) => {
   const { t } = useTranslation();
-  const { label, type, required } = useWatch<TemplateFormValues, `fields.${number}`>({ name: `fields.${index}` });
-  const hasError = useFormState<TemplateFormValues>().errors.fields?.[index] !== undefined;
+  const { label, type, required } = useWatch<TemplateFormValues, FieldName>({ name: `${listName}.${index}` });
+  const hasError = useFormState<TemplateFormValues>().errors[listName]?.[index] !== undefined;
   const [isExpanded, setIsExpanded] = useState(label === '');
   if (hasError && !isExpanded) setIsExpanded(true);
 
-  const name = label.trim() || t('templates.editor.field', { position: index + 1 });
+  const name = label.trim() || t(`templates.editor.${listName}.item`, { position: index + 1 });
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -65,8 +66,8 @@ export const FieldCard: FC<FieldCardProps> = ({ index, fieldCount, onMove, onRem
       </View>
       {isExpanded && (
         <View style={styles.settings}>
-          <FieldSettings index={index} />
-          {fieldCount > LIST_RULES.fields.minCount && (
+          <FieldSettings listName={listName} index={index} hasError={hasError} />
+          {fieldCount > LIST_RULES[listName].minCount && (
             <Button variant="danger" icon="delete" label={t('templates.editor.removeField')} onPress={onRemove} />
           )}
         </View>

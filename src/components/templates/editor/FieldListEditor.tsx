@@ -4,22 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Section } from '@/components/shared/Section';
-import { createBlankField, type TemplateFormValues } from '@/services/templates/templateForm';
+import { createBlankField, type FieldListName, type TemplateFormValues } from '@/services/templates/templateForm';
 import { LIST_RULES } from '@/services/templates/templateRules';
 import { spacing } from '@/theme/dimensions';
 import { FieldCard } from './FieldCard';
 
-export const FieldListEditor: FC = () => {
+interface FieldListEditorProps {
+  listName: FieldListName;
+}
+
+export const FieldListEditor: FC<FieldListEditorProps> = ({ listName }) => {
   const { t } = useTranslation();
-  const { fields, append, remove, swap } = useFieldArray<TemplateFormValues, 'fields'>({ name: 'fields' });
-  const { maxCount } = LIST_RULES.fields;
+  const { fields, append, remove, swap } = useFieldArray<TemplateFormValues, FieldListName>({ name: listName });
+  const { maxCount } = LIST_RULES[listName];
 
   return (
-    <Section title={t('templates.editor.fields')} aside={`${fields.length} / ${maxCount}`}>
+    <Section title={t(`templates.editor.${listName}.title`)} aside={`${fields.length} / ${maxCount}`}>
       <View style={styles.list}>
         {fields.map(({ id }, index) => (
           <FieldCard
             key={id}
+            listName={listName}
             index={index}
             fieldCount={fields.length}
             onMove={(targetIndex) => swap(index, targetIndex)}
@@ -29,9 +34,9 @@ export const FieldListEditor: FC = () => {
         <Button
           variant="secondary"
           icon="add"
-          label={t('templates.editor.addField')}
+          label={t(`templates.editor.${listName}.add`)}
           disabled={fields.length >= maxCount}
-          onPress={() => append(createBlankField(), { focusName: `fields.${fields.length}.label` })}
+          onPress={() => append(createBlankField(), { focusName: `${listName}.${fields.length}.label` })}
         />
       </View>
     </Section>

@@ -1,38 +1,34 @@
 import type { FC } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { Section } from '@/components/shared/Section';
-import type { TemplateFormValues } from '@/services/templates/templateForm';
+import type { FieldListName, FieldName, TemplateFormValues } from '@/services/templates/templateForm';
 import { TEMPLATE_FIELD_TYPES } from '@/types/template.types';
+import { FieldOptions } from './FieldOptions';
+import { FormCheckbox } from './FormCheckbox';
 import { LabelInput } from './LabelInput';
 import { LabelListEditor } from './LabelListEditor';
 
 interface FieldSettingsProps {
+  listName: FieldListName;
   index: number;
+  hasError: boolean;
 }
 
-export const FieldSettings: FC<FieldSettingsProps> = ({ index }) => {
+export const FieldSettings: FC<FieldSettingsProps> = ({ listName, index, hasError }) => {
   const { t } = useTranslation();
-  const { value: type, onChange: setType } = useController<TemplateFormValues, `fields.${number}.type`>({
-    name: `fields.${index}.type`,
-    // The type decides whether the choices are validated.
-    rules: { deps: 'fields' },
+  const name: FieldName = `${listName}.${index}`;
+  const { value: type, onChange: setType } = useController<TemplateFormValues, `${FieldName}.type`>({
+    name: `${name}.type`,
+    // The type decides which options are validated.
+    rules: { deps: listName },
   }).field;
-  const { value: isRequired, onChange: setIsRequired } = useController<TemplateFormValues, `fields.${number}.required`>(
-    {
-      name: `fields.${index}.required`,
-    },
-  ).field;
 
   return (
     <>
       <Section isRequired title={t('templates.editor.fieldLabel')}>
-        <LabelInput
-          name={`fields.${index}.label`}
-          label={t('templates.editor.fieldLabelAt', { position: index + 1 })}
-        />
+        <LabelInput name={`${name}.label`} label={t(`templates.editor.${listName}.labelAt`, { position: index + 1 })} />
       </Section>
       <Section title={t('templates.editor.fieldType')}>
         <OptionTiles
@@ -43,8 +39,9 @@ export const FieldSettings: FC<FieldSettingsProps> = ({ index }) => {
         />
       </Section>
       {/* The name of a field array must not change while it is mounted, so a moved field remounts it. */}
-      {type === 'choice' && <LabelListEditor key={index} name={`fields.${index}.choices`} />}
-      <CheckboxTile label={t('templates.editor.required')} isChecked={isRequired} onChange={setIsRequired} />
+      {type === 'choice' && <LabelListEditor key={index} name={`${name}.choices`} />}
+      <FormCheckbox name={`${name}.required`} label={t('templates.editor.required')} />
+      <FieldOptions name={name} allowsDefects={listName === 'fields'} hasError={hasError} />
     </>
   );
 };

@@ -1,4 +1,4 @@
-import type { FC, ReactNode } from 'react';
+import type { ComponentProps, FC } from 'react';
 import { useController, type FieldPathByValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
@@ -6,22 +6,18 @@ import { TextField } from '@/components/shared/TextField';
 import type { TemplateFormValues } from '@/services/templates/templateForm';
 import { MAX_LABEL_LENGTH, type TemplateTextError } from '@/services/templates/templateRules';
 
-interface LabelInputProps {
+interface LabelInputProps extends ComponentProps<typeof TextField> {
   name: FieldPathByValue<TemplateFormValues, string>;
-  /** The accessibility label. */
-  label: string;
-  placeholder?: string;
-  accessory?: ReactNode;
 }
 
 /** A text input of the template form, above its error. */
-export const LabelInput: FC<LabelInputProps> = ({ name, ...textFieldProps }) => {
+export const LabelInput: FC<LabelInputProps> = ({ name, maxLength = MAX_LABEL_LENGTH, ...textFieldProps }) => {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
     fieldState: { error, invalid },
-    // Editing one label can resolve a duplicate that is reported on another, so `deps` revalidates both lists.
-  } = useController<TemplateFormValues, typeof name>({ name, rules: { deps: ['fields', 'photoSteps'] } });
+    // Editing one label can resolve a duplicate that is reported on another, so `deps` revalidates every list.
+  } = useController<TemplateFormValues, typeof name>({ name, rules: { deps: ['fields', 'photoSteps', 'spanFields'] } });
 
   return (
     <>
@@ -30,13 +26,13 @@ export const LabelInput: FC<LabelInputProps> = ({ name, ...textFieldProps }) => 
         ref={ref}
         value={value}
         hasError={invalid}
-        maxLength={MAX_LABEL_LENGTH}
+        maxLength={maxLength}
         enterKeyHint="done"
         onChangeText={onChange}
       />
       {error && (
         <AppText role="alert" variant="caption" color="error">
-          {t(`templates.errors.${error.message as TemplateTextError}`, { maxLength: MAX_LABEL_LENGTH })}
+          {t(`templates.errors.${error.message as TemplateTextError}`, { maxLength })}
         </AppText>
       )}
     </>

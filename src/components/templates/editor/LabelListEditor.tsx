@@ -6,13 +6,13 @@ import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { Section } from '@/components/shared/Section';
-import type { TemplateFormValues } from '@/services/templates/templateForm';
+import type { FieldName, TemplateFormValues } from '@/services/templates/templateForm';
 import { LIST_RULES } from '@/services/templates/templateRules';
 import { spacing } from '@/theme/dimensions';
 import { LabelInput } from './LabelInput';
 
 interface LabelListEditorProps {
-  name: 'photoSteps' | `fields.${number}.choices`;
+  name: 'photoSteps' | `${FieldName}.choices`;
   hint?: string;
 }
 

@@ -11,6 +11,7 @@ import type { Template } from '@/types/template.types';
 import { FieldListEditor } from './FieldListEditor';
 import { LabelInput } from './LabelInput';
 import { LabelListEditor } from './LabelListEditor';
+import { SpanSettings } from './SpanSettings';
 
 interface TemplateFormProps {
   /** Null for a new template. */
@@ -26,8 +27,9 @@ export const TemplateForm: FC<TemplateFormProps> = ({ template }) => {
         <Section isRequired title={t('templates.editor.name')}>
           <LabelInput name="name" label={t('templates.editor.name')} />
         </Section>
-        <FieldListEditor />
+        <FieldListEditor listName="fields" />
         <LabelListEditor name="photoSteps" hint={t('templates.editor.photoSteps.hint')} />
+        <SpanSettings />
         {template && (
           <AppText variant="caption" color="caption">
             {t('templates.editor.existingPhotosHint')}

@@ -1,0 +1,32 @@
+import type * as english from '../en/spans';
+
+export const spans: typeof english.spans = {
+  title: 'Portées',
+  span: 'Portée',
+  spanTo: 'Portée vers {{name}}',
+  origin: 'Depuis {{name}}',
+  add: 'Ajouter',
+  addSpan: 'Ajouter une portée',
+  chooseTarget: 'Portée vers…',
+  noOtherPoint: 'Cette mission n’a pas d’autre point',
+  unlistedTarget: 'Un support hors liste',
+  alreadyEntered: 'Déjà saisie',
+  enteredAt: 'Saisie sur {{name}}',
+  answer: '{{label}} : {{value}}',
+  targetLabel: 'Destination',
+  targetPlaceholder: 'Façade, 12 rue Haute',
+  distance: { label: 'Longueur', computed: 'D’après les positions', measured: 'Mesurée' },
+  azimuth: { label: 'Azimut', computed: 'D’après les positions', measured: 'Mesuré' },
+  north: { label: 'Nord', true: 'Nord vrai', magnetic: 'Nord magnétique' },
+  useCompass: 'Visez, puis touchez',
+  magneticHint: 'Avec le nord magnétique, cette portée garde ses valeurs mais n’est pas tracée sur les cartes.',
+  confirmAdd: 'Ajouter la portée',
+  confirmEdit: 'Modifier la portée',
+  remove: 'Retirer la portée',
+  removed: 'Portée retirée',
+  errors: {
+    targetLabel: 'Indiquez où va la portée',
+    distance: 'Saisissez une longueur supérieure à 0, et de {{maxLength}} au plus',
+    azimuth: 'Saisissez un azimut de 0 à 360',
+  },
+};

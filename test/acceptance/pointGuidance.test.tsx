@@ -66,6 +66,7 @@ describe('Capture without a selected point', () => {
   it('keeps the end of a long point name in the prompt', async () => {
     await pressButton('Choose a point');
     await pressButton('Add a point here');
+    await act(async () => phone.location.emitFix());
     await enterText('Point name', 'Shared pole, Acacia estate, E000757/63041');
     await pressButton('Add');
 
@@ -75,6 +76,7 @@ describe('Capture without a selected point', () => {
   it('selects an unlisted point added from the picker', async () => {
     await pressButton('Choose a point');
     await pressButton('Add a point here');
+    await act(async () => phone.location.emitFix());
     await enterText('Point name', 'P-001 bis');
     await pressButton('Add');
 

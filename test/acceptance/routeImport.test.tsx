@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestPhone,
   enterText,
@@ -149,6 +149,7 @@ describe('new mission', () => {
     await enterText('Mission name', 'Sector 4');
     await pressButton('Create without a file');
     await pressButton('Add a point here');
+    await act(async () => phone.location.emitFix());
     await pressButton('Add');
 
     await waitFor(() => expect(listRowNames()).toEqual(['Point 1']));

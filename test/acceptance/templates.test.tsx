@@ -145,6 +145,32 @@ describe('with a template', () => {
   describe('in the editor', () => {
     beforeEach(() => pressButton('Cabinet'));
 
+    it('keeps a defect with its choice when the choices change', async () => {
+      await pressButton('Material');
+      await pressButton('More options');
+      for (const label of ['Allow several answers', 'Metal']) await pressControl('checkbox', label);
+      await pressButton('Remove: Choice 1');
+
+      expect(screen.getByRole('checkbox', { name: 'Metal' })).toBeChecked();
+      expect((await saveAndGetTemplate()).fields[1]).toMatchObject({
+        choices: ['Metal'],
+        allowsMultiple: true,
+        defectAnswers: ['Metal'],
+      });
+    });
+
+    it('adds a span field with a unit and a range', async () => {
+      await pressControl('checkbox', 'Record spans');
+      await pressButton('Add a span field');
+      await enterText('Label of span field 1', 'Clearance');
+      await selectOption('Number');
+      await pressButton('More options');
+      await enterText('Unit', 'm');
+      await enterText('Maximum', '12,5');
+
+      expect((await saveAndGetTemplate()).spanFields).toMatchObject([{ label: 'Clearance', unit: 'm', maximum: 12.5 }]);
+    });
+
     it('moves an expanded field with its id and its choices', async () => {
       await pressButton('Material');
       await pressButton('Move up: Material');

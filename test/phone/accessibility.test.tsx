@@ -50,6 +50,12 @@ const CASES = [
     [...MISSION_STEPS, 'More actions', 'Mission settings', 'Rename mission'],
     'Mission name',
   ],
+  [
+    'ListedValues',
+    'list',
+    [...MISSION_STEPS, 'More actions', 'Mission settings', 'Template', 'Pole survey', 'Values from the list'],
+    'Column for Height',
+  ],
   ['MissionDetail', 'search', [...MISSION_STEPS, 'Search points'], 'Close search'],
   ['PointDetail', 'visit dialog', [...MISSION_STEPS, 'P-001', 'More actions', 'Record visit'], 'Comment'],
   ['HistoryEntry', 'survey', [...MISSION_STEPS, 'All, 2', 'P-002', /^Pole survey · /], 'Delete survey'],
@@ -77,7 +83,7 @@ const surveyTwice = async (phone, selection) => {
 
 const launchWithData = async () => {
   const phone = await createTestPhone();
-  const { points } = insertMission(phone, { points: [{}, { visited: true }] });
+  const { points } = insertMission(phone, { points: [{ importedAttributes: { Hauteur: '8' } }, { visited: true }] });
   const template = insertTemplate(phone, {
     fields: [
       { label: 'Box ID' },

@@ -67,21 +67,26 @@ export const createSavedPhoto = async (
   return getPhoto(services.database, id);
 };
 
-/** Each of `fields` overrides an optional text field. */
-export const insertTemplate = ({ database }, { name = 'Pole survey', fields = [{}], photoSteps = [] } = {}) => {
+const buildField = (overrides) => ({
+  id: createUuid(),
+  label: 'Box ID',
+  type: 'text',
+  required: false,
+  choices: [],
+  ...overrides,
+});
+
+/** Each of `fields` and `spanFields` overrides an optional text field. */
+export const insertTemplate = (
+  { database },
+  { name = 'Pole survey', fields = [{}], photoSteps = [], spanFields = null } = {},
+) => {
   const template = {
     id: createUuid(),
     name,
-    fields: fields.map((field) => ({
-      id: createUuid(),
-      label: 'Box ID',
-      type: 'text',
-      required: false,
-      choices: [],
-      ...field,
-    })),
+    fields: fields.map(buildField),
     photoSteps,
-    spanFields: null,
+    spanFields: spanFields && spanFields.map(buildField),
     createdAt: Date.now(),
     updatedAt: Date.now(),
   };

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
-import type { Size } from '@/utils/fitSize';
+import type { Size } from '@/types/graphics.types';
 
 const GUIDE_OPACITY = 0.4;
 

@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ImportedColumn } from '@/services/missions/pointColumns';
 import { useListImportedColumnsQuery } from '@/store/missionEndpoints';
 import { useGetTemplateQuery } from '@/store/templateEndpoints';

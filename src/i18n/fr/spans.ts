@@ -17,7 +17,7 @@ export const spans: typeof english.spans = {
   targetPlaceholder: 'Façade, 12 rue Haute',
   distance: { label: 'Longueur', computed: 'D’après les positions', measured: 'Mesurée' },
   azimuth: { label: 'Azimut', computed: 'D’après les positions', measured: 'Mesuré' },
-  north: { label: 'Nord', true: 'Nord vrai', magnetic: 'Nord magnétique' },
+  north: { label: 'Nord', true: 'Nord géo.', magnetic: 'Nord magn.' },
   useCompass: 'Visez, puis touchez',
   magneticHint: 'Avec le nord magnétique, cette portée garde ses valeurs mais n’est pas tracée sur les cartes.',
   confirmAdd: 'Ajouter la portée',

@@ -1,11 +1,11 @@
 import type { FC } from 'react';
-import { useController } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
+import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { Section } from '@/components/shared/Section';
 import type { FieldFormValues, FieldName, TemplateFormValues } from '@/services/templates/templateForm';
-import { FormCheckbox } from './FormCheckbox';
 
 interface DefectOptionsProps {
   name: FieldName;
@@ -13,11 +13,9 @@ interface DefectOptionsProps {
   field: FieldFormValues;
 }
 
-export const DefectOptions: FC<DefectOptionsProps> = ({ name, field: { type, choices } }) => {
+export const DefectOptions: FC<DefectOptionsProps> = ({ name, field: { type, choices, defectAnswer } }) => {
   const { t } = useTranslation();
-  const { value, onChange } = useController<TemplateFormValues, `${FieldName}.defectAnswer`>({
-    name: `${name}.defectAnswer`,
-  }).field;
+  const { setValue } = useFormContext<TemplateFormValues>();
   const title = t('templates.editor.defectAnswers');
 
   return (
@@ -30,16 +28,17 @@ export const DefectOptions: FC<DefectOptionsProps> = ({ name, field: { type, cho
             { value: true, label: t('common.yes') },
             { value: false, label: t('common.no') },
           ]}
-          value={value}
-          onChange={onChange}
+          value={defectAnswer}
+          onChange={(answer) => setValue(`${name}.defectAnswer`, answer, { shouldDirty: true })}
         />
       )}
       {type === 'choice' &&
-        choices.map(({ label }, index) => (
-          <FormCheckbox
-            key={`${index} ${label}`}
-            name={`${name}.choices.${index}.isDefect`}
+        choices.map(({ label, isDefect = false }, index) => (
+          <CheckboxTile
+            key={index}
             label={label.trim() || t('templates.editor.choices.item', { position: index + 1 })}
+            isChecked={isDefect}
+            onChange={(isChecked) => setValue(`${name}.choices.${index}.isDefect`, isChecked, { shouldDirty: true })}
           />
         ))}
       <AppText variant="caption" color="caption">

@@ -4,7 +4,7 @@ import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import type { FieldName, TemplateFormValues } from '@/services/templates/templateForm';
 
 interface FormCheckboxProps {
-  name: 'hasSpans' | `${FieldName}.${'required' | 'allowsMultiple' | `choices.${number}.isDefect`}`;
+  name: 'hasSpans' | `${FieldName}.${'required' | 'allowsMultiple'}`;
   label: string;
 }
 

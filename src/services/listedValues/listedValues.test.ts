@@ -48,7 +48,7 @@ it.each([
   ['45', HEIGHT],
   ['8-9', HEIGHT],
   ['m', HEIGHT],
-  ['1,200', LOAD],
+  ['1,200 daN', LOAD],
   ['Acier', MATERIAL],
   ['Bois; Béton', MATERIAL],
   ['COTE', SIDE],

@@ -16,7 +16,17 @@ const layerZones = [...LAYERS.slice(1), BASE_LAYER].map((layer, index) => ({
 
 // Bottom to top. A directory of src/services imports only those before it, so no cycle can form.
 const SERVICE_DIRECTORIES = [
-  ...['database', 'storage', 'errors', 'settings', 'projection', 'position', 'compass', 'guidance'],
+  ...[
+    'database',
+    'storage',
+    'errors',
+    'settings',
+    'projection',
+    'position',
+    'positionAveraging',
+    'compass',
+    'guidance',
+  ],
   ...['exif', 'annotation', 'stamp', 'templates', 'listedValues', 'photos', 'missions', 'spans', 'surveys'],
   ...['voice', 'capture', 'recovery', 'fileNames', 'library'],
   ...['missionLayers', 'mapFiles', 'mapStyle', 'map', 'sharing', 'export', 'report', 'routeImport', 'missionUpdate'],

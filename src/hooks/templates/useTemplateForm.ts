@@ -13,7 +13,6 @@ import {
   toTemplateFormValues,
   type TemplateFormValues,
 } from '@/services/templates/templateForm';
-import { listTemplates } from '@/services/templates/templateQueries';
 import type { Template } from '@/types/template.types';
 
 interface TemplateFormController {
@@ -22,18 +21,15 @@ interface TemplateFormController {
 }
 
 /** Edits `template`, or a new one if it is null. Leaving with unsaved changes asks first. */
-export const useTemplateForm = (template: Template | null): TemplateFormController => {
+export const useTemplateForm = (template: Template | null, otherNames: string[]): TemplateFormController => {
   const { t } = useTranslation();
   const services = useServices();
   const { runSingleFlight } = useSingleFlight();
   const promptToSave = useSavePrompt();
-  const [formOptions] = useState(() => {
-    const otherTemplates = listTemplates(services.database).filter(({ id }) => id !== template?.id);
-    return {
-      defaultValues: toTemplateFormValues(template),
-      resolver: zodResolver(createTemplateFormSchema(otherTemplates.map(({ name }) => name))),
-    };
-  });
+  const [formOptions] = useState(() => ({
+    defaultValues: toTemplateFormValues(template),
+    resolver: zodResolver(createTemplateFormSchema(otherNames)),
+  }));
   const form = useForm<TemplateFormValues>(formOptions);
 
   const saveAndExit = (exit: () => void): Promise<void> =>

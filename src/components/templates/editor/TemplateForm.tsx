@@ -16,11 +16,13 @@ import { SpanSettings } from './SpanSettings';
 interface TemplateFormProps {
   /** Null for a new template. */
   template: Template | null;
+  /** The names of the other templates. */
+  otherNames: string[];
 }
 
-export const TemplateForm: FC<TemplateFormProps> = ({ template }) => {
+export const TemplateForm: FC<TemplateFormProps> = ({ template, otherNames }) => {
   const { t } = useTranslation();
-  const { form, saveAndClose } = useTemplateForm(template);
+  const { form, saveAndClose } = useTemplateForm(template, otherNames);
   return (
     <FormProvider {...form}>
       <FormLayout actions={<Button icon="check" label={t('common.save')} style={styles.save} onPress={saveAndClose} />}>

@@ -57,6 +57,7 @@ const normalizeAngleSymbols = (text: string): string =>
     .replace(/,/g, '.')
     .replace(/[−–‑]/g, '-')
     .replace(/[º˚ᵒ⁰∘]/g, '°')
+    .replace(/^(\D*\d+)O(?=\s*\d)/, '$1°')
     .replace(/[′’‘´ʹʼ`]/g, "'")
     .replace(/[″”“ʺ˝]/g, '"');
 

@@ -37,8 +37,12 @@ const findFeatures = (json: unknown): unknown[] | null => {
 
 /** Accepts an array of records, or an object whose longest array holds them, as an API's `results` does. */
 const findRecords = (json: unknown): JsonObject[] => {
-  const arrays = (Array.isArray(json) ? [json] : Object.values(toObject(json))).filter(Array.isArray);
-  return arrays.map((array) => array.filter(isJsonObject)).sort((a, b) => b.length - a.length)[0] ?? [];
+  if (Array.isArray(json)) return json.filter(isJsonObject);
+  return (
+    Object.values(toObject(json))
+      .map(findRecords)
+      .sort((a, b) => b.length - a.length)[0] ?? []
+  );
 };
 
 const findDeclaredCrs = ({ crs, spatialReference }: JsonObject, [firstFeature]: unknown[]): DeclaredCrs | null => {

@@ -8,6 +8,11 @@ const buildSheet = (name, pointNames) => ({
   rows: [['name', 'lat', 'lon'], ...pointNames.map((pointName) => [pointName, 45.1, 3.1])],
 });
 
+// The library uses these where they exist, and Hermes has none of them.
+beforeAll(() => {
+  for (const name of ['DecompressionStream', 'ReadableStream', 'Blob']) delete globalThis[name];
+});
+
 // The list is on the second sheet, under a title. Its coordinates are displayed rounded, and two rows are grouped.
 describe.each(['poles.xlsx', 'poles.xls', 'poles.ods'])('%s', (fileName) => {
   it('has the displayed names and the stored coordinates', async () => {

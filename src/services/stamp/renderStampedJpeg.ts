@@ -6,7 +6,8 @@ import type { StampContent } from './buildStampLines';
 import type { Graphics } from './createGraphics';
 import { decodePhotoImage } from './decodePhotoImage';
 import { drawStamp } from './drawStamp';
-import { drawScaledImage, encodeJpeg, encodeScaledJpeg, getImageSize, limitSize, rasterizeImage } from './imageCodec';
+import { encodeThumbnail, type Thumbnail } from './encodeThumbnail';
+import { drawScaledImage, encodeJpeg, getImageSize, limitSize, rasterizeImage } from './imageCodec';
 
 export const NO_SIZE_LIMITS: SizeLimits = { maxLongSidePx: null, maxFileSizeBytes: null };
 
@@ -15,8 +16,6 @@ const JPEG_QUALITIES = [90, 80, 70];
 /** Compensates for the higher number of bytes per pixel of a downscaled image. */
 const RETRY_SCALE = 0.9;
 const MIN_SIDE_PX = 64;
-const THUMBNAIL_QUALITY = 80;
-const THUMBNAIL_SIDE_PX = 400;
 
 interface StampedImages {
   jpeg: Uint8Array;
@@ -48,16 +47,14 @@ const encodeStampedImages = (
   originalImage: SkImage,
   stamp: SkPicture,
   { size, maxJpegBytes }: { size: Size; maxJpegBytes: number },
-): { jpeg: Uint8Array; thumbnail: Uint8Array | null } => {
+): { jpeg: Uint8Array; thumbnail: Thumbnail | null } => {
   'worklet';
   const stampedImage = rasterizeStampedImage(skia, originalImage, stamp, size);
   try {
     let jpeg: Uint8Array = new Uint8Array();
     for (const quality of JPEG_QUALITIES) {
       jpeg = encodeJpeg(skia, stampedImage, quality);
-      if (jpeg.length > maxJpegBytes) continue;
-      const thumbnailOptions = { size: limitSize(size, THUMBNAIL_SIDE_PX), quality: THUMBNAIL_QUALITY };
-      return { jpeg, thumbnail: encodeScaledJpeg(skia, stampedImage, thumbnailOptions) };
+      if (jpeg.length <= maxJpegBytes) return { jpeg, thumbnail: encodeThumbnail(skia, stampedImage) };
     }
     return { jpeg, thumbnail: null };
   } finally {
@@ -85,8 +82,8 @@ export const renderStampedJpeg = async (
       .finally(() => stamp.dispose());
     const jpeg = insertMetadata(images.jpeg, originalBytes, { ...content, ...size });
     if (images.thumbnail && jpeg.length <= maxFileBytes) {
-      const thumbnailContent = { ...content, ...limitSize(size, THUMBNAIL_SIDE_PX) };
-      return { jpeg, thumbnail: insertMetadata(images.thumbnail, originalBytes, thumbnailContent) };
+      const thumbnailContent = { ...content, ...images.thumbnail.size };
+      return { jpeg, thumbnail: insertMetadata(images.thumbnail.jpeg, originalBytes, thumbnailContent) };
     }
 
     // The size of the metadata is known only now, and does not depend on the dimensions.

@@ -1,6 +1,6 @@
 import type { Stroke } from './annotation.types';
 import type { CoordinateFormat, Language, LengthUnit, StampPosition } from './appSettings.types';
-import type { SizeLimits } from './delivery.types';
+import type { SizeLimits, StampExtra } from './delivery.types';
 import type { AccuracyClass, AzimuthReference } from './geo.types';
 import type { TemplateVersion } from './template.types';
 
@@ -13,12 +13,22 @@ export type PhotoStatus = 'active' | 'trashed' | 'deleted';
  */
 export type OriginalState = 'present' | 'damaged' | 'freed';
 
-/** The settings in force when the photo was taken or last edited. */
-export interface StampOptions {
+/** Who took a photo, and for which order. EXIF always has them, and the stamp has those of `stampExtras`. */
+export interface PhotoCredits {
+  surveyorName?: string;
+  companyName?: string;
+  orderReference?: string;
+}
+
+/** The settings in force when the photo was taken or last edited. An optional member is absent when it is empty. */
+export interface StampOptions extends PhotoCredits {
   language: Language;
   coordFormat: CoordinateFormat;
   units: LengthUnit;
   stampPosition: StampPosition;
+  stampExtras?: StampExtra[];
+  /** The mission's system, if `stampExtras` has `projectedCoordinates`. Without it, they are in the photo's UTM zone. */
+  crs?: string;
 }
 
 /** The point of the photo's survey, as stamped. It stays when the point or its mission is deleted. */

@@ -5,6 +5,7 @@ import { ExportCard } from '@/components/export/ExportCard';
 import { MapFilesCard } from '@/components/mapFiles/MapFilesCard';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { RetentionSetting } from '@/components/settings/RetentionSetting';
+import { SurveyorCard } from '@/components/settings/SurveyorCard';
 import { AppText } from '@/components/shared/AppText';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -17,6 +18,7 @@ export const SettingsScreen: FC = () => {
   return (
     <Screen header={<ScreenHeader title={t('tabs.Settings')} />}>
       <ScrollContent>
+        <SurveyorCard />
         <TemplatesCard />
         <MapFilesCard />
         <ExportCard />

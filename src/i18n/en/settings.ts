@@ -1,4 +1,20 @@
 export const settings = {
+  surveyor: {
+    title: 'Surveyor and company',
+    caption: 'Your name and logo on what you hand over',
+    surveyorName: 'Surveyor',
+    surveyorHint: 'Recorded on the surveys, visits and photos that you make from now on.',
+    companyName: 'Company',
+    companyHint: 'Both names go into tables, reports and photo metadata. Delivery settings can add them to the stamp.',
+    logo: 'Logo',
+    logoHint: 'A PNG or JPEG file, printed on reports.',
+    chooseLogo: 'Choose a logo',
+    replaceLogo: 'Replace logo',
+    removeLogo: 'Remove logo',
+    notAnImage: '“{{fileName}}” isn’t an image that Jalon can read. Choose a PNG or JPEG file.',
+    logoTooLarge:
+      '“{{fileName}}” is too large for a logo. Choose an image under {{size}} and {{megapixels}} megapixels.',
+  },
   language: 'Language',
   systemLanguage: 'System',
   coordFormat: 'Coordinate format',

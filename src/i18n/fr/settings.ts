@@ -1,6 +1,23 @@
 import type * as english from '../en/settings';
 
 export const settings: typeof english.settings = {
+  surveyor: {
+    title: 'Opérateur et entreprise',
+    caption: 'Votre nom et votre logo sur vos livrables',
+    surveyorName: 'Opérateur',
+    surveyorHint: 'Enregistré sur vos prochains relevés, visites et photos.',
+    companyName: 'Entreprise',
+    companyHint:
+      'Les deux noms figurent dans les tableaux, les rapports et les métadonnées des photos. Les réglages de livraison peuvent les ajouter au bandeau.',
+    logo: 'Logo',
+    logoHint: 'Un fichier PNG ou JPEG, imprimé sur les rapports.',
+    chooseLogo: 'Choisir un logo',
+    replaceLogo: 'Remplacer le logo',
+    removeLogo: 'Retirer le logo',
+    notAnImage: '« {{fileName}} » n’est pas une image que Jalon peut lire. Choisissez un fichier PNG ou JPEG.',
+    logoTooLarge:
+      '« {{fileName}} » est trop grand pour un logo. Choisissez une image de moins de {{size}} et {{megapixels}} mégapixels.',
+  },
   language: 'Langue',
   systemLanguage: 'Système',
   coordFormat: 'Format des coordonnées',

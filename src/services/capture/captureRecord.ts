@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { EMPTY_POINT_LINK } from '@/services/missions/pointQueries';
 import type { PositionTracker } from '@/services/position/createPositionTracker';
-import { readStampOptions } from '@/services/settings/storedSettings';
+import { readStampOptions } from '@/services/settings/readStampOptions';
 import type { Azimuth } from '@/types/geo.types';
 import type { CaptureRecord, CaptureTarget, ShutterReading } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
@@ -40,5 +40,5 @@ export const buildCaptureRecord = (
   id: createUuid(),
   ...reading,
   ...target,
-  stampOptions: readStampOptions(database),
+  stampOptions: readStampOptions(database, target),
 });

@@ -1,5 +1,5 @@
 import type { Size } from '@/types/graphics.types';
-import type { ShutterReading } from '@/types/photo.types';
+import type { PhotoCredits, ShutterReading } from '@/types/photo.types';
 import { formatCaptureDateTime, formatUtcOffset } from '@/utils/captureTime';
 import { readExifText } from '@/utils/exifTags';
 import { SEGMENT_TYPES } from '@/utils/jpegSegments';
@@ -18,7 +18,7 @@ import {
   type TiffValue,
 } from './tiffEncoding';
 
-export type ExifContent = ShutterReading & Size & { note: string };
+export type ExifContent = ShutterReading & Size & { note: string; stampOptions?: PhotoCredits };
 
 interface SegmentContent extends ExifContent {
   /** The source of the camera's make and model. */
@@ -28,6 +28,7 @@ interface SegmentContent extends ExifContent {
 }
 
 const TAGS = {
+  documentName: 0x010d,
   imageDescription: 0x010e,
   make: 0x010f,
   model: 0x0110,
@@ -37,7 +38,9 @@ const TAGS = {
   resolutionUnit: 0x0128,
   software: 0x0131,
   dateTime: 0x0132,
+  artist: 0x013b,
   yCbCrPositioning: 0x0213,
+  copyright: 0x8298,
   exifOffset: 0x8769,
   gpsOffset: 0x8825,
   exifVersion: 0x9000,
@@ -61,7 +64,7 @@ const TIFF_HEADER = [...encodeUtf8('MM'), ...encodeUint16(42), ...encodeUint32(8
 const encodeUtf16 = (text: string): number[] =>
   text.split('').flatMap((codeUnit) => encodeUint16(codeUnit.charCodeAt(0)));
 
-const createOptionalTextValue = (text: string): TiffValue | null => (text === '' ? null : createTextValue(text));
+const createOptionalTextValue = (text = ''): TiffValue | null => (text === '' ? null : createTextValue(text));
 
 /** Every date is the capture time, so that the same content always renders to the same bytes. */
 const createDateTimeValue = (content: ExifContent): TiffValue =>
@@ -83,6 +86,9 @@ const buildImageDirectory = (content: SegmentContent, exifOffset: number, gpsOff
   [TAGS.exifOffset]: createLongValue(exifOffset),
   [TAGS.gpsOffset]: gpsOffset === null ? null : createLongValue(gpsOffset),
   [TAGS.imageDescription]: createOptionalTextValue(content.note),
+  [TAGS.artist]: createOptionalTextValue(content.stampOptions?.surveyorName),
+  [TAGS.copyright]: createOptionalTextValue(content.stampOptions?.companyName),
+  [TAGS.documentName]: createOptionalTextValue(content.stampOptions?.orderReference),
 });
 
 const buildExifDirectory = (content: SegmentContent): TiffDirectory => ({

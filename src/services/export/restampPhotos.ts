@@ -4,7 +4,7 @@ import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { photos } from '@/services/database/schema';
 import { findMission } from '@/services/missions/missionQueries';
-import { readStampOptions } from '@/services/settings/storedSettings';
+import { readStampOptions } from '@/services/settings/readStampOptions';
 import type { ExportScope } from '@/types/export.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
@@ -37,7 +37,7 @@ const listOutdatedGroups = (database: Database, scope: ExportScope): StampGroup[
     .flatMap(({ photoCount, ...group }) => {
       const currentValues = {
         missionName: findMission(database, group.missionId)?.name ?? group.missionName,
-        stampOptions: readStampOptions(database),
+        stampOptions: readStampOptions(database, group),
       };
       if (isDeepEqual(group, { ...group, ...currentValues })) return [];
       const hasMission = sql`${missionId} is ${group.missionId} and ${missionName} is ${group.missionName}`;

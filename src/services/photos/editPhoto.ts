@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import isDeepEqual from 'fast-deep-equal';
 import { photos, surveys } from '@/services/database/schema';
-import { readStampOptions } from '@/services/settings/storedSettings';
+import { readStampOptions } from '@/services/settings/readStampOptions';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import { buildSearchText } from './buildSearchText';
@@ -20,7 +20,7 @@ export const editPhoto = (transaction: Database, { id }: Pick<Photo, 'id'>, edit
   const photo = getPhoto(transaction, id);
   if (isDeepEqual(photo, { ...photo, ...edit })) return;
 
-  const values = { ...edit, stampOptions: readStampOptions(transaction) };
+  const values = { ...edit, stampOptions: readStampOptions(transaction, photo) };
   const editedPhoto = { ...photo, ...values };
   const changesStamp = STAMPED_FIELDS.some((field) => !isDeepEqual(photo[field], editedPhoto[field]));
   const [survey = { searchText: '' }] = transaction

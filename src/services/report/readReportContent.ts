@@ -2,7 +2,7 @@ import { i18n } from '@/i18n/i18n';
 import { listExportMissions, listExportPhotos } from '@/services/export/exportQueries';
 import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import { listMissionPoints } from '@/services/missions/pointQueries';
-import { readStampOptions } from '@/services/settings/storedSettings';
+import { readStampOptions } from '@/services/settings/readStampOptions';
 import type { ExportSource } from '@/types/export.types';
 import type { ReportContent, ReportMission } from '@/types/report.types';
 import type { Database } from '@/types/storage.types';
@@ -35,7 +35,7 @@ export const readReportContent = async (database: Database, source: ExportSource
     pointCount: missions.reduce((sum, { listedPoints }) => sum + listedPoints.length, 0),
     missions,
     unassignedPhotos: photos.filter((photo) => !assignedPhotos.has(photo)),
-    displayOptions: readStampOptions(database),
+    displayOptions: readStampOptions(database, { missionId: null }),
     getBaseName: (photoId) => getName(photoId).baseName,
   };
 };

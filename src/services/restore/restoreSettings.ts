@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { buildRowPairs, buildSourceFilter, copyRows, selectValues } from '@/services/backupIndex/mergeSql';
-import { DEFAULT_SETTINGS } from '@/services/settings/storedSettings';
+import { DEFAULT_SETTINGS, LOGO_KEY } from '@/services/settings/storedSettings';
 import type { Database } from '@/types/storage.types';
+
+const SETTING_KEYS = [...Object.keys(DEFAULT_SETTINGS), LOGO_KEY];
 
 /** A setting is restored unless the user has set it on this phone. */
 export const listRestorableSettings = (database: Database): string[] => {
@@ -10,7 +12,7 @@ export const listRestorableSettings = (database: Database): string[] => {
   return selectValues(
     database,
     sql`select source.key as value from ${buildRowPairs('backup', 'appSettings')}
-      where target.key is null and ${buildSourceFilter('key', Object.keys(DEFAULT_SETTINGS))} and not (${wouldPurgeTrash})`,
+      where target.key is null and ${buildSourceFilter('key', SETTING_KEYS)} and not (${wouldPurgeTrash})`,
   );
 };
 

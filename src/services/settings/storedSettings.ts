@@ -1,8 +1,10 @@
-import { getCurrentLanguage } from '@/i18n/i18n';
+import { ne } from 'drizzle-orm';
 import { appSettings } from '@/services/database/schema';
 import type { AppSettings } from '@/types/appSettings.types';
-import type { StampOptions } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
+
+/** The logo is a row of `appSettings`, so that backups have it. It is too large to read with the other rows. */
+export const LOGO_KEY = 'logo';
 
 export const DEFAULT_SETTINGS: AppSettings = {
   language: 'system',
@@ -23,7 +25,7 @@ export const DEFAULT_SETTINGS: AppSettings = {
 };
 
 export const readSettings = (database: Database): AppSettings => {
-  const rows = database.select().from(appSettings).all();
+  const rows = database.select().from(appSettings).where(ne(appSettings.key, LOGO_KEY)).all();
   return { ...DEFAULT_SETTINGS, ...Object.fromEntries(rows.map(({ key, value }) => [key, value])) };
 };
 
@@ -37,9 +39,4 @@ export const writeSetting = <Key extends keyof AppSettings>(
     .values({ key, value })
     .onConflictDoUpdate({ target: appSettings.key, set: { value } })
     .run();
-};
-
-export const readStampOptions = (database: Database): StampOptions => {
-  const { coordFormat, units, stampPosition } = readSettings(database);
-  return { language: getCurrentLanguage(), coordFormat, units, stampPosition };
 };

@@ -12,7 +12,9 @@ const STAMPED_NAME_LENGTH = 40;
 
 export type StampContent = Omit<CaptureRecord, 'template'> & Pick<Photo, 'note' | 'annotationStrokes'>;
 
-const buildPositionLine = (content: StampContent, t: TFunction): string => {
+type ProjectedFormat = typeof import('@/services/projection/projectedFormat');
+
+export const buildPositionLine = (content: StampContent, t: TFunction): string => {
   const { lat, lon, altitude, accuracyM, isMocked, stampOptions } = content;
   if (lat === null || lon === null || accuracyM === null) return t('position.accuracyClass.none');
 
@@ -24,7 +26,15 @@ const buildPositionLine = (content: StampContent, t: TFunction): string => {
   ]);
 };
 
-const buildTimeLine = (content: StampContent, t: TFunction): string => {
+const buildProjectedLine = ({ lat, lon, stampOptions }: StampContent): string => {
+  if (lat === null || lon === null || !stampOptions.stampExtras?.includes('projectedCoordinates')) return '';
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- proj4 must not load at start-up.
+  const { createProjectedFormatter, findUtmCrs } = require('@/services/projection/projectedFormat') as ProjectedFormat;
+  const formatter = createProjectedFormatter(stampOptions.crs) ?? createProjectedFormatter(findUtmCrs({ lat, lon }));
+  return joinLabels([formatter?.formatPosition({ lat, lon }), formatter?.displayName]);
+};
+
+export const buildTimeLine = (content: StampContent, t: TFunction): string => {
   const { azimuthDeg, azimuthRef } = content;
   return joinLabels([
     formatCaptureDateTime(content),
@@ -32,11 +42,14 @@ const buildTimeLine = (content: StampContent, t: TFunction): string => {
   ]);
 };
 
-const buildPointLine = ({ pointName, missionName, photoStep }: StampContent): string =>
-  joinLabels(
-    [pointName, missionName, photoStep].map((name) =>
-      truncateStampText(collapseWhitespace(name ?? ''), STAMPED_NAME_LENGTH),
-    ),
+const joinNames = (names: (string | null | undefined)[]): string =>
+  joinLabels(names.map((name) => truncateStampText(collapseWhitespace(name ?? ''), STAMPED_NAME_LENGTH)));
+
+const buildCreditLine = ({ stampOptions }: StampContent): string =>
+  joinNames(
+    (stampOptions.stampExtras ?? [])
+      .filter((extra) => extra !== 'projectedCoordinates')
+      .map((key) => stampOptions[key]),
   );
 
 /** Returns the stamp's text before wrapping. Missing values are omitted. */
@@ -44,8 +57,10 @@ export const buildStampLines = (content: StampContent): string[] => {
   const t = i18n.getFixedT(content.stampOptions.language);
   return [
     buildPositionLine(content, t),
+    buildProjectedLine(content),
     buildTimeLine(content, t),
-    buildPointLine(content),
+    joinNames([content.pointName, content.missionName, content.photoStep]),
+    buildCreditLine(content),
     truncateStampText(collapseWhitespace(content.note), STAMPED_NOTE_LENGTH),
   ].filter((line) => line !== '');
 };

@@ -3,7 +3,7 @@ import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { findPhoto, findPhotoDraft, getPhoto } from '@/services/photos/photoQueries';
-import { readStampOptions } from '@/services/settings/storedSettings';
+import { readStampOptions } from '@/services/settings/readStampOptions';
 import type { Stroke } from '@/types/annotation.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
@@ -15,7 +15,7 @@ export const findPhotoToAnnotate = (database: Database, photoId: string): Photo 
   const photo = findPhoto(database, photoId);
   if (!photo) return null;
   const { note, photoStep, annotationStrokes } = findPhotoDraft(database, photoId) ?? photo;
-  return { ...photo, note, photoStep, annotationStrokes, stampOptions: readStampOptions(database) };
+  return { ...photo, note, photoStep, annotationStrokes, stampOptions: readStampOptions(database, photo) };
 };
 
 /** Stores `strokes` in the photo's draft if it has one or its form is open, so that Discard covers them too. */

@@ -1,7 +1,7 @@
 import type { Services } from '@/services/createServices';
 import { findPoint, readPointLink } from '@/services/missions/pointQueries';
 import { findPhoto, findPhotoDraft } from '@/services/photos/photoQueries';
-import { readStampOptions } from '@/services/settings/storedSettings';
+import { readStampOptions } from '@/services/settings/readStampOptions';
 import { findTemplateVersion } from '@/services/templates/templateVersions';
 import type { MissionPoint } from '@/types/mission.types';
 import type { DraftEntry, Photo, PointLink } from '@/types/photo.types';
@@ -36,7 +36,7 @@ const previewPhoto = (database: Database, { photo, draft }: DraftEntry): Photo =
   photoStep: draft.photoStep,
   annotationStrokes: draft.annotationStrokes,
   voiceNoteId: draft.voiceNote?.id ?? null,
-  stampOptions: readStampOptions(database),
+  stampOptions: readStampOptions(database, photo),
 });
 
 const findClosablePoint = (database: Database, survey: Survey): MissionPoint | null => {

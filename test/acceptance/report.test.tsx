@@ -37,4 +37,12 @@ describe('PDF report', () => {
       expect.stringMatching(/^USB\/Report_Clermont-nord_.*\.pdf$/),
     ]);
   });
+
+  it('saves one PDF per point', async () => {
+    await pressButton('One PDF per point');
+    await pressButton('Save PDFs to folder');
+    await screen.findByText(/saved in/);
+
+    expect(listFilePaths(phone.externalStorage.driveStorage)).toEqual(['USB/P-001_Clermont-nord.pdf']);
+  });
 });

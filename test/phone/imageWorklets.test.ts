@@ -4,7 +4,7 @@ import { createTestServices } from '@test/support/createTestServices';
 import { inspectImage } from '@test/support/images';
 import { createSavedPhoto } from '@test/support/records';
 import { createWorkletRunner } from '@/adapters/createWorkletRunner';
-import { encodeReportImage } from '@/services/report/encodeReportImage';
+import { readReportImage } from '@/services/report/readReportImage';
 
 const worklets = jest.requireMock('react-native-worklets');
 
@@ -34,13 +34,13 @@ it('renders a photo with only the code that reaches the worklet runtime', async 
 });
 
 it('encodes a report image with only the code that reaches the worklet runtime', async () => {
-  const jpeg = await encodeReportImage(services, photo.id);
+  const { jpeg } = await readReportImage(services, photo);
 
   expect(inspectImage(services.graphics.skia, jpeg)).toMatchObject({ width: 90, height: 120 });
 });
 
 it('runs every worklet on one runtime', async () => {
-  await encodeReportImage(services, photo.id);
+  await readReportImage(services, photo);
 
   expect(worklets.runOnRuntimeAsync).toHaveBeenCalledTimes(2);
   expect(worklets.createWorkletRuntime).toHaveBeenCalledTimes(1);

@@ -1,6 +1,10 @@
 import { decodePDFRawStream, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { createReport } from '@/services/report/createReport';
+import { getFileName } from '@/services/storage/getFileName';
+import { createTaskControl } from './taskControls';
 
-const TEXT_PATTERN = /\/(\S+) [\d.]+ Tf[^<]*? (\S+) Tm\s+<(\w*)> Tj/g;
+const LINE_PATTERN = /(\S+) (\S+) Td (.*) ET/g;
+const RUN_PATTERN = /\/(\S+) \S+ Tf <(\w*)> Tj ?/g;
 
 const lookUpEntry = (dictionary, name) => dictionary.lookup(PDFName.of(name));
 
@@ -15,7 +19,10 @@ const readUnicodeMap = (font) =>
     ]),
   );
 
-/** Returns each page's size, text runs in drawing order and JPEGs. `y` is a baseline's height above the bottom edge. */
+/**
+ * Returns each page's size, lines in drawing order, images, link targets and bookmark titles. `y` is a baseline's height
+ * above the bottom edge.
+ */
 export const readPdfPages = async (bytes) => {
   const unicodeMaps = new Map();
   const decodeText = (font, hexText) => {
@@ -24,16 +31,50 @@ export const readPdfPages = async (bytes) => {
   };
 
   const document = await PDFDocument.load(bytes);
-  return document.getPages().map((page) => {
+  const findTargetIndex = (item) =>
+    document.getPages().findIndex(({ ref }) => ref === lookUpEntry(item, 'Dest').get(0));
+  const listSiblings = (item) => (item ? [item, ...listSiblings(lookUpEntry(item, 'Next'))] : []);
+  const bookmarks = listSiblings(lookUpEntry(lookUpEntry(document.catalog, 'Outlines'), 'First'));
+
+  return document.getPages().map((page, pageIndex) => {
     const fonts = lookUpEntry(page.node.Resources(), 'Font');
-    const images = lookUpEntry(page.node.Resources(), 'XObject');
-    const contentReferences = page.node.Contents().asArray();
-    const operators = contentReferences.map((reference) => readStreamText(document.context.lookup(reference)));
-    const runs = [...operators.join('').matchAll(TEXT_PATTERN)].map(([, fontKey, y, hexText]) => ({
-      text: decodeText(lookUpEntry(fonts, fontKey), hexText),
+    const imagesByName = lookUpEntry(page.node.Resources(), 'XObject');
+    const images = imagesByName.keys().map((key) => imagesByName.lookup(key));
+    const runs = [...readStreamText(page.node.Contents()).matchAll(LINE_PATTERN)].map(([, x, y, operators]) => ({
+      text: operators.replace(RUN_PATTERN, (_, fontKey, hexText) => decodeText(lookUpEntry(fonts, fontKey), hexText)),
+      x: Number(x),
       y: Number(y),
     }));
-    const jpegs = images.keys().map((key) => images.lookup(key).contents);
-    return { ...page.getSize(), runs, lines: runs.map(({ text }) => text), jpegs };
+    const lines = runs.map(({ text }) => text);
+    return {
+      ...page.getSize(),
+      runs,
+      lines,
+      text: lines.join(' '),
+      jpegs: images.map(({ contents }) => contents),
+      colorSpaces: images.map(({ dict }) => lookUpEntry(dict, 'ColorSpace')),
+      linkedPageIndexes: (page.node.Annots()?.asArray() ?? []).map((ref) =>
+        findTargetIndex(document.context.lookup(ref)),
+      ),
+      bookmarkTitles: bookmarks
+        .filter((item) => findTargetIndex(item) === pageIndex)
+        .map((item) => lookUpEntry(item, 'Title').decodeText()),
+    };
   });
 };
+
+/** Resolves to the name and the bytes of each file of a report. */
+export const createReportFiles = async (
+  services,
+  scope,
+  { format = 'volumes', control = createTaskControl() } = {},
+) => {
+  const files = [];
+  const onFileWritten = async (path) =>
+    files.push({ fileName: getFileName(path), bytes: await services.fileStorage.readFile(path) });
+  await createReport(services, { scope, format, onFileWritten }, control);
+  return files;
+};
+
+export const renderReportPages = async (services, scope) =>
+  readPdfPages((await createReportFiles(services, scope))[0].bytes);

@@ -40,7 +40,7 @@ export const ExportForm: FC<ExportFormProps> = ({ source }) => {
         </QueryView>
         <DeliverySettingsCard missionId={getScopeMissionId(source)} />
         {hasRows && <WorkbookCard scope={scope} />}
-        {hasRows && source.kind !== 'library' && <ReportCard source={source} />}
+        {hasRows && source.kind !== 'library' && <ReportCard scope={scope} />}
         <RestampCard source={source} />
       </ScrollContent>
       <FooterBar style={styles.footer}>

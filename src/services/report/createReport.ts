@@ -1,58 +1,141 @@
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
+import { createPartWriter, ENTRY_OVERHEAD_BYTES } from '@/services/export/archive/createPartWriter';
 import { buildExportName } from '@/services/export/buildExportName';
+import { getScopeMissionId } from '@/services/export/exportQueries';
 import { summarizeExport } from '@/services/export/summarizeExport';
+import { formatBaseName } from '@/services/fileNames/fileNamePattern';
+import { createProjectedFormatter } from '@/services/projection/projectedFormat';
+import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
 import { populateShareDirectory } from '@/services/sharing/populateShareDirectory';
+import { MAX_THUMBNAIL_BYTES } from '@/services/stamp/encodeThumbnail';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
-import type { ExportSource } from '@/types/export.types';
-import type { FileStorage } from '@/types/storage.types';
+import type { ExportScope, FileWrittenListener } from '@/types/export.types';
+import type { ReportEntry, ReportFormat } from '@/types/report.types';
 import type { TaskControl } from '@/types/task.types';
-import { throwIfAborted } from '@/utils/errors';
-import { yieldToEventLoop } from '@/utils/scheduling';
+import { createNameAllocator } from '@/utils/createNameAllocator';
+import { createProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressTracker } from './createProgressTracker';
+import { loadReportFonts } from './layout/reportFonts';
 import { readReportContent } from './readReportContent';
-import { renderReport } from './renderReport';
-import { assertReportPhotoCount, MAX_IMAGE_BYTES } from './reportLimits';
+import { renderPointFile, renderVolume } from './renderReport';
+import type { ReportJob } from './sections/reportContext.types';
+import { countFigures, MAX_VOLUME_FIGURE_COUNT, splitEntry, splitIntoVolumes } from './splitIntoVolumes';
 
-const TEXT_BYTES_PER_POINT = 2000;
+/** A point's own file also holds the fonts and the logo. */
+const TEXT_BYTES_PER_SHEET = { volumes: 10_000, pointFiles: 80_000, pointArchive: 80_000 };
 /** Bounds the native copy that each write makes. */
 const WRITE_CHUNK_BYTES = 4_000_000;
 
-const writeChunks = async (
-  fileStorage: FileStorage,
+interface ReportRequest {
+  scope: ExportScope;
+  format: ReportFormat;
+  /** Receives each file once it is complete. */
+  onFileWritten: FileWrittenListener;
+}
+
+/** Rendered on demand, so that one file is in memory at a time. */
+interface ReportFile {
+  baseName: string;
+  renderBytes: () => Promise<Uint8Array>;
+}
+
+const listVolumeFiles = (job: ReportJob, reportName: string): ReportFile[] => {
+  const volumes = splitIntoVolumes(job.content.entries, MAX_VOLUME_FIGURE_COUNT);
+  return volumes.map((_, volumeIndex) => ({
+    baseName: volumes.length === 1 ? reportName : `${reportName}_vol${volumeIndex + 1}of${volumes.length}`,
+    renderBytes: () => renderVolume(job, volumes, volumeIndex),
+  }));
+};
+
+const listPointFiles = (job: ReportJob, reportName: string): ReportFile[] => {
+  const { allocateName } = createNameAllocator();
+  const formatName = (entry: ReportEntry): string =>
+    entry.point
+      ? formatBaseName('{pointName}_{missionName}', { pointName: entry.point.name, missionName: entry.mission.name })
+      : reportName;
+  return job.content.entries
+    .filter(({ hasSheet }) => hasSheet)
+    .flatMap((entry) => splitEntry(entry, MAX_VOLUME_FIGURE_COUNT))
+    .map((entry) => ({ baseName: allocateName(formatName(entry)), renderBytes: () => renderPointFile(job, entry) }));
+};
+
+const writePdfFile = async (
+  { services, advanceProgress }: ReportJob,
+  file: ReportFile,
   path: string,
-  bytes: Uint8Array,
-  signal: AbortSignal,
 ): Promise<void> => {
-  const output = fileStorage.openFileWriter(path);
+  const bytes = await file.renderBytes();
+  const output = services.fileStorage.openFileWriter(path);
   try {
     for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
+      await advanceProgress(0);
       output.write(bytes.slice(offset, offset + WRITE_CHUNK_BYTES));
-      await yieldToEventLoop();
-      throwIfAborted(signal);
     }
   } finally {
     output.close();
   }
 };
 
-/** Writes the PDF report of `source` to a share directory. A failure or a cancellation leaves no file. */
-export const createReport = async (
+const writeArchive = async (
   services: Services,
-  source: ExportSource,
-  control: TaskControl,
-): Promise<{ path: string; fileName: string }> => {
-  const { database, fileStorage } = services;
-  const summary = summarizeExport(services, source);
-  assertReportPhotoCount(summary.photoCount);
-  const reportBytes = summary.photoCount * MAX_IMAGE_BYTES + summary.pointCount * TEXT_BYTES_PER_POINT;
-  await assertFreeSpace(fileStorage, reportBytes + summary.pendingRenderBytes);
+  { scope, onFileWritten }: ReportRequest,
+  files: ReportFile[],
+  basePath: string,
+): Promise<void> => {
+  const maxPartSizeBytes =
+    readDeliverySettings(services.database, getScopeMissionId(scope)).maxPartSizeBytes ?? Infinity;
+  const writer = createPartWriter(services, { basePath, maxPartSizeBytes, onFileWritten });
+  try {
+    for (const { baseName, renderBytes } of files) {
+      const bytes = await renderBytes();
+      if (!writer.hasRoomFor(bytes.length + ENTRY_OVERHEAD_BYTES)) await writer.endPart();
+      await writer.addFile(`${baseName}.pdf`, bytes);
+    }
+    await writer.endLastPart();
+  } finally {
+    writer.closeOutput();
+  }
+};
 
-  const bytes = await renderReport(services, await readReportContent(database, source), control);
-  return populateShareDirectory(services, async (directory) => {
-    const fileName = `${buildExportName(database, source, i18n.t('report.fileNamePrefix'))}.pdf`;
-    const path = `${directory}/${fileName}`;
-    await writeChunks(fileStorage, path, bytes, control.signal);
-    control.onProgress(1);
-    return { path, fileName };
+/**
+ * Writes the report's files to a share directory. A failure or a cancellation leaves no file. If no point has a sheet,
+ * every format has the summary instead.
+ */
+export const createReport = async (services: Services, request: ReportRequest, control: TaskControl): Promise<void> => {
+  const { database, fileStorage } = services;
+  const { scope, format, onFileWritten } = request;
+  const reportProgress = createProgressReporter(control);
+  const content = await readReportContent(database, scope, () => reportProgress(0));
+  const sheetEntries = content.entries.filter(({ hasSheet }) => hasSheet);
+  const reportBytes = sheetEntries.reduce(
+    (sum, entry) => sum + TEXT_BYTES_PER_SHEET[format] + countFigures(entry) * MAX_THUMBNAIL_BYTES,
+    0,
+  );
+  await assertFreeSpace(fileStorage, reportBytes + summarizeExport(services, scope).pendingRenderBytes);
+
+  const job: ReportJob = {
+    services,
+    content,
+    fonts: await loadReportFonts(services.readFont),
+    labels: i18n.t('report.labels', { returnObjects: true }),
+    statusLabels: i18n.t('missions.pointStatus', { returnObjects: true }),
+    projectedFormatters: new Map(
+      content.missions.map(({ mission }) => [mission.id, createProjectedFormatter(mission.crs)]),
+    ),
+    advanceProgress: createProgressTracker(reportProgress, content.entries),
+  };
+  const reportName = buildExportName(database, scope, i18n.t('report.fileNamePrefix'));
+  const listFiles = format === 'volumes' || sheetEntries.length === 0 ? listVolumeFiles : listPointFiles;
+  const files = listFiles(job, reportName);
+
+  await populateShareDirectory(services, async (directory) => {
+    if (format === 'pointArchive') return writeArchive(services, request, files, `${directory}/${reportName}`);
+    for (const file of files) {
+      const path = `${directory}/${file.baseName}.pdf`;
+      await writePdfFile(job, file, path);
+      await onFileWritten(path);
+    }
   });
+  control.onProgress(1);
 };

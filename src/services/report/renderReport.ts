@@ -1,72 +1,86 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { i18n } from '@/i18n/i18n';
-import type { Services } from '@/services/createServices';
-import type { ReportContent } from '@/types/report.types';
-import type { TaskControl } from '@/types/task.types';
-import { yieldToEventLoop } from '@/utils/scheduling';
-import { createProgressTracker } from './createProgressTracker';
-import { encodeReportImage } from './encodeReportImage';
+import type { ReportEntry } from '@/types/report.types';
+import { joinLabels } from '@/utils/photoLabels';
+import { createImageEmbedder } from './layout/createImageEmbedder';
+import { createNavigation } from './layout/createNavigation';
 import { createPageCanvas } from './layout/createPageCanvas';
 import { createPageFlow } from './layout/createPageFlow';
-import { embedReportFonts } from './layout/embedReportFonts';
 import { BLOCK_GAP, textStyles } from './layout/pageStyles';
 import { REPLACEMENT_CHARACTER } from './layout/wrapText';
 import { buildTextRow } from './sections/commonRows';
+import { drawDefectTable } from './sections/drawDefectTable';
 import { drawFooters } from './sections/drawFooters';
+import { drawMissionPlan } from './sections/drawMissionPlan';
 import { drawMissionProgress } from './sections/drawMissionProgress';
-import { drawPhotoSection } from './sections/drawPhotoSection';
-import { drawPointSections } from './sections/drawPointSections';
 import { drawPointTable } from './sections/drawPointTable';
+import { drawSheet, formatSheetTitle } from './sections/drawSheet';
 import { drawTitleBand } from './sections/drawTitleBand';
-import type { ReportContext } from './sections/reportContext.types';
+import type { ReportContext, ReportJob } from './sections/reportContext.types';
 
 /** pdf-lib copies each image byte by byte, and yields after this many objects. */
-const OBJECTS_PER_TICK = 20;
+const OBJECTS_PER_TICK = 16;
 
-const drawSections = async (context: ReportContext): Promise<void> => {
-  const { canvas, flow, content } = context;
-  const { missions, unassignedPhotos } = content;
+/** Resolves to the bytes of a PDF file whose pages `drawContent` has drawn. */
+const renderDocument = async (
+  job: ReportJob,
+  subtitle: string,
+  drawContent: (context: ReportContext) => Promise<void>,
+): Promise<Uint8Array> => {
+  const { content, advanceProgress } = job;
+  const title = joinLabels([content.title, subtitle]);
+  const document = await PDFDocument.create();
+  document.setTitle(title, { showInWindowTitleBar: true });
+  document.setAuthor(joinLabels([content.displayOptions.companyName, ...content.surveyorNames]));
+  document.setCreator('Jalon');
+  document.setLanguage(content.displayOptions.language);
+  const embeddedFonts = await job.fonts.embedFonts(document);
+  const canvas = createPageCanvas(document, job.fonts.metrics, embeddedFonts);
+  const flow = createPageFlow(canvas);
+  const navigation = createNavigation(document, canvas);
+  const logo = content.logoUri === '' ? null : await document.embedJpg(content.logoUri);
+  const context = { ...job, canvas, flow, navigation, logo, embedImage: createImageEmbedder(document) };
 
-  drawTitleBand(context);
-  for (const mission of missions) {
-    drawMissionProgress(context, mission);
-    await drawPointTable(context, mission.listedPoints);
-  }
-  for (const mission of missions) await drawPointSections(context, mission);
-  if (unassignedPhotos.length > 0) {
-    await drawPhotoSection(context, { title: i18n.t('report.withoutPoint'), detailRows: [], photos: unassignedPhotos });
-  }
+  await drawContent(context);
   if (canvas.hasReplacedGlyphs()) {
     const notice = i18n.t('report.replacedGlyphs', { symbol: REPLACEMENT_CHARACTER });
     flow.advanceCursor(BLOCK_GAP);
     flow.drawRow(buildTextRow(canvas, notice, textStyles.caption));
   }
+  await navigation.writeLinks(() => advanceProgress(0));
+  await navigation.writeBookmarks(() => advanceProgress(0));
+  await drawFooters(context, title, document.getPageCount());
+  // `save` would subset all the fonts without yielding.
+  for (const font of embeddedFonts.pdfFonts) {
+    await font.embed();
+    await advanceProgress(0);
+  }
+  return document.save({ objectsPerTick: OBJECTS_PER_TICK, useObjectStreams: false });
 };
 
-/** Resolves to the bytes of the PDF file. */
-export const renderReport = async (
-  services: Services,
-  content: ReportContent,
-  control: TaskControl,
-): Promise<Uint8Array> => {
-  const document = await PDFDocument.create();
-  document.setTitle(content.title, { showInWindowTitleBar: true });
-  document.setCreator('Jalon');
-  document.setLanguage(content.displayOptions.language);
-  const canvas = createPageCanvas(document, await embedReportFonts(document, services.readFont));
-  const context: ReportContext = {
-    database: services.database,
-    content,
-    canvas,
-    flow: createPageFlow(canvas),
-    embedPhoto: async (photoId) => document.embedJpg(await encodeReportImage(services, photoId)),
-    advanceProgress: createProgressTracker(control, content),
-  };
+/** Each volume has the summary of the whole report, then the sheets and the table of its own points. */
+export const renderVolume = (job: ReportJob, volumes: ReportEntry[][], volumeIndex: number): Promise<Uint8Array> => {
+  const { content, labels } = job;
+  const entries = volumes[volumeIndex] ?? [];
+  const volumeCount = volumes.length;
+  const volumeLabel = volumeCount > 1 ? i18n.t('report.volume', { volumeNumber: volumeIndex + 1, volumeCount }) : '';
 
-  await drawSections(context);
-  await drawFooters(context, document.getPageCount());
-  // Subsets the fonts, which `save` would do in the same block as its first objects.
-  await document.flush();
-  await yieldToEventLoop();
-  return document.save({ objectsPerTick: OBJECTS_PER_TICK });
+  return renderDocument(job, volumeLabel, async (context) => {
+    context.navigation.addBookmark(labels.summary);
+    drawTitleBand(context, volumeLabel);
+    for (const mission of content.missions) {
+      await job.advanceProgress(0);
+      drawMissionProgress(context, mission);
+      await drawMissionPlan(context, mission);
+      await drawDefectTable(context, mission, volumes);
+    }
+    for (const entry of entries.filter(({ hasSheet }) => hasSheet)) {
+      context.flow.startPage();
+      await drawSheet(context, entry);
+    }
+    await drawPointTable(context, entries);
+  });
 };
+
+export const renderPointFile = (job: ReportJob, entry: ReportEntry): Promise<Uint8Array> =>
+  renderDocument(job, formatSheetTitle(job, entry), (context) => drawSheet(context, entry));

@@ -10,7 +10,7 @@ import { hasUnsavedChanges } from './draftQueries';
 import { findPreviousRecord } from './previousSurvey';
 import { listPointRecords } from './surveyQueries';
 
-const isProofOnly = ({ hasProblem, templateValues }: Survey): boolean =>
+export const isProofOnly = ({ hasProblem, templateValues }: Survey): boolean =>
   hasProblem && Object.keys(templateValues).length === 0;
 
 const buildEntry = (

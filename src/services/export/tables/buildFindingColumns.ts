@@ -16,7 +16,7 @@ const LABEL_SEPARATORS = { en: ': ', fr: ' : ' } as const;
 const formatLabelledValue = (label: string | null, value: string): string =>
   label === null ? value : label + LABEL_SEPARATORS[getCurrentLanguage()] + value;
 
-const formatDefect = ({ field, answer }: Defect): string =>
+export const formatDefect = ({ field, answer }: Defect): string =>
   answer === true ? field.label : formatLabelledValue(field.label, formatTemplateValue(answer));
 
 export const listSurveyDefects = ({ template, survey }: SurveyRecord): Defect[] =>

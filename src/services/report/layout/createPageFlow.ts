@@ -8,7 +8,7 @@ const MAX_RESERVED_HEIGHT = 520;
 const MAX_RESERVED_ROW_HEIGHT = 240;
 const DIVIDER_THICKNESS = 0.5;
 
-export interface Cell {
+interface Cell {
   x: number;
   lines: TextLine[];
 }
@@ -24,11 +24,14 @@ export interface Row {
 /** Stacks content from top to bottom, adding pages as needed. */
 export interface PageFlow {
   getCursorY: () => number;
+  getRemainingHeight: () => number;
   advanceCursor: (height: number) => void;
+  startPage: () => void;
   /** Starts a new page unless `height` fits on the current one. */
   reserveHeight: (height: number) => void;
-  /** Sets the row that starts each further page, such as a table's header. */
-  setRepeatedRow: (row: Row | null) => void;
+  /** Adds a row that starts each further page, such as a table's header, until `popRepeatedRow`. */
+  pushRepeatedRow: (row: Row) => void;
+  popRepeatedRow: () => void;
   drawRow: (row: Row) => void;
 }
 
@@ -44,44 +47,57 @@ export const drawDivider = (canvas: PageCanvas, y: number): void =>
 
 export const createPageFlow = (canvas: PageCanvas): PageFlow => {
   let cursorY = PAGE_MARGIN;
-  let repeatedRow: Row | null = null;
+  const repeatedRows: Row[] = [];
 
-  const reserveHeight = (height: number): void => {
-    if (cursorY + Math.min(height, MAX_RESERVED_HEIGHT) <= CONTENT_BOTTOM) return;
+  const startPage = (): void => {
     canvas.addPage();
     cursorY = PAGE_MARGIN;
-    if (repeatedRow) drawRow(repeatedRow);
+    repeatedRows.forEach(drawRow);
   };
 
-  const drawCellLines = (cells: Cell[], lineIndex: number): void => {
-    const lineCells = cells.map(({ x, lines }) => ({ x, lines: lines.slice(lineIndex, lineIndex + 1) }));
-    const lineHeight = measureRowsHeight([{ cells: lineCells, verticalPadding: 0 }]);
-    reserveHeight(lineHeight);
-    lineCells.forEach(({ x, lines }) => canvas.drawLines(lines, { x, y: cursorY }));
-    cursorY += lineHeight;
+  const reserveHeight = (height: number): void => {
+    if (cursorY + Math.min(height, MAX_RESERVED_HEIGHT) > CONTENT_BOTTOM) startPage();
+  };
+
+  /** Draws the lines that fit on the current page, and returns the others. */
+  const drawFittingLines = ({ x, lines }: Cell): Cell => {
+    let lineBottom = cursorY;
+    const fittingLines = lines.filter(({ style }) => (lineBottom += style.lineHeight) <= CONTENT_BOTTOM);
+    canvas.drawLines(fittingLines, { x, y: cursorY });
+    return { x, lines: lines.slice(fittingLines.length) };
+  };
+
+  const drawCells = (cells: Cell[]): void => {
+    const remainingCells = cells.map(drawFittingLines);
+    if (remainingCells.some(({ lines }) => lines.length > 0)) {
+      startPage();
+      drawCells(remainingCells);
+    } else {
+      cursorY += measureRowsHeight([{ cells, verticalPadding: 0 }]);
+    }
   };
 
   const drawRow = (row: Row): void => {
     const { cells, verticalPadding, background, hasDivider } = row;
     const height = measureRowsHeight([row]);
-    const lineCount = Math.max(...cells.map(({ lines }) => lines.length));
     reserveHeight(Math.min(height, MAX_RESERVED_ROW_HEIGHT));
     if (background) canvas.fillRectangle(background, { x: 0, y: cursorY, width: CONTENT_WIDTH, height });
     cursorY += verticalPadding;
-    for (let lineIndex = 0; lineIndex < lineCount; lineIndex += 1) drawCellLines(cells, lineIndex);
+    drawCells(cells);
     cursorY += verticalPadding;
     if (hasDivider) drawDivider(canvas, cursorY);
   };
 
   return {
     getCursorY: () => cursorY,
+    getRemainingHeight: () => CONTENT_BOTTOM - cursorY,
     advanceCursor: (height) => {
       cursorY += height;
     },
+    startPage,
     reserveHeight,
-    setRepeatedRow: (row) => {
-      repeatedRow = row;
-    },
+    pushRepeatedRow: (row) => void repeatedRows.push(row),
+    popRepeatedRow: () => void repeatedRows.pop(),
     drawRow,
   };
 };

@@ -43,12 +43,19 @@ export const textStyles = {
   strong: { weight: 'bold', size: 9, lineHeight: 12, color: pageColors.navy },
   body: { weight: 'regular', size: 9, lineHeight: 12, color: pageColors.navy },
   caption: { weight: 'regular', size: 8, lineHeight: 12, color: pageColors.caption },
+  inverseHeading: { weight: 'bold', size: 13, lineHeight: 18, color: pageColors.white },
+  inverseStrong: { weight: 'bold', size: 10, lineHeight: 18, color: pageColors.white },
+  warning: { weight: 'bold', size: 9, lineHeight: 12, color: pageColors.error },
+  link: { weight: 'bold', size: 9, lineHeight: 12, color: pageColors.primary },
+  small: { weight: 'regular', size: 7, lineHeight: 9, color: pageColors.caption },
+  smallStrong: { weight: 'bold', size: 7, lineHeight: 9, color: pageColors.navy },
+  smallWarning: { weight: 'bold', size: 7, lineHeight: 9, color: pageColors.error },
 } satisfies Record<string, TextStyle>;
 
 /** By `visitOutcome ?? 'pending'`. The app's status colours are for navy and lack contrast on white. */
-export const statusColors = {
-  done: pageColors.primary,
-  inaccessible: pageColors.error,
-  notFound: pageColors.error,
-  pending: pageColors.caption,
+export const statusStyles = {
+  done: { ...textStyles.body, color: pageColors.primary },
+  inaccessible: { ...textStyles.body, color: pageColors.error },
+  notFound: { ...textStyles.body, color: pageColors.error },
+  pending: { ...textStyles.body, color: pageColors.caption },
 };

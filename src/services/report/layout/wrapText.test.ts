@@ -1,7 +1,6 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
 import fc from 'fast-check';
 import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters';
-import { embedReportFonts } from './embedReportFonts';
+import { loadReportFonts } from './reportFonts';
 import { wrapText } from './wrapText';
 
 const FONT_SIZE = 9;
@@ -9,7 +8,7 @@ let font;
 
 beforeAll(async () => {
   const { readFont } = await createFakeServiceAdapters();
-  font = (await embedReportFonts(await PDFDocument.create(), readFont)).regular;
+  font = (await loadReportFonts(readFont)).metrics.regular;
 });
 
 const maxWidths = fc.integer({ min: 20, max: 500 });
@@ -43,8 +42,7 @@ describe('wrapText', () => {
     fc.assert(
       fc.property(unicodeTexts, maxWidths, (text, maxWidth) => {
         for (const line of wrapText(text, font, FONT_SIZE, maxWidth)) {
-          const runWidths = font.splitRuns(line).map((run) => run.pdfFont.widthOfTextAtSize(run.text, FONT_SIZE));
-          expect(runWidths.reduce((sum, width) => sum + width, 0)).toBeLessThanOrEqual(maxWidth + 1e-6);
+          expect(font.measureWidth(line, FONT_SIZE)).toBeLessThanOrEqual(maxWidth + 1e-6);
         }
       }),
     );

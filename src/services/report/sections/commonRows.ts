@@ -1,6 +1,7 @@
-import { i18n } from '@/i18n/i18n';
+import type { PDFImage } from '@cantoo/pdf-lib';
 import { formatLocalDateTime } from '@/utils/dateRange';
-import type { PageCanvas } from '../layout/createPageCanvas';
+import { fitSize } from '@/utils/fitSize';
+import type { Bounds, PageCanvas } from '../layout/createPageCanvas';
 import type { Row } from '../layout/createPageFlow';
 import { CELL_PADDING, CONTENT_WIDTH, pageColors, textStyles, type TextStyle } from '../layout/pageStyles';
 
@@ -31,19 +32,32 @@ export const buildBarRow = (
   return { cells: [{ x: CELL_PADDING, lines }], verticalPadding: 3, background };
 };
 
-export const buildContinuationRow = (canvas: PageCanvas, title: string): Row =>
-  buildBarRow(canvas, i18n.t('report.continued', { title }), textStyles.heading);
+/** Centres `image` in `frame`, at the largest size that fits. */
+export const drawFittedImage = (canvas: PageCanvas, image: PDFImage, frame: Bounds): void => {
+  const { width, height } = fitSize(image.width / image.height, frame);
+  canvas.drawImage(image, {
+    x: frame.x + (frame.width - width) / 2,
+    y: frame.y + (frame.height - height) / 2,
+    width,
+    height,
+  });
+};
 
 /** Builds a grid with each label above its value. */
-export const buildValueRows = (canvas: PageCanvas, values: LabelledValue[], columnCount: number): Row[] => {
-  const columnWidth = CONTENT_WIDTH / columnCount;
+export const buildValueRows = (
+  canvas: PageCanvas,
+  values: LabelledValue[],
+  columnCount: number,
+  width = CONTENT_WIDTH,
+): Row[] => {
+  const columnWidth = width / columnCount;
   const textWidth = columnWidth - 2 * CELL_PADDING;
   const rows: Row[] = [];
   for (let startIndex = 0; startIndex < values.length; startIndex += columnCount) {
     const cells = values.slice(startIndex, startIndex + columnCount).map(({ label, value, style }, columnIndex) => ({
       x: columnIndex * columnWidth + CELL_PADDING,
       lines: [
-        ...canvas.layOutText(label, textStyles.caption, textWidth),
+        ...canvas.layOutText(label, textStyles.small, textWidth),
         ...canvas.layOutText(value, style ?? textStyles.body, textWidth),
       ],
     }));

@@ -11,10 +11,11 @@ const PAGE_NUMBER_WIDTH = 100;
 /** Draws the footer of each page, which finishes it. */
 export const drawFooters = async (
   { canvas, content, advanceProgress }: ReportContext,
+  title: string,
   pageCount: number,
 ): Promise<void> => {
-  const title = joinLabels(['Jalon', content.title]);
-  const titleLines = canvas.layOutText(title, textStyles.caption, CONTENT_WIDTH - PAGE_NUMBER_WIDTH, 1);
+  const text = joinLabels([content.displayOptions.companyName ?? 'Jalon', title]);
+  const titleLines = canvas.layOutText(text, textStyles.caption, CONTENT_WIDTH - PAGE_NUMBER_WIDTH, 1);
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     const pageLabel = i18n.t('report.pageNumber', { pageNumber: pageIndex + 1, pageCount });
     const pageLabelLines = canvas.layOutText(pageLabel, textStyles.caption, PAGE_NUMBER_WIDTH);
@@ -23,6 +24,6 @@ export const drawFooters = async (
     canvas.drawLines(titleLines, { x: 0, y: TEXT_Y });
     canvas.drawLines(pageLabelLines, { x: CONTENT_WIDTH, y: TEXT_Y }, 'right');
     canvas.finishPage();
-    await advanceProgress('footer');
+    await advanceProgress(0);
   }
 };

@@ -2,7 +2,7 @@ import { i18n } from '@/i18n/i18n';
 import type { MissionPoint } from '@/types/mission.types';
 import type { ReportMission } from '@/types/report.types';
 import { measureRowsHeight } from '../layout/createPageFlow';
-import { BLOCK_GAP, CONTENT_WIDTH, pageColors, SECTION_GAP, statusColors, textStyles } from '../layout/pageStyles';
+import { BLOCK_GAP, CONTENT_WIDTH, pageColors, statusStyles, textStyles } from '../layout/pageStyles';
 import { buildTextRow } from './commonRows';
 import type { ReportContext } from './reportContext.types';
 
@@ -10,8 +10,8 @@ const POINT_STATUSES = ['done', 'inaccessible', 'notFound', 'pending'] as const;
 const BAR_HEIGHT = 7;
 const TILE_HEIGHT = 54;
 const TILE_WIDTH = (CONTENT_WIDTH + BLOCK_GAP) / POINT_STATUSES.length - BLOCK_GAP;
-/** The bar, the tiles and the start of the point table. */
-const MIN_BODY_HEIGHT = 160;
+/** The bar, the tiles and the plan. */
+const MIN_BODY_HEIGHT = 330;
 
 const drawProgressBar = ({ canvas, flow }: ReportContext, fraction: number): void => {
   const bounds = { x: 0, y: flow.getCursorY(), width: CONTENT_WIDTH, height: BAR_HEIGHT };
@@ -25,7 +25,7 @@ const drawStatusTiles = ({ canvas, flow }: ReportContext, points: MissionPoint[]
   POINT_STATUSES.forEach((status, index) => {
     const x = index * (TILE_WIDTH + BLOCK_GAP);
     const pointCount = points.filter(({ visitOutcome }) => (visitOutcome ?? 'pending') === status).length;
-    const color = pointCount > 0 ? statusColors[status] : pageColors.caption;
+    const color = pointCount > 0 ? statusStyles[status].color : pageColors.caption;
     const lines = [
       ...canvas.layOutText(String(pointCount), { ...textStyles.title, color }, TILE_WIDTH),
       ...canvas.layOutText(i18n.t(`missions.pointStatus.${status}`), textStyles.body, TILE_WIDTH),
@@ -33,20 +33,20 @@ const drawStatusTiles = ({ canvas, flow }: ReportContext, points: MissionPoint[]
     canvas.fillRectangle(pageColors.surface, { x, y, width: TILE_WIDTH, height: TILE_HEIGHT });
     canvas.drawLines(lines, { x: x + 12, y: y + 6 });
   });
-  flow.advanceCursor(TILE_HEIGHT + SECTION_GAP);
+  flow.advanceCursor(TILE_HEIGHT + BLOCK_GAP);
 };
 
-export const drawMissionProgress = (context: ReportContext, { name, allPoints }: ReportMission): void => {
+export const drawMissionProgress = (context: ReportContext, { mission, allPoints }: ReportMission): void => {
   const { canvas, flow, content } = context;
   const pointCount = allPoints.length;
   const visitedCount = allPoints.filter(({ visited }) => visited).length;
-  const progressKey = content.isSelection ? 'report.wholeMissionProgress' : 'report.progress';
+  const progressKey = content.isPartial ? 'report.wholeMissionProgress' : 'report.progress';
   const rows = [
-    buildTextRow(canvas, content.isSelection ? name : i18n.t('report.summary'), textStyles.heading),
+    buildTextRow(canvas, content.isMission ? context.labels.summary : mission.name, textStyles.heading),
     buildTextRow(canvas, i18n.t(progressKey, { visitedCount, pointCount }), textStyles.body),
   ];
 
-  flow.advanceCursor(SECTION_GAP);
+  flow.advanceCursor(BLOCK_GAP);
   flow.reserveHeight(measureRowsHeight(rows) + MIN_BODY_HEIGHT);
   rows.forEach(flow.drawRow);
   drawProgressBar(context, visitedCount / Math.max(pointCount, 1));

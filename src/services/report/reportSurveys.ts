@@ -1,0 +1,92 @@
+import { resolveSpan } from '@/services/spans/resolveSpan';
+import { findPreviousRecord, pairPhotos } from '@/services/surveys/previousSurvey';
+import { isProofOnly } from '@/services/surveys/readPointDetail';
+import type { PointRecord } from '@/types/export.types';
+import type { Mission, MissionPoint } from '@/types/mission.types';
+import type { Photo } from '@/types/photo.types';
+import type { ReportFigure, ReportSurvey } from '@/types/report.types';
+import type { Database } from '@/types/storage.types';
+import type { Survey, SurveyRecord } from '@/types/survey.types';
+
+const KIND_ORDER = { current: 0, earlier: 1, unsaved: 2 };
+
+interface SurveySource {
+  database: Database;
+  pointsById: Map<string, MissionPoint>;
+  /** Null if a sheet shows every photo of its point. */
+  selectedPhotos: Set<Photo> | null;
+}
+
+const listFigures = ({ photos }: SurveyRecord, selectedPhotos: Set<Photo> | null): ReportFigure[] =>
+  photos.filter((photo) => selectedPhotos?.has(photo) ?? true).map((photo) => ({ photo }));
+
+const classifySurvey = (survey: Survey, { visits }: PointRecord): ReportSurvey['kind'] => {
+  if (survey.state !== 'saved') return 'unsaved';
+  const isCurrent = isProofOnly(survey) ? survey.id === visits.at(-1)?.surveyId : survey.isCurrent;
+  return isCurrent ? 'current' : 'earlier';
+};
+
+/** Pairs one current survey with the survey of the same point in the mission that `mission` repeats. */
+const pairWithPreviousSurvey = (
+  { database, selectedPhotos }: SurveySource,
+  { templateId }: Mission,
+  point: MissionPoint,
+  surveys: ReportSurvey[],
+): ReportSurvey[] => {
+  const candidates = surveys.filter(({ kind, record }) => kind === 'current' && !record.survey.hasProblem);
+  if (point.previousPointId === null || candidates.length === 0) return surveys;
+  const previousRecord = findPreviousRecord(database, point, templateId) ?? findPreviousRecord(database, point, null);
+  if (!previousRecord) return surveys;
+
+  const pairedSurvey =
+    candidates.find(({ record }) => record.survey.templateId === previousRecord.survey.templateId) ?? candidates[0];
+  const pairFigures = ({ record }: ReportSurvey): ReportFigure[] =>
+    pairPhotos(previousRecord, record)
+      .filter(({ after }) => !selectedPhotos || (after && selectedPhotos.has(after)))
+      .flatMap(({ before, after }) => [
+        { photo: before, side: 'before' },
+        { photo: after, side: 'after' },
+      ]);
+  return surveys.map((survey) =>
+    survey === pairedSurvey ? { ...survey, previousRecord, figures: pairFigures(survey) } : survey,
+  );
+};
+
+/** Returns the current surveys, then the others, each latest first. */
+export const buildPointSurveys = (source: SurveySource, mission: Mission, pointRecord: PointRecord): ReportSurvey[] => {
+  const { pointsById, selectedPhotos } = source;
+  const { point, visits } = pointRecord;
+  const surveys = pointRecord.surveys
+    .map((record): ReportSurvey => ({
+      kind: classifySurvey(record.survey, pointRecord),
+      record,
+      visit: visits.find(({ surveyId }) => surveyId === record.survey.id) ?? null,
+      previousRecord: null,
+      spans: record.spans.map((span) => resolveSpan(span, point, pointsById.get(span.targetPointId ?? '') ?? null)),
+      figures: listFigures(record, selectedPhotos),
+    }))
+    .filter(({ kind, figures }) => !selectedPhotos || kind === 'current' || figures.length > 0)
+    .sort(
+      (first, second) =>
+        KIND_ORDER[first.kind] - KIND_ORDER[second.kind] ||
+        second.record.survey.creationOrder - first.record.survey.creationOrder,
+    );
+  return pairWithPreviousSurvey(source, mission, point, surveys);
+};
+
+/** Merges consecutive surveys without a template, so that their photos share one grid. */
+export const buildUnassignedSurveys = (records: SurveyRecord[], scopePhotos: Set<Photo>): ReportSurvey[] => {
+  const surveys: ReportSurvey[] = [];
+  for (const record of records) {
+    const figures = listFigures(record, scopePhotos);
+    const lastSurvey = surveys.at(-1);
+    if (lastSurvey && !lastSurvey.record.template && !record.template) {
+      lastSurvey.figures.push(...figures);
+    } else {
+      const kind = record.survey.state === 'saved' || !record.template ? 'current' : 'unsaved';
+      const spans = record.spans.map((span) => resolveSpan(span, null, null));
+      surveys.push({ kind, record, visit: null, previousRecord: null, spans, figures });
+    }
+  }
+  return surveys;
+};

@@ -7,7 +7,7 @@ import { renderReportPages } from '@test/support/pdf';
 import { createSavedPhoto, getSmallJpeg, insertMission, insertTemplate } from '@test/support/records';
 import { captureDraftPhotos, surveyPoint } from '@test/support/surveys';
 import { i18n } from '@/i18n/i18n';
-import { photos, spans } from '@/services/database/schema';
+import { photos, spans, templates } from '@/services/database/schema';
 import { listMissionPoints } from '@/services/missions/pointQueries';
 import { repeatMission } from '@/services/missions/repeatMission';
 import { writeSurveyorProfile } from '@/services/settings/surveyorProfile';
@@ -49,8 +49,8 @@ const renderText = async () => (await renderPages()).map(({ text }) => text).joi
 const createRenderedPhoto = async (options = {}) =>
   services.renderQueue.ensureRendered((await createSavedPhoto(services, { pointId: pointIds[0], ...options })).id);
 const updatePhoto = ({ id }, values) => services.database.update(photos).set(values).where(eq(photos.id, id)).run();
-const insertComputedSpan = (surveyId, targetPointId) => {
-  const values = { targetLabel: '', isLengthMeasured: false, isAzimuthMeasured: false, templateValues: {} };
+const insertComputedSpan = (surveyId, targetPointId, templateValues = {}) => {
+  const values = { targetLabel: '', isLengthMeasured: false, isAzimuthMeasured: false, templateValues };
   services.database
     .insert(spans)
     .values({ ...values, id: targetPointId, surveyId, order: 0, targetPointId })
@@ -94,6 +94,14 @@ describe('point sheet', () => {
     insertComputedSpan((await surveyPoint(services, pointIds[0], {}, 1)).surveyId, pointIds[1]);
 
     expect((await renderFirstSheet()).text).toContain('Span to Length Azimuth P-002 44.5 m (calc.) 0°');
+  });
+
+  it('has the values of a span', async () => {
+    const spanFields = [{ id: 'cable', label: 'Cable', type: 'text', required: false, choices: [] }];
+    services.database.update(templates).set({ spanFields }).run();
+    insertComputedSpan((await surveyPoint(services, pointIds[0], {}, 1)).surveyId, pointIds[1], { cable: 'Fibre' });
+
+    expect((await renderFirstSheet()).lines).toContain('Cable: Fibre');
   });
 
   it('has the photos in step order', async () => {

@@ -14,10 +14,12 @@ import type { ReportContext } from './reportContext.types';
 
 const ROW_GAP = 5;
 const MAX_FRAME_HEIGHT = 245;
+/** Fits three rows on a page. */
+const FLOWING_FRAME_HEIGHT = 180;
 /** Up to this many figures of a sheet's first survey shrink further, so that the point keeps to one page. */
 const ONE_PAGE_FIGURE_COUNT = 4;
 const MIN_FRAME_HEIGHTS = { onePage: 80, other: 150 };
-/** More figures than this always take full-size rows. */
+/** More figures than this are not fitted to one page. */
 const MAX_FITTED_FIGURE_COUNT = 8;
 
 interface GridOptions {
@@ -88,10 +90,11 @@ const layOutGrid = ({ canvas }: ReportContext, figures: EmbeddedFigure[], column
   return { columnWidth, frameHeight: Math.min(MAX_FRAME_HEIGHT, Math.max(...heights)), rows };
 };
 
-/** Returns the grid of 2 or 4 columns whose images are largest on the rest of the page, or else a full-size one. */
+/** Returns the grid of 2 or 4 columns whose images are largest on the rest of the page, or else one that spans pages. */
 const chooseGrid = (context: ReportContext, figures: EmbeddedFigure[], { isFirstSurvey }: GridOptions): Grid => {
   const fullSizeGrid = layOutGrid(context, figures, 2);
-  if (figures.length > MAX_FITTED_FIGURE_COUNT) return fullSizeGrid;
+  const flowingGrid = { ...fullSizeGrid, frameHeight: Math.min(fullSizeGrid.frameHeight, FLOWING_FRAME_HEIGHT) };
+  if (figures.length > MAX_FITTED_FIGURE_COUNT) return flowingGrid;
 
   const shrinkToPage = (grid: Grid): Grid => {
     const captionsHeight = measureRowsHeight(grid.rows.map(({ captionRow }) => captionRow));
@@ -103,7 +106,7 @@ const chooseGrid = (context: ReportContext, figures: EmbeddedFigure[], { isFirst
     wideGrid.frameHeight >= MIN_FRAME_HEIGHTS.other ? wideGrid : shrinkToPage(layOutGrid(context, figures, 4));
   const grid = narrowGrid.frameHeight > wideGrid.frameHeight ? narrowGrid : wideGrid;
   const isOnePage = isFirstSurvey && figures.length <= ONE_PAGE_FIGURE_COUNT;
-  return grid.frameHeight >= MIN_FRAME_HEIGHTS[isOnePage ? 'onePage' : 'other'] ? grid : fullSizeGrid;
+  return grid.frameHeight >= MIN_FRAME_HEIGHTS[isOnePage ? 'onePage' : 'other'] ? grid : flowingGrid;
 };
 
 /** Draws uncropped photos above their captions and notes. The column count is even, so a pair stays side by side. */

@@ -97,7 +97,7 @@ const drawSpans = (context: ReportContext, { record, spans }: ReportSurvey): Pro
   const listAnswers = ({ templateValues }: ResolvedSpan): FieldAnswer[] =>
     (record.template?.spanFields ?? []).flatMap((field) => findAnswer(field, templateValues) ?? []);
   const formatLabelledAnswer = (answer: FieldAnswer): string =>
-    i18n.t('.labelledValue', { label: answer.field.label, value: formatAnswer(answer) });
+    i18n.t('spans.answer', { label: answer.field.label, value: formatAnswer(answer) });
 
   return drawTable(context, {
     columns: [

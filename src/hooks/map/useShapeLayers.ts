@@ -1,12 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo } from 'react';
 import type { LayerChoices } from '@/services/map/layerChoices';
-import { SPAN_LAYER_ID } from '@/services/map/listMapSpans';
-import { useGetLayerGeometriesQuery, useListMapSpansQuery, useListMissionLayersQuery } from '@/store/mapShapeEndpoints';
+import { SPAN_LAYER_ID } from '@/services/map/spanLayer';
+import { useGetLayerGeometriesQuery, useGetSpanLayerQuery, useListMissionLayersQuery } from '@/store/mapShapeEndpoints';
 import { getMissionLayerStyle, shapeStyles } from '@/theme/mapStyles';
 import type { ShapeLayerProps } from '@/types/mapView.types';
-import { serializeShapes } from '@/utils/shapeText';
 
 /** Returns the missions' layers, then the surveyed spans. */
 export const useShapeLayers = ({ missionId, hasLines }: LayerChoices): ShapeLayerProps[] => {
@@ -14,17 +12,15 @@ export const useShapeLayers = ({ missionId, hasLines }: LayerChoices): ShapeLaye
   const drawnIds = summaries?.filter(({ isDrawn }) => isDrawn).map(({ id }) => id);
   const { data: geometries } = useGetLayerGeometriesQuery(drawnIds ?? skipToken);
   // A skipped query keeps its last data.
-  const { data: spans } = useListMapSpansQuery(useIsFocused() && hasLines ? missionId : skipToken);
+  const { data: spanLayer } = useGetSpanLayerQuery(useIsFocused() && hasLines ? missionId : skipToken);
 
   const missionLayers = (summaries ?? []).flatMap(({ id, layerIndex }) => {
     const geometry = geometries?.find((candidate) => candidate.id === id);
     return geometry ? { ...geometry, shapeStyle: getMissionLayerStyle(layerIndex) } : [];
   });
-  const spanLayers = useMemo(() => {
-    if (!spans?.length) return [];
-    const geojson = serializeShapes(spans.map(({ geometry }) => geometry));
-    return [{ id: SPAN_LAYER_ID, geojson, shapeStyle: shapeStyles.span }];
-  }, [spans]);
+  const spanLayers = spanLayer?.spanIds.length
+    ? [{ id: SPAN_LAYER_ID, geojson: spanLayer.geojson, shapeStyle: shapeStyles.span }]
+    : [];
 
   return hasLines ? [...missionLayers, ...spanLayers] : [];
 };

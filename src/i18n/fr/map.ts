@@ -35,6 +35,8 @@ export const map: typeof english.map = {
   span: 'Portée {{originName}} – {{targetName}}',
   spanLength: 'Longueur',
   spanAzimuth: 'Azimut',
+  spansTruncated:
+    'Seules les {{maxSpanCount}} portées les plus récentes sont affichées. Choisissez une mission pour voir les siennes.',
   untitledPhoto: 'Photo',
   openPhoto: 'Ouvrir la photo {{photo}}',
   openPoint: 'Ouvrir le point {{pointName}}',

@@ -7,9 +7,9 @@ import { DetailRow } from '@/components/shared/DetailRow';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import type { ShapeReference } from '@/services/map/findPressTarget';
-import { SPAN_LAYER_ID, type MapSpan } from '@/services/map/listMapSpans';
+import { SPAN_LAYER_ID, type MapSpan } from '@/services/map/spanLayer';
 import type { ShapeAttributes } from '@/services/missionLayers/missionLayerQueries';
-import { useGetShapeAttributesQuery, useListMapSpansQuery } from '@/store/mapShapeEndpoints';
+import { useGetMapSpanQuery, useGetShapeAttributesQuery, useGetSpanLayerQuery } from '@/store/mapShapeEndpoints';
 import { useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import { formatAzimuth, formatLength } from '@/utils/geoFormatting';
@@ -32,7 +32,8 @@ export const ShapeCard: FC<ShapeCardProps> = ({ shape, overlappingShapes, missio
   const { units } = useAppSettings();
   const isSpan = layerId === SPAN_LAYER_ID;
   const { data: layerShape } = useGetShapeAttributesQuery(isSpan ? skipToken : { layerId, featureIndex });
-  const { data: spans } = useListMapSpansQuery(isSpan ? missionId : skipToken);
+  const { data: spanLayer } = useGetSpanLayerQuery(isSpan ? missionId : skipToken);
+  const { currentData: span } = useGetMapSpanQuery(spanLayer ? (spanLayer.spanIds[featureIndex] ?? '') : skipToken);
 
   const describeSpan = ({ originName, targetName, lengthM, azimuthDeg, azimuthRef }: MapSpan): ShapeAttributes => ({
     layerName: t('map.span', { originName, targetName }),
@@ -43,10 +44,9 @@ export const ShapeCard: FC<ShapeCardProps> = ({ shape, overlappingShapes, missio
   });
 
   // A new survey can shift another span to `featureIndex`.
-  const span = spans?.[featureIndex];
   const spanDetails =
-    span && serializeFeature(span.geometry) === serializeFeature(geometry) ? describeSpan(span) : null;
-  const details = isSpan ? spans && spanDetails : layerShape;
+    span && (serializeFeature(span.geometry) === serializeFeature(geometry) ? describeSpan(span) : null);
+  const details = isSpan ? spanDetails : layerShape;
   const isDeleted = details === null;
 
   useEffect(() => {

@@ -18,9 +18,11 @@ import { Section } from '@/components/shared/Section';
 import type { UpdateLayerChoices } from '@/hooks/map/useLayerChoices';
 import { useImportMapFile } from '@/hooks/mapFiles/useImportMapFile';
 import { useMapFileSummaries } from '@/hooks/mapFiles/useMapFileSummaries';
+import { getCurrentLanguage } from '@/i18n/i18n';
 import { formatByteSize } from '@/i18n/localizedFormats';
 import { MARKER_LAYERS, type BaseLayer, type LayerChoices } from '@/services/map/layerChoices';
-import { useListMissionLayersQuery } from '@/store/mapShapeEndpoints';
+import { MAX_SPAN_COUNT } from '@/services/map/spanLayer';
+import { useGetSpanLayerQuery, useListMissionLayersQuery } from '@/store/mapShapeEndpoints';
 import { spacing } from '@/theme/dimensions';
 import type { MarkerLayer } from '@/types/mapCluster.types';
 import type { MapFile } from '@/types/mapFile.types';
@@ -46,6 +48,7 @@ export const LayersDialog: FC<LayersDialogProps> = ({ choices, missionId, onChan
 
   const { data: missionLayers = [] } = useListMissionLayersQuery(choices.missionId);
   const omittedLayerCount = missionLayers.filter(({ isDrawn }) => !isDrawn).length;
+  const { data: spanLayer } = useGetSpanLayerQuery(choices.missionId);
 
   const toggleLayer = (layer: MarkerLayer): void => {
     const otherLayers = markerLayers.filter((other) => other !== layer);
@@ -105,6 +108,11 @@ export const LayersDialog: FC<LayersDialogProps> = ({ choices, missionId, onChan
             {omittedLayerCount > 0 && (
               <AppText variant="caption" color="caption">
                 {t('missionLayers.notDrawn', { count: omittedLayerCount })}
+              </AppText>
+            )}
+            {spanLayer?.isTruncated && (
+              <AppText variant="caption" color="caption">
+                {t('map.spansTruncated', { maxSpanCount: MAX_SPAN_COUNT.toLocaleString(getCurrentLanguage()) })}
               </AppText>
             )}
             {missionId !== undefined && (

@@ -36,8 +36,8 @@ export interface MarkerProps extends MercatorPosition {
   /** Clockwise. */
   rotationDeg?: number;
   isSelected?: boolean;
-  /** Without it, a press on the marker is a press on the map. */
-  onPress?: () => void;
+  /** Without it, a press on the marker is a press on the map. Not every provider reports `pressPosition`. */
+  onPress?: (pressPosition?: MercatorPosition) => void;
 }
 
 export interface MapMarker extends MapCluster, MarkerProps {

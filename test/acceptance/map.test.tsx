@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { GOOD_FIX } from '@test/fakes/createFakeLocation';
 import {
   createTestPhone,
@@ -312,5 +312,34 @@ describe('region', () => {
     await pressButton('Centre on my position');
 
     expect(await screen.findByText(/^No position yet/)).toBeVisible();
+  });
+});
+
+describe('two neighbouring points', () => {
+  let points;
+
+  beforeEach(async () => {
+    ({ points } = insertMission(phone, {
+      points: [0, 0.0004].map((offset) => ({ lat: GOOD_FIX.lat + offset, lon: GOOD_FIX.lon })),
+    }));
+    await launchOfflineMap();
+    await screen.findByLabelText('P-002 · To visit');
+  });
+
+  it('opens the pressed one when the provider reports the marker of the other', async () => {
+    const reportedMarker = phone.map.props.markers.find(({ pointName }) => pointName === 'P-001');
+
+    await act(async () => reportedMarker.onPress(projectToMercator(points[1])));
+
+    expect(await screen.findByLabelText(/^Open point P-002/)).toBeOnTheScreen();
+  });
+
+  it('are not framed again when a toast shortens the map', async () => {
+    const { region, size } = phone.map.props;
+    const layout = { ...size, height: size.height - 56 };
+
+    await act(async () => fireEvent(screen.getByTestId('mapViewport'), 'layout', { nativeEvent: { layout } }));
+
+    expect(phone.map.props.region).toBe(region);
   });
 });

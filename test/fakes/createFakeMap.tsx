@@ -5,7 +5,7 @@ import { projectToMercator } from '@/utils/mercator';
 
 const FakeMarker = ({ label, view, rotationDeg, onPress }) =>
   onPress ? (
-    <Pressable role="button" accessibilityLabel={label} onPress={onPress}>
+    <Pressable role="button" accessibilityLabel={label} onPress={() => onPress()}>
       {view}
     </Pressable>
   ) : (

@@ -32,7 +32,7 @@ export const PreviewMarker: FC<MarkerProps> = (props) => {
       aria-label={label}
       aria-hidden={label === undefined}
       aria-selected={isSelected}
-      onClick={onPress}
+      onClick={() => onPress?.()}
     >
       {view}
     </div>,

@@ -27,7 +27,7 @@ export const GoogleMarker: FC<MarkerProps> = ({
       tracksViewChanges={!isLaidOut}
       // Otherwise the event bubbles to the map's own handler, with the marker's coordinate.
       stopPropagation={onPress !== undefined}
-      onPress={onPress}
+      onPress={() => onPress?.()}
     >
       <View collapsable={false} onLayout={() => requestAnimationFrame(() => setIsLaidOut(true))}>
         {view}

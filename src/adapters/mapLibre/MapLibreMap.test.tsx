@@ -128,6 +128,12 @@ describe('markers', () => {
     expect(props.onPress).not.toHaveBeenCalled();
   });
 
+  it('reports the position of a marker press', () => {
+    pressMarker();
+
+    expect(props.markers[0].onPress).toHaveBeenCalledWith(POSITION);
+  });
+
   it('reports a press on a marker without onPress as a press on the map', () => {
     updateMap({ markers: [{ ...props.markers[0], onPress: undefined }] });
     pressMarker();

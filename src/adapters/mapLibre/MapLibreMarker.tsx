@@ -1,8 +1,8 @@
-import { Marker } from '@maplibre/maplibre-react-native';
+import { Marker, type MarkerEvent } from '@maplibre/maplibre-react-native';
 import type { FC } from 'react';
 import { View, type NativeSyntheticEvent } from 'react-native';
 import type { MarkerProps } from '@/types/mapView.types';
-import { toLngLat } from '@/utils/mapLibreCamera';
+import { fromLngLat, toLngLat } from '@/utils/mapLibreCamera';
 
 const PRESS_ACTIONS = [{ name: 'activate' }];
 
@@ -10,10 +10,10 @@ export const MapLibreMarker: FC<MarkerProps> = (props) => {
   const { label, view, zIndex, rotationDeg = 0, isSelected, onPress } = props;
 
   // The event bubbles to the map's own handler, as a marker without `onPress` requires.
-  const handlePress = (event: NativeSyntheticEvent<unknown>): void => {
+  const handlePress = (event: NativeSyntheticEvent<MarkerEvent>): void => {
     if (!onPress) return;
     event.stopPropagation();
-    onPress();
+    onPress(fromLngLat(event.nativeEvent.lngLat));
   };
 
   return (
@@ -26,7 +26,7 @@ export const MapLibreMarker: FC<MarkerProps> = (props) => {
         aria-hidden={label === undefined}
         aria-selected={isSelected}
         accessibilityActions={onPress && PRESS_ACTIONS}
-        onAccessibilityAction={onPress}
+        onAccessibilityAction={() => onPress?.()}
       >
         <View style={{ transform: [{ rotate: `${rotationDeg}deg` }] }}>{view}</View>
       </View>

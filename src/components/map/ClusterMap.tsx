@@ -82,7 +82,9 @@ export const ClusterMap: FC<ClusterMapProps> = (props) => {
       zIndex: markerZIndexes.cluster,
       view: <ClusterSymbol cluster={cluster} isSelected={isSelected} hasName={hasName} />,
       viewKey: [cluster.id, label, cluster.pointStatus, isSelected, hasName].join(),
-      onPress: () => handleClusterPress(cluster),
+      // On Android, MapLibre reports the first marker whose box has the press, and a name widens it over a neighbour.
+      onPress: (position = cluster) =>
+        handleClusterPress(findPressedCluster(clusters, position, region.zoom) ?? cluster),
     };
   };
 

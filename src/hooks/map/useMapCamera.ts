@@ -64,9 +64,10 @@ export const useMapCamera = (size: Size, filter: MarkerFilter): MapCamera => {
     if (!state.hasUserMoved) fitMarkers(filter);
   });
 
+  // The height is no dependency: a toast changes it, and markers must not jump away from under a finger.
   useEffect(() => {
     if (isFocused && size.width > 0) refreshDefaultRegion();
-  }, [isFocused, size.width, size.height, hasFix]);
+  }, [isFocused, size.width, hasFix]);
 
   return {
     ...state,

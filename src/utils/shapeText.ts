@@ -41,15 +41,23 @@ export const joinFeatures = (featureTexts: string[]): string =>
 
 export const serializeShapes = (geometries: ShapeGeometry[]): string => joinFeatures(geometries.map(serializeFeature));
 
+const splitFeatures = (geojson: string): string[] =>
+  geojson.slice(COLLECTION_PREFIX.length, -COLLECTION_SUFFIX.length).split(FEATURE_SEPARATOR);
+
+/** Splits a serialized layer into layers of at most `maxFeatureCount` features. */
+export const splitShapes = (geojson: string, maxFeatureCount: number): string[] => {
+  const featureTexts = splitFeatures(geojson);
+  return Array.from({ length: Math.ceil(featureTexts.length / maxFeatureCount) }, (_, index) =>
+    joinFeatures(featureTexts.slice(index * maxFeatureCount, (index + 1) * maxFeatureCount)),
+  );
+};
+
 /** Lists the features of a serialized layer, which has at least one, without parsing their coordinates. */
 export const indexShapes = (geojson: string): { boundingBox: BoundingBox; parseGeometry: () => ShapeGeometry }[] =>
-  geojson
-    .slice(COLLECTION_PREFIX.length, -COLLECTION_SUFFIX.length)
-    .split(FEATURE_SEPARATOR)
-    .map((featureText) => ({
-      boundingBox: JSON.parse(featureText.slice(featureText.indexOf('['), featureText.indexOf(']') + 1)) as BoundingBox,
-      parseGeometry: () => (JSON.parse(featureText) as Feature<ShapeGeometry>).geometry,
-    }));
+  splitFeatures(geojson).map((featureText) => ({
+    boundingBox: JSON.parse(featureText.slice(featureText.indexOf('['), featureText.indexOf(']') + 1)) as BoundingBox,
+    parseGeometry: () => (JSON.parse(featureText) as Feature<ShapeGeometry>).geometry,
+  }));
 
 export const computeShapesExtent = (geojson: string): BoundingBox =>
   computeBoundingBox(

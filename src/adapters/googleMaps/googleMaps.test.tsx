@@ -4,6 +4,8 @@ import { useNetworkState } from 'expo-network';
 import { Platform, Text } from 'react-native';
 import { shapeStyles } from '@/theme/mapStyles';
 import { projectToMercator, unprojectFromMercator } from '@/utils/mercator';
+import { buildSegment } from '@/utils/shapeGeometry';
+import { serializeShapes } from '@/utils/shapeText';
 import { DeviceMapView } from '../DeviceMapView';
 
 const mockAnimateCamera = jest.fn();
@@ -215,7 +217,8 @@ describe('markers', () => {
 });
 
 describe('shape layers', () => {
-  const LAYER = { id: 'cables', geojson: '{"features":[]}', shapeStyle: shapeStyles.missionLayer };
+  const LINE = buildSegment({ lat: 45, lon: 3 }, { lat: 46, lon: 3 });
+  const LAYER = { id: 'cables', geojson: serializeShapes([LINE]), shapeStyle: shapeStyles.missionLayer };
 
   it('leave presses to the map, which reports their position', () => {
     props.shapeLayers = [LAYER];
@@ -224,6 +227,17 @@ describe('shape layers', () => {
 
     expect(screen.getByTestId('shapes')).toHaveProp('tappable', false);
     expect(props.onPress).toHaveBeenCalledWith(POSITION);
+  });
+
+  it('mount one batch in each turn of the event loop', () => {
+    const listBatchSizes = () => screen.getAllByTestId('shapes').map((view) => view.props.geojson.features.length);
+    props.shapeLayers = [{ ...LAYER, geojson: serializeShapes(Array(250).fill(LINE)) }];
+    renderMap();
+    expect(listBatchSizes()).toEqual([200]);
+
+    act(() => jest.advanceTimersByTime(0));
+
+    expect(listBatchSizes()).toEqual([200, 50]);
   });
 
   it('are not sent again after a pan', () => {

@@ -31,7 +31,8 @@ interface ConfirmationRequest {
 
 export interface ToastRequest {
   message: string;
-  action?: { label: string; onPress: () => unknown };
+  /** The toast is dismissed once a change to stored data makes `isAvailable` return false. */
+  action?: { label: string; onPress: () => unknown; isAvailable?: () => boolean };
 }
 
 export interface MenuAction {

@@ -31,6 +31,15 @@ export const useToastController = (): ToastController => {
     });
   }, [changes, setToast]);
 
+  // Covers the changes of background work, and of an action that started before the toast appeared.
+  useEffect(
+    () =>
+      changes.subscribe(() => {
+        if (toastRef.current?.action?.isAvailable?.() === false) setToast(null);
+      }),
+    [changes, setToast],
+  );
+
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);

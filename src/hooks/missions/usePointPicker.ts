@@ -42,6 +42,7 @@ export const usePointPicker = (photoIds: string[] | undefined): PointPicker => {
       action: {
         label: t('common.undo'),
         onPress: () => runWithProgress(t('missions.undoingMove'), reversal.revertChange),
+        isAvailable: reversal.canRevert,
       },
     });
   };

@@ -31,11 +31,11 @@ export const useSurveyActions = (): SurveyActions => {
       navigation.navigate('SurveyForm', { surveyId: openPointForm(services, pointId, template) }),
 
     deleteWithUndo: ({ survey, photos }) => {
-      const { revertChange } = deleteSurvey(services, survey.id);
+      const { canRevert, revertChange } = deleteSurvey(services, survey.id);
       const count = photos.length;
       showToast({
         message: count === 0 ? t('point.surveyDeleted') : t('point.surveyDeletedWithPhotos', { count }),
-        action: { label: t('common.undo'), onPress: revertChange },
+        action: { label: t('common.undo'), onPress: revertChange, isAvailable: canRevert },
       });
     },
   };

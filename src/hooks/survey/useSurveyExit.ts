@@ -63,7 +63,7 @@ export const useSurveyExit = (
   };
 
   const discardForm = (closeForm: () => void): void => {
-    const { surveyId, trashedPhotoIds, revertChange } = discardDraft(services, survey.id, form.getValues());
+    const { surveyId, trashedPhotoIds, canRevert, revertChange } = discardDraft(services, survey.id, form.getValues());
     closeForm();
     if (trashedPhotoIds.length === 0) return;
     const reopenForm = (): void => {
@@ -72,7 +72,7 @@ export const useSurveyExit = (
     };
     showToast({
       message: t('photo.trashed', { count: trashedPhotoIds.length }),
-      action: { label: t('common.undo'), onPress: reopenForm },
+      action: { label: t('common.undo'), onPress: reopenForm, isAvailable: canRevert },
     });
   };
 

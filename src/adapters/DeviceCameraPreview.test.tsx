@@ -60,11 +60,11 @@ describe('a picture that the native view tags as portrait', () => {
   const PORTRAIT_ORIENTATION = 6;
   const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0, 2, 0xff, 0xd9);
 
-  const captureOrientation = async (acceleration) => {
+  const captureOrientation = async (...accelerations) => {
     const file = new File(Paths.cache, 'picture.jpg');
     file.write(insertOrientationTag(EMPTY_JPEG, PORTRAIT_ORIENTATION));
     getCameraView().instance.takePictureAsync = async () => ({ uri: file.uri });
-    Accelerometer.addListener.mock.lastCall?.[0](acceleration);
+    for (const acceleration of accelerations) Accelerometer.addListener.mock.lastCall?.[0](acceleration);
 
     return exifr.orientation(await new File(await cameraRef.current.takePicture()).bytes());
   };
@@ -77,6 +77,12 @@ describe('a picture that the native view tags as portrait', () => {
   ])('is retagged on an iPhone aimed 60° down with its %s edge lowest', async (_edge, acceleration, expected) => {
     expect(await captureOrientation(acceleration)).toBe(
       Platform.select({ ios: expected, android: PORTRAIT_ORIENTATION }),
+    );
+  });
+
+  it('stays landscape on an iPhone that tilts further, until it is flat', async () => {
+    expect(await captureOrientation({ x: -0.5, y: 0, z: -0.86 }, { x: 0, y: -0.05, z: -1 })).toBe(
+      Platform.select({ ios: 1, android: PORTRAIT_ORIENTATION }),
     );
   });
 

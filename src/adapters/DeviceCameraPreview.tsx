@@ -29,7 +29,8 @@ export const DeviceCameraPreview: FC<CameraPreviewProps> = ({ ref, isTorchOn, zo
       takePicture: async () => {
         if (!cameraRef.current) throw new Error('CameraView is not mounted');
         const orientationOverride = orientationOverrideRef.current;
-        // Without `exif`, both platforms drop the camera's make and model from the file.
+        // Without `exif`, both platforms drop the camera's make and model from the file. With it, both leave the
+        // pixels unrotated and write the Orientation tag, which Skia and expo-image apply.
         const picture = cameraRef.current.takePictureAsync({ quality: 0.92, exif: true });
         const { uri } = await rejectOnTimeout(picture, CAPTURE_TIMEOUT_MS);
         // iOS resolves without a URI if it cannot write the file.

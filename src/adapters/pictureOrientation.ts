@@ -16,9 +16,10 @@ const EXIF_ORIENTATIONS = { leftEdgeDown: 1, rightEdgeDown: 3, bottomEdgeDown: 6
 // Holds the JFIF segment and the EXIF segment, of at most 64 KiB each.
 const HEADER_BYTES = 2 * 65_536;
 
-const resolveTiltedOrientation = ({ x, y }: Vector3): number | null => {
+const resolveOverride = ({ x, y }: Vector3, previousOverride: number | null): number | null => {
   const gravityG = Math.max(Math.abs(x), Math.abs(y));
-  if (gravityG < MIN_GRAVITY_G || gravityG >= NATIVE_THRESHOLD_G) return null;
+  if (gravityG < MIN_GRAVITY_G) return previousOverride;
+  if (gravityG >= NATIVE_THRESHOLD_G) return null;
   if (Math.abs(x) > Math.abs(y)) return x < 0 ? EXIF_ORIENTATIONS.leftEdgeDown : EXIF_ORIENTATIONS.rightEdgeDown;
   return y < 0 ? EXIF_ORIENTATIONS.bottomEdgeDown : EXIF_ORIENTATIONS.topEdgeDown;
 };
@@ -28,8 +29,12 @@ const resolveTiltedOrientation = ({ x, y }: Vector3): number | null => {
  * returned function is called.
  */
 export const watchOrientationOverride = (onChange: (exifOrientation: number | null) => void): (() => void) => {
-  const subscription =
-    Platform.OS === 'ios' ? Accelerometer.addListener((sample) => onChange(resolveTiltedOrientation(sample))) : null;
+  let override: number | null = null;
+  const handleSample = (sample: Vector3): void => {
+    override = resolveOverride(sample, override);
+    onChange(override);
+  };
+  const subscription = Platform.OS === 'ios' ? Accelerometer.addListener(handleSample) : null;
   return () => subscription?.remove();
 };
 

@@ -137,6 +137,25 @@ describe('Capture', () => {
     expect(await screen.findByText('The camera didn’t take the photo. Try again.')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Try again', () => pressButton('Try again')],
+    [
+      'a return from the background',
+      async () => {
+        await setAppState('background');
+        await setAppState('active');
+      },
+    ],
+  ])('mounts a camera that failed to start again on %s', async (_title, retryCamera) => {
+    await launchApp(phone);
+    fireEvent(await screen.findByTestId('camera-preview'), 'error');
+    expect(screen.queryAllByTestId('camera-preview').length).toBe(0);
+
+    await retryCamera();
+
+    expect(await screen.findByRole('button', { name: 'Take photo', disabled: false })).toBeOnTheScreen();
+  });
+
   it('stores the same photo on retry after a full disk', async () => {
     await launchApp(phone);
     await screen.findByText('Good ±5 m');

@@ -3,6 +3,7 @@ import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
 import { readPointLink } from '@/services/missions/pointQueries';
 import { POINT_TEXT_SEPARATOR, SURVEY_TEXT_SEPARATOR } from '@/services/photos/buildSearchText';
+import { readStampOptions } from '@/services/settings/readStampOptions';
 import type { PointLink } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
@@ -14,13 +15,22 @@ import { normalizeSearchText } from '@/utils/text';
 export type PhotoAssignment = [photoId: string, surveyId: string, isJoining: boolean];
 
 const RESTORED_COLUMNS = sql.raw(
-  'surveyId, templateId, missionId, missionName, pointId, pointName, photoStepIndex, searchText, editedAt, exportedAt',
+  `surveyId, templateId, missionId, missionName, pointId, pointName, photoStepIndex, stampOptions, searchText,
+  editedAt, exportedAt`,
 );
 
 const searchTextWithValues = sql`
   substr(photos.searchText, 1, instr(photos.searchText, ${SURVEY_TEXT_SEPARATOR})) || surveys.searchText`;
 
-const buildLinkAssignments = ({ missionId, missionName, pointId, pointName }: PointLink): SQL => sql`
+/** A photo that changes point takes the stamp settings of that mission, but keeps its surveyor. */
+const buildLinkAssignments = (
+  database: Database,
+  { missionId, missionName, pointId, pointName }: PointLink,
+): SQL => sql`
+  stampOptions = iif(photos.pointId is ${pointId}, stampOptions, json_patch(
+    ${JSON.stringify(readStampOptions(database, { missionId }))},
+    json_object('surveyorName', stampOptions ->> 'surveyorName')
+  )),
   missionId = ${missionId}, pointId = ${pointId}, pointName = ${pointName},
   missionName = iif(photos.pointId is ${pointId}, missionName, ${missionName}),
   stampRevision = stampRevision + ((photos.pointId, pointName) is not (${pointId}, ${pointName})),
@@ -37,7 +47,7 @@ export const writePhotoAssignments = (
     update photos set
       surveyId = surveys.id, templateId = surveys.templateId, photoStepIndex = iif(value ->> 2, null, photoStepIndex),
       editedAt = ${Date.now()}, exportedAt = null,
-      ${link ? buildLinkAssignments(link) : sql`searchText = ${searchTextWithValues}`}
+      ${link ? buildLinkAssignments(transaction, link) : sql`searchText = ${searchTextWithValues}`}
     from json_each(${JSON.stringify(assignments)}) cross join surveys on surveys.id = value ->> 1
     where photos.id = value ->> 0`);
 };

@@ -20,7 +20,7 @@ export const SpanSummary: FC<SpanSummaryProps> = ({ span, fields, isIncoming = f
   return (
     <View style={styles.fill}>
       <View style={styles.row}>
-        <AppText variant="label" style={styles.fill}>
+        <AppText variant="label" style={styles.name}>
           {span.targetLabel}
         </AppText>
         <AppText variant="caption">{formatSpanGeometry(span, units)}</AppText>
@@ -36,5 +36,6 @@ export const SpanSummary: FC<SpanSummaryProps> = ({ span, fields, isIncoming = f
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

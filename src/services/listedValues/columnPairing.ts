@@ -7,11 +7,22 @@ import { isFieldUnit, splitUnitSuffix } from './units';
 
 export type ColumnPairing = Pick<Mission, 'fieldColumns'>;
 
-const normalizeName = (name: string): string => normalizeSearchText(name).replaceAll(' ', '');
+/** An export compares the same few names at every point. */
+const memoize = (transform: (text: string) => string): ((text: string) => string) => {
+  const cache = new Map<string, string>();
+  return (text) => {
+    const result = cache.get(text) ?? transform(text);
+    cache.set(text, result);
+    return result;
+  };
+};
+
+const normalizeName = memoize((text) => normalizeSearchText(text).replaceAll(' ', ''));
+const normalizeQuantityName = memoize((text) => normalizeName(splitUnitSuffix(text).name));
 
 /** Ignores case, accents, punctuation and, for a number field, a unit: "GUY_WIRE" and "Height (m)" match. */
 export const findColumnByName = (field: TemplateField, columnNames: string[]): string | null => {
-  const getName = (text: string): string => normalizeName(field.type === 'number' ? splitUnitSuffix(text).name : text);
+  const getName = field.type === 'number' ? normalizeQuantityName : normalizeName;
   const fieldName = getName(field.label);
   const matches = columnNames.filter((columnName) => getName(columnName) === fieldName);
   return (

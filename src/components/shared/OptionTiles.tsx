@@ -22,7 +22,7 @@ export const OptionTiles = <const Value extends string | number | boolean>({
   isCompact,
   onChange,
 }: OptionTilesProps<Value>): ReactNode => (
-  <TileGrid role="radiogroup" label={label}>
+  <TileGrid role="radiogroup" label={label} isCompact={isCompact}>
     {options.map((option) => (
       <Button
         key={String(option.value)}

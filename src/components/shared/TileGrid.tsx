@@ -6,17 +6,19 @@ interface TileGridProps {
   role: 'radiogroup' | 'group';
   /** The group's accessibility label. */
   label: string;
+  /** Sizes each tile by its label instead. */
+  isCompact?: boolean;
   /** Each has a `key`. */
   children: ReactElement[];
 }
 
 /** Two or three equal columns. A tile whose label is too long for a column takes more. */
-export const TileGrid: FC<TileGridProps> = ({ role, label, children }) => (
+export const TileGrid: FC<TileGridProps> = ({ role, label, isCompact, children }) => (
   <View role={role} aria-label={label} style={styles.group}>
     {children.map((tile) => (
       <View
         key={tile.key}
-        style={[styles.cell, [2, 4].includes(children.length) ? styles.halfWidth : styles.thirdWidth]}
+        style={[styles.cell, !isCompact && ([2, 4].includes(children.length) ? styles.halfWidth : styles.thirdWidth)]}
       >
         {tile}
       </View>

@@ -21,7 +21,7 @@ const normalizeName = memoize((text) => normalizeSearchText(text).replaceAll(' '
 const normalizeQuantityName = memoize((text) => normalizeName(splitUnitSuffix(text).name));
 
 /** Ignores case, accents, punctuation and, for a number field, a unit: "GUY_WIRE" and "Height (m)" match. */
-export const findColumnByName = (field: TemplateField, columnNames: string[]): string | null => {
+const findColumnByName = (field: TemplateField, columnNames: string[]): string | null => {
   const getName = field.type === 'number' ? normalizeQuantityName : normalizeName;
   const fieldName = getName(field.label);
   const matches = columnNames.filter((columnName) => getName(columnName) === fieldName);

@@ -62,7 +62,7 @@ describe('new survey of a point that has a span', () => {
   });
 
   it('starts without unsaved changes', () => {
-    expect(hasUnsavedChanges(database, surveyId)).toBe(false);
+    expect(hasUnsavedChanges(services, surveyId)).toBe(false);
   });
 
   it('keeps the span, once', () => {

@@ -1,5 +1,6 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import { NavigationCard } from '@/components/shared/NavigationCard';
@@ -8,6 +9,7 @@ import { Section } from '@/components/shared/Section';
 import { useExampleFileName } from '@/hooks/export/useExampleFileName';
 import { useUpdateDeliverySettings } from '@/hooks/export/useUpdateDeliverySettings';
 import type { DeliveryForm } from '@/services/export/deliverySettings';
+import { spacing } from '@/theme/dimensions';
 import { STAMP_EXTRAS, type StampExtra } from '@/types/delivery.types';
 import { FileNameDialog } from './FileNameDialog';
 import { formatSizeLimit } from './formatSizeLimit';
@@ -91,11 +93,13 @@ export const DeliverySettingsForm: FC<DeliverySettingsFormProps> = ({ missionId,
         <Section title={t('delivery.archiveContent')}>
           <CheckboxTile
             label={t('delivery.pointDirectories')}
+            style={styles.checkbox}
             isChecked={values.hasPointDirectories}
             onChange={(hasPointDirectories) => updateSettings({ hasPointDirectories })}
           />
           <CheckboxTile
             label={t('delivery.originals')}
+            style={styles.checkbox}
             isChecked={values.includesOriginals}
             onChange={(includesOriginals) => updateSettings({ includesOriginals })}
           />
@@ -105,6 +109,7 @@ export const DeliverySettingsForm: FC<DeliverySettingsFormProps> = ({ missionId,
             <CheckboxTile
               key={extra}
               label={t(`delivery.stampExtras.${extra}`)}
+              style={styles.checkbox}
               isChecked={values.stampExtras.includes(extra)}
               onChange={(isShown) => setStampExtra(extra, isShown)}
             />
@@ -131,3 +136,7 @@ export const DeliverySettingsForm: FC<DeliverySettingsFormProps> = ({ missionId,
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  checkbox: { justifyContent: 'flex-start', paddingHorizontal: spacing.lg },
+});

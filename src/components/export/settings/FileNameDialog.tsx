@@ -27,6 +27,7 @@ export const FileNameDialog: FC<FileNameDialogProps> = ({ form, onSave, onClose 
   return (
     <SettingDialog
       title={t('delivery.fileNames')}
+      subtitle={exampleFileName}
       isDirty={pattern !== savedPattern}
       hasError={error !== null}
       onSave={() => onSave(pattern.trim())}

@@ -10,6 +10,7 @@ import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation'
 
 interface SettingDialogProps extends PropsWithChildren {
   title: string;
+  subtitle?: string;
   isDirty: boolean;
   hasError?: boolean;
   onSave: () => void;
@@ -17,14 +18,22 @@ interface SettingDialogProps extends PropsWithChildren {
 }
 
 /** The form of one typed setting. It asks before an edit is lost. */
-export const SettingDialog: FC<SettingDialogProps> = ({ title, isDirty, hasError, onSave, onClose, children }) => {
+export const SettingDialog: FC<SettingDialogProps> = ({
+  title,
+  subtitle,
+  isDirty,
+  hasError,
+  onSave,
+  onClose,
+  children,
+}) => {
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
   const handleCancel = (): void => (isDirty ? confirmDiscard(onClose) : onClose());
 
   return (
     <ModalView onClose={handleCancel}>
-      <Screen tone="light" header={<ScreenHeader title={title} onBack={handleCancel} />}>
+      <Screen tone="light" header={<ScreenHeader title={title} subtitle={subtitle} onBack={handleCancel} />}>
         <FormLayout
           actions={
             <>

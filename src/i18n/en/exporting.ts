@@ -34,6 +34,8 @@ export const exporting = {
   saved_other: '{{count}} files saved in “{{directoryName}}”',
   saveFailed:
     'The ZIP file couldn’t be saved in “{{directoryName}}”. Check that the drive is connected and has enough space, or choose another folder. Some USB drives and SD cards refuse files over 4 GB: split the ZIP in “Delivery settings”.',
+  notEnoughSpace:
+    'This export needs {{requiredSize}}, and the phone has {{freeSize}} free. Choose smaller parts in “Delivery settings”, then save them to a USB drive or an SD card: that needs space for one part only. Settings > Storage can also free up space.',
   tooManyToShare:
     'You can share up to {{maxCount}} photos at a time, and {{photoCount}} are selected. Select fewer, or export them as a ZIP file.',
   pointsMarked: 'Points marked as exported',

@@ -36,6 +36,8 @@ export const exporting: typeof english.exporting = {
   saved_other: '{{count}} fichiers enregistrés dans « {{directoryName}} »',
   saveFailed:
     'Le fichier ZIP n’a pas pu être enregistré dans « {{directoryName}} ». Vérifiez que le support est branché et qu’il a assez d’espace, ou choisissez un autre dossier. Certaines clés USB et cartes SD refusent les fichiers de plus de 4 Go : découpez le ZIP dans « Réglages de livraison ».',
+  notEnoughSpace:
+    'Cet export demande {{requiredSize}} et il ne reste que {{freeSize}}. Choisissez des parties plus petites dans « Réglages de livraison », puis enregistrez-les sur une clé USB ou une carte SD : la place d’une partie suffit. Réglages > Stockage permet aussi de libérer de l’espace.',
   tooManyToShare:
     'Vous pouvez partager jusqu’à {{maxCount}} photos à la fois, et {{photoCount}} sont sélectionnées. Sélectionnez-en moins, ou exportez-les dans un fichier ZIP.',
   pointsMarked: 'Points marqués comme exportés',

@@ -3,7 +3,7 @@ import { createArchive, createPhotoAt, deliverExport, exportEntries, parseCsvRec
 import { createTestServices } from '@test/support/createTestServices';
 import { failFileWriters, listFilePaths } from '@test/support/files';
 import { captureDraftPhoto, insertMission, listPhotos } from '@test/support/records';
-import { createCancellingControl, createTaskControl } from '@test/support/taskControls';
+import { createCancellingControl } from '@test/support/taskControls';
 import { recordVisit } from '@/services/missions/pointVisits';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { getPhoto } from '@/services/photos/photoQueries';
@@ -189,7 +189,7 @@ describe('failures and cleanup', () => {
   it('refuses when the archive does not fit', async () => {
     services.system.freeBytes = 1000;
 
-    await expect(createArchive(services)).rejects.toMatchObject({ messageKey: 'errors.notEnoughSpace' });
+    await expect(createArchive(services)).rejects.toMatchObject({ messageKey: 'exporting.notEnoughSpace' });
   });
 
   it('exports with the clock at 1970', async () => {

@@ -127,7 +127,8 @@ export const createExportArchive = async (
   const reportProgress = createProgressReporter(control);
   const plan = await planArchive(services, request.scope, reportProgress);
   const { maxPartSizeBytes } = plan;
-  await assertFreeSpace(fileStorage, request.movesFiles ? Math.min(plan.sizeBytes, maxPartSizeBytes) : plan.sizeBytes);
+  const peakBytes = request.movesFiles ? Math.min(plan.sizeBytes, maxPartSizeBytes) : plan.sizeBytes;
+  await assertFreeSpace(fileStorage, peakBytes, 'exporting.notEnoughSpace');
   await assertProblemsAccepted(request, plan.entries);
 
   return populateShareDirectory(services, async (directory) => {

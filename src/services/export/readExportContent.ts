@@ -92,12 +92,11 @@ export const readExportContent = async (
   const missions = listExportMissions(database, scope);
   const templateRows = database.select().from(templateVersions).all();
   const templatesById: TemplatesById = new Map(templateRows.map((template) => [template.id, template]));
-  const photoLinks = database
-    .select({ id: photos.id, surveyId: photos.surveyId })
-    .from(photos)
-    .where(buildExportCondition(scope))
-    .orderBy(photos.createdAt, photos.id)
-    .all();
+  await onBatchEnd();
+  // Mapping 10,000 rows to objects takes longer than reading them.
+  const photoLinks = database.values<[photoId: string, surveyId: string]>(
+    sql`select id, surveyId from ${photos} where ${buildExportCondition(scope)} order by createdAt, id`,
+  );
   await onBatchEnd();
 
   const readPoints = (pointIds: string[]): PointRecord[] => readPointRecords(database, templatesById, pointIds);
@@ -108,7 +107,7 @@ export const readExportContent = async (
   const points = pointsByMission.flat();
   const pointSurveys = points.flatMap((record) => record.surveys);
 
-  const otherSurveyIds = new Set(photoLinks.map(({ surveyId }) => surveyId));
+  const otherSurveyIds = new Set(photoLinks.map(([, surveyId]) => surveyId));
   for (const { survey } of pointSurveys) otherSurveyIds.delete(survey.id);
   const readSurveys = (surveyIds: string[]): SurveyRecord[] => {
     const rows = database
@@ -127,6 +126,6 @@ export const readExportContent = async (
   const spanTargets = await mapInBatches([...new Set(targetIds)], readTargets, onBatchEnd);
 
   const photosById = new Map(allSurveys.flatMap((record) => record.photos).map((photo) => [photo.id, photo]));
-  const scopePhotos = photoLinks.flatMap(({ id }) => photosById.get(id) ?? []);
+  const scopePhotos = photoLinks.flatMap(([photoId]) => photosById.get(photoId) ?? []);
   return { revision, missions, points, surveys: allSurveys, spanTargets, photos: scopePhotos };
 };

@@ -1,6 +1,6 @@
 import { and, eq, inArray, not, or, sql } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
-import { missionPoints, missions, photos, surveys, templateVersions } from '@/services/database/schema';
+import { missionPoints, missions, photos, surveys } from '@/services/database/schema';
 import { isPhotoActive, isPhotoUnfinished } from '@/services/photos/photoConditions';
 import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
 import { findTemplateVersion } from '@/services/templates/templateVersions';

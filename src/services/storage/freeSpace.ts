@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { formatByteSize } from '@/i18n/localizedFormats';
 import type { FileStorage } from '@/types/storage.types';
 import { UserFacingError } from '@/utils/errors';
@@ -12,13 +13,17 @@ export const isStorageFull = async (fileStorage: FileStorage): Promise<boolean> 
   (await fileStorage.getFreeBytes()) < FULL_STORAGE_BYTES;
 
 /** Rejects unless `sizeBytes` can be written without filling the storage. */
-export const assertFreeSpace = async (fileStorage: FileStorage, sizeBytes: number): Promise<void> => {
+export const assertFreeSpace = async (
+  fileStorage: FileStorage,
+  sizeBytes: number,
+  messageKey: ParseKeys = 'errors.notEnoughSpace',
+): Promise<void> => {
   const freeBytes = await fileStorage.getFreeBytes();
   const requiredBytes = sizeBytes + FULL_STORAGE_BYTES;
   if (freeBytes >= requiredBytes) return;
   throw new UserFacingError(
     `Insufficient storage: requiredBytes=${requiredBytes}, freeBytes=${freeBytes}`,
-    'errors.notEnoughSpace',
+    messageKey,
     {
       requiredSize: formatByteSize(requiredBytes),
       freeSize: formatByteSize(freeBytes),

@@ -94,6 +94,6 @@ describe('ZIP parts', () => {
   it('need free space for all parts when they are shared', async () => {
     services.system.freeBytes = RESERVED_BYTES + 50_000;
 
-    await expect(exportParts(50_000)).rejects.toMatchObject({ messageKey: 'errors.notEnoughSpace' });
+    await expect(exportParts(50_000)).rejects.toMatchObject({ messageKey: 'exporting.notEnoughSpace' });
   });
 });

@@ -18,6 +18,7 @@ const listDisplacedPhotos = async (
   content: ExportContent,
   yieldIfBusy: () => Promise<void>,
 ): Promise<Photo[]> => {
+  await yieldIfBusy();
   const scopePhotos = new Set(content.photos);
   const scopePointIds = new Set(content.photos.map(({ pointId }) => pointId));
   const otherPhotos = content.surveys.flatMap(({ photos }) => photos).filter((photo) => !scopePhotos.has(photo));
@@ -48,6 +49,7 @@ export const reservePhotoEntries = async (
   yieldIfBusy: () => Promise<void>,
 ): Promise<PhotoEntry[]> => {
   const photos = (await listDisplacedPhotos(database, content, yieldIfBusy)).concat(content.photos);
+  await yieldIfBusy();
   const getName = await reservePhotoNames(
     database,
     photos.map(({ id }) => id),

@@ -50,8 +50,6 @@ export const errors = {
   storageFull: 'The phone’s storage is full. Free some space, then try again.',
   notEnoughSpace: 'This needs {{requiredSize}}, and the phone has {{freeSize}} free. Free some space, then try again.',
   unreadableImage: 'The image of photo {{photo}} can’t be read. Its file and note are kept. Take it again if you can.',
-  missingFile:
-    'The file {{fileName}} of photo {{photo}} is missing from this phone. Take the photo again if you can, or move it to the trash to continue without it.',
   loadFailedTitle: 'This can’t be shown',
   crashTitle: 'Jalon ran into a problem',
   startupTitle: 'Jalon can’t open its notebook',

@@ -54,8 +54,6 @@ export const errors: typeof english.errors = {
     'Il faut {{requiredSize}} et il ne reste que {{freeSize}} sur le téléphone. Libérez de l’espace, puis réessayez.',
   unreadableImage:
     'L’image de la photo {{photo}} est illisible. Son fichier et sa note sont conservés. Refaites la photo si possible.',
-  missingFile:
-    'Le fichier {{fileName}} de la photo {{photo}} est introuvable sur ce téléphone. Refaites la photo si possible, ou mettez-la à la corbeille pour continuer sans elle.',
   loadFailedTitle: 'Affichage impossible',
   crashTitle: 'Jalon a rencontré un problème',
   startupTitle: 'Jalon ne peut pas ouvrir son carnet',

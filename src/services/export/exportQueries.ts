@@ -8,7 +8,6 @@ import { countPhotos } from '@/services/photos/photoQueries';
 import type { DateRange } from '@/types/datePicker.types';
 import type { ExportScope, UnexportedCounts } from '@/types/export.types';
 import type { Mission } from '@/types/mission.types';
-import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 
 /** Returns null unless `scope` is limited to one mission. */
@@ -43,11 +42,7 @@ const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
 export const buildExportCondition = (scope: ExportScope): SQL | undefined =>
   and(buildScopeCondition(scope), not(isPhotoUnfinished));
 
-/** Returns the finished, active photos of `scope`, oldest first. */
-export const listExportPhotos = (database: Database, scope: ExportScope): Photo[] =>
-  database.select().from(photos).where(buildExportCondition(scope)).orderBy(photos.createdAt, photos.id).all();
-
-export const countExportPhotos = (database: Database, scope: ExportScope): number =>
+const countExportPhotos = (database: Database, scope: ExportScope): number =>
   countPhotos(database, buildExportCondition(scope));
 
 export const countUnfinishedPhotos = (database: Database, scope: ExportScope): number =>

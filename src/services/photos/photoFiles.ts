@@ -1,9 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { getFileName } from '@/services/storage/getFileName';
-import type { Photo } from '@/types/photo.types';
 import type { FileStorage } from '@/types/storage.types';
-import { UserFacingError } from '@/utils/errors';
-import { describePhoto } from '@/utils/photoLabels';
 
 export const PHOTOS_DIRECTORY = 'photos';
 export const ORIGINAL_FILE_NAME = 'original.jpg';
@@ -30,15 +26,4 @@ export const listRevisionPaths = (
     .listDirectory(directory)
     .filter((fileName) => kinds.some((kind) => fileName.startsWith(`${kind}-`)))
     .map((fileName) => `${directory}/${fileName}`);
-};
-
-/** Reads one of the photo's files. If it is missing, the error names the file and the photo. */
-export const readPhotoFile = async (fileStorage: FileStorage, photo: Photo, path: string): Promise<Uint8Array> => {
-  if (fileStorage.getFileSize(path) === null) {
-    throw new UserFacingError(`File not found: path=${path}`, 'errors.missingFile', {
-      fileName: getFileName(path),
-      photo: describePhoto(photo),
-    });
-  }
-  return fileStorage.readFile(path);
 };

@@ -19,7 +19,7 @@ interface Question {
   fieldsByTemplate: Map<TemplateVersion | null, TemplateField>;
 }
 
-export const formatFieldHeader = ({ label, unit }: TemplateField): string => (unit ? `${label} (${unit})` : label);
+const formatFieldHeader = ({ label, unit }: TemplateField): string => (unit ? `${label} (${unit})` : label);
 
 /** `readExportContent` gives the surveys of one template version the same object. */
 export const listTemplates = (records: SurveyRecord[]): TemplateVersion[] => [

@@ -85,9 +85,12 @@ export const copyVersion1Rows = async (database: Database, reportProgress: Progr
   await copyPhotos(database, reportProgress);
   for (const statement of COPY_STATEMENTS) database.run(statement);
   await writePointSearchTexts(database, reportProgress);
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The naming code must not load at every start-up.
-  const { recordDeliveredFiles } = require('./recordDeliveredFiles') as typeof import('./recordDeliveredFiles');
-  await recordDeliveredFiles(database, reportProgress);
+  // A fresh install runs this step too, and must not load the naming code at start-up.
+  if (countRows(database, 'photos') > 0) {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const { recordDeliveredFiles } = require('./recordDeliveredFiles') as typeof import('./recordDeliveredFiles');
+    await recordDeliveredFiles(database, reportProgress);
+  }
 
   for (const tableName of COPIED_TABLES) {
     const [expectedCount, rowCount] = [countRows(database, `v1_${tableName}`), countRows(database, tableName)];

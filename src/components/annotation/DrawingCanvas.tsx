@@ -7,6 +7,7 @@ import { ZoomableImage } from '@/components/photo/ZoomableImage';
 import { usePenGesture, type PenGestureOptions } from '@/hooks/annotation/usePenGesture';
 import type { Size } from '@/types/graphics.types';
 import type { Photo } from '@/types/photo.types';
+import { findSubstituteImagePath } from '@/utils/findSubstituteImagePath';
 
 interface DrawingCanvasProps extends PenGestureOptions {
   photo: Photo;
@@ -30,7 +31,7 @@ export const DrawingCanvas: FC<DrawingCanvasProps> = ({ photo, ...penOptions }) 
 
   return (
     <ZoomableImage
-      path={photo.originalPath}
+      path={findSubstituteImagePath(photo) ?? photo.originalPath}
       zoom={penOptions.zoom}
       penGesture={gesture}
       renderOverlay={renderStrokesAndBand}

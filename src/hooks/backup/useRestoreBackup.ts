@@ -6,7 +6,7 @@ import { i18n } from '@/i18n/i18n';
 import { applyRestorePlan } from '@/services/restore/applyRestorePlan';
 import { getDefaultChoices, planRestore } from '@/services/restore/planRestore';
 import { describeEmptyPlan, describeRestoreResult, hasRequiredChanges } from '@/services/restore/restoreMessages';
-import { readSettings } from '@/services/settings/storedSettings';
+import { readRestoredSettings } from '@/services/restore/restoreSettings';
 import { replaceSettings } from '@/store/settingsSlice';
 import { useAppDispatch } from '@/store/storeHooks';
 import type { ValidBackup } from '@/types/backup.types';
@@ -34,7 +34,7 @@ export const useRestoreBackup = (): RestoreFlow => {
     new Promise<RestoreChoices | null>((onClose) => setReview({ plan, onClose })).finally(() => setReview(null));
 
   const reloadSettings = (): void => {
-    const settings = readSettings(services.database);
+    const settings = readRestoredSettings(services);
     dispatch(replaceSettings(settings));
     applyLanguage(settings.language);
   };

@@ -59,7 +59,9 @@ export const createDirectoryCache = (root: ExternalDirectory): DirectoryCache =>
   const listings = new Map<ExternalDirectory, Map<string, ExternalDirectory>>();
 
   const listChildren = (parent: ExternalDirectory): Map<string, ExternalDirectory> => {
-    const children = listings.get(parent) ?? parent.listEntries().directories;
+    const cachedChildren = listings.get(parent);
+    if (cachedChildren) return cachedChildren;
+    const children = parent.listEntries().directories;
     listings.set(parent, children);
     return children;
   };

@@ -37,6 +37,7 @@ const buildFileSet = ({ photoId, originalState, copyDigests, ...row }: PhotoFile
 
 /** Returns the files that the rows of `schemaName` refer to, for those of `photoIds` that it has. */
 export const readPhotoFileSets = (database: Database, schemaName: SchemaName, photoIds: string[]): PhotoFileSet[] => {
+  if (photoIds.length === 0) return [];
   const schema = sql.identifier(schemaName);
   const [row] = database.all<{ json: string }>(sql`
     select json_group_array(json_object(

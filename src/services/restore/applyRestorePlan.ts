@@ -16,7 +16,7 @@ import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
 import { adoptAsLastBackup, adoptExportMarks } from './finishRestore';
-import { listPlannedRows, PLAN_LISTS, resolvePlan, type PlannedRow } from './plannedRows';
+import { deletePlannedRows, listPlannedRows, PLAN_LISTS, resolvePlan, type PlannedRow } from './plannedRows';
 import { computeRestoreSize, planRestore } from './planRestore';
 import { listNextPhotoBatch, restorePhotoBatch } from './restorePhotoBatch';
 import { restoreDeletedSurveys, restorePoints, restoreSpans, restoreSurveys, restoreTemplates } from './restoreRecords';
@@ -46,6 +46,7 @@ const restoreTable = async (database: Database, tableName: string, onBatchEnd: B
   const listNextBatch = (): PlannedRow[] => listPlannedRows(database, tableName, sql`true`, ROWS_PER_BATCH);
   for (let rows = listNextBatch(); rows.length > 0; rows = listNextBatch()) {
     writeBatch(database, rows);
+    deletePlannedRows(database, rows);
     refreshPointStates(database);
     await onBatchEnd();
   }

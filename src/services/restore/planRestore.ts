@@ -19,7 +19,7 @@ import { buildPendingTest, PLAN_LISTS, type PlannedRow } from './plannedRows';
 import { readFileSetPairs } from './readFileSetPairs';
 import { listRestorableSettings } from './restoreSettings';
 
-interface PlanTotal extends Omit<PlannedRow, 'rowKey'> {
+interface PlanTotal extends Pick<PlannedRow, 'action' | 'groupKey'> {
   tableName: string;
   rowCount: number;
   sizeBytes: number;

@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { buildRowPairs } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
 import type { RestoreChoices } from '@/types/restore.types';
 import type { Database } from '@/types/storage.types';
@@ -9,6 +10,7 @@ import type { Database } from '@/types/storage.types';
 type RowAction = 'add' | 'update' | 'remove' | 'conflict' | 'takeBackup' | 'keepPhone' | 'files';
 
 export interface PlannedRow {
+  rowid: number;
   rowKey: string;
   action: RowAction;
   /** Null unless the row belongs to an optional group. */
@@ -54,14 +56,25 @@ export const resolvePlan = (database: Database, { groupKeys, backupConflictKeys 
 /** In the backup's order. A negative `limit` means none. */
 export const listPlannedRows = (database: Database, tableName: string, condition: SQL, limit = -1): PlannedRow[] =>
   database.all(sql`
-    select rowKey, action, groupKey from backup.plannedRows where tableName = ${tableName} and ${condition}
+    select rowid, rowKey, action, groupKey from backup.plannedRows where tableName = ${tableName} and ${condition}
     order by ${limit < 0 ? sql`+rowid` : sql`rowid`} limit ${limit}`);
 
-export const deletePlannedRows = (database: Database, tableName: string, rowKeys: string[]): void => {
-  database.run(
-    sql`delete from backup.plannedRows where tableName = ${tableName} and ${isInList(sql`rowKey`, rowKeys)}`,
-  );
+const listRowids = (rows: PlannedRow[]): string => rows.map(({ rowid }) => rowid).join();
+
+/** Selects the keys of `rows`. A batch names its rows in many statements, and a rowid is much shorter than a key. */
+export const selectRowKeys = (rows: PlannedRow[]): SQL =>
+  sql.raw(`(select rowKey from backup.plannedRows where rowid in (${listRowids(rows)}))`);
+
+export const deletePlannedRows = (database: Database, rows: PlannedRow[]): void => {
+  database.run(sql.raw(`delete from backup.plannedRows where rowid in (${listRowids(rows)})`));
 };
+
+/** Plans an `add` for each `source` row that matches `condition`, and that neither the phone nor the plan has. */
+export const planAbsentRows = (database: Database, tableName: string, condition: SQL): PlannedRow[] =>
+  database.all(sql`
+    insert or ignore into backup.plannedRows (tableName, rowKey, action)
+    select ${tableName}, source.id, 'add' from ${buildRowPairs('backup', tableName)} where ${condition} and target.id is null
+    returning rowid, rowKey, action, groupKey`);
 
 /** Tests whether the plan has yet to write the row of `rowKey`. */
 export const buildPendingTest = (tableName: string, rowKey: SQL): SQL =>

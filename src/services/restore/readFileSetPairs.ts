@@ -18,8 +18,8 @@ export interface FileSetPair {
  * Returns the files of each of `photoIds` on both sides, with one digest for their original. That is the phone's, unless
  * it has none or measured it after a recovery, when the file may already have been damaged.
  */
-export const readFileSetPairs = (database: Database, photoIds: string[]): FileSetPair[] => {
-  const phoneSets = new Map(readPhotoFileSets(database, 'main', photoIds).map((fileSet) => [fileSet.photoId, fileSet]));
+export const readFileSetPairs = (database: Database, photoIds: string[], phoneIds = photoIds): FileSetPair[] => {
+  const phoneSets = new Map(readPhotoFileSets(database, 'main', phoneIds).map((fileSet) => [fileSet.photoId, fileSet]));
   const trustedIds = new Set(
     selectValues(
       database,

@@ -1,19 +1,18 @@
 import { sql } from 'drizzle-orm';
 import type { DirectoryCache } from '@/services/backupIndex/backupLayout';
 import type { Services } from '@/services/createServices';
-import { isInList } from '@/services/database/conditions';
 import { refreshPointStates } from '@/services/database/refreshPointStates';
 import { runPhotoBatch } from '@/services/photos/photoBatchJournal';
 import { PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { ValidBackup } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
-import { listPlannedRows, listRowKeys, PLAN_LISTS, type PlannedRow } from './plannedRows';
+import { isAdded, listPlannedRows, listRowKeys, PLAN_LISTS, selectRowKeys, type PlannedRow } from './plannedRows';
 import { readFileSetPairs } from './readFileSetPairs';
 import { installPhotoFiles, stagePhotoFiles, type PhotoJob, type StagedPhoto } from './stagePhotoFiles';
 import { writePhotoRows } from './writePhotoRows';
 
-const PHOTOS_PER_BATCH = 50;
+const PHOTOS_PER_BATCH = 100;
 
 /** Returns the next photos of the plan. A survey's photos are in one batch, so no commit leaves a survey half restored. */
 export const listNextPhotoBatch = (database: Database): PlannedRow[] => {
@@ -27,9 +26,13 @@ export const listNextPhotoBatch = (database: Database): PlannedRow[] => {
 };
 
 const listPhotoJobs = (database: Database, rows: PlannedRow[]): PhotoJob[] => {
-  const photoIds = listRowKeys(rows);
-  const freedIds = listRowKeys(listPlannedRows(database, PLAN_LISTS.freedImages, isInList(sql`rowKey`, photoIds)));
-  const pairs = new Map(readFileSetPairs(database, photoIds).map((pair) => [pair.backupSet.photoId, pair]));
+  const phoneIds = listRowKeys(rows.filter((row) => !isAdded(row)));
+  const freedIds = listRowKeys(
+    listPlannedRows(database, PLAN_LISTS.freedImages, sql`rowKey in ${selectRowKeys(rows)}`),
+  );
+  const pairs = new Map(
+    readFileSetPairs(database, listRowKeys(rows), phoneIds).map((pair) => [pair.backupSet.photoId, pair]),
+  );
   return rows.map((row) => {
     const pair = pairs.get(row.rowKey);
     if (!pair) throw new Error(`Planned photo is not in the index: photoId=${row.rowKey}`);

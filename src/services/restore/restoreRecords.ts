@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { buildSourceFilter, copyRows, selectValues } from '@/services/backupIndex/mergeSql';
+import { copyRows, selectValues } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
 import { photoDrafts, templates } from '@/services/database/schema';
 import { applyPhotoDraft } from '@/services/surveys/applyDraft';
@@ -13,11 +13,12 @@ import {
   isCopied,
   isReplaced,
   listRowKeys,
-  PLAN_LISTS,
+  planAbsentRows,
+  selectRowKeys,
   type PlannedRow,
 } from './plannedRows';
 import { reconcileSurveys } from './reconcileSurveys';
-import { listAbsentRows, writePlannedRows } from './writePlannedRows';
+import { writePlannedRows } from './writePlannedRows';
 
 // Each function here writes one batch of the plan and what depends on it, inside a transaction.
 
@@ -50,7 +51,7 @@ export const restorePoints = (transaction: Database, rows: PlannedRow[]): void =
     isStale: sql`true`,
     hasUnexportedChange: sql`source.hasUnexportedChange or coalesce(target.hasUnexportedChange, false)`,
   });
-  copyRows(transaction, 'backup', 'pointVisits', buildSourceFilter('pointId', listRowKeys(rows.filter(isAdded))));
+  copyRows(transaction, 'backup', 'pointVisits', sql`source.pointId in ${selectRowKeys(rows.filter(isAdded))}`);
   relinkSpans(transaction, listRowKeys(rows.filter(({ groupKey }) => groupKey !== null)));
 
   const isAtPoint = isInList(sql`pointId`, listRowKeys(rows.filter(isCopied)));
@@ -67,6 +68,7 @@ const writeSpans = (transaction: Database, rows: PlannedRow[]): void => {
     targetPointId,
     targetLabel: sql`coalesce(${deletedTargetName}, source.targetLabel)`,
   });
+  deletePlannedRows(transaction, rows);
 };
 
 /** A span is exported with its survey, which therefore becomes new for export. */
@@ -93,14 +95,15 @@ export const writeSurveys = (transaction: Database, rows: PlannedRow[]): void =>
   });
   writeSpans(
     transaction,
-    listAbsentRows(transaction, 'spans', buildSourceFilter('surveyId', listRowKeys(rows.filter(isAdded)))),
+    planAbsentRows(transaction, 'spans', sql`source.surveyId in ${selectRowKeys(rows.filter(isAdded))}`),
   );
 
   transaction.run(sql`delete from main.surveyDrafts where ${isInList(sql`surveyId`, replacedIds)}`);
-  copyRows(transaction, 'backup', 'surveyDrafts', buildSourceFilter('surveyId', listRowKeys(rows.filter(isCopied))), {
+  copyRows(transaction, 'backup', 'surveyDrafts', sql`source.surveyId in ${selectRowKeys(rows.filter(isCopied))}`, {
     isCapturing: sql`false`,
     isFormOpen: sql`true`,
   });
+  deletePlannedRows(transaction, rows);
 };
 
 /** Ends a batch. A photo's draft is saved if its survey no longer has one, since no form would show it. */
@@ -125,12 +128,11 @@ export const restoreSurveys = (transaction: Database, rows: PlannedRow[]): void 
 /** Reverts `deleteSurvey`, which trashed the survey's photos at one time. */
 export const restoreDeletedSurveys = (transaction: Database, rows: PlannedRow[]): void => {
   const surveyIds = listRowKeys(rows);
-  restoreSurveys(transaction, listAbsentRows(transaction, 'surveys', buildSourceFilter('id', surveyIds)));
+  restoreSurveys(transaction, planAbsentRows(transaction, 'surveys', sql`source.id in ${selectRowKeys(rows)}`));
   transaction.run(sql`
     update main.surveys set state = 'saved', exportedAt = null, updatedAt = ${Date.now()}
     where ${isInList(sql`id`, surveyIds)}`);
   transaction.run(sql`
     update main.photos set status = 'active', trashedAt = null where (surveyId, trashedAt) in (
       select surveyId, max(trashedAt) from main.photos where ${isInList(sql`surveyId`, surveyIds)} group by surveyId)`);
-  deletePlannedRows(transaction, PLAN_LISTS.deletedSurveys, surveyIds);
 };

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { buildRowPairs, buildSourceFilter, copyRows, selectValues } from '@/services/backupIndex/mergeSql';
+import type { Services } from '@/services/createServices';
 import { DEFAULT_SETTINGS, LOGO_KEY } from '@/services/settings/storedSettings';
+import type { AppSettings } from '@/types/appSettings.types';
 import type { Database } from '@/types/storage.types';
 
 const SETTING_KEYS = [...Object.keys(DEFAULT_SETTINGS), LOGO_KEY];
@@ -18,3 +20,6 @@ export const listRestorableSettings = (database: Database): string[] => {
 
 export const restoreSettings = (database: Database): void =>
   copyRows(database, 'backup', 'appSettings', buildSourceFilter('key', listRestorableSettings(database)));
+
+/** For the store's copy. A restore that fails or is cancelled may have changed the settings too. */
+export const readRestoredSettings = ({ database }: Services): AppSettings => readSettings(database);

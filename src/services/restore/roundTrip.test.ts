@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
+import { loadBulkLibrary } from '@dev/sampleData/loadBulkLibrary';
 import {
   backUpToDrive,
   createPhoneWithDrive,
@@ -89,7 +90,7 @@ describe('backup round trip', () => {
 
 describe('interruption', () => {
   it('keeps the batches before a cancellation, and completes when repeated', async () => {
-    for (let count = 0; count < 50; count += 1) await createSavedPhoto(oldPhone);
+    await loadBulkLibrary(oldPhone, 100);
     await backUpToDrive(oldPhone);
     const controller = new AbortController();
     const onProgress = () => countPhotos(newPhone.database) > 0 && controller.abort();

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import { OWNED_TABLES } from '@/services/backupIndex/backupTables';
-import { buildSourceFilter, copyRows, selectValues, type SchemaName } from '@/services/backupIndex/mergeSql';
+import { copyRows, selectValues, type SchemaName } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
 import { surveys } from '@/services/database/schema';
 import { hasNoPhoto, isSurveyUnreachable } from '@/services/photos/deletePhotoRow';
@@ -11,10 +11,20 @@ import { applyPhotoDraft } from '@/services/surveys/applyDraft';
 import { readPhotoDraft } from '@/services/surveys/draftQueries';
 import type { VoiceNote } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
-import { buildPendingTest, isCopied, isReplaced, listPlannedRows, listRowKeys } from './plannedRows';
+import {
+  buildPendingTest,
+  deletePlannedRows,
+  isCopied,
+  isReplaced,
+  listPlannedRows,
+  listRowKeys,
+  planAbsentRows,
+  selectRowKeys,
+  type PlannedRow,
+} from './plannedRows';
 import { completeSurveyBatch, writeSurveys } from './restoreRecords';
 import type { StagedPhoto } from './stagePhotoFiles';
-import { listAbsentRows, writePlannedRows } from './writePlannedRows';
+import { writePlannedRows } from './writePlannedRows';
 
 const MIN_REMAINING_TRASH_DAYS = 3;
 const RENDER_COLUMNS = [
@@ -26,20 +36,31 @@ const RENDER_COLUMNS = [
   'stampedSha256',
 ];
 
-const listPhotoIds = (stagedPhotos: StagedPhoto[]): string[] => stagedPhotos.map(({ row }) => row.rowKey);
+const selectSurveyIds = (schemaName: SchemaName, photoRows: PlannedRow[]): SQL =>
+  sql`select distinct surveyId as value from ${sql.identifier(schemaName)}.photos where id in ${selectRowKeys(photoRows)}`;
 
-const listSurveyIds = (transaction: Database, schemaName: SchemaName, photoIds: string[]): string[] =>
+/** Omits the usual case, a new survey that arrives whole at a point of the same name, which needs nothing more. */
+const listSurveysToComplete = (transaction: Database, photoRows: PlannedRow[]): string[] =>
   selectValues(
     transaction,
-    sql`select distinct surveyId as value from ${sql.identifier(schemaName)}.photos where ${isInList(sql`id`, photoIds)}`,
+    sql`select photo.surveyId as value from backup.photos photo
+      left join main.missionPoints point on point.id = photo.pointId
+      where photo.id in ${selectRowKeys(photoRows.filter(isCopied))} and (
+        photo.surveyId in (select id from main.surveys)
+        or photo.id in (select photoId from backup.photoDrafts)
+        or point.name <> photo.pointName
+        or point.id is not (select pointId from backup.surveys where id = photo.surveyId))
+      union ${selectSurveyIds(
+        'main',
+        photoRows.filter(({ action }) => action === 'keepPhone'),
+      )}`,
   );
 
 const buildOverrides = (transaction: Database, stagedPhotos: StagedPhoto[]): Record<string, SQL> => {
-  const wasDeleted = buildSourceFilter('id', listPhotoIds(stagedPhotos.filter(({ row }) => row.groupKey !== null)));
-  const lacksRender = buildSourceFilter(
-    'id',
-    listPhotoIds(stagedPhotos.filter(({ hasStampedFile }) => !hasStampedFile)),
-  );
+  const buildFilter = (isMatch: (stagedPhoto: StagedPhoto) => boolean): SQL =>
+    sql`source.id in ${selectRowKeys(stagedPhotos.filter(isMatch).map(({ row }) => row))}`;
+  const wasDeleted = buildFilter(({ row }) => row.groupKey !== null);
+  const lacksRender = buildFilter(({ hasStampedFile }) => !hasStampedFile);
   const minTrashedAt = computeExpiryTime(transaction) + MIN_REMAINING_TRASH_DAYS * millisecondsInDay;
   // The phone's stamped JPEG stays until the next render, which a damaged original may prevent.
   const renderOverrides = RENDER_COLUMNS.map((name): [string, SQL] => [
@@ -58,6 +79,7 @@ const buildOverrides = (transaction: Database, stagedPhotos: StagedPhoto[]): Rec
 
 /** Records what the restore found of each photo's files, and queues a render for those that lack one. */
 const writeFileStates = (transaction: Database, stagedPhotos: StagedPhoto[]): void => {
+  if (stagedPhotos.length === 0) return;
   const states = stagedPhotos.map(({ row, originalState, originalDigest, hasStampedFile, missingFiles }) => ({
     id: row.rowKey,
     originalState,
@@ -93,31 +115,31 @@ const deleteEmptiedSurveys = (transaction: Database, surveyIds: string[]): void 
 /** Writes a batch of photos, whose files are in place, with the surveys that they belong to. Runs inside a transaction. */
 export const writePhotoRows = (transaction: Database, stagedPhotos: StagedPhoto[]): void => {
   const rows = stagedPhotos.map(({ row }) => row);
-  const copiedIds = listRowKeys(rows.filter(isCopied));
+  const copiedRows = rows.filter(isCopied);
   const replacedIds = listRowKeys(rows.filter(isReplaced));
-  const previousSurveyIds = listSurveyIds(transaction, 'main', replacedIds);
-  const surveyIds = listSurveyIds(transaction, 'backup', copiedIds);
+  const previousSurveyIds = selectValues(transaction, selectSurveyIds('main', rows.filter(isReplaced)));
+  const copiedSurveyIds = selectSurveyIds('backup', copiedRows);
+  const surveyIds = listSurveysToComplete(transaction, rows);
   const unknownVoiceNotes = listUnknownVoiceNotes(transaction, replacedIds);
 
-  writeSurveys(transaction, listPlannedRows(transaction, 'surveys', isInList(sql`rowKey`, surveyIds)));
-  writeSurveys(transaction, listAbsentRows(transaction, 'surveys', buildSourceFilter('id', surveyIds)));
+  planAbsentRows(transaction, 'surveys', sql`source.id in (${copiedSurveyIds})`);
+  writeSurveys(transaction, listPlannedRows(transaction, 'surveys', sql`rowKey in (${copiedSurveyIds})`));
   writePlannedRows(transaction, 'photos', rows, buildOverrides(transaction, stagedPhotos));
+  for (const { tableName, ownerColumn } of OWNED_TABLES.filter(({ ownerTable }) => ownerTable === 'photos')) {
+    const ownerId = sql.identifier(ownerColumn);
+    transaction.run(sql`delete from main.${sql.identifier(tableName)} where ${isInList(ownerId, replacedIds)}`);
+    copyRows(transaction, 'backup', tableName, sql`source.${ownerId} in ${selectRowKeys(copiedRows)}`);
+  }
+  deletePlannedRows(transaction, rows);
   writeFileStates(
     transaction,
     stagedPhotos.filter(({ isAsInBackup }) => !isAsInBackup),
   );
-  for (const { tableName, ownerColumn } of OWNED_TABLES.filter(({ ownerTable }) => ownerTable === 'photos')) {
-    transaction.run(
-      sql`delete from main.${sql.identifier(tableName)} where ${isInList(sql.identifier(ownerColumn), replacedIds)}`,
-    );
-    copyRows(transaction, 'backup', tableName, buildSourceFilter(ownerColumn, copiedIds));
-  }
   for (const voiceNote of unknownVoiceNotes) {
     const photo = getPhoto(transaction, voiceNote.photoId);
     applyPhotoDraft(transaction, { photo, draft: { ...readPhotoDraft(transaction, photo), voiceNote } });
   }
 
   deleteEmptiedSurveys(transaction, previousSurveyIds);
-  const keptIds = listRowKeys(rows.filter(({ action }) => action === 'keepPhone'));
-  completeSurveyBatch(transaction, [...surveyIds, ...listSurveyIds(transaction, 'main', keptIds)]);
+  completeSurveyBatch(transaction, surveyIds);
 };

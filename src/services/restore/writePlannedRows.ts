@@ -1,15 +1,9 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { getVersionedTable } from '@/services/backupIndex/backupTables';
-import {
-  buildEqualityTest,
-  buildRowPairs,
-  buildSourceFilter,
-  copyRows,
-  selectValues,
-} from '@/services/backupIndex/mergeSql';
+import { buildEqualityTest, buildRowPairs, copyRows, selectValues } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
 import type { Database } from '@/types/storage.types';
-import { deletePlannedRows, isCopied, isResolvedConflict, listRowKeys, type PlannedRow } from './plannedRows';
+import { isCopied, isResolvedConflict, listRowKeys, selectRowKeys, type PlannedRow } from './plannedRows';
 
 /** Gives each row a version that descends from its own and from the backup's, so that neither wins over it later. */
 const advanceVersions = (transaction: Database, tableName: string, rowKeys: string[]): void => {
@@ -30,12 +24,12 @@ const advanceVersions = (transaction: Database, tableName: string, rowKeys: stri
     where ${isInList(sql`target.id`, rowKeys)}`);
 };
 
-/** Applies `rows` to a versioned table of the phone, and takes them off the plan. Runs inside a transaction. */
+/** Applies `rows` to a versioned table of the phone. Runs inside a transaction. The caller takes them off the plan. */
 export const writePlannedRows = (
   transaction: Database,
   tableName: string,
   rows: PlannedRow[],
-  overrides?: Record<string, SQL>,
+  overrides: Record<string, SQL> = {},
 ): void => {
   if (rows.length === 0) return;
   const removedKeys = listRowKeys(rows.filter(({ action }) => action === 'remove'));
@@ -43,20 +37,13 @@ export const writePlannedRows = (
     transaction.run(sql`delete from main.${sql.identifier(tableName)} where ${isInList(sql`id`, removedKeys)}`);
   }
 
-  const isCopiedRow = buildSourceFilter('id', listRowKeys(rows.filter(isCopied)));
+  const isCopiedRow = sql`source.id in ${selectRowKeys(rows.filter(isCopied))}`;
   copyRows(transaction, 'backup', tableName, isCopiedRow, overrides);
+  const overriddenColumns = getVersionedTable(tableName).contentColumns.filter((name) => name in overrides);
   const overriddenKeys = selectValues(
     transaction,
     sql`select source.id as value from ${buildRowPairs('backup', tableName)}
-      where ${isCopiedRow} and not ${buildEqualityTest(getVersionedTable(tableName).contentColumns)}`,
+      where ${isCopiedRow} and not ${buildEqualityTest(['id', ...overriddenColumns])}`,
   );
   advanceVersions(transaction, tableName, [...overriddenKeys, ...listRowKeys(rows.filter(isResolvedConflict))]);
-  deletePlannedRows(transaction, tableName, listRowKeys(rows));
 };
-
-/** Returns an `add` for each row of the backup that matches `condition` and that the phone lacks. */
-export const listAbsentRows = (transaction: Database, tableName: string, condition: SQL): PlannedRow[] =>
-  selectValues(
-    transaction,
-    sql`select source.id as value from ${buildRowPairs('backup', tableName)} where ${condition} and target.id is null`,
-  ).map((rowKey) => ({ rowKey, action: 'add', groupKey: null }));

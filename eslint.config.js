@@ -28,9 +28,9 @@ const SERVICE_DIRECTORIES = [
     'guidance',
   ],
   ...['exif', 'annotation', 'stamp', 'templates', 'listedValues', 'photos', 'missions', 'spans', 'surveys'],
-  ...['voice', 'capture', 'recovery', 'fileNames', 'library'],
+  ...['voice', 'capture', 'fileNames', 'library'],
   ...['missionLayers', 'mapFiles', 'mapStyle', 'map', 'sharing', 'export', 'report', 'routeImport', 'missionUpdate'],
-  ...['migration', 'backupIndex', 'backup', 'restore', 'storageUsage'],
+  ...['migration', 'recovery', 'backupIndex', 'backup', 'restore', 'storageUsage'],
 ];
 const unlistedDirectory = readdirSync(`${__dirname}/src/services`, { withFileTypes: true }).find(
   (entry) => entry.isDirectory() && !SERVICE_DIRECTORIES.includes(entry.name),

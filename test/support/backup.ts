@@ -17,7 +17,7 @@ import { createSavedPhoto, insertMission, insertTemplate } from './records';
 import { createTaskControl } from './taskControls';
 
 /** The tables that describe one database, and that a backup omits. */
-export const LOCAL_TABLE_NAMES = ['__drizzle_migrations', 'sqlite_sequence', 'replica', 'rowChanges'];
+const LOCAL_TABLE_NAMES = ['__drizzle_migrations', 'sqlite_sequence', 'replica', 'rowChanges'];
 
 const STROKE = {
   color: 'red',

@@ -4,7 +4,6 @@ import {
   buildEqualityTest,
   buildRowPairs,
   buildRowRelation,
-  buildSourceFilter,
   copyRows,
   forEachRowBatch,
   selectValues,

@@ -27,8 +27,10 @@ export const BACKED_UP_TABLE_NAMES = [
   'deliveredFiles',
 ];
 
+export type ColumnShape = Pick<SQLiteColumn, 'name' | 'dataType' | 'notNull'>;
+
 interface TableShape {
-  columns: SQLiteColumn[];
+  columns: ColumnShape[];
   columnNames: string[];
   keyNames: string[];
 }
@@ -37,7 +39,7 @@ const SHAPES_BY_NAME = new Map(
   Object.values(schema).map((table): [string, TableShape] => {
     const { name, columns, primaryKeys } = getTableConfig(table);
     const keyColumns = primaryKeys[0]?.columns ?? columns.filter(({ primary }) => primary);
-    const listNames = (namedColumns: SQLiteColumn[]): string[] => namedColumns.map((column) => column.name);
+    const listNames = (namedColumns: ColumnShape[]): string[] => namedColumns.map((column) => column.name);
     return [name, { columns, columnNames: listNames(columns), keyNames: listNames(keyColumns) }];
   }),
 );

@@ -1,8 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { ORIGINAL_FILE_NAME, PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { Database, DatabaseFile } from '@/types/storage.types';
-import { BACKED_UP_TABLE_NAMES, getTableShape } from './backupTables';
+import { BACKED_UP_TABLE_NAMES, getTableShape, type ColumnShape } from './backupTables';
 import { countRows, forEachRowBatch, type BatchCallback } from './mergeSql';
 
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
@@ -11,7 +10,7 @@ const MAX_UTC_OFFSET_MINUTES = 24 * 60;
 const ARRAY_COLUMNS = 'fields spanFields photoSteps skippedSteps annotationStrokes strokes photoIds spans'.split(' ');
 const OBJECT_COLUMNS = 'versionVector stampOptions templateValues templateInputs importedAttributes'.split(' ');
 
-const buildTypeRule = ({ name, dataType }: SQLiteColumn): string => {
+const buildTypeRule = ({ name, dataType }: ColumnShape): string => {
   const column = `source."${name}"`;
   if (dataType === 'string') return `typeof(${column}) = 'text'`;
   // Text and blobs sort after every number, so a range test checks the type too.
@@ -21,7 +20,7 @@ const buildTypeRule = ({ name, dataType }: SQLiteColumn): string => {
   return OBJECT_COLUMNS.includes(name) ? `json_type(${column}) = 'object'` : `json_valid(${column})`;
 };
 
-const buildColumnRule = (column: SQLiteColumn): string =>
+const buildColumnRule = (column: ColumnShape): string =>
   column.notNull ? buildTypeRule(column) : `source."${column.name}" is null or ${buildTypeRule(column)}`;
 
 /** Confines `path` to the directory of `photoId`. */

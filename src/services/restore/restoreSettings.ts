@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { buildRowPairs, buildSourceFilter, copyRows, selectValues } from '@/services/backupIndex/mergeSql';
 import type { Services } from '@/services/createServices';
-import { DEFAULT_SETTINGS, LOGO_KEY } from '@/services/settings/storedSettings';
+import { DEFAULT_SETTINGS, LOGO_KEY, readSettings } from '@/services/settings/storedSettings';
 import type { AppSettings } from '@/types/appSettings.types';
 import type { Database } from '@/types/storage.types';
 

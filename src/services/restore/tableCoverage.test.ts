@@ -7,7 +7,7 @@ import { COUNTED_TABLE_NAMES } from './restoreMessages';
 
 const VERSIONED_NAMES = VERSIONED_TABLES.map(({ tableName }) => tableName).sort();
 
-// A new table goes in VERSIONED_TABLES, in backupTables.ts or, if it describes one phone, in LOCAL_TABLE_NAMES.
+// A new table goes in VERSIONED_TABLES, in backupTables.ts or, if it describes one phone, in test/support/backup.ts.
 it('accounts for every table of the database in a backup', async () => {
   expect(BACKED_UP_TABLE_NAMES.toSorted()).toEqual(Object.keys(readTables(await createTestServices())).sort());
 });

@@ -11,7 +11,7 @@ const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 const config: ExpoConfig = {
   name: 'Jalon',
   slug: 'jalon',
-  version: '1.0.0',
+  version: '2.0.0',
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
@@ -20,13 +20,13 @@ const config: ExpoConfig = {
   locales: { en: './src/i18n/en/permissionPrompts.json', fr: './src/i18n/fr/permissionPrompts.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...englishPrompts.ios, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     adaptiveIcon: { foregroundImage: LOGO_PATH, backgroundColor: NAVY },
     allowBackup: false,
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],

@@ -78,7 +78,11 @@ describe('mission update', () => {
 
   it('changes nothing a second time, whatever the lists', async () => {
     const row = fc
-      .tuple(fc.constantFrom('A', 'B', 'C', ''), fc.constantFrom(45.1, 45.1001, 45.2), fc.constantFrom('x', 'y', ''))
+      .tuple(
+        fc.constantFrom('A', 'B', 'C', 'Point 2', ''),
+        fc.constantFrom(45.1, 45.1001, 45.2),
+        fc.constantFrom('x', 'y', ''),
+      )
       .map(([name, lat, code]) => `${name},${lat},3,${code}`);
     const list = fc.array(row, { minLength: 1, maxLength: 5 }).map((rows) => formatList(...rows));
     const columnMapping = { nameColumnIndex: 0, latColumnIndex: 1, lonColumnIndex: 2 };
@@ -180,6 +184,31 @@ describe('mission update: matching', () => {
     await unnamed.applyUpdate('lat,lon\n45.3,3\n45.1,3\n45.2,3');
 
     expect(unnamed.listNames()).toEqual(['Point 3', 'Point 1', 'Point 2']);
+  });
+
+  it('finds no change when points named Point 2 share a position with an unnamed row', async () => {
+    const list = formatList('Point 2,45.1,3,', ',45.1,3,', 'Point 2,45.1,3,');
+    const numbered = await importListedMission(services, list);
+
+    expect(hasListChanges(await numbered.planUpdate(list))).toBe(false);
+  });
+
+  it('matches a listed point before a removed one at the same position', async () => {
+    const unnamed = await importListedMission(services, 'lat,lon\n45.1,3\n45.2,3\n45.1,3');
+    const list = 'lat,lon\n45.2,3\n45.1,3';
+    recordVisit(services, unnamed.getPoint('Point 3').id, 'done');
+
+    await unnamed.applyUpdate(list);
+
+    expect(hasListChanges(await unnamed.planUpdate(list))).toBe(false);
+  });
+
+  it('does not choose between two identical points of an ambiguous key', async () => {
+    const poles = await importListedMission(services, formatList(ROW_A, ROW_B, ROW_A));
+
+    const { ambiguousKeys } = await poles.planUpdate(formatList(ROW_B, ROW_A, 'A,45.2,3,k5'));
+
+    expect(ambiguousKeys[0].storedPoints).toHaveLength(2);
   });
 
   it('reuses the name column, the system and the filter, in reordered columns', async () => {

@@ -3,7 +3,7 @@ import type { AmbiguousKey, PointPair, StoredPoint } from '@/types/missionUpdate
 import type { RoutePoint } from '@/types/routeImport.types';
 import { groupByKey } from '@/utils/groupByKey';
 import { collapseWhitespace } from '@/utils/text';
-import { measurePairDistance, pairByPosition } from './pairByPosition';
+import { createPositionIndex, measurePairDistance, pairByPosition } from './pairByPosition';
 
 interface UnmatchedPoints {
   storedPoints: StoredPoint[];
@@ -38,6 +38,8 @@ const getStoredKey = (point: StoredPoint, keyHeader: string | null): string =>
 
 const isFromList = ({ origin }: StoredPoint): boolean => origin === 'list';
 
+const hasNumberedName = ({ listedName }: StoredPoint): boolean => GENERATED_NAME_PATTERN.test(listedName);
+
 const mergeMatches = (matches: Matches[]): Matches => ({
   pairs: matches.flatMap(({ pairs }) => pairs),
   ambiguousKeys: matches.flatMap(({ ambiguousKeys }) => ambiguousKeys),
@@ -62,10 +64,15 @@ const matchKeyGroup = (group: UnmatchedPoints, keyHeader: string | null): Matche
   if (!storedPoint || !listedPoint) return { pairs: [], ambiguousKeys: [] };
   if (!otherStoredPoint && !otherListedPoint) return { pairs: [{ storedPoint, listedPoint }], ambiguousKeys: [] };
 
-  const pairs = pairByPosition(group.storedPoints, group.listedPoints);
-  const unpairedPoints = omitMatched(group, { pairs, ambiguousKeys: [] });
-  const ambiguousKey = { key: getListedKey(listedPoint, keyHeader), ...unpairedPoints };
-  return { pairs, ambiguousKeys: unpairedPoints.listedPoints.length > 0 ? [ambiguousKey] : [] };
+  const matches = { pairs: pairByPosition(group.storedPoints, group.listedPoints), ambiguousKeys: [] };
+  const unpairedPoints = omitMatched(group, matches);
+  if (unpairedPoints.listedPoints.length === 0) return matches;
+
+  // A row is also ambiguous if one of the remaining points has its position.
+  const listOtherPairs = createPositionIndex(unpairedPoints.storedPoints);
+  const pairs = matches.pairs.filter((pair) => listOtherPairs(pair.listedPoint).length === 0);
+  const ambiguousPoints = omitMatched(group, { pairs, ambiguousKeys: [] });
+  return { pairs, ambiguousKeys: [{ key: getListedKey(listedPoint, keyHeader), ...ambiguousPoints }] };
 };
 
 const matchByKey: MatchRule = ({ storedPoints, listedPoints }, keyHeader) => {
@@ -81,10 +88,31 @@ const matchByKey: MatchRule = ({ storedPoints, listedPoints }, keyHeader) => {
   );
 };
 
+/**
+ * A point named `Point 2` can come from an unnamed row or from a row with that name. Both kinds of row are paired in
+ * one pass, so that neither takes the point of the other. A name that is listed at a new position is left as a key.
+ */
+const matchNumberedPoints: MatchRule = ({ storedPoints, listedPoints }, keyHeader) => {
+  const numberedPoints = storedPoints.filter(isFromList).filter(hasNumberedName);
+  if (keyHeader !== null || numberedPoints.length === 0) return { pairs: [], ambiguousKeys: [] };
+
+  const hasSameName = ({ storedPoint, listedPoint }: PointPair): boolean => storedPoint.listedName === listedPoint.name;
+  const listPairs = createPositionIndex(numberedPoints);
+  const movedNames = new Set(
+    listedPoints.filter((point) => !listPairs(point).some(hasSameName)).map((point) => getListedKey(point, null)),
+  );
+  const pairs = pairByPosition(
+    numberedPoints.filter(({ listedName }) => !movedNames.has(listedName)),
+    listedPoints,
+    (pair) => pair.listedPoint.isNameGenerated ?? hasSameName(pair),
+  );
+  return { pairs, ambiguousKeys: [] };
+};
+
 /** A generated name changes whenever a row is inserted above, so it is no key. */
 const matchKeylessByPosition: MatchRule = ({ storedPoints, listedPoints }, keyHeader) => {
   const isKeyless = (point: StoredPoint): boolean =>
-    keyHeader === null ? GENERATED_NAME_PATTERN.test(point.listedName) : getStoredKey(point, keyHeader) === '';
+    keyHeader === null ? hasNumberedName(point) : getStoredKey(point, keyHeader) === '';
   return { pairs: pairByPosition(storedPoints.filter(isFromList).filter(isKeyless), listedPoints), ambiguousKeys: [] };
 };
 
@@ -146,6 +174,7 @@ export const matchPoints = (
 ): Matches & { unmatched: UnmatchedPoints } => {
   const rules = [
     matchAdoptedPoints,
+    matchNumberedPoints,
     matchByKey,
     matchKeylessByPosition,
     matchByCurrentName,

@@ -20,21 +20,34 @@ const isIdentical = (pair: PointPair): boolean =>
   (pair.listedPoint.isNameGenerated ?? pair.storedPoint.listedName === pair.listedPoint.name) &&
   hasSameAttributes(pair);
 
-/** Pairs the points that have the same position. Where several share one, those with equal values pair first. */
-export const pairByPosition = (storedPoints: StoredPoint[], listedPoints: RoutePoint[]): PointPair[] => {
+/** Returns a function that lists the possible pairs of a row: the points at its position, those of the list first. */
+export const createPositionIndex = (storedPoints: StoredPoint[]): ((listedPoint: RoutePoint) => PointPair[]) => {
   const pointsByBand = groupByKey(storedPoints, ({ listedLat }) => getLatitudeBand(listedLat));
+  return (listedPoint) =>
+    [0, -1, 1]
+      .flatMap((bandOffset) => pointsByBand.get(getLatitudeBand(listedPoint.lat) + bandOffset) ?? [])
+      .map((storedPoint) => ({ storedPoint, listedPoint }))
+      .filter((pair) => measurePairDistance(pair) <= SAME_POSITION_TOLERANCE_M)
+      .sort((a, b) => Number(a.storedPoint.isRemovedFromList) - Number(b.storedPoint.isRemovedFromList));
+};
+
+/** Pairs the points that have the same position. Where several share one, those with equal values pair first. */
+export const pairByPosition = (
+  storedPoints: StoredPoint[],
+  listedPoints: RoutePoint[],
+  canPair: (pair: PointPair) => boolean = () => true,
+): PointPair[] => {
+  const candidatesByRow = listedPoints.map(createPositionIndex(storedPoints)).filter(({ length }) => length > 0);
   const pairedPoints = new Set<StoredPoint | RoutePoint>();
+  const isAvailable = (pair: PointPair): boolean =>
+    !pairedPoints.has(pair.storedPoint) && !pairedPoints.has(pair.listedPoint) && canPair(pair);
   const pairs: PointPair[] = [];
 
   for (const isAccepted of [isIdentical, hasSameAttributes, () => true]) {
-    for (const listedPoint of listedPoints.filter((point) => !pairedPoints.has(point))) {
-      const pair = [0, -1, 1]
-        .flatMap((bandOffset) => pointsByBand.get(getLatitudeBand(listedPoint.lat) + bandOffset) ?? [])
-        .filter((storedPoint) => !pairedPoints.has(storedPoint))
-        .map((storedPoint) => ({ storedPoint, listedPoint }))
-        .find((candidate) => isAccepted(candidate) && measurePairDistance(candidate) <= SAME_POSITION_TOLERANCE_M);
+    for (const candidates of candidatesByRow) {
+      const pair = candidates.find((candidate) => isAvailable(candidate) && isAccepted(candidate));
       if (!pair) continue;
-      pairedPoints.add(pair.storedPoint).add(listedPoint);
+      pairedPoints.add(pair.storedPoint).add(pair.listedPoint);
       pairs.push(pair);
     }
   }

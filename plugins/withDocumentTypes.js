@@ -1,3 +1,5 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+
 // `identifier` is the iOS type. iOS defines those without `parent`, and the app declares the others.
 const DOCUMENT_TYPES = [
   {
@@ -84,9 +86,22 @@ const DOCUMENT_PLIST_ENTRIES = {
   ),
 };
 
+/**
+ * Adds the filter after the other plugins have run. With `android.intentFilters`, expo-dev-client adds its scheme to
+ * this filter instead of creating its own, and its links no longer open the app.
+ */
+const withViewIntentFilter = (config) =>
+  withAndroidManifest(config, (manifestConfig) => ({
+    ...manifestConfig,
+    modResults: AndroidConfig.IntentFilters.setAndroidIntentFilters(
+      { android: { intentFilters: [VIEW_INTENT_FILTER] } },
+      manifestConfig.modResults,
+    ),
+  }));
+
 /** Lists the app under "Open with" for point lists and template files. */
-module.exports = (config) => ({
-  ...config,
-  android: { ...config.android, intentFilters: [VIEW_INTENT_FILTER] },
-  ios: { ...config.ios, infoPlist: { ...config.ios.infoPlist, ...DOCUMENT_PLIST_ENTRIES } },
-});
+module.exports = (config) =>
+  withViewIntentFilter({
+    ...config,
+    ios: { ...config.ios, infoPlist: { ...config.ios.infoPlist, ...DOCUMENT_PLIST_ENTRIES } },
+  });

@@ -37,15 +37,28 @@ it('reads the document of a warm start', async () => {
   expect(await (await pendingFile).readBytes()).toEqual(BYTES);
 });
 
-it.each([
-  ['a link of the development client', 'exp+jalon://expo-development-client/'],
-  ['a document that is no longer readable', `${DOCUMENT_URL}.old`],
-])('ignores %s', async (_description, url) => {
+it('ignores a link of the development client', async () => {
   const pendingFile = receiveFile();
-  emitUrl(url);
+  emitUrl('exp+jalon://expo-development-client/');
   emitUrl(DOCUMENT_URL);
 
   expect(await pendingFile).toMatchObject({ sizeBytes: BYTES.length });
+});
+
+it('ignores the document of an earlier launch, which is no longer readable', async () => {
+  Linking.getInitialURL.mockResolvedValue(`${DOCUMENT_URL}.old`);
+  const pendingFile = receiveFile();
+  await Linking.getInitialURL();
+  emitUrl(DOCUMENT_URL);
+
+  expect(await pendingFile).toMatchObject({ sizeBytes: BYTES.length });
+});
+
+it('hands over an unreadable document of a warm start, so that its error is shown', async () => {
+  const pendingFile = receiveFile();
+  emitUrl(`${DOCUMENT_URL}.missing`);
+
+  await expect(async () => (await pendingFile).readBytes()).rejects.toThrow();
 });
 
 it('empties the inbox of iOS, and leaves the document of an Android provider', async () => {

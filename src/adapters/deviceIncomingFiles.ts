@@ -33,14 +33,15 @@ const openInboxFile = async (file: File): Promise<PickedFile> => {
 
 export const subscribeToDeviceIncomingFiles = (onFile: (file: PickedFile) => void): (() => void) => {
   const isAndroid = Platform.OS === 'android';
-  const handleUrl = async (url: string | null): Promise<void> => {
+  const handleUrl = async (url: string | null, isLaunchUrl = false): Promise<void> => {
     if (!url?.startsWith(isAndroid ? 'content://' : 'file://')) return;
     const file = new File(url);
     // Android repeats the intent, without its permission, when the app restarts from the list of recent apps.
-    if (file.exists) onFile(await (isAndroid ? openContentUri(file) : openInboxFile(file)));
+    if (isLaunchUrl && !file.exists) return;
+    onFile(await (isAndroid ? openContentUri(file) : openInboxFile(file)));
   };
 
-  void Linking.getInitialURL().then(handleUrl);
+  void Linking.getInitialURL().then((url) => handleUrl(url, true));
   const subscription = Linking.addEventListener('url', ({ url }) => void handleUrl(url));
   return () => subscription.remove();
 };

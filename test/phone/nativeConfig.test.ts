@@ -60,6 +60,12 @@ const describeAndroidManifest = () => {
     },
   );
 
+  it('keeps the link of the development client in a filter without MIME types', () => {
+    expect(application.activity[0]['intent-filter'].map(({ data }) => data)).toContainEqual([
+      { $: { 'android:scheme': 'exp+jalon' } },
+    ]);
+  });
+
   it('links the module that names a document', () => {
     expect(autolinkedModules).toContain('document-name');
   });

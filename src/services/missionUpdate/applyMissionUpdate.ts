@@ -5,7 +5,7 @@ import { commitWrite } from '@/services/database/commitWrite';
 import { isInList } from '@/services/database/conditions';
 import { buildBulkInsert, buildBulkUpdate } from '@/services/database/jsonRows';
 import { missionPoints, missions } from '@/services/database/schema';
-import { writePointName } from '@/services/missions/editPoints';
+import { writePointNames } from '@/services/missions/editPoints';
 import {
   assertPointCount,
   buildPointRow,
@@ -71,9 +71,10 @@ const writeListChanges = (transaction: Database, missionId: string, plan: Missio
   );
   updatePoints(transaction, revisions.filter(isMoved).map(buildPositionUpdate));
   updatePoints(transaction, revisions.filter(isChanged).map(buildValueUpdate));
-  for (const { storedPoint, listedPoint } of revisions.filter(takesListedName)) {
-    writePointName(transaction, storedPoint.id, listedPoint.name);
-  }
+  writePointNames(
+    transaction,
+    revisions.filter(takesListedName).map(({ storedPoint, listedPoint }) => ({ ...listedPoint, id: storedPoint.id })),
+  );
   // The office has not seen that work was done at a point that it withdrew.
   markPointsChanged(
     transaction,

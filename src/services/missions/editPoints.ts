@@ -1,9 +1,12 @@
 import { count, eq, max } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
+import { isInList } from '@/services/database/conditions';
+import { buildBulkUpdate } from '@/services/database/jsonRows';
 import { missionPoints, photos } from '@/services/database/schema';
 import { editPhoto } from '@/services/photos/editPhoto';
 import type { Coordinates } from '@/types/geo.types';
+import type { MissionPoint } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
 import { nameSchema } from './missionInputs';
 import { getPoint } from './pointQueries';
@@ -34,21 +37,40 @@ export const appendPoint = (
     return row.id;
   });
 
-/** The point's photos are stamped with the new name, and so exported again. Runs inside `commitWrite`. */
-export const writePointName = (transaction: Database, pointId: string, name: string): void => {
-  const point = getPoint(transaction, pointId);
-  if (name === point.name) return;
-  transaction
-    .update(missionPoints)
-    .set({ name, searchText: buildPointSearchText({ ...point, name }), hasUnexportedChange: true, isStale: true })
-    .where(eq(missionPoints.id, pointId))
-    .run();
-  const pointPhotos = transaction.select({ id: photos.id }).from(photos).where(eq(photos.pointId, pointId)).all();
-  for (const photo of pointPhotos) editPhoto(transaction, photo, { pointName: name });
+/**
+ * Stores the new name of each of `points`. Their photos are stamped with it, and so exported again. Runs inside
+ * `commitWrite`.
+ */
+export const writePointNames = (
+  transaction: Database,
+  points: Pick<MissionPoint, 'id' | 'name' | 'importedAttributes'>[],
+): void => {
+  if (points.length === 0) return;
+  const updates = points.map((point) => ({
+    id: point.id,
+    name: point.name,
+    searchText: buildPointSearchText(point),
+    hasUnexportedChange: true,
+    isStale: true,
+  }));
+  transaction.run(buildBulkUpdate('missionPoints', updates));
+
+  const pointIds = points.map(({ id }) => id);
+  const pointPhotos = transaction
+    .select({ id: photos.id, pointName: missionPoints.name })
+    .from(photos)
+    .innerJoin(missionPoints, eq(missionPoints.id, photos.pointId))
+    .where(isInList(photos.pointId, pointIds))
+    .all();
+  for (const photo of pointPhotos) editPhoto(transaction, photo, { pointName: photo.pointName });
 };
 
 export const renamePoint = (services: Services, pointId: string, typedName: string): void =>
-  commitWrite(services, 'photos', (transaction) => writePointName(transaction, pointId, nameSchema.parse(typedName)));
+  commitWrite(services, 'photos', (transaction) => {
+    const point = getPoint(transaction, pointId);
+    const name = nameSchema.parse(typedName);
+    if (name !== point.name) writePointNames(transaction, [{ ...point, name }]);
+  });
 
 /** Its photos and their values stay in the library. */
 export const deletePoint = (services: Services, pointId: string): void =>

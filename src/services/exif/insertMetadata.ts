@@ -1,16 +1,7 @@
+import { concatenateBytes } from '@/utils/concatenateBytes';
 import { createDataView, findJpegSegments, JPEG_MARKERS } from '@/utils/jpegSegments';
 import { encodeExifSegment, type ExifContent } from './encodeExifSegment';
 import { encodeUint16 } from './tiffEncoding';
-
-const concatenateBytes = (parts: ArrayLike<number>[]): Uint8Array => {
-  const output = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    output.set(part, offset);
-    offset += part.length;
-  }
-  return output;
-};
 
 /**
  * Returns Skia's `jpeg` with an EXIF segment instead of its JFIF segment, since each must come first.

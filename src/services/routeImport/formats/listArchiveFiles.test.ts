@@ -26,6 +26,13 @@ it('rejects an entry that inflates past its declared size', async () => {
   expect((await parseRouteContent(archive)).rejectionReason).toBe('malformed_file');
 });
 
+it('rejects an entry that does not match its checksum', async () => {
+  const archive = Buffer.from(zipSync({ 'poles.csv': CSV_BYTES }, { level: 0 }));
+  archive.write('46', archive.indexOf('45.1'));
+
+  expect((await parseRouteContent(archive)).rejectionReason).toBe('malformed_file');
+});
+
 it('names the password as the cause for an encrypted entry', async () => {
   const archive = buildArchive();
   const flagsOffset = 6;

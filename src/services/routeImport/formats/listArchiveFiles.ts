@@ -1,13 +1,16 @@
 import { ensureString } from 'ensure-string';
 import { Inflate, strFromU8, type UnzipFileInfo, unzipSync } from 'fflate';
+import { computeCrc32 } from '@/services/storage/computeCrc32';
 import { createMalformedFileError, RouteRejectionError } from '../routeRejectionError';
 import type { ReadContext, SourceFile } from '../sourceLayer';
 import { createDataView, hasSignature } from './binaryData';
 
 export const ZIP_SIGNATURE = 'PK\x03\x04';
 
-const LOCAL_HEADER = { flagsOffset: 6, nameLengthOffset: 26, extraLengthOffset: 28, sizeBytes: 30 };
+const LOCAL_HEADER = { flagsOffset: 6, crcOffset: 14, nameLengthOffset: 26, extraLengthOffset: 28, sizeBytes: 30 };
+const DESCRIPTOR_SIGNATURE = 'PK\x07\x08';
 const ENCRYPTED_FLAG = 0x1;
+const DESCRIPTOR_FLAG = 0x8;
 const UTF8_NAME_FLAG = 0x800;
 const STORED_METHOD = 0;
 /** Deflate expands at most a thousandfold, and XML about twentyfold. */
@@ -29,6 +32,10 @@ const readCentralDirectory = (bytes: Uint8Array): Map<string, UnzipFileInfo> => 
   }
   return entriesByName;
 };
+
+/** An entry that was written as a stream has its CRC-32 after its data, behind an optional signature. */
+const findDescriptorCrcOffset = (bytes: Uint8Array, dataEndOffset: number): number =>
+  dataEndOffset + (hasSignature(bytes, DESCRIPTOR_SIGNATURE, dataEndOffset) ? DESCRIPTOR_SIGNATURE.length : 0);
 
 const inflateInChunks = async (data: Uint8Array, sizeBytes: number, context: ReadContext): Promise<Uint8Array> => {
   const output = new Uint8Array(sizeBytes);
@@ -72,10 +79,17 @@ export const listArchiveFiles = (bytes: Uint8Array, context: ReadContext): Sourc
     if (!entry) throw createMalformedFileError();
 
     const data = bytes.subarray(dataOffset, dataOffset + entry.size);
+    const crcOffset =
+      flags & DESCRIPTOR_FLAG
+        ? findDescriptorCrcOffset(bytes, dataOffset + entry.size)
+        : offset + LOCAL_HEADER.crcOffset;
     const readBytes = async (): Promise<Uint8Array> => {
       if (flags & ENCRYPTED_FLAG) throw new RouteRejectionError({ rejectionReason: 'password_protected' });
       context.countInflatedBytes(entry.originalSize);
-      return entry.compression === STORED_METHOD ? data : inflateInChunks(data, entry.originalSize, context);
+      const content =
+        entry.compression === STORED_METHOD ? data : await inflateInChunks(data, entry.originalSize, context);
+      if ((await computeCrc32(content)) !== view.getUint32(crcOffset, true)) throw createMalformedFileError();
+      return content;
     };
     files.push({ fileName: ensureString(nameBytes), sizeBytes: entry.originalSize, readBytes });
     offset = dataOffset + entry.size;

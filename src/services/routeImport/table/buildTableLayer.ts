@@ -12,6 +12,14 @@ const formatColumnLetter = (columnIndex: number): string =>
 
 const countColumns = (cells: string[]): number => cells.findLastIndex(Boolean) + 1;
 
+/** In a header of two rows, a cell that spans both has its text in the upper one. A lone value there is a title. */
+const readHeaderCells = ({ rowNumber, cells }: TableRow, tableRows: TableRow[]): string[] => {
+  const upperCells = tableRows.find((row) => row.rowNumber === rowNumber - 1)?.cells ?? [];
+  if (cells.length === 0 || upperCells.filter(Boolean).length < 2) return cells;
+  const length = Math.max(cells.length, countColumns(upperCells));
+  return Array.from({ length }, (_, index) => [cells[index], upperCells[index]].find(Boolean) ?? '');
+};
+
 /** Returns a unique header for each column up to the last one with a value. */
 const buildHeaders = (headerCells: string[], rows: TableRow[]): string[] => {
   const columnCount = rows.reduce(
@@ -35,7 +43,8 @@ export const buildTableLayer = async (
   reportProgress: ProgressReporter,
   { headerRow, coordinateColumns }: TableStructure = detectTableStructure(tableRows),
 ): Promise<SourceLayer> => {
-  const { cells: headerCells = [], rowNumber: headerRowNumber = 0 } = headerRow ?? {};
+  const headerCells = headerRow ? readHeaderCells(headerRow, tableRows) : [];
+  const headerRowNumber = headerRow?.rowNumber ?? 0;
   const { latColumnIndex = null, lonColumnIndex = null, isAmbiguous = true } = coordinateColumns ?? {};
   const dataRows = tableRows.filter(({ rowNumber }) => rowNumber > headerRowNumber);
   const rows = await locateTableRows(headerCells, dataRows, { latColumnIndex, lonColumnIndex }, reportProgress);

@@ -2,9 +2,11 @@ import type { CellValue, Sheet, Workbook } from 'hucre';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
 import { createStageReporter, forEachInSlices } from '../../slicedWork';
+import type { SourceFile } from '../../sourceLayer';
 import { hasSignature } from '../binaryData';
 import { loadWorkbookLibrary } from '../deferredLibraries';
 import { appendSheetRow, formatCellDate, type SheetRows } from './sheetRows';
+import { splitXlsx } from './splitXlsx';
 
 /** Starts an XLS workbook, an encrypted XLSX workbook, and other legacy Office files. */
 export const COMPOUND_FILE_SIGNATURE = '\xd0\xcf\x11\xe0';
@@ -52,11 +54,11 @@ const formatStoredValue = (value: CellValue | undefined): string => {
 /** The library groups thousands with a comma, which a French reader takes for the decimal separator. */
 const removeGrouping = (numberFormat: string): string => numberFormat.replace(/([#0]),(?=[#0])/g, '$1');
 
-const readSheetRows = async (sheet: Sheet, reportProgress: ProgressReporter): Promise<SheetRows> => {
+/** Returns a function that appends a row of `sheet` to `sheetRows`, unless it is blank. */
+const createRowAppender = (sheet: Sheet, sheetRows: SheetRows): ((rowNumber: number, rowIndex: number) => void) => {
   const { formatValue } = loadWorkbookLibrary();
-  const sheetRows: SheetRows = { name: sheet.name, rows: [] };
-
-  await forEachInSlices(sheet.rows, reportProgress, (paddedValues, rowIndex) => {
+  return (rowNumber, rowIndex) => {
+    const paddedValues = sheet.rows[rowIndex] ?? [];
     const values = paddedValues.slice(0, paddedValues.findLastIndex((value) => value !== null) + 1);
     const storedCells = values.map(formatStoredValue);
     if (!storedCells.some(Boolean)) return;
@@ -65,17 +67,33 @@ const readSheetRows = async (sheet: Sheet, reportProgress: ProgressReporter): Pr
       const format = typeof value === 'number' && sheet.cells?.get(`${rowIndex},${columnIndex}`)?.style?.numFmt;
       return format && /[0#]/.test(format) ? formatValue(value, removeGrouping(format)).trim() : storedText;
     });
-    appendSheetRow(sheetRows, { rowNumber: rowIndex + 1, cells, storedCells });
-  });
-  return sheetRows;
+    appendSheetRow(sheetRows, { rowNumber, cells, storedCells });
+  };
 };
 
-/** Reads XLSX, XLSB or XLS. Only XLSX exposes its number formats. */
-export const readExcelSheets = async (bytes: Uint8Array, reportProgress: ProgressReporter): Promise<SheetRows[]> => {
+/** Reads XLS or XLSB in one call to the library, which exposes no number format for them. */
+export const readBinarySheets = async (bytes: Uint8Array, reportProgress: ProgressReporter): Promise<SheetRows[]> => {
   const { sheets } = await readWorkbook(bytes);
-  const sheetRows: SheetRows[] = [];
+  const allSheetRows: SheetRows[] = [];
   for (const [index, sheet] of sheets.entries()) {
-    sheetRows.push(await readSheetRows(sheet, createStageReporter(reportProgress, index, sheets.length)));
+    const sheetRows: SheetRows = { name: sheet.name, rows: [] };
+    const appendRow = createRowAppender(sheet, sheetRows);
+    const reportSheetProgress = createStageReporter(reportProgress, index, sheets.length);
+    await forEachInSlices(sheet.rows, reportSheetProgress, (_, rowIndex) => appendRow(rowIndex + 1, rowIndex));
+    allSheetRows.push(sheetRows);
   }
-  return sheetRows;
+  return allSheetRows;
+};
+
+/** Reads the entries of an XLSX workbook, in one call to the library for each slice of its rows. */
+export const readXlsxSheets = async (entries: SourceFile[], reportProgress: ProgressReporter): Promise<SheetRows[]> => {
+  const allSheetRows: SheetRows[] = [];
+  await splitXlsx(entries, reportProgress, async ({ bytes, rowNumbers }) => {
+    const { sheets } = await readWorkbook(bytes);
+    for (const [index, sheet] of sheets.entries()) {
+      const sheetRows = (allSheetRows[index] ??= { name: sheet.name, rows: [] });
+      rowNumbers.slice(0, sheet.rows.length).forEach(createRowAppender(sheet, sheetRows));
+    }
+  });
+  return allSheetRows;
 };

@@ -42,6 +42,20 @@ it('formats a number without its thousands separator', async () => {
   expect(points[0].importedAttributes).toEqual({ length: '1250 m' });
 });
 
+it('reads a header of two rows', async () => {
+  const rows = [
+    ['N°', 'Rue', 'N° appui', 'Coordonnées'],
+    [null, null, null, 'Latitude', 'Longitude'],
+    [12, 'rue Haute', 747699, 45.1, 3.1],
+  ];
+
+  const { points } = await parseRouteContent(await writeXlsx({ sheets: [{ name: 'A', rows }] }));
+
+  expect(points).toEqual([
+    { name: '747699', lat: 45.1, lon: 3.1, importedAttributes: { 'N°': '12', Rue: 'rue Haute' } },
+  ]);
+});
+
 describe('a workbook with several lists', () => {
   const sheets = [buildSheet('North', ['N1', 'N2']), { name: 'Notes', rows: [['Lot 4']] }, buildSheet('South', ['S1'])];
 

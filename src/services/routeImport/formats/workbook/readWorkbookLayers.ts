@@ -3,9 +3,10 @@ import { RouteRejectionError } from '../../routeRejectionError';
 import { createStageReporter } from '../../slicedWork';
 import type { ReadContext, SourceFile, SourceLayer } from '../../sourceLayer';
 import { buildTableLayer } from '../../table/buildTableLayer';
-import { readExcelSheets } from './readExcelSheets';
+import { readBinarySheets, readXlsxSheets } from './readExcelSheets';
 import { readOdsSheets } from './readOdsSheets';
 import type { SheetRows } from './sheetRows';
+import { isXlsxSheet } from './splitXlsx';
 
 /** True for the entries of an Excel, OpenDocument or Numbers file. */
 export const isWorkbookArchive = (entries: SourceFile[]): boolean =>
@@ -19,11 +20,12 @@ const readSheets = async (bytes: Uint8Array, entries: SourceFile[], context: Rea
   const odsManifest = await readText('META-INF/manifest.xml');
   if (odsManifest.includes('encryption-data')) throw new RouteRejectionError({ rejectionReason: 'password_protected' });
   if (odsManifest) return readOdsSheets(await readText('content.xml'), context.reportProgress);
+  if (entries.some(isXlsxSheet)) return readXlsxSheets(entries, context.reportProgress);
 
   context.countInflatedBytes(entries.reduce((total, { sizeBytes }) => total + sizeBytes, 0));
   // The library stops inflating at an entry's declared size unless that is 0, so those entries are verified here.
   for (const entry of entries.filter(({ sizeBytes }) => sizeBytes === 0)) await entry.readBytes();
-  return readExcelSheets(bytes, context.reportProgress);
+  return readBinarySheets(bytes, context.reportProgress);
 };
 
 /** Reads each sheet as a table. `entries` are the files of a zipped workbook, and are empty for XLS. */

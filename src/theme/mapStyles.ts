@@ -39,7 +39,7 @@ const MISSION_LAYER_STYLES = [shapeStyles.missionLayer.color, '#D81B8C', '#00857
 export const getMissionLayerStyle = (layerIndex: number): ShapeStyle =>
   MISSION_LAYER_STYLES[layerIndex % MISSION_LAYER_STYLES.length] ?? shapeStyles.missionLayer;
 
-export const markerZIndexes = { gridLabel: 0, cluster: 1, ownPosition: 2 } as const;
+export const markerZIndexes = { gridLabel: 0, cluster: 1, selectedCluster: 2, ownPosition: 3 } as const;
 
 /** A defect replaces the visit status on a point's marker. */
 export const defectStyle = { color: palette.poor, icon: 'warning' } as const;

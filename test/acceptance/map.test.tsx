@@ -315,7 +315,7 @@ describe('region', () => {
   });
 });
 
-describe('two neighbouring points', () => {
+describe('a map of two neighbouring points', () => {
   let points;
 
   beforeEach(async () => {
@@ -334,7 +334,14 @@ describe('two neighbouring points', () => {
     expect(await screen.findByLabelText(/^Open point P-002/)).toBeOnTheScreen();
   });
 
-  it('are not framed again when a toast shortens the map', async () => {
+  it('draws the selected one above the other', async () => {
+    await pressButton('P-001 · To visit');
+
+    const zIndexes = Object.fromEntries(phone.map.props.markers.map(({ pointName, zIndex }) => [pointName, zIndex]));
+    expect(zIndexes['P-001']).toBeGreaterThan(zIndexes['P-002']);
+  });
+
+  it('is not framed again when a toast shortens it', async () => {
     const { region, size } = phone.map.props;
     const layout = { ...size, height: size.height - 56 };
 

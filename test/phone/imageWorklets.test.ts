@@ -2,9 +2,10 @@ import { runInNewContext } from 'node:vm';
 import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters';
 import { createTestServices } from '@test/support/createTestServices';
 import { inspectImage } from '@test/support/images';
-import { createSavedPhoto } from '@test/support/records';
+import { createSavedPhoto, getSmallJpeg } from '@test/support/records';
 import { createWorkletRunner } from '@/adapters/createWorkletRunner';
 import { readReportImage } from '@/services/report/readReportImage';
+import { encodeLogo } from '@/services/stamp/encodeLogo';
 
 const worklets = jest.requireMock('react-native-worklets');
 
@@ -37,6 +38,13 @@ it('encodes a report image with only the code that reaches the worklet runtime',
   const { jpeg } = await readReportImage(services, photo);
 
   expect(inspectImage(services.graphics.skia, jpeg)).toMatchObject({ width: 90, height: 120 });
+});
+
+it('encodes a logo with only the code that reaches the worklet runtime', async () => {
+  const bytes = getSmallJpeg(services);
+  const file = { fileName: 'logo.jpg', sizeBytes: bytes.length, readBytes: async () => bytes };
+
+  expect(await encodeLogo(services.graphics, file)).toMatch(/^data:image\/jpeg;base64,\/9j\//);
 });
 
 it('runs every worklet on one runtime', async () => {

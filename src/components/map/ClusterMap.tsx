@@ -79,7 +79,7 @@ export const ClusterMap: FC<ClusterMapProps> = (props) => {
       ...cluster,
       isSelected,
       label,
-      zIndex: markerZIndexes.cluster,
+      zIndex: isSelected ? markerZIndexes.selectedCluster : markerZIndexes.cluster,
       view: <ClusterSymbol cluster={cluster} isSelected={isSelected} hasName={hasName} />,
       viewKey: [cluster.id, label, cluster.pointStatus, isSelected, hasName].join(),
       // On Android, MapLibre reports the first marker whose box has the press, and a name widens it over a neighbour.

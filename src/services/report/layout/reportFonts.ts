@@ -117,7 +117,11 @@ const embedFontFiles = async (document: PDFDocument, files: Record<FontName, Fon
 export const loadReportFonts = async (readFont: ServiceAdapters['readFont']): Promise<ReportFonts> => {
   const loadFile = async (name: FontName): Promise<FontFile> => {
     await yieldToEventLoop();
-    return parseFontFile(await readFont(name), name === 'symbols' ? SYMBOL_RANGE : TEXT_RANGE);
+    const file = parseFontFile(await readFont(name), name === 'symbols' ? SYMBOL_RANGE : TEXT_RANGE);
+    await yieldToEventLoop();
+    // A font's first layout parses its shaping tables. Page 1 would do that for every font without yielding.
+    file.font.layout('…', { ...FONT_FEATURES });
+    return file;
   };
   const files = {
     regular: await loadFile('regular'),

@@ -1,6 +1,6 @@
 import { resolveSpan } from '@/services/spans/resolveSpan';
 import { findPreviousRecord, pairPhotos } from '@/services/surveys/previousSurvey';
-import { isProofOnly } from '@/services/surveys/readPointDetail';
+import { isProofOnly } from '@/services/surveys/surveyQueries';
 import type { PointRecord } from '@/types/export.types';
 import type { Mission, MissionPoint } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';

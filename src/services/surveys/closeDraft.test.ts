@@ -1,5 +1,8 @@
 import { createTestServices } from '@test/support/createTestServices';
 import { captureDraftPhoto, createSavedPhoto, insertTemplate, listPhotos } from '@test/support/records';
+import { buildFormValues, createSurveyJob, readPointValues, surveyPoint } from '@test/support/surveys';
+import { startNewSurvey } from '@/services/capture/captureCommands';
+import { restorePhotos } from '@/services/photos/trash';
 import { writeSetting } from '@/services/settings/storedSettings';
 import { discardDraft, saveSurvey } from './closeDraft';
 import { findSurveyForm } from './draftQueries';
@@ -97,5 +100,38 @@ describe('discardDraft', () => {
     discardDraft(services, photo.surveyId, buildNoteValues(photo, 'Second'));
 
     expect(listPhotos(services)).toEqual([photo]);
+  });
+});
+
+describe('saving the form of a photo restored from a discarded survey', () => {
+  let pointId;
+
+  beforeEach(async () => {
+    const job = await createSurveyJob();
+    ({ services } = job);
+    [pointId] = job.pointIds;
+  });
+
+  const saveRestoredPhoto = async (inputsByLabel) => {
+    startNewSurvey(services, { pointId, templateId: null });
+    const { id, surveyId } = await captureDraftPhoto(services, { pointId });
+    discardDraft(services, surveyId, buildFormValues(services, surveyId, inputsByLabel));
+    restorePhotos(services, [id]);
+    openSurveyForm(services, surveyId, id);
+    saveSurvey(services, surveyId);
+  };
+
+  it('gives its values to a point that has no survey', async () => {
+    await saveRestoredPhoto({ Height: '12' });
+
+    expect(readPointValues(services.database, pointId)).toEqual({ Height: 12 });
+  });
+
+  it('keeps the values of a surveyed point', async () => {
+    await surveyPoint(services, pointId, { Height: '8' }, 1);
+
+    await saveRestoredPhoto({ Height: '12' });
+
+    expect(readPointValues(services.database, pointId)).toEqual({ Height: 8 });
   });
 });

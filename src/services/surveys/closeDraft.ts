@@ -23,7 +23,7 @@ import {
 } from './applyDraft';
 import { findSurveyDraft, hasUnsavedChanges, isNewActivePhoto, listStoredEntries } from './draftQueries';
 import { writeFormValues, writePhotoDraft } from './editDraft';
-import { listSurveysAtPoint } from './surveyQueries';
+import { isProofOnly, listSurveysAtPoint } from './surveyQueries';
 
 export interface ProblemReport {
   pointId: string;
@@ -74,13 +74,21 @@ const trashRetakenPhotos = (transaction: Database, entries: DraftEntry[]): void 
   );
 };
 
+/** Saving reinstates a discarded survey whose photo has been restored, unless that would replace its point's values. */
+const staysDiscarded = (database: Database, { state, pointId, templateId }: Survey): boolean =>
+  state === 'discarded' &&
+  listSurveysAtPoint(database, pointId).some(
+    (survey) => survey.isCurrent && survey.templateId === templateId && !isProofOnly(survey),
+  );
+
 const saveContent = (transaction: Database, content: DraftContent, hasProblem: boolean): Survey => {
   const isNewProblem = hasProblem && !content.survey.hasProblem;
   const survey =
     isNewProblem || describesAnotherAsset(content) ? separateNewPhotos(transaction, content) : content.survey;
   // Nobody has checked the prefilled values of an asset that could not be surveyed.
   const values = isNewProblem && !content.hasEditedValues ? {} : content.values;
-  applySurveyDraft(transaction, { ...content, survey, values }, { state: 'saved', hasProblem });
+  const state = staysDiscarded(transaction, survey) ? 'discarded' : 'saved';
+  applySurveyDraft(transaction, { ...content, survey, values }, { state, hasProblem });
   content.entries.forEach((entry) => applyPhotoDraft(transaction, entry));
   if (survey.id === content.survey.id) trashRetakenPhotos(transaction, content.entries);
   return survey;

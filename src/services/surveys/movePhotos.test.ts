@@ -1,11 +1,18 @@
 import { buildCriteria } from '@test/support/library';
 import { captureDraftPhoto, createSavedPhoto } from '@test/support/records';
-import { createSurveyJob, readPointValues, readSurveyValues, surveyPoint } from '@test/support/surveys';
+import {
+  buildFormValues,
+  createSurveyJob,
+  readPointValues,
+  readSurveyValues,
+  surveyPoint,
+} from '@test/support/surveys';
 import { selectStep } from '@/services/capture/captureCommands';
 import { readLibraryPage } from '@/services/library/readLibraryPage';
 import { getPoint } from '@/services/missions/pointQueries';
 import { recordVisit } from '@/services/missions/pointVisits';
 import { getPhoto } from '@/services/photos/photoQueries';
+import { reportProblem } from './closeDraft';
 import { movePhotosToPoint } from './movePhotos';
 import { listPointRecords } from './surveyQueries';
 import { findStepPhoto } from './surveySteps';
@@ -101,6 +108,38 @@ describe('photos moved to a point without a survey', () => {
     expect(listPointRecords(database, emptyPointId)).toEqual([]);
     expect(getPoint(database, sourceId)).toMatchObject({ photoCount: 4, missingSteps: [] });
   });
+});
+
+describe('the last photo of a survey that is moved one photo at a time', () => {
+  let reversal;
+
+  beforeEach(async () => {
+    for (const photoId of source.photoIds) reversal = await movePhotosToPoint(services, [photoId], emptyPointId);
+  });
+
+  it('brings the values', () => {
+    expect([emptyPointId, sourceId].map((id) => readPointValues(database, id))).toEqual([{ Height: 11 }, {}]);
+  });
+
+  it('leaves the point one survey with every photo', () => {
+    expect(listPointRecords(database, emptyPointId).map(({ photos }) => photos.length)).toEqual([4]);
+  });
+
+  it('takes the values back on Undo', () => {
+    reversal.revertChange();
+
+    expect(source.photoIds.map(readPhotoValues)).toEqual([{}, {}, {}, { Height: 11 }]);
+  });
+});
+
+it('keeps the values that a point was given before a problem was reported', async () => {
+  const { surveyId } = await captureDraftPhoto(services, { pointId: emptyPointId });
+  const report = { pointId: emptyPointId, outcome: 'inaccessible', comment: '' };
+  reportProblem(services, report, buildFormValues(services, surveyId, { Height: '9' }));
+
+  await movePhotosToPoint(services, [source.photoIds[0]], emptyPointId);
+
+  expect(readPointValues(database, emptyPointId)).toEqual({ Height: 9 });
 });
 
 it.each([1, 4])('keeps the values of %i unlinked photos', async (photoCount) => {

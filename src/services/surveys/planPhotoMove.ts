@@ -16,13 +16,24 @@ export interface MoveSource {
   /** True if these are all its active photos. */
   isWhole: boolean;
   trashedPhotoIds: string[];
+  /** True if it is saved, has a value and is not the proof of a problem. */
+  isAnswered: boolean;
+}
+
+/** A current survey of the target point, other than a proof without values. */
+export interface TargetSurvey {
+  survey: SurveyPlacement;
+  /** True if it has no value, span or measured position. */
+  isBlank: boolean;
+  /** Includes those in the trash. */
+  photoIds: string[];
 }
 
 interface MoveTarget {
   /** Null unlinks the photos. */
   pointId: string | null;
-  /** The point's surveys, latest first. */
-  surveys: SurveyPlacement[];
+  /** Latest first. */
+  surveys: TargetSurvey[];
   nextCreationOrder: number;
 }
 
@@ -39,11 +50,14 @@ const getMoveRank = ({ survey, isWhole }: MoveSource): number =>
 
 /**
  * Photos join the target's survey of their template. If it has none, a survey moves with all its photos, and some of its
- * photos start another.
+ * photos start another. A whole survey also replaces a blank one, so that moving its photos one at a time brings its values.
  */
 export const planPhotoMove = (sources: MoveSource[], { pointId, surveys, nextCreationOrder }: MoveTarget): MovePlan => {
   const plan: MovePlan = { assignments: [], changedSurveys: [], newSurveys: [] };
-  const currentSurveys = surveys.filter(({ isCurrent }) => isCurrent);
+  const isReplaced = ({ survey: { templateId }, isBlank }: TargetSurvey): boolean =>
+    isBlank &&
+    sources.some(({ survey, isWhole, isAnswered }) => isWhole && isAnswered && survey.templateId === templateId);
+  const keptSurveys = surveys.filter((target) => !isReplaced(target)).map(({ survey }) => survey);
   // The surveys that this move has brought to the point, latest first.
   const arrivedSurveys: SurveyPlacement[] = [];
   const addAssignments = (photoIds: string[], surveyId: string, isJoining: boolean): void =>
@@ -56,7 +70,7 @@ export const planPhotoMove = (sources: MoveSource[], { pointId, surveys, nextCre
   for (const [index, { survey, movedPhotoIds, isWhole, trashedPhotoIds }] of sortedSources.entries()) {
     // A whole survey does not join one that has just arrived, which would lose its values.
     const joinedSurvey =
-      findJoinableSurvey(currentSurveys, survey.templateId) ??
+      keptSurveys.find(({ templateId }) => survey.templateId === null || templateId === survey.templateId) ??
       (isWhole && survey.templateId !== null ? null : findJoinableSurvey(arrivedSurveys, survey.templateId));
     if (joinedSurvey) {
       addAssignments(movedPhotoIds, joinedSurvey.id, true);
@@ -77,6 +91,13 @@ export const planPhotoMove = (sources: MoveSource[], { pointId, surveys, nextCre
     else plan.newSurveys.push({ survey: arrivedSurvey, sourceId: survey.id });
     addAssignments(isWhole ? [...movedPhotoIds, ...trashedPhotoIds] : movedPhotoIds, arrivedSurvey.id, false);
     if (arrivedSurvey.isCurrent) arrivedSurveys.unshift(arrivedSurvey);
+  }
+
+  for (const { survey, photoIds } of surveys.filter(isReplaced)) {
+    const arrivedSurvey = findJoinableSurvey(arrivedSurveys, survey.templateId);
+    if (!arrivedSurvey) throw new Error(`No survey replaces the blank one: surveyId=${survey.id}`);
+    plan.changedSurveys.push({ ...survey, state: 'discarded' });
+    addAssignments(photoIds, arrivedSurvey.id, false);
   }
   return plan;
 };

@@ -8,10 +8,7 @@ import type { Database } from '@/types/storage.types';
 import type { Survey, SurveyRecord } from '@/types/survey.types';
 import { hasUnsavedChanges } from './draftQueries';
 import { findPreviousRecord } from './previousSurvey';
-import { listPointRecords } from './surveyQueries';
-
-export const isProofOnly = ({ hasProblem, templateValues }: Survey): boolean =>
-  hasProblem && Object.keys(templateValues).length === 0;
+import { isProofOnly, listPointRecords } from './surveyQueries';
 
 const buildEntry = (
   { id, createdAt, creationOrder, surveyorName }: PointVisit | Survey,

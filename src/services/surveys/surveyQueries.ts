@@ -17,6 +17,10 @@ export const getSurvey = (database: Database, surveyId: string): Survey => {
   return survey;
 };
 
+export const hasValues = ({ templateValues }: Survey): boolean => Object.keys(templateValues).length > 0;
+
+export const isProofOnly = (survey: Survey): boolean => survey.hasProblem && !hasValues(survey);
+
 export const listSurveySpans = (database: Database, surveyId: string): Span[] =>
   database.select(spanColumns).from(spans).where(eq(spanSurveyId, surveyId)).orderBy(spanOrder).all();
 

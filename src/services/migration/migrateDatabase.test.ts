@@ -113,12 +113,50 @@ describe('migrateDatabase', () => {
     }
   });
 
+  it('takes no point as added on site if some imported points have no attributes either', async () => {
+    const { database } = await openFixture('database-v1-surveys');
+    database.run(sql`update missionPoints set importedAttributes = '{}' where name in ('P-002', 'P-006')`);
+
+    await migrateDatabase(database);
+
+    expect(database.all(sql`select distinct origin from missionPoints`)).toEqual([{ origin: 'list' }]);
+  });
+
+  it('gives one id to a template that was renamed, deleted and added again', async () => {
+    const { database } = await openFixture('database-v1-surveys');
+    database.run(sql`
+      update photos set templateSnapshot = json_set(templateSnapshot, '$.name', 'Poles') where note like 'P-002 first%'`);
+    database.run(sql`update templates set id = 'addedAgain' where name = 'Pole survey'`);
+
+    await migrateDatabase(database);
+
+    expect(database.all(sql`select distinct templateId from photos where pointName = 'P-002'`)).toEqual([
+      { templateId: 'addedAgain' },
+    ]);
+  });
+
   it('rolls back if a row has no parent', async () => {
     const { database } = await openFixture('database-v1');
     database.run(sql`update voiceNotes set photoId = 'unknown'`);
 
     await expect(migrateDatabase(database)).rejects.toThrow('Foreign key violation: table=voiceNotes, parent=photos');
     expect(readDatabaseVersion(database)).toBe(1);
+  });
+
+  it('reports a full disk at any page, and leaves version 1', async () => {
+    const readPageCount = (database) => database.values(sql`PRAGMA page_count`)[0][0];
+    const { database: migratedDatabase } = await openFixture('database-v1-surveys');
+    const initialPageCount = readPageCount(migratedDatabase);
+    await migrateDatabase(migratedDatabase);
+
+    for (let pageLimit = initialPageCount; pageLimit < readPageCount(migratedDatabase); pageLimit += 1) {
+      const { database } = await openFixture('database-v1-surveys');
+      database.all(sql.raw(`PRAGMA max_page_count = ${pageLimit}`));
+
+      const error = await migrateDatabase(database).catch((reason) => reason);
+
+      expect([(error.cause ?? error).message, readDatabaseVersion(database)]).toEqual(['database or disk is full', 1]);
+    }
   });
 
   it('reports no progress for a fresh install', async () => {

@@ -46,6 +46,14 @@ const applyPendingMigrations = async (database: Database, reportProgress: Progre
   if (violation) throw new Error(`Foreign key violation: table=${violation.table}, parent=${violation.parent}`);
 };
 
+const rollBackTransaction = (database: Database): void => {
+  try {
+    database.run(sql`rollback`);
+  } catch {
+    // SQLite has already rolled back after an error such as a full disk, and that error is the one to report.
+  }
+};
+
 /**
  * Applies the pending migrations and their checks in one transaction, so a failure or a kill leaves the database as it
  * was. Nothing else may use the connection meanwhile. `onProgress` is called only if there are rows to convert.
@@ -62,7 +70,7 @@ export const upgradeSchema = async (database: Database, control: Partial<TaskCon
     await applyPendingMigrations(database, createProgressReporter(control));
     database.run(sql`commit`);
   } catch (error) {
-    database.run(sql`rollback`);
+    rollBackTransaction(database);
     throw error;
   }
 };

@@ -4,6 +4,7 @@ import { isSameLabel } from '@/services/templates/templateRules';
 import { buildTemplateVersion } from '@/services/templates/templateVersions';
 import type { Database } from '@/types/storage.types';
 import type { TemplateDefinition, TemplateVersion } from '@/types/template.types';
+import { groupByKey } from '@/utils/groupByKey';
 
 interface SnapshotRow {
   rowid: number;
@@ -22,14 +23,22 @@ export const copyTemplateVersions = (database: Database): Map<number, TemplateVe
   database.run(sql`create index v1_snapshotsByContent on v1_snapshots (templateId, templateSnapshot)`);
 
   const knownTemplates = database.all<{ id: string; name: string }>(sql`select id, name from v1_templates`);
+  const snapshots = database
+    .all<SnapshotRow>(sql`select rowid, * from v1_snapshots order by templateId`)
+    .map((row) => ({ ...row, definition: JSON.parse(row.templateSnapshot) as TemplateDefinition }));
   const versionsByRowid = new Map<number, TemplateVersion>();
-  for (const row of database.all<SnapshotRow>(sql`select rowid, * from v1_snapshots order by templateId`)) {
-    const definition = JSON.parse(row.templateSnapshot) as TemplateDefinition;
-    const template = knownTemplates.find(({ id }) => id === row.templateId) ??
-      knownTemplates.find(({ name }) => isSameLabel(name, definition.name)) ?? { id: row.templateId };
-    knownTemplates.push({ id: template.id, name: definition.name });
-    versionsByRowid.set(row.rowid, buildTemplateVersion(template.id, definition));
+
+  // A renamed template has several names, and all its snapshots take the same id.
+  for (const [templateId, templateSnapshots] of groupByKey(snapshots, (row) => row.templateId)) {
+    const names = templateSnapshots.map(({ definition }) => definition.name);
+    const { id } = knownTemplates.find((template) => template.id === templateId) ??
+      knownTemplates.find((template) => names.some((name) => isSameLabel(name, template.name))) ?? { id: templateId };
+    for (const { rowid, definition } of templateSnapshots) {
+      knownTemplates.push({ id, name: definition.name });
+      versionsByRowid.set(rowid, buildTemplateVersion(id, definition));
+    }
   }
+
   const versionsById = new Map([...versionsByRowid.values()].map((version) => [version.id, version]));
   database.run(buildBulkInsert('templateVersions', [...versionsById.values()]));
   return versionsByRowid;

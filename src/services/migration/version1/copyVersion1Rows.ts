@@ -42,6 +42,7 @@ const COPY_STATEMENTS = [
       having count(distinct templateId) = 1
     ) from v1_missions`,
   // Version 1 did not record the origin. A point added on site has no attributes, and follows the imported ones.
+  // That identifies it only if all of these have attributes.
   sql`insert into missionPoints (id, missionId, name, "order", origin, listedName, listedLat, listedLon,
       listedMercatorX, listedMercatorY, importedAttributes, searchText)
     select point.id, missionId, point.name, "order", iif(sourceFile = '' or "order" > lastListedOrder, 'site', 'list'),
@@ -49,8 +50,8 @@ const COPY_STATEMENTS = [
     from v1_missionPoints point
     join v1_missions on v1_missions.id = missionId
     left join (
-      select missionId, max("order") as lastListedOrder from v1_missionPoints
-      where importedAttributes <> '{}' group by missionId
+      select missionId, max("order") filter (where importedAttributes <> '{}') as lastListedOrder from v1_missionPoints
+      group by missionId having min("order") filter (where importedAttributes = '{}') > lastListedOrder
     ) using (missionId)`,
   // Exporting a photo listed every point of its mission. A problem or a comment may have been entered since.
   sql`insert into pointVisits (id, pointId, outcome, comment, creationOrder, createdAt, exportedAt)

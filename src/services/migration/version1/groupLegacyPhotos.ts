@@ -7,23 +7,46 @@ import type { LegacyPhoto, PhotoGroup } from './version1.types';
 
 type Answers = Pick<LegacyPhoto, 'template' | 'values'>;
 
-/** Returns the values by the field ids of `target`, or null if that would lose one or change its export column. */
+/** Returns the values by the field ids of `target`, or null if that would lose one or change its label. */
 const convertValues = ({ template, values }: Answers, target: TemplateVersion | null): TemplateValues | null => {
   if (template?.id === target?.id) return values;
-  if (!template || template.name !== target?.name) return null;
+  if (!template || !target) return null;
   const convertedValues = transferValues(template.fields, values, target.fields);
   return Object.keys(convertedValues).length === Object.keys(values).length ? convertedValues : null;
 };
 
-/** Adds `photo`, whose template version the group takes, unless a field has two values. Returns whether it did. */
+const applyDraftValues = (photo: LegacyPhoto): LegacyPhoto => ({
+  ...photo,
+  values: parseTemplateInputs(photo.template?.fields ?? [], photo.draft?.templateInputs ?? {}),
+});
+
+/** Returns null if a field has two values, or if `template` has no field for a value, even an unsaved one. */
+const mergeValues = (
+  group: PhotoGroup,
+  photo: LegacyPhoto,
+  template: TemplateVersion | null,
+): TemplateValues | null => {
+  const groupValues = convertValues(group, template);
+  const photoValues = convertValues(photo, template);
+  const losesInput = (member: LegacyPhoto): boolean =>
+    member.draft !== null && convertValues(applyDraftValues(member), template) === null;
+  const convertedPhotos = template?.id === group.template?.id ? [photo] : group.photos;
+  if (!groupValues || !photoValues || convertedPhotos.some(losesInput)) return null;
+
+  const hasConflict = Object.entries(photoValues).some(([id, value]) => (groupValues[id] ?? value) !== value);
+  return hasConflict ? null : { ...groupValues, ...photoValues };
+};
+
+/** Adds `photo` under its template version, or else under that of the group. Returns whether it did. */
 const mergeIntoGroup = (group: PhotoGroup, photo: LegacyPhoto): boolean => {
-  const groupValues = convertValues(group, photo.template);
-  if (!groupValues || Object.entries(photo.values).some(([id, value]) => (groupValues[id] ?? value) !== value)) {
-    return false;
+  for (const template of [photo.template, group.template]) {
+    const values = mergeValues(group, photo, template);
+    if (!values) continue;
+    Object.assign(group, { template, values });
+    group.photos.push(photo);
+    return true;
   }
-  Object.assign(group, { template: photo.template, values: { ...groupValues, ...photo.values } });
-  group.photos.push(photo);
-  return true;
+  return false;
 };
 
 /** Starts a group at each photo that conflicts with the previous group, so the newest values are in the last one. */
@@ -46,11 +69,6 @@ const getState = ({ status, draft }: LegacyPhoto): SurveyState => {
   if (draft?.isNewPhoto) return 'open';
   return status === 'active' ? 'saved' : 'discarded';
 };
-
-const applyDraftValues = (photo: LegacyPhoto): LegacyPhoto => ({
-  ...photo,
-  values: parseTemplateInputs(photo.template?.fields ?? [], photo.draft?.templateInputs ?? {}),
-});
 
 const groupTemplatePhotos = (photos: LegacyPhoto[]): PhotoGroup[] => {
   const photosByState = groupByKey(photos, getState);

@@ -40,11 +40,14 @@ describe.each(FIXTURE_NAMES)('version 1 migration of %s', (fixtureName) => {
     ['photos', ['seriesId', 'templateId', 'templateSnapshot', 'templateValues', 'searchText']],
     ['voiceNotes', []],
     ['photoDrafts', ['templateInputs']],
-    ['photoSequences', []],
   ])('keeps every row of %s', (tableName, movedColumns) => {
     const expectedRows = readRows(original, tableName).map((row) => omitKeys(row, movedColumns));
 
     expect(readRows(database, tableName)).toMatchObject(expectedRows);
+  });
+
+  it('keeps every row of photoSequences, to which it may add', () => {
+    expect(readRows(database, 'photoSequences')).toEqual(expect.arrayContaining(readRows(original, 'photoSequences')));
   });
 
   it('gives the schema of a fresh install', async () => {

@@ -64,6 +64,9 @@ const COPY_STATEMENTS = [
 
 const POINTS_PER_BATCH = 500;
 
+/** The share of the progress that the copy takes. Naming the exported photos takes the rest. */
+const COPY_FRACTION = 0.5;
+
 const countRows = (database: Database, tableName: string): number =>
   database.all<{ rowCount: number }>(sql`select count(*) as rowCount from ${sql.identifier(tableName)}`)[0]?.rowCount ??
   0;
@@ -77,21 +80,15 @@ const writePointSearchTexts = async (database: Database, reportProgress: Progres
       searchText: buildPointSearchText({ name, importedAttributes: JSON.parse(attributes) as ImportedAttributes }),
     }));
     database.run(buildBulkUpdate('missionPoints', rows));
-    await reportProgress(1);
+    await reportProgress(COPY_FRACTION);
   }
 };
 
 /** Fills the tables of version 2 from those of version 1, then drops the latter. */
 export const copyVersion1Rows = async (database: Database, reportProgress: ProgressReporter): Promise<void> => {
-  await copyPhotos(database, reportProgress);
+  await copyPhotos(database, (fraction) => reportProgress(fraction * COPY_FRACTION));
   for (const statement of COPY_STATEMENTS) database.run(statement);
   await writePointSearchTexts(database, reportProgress);
-  // A fresh install runs this step too, and must not load the naming code at start-up.
-  if (countRows(database, 'photos') > 0) {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
-    const { recordDeliveredFiles } = require('./recordDeliveredFiles') as typeof import('./recordDeliveredFiles');
-    await recordDeliveredFiles(database, reportProgress);
-  }
 
   for (const tableName of COPIED_TABLES) {
     const [expectedCount, rowCount] = [countRows(database, `v1_${tableName}`), countRows(database, tableName)];
@@ -102,4 +99,11 @@ export const copyVersion1Rows = async (database: Database, reportProgress: Progr
   for (const tableName of [...COPIED_TABLES, 'snapshots', 'assets']) {
     database.run(sql`drop table ${sql.identifier(`v1_${tableName}`)}`);
   }
+
+  // A fresh install runs this step too.
+  if (countRows(database, 'photos') === 0) return;
+  // This follows the row counts, since naming a photo can add a row to photoSequences.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The naming code must not load at every start-up.
+  const { recordDeliveredFiles } = require('./recordDeliveredFiles') as typeof import('./recordDeliveredFiles');
+  await recordDeliveredFiles(database, (fraction) => reportProgress(COPY_FRACTION + fraction * (1 - COPY_FRACTION)));
 };

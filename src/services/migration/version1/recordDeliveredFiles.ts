@@ -7,7 +7,8 @@ import { reserveBaseNames } from '@/services/fileNames/reservePhotoNames';
 import type { DeliveredFile } from '@/types/delivery.types';
 import type { Database } from '@/types/storage.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
-import { mapInBatches } from '@/utils/mapInBatches';
+
+const PHOTOS_PER_BATCH = 250;
 
 const listDeliveredFiles = (database: Database, photoIds: string[]): DeliveredFile[] => {
   const baseNames = new Map(reserveBaseNames(database, photoIds).map(({ row, baseName }) => [row.id, baseName]));
@@ -31,23 +32,17 @@ const listDeliveredFiles = (database: Database, photoIds: string[]): DeliveredFi
 
 /** Version 1 kept only a mark. A marked photo has not changed since, so the office holds it under its present name. */
 export const recordDeliveredFiles = async (database: Database, reportProgress: ProgressReporter): Promise<void> => {
-  const rows = database
+  const photoIds = database
     .select({ id: photos.id })
     .from(photos)
     .where(isNotNull(photos.exportedAt))
     .orderBy(photos.createdAt)
-    .all();
-  const recordBatch = (batch: typeof rows): [] => {
-    database.run(
-      buildBulkInsert(
-        'deliveredFiles',
-        listDeliveredFiles(
-          database,
-          batch.map(({ id }) => id),
-        ),
-      ),
-    );
-    return [];
-  };
-  await mapInBatches(rows, recordBatch, () => reportProgress(1));
+    .all()
+    .map(({ id }) => id);
+
+  for (let offset = 0; offset < photoIds.length; offset += PHOTOS_PER_BATCH) {
+    await reportProgress(offset / photoIds.length);
+    const files = listDeliveredFiles(database, photoIds.slice(offset, offset + PHOTOS_PER_BATCH));
+    database.run(buildBulkInsert('deliveredFiles', files));
+  }
 };

@@ -7,7 +7,7 @@ import { photoDrafts, photos, surveyDrafts, surveys } from '@/services/database/
 import { retargetSpan } from '@/services/spans/retargetSpans';
 import { applyPhotoDraft, readDraftContent } from '@/services/surveys/applyDraft';
 import { getSurveyDraft } from '@/services/surveys/draftQueries';
-import { startSurvey, writeSurveyDraft } from '@/services/surveys/openDraft';
+import { readCurrentValues, startSurvey, writeSurveyDraft } from '@/services/surveys/openDraft';
 import { assignPhotos } from '@/services/surveys/photoAssignments';
 import { listSurveySpans } from '@/services/surveys/surveyQueries';
 
@@ -29,7 +29,8 @@ export const moveCaptureToPoint = (services: Services, surveyId: string, pointId
     }
     transaction.delete(surveyDrafts).where(eq(surveyDrafts.surveyId, surveyId)).run();
 
-    const newSurvey = startSurvey(transaction, { pointId, template }, {});
+    const start = { pointId, template };
+    const newSurvey = startSurvey(transaction, start, readCurrentValues(transaction, start));
     transaction.update(photos).set({ replacedPhotoId: null }).where(isMoved).run();
     assignPhotos(transaction, newSurvey, isMoved);
     if (isOpen) transaction.delete(surveys).where(eq(surveys.id, surveyId)).run();
@@ -40,6 +41,7 @@ export const moveCaptureToPoint = (services: Services, surveyId: string, pointId
     const newDraft = getSurveyDraft(transaction, newSurvey.id);
     writeSurveyDraft(transaction, newSurvey.id, {
       isCapturing: true,
+      selectedPhotoId: newPhotoIds.find((photoId) => photoId === draft.selectedPhotoId),
       templateInputs: { ...newDraft.initialInputs, ...Object.fromEntries(typedInputs) },
       spans: [
         ...newDraft.spans,

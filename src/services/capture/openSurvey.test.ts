@@ -14,7 +14,7 @@ import { getPhoto } from '@/services/photos/photoQueries';
 import { restorePhotos, trashPhotos } from '@/services/photos/trash';
 import { reconcileStorage } from '@/services/recovery/reconcileStorage';
 import { discardDraft, saveSurvey } from '@/services/surveys/closeDraft';
-import { findInterruptedDraft, findSurveyForm } from '@/services/surveys/draftQueries';
+import { findCapturingDraft, findInterruptedDraft, findSurveyForm } from '@/services/surveys/draftQueries';
 import { autosaveForm, updatePhotoDraft } from '@/services/surveys/editDraft';
 import { listPointRecords } from '@/services/surveys/surveyQueries';
 import { releaseCapture, resumeCapture, selectStep, skipStep } from './captureCommands';
@@ -119,6 +119,24 @@ describe('open survey', () => {
 
     expect([getPhoto(database, id).pointName, getCurrentStepName()]).toEqual(['P-002', 'Label']);
     expect(listPointRecords(database, pointId)).toEqual([]);
+  });
+
+  it('keeps its selected photo when it moves to another point', async () => {
+    const [{ id, surveyId }] = await captureDraftPhotos(services, pointId, 1);
+
+    moveCaptureToPoint(services, surveyId, otherPointId);
+
+    expect(findCapturingDraft(database).selectedPhotoId).toBe(id);
+  });
+
+  it('takes the values of the surveyed point that it moves to', async () => {
+    await surveyPoint(services, otherPointId, { Height: '8' }, 1);
+    const [{ surveyId }] = await captureDraftPhotos(services, pointId, 1);
+
+    moveCaptureToPoint(services, surveyId, otherPointId);
+    saveSurvey(services, findCapturingDraft(database).surveyId);
+
+    expect(readPointValues(database, otherPointId)).toEqual({ Height: 8 });
   });
 
   it('leaves nothing at its point when it is discarded', async () => {

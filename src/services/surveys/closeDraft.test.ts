@@ -103,6 +103,15 @@ describe('discardDraft', () => {
   });
 });
 
+it('brings back the edited note of a saved photo when Discard is undone', async () => {
+  const photo = await createSavedPhoto(services, { note: 'Saved' });
+  openSurveyForm(services, photo.surveyId, photo.id);
+
+  discardDraft(services, photo.surveyId, buildNoteValues(photo, 'Edited')).revertChange();
+
+  expect(findSurveyForm(services.database, photo.surveyId).entries[0].draft.note).toBe('Edited');
+});
+
 describe('saving the form of a photo restored from a discarded survey', () => {
   let pointId;
 

@@ -7,6 +7,7 @@ import { photoDrafts, surveyDrafts, surveys } from '@/services/database/schema';
 import { insertVisit, recordVisit } from '@/services/missions/pointVisits';
 import { completeCleanup, scheduleCleanup } from '@/services/photos/fileCleanup';
 import { listRevisionPaths } from '@/services/photos/photoFiles';
+import { findVoiceNote } from '@/services/photos/photoQueries';
 import { markPhotosActive, markPhotosTrashed } from '@/services/photos/trash';
 import type { VisitOutcome } from '@/types/mission.types';
 import type { DraftEntry } from '@/types/photo.types';
@@ -113,18 +114,18 @@ export const completeSurvey = (services: Services, surveyId: string, formValues?
 
 /** Drops the draft, and trashes the photos that it has added. These keep their notes, and an open survey its values. */
 export const discardDraft = (services: Services, surveyId: string, formValues?: SurveyFormValues): DiscardedDraft => {
-  const { survey, draft, newEntries } = closeDraft(services, surveyId, formValues, (transaction, content) => {
+  const { survey, draft, entries } = closeDraft(services, surveyId, formValues, (transaction, content) => {
     const discardedSurvey = describesAnotherAsset(content) ? separateNewPhotos(transaction, content) : content.survey;
     if (discardedSurvey.state === 'open') {
       applySurveyDraft(transaction, { ...content, survey: discardedSurvey }, { state: 'discarded', hasProblem: false });
     }
-    const entries = content.entries.filter((entry) => entry.draft.isNewPhoto);
-    entries.forEach((entry) => applyPhotoDraft(transaction, entry));
-    markPhotosTrashed(transaction, listPhotoIds(entries));
-    return { survey: discardedSurvey, draft: content.draft, newEntries: entries };
+    const newEntries = content.entries.filter((entry) => entry.draft.isNewPhoto);
+    newEntries.forEach((entry) => applyPhotoDraft(transaction, entry));
+    markPhotosTrashed(transaction, listPhotoIds(newEntries));
+    return { ...content, survey: discardedSurvey };
   });
 
-  const trashedPhotoIds = listPhotoIds(newEntries.filter(isNewActivePhoto));
+  const trashedPhotoIds = listPhotoIds(entries.filter(isNewActivePhoto));
   const reversal = createReversal(services, 'photos', (transaction) => {
     transaction.update(surveys).set({ state: survey.state }).where(eq(surveys.id, survey.id)).run();
     markPhotosActive(transaction, trashedPhotoIds);
@@ -132,7 +133,10 @@ export const discardDraft = (services: Services, surveyId: string, formValues?: 
       .insert(surveyDrafts)
       .values({ ...draft, surveyId: survey.id })
       .run();
-    newEntries.forEach((entry) => writePhotoDraft(transaction, entry.draft));
+    for (const entry of entries) {
+      // An unsaved recording of a saved photo has been deleted with the draft.
+      writePhotoDraft(transaction, { ...entry.draft, voiceNote: findVoiceNote(transaction, entry.photo.id) });
+    }
   });
   return { ...reversal, surveyId: survey.id, trashedPhotoIds };
 };

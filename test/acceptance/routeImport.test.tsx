@@ -95,6 +95,19 @@ describe('new mission', () => {
     expect(listMissionSummaries(phone.database)).toMatchObject([{ templateId: template.id }]);
   });
 
+  it('proposes the template that is selected in Capture', async () => {
+    await pressButton('Back');
+    await openTab('Capture');
+    await pressButton('Choose a template');
+    await selectOption('Pole survey');
+    await openTab('Missions');
+    await pressButton('New mission');
+    await chooseFile('name,lat,lon\nA,45.1,3.1\n');
+    await pressButton('Import');
+
+    await waitFor(() => expect(listMissionSummaries(phone.database)).toMatchObject([{ templateId: template.id }]));
+  });
+
   it('keeps a name that was typed before choosing the file', async () => {
     await enterText('Mission name', 'Sector 4');
     await chooseFile('name,lat,lon\nA,45.1,3.1\n');

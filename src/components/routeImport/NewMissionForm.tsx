@@ -15,6 +15,7 @@ import { MAX_NAME_LENGTH } from '@/services/missions/missionInputs';
 import { createImportedMission, importListShapes } from '@/services/routeImport/createImportedMission';
 import type { ParsedRouteFile } from '@/services/routeImport/parseRouteFile';
 import { getBaseName } from '@/services/routeImport/sourceLayer';
+import { useAppSelector } from '@/store/storeHooks';
 import { useListTemplatesQuery } from '@/store/templateEndpoints';
 import type { ImportedRoute } from '@/types/routeImport.types';
 import { truncateText } from '@/utils/text';
@@ -38,7 +39,10 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ heldFilesId, onCreated
   const { isRunning, runSingleFlight } = useSingleFlight();
   const confirmDiscard = useDiscardConfirmation();
   const { data: templates = [] } = useListTemplatesQuery();
-  const [templateId, setTemplateId] = useState<string | null>(null);
+  const captureTemplateId = useAppSelector((state) => state.capture.selection.templateId);
+  const [chosenTemplateId, setChosenTemplateId] = useState(captureTemplateId);
+  // Capture's template may have been deleted.
+  const templateId = templates.find(({ id }) => id === chosenTemplateId)?.id ?? null;
   const [importsShapes, setImportsShapes] = useState(true);
   const form = useNameForm('');
   const { isDirty: isNameTyped } = form.formState;
@@ -83,7 +87,7 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ heldFilesId, onCreated
         {importedFile && <RoutePreview route={importedFile.result} />}
         {templates.length > 0 && (importedFile !== null || !routeFile.parsedFile) && (
           <Section title={t('missions.settings.template')}>
-            <MissionTemplateField templates={templates} templateId={templateId} onChange={setTemplateId} />
+            <MissionTemplateField templates={templates} templateId={templateId} onChange={setChosenTemplateId} />
           </Section>
         )}
         {shapeCount > 0 && (

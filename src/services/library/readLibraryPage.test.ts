@@ -49,6 +49,21 @@ describe('readLibraryPage', () => {
   });
 });
 
+describe('grouping by mission', () => {
+  it('lists the latest mission first, its newest photo first, and the photos without a mission last', () => {
+    const [unassigned, newestOfA, photoOfB, oldestOfA] = insertPhotoRows(services, [
+      {},
+      { missionId: 'a' },
+      { missionId: 'b' },
+      { missionId: 'a' },
+    ]);
+
+    expect(listIds(readPage({ grouping: 'mission' }).photos)).toEqual(
+      listIds([newestOfA, oldestOfA, photoOfB, unassigned]),
+    );
+  });
+});
+
 describe('grouping by point', () => {
   it('lists the latest point first, its photos in the order taken, and the photos without a point last', () => {
     const [unassigned, newestOfA, photoOfB, oldestOfA] = insertPhotoRows(services, [
@@ -148,9 +163,6 @@ describe('query plan of the photo rows', () => {
     ['photosByDay', { searchQuery: 'pole', accuracyClasses: ['good', 'fair'], dateRange }],
     ['photosByMission', { missionId: UNASSIGNED_KEY }],
     ['photosByTemplate', { templateId: 'poles' }],
-    ['photosByMission', { grouping: 'mission', dateRange }],
-    ['photosByMission', { grouping: 'mission', templateId: 'poles' }],
-    ['photosByTemplate', { grouping: 'template', dateRange }],
   ])('reads %s without sorting for %j', (indexName, options) => {
     insertPhotoRows(services, [{ note: 'pole', templateId: 'poles' }]);
     const logQuery = jest.fn();

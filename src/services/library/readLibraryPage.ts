@@ -5,8 +5,9 @@ import type { LibraryCriteria, LibraryFilters, LibraryPage, LibraryPhoto, NamedG
 import type { Database } from '@/types/storage.types';
 import { buildFilterCondition, GROUP_ID_FIELDS, narrowFiltersToGroup, UNASSIGNED_KEY } from './libraryFilters';
 import { buildGroupKey, listNamedGroups } from './libraryGroups';
-import { listPhotosByPoint, listPointGroups } from './listPhotosByPoint';
+import { listGroupedPhotos } from './listGroupedPhotos';
 import { libraryPhotoColumns } from './photoSummaryColumns';
+import { listLatestPointIds, listPointGroups } from './pointGroups';
 
 export const FIRST_PAGE_SIZE = 60;
 
@@ -25,21 +26,6 @@ const listNewestPhotos = (database: Database, { filters, grouping }: LibraryCrit
 
 type GroupedPhotos = Pick<LibraryPage, 'photos' | 'namedGroups'>;
 
-const listPhotosInGroupOrder = (
-  database: Database,
-  criteria: LibraryCriteria,
-  groupKeys: string[],
-  limit: number,
-): LibraryPhoto[] => {
-  let rows: LibraryPhoto[] = [];
-  for (const groupKey of groupKeys) {
-    if (rows.length === limit) break;
-    const filters = narrowFiltersToGroup(criteria, groupKey);
-    rows = rows.concat(listNewestPhotos(database, { ...criteria, filters }, limit - rows.length));
-  }
-  return rows;
-};
-
 const readNamedGroups = (
   database: Database,
   filters: LibraryFilters,
@@ -51,12 +37,15 @@ const readNamedGroups = (
     ({ groupKey }) => requiredKey === null || groupKey === requiredKey,
   );
   const groupKeys = namedGroups.map(({ groupKey }) => groupKey);
-  return { namedGroups, photos: listPhotosInGroupOrder(database, { filters, grouping }, groupKeys, limit) };
+  return { namedGroups, photos: listGroupedPhotos(database, { filters, grouping }, groupKeys, limit) };
 };
 
 const readPointGroups = (database: Database, criteria: LibraryCriteria, limit: number): GroupedPhotos => {
-  const pointPhotos = listPhotosByPoint(database, criteria.filters, limit);
-  const unassignedPhotos = listPhotosInGroupOrder(database, criteria, [UNASSIGNED_KEY], limit - pointPhotos.length);
+  const { filters } = criteria;
+  const pointIds = listLatestPointIds(database, filters, limit);
+  const pointPhotos = listGroupedPhotos(database, { filters, grouping: 'point' }, pointIds, limit);
+  const unassignedCriteria = { ...criteria, filters: narrowFiltersToGroup(criteria, UNASSIGNED_KEY) };
+  const unassignedPhotos = listNewestPhotos(database, unassignedCriteria, limit - pointPhotos.length);
   return { namedGroups: listPointGroups(database, pointPhotos), photos: [...pointPhotos, ...unassignedPhotos] };
 };
 

@@ -28,9 +28,7 @@ export const FilterTiles: FC<FilterTilesProps> = ({ filters, counts, value, onCh
           onPress={() => onChange(filter)}
         >
           <AppText variant="label">{counts[filter]}</AppText>
-          <AppText variant="small" numberOfLines={1} adjustsFontSizeToFit>
-            {t(`missions.filter.${filter}`)}
-          </AppText>
+          <AppText variant="small">{t(`missions.filter.${filter}`)}</AppText>
         </Touchable>
       ))}
     </View>
@@ -38,10 +36,9 @@ export const FilterTiles: FC<FilterTilesProps> = ({ filters, counts, value, onCh
 };
 
 const styles = StyleSheet.create({
-  group: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  group: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xs,

@@ -16,13 +16,16 @@ interface AddLayersButtonProps {
 export const AddLayersButton: FC<AddLayersButtonProps> = ({ missionId }) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { runWithProgress, showNotice } = useFeedback();
+  const { runWithProgress, showNotice, showToast } = useFeedback();
   const { runSingleFlight } = useSingleFlight();
   const [offer, setOffer] = useState<{ sourceFile: string; layers: NewMissionLayer[] } | null>(null);
 
   const addLayers = async (sourceFile: string, layers: NewMissionLayer[]): Promise<void> => {
-    await runWithProgress(t('missionLayers.adding'), (control) => addMissionLayers(services, missionId, sourceFile, layers, control));
+    const { duplicateCount } = await runWithProgress(t('missionLayers.adding'), (control) =>
+      addMissionLayers(services, missionId, sourceFile, layers, control),
+    );
     setOffer(null);
+    if (duplicateCount > 0) showToast({ message: t('missionLayers.alreadyAdded', { count: duplicateCount }) });
   };
 
   const pickLayers = async (): Promise<void> => {

@@ -11,6 +11,8 @@ export const missionLayers = {
   addChosen: 'Add',
   featureCount_one: '{{count}} line or area',
   featureCount_other: '{{count}} lines or areas',
+  alreadyAdded_one: '{{count}} layer was already in this mission, and was not added again.',
+  alreadyAdded_other: '{{count}} layers were already in this mission, and were not added again.',
   noShapesTitle: 'Nothing to add',
   noShapesMessage: 'This file has no line or area. To visit its points, import it as a mission.',
   tooLarge:

@@ -13,6 +13,8 @@ export const missionLayers: typeof english.missionLayers = {
   addChosen: 'Ajouter',
   featureCount_one: '{{count}} ligne ou zone',
   featureCount_other: '{{count}} lignes ou zones',
+  alreadyAdded_one: '{{count}} couche était déjà dans cette mission et n’a pas été rajoutée.',
+  alreadyAdded_other: '{{count}} couches étaient déjà dans cette mission et n’ont pas été rajoutées.',
   noShapesTitle: 'Rien à ajouter',
   noShapesMessage: 'Ce fichier ne contient ni ligne ni zone. Pour visiter ses points, importez-le comme mission.',
   tooLarge:

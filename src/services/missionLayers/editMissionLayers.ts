@@ -1,9 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Feature } from 'geojson';
 import { v4 as createUuid } from 'uuid';
 import { getCurrentLanguage } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
+import { insertRows } from '@/services/database/insertRows';
 import { missionLayers } from '@/services/database/schema';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
@@ -25,17 +26,20 @@ export interface NewMissionLayer {
   features: Feature<ShapeGeometry, Record<string, string>>[];
 }
 
+type LayerRow = typeof missionLayers.$inferInsert;
+
 const countVertices = (features: NewMissionLayer['features']): number =>
   features.flatMap(({ geometry }) => listPaths(geometry)).reduce((total, path) => total + path.length, 0);
 
-const assertWithinLimits = (database: Database, missionId: string, newFeatures: NewMissionLayer['features']): void => {
-  const [stored] = database
-    .select({ vertexCount: sql<number>`total(vertexCount)`, featureCount: sql<number>`total(featureCount)` })
+const assertWithinLimits = (database: Database, missionId: string, newRows: LayerRow[]): void => {
+  const storedRows = database
+    .select({ vertexCount: missionLayers.vertexCount, featureCount: missionLayers.featureCount })
     .from(missionLayers)
     .where(eq(missionLayers.missionId, missionId))
     .all();
-  const vertexCount = (stored?.vertexCount ?? 0) + countVertices(newFeatures);
-  const featureCount = (stored?.featureCount ?? 0) + newFeatures.length;
+  const rows = [...storedRows, ...newRows];
+  const vertexCount = rows.reduce((total, row) => total + row.vertexCount, 0);
+  const featureCount = rows.reduce((total, row) => total + row.featureCount, 0);
   if (vertexCount <= MAX_VERTEX_COUNT && featureCount <= MAX_FEATURE_COUNT) return;
   throw new UserFacingError(
     `Mission layers exceed a limit: vertexCount=${vertexCount}, featureCount=${featureCount}`,
@@ -47,21 +51,30 @@ const assertWithinLimits = (database: Database, missionId: string, newFeatures: 
   );
 };
 
-/** Adds all of `layers` to the mission or, past a limit, none. */
+/** Ignores the names, since a second download of a file gets another one. */
+const isAlreadyStored = (database: Database, { missionId, geojson, attributes = [] }: LayerRow): boolean =>
+  database
+    .select({ id: missionLayers.id })
+    .from(missionLayers)
+    .where(
+      and(
+        eq(missionLayers.missionId, missionId),
+        eq(missionLayers.geojson, geojson),
+        eq(missionLayers.attributes, attributes),
+      ),
+    )
+    .all().length > 0;
+
+/** Adds those of `layers` that the mission does not have yet or, past a limit, none. */
 export const addMissionLayers = async (
   services: Services,
   missionId: string,
   sourceFile: string,
   layers: NewMissionLayer[],
   control: Partial<TaskControl> = {},
-): Promise<void> => {
-  assertWithinLimits(
-    services.database,
-    missionId,
-    layers.flatMap(({ features }) => features),
-  );
+): Promise<{ duplicateCount: number }> => {
   const reportProgress = createProgressReporter(control);
-  const rows: (typeof missionLayers.$inferInsert)[] = [];
+  const rows: LayerRow[] = [];
 
   for (const { name, features } of layers) {
     const featureTexts: string[] = [];
@@ -83,9 +96,10 @@ export const addMissionLayers = async (
     });
   }
 
-  commitWrite(services, 'missions', (transaction) => {
-    for (const row of rows) transaction.insert(missionLayers).values(row).run();
-  });
+  const newRows = rows.filter((row) => !isAlreadyStored(services.database, row));
+  assertWithinLimits(services.database, missionId, newRows);
+  commitWrite(services, 'missions', (transaction) => insertRows(transaction, missionLayers, newRows));
+  return { duplicateCount: rows.length - newRows.length };
 };
 
 export const deleteMissionLayer = (services: Services, layerId: string): void =>

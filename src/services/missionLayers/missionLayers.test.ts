@@ -67,6 +67,37 @@ describe('a stored layer', () => {
   });
 });
 
+describe('a layer that is added again', () => {
+  beforeEach(() => addLayers([buildLayer('Cables')]));
+
+  it('is stored once, whatever its name', async () => {
+    await addLayers([buildLayer('Cables (1)'), buildLayer('Ducts', 2)]);
+
+    expect(listLayers().map(({ name }) => name)).toEqual(['Cables', 'Ducts']);
+  });
+
+  it('is counted as a duplicate', async () => {
+    expect(await addLayers([buildLayer('Cables'), buildLayer('Ducts', 2)])).toEqual({ duplicateCount: 1 });
+  });
+
+  it('is no duplicate if an attribute has changed', async () => {
+    const revisedLayer = buildLayer('Cables');
+    revisedLayer.features[0].properties.code = 'CB 9';
+
+    expect(await addLayers([revisedLayer])).toEqual({ duplicateCount: 0 });
+  });
+
+  it('is no duplicate in another mission', async () => {
+    expect(await addLayers([buildLayer('Cables')], insertMission(services).mission.id)).toEqual({ duplicateCount: 0 });
+  });
+
+  it('does not count toward the limits', async () => {
+    services.connection.run(`update missionLayers set vertexCount = ${MAX_VERTEX_COUNT}`);
+
+    expect(await addLayers([buildLayer('Cables')])).toEqual({ duplicateCount: 1 });
+  });
+});
+
 describe('limits', () => {
   const REFUSAL = { messageKey: 'missionLayers.tooLarge' };
 

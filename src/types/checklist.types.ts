@@ -1,8 +1,8 @@
-import type { MissionPoint, MissionSummary, PointSummary } from './mission.types';
+import type { MissionSummary, PointSummary } from './mission.types';
 import type { Template } from './template.types';
 
 /** What a point's row shows. */
-export interface ChecklistPoint extends PointSummary, Pick<MissionPoint, 'isRemovedFromList'> {
+export interface ChecklistPoint extends PointSummary {
   /** The point's value in the mission's `captionColumn`. */
   caption: string | null;
   /** The point's value in the mission's `instructionColumn`. */

@@ -37,6 +37,7 @@ export interface Mission {
 
 export interface MissionSummary extends Mission {
   status: MissionStatus;
+  /** Excludes the points that were removed from the list and are not visited. */
   pointCount: number;
   visitedCount: number;
 }
@@ -104,4 +105,7 @@ export interface MissionPoint extends PointState {
 
 /** The columns that lists and guidance need, without the imported attributes. */
 export type PointSummary = PointCoverage &
-  Pick<MissionPoint, 'id' | 'missionId' | 'name' | 'lat' | 'lon' | 'visited' | 'visitedAt' | 'visitOutcome'>;
+  Pick<
+    MissionPoint,
+    'id' | 'missionId' | 'name' | 'lat' | 'lon' | 'isRemovedFromList' | 'visited' | 'visitedAt' | 'visitOutcome'
+  >;

@@ -1,6 +1,7 @@
 import { and, between, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { missionPoints, missions, photos } from '@/services/database/schema';
 import { photoSummaryColumns } from '@/services/library/photoSummaryColumns';
+import { IS_VISITED_OR_LISTED } from '@/services/missions/pointQueries';
 import type { MarkerFilter, MercatorBounds } from '@/types/mapCluster.types';
 import type { MissionPoint } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
@@ -59,7 +60,9 @@ const listMemberPoints = (database: Database, query: ClusterMemberQuery): Cluste
     .select({ ...POINT_COLUMNS, missionName: missions.name })
     .from(missionPoints)
     .innerJoin(missions, eq(missions.id, missionPoints.missionId))
-    .where(and(inArray(missionPoints.visited, visitedValues), isMember(missionPoints, query)))
+    .where(
+      and(inArray(missionPoints.visited, visitedValues), sql.raw(IS_VISITED_OR_LISTED), isMember(missionPoints, query)),
+    )
     .orderBy(desc(missions.createdAt), missionPoints.order)
     .all();
 };

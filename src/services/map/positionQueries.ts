@@ -14,7 +14,7 @@ const OUTCOME_CASES = STATUSES_BY_PRIORITY.map((status, priority) => `when '${st
 // it at street level. They interpolate only numbers, constants and a quoted id.
 const LAYER_SOURCES: Record<MarkerLayer, string> = {
   photos: `photos where status = 'active'`,
-  pendingPoints: 'missionPoints where visited = 0',
+  pendingPoints: 'missionPoints where visited = 0 and not isRemovedFromList',
   visitedPoints: 'missionPoints where visited = 1',
 };
 

@@ -1,6 +1,7 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { missionPoints, missions } from '@/services/database/schema';
 import { isMissionInScope } from '@/services/missions/missionScope';
+import { IS_VISITED_OR_LISTED } from '@/services/missions/pointQueries';
 import { listMatchingValues } from '@/services/missions/pointSearch';
 import type { MissionPoint } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
@@ -31,7 +32,7 @@ export const searchMapPoints = (
     })
     .from(missionPoints)
     .innerJoin(missions, eq(missions.id, missionPoints.missionId))
-    .where(and(isMissionInScope(missionId), ...termOffsets))
+    .where(and(isMissionInScope(missionId), sql.raw(IS_VISITED_OR_LISTED), ...termOffsets))
     .orderBy(
       ...termOffsets.map((offset) => sql`${offset} > length(${name})`),
       desc(missions.createdAt),

@@ -2,18 +2,19 @@ import { count, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { missionPoints, missions } from '@/services/database/schema';
 import type { Mission, MissionStatus, MissionSummary } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
+import { IS_VISITED_OR_LISTED } from './pointQueries';
 
 const lastActivityTime = sql`coalesce(max(${missionPoints.visitedAt}), ${missions.createdAt})`;
 
-/** A mission is completed when it has points and all are visited. */
-const missionStatus = sql<MissionStatus>`iif(min(${missionPoints.visited}), 'completed', 'open')`;
+/** A mission is completed when it has points and none is left to visit. */
+const missionStatus = sql<MissionStatus>`iif(min(visited or isRemovedFromList), 'completed', 'open')`;
 
 const selectSummaries = (database: Database, condition: SQL): MissionSummary[] =>
   database
     .select({
       ...getTableColumns(missions),
       status: missionStatus,
-      pointCount: count(missionPoints.id),
+      pointCount: sql<number>`count(*) filter (where ${sql.raw(IS_VISITED_OR_LISTED)})`,
       visitedCount: sql<number>`count(*) filter (where ${missionPoints.visited})`,
     })
     .from(missions)

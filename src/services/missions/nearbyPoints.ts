@@ -4,7 +4,7 @@ import { missionPoints, missions } from '@/services/database/schema';
 import type { Coordinates, MercatorPosition } from '@/types/geo.types';
 import type { PointSummary } from '@/types/mission.types';
 import { projectToMercator } from '@/utils/mercator';
-import { findNearestUnvisitedPoint, type NearbyPoint } from './pointProximity';
+import { findNearestPointToVisit, type NearbyPoint } from './pointProximity';
 import { getPoint, listPointSummaries } from './pointQueries';
 
 // 305 m at the equator and 53 m at 80°, so half a cell exceeds the arrival radius.
@@ -19,7 +19,7 @@ export const snapToCell = (position: Coordinates): MercatorPosition => {
 
 /** Returns the points of unarchived missions within one cell of `center`, latest mission first. */
 export const listNearbyPoints = ({ database }: Services, center: MercatorPosition): NearbyPoint[] => {
-  const { id, missionId, name, lat, lon, visited, mercatorX, mercatorY } = missionPoints;
+  const { id, missionId, name, lat, lon, isRemovedFromList, visited, mercatorX, mercatorY } = missionPoints;
   const isNearby = and(
     // `visited` is the first column of missionPointsByPosition.
     inArray(visited, [false, true]),
@@ -27,7 +27,7 @@ export const listNearbyPoints = ({ database }: Services, center: MercatorPositio
     between(mercatorY, center.mercatorY - CELL_SIZE, center.mercatorY + CELL_SIZE),
   );
   return database
-    .select({ id, missionId, name, lat, lon, visited, missionName: missions.name })
+    .select({ id, missionId, name, lat, lon, isRemovedFromList, visited, missionName: missions.name })
     .from(missionPoints)
     .innerJoin(missions, eq(missions.id, missionId))
     .where(and(isNearby, eq(missions.isArchived, false)))
@@ -35,10 +35,10 @@ export const listNearbyPoints = ({ database }: Services, center: MercatorPositio
     .all();
 };
 
-/** Returns the unvisited point of the same mission that is nearest to the fix or, without one, to `pointId`. */
+/** Returns the point to visit, in the same mission, that is nearest to the fix or, without one, to `pointId`. */
 export const findNextPoint = ({ database, positionTracker }: Services, pointId: string): PointSummary | null => {
   const point = getPoint(database, pointId);
-  return findNearestUnvisitedPoint(listPointSummaries(database, point.missionId), positionTracker.readFix() ?? point);
+  return findNearestPointToVisit(listPointSummaries(database, point.missionId), positionTracker.readFix() ?? point);
 };
 
 export const readPointName = ({ database }: Services, pointId: string): string => getPoint(database, pointId).name;

@@ -7,8 +7,12 @@ export type PointFilter = (typeof POINT_FILTERS)[number];
 
 export type PointCounts = Record<PointFilter, number>;
 
+/** A point that was removed from the list is kept for its surveys, and needs no visit. */
+export const needsVisit = (point: Pick<PointSummary, 'visited' | 'isRemovedFromList'>): boolean =>
+  !point.visited && !point.isRemovedFromList;
+
 const FILTER_PREDICATES: Record<PointFilter, (point: PointSummary) => boolean> = {
-  toVisit: (point) => !point.visited,
+  toVisit: needsVisit,
   incomplete: (point) => listMissingItems(point).length > 0,
   defects: (point) => point.defectCount > 0,
   all: () => true,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findNearestUnvisitedPoint, findReachedPoint, isAtPoint, sortByDistance } from './pointProximity';
+import { findNearestPointToVisit, findReachedPoint, isAtPoint, sortByDistance } from './pointProximity';
 
 const METRES_PER_DEGREE = 111_195;
 const ORIGIN = { lat: 45, lon: 3 };
@@ -25,7 +25,7 @@ it('finds the first unvisited point of the nearest-first order', () => {
     fc.property(fc.array(pointArbitrary), (points) => {
       const expected = sortByDistance(points, ORIGIN).find(({ visited }) => !visited) ?? null;
 
-      expect(findNearestUnvisitedPoint(points, ORIGIN)).toBe(expected);
+      expect(findNearestPointToVisit(points, ORIGIN)).toBe(expected);
     }),
   );
 });

@@ -2,10 +2,14 @@ import type { Coordinates, PositionFix } from '@/types/geo.types';
 import type { PointSummary } from '@/types/mission.types';
 import { classifyAccuracy } from '@/utils/accuracy';
 import { computeGreatCircleDistance } from '@/utils/geodesy';
+import { needsVisit } from './pointFilters';
 
 const ARRIVAL_RADIUS_M = 25;
 
-export interface NearbyPoint extends Pick<PointSummary, 'id' | 'missionId' | 'name' | 'lat' | 'lon' | 'visited'> {
+export interface NearbyPoint extends Pick<
+  PointSummary,
+  'id' | 'missionId' | 'name' | 'lat' | 'lon' | 'isRemovedFromList' | 'visited'
+> {
   missionName: string;
 }
 
@@ -21,14 +25,14 @@ export const isAtPoint = (fix: PositionFix | null, point: Coordinates): boolean 
   computeGreatCircleDistance(fix, point) <= ARRIVAL_RADIUS_M;
 
 /** A tie goes to the earlier element of `points`. */
-export const findNearestUnvisitedPoint = <Point extends PointSummary>(
+export const findNearestPointToVisit = <Point extends PointSummary>(
   points: Point[],
   origin: Coordinates,
 ): Point | null => {
   let nearestPoint: Point | null = null;
   let nearestDistanceM = Infinity;
   for (const point of points) {
-    if (point.visited) continue;
+    if (!needsVisit(point)) continue;
     const distanceM = computeGreatCircleDistance(origin, point);
     if (distanceM < nearestDistanceM) {
       nearestPoint = point;
@@ -46,14 +50,16 @@ export const sortByDistance = <Point extends Coordinates>(points: Point[], origi
 
 /**
  * Returns the nearest point that `isAtPoint` accepts, from the current mission if it has one there. The selected point
- * wins unless another is nearer by more than the accuracy of `fix`. Without a selection, visited points are ignored.
+ * wins unless another is nearer by more than the accuracy of `fix`. Without a selection, only points to visit count.
  */
 export const findReachedPoint = (
   fix: PositionFix,
   points: NearbyPoint[],
   { selectedPointId, currentMissionId }: ProximityContext,
 ): NearbyPoint | null => {
-  const pointsInRange = points.filter((point) => (selectedPointId !== null || !point.visited) && isAtPoint(fix, point));
+  const pointsInRange = points.filter(
+    (point) => (selectedPointId !== null || needsVisit(point)) && isAtPoint(fix, point),
+  );
   const candidates = sortByDistance(pointsInRange, fix);
   const nearestPoint = candidates.find(({ missionId }) => missionId === currentMissionId) ?? candidates[0] ?? null;
   const selectedPoint = candidates.find(({ id }) => id === selectedPointId);

@@ -6,6 +6,9 @@ import type { Database } from '@/types/storage.types';
 
 export const EMPTY_POINT_LINK: PointLink = { missionId: null, missionName: null, pointId: null, pointName: null };
 
+/** An SQL condition on `missionPoints`, false for a point that is neither visited nor to visit. */
+export const IS_VISITED_OR_LISTED = '(visited or not isRemovedFromList)';
+
 /** Selects a `PointSummary`. */
 export const pointSummaryColumns = {
   id: missionPoints.id,
@@ -13,6 +16,7 @@ export const pointSummaryColumns = {
   name: missionPoints.name,
   lat: missionPoints.lat,
   lon: missionPoints.lon,
+  isRemovedFromList: missionPoints.isRemovedFromList,
   visited: missionPoints.visited,
   visitedAt: missionPoints.visitedAt,
   visitOutcome: missionPoints.visitOutcome,

@@ -21,7 +21,6 @@ export const readChecklist = (database: Database, missionId: string): Checklist 
   const template = findTemplate(database, mission.templateId);
   const fields = {
     ...pointSummaryColumns,
-    isRemovedFromList: missionPoints.isRemovedFromList,
     caption: selectAttribute(mission.captionColumn),
     instruction: selectAttribute(mission.instructionColumn),
   };

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useCurrentFix } from '@/hooks/position/usePosition';
-import { findNearestUnvisitedPoint, isAtPoint } from '@/services/missions/pointProximity';
+import { needsVisit } from '@/services/missions/pointFilters';
+import { findNearestPointToVisit, isAtPoint } from '@/services/missions/pointProximity';
 import type { ChecklistPoint } from '@/types/checklist.types';
 import { SuggestedPointCard } from './SuggestedPointCard';
 
@@ -9,9 +10,9 @@ interface NextPointCardProps {
   points: ChecklistPoint[];
 }
 
-/** Suggests the nearest unvisited point, or the first without a fix. */
+/** Suggests the nearest point to visit, or the first without a fix. */
 export const NextPointCard: FC<NextPointCardProps> = ({ points }) => {
   const fix = useCurrentFix();
-  const point = fix ? findNearestUnvisitedPoint(points, fix) : points.find(({ visited }) => !visited);
+  const point = fix ? findNearestPointToVisit(points, fix) : points.find(needsVisit);
   return point && <SuggestedPointCard point={point} isReached={isAtPoint(fix, point)} />;
 };

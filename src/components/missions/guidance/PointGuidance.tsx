@@ -8,6 +8,7 @@ import { useReachedPoint, type ReachedPoint } from '@/hooks/missions/useReachedP
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
 import type { CaptureView } from '@/services/capture/captureView';
 import { moveCaptureToPoint } from '@/services/capture/moveCaptureToPoint';
+import { needsVisit } from '@/services/missions/pointFilters';
 import { palette } from '@/theme/palette';
 import { abbreviatePointName } from '../pointLabels';
 
@@ -77,7 +78,7 @@ export const PointGuidance: FC<PointGuidanceProps> = ({ view, disabled }) => {
     }
     if (point && isAwaitingVisit) {
       const visitButton = buildVisitButton(point.id, 'primary');
-      if (otherPoint && !otherPoint.visited) {
+      if (otherPoint && needsVisit(otherPoint)) {
         const buttons: PromptButton[] = [{ ...buildSwitchButton(otherPoint), variant: 'secondary' }, visitButton];
         const message = t('capture.leftUnvisited', { name: describePoint(otherPoint), selectedName });
         return { message, color: palette.fair, buttons };
@@ -85,7 +86,7 @@ export const PointGuidance: FC<PointGuidanceProps> = ({ view, disabled }) => {
       return { message: t('capture.savedAt', { name: selectedName }), color: palette.good, buttons: [visitButton] };
     }
     // After Done, the user still stands at the visited point.
-    if (!reachedPoint || reachedPoint.visited) return null;
+    if (!reachedPoint || !needsVisit(reachedPoint)) return null;
     if (point && otherPoint) return buildArrivalPrompt(otherPoint, [buildSwitchButton(otherPoint)]);
     const shootButton = {
       label: t('missions.shootHere'),

@@ -19,3 +19,9 @@ export const createProgressReporter = ({ onProgress, signal }: Partial<TaskContr
     if (signal) throwIfAborted(signal);
   };
 };
+
+/** Returns the reporter of one of `stageCount` equal stages. */
+export const createStageReporter =
+  (reportProgress: ProgressReporter, stageIndex: number, stageCount: number): ProgressReporter =>
+  (fraction) =>
+    reportProgress((stageIndex + fraction) / stageCount);

@@ -1,4 +1,5 @@
-import { createDataView, findJpegSegments, SEGMENT_HEADER_BYTES, SEGMENT_TYPES } from './jpegSegments';
+import { createDataView } from './createDataView';
+import { findJpegSegments, SEGMENT_HEADER_BYTES, SEGMENT_TYPES } from './jpegSegments';
 
 // Access to the tags of IFD0, the directory that describes the main image of a JPEG.
 

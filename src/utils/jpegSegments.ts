@@ -1,3 +1,5 @@
+import { createDataView } from './createDataView';
+
 export const JPEG_MARKERS = {
   startOfImage: 0xffd8,
   startOfScan: 0xffda,
@@ -15,9 +17,6 @@ export const SEGMENT_TYPES = {
 const MARKER_BYTES = 2;
 /** The marker and the length. */
 export const SEGMENT_HEADER_BYTES = 4;
-
-export const createDataView = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** Returns the complete segments that precede the image data, as views of `jpeg`, and the offset of that data. */
 const splitHeader = (jpeg: Uint8Array): { segments: Uint8Array[]; scanOffset: number } => {

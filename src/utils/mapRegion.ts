@@ -47,7 +47,7 @@ export const panRegion = ({ mercatorX, mercatorY, zoom }: MapRegion, offset: Vie
   const unitsPerDp = computeUnitsPerDp(zoom);
   return {
     mercatorX: mercatorX + offset.x * unitsPerDp,
-    mercatorY: Math.min(MERCATOR_WORLD_SIZE, Math.max(0, mercatorY + offset.y * unitsPerDp)),
+    mercatorY: clampNumber(mercatorY + offset.y * unitsPerDp, 0, MERCATOR_WORLD_SIZE),
     zoom,
   };
 };

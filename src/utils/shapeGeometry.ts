@@ -1,6 +1,7 @@
 import type { LineString, MultiLineString, MultiPolygon, Polygon, Position } from 'geojson';
 import type { Coordinates } from '@/types/geo.types';
 import { computeDestination, toRadians } from './geodesy';
+import { clampNumber } from './numbers';
 
 const METRES_PER_DEGREE = 111_195;
 const CIRCLE_SEGMENT_COUNT = 48;
@@ -54,7 +55,7 @@ export const measureProximity = (geometry: ShapeGeometry, origin: Coordinates): 
       const y = (position[1] ?? 0) - origin.lat;
       const deltaX = previousX - x || 0;
       const deltaY = previousY - y || 0;
-      const fraction = Math.min(1, Math.max(0, -(x * deltaX + y * deltaY) / (deltaX * deltaX + deltaY * deltaY) || 0));
+      const fraction = clampNumber(-(x * deltaX + y * deltaY) / (deltaX * deltaX + deltaY * deltaY) || 0, 0, 1);
       const nearestX = x + fraction * deltaX;
       const nearestY = y + fraction * deltaY;
       minSquaredDistance = Math.min(minSquaredDistance, nearestX * nearestX + nearestY * nearestY);

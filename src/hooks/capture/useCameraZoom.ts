@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Gesture, type PinchGesture } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
+import { clampNumber } from '@/utils/numbers';
 
 // Spreading the fingers to four times their distance covers the whole range.
 const PINCH_DOUBLINGS_PER_RANGE = 2;
@@ -17,7 +17,7 @@ export const useCameraZoom = (zoomKey: string): CameraZoom => {
   const [zoomsByKey, setZoomsByKey] = useState<ReadonlyMap<string, number>>(new Map());
 
   const changeZoom = (delta: number): void =>
-    setZoomsByKey((zooms) => new Map(zooms).set(zoomKey, clamp((zooms.get(zoomKey) ?? 0) + delta, 0, 1)));
+    setZoomsByKey((zooms) => new Map(zooms).set(zoomKey, clampNumber((zooms.get(zoomKey) ?? 0) + delta, 0, 1)));
 
   const pinchGesture = Gesture.Pinch()
     .runOnJS(true)

@@ -1,5 +1,6 @@
 import { concatenateBytes } from '@/utils/concatenateBytes';
-import { createDataView, findJpegSegments, JPEG_MARKERS } from '@/utils/jpegSegments';
+import { createDataView } from '@/utils/createDataView';
+import { findJpegSegments, JPEG_MARKERS } from '@/utils/jpegSegments';
 import { encodeExifSegment, type ExifContent } from './encodeExifSegment';
 import { encodeUint16 } from './tiffEncoding';
 

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { MercatorBounds } from '@/types/mapCluster.types';
 import type { Database } from '@/types/storage.types';
+import { createDataView } from '@/utils/createDataView';
 import { intersectBounds } from '@/utils/mercatorBounds';
 import { MapFileError } from './mapFileError';
 import type { TileArchive, TileIndex } from './tileArchive.types';
@@ -13,7 +14,7 @@ const MAX_PAGE_SIZE = 65_536;
 
 /** Returns the file size that a SQLite header states. */
 export const readMbtilesSize = (header: Uint8Array): number => {
-  const view = new DataView(header.buffer, header.byteOffset, header.length);
+  const view = createDataView(header);
   const pageSize = view.getUint16(PAGE_SIZE_OFFSET);
   return (pageSize === 1 ? MAX_PAGE_SIZE : pageSize) * view.getUint32(PAGE_COUNT_OFFSET);
 };

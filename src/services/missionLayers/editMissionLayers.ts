@@ -8,8 +8,9 @@ import { insertRows } from '@/services/database/insertRows';
 import { missionLayers } from '@/services/database/schema';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
 import { UserFacingError } from '@/utils/errors';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import { listPaths, type ShapeGeometry } from '@/utils/shapeGeometry';
 import { joinFeatures, serializeFeature } from '@/utils/shapeText';
 
@@ -17,8 +18,6 @@ import { joinFeatures, serializeFeature } from '@/utils/shapeText';
 export const MAX_VERTEX_COUNT = 200_000;
 /** Google Maps has one native view for each line or area. */
 export const MAX_FEATURE_COUNT = 20_000;
-
-const FEATURES_PER_BATCH = 100;
 
 export interface NewMissionLayer {
   name: string;
@@ -30,6 +29,15 @@ type LayerRow = typeof missionLayers.$inferInsert;
 
 const countVertices = (features: NewMissionLayer['features']): number =>
   features.flatMap(({ geometry }) => listPaths(geometry)).reduce((total, path) => total + path.length, 0);
+
+const serializeFeatures = async (
+  features: NewMissionLayer['features'],
+  reportProgress: ProgressReporter,
+): Promise<string> => {
+  const featureTexts: string[] = [];
+  await forEachInSlices(features, reportProgress, ({ geometry }) => featureTexts.push(serializeFeature(geometry)));
+  return joinFeatures(featureTexts);
+};
 
 const assertWithinLimits = (database: Database, missionId: string, newRows: LayerRow[]): void => {
   const storedRows = database
@@ -75,24 +83,16 @@ export const addMissionLayers = async (
 ): Promise<{ duplicateCount: number }> => {
   const reportProgress = createProgressReporter(control);
   const rows: LayerRow[] = [];
-
-  for (const { name, features } of layers) {
-    const featureTexts: string[] = [];
-    for (const [index, { geometry }] of features.entries()) {
-      if (index % FEATURES_PER_BATCH === 0)
-        await reportProgress((rows.length + index / features.length) / layers.length);
-      featureTexts.push(serializeFeature(geometry));
-    }
-    const attributes = features.map(({ properties }) => properties);
-    const counts = { featureCount: features.length, vertexCount: countVertices(features) };
+  for (const [index, { name, features }] of layers.entries()) {
     rows.push({
       id: createUuid(),
       missionId,
       name,
       sourceFile,
-      ...counts,
-      attributes,
-      geojson: joinFeatures(featureTexts),
+      featureCount: features.length,
+      vertexCount: countVertices(features),
+      attributes: features.map(({ properties }) => properties),
+      geojson: await serializeFeatures(features, createStageReporter(reportProgress, index, layers.length)),
     });
   }
 

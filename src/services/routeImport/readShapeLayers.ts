@@ -1,11 +1,11 @@
 import type { Feature, MultiLineString, MultiPolygon, Position } from 'geojson';
 import { WGS_84_SYSTEM } from '@/services/projection/resolveDeclaredCrs';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import { createPositionConverter, requireSupportedSystem } from './mapping/createPositionConverter';
 import { readSourceLayers } from './readSourceLayers';
 import { RouteRejectionError } from './routeRejectionError';
-import { createStageReporter, forEachInSlices } from './slicedWork';
 import { readAttributes, type ReaderAdapters, type SourceFile, type SourceLayer } from './sourceLayer';
 
 interface ShapeLayer {

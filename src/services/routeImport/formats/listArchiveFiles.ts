@@ -1,9 +1,10 @@
 import { ensureString } from 'ensure-string';
 import { Inflate, strFromU8, type UnzipFileInfo, unzipSync } from 'fflate';
 import { computeCrc32 } from '@/services/storage/computeCrc32';
+import { createDataView } from '@/utils/createDataView';
 import { createMalformedFileError, RouteRejectionError } from '../routeRejectionError';
 import type { ReadContext, SourceFile } from '../sourceLayer';
-import { createDataView, hasSignature } from './binaryData';
+import { hasSignature } from './binaryData';
 
 export const ZIP_SIGNATURE = 'PK\x03\x04';
 

@@ -1,6 +1,6 @@
 import { ensureString } from 'ensure-string';
+import { createStageReporter } from '@/utils/createProgressReporter';
 import { RouteRejectionError } from '../routeRejectionError';
-import { createStageReporter } from '../slicedWork';
 import { getBaseName, type ReadContext, type SourceFile, type SourceLayer } from '../sourceLayer';
 import { hasSignature } from './binaryData';
 import { readCsvLayer } from './csv/readCsvLayer';

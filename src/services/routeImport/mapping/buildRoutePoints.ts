@@ -2,10 +2,10 @@ import { isWithinSystemBounds, type ProjectedSystem } from '@/services/projectio
 import type { CoordinateSystem } from '@/services/projection/resolveDeclaredCrs';
 import type { Coordinates } from '@/types/geo.types';
 import type { ImportedRoute, RouteLayout, RoutePoint, SkippedRow, SkipReason } from '@/types/routeImport.types';
-import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { MAX_MISSION_POINT_COUNT } from '@/services/missions/missionInputs';
+import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import { RouteRejectionError } from '../routeRejectionError';
-import { createStageReporter, forEachInSlices } from '../slicedWork';
 import { isSourcePosition, readAttributes, type RouteRow, type SourcePosition, swapAxes } from '../sourceLayer';
 import { createPositionConverter } from './createPositionConverter';
 import { findDistantPoints } from './findDistantPoints';

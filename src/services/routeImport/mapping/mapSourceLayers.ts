@@ -8,8 +8,7 @@ import type {
   RouteLayout,
   RouteParseResult,
 } from '@/types/routeImport.types';
-import type { ProgressReporter } from '@/utils/createProgressReporter';
-import { createStageReporter } from '../slicedWork';
+import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
 import type { RouteRow, SourceLayer } from '../sourceLayer';
 import { locateTableRows } from '../table/locateTableRows';
 import { buildRoutePoints } from './buildRoutePoints';

@@ -1,7 +1,7 @@
 import type { ColumnMapping } from '@/types/routeImport.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import { findUtmZoneColumnIndex } from '../headerMatching';
-import { forEachInSlices } from '../slicedWork';
 import { isSourcePosition, type RouteRow, type TableRow } from '../sourceLayer';
 import { createPositionReader } from './createPositionReader';
 

@@ -1,6 +1,5 @@
-import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
 import { RouteRejectionError } from '../../routeRejectionError';
-import { createStageReporter } from '../../slicedWork';
 import type { SourceLayer, TableRow } from '../../sourceLayer';
 import { buildTableLayer } from '../../table/buildTableLayer';
 import {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
-import { createStageReporter, forEachInSlices } from '../../slicedWork';
 import { assertTableSize, type TableRow } from '../../sourceLayer';
 import { STRUCTURE_SAMPLE_ROW_COUNT } from '../../table/detectTableStructure';
 import { escapeStrayQuotes } from './escapeStrayQuotes';

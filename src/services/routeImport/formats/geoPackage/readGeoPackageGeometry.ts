@@ -1,7 +1,8 @@
 import type { Position } from 'geojson';
+import { createDataView } from '@/utils/createDataView';
 import { createMalformedFileError } from '../../routeRejectionError';
 import { createEmptyGeometry, type SourceGeometry } from '../../sourceLayer';
-import { createDataView, hasSignature } from '../binaryData';
+import { hasSignature } from '../binaryData';
 
 const HEADER = { flagsOffset: 3, sizeBytes: 8 };
 /** By the envelope code in bits 1 to 3 of the flags. */

@@ -1,7 +1,7 @@
 import type { DeclaredCrs } from '@/services/projection/resolveDeclaredCrs';
 import type { SqlRow, TemporaryDatabase } from '@/types/storage.types';
+import { createStageReporter } from '@/utils/createProgressReporter';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
-import { createStageReporter } from '../../slicedWork';
 import { assertTableSize, createEmptyGeometry, type ReadContext, type SourceLayer } from '../../sourceLayer';
 import { createFeatureLayerBuilder, type FeatureProperty } from '../createFeatureLayerBuilder';
 import { readGeoPackageGeometry } from './readGeoPackageGeometry';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { DeclaredCrs } from '@/services/projection/resolveDeclaredCrs';
-import { createStageReporter, forEachInSlices } from '../../slicedWork';
+import { createStageReporter } from '@/utils/createProgressReporter';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import type { ReadContext, SourceLayer } from '../../sourceLayer';
 import { createFeatureLayerBuilder } from '../createFeatureLayerBuilder';
 import { isJsonObject, type JsonObject, parseJsonInSlices } from './parseJsonInSlices';

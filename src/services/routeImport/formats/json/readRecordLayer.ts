@@ -1,6 +1,6 @@
-import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import { RouteRejectionError } from '../../routeRejectionError';
-import { createStageReporter, forEachInSlices } from '../../slicedWork';
 import { assertTableSize, type SourceLayer, type TableRow } from '../../sourceLayer';
 import { buildTableLayer } from '../../table/buildTableLayer';
 import { detectTableStructure } from '../../table/detectTableStructure';

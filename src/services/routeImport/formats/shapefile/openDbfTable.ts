@@ -1,7 +1,7 @@
 import { normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
 import { ensureString } from 'ensure-string';
+import { createDataView } from '@/utils/createDataView';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
-import { createDataView } from '../binaryData';
 import type { FeatureProperty } from '../createFeatureLayerBuilder';
 
 interface DbfTable {

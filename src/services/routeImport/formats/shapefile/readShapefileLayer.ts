@@ -1,8 +1,8 @@
 import { ensureString } from 'ensure-string';
+import { createDataView } from '@/utils/createDataView';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
-import { forEachInSlices } from '../../slicedWork';
 import { getBaseName, type ReadContext, type SourceFile, type SourceLayer } from '../../sourceLayer';
-import { createDataView } from '../binaryData';
 import { createFeatureLayerBuilder } from '../createFeatureLayerBuilder';
 import { openDbfTable } from './openDbfTable';
 import { holdsShapes, listRecordOffsets, readRecordGeometry } from './shpRecords';

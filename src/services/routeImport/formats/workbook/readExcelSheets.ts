@@ -1,7 +1,7 @@
 import type { CellValue, Sheet, Workbook } from 'hucre';
-import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
-import { createStageReporter, forEachInSlices } from '../../slicedWork';
 import type { SourceFile } from '../../sourceLayer';
 import { hasSignature } from '../binaryData';
 import { loadWorkbookLibrary } from '../deferredLibraries';

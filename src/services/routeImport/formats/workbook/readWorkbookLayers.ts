@@ -1,6 +1,6 @@
 import { ensureString } from 'ensure-string';
+import { createStageReporter } from '@/utils/createProgressReporter';
 import { RouteRejectionError } from '../../routeRejectionError';
-import { createStageReporter } from '../../slicedWork';
 import type { ReadContext, SourceFile, SourceLayer } from '../../sourceLayer';
 import { buildTableLayer } from '../../table/buildTableLayer';
 import { readBinarySheets, readXlsxSheets } from './readExcelSheets';

@@ -1,6 +1,6 @@
 import { WGS_84_CRS } from '@/services/projection/normalizeCrsName';
+import { createStageReporter } from '@/utils/createProgressReporter';
 import { RouteRejectionError } from '../../routeRejectionError';
-import { createStageReporter } from '../../slicedWork';
 import type { ReadContext, SourceLayer } from '../../sourceLayer';
 import { createFeatureLayerBuilder } from '../createFeatureLayerBuilder';
 import { createGpxHandler } from './createGpxHandler';

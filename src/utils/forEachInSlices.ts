@@ -1,4 +1,4 @@
-import type { ProgressReporter } from '@/utils/createProgressReporter';
+import type { ProgressReporter } from './createProgressReporter';
 
 const SLICE_LENGTH = 50;
 
@@ -13,9 +13,3 @@ export const forEachInSlices = async <Item>(
     items.slice(startIndex, startIndex + SLICE_LENGTH).forEach((item, index) => visitItem(item, startIndex + index));
   }
 };
-
-/** Returns the reporter of one of `stageCount` equal stages. */
-export const createStageReporter =
-  (reportProgress: ProgressReporter, stageIndex: number, stageCount: number): ProgressReporter =>
-  (fraction) =>
-    reportProgress((stageIndex + fraction) / stageCount);

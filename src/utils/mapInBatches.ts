@@ -1,3 +1,5 @@
+import type { ProgressReporter } from './createProgressReporter';
+
 // About 10 ms of database work in Node.
 const DEFAULT_BATCH_SIZE = 50;
 
@@ -5,13 +7,13 @@ const DEFAULT_BATCH_SIZE = 50;
 export const mapInBatches = async <Item, Result>(
   items: Item[],
   mapBatch: (batch: Item[]) => Result[],
-  onBatchEnd: () => Promise<void>,
+  onBatchEnd: ProgressReporter,
   batchSize = DEFAULT_BATCH_SIZE,
 ): Promise<Result[]> => {
   const results: Result[][] = [];
   for (let offset = 0; offset < items.length; offset += batchSize) {
     results.push(mapBatch(items.slice(offset, offset + batchSize)));
-    await onBatchEnd();
+    await onBatchEnd(Math.min(1, (offset + batchSize) / items.length));
   }
   return results.flat();
 };

@@ -2,23 +2,15 @@ import { getFieldKey } from '@/services/templates/fieldIdentity';
 import { isSameLabel } from '@/services/templates/templateRules';
 import type { Mission } from '@/types/mission.types';
 import type { TemplateField } from '@/types/template.types';
+import { memoizeByKey } from '@/utils/memoizeByKey';
 import { normalizeSearchText } from '@/utils/text';
 import { isFieldUnit, splitUnitSuffix } from './units';
 
 export type ColumnPairing = Pick<Mission, 'fieldColumns'>;
 
-/** An export compares the same few names at every point. */
-const memoize = (transform: (text: string) => string): ((text: string) => string) => {
-  const cache = new Map<string, string>();
-  return (text) => {
-    const result = cache.get(text) ?? transform(text);
-    cache.set(text, result);
-    return result;
-  };
-};
-
-const normalizeName = memoize((text) => normalizeSearchText(text).replaceAll(' ', ''));
-const normalizeQuantityName = memoize((text) => normalizeName(splitUnitSuffix(text).name));
+// An export compares the same few names at every point.
+const normalizeName = memoizeByKey((text: string) => normalizeSearchText(text).replaceAll(' ', ''));
+const normalizeQuantityName = memoizeByKey((text: string) => normalizeName(splitUnitSuffix(text).name));
 
 /** Ignores case, accents, punctuation and, for a number field, a unit: "GUY_WIRE" and "Height (m)" match. */
 const findColumnByName = (field: TemplateField, columnNames: string[]): string | null => {

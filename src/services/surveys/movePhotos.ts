@@ -12,6 +12,7 @@ import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
 import type { Reversal, TaskControl } from '@/types/task.types';
 import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { mapInBatches } from '@/utils/mapInBatches';
 import { listSourceIds, listTargetSurveys, readMoveSources } from './moveQueries';
 import { releaseDrafts } from './releaseDrafts';
 import { restoreAssignmentSnapshot, snapshotAssignments, writePhotoAssignments } from './photoAssignments';
@@ -20,19 +21,6 @@ import { listSurveysAtPoint } from './surveyQueries';
 import { buildValueColumns } from './surveyRows';
 
 const SURVEYS_PER_BATCH = 200;
-
-const mapBatches = async <Item, Result>(
-  items: Item[],
-  reportProgress: ProgressReporter,
-  mapBatch: (batch: Item[]) => Result[],
-): Promise<Result[]> => {
-  const results: Result[] = [];
-  for (let offset = 0; offset < items.length; offset += SURVEYS_PER_BATCH) {
-    results.push(...mapBatch(items.slice(offset, offset + SURVEYS_PER_BATCH)));
-    await reportProgress(results.length / items.length);
-  }
-  return results;
-};
 
 /** A new survey is blank at another point. Unlinked photos keep their values. */
 const buildNewSurveys = (database: Database, newSurveys: MovePlan['newSurveys']): Partial<Survey>[] => {
@@ -76,14 +64,20 @@ export const movePhotosToPoint = async (
   releaseDrafts(services, [...sourceIds, ...listSurveysAtPoint(database, pointId).map(({ id }) => id)]);
 
   const movedIds = new Set(photoIds);
-  const sources = await mapBatches(sourceIds, reportProgress, (batch) => readMoveSources(database, batch, movedIds));
+  const sources = await mapInBatches(
+    sourceIds,
+    (batch) => readMoveSources(database, batch, movedIds),
+    reportProgress,
+    SURVEYS_PER_BATCH,
+  );
   const targetSurveys = listTargetSurveys(database, pointId);
   const nextCreationOrder = computeCreationOrder(database, surveys, pointId);
   const plan = planPhotoMove(sources, { pointId, surveys: targetSurveys, nextCreationOrder });
-  const newSurveys = await mapBatches(
+  const newSurveys = await mapInBatches(
     plan.newSurveys,
-    () => reportProgress(1),
     (batch) => buildNewSurveys(database, batch),
+    () => reportProgress(1),
+    SURVEYS_PER_BATCH,
   );
 
   const sourceSurveys = sources.map(({ survey }) => survey);

@@ -2,6 +2,7 @@ import { ensureString } from 'ensure-string';
 import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import { concatenateBytes } from '@/utils/concatenateBytes';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { forEachInSlices } from '@/utils/forEachInSlices';
 import { createMalformedFileError } from '../../routeRejectionError';
 import type { SourceFile } from '../../sourceLayer';
 
@@ -69,11 +70,14 @@ const listFilledRows = async (sheet: SourceFile, reportProgress: ProgressReporte
   const rows: RowElement[] = [];
   let rowNumber = 0;
   const elements = await listElements(sheet, { parentName: 'sheetData', childName: 'row' }, reportProgress);
-  for (const [index, xml] of elements.entries()) {
-    if (index % ELEMENT_BATCH_LENGTH === 0) await reportProgress(0);
-    rowNumber = Number(ROW_NUMBER_PATTERN.exec(xml)?.[1] ?? rowNumber + 1);
-    if (CELL_VALUE_PATTERN.test(xml)) rows.push({ sheetPath: sheet.fileName, rowNumber, xml });
-  }
+  await forEachInSlices(
+    elements,
+    () => reportProgress(0),
+    (xml) => {
+      rowNumber = Number(ROW_NUMBER_PATTERN.exec(xml)?.[1] ?? rowNumber + 1);
+      if (CELL_VALUE_PATTERN.test(xml)) rows.push({ sheetPath: sheet.fileName, rowNumber, xml });
+    },
+  );
   return rows;
 };
 

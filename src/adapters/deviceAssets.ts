@@ -5,7 +5,7 @@ import geoidModuleId from '@/assets/egm96.bin';
 import type { BundledFont } from '@/types/graphics.types';
 import type { GeoidGrid } from '@/utils/geoidGrid';
 
-const readAsset = async (moduleId: number): Promise<Uint8Array> => {
+export const readAsset = async (moduleId: number): Promise<Uint8Array> => {
   // In a release build this copies the asset out of the app's package, with no network request.
   const { localUri, name } = await Asset.fromModule(moduleId).downloadAsync();
   if (localUri === null) throw new Error(`Asset has no local file: name=${name}`);

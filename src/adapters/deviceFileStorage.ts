@@ -1,5 +1,5 @@
 import { requireNativeModule } from 'expo';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import type { FileStorage, FileWriter } from '@/types/storage.types';
 
@@ -43,8 +43,8 @@ const writeFile: FileStorage['writeFile'] = (path, content) => {
   }
 };
 
-const readFileRange: FileStorage['readFileRange'] = (path, offset, length) => {
-  const handle = resolveFile(path).open();
+export const readRange = (file: File, offset: number, length: number): Uint8Array => {
+  const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = offset;
     return handle.readBytes(length);
@@ -71,7 +71,7 @@ export const deviceFileStorage: FileStorage = {
     return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
   readFile: (path) => resolveFile(path).bytes(),
-  readFileRange,
+  readFileRange: (path, offset, length) => readRange(resolveFile(path), offset, length),
   writeFile,
   openFileWriter,
   importFile: (sourceUri, targetPath) => new File(sourceUri).move(createParentDirectory(resolveFile(targetPath))),

@@ -37,7 +37,7 @@ it('keeps the stored file after the release, and reads a range of it', async () 
   await pickedFile.storeFile(TARGET_PATH);
   pickedFile.releaseFile();
 
-  expect(deviceMapFileAccess.readRange(TARGET_PATH, 3, 100)).toEqual(Uint8Array.of(4, 5));
+  expect(deviceFileStorage.readFileRange(TARGET_PATH, 3, 100)).toEqual(Uint8Array.of(4, 5));
 });
 
 it("deletes the picker's copy of a refused file, and never the user's document", () => {

@@ -1,20 +1,10 @@
-import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import glyphArchive from '@/assets/glyphs/notoSans.zip';
 import type { MapFileAccess, PickedMapFile } from '@/types/mapFile.types';
-import { createParentDirectory, resolveFile } from './deviceFileStorage';
-
-const readFileRange = (file: File, offset: number, length: number): Uint8Array => {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = offset;
-    return handle.readBytes(length);
-  } finally {
-    handle.close();
-  }
-};
+import { readAsset } from './deviceAssets';
+import { createParentDirectory, readRange, resolveFile } from './deviceFileStorage';
 
 const pickMapFile = async (): Promise<PickedMapFile | null> => {
   // With its default options, the picker would copy the file on the UI thread.
@@ -28,7 +18,7 @@ const pickMapFile = async (): Promise<PickedMapFile | null> => {
     fileName: asset.name,
     sizeBytes: file.size,
     requiredBytes: isCopy ? 0 : file.size,
-    readHeader: (length) => readFileRange(file, 0, length),
+    readHeader: (length) => readRange(file, 0, length),
     storeFile: (path) => {
       const target = createParentDirectory(resolveFile(path));
       // `move` changes the URI of its object, which would make `releaseFile` delete the target.
@@ -42,11 +32,6 @@ const pickMapFile = async (): Promise<PickedMapFile | null> => {
 
 export const deviceMapFileAccess: MapFileAccess = {
   pickFile: pickMapFile,
-  readRange: (path, offset, length) => readFileRange(resolveFile(path), offset, length),
   getUri: (path) => resolveFile(path).uri,
-  readGlyphArchive: async () => {
-    const { localUri } = await Asset.fromModule(glyphArchive).downloadAsync();
-    if (localUri === null) throw new Error('The glyph archive asset has no local file');
-    return new File(localUri).bytes();
-  },
+  readGlyphArchive: () => readAsset(glyphArchive),
 };

@@ -44,8 +44,6 @@ export interface PickedMapFile {
 export interface MapFileAccess {
   /** Resolves to null if the user cancels. */
   pickFile: () => Promise<PickedMapFile | null>;
-  /** Returns fewer than `length` bytes at the end of the file. */
-  readRange: (path: string, offset: number, length: number) => Uint8Array;
   /** Returns the URI from which `MapView` reads the file at `path`. */
   getUri: (path: string) => string;
   /** Resolves to the bundled ZIP of glyph ranges. */

@@ -20,7 +20,6 @@ export const createMemoryMapFileAccess = (
     const file = await pickFile();
     return file && createMemoryMapFile(fileStorage, file.fileName, await file.readBytes());
   },
-  readRange: (path, offset, length) => fileStorage.files.get(path)?.slice(offset, offset + length) ?? new Uint8Array(),
   getUri: (path) => MEMORY_URI_PREFIX + path,
   readGlyphArchive,
 });

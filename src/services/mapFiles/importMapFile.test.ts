@@ -190,7 +190,7 @@ describe('a file of 4 GB', () => {
 
   it('is only read in short ranges', async () => {
     const readFile = jest.spyOn(services.fileStorage, 'readFile');
-    const readRange = jest.spyOn(services.mapFileAccess, 'readRange');
+    const readRange = jest.spyOn(services.fileStorage, 'readFileRange');
 
     await importFile(pickLargeFile());
 

@@ -43,7 +43,7 @@ export const inspectMapFile = async (services: Services, container: MapContainer
   try {
     const archive = await (container === 'mbtiles'
       ? prepareMbtiles(services, path)
-      : readPmtilesArchive((offset, length) => services.mapFileAccess.readRange(path, offset, length)));
+      : readPmtilesArchive((offset, length) => services.fileStorage.readFileRange(path, offset, length)));
     return describeTileset(services.graphics.skia, archive);
   } catch (error) {
     throw error instanceof MapFileError ? error : new MapFileError('damaged', getErrorMessage(error));

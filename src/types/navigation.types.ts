@@ -34,8 +34,8 @@ export type RootStackParamList = {
   TemplatePicker: undefined;
   MissionSettings: { missionId: string };
   ListedValues: { missionId: string };
-  NewMission: { heldFilesId: number } | undefined;
-  MissionUpdate: { missionId: string; heldFilesId?: number };
+  NewMission: { fileListId: number } | undefined;
+  MissionUpdate: { missionId: string; fileListId?: number };
   PointDetail: { pointId: string };
   HistoryEntry: { pointId: string; entryId: string };
   MissionLayers: { missionId: string };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback, useFeedbackState } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useImportTemplateFile } from '@/hooks/templates/useImportTemplate';
-import { holdFiles } from '@/services/storage/heldFiles';
+import { registerPickedFiles } from '@/services/storage/pickedFileRegistry';
 import { isTemplateFile } from '@/services/templates/templateFile';
 import type { RootStackParamList } from '@/types/navigation.types';
 import type { PickedFile } from '@/types/storage.types';
@@ -54,7 +54,7 @@ export const IncomingFileRouter: FC<IncomingFileRouterProps> = ({ state, childre
           navigation.navigate('Templates');
           await importTemplateFile(file);
         } else {
-          navigation.dispatch(StackActions.push('NewMission', { heldFilesId: holdFiles([file]) }));
+          navigation.dispatch(StackActions.push('NewMission', { fileListId: registerPickedFiles([file]) }));
         }
       });
     }

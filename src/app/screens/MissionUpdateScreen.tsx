@@ -28,7 +28,7 @@ export const MissionUpdateScreen: FC<RootScreenProps<'MissionUpdate'>> = ({ navi
       <QueryView query={query}>
         {({ mission, storedPoints }) =>
           mission ? (
-            <MissionUpdateForm mission={mission} storedPoints={storedPoints} heldFilesId={params.heldFilesId} />
+            <MissionUpdateForm mission={mission} storedPoints={storedPoints} fileListId={params.fileListId} />
           ) : (
             <MessageView icon="flag" title={t('missions.notFoundTitle')} />
           )

@@ -29,7 +29,7 @@ export const NewMissionScreen: FC<RootScreenProps<'NewMission'>> = ({ navigation
     <Screen tone="light" header={<ScreenHeader title={t('routeImport.title')} onBack={() => navigation.goBack()} />}>
       {!createdMission && (
         <NewMissionForm
-          heldFilesId={params?.heldFilesId}
+          fileListId={params?.fileListId}
           onCreated={(missionId, route) => setCreatedMission({ missionId, route })}
         />
       )}

@@ -21,17 +21,17 @@ import { PointTableOptions } from './PointTableOptions';
 interface MissionUpdateFormProps {
   mission: Mission;
   storedPoints: StoredPoint[];
-  heldFilesId?: number;
+  fileListId?: number;
 }
 
-export const MissionUpdateForm: FC<MissionUpdateFormProps> = ({ mission, storedPoints, heldFilesId }) => {
+export const MissionUpdateForm: FC<MissionUpdateFormProps> = ({ mission, storedPoints, fileListId }) => {
   const { t } = useTranslation();
   const services = useServices();
   const openMission = useOpenMission();
   const { requestConfirmation, runWithProgress, showToast } = useFeedback();
   const { isRunning, runSingleFlight } = useSingleFlight();
   const routeFile = useRouteFile({
-    heldFilesId,
+    fileListId,
     buildChoices: (layers, layerName) => buildUpdateChoices(layers, mission.importSettings, layerName),
   });
   const [chosenOptions, setChosenOptions] = useState<MissionUpdateOptions>({

@@ -27,12 +27,12 @@ import { RouteFileReview } from './RouteFileReview';
 import { RoutePreview } from './RoutePreview';
 
 interface NewMissionFormProps {
-  heldFilesId?: number;
+  fileListId?: number;
   /** `route` is null for a mission created without a file. */
   onCreated: (missionId: string, route: ImportedRoute | null) => void;
 }
 
-export const NewMissionForm: FC<NewMissionFormProps> = ({ heldFilesId, onCreated }) => {
+export const NewMissionForm: FC<NewMissionFormProps> = ({ fileListId, onCreated }) => {
   const { t } = useTranslation();
   const services = useServices();
   const { runWithProgress } = useFeedback();
@@ -52,7 +52,7 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ heldFilesId, onCreated
     if (isNameTyped || source.layerOptions.length === 0) return;
     form.reset({ name: truncateText(getBaseName(source.fileName), MAX_NAME_LENGTH - 1) });
   };
-  const routeFile = useRouteFile({ heldFilesId, onFileRead: prefillName });
+  const routeFile = useRouteFile({ fileListId, onFileRead: prefillName });
   const { importedFile } = routeFile;
   const shapeCount = importedFile?.source.shapeCount ?? 0;
 

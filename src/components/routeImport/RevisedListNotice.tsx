@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
-import { holdFiles } from '@/services/storage/heldFiles';
+import { registerPickedFiles } from '@/services/storage/pickedFileRegistry';
 import type { ImportedRouteFile } from '@/services/routeImport/parseRouteFile';
 import { useFindRevisedMissionQuery } from '@/store/missionUpdateEndpoints';
 import { ImportNotice } from './ImportNotice';
@@ -23,7 +23,7 @@ export const RevisedListNotice: FC<RevisedListNoticeProps> = ({ importedFile: { 
 
   const openUpdate = (): void =>
     navigation.dispatch(
-      StackActions.replace('MissionUpdate', { missionId: mission.id, heldFilesId: holdFiles(source.files) }),
+      StackActions.replace('MissionUpdate', { missionId: mission.id, fileListId: registerPickedFiles(source.files) }),
     );
 
   return (

@@ -6,7 +6,7 @@ export const useDiscardConfirmation = (): ((onDiscard: () => void) => void) => {
   const { t } = useTranslation();
   const { runAction, requestChoice } = useFeedback();
 
-  const askBeforeDiscarding = async (onDiscard: () => void): Promise<void> => {
+  const requestDiscardConfirmation = async (onDiscard: () => void): Promise<void> => {
     const isConfirmed = await requestChoice({
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
@@ -16,5 +16,5 @@ export const useDiscardConfirmation = (): ((onDiscard: () => void) => void) => {
     if (isConfirmed) onDiscard();
   };
 
-  return (onDiscard) => runAction(() => askBeforeDiscarding(onDiscard));
+  return (onDiscard) => runAction(() => requestDiscardConfirmation(onDiscard));
 };

@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
-import { classifyGuidance, hasDeparted } from '@/services/guidance/guidanceRules';
+import { classifyGuidance, isBeyondDepartureRadius } from '@/services/guidance/guidanceRules';
 
 /** Vibrates once on arrival, and again only after the user has walked away. */
 export const useArrivalVibration = (distanceM: number | undefined, accuracyM: number | undefined): void => {
@@ -8,7 +8,7 @@ export const useArrivalVibration = (distanceM: number | undefined, accuracyM: nu
 
   useEffect(() => {
     if (distanceM === undefined || accuracyM === undefined) return;
-    if (hasDeparted(distanceM, accuracyM)) hasVibrated.current = false;
+    if (isBeyondDepartureRadius(distanceM, accuracyM)) hasVibrated.current = false;
     if (hasVibrated.current || classifyGuidance(distanceM, accuracyM) !== 'arrived') return;
     hasVibrated.current = true;
     void notificationAsync(NotificationFeedbackType.Success);

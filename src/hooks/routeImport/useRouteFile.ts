@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
-import { getHeldFiles } from '@/services/storage/heldFiles';
+import { getRegisteredFiles } from '@/services/storage/pickedFileRegistry';
 import {
   type ImportedRouteFile,
   isImportedFile,
@@ -18,7 +18,7 @@ import type { PickedFile } from '@/types/storage.types';
 
 interface RouteFileOptions {
   /** Identifies files to read on mount, instead of waiting for the picker. */
-  heldFilesId?: number;
+  fileListId?: number;
   /** Returns the first choices for a file, and for each layer that the user then selects. */
   buildChoices?: (layers: SourceLayer[], layerName?: string) => RouteChoices;
   onFileRead?: (parsedFile: ParsedRouteFile) => void;
@@ -36,7 +36,7 @@ export interface RouteFileState {
 }
 
 /** Picks, parses and maps a route file, with progress. Cancelling keeps the previous result. */
-export const useRouteFile = ({ heldFilesId, buildChoices, onFileRead }: RouteFileOptions): RouteFileState => {
+export const useRouteFile = ({ fileListId, buildChoices, onFileRead }: RouteFileOptions): RouteFileState => {
   const { t } = useTranslation();
   const services = useServices();
   const { positionTracker } = services;
@@ -69,8 +69,8 @@ export const useRouteFile = ({ heldFilesId, buildChoices, onFileRead }: RouteFil
       runAction(() => runParser((options) => remapRouteFile(parsedFile, buildChoices(parsedFile), options)));
   };
 
-  const readHeldFiles = useEffectEvent(() => runAction(() => readFiles(getHeldFiles(heldFilesId))));
-  useEffect(() => readHeldFiles(), []);
+  const readRegisteredFiles = useEffectEvent(() => runAction(() => readFiles(getRegisteredFiles(fileListId))));
+  useEffect(() => readRegisteredFiles(), []);
 
   // A file that another app opens is usually read before the first fix.
   const canRankReadings = hasFix && !wasMappedWithFix && parsedFile?.result.status === 'needsMapping';

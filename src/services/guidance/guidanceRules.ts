@@ -14,7 +14,7 @@ export const classifyGuidance = (distanceM: number, accuracyM: number): Guidance
   return classifyAccuracy(accuracyM) === 'poor' ? 'uncertain' : 'arrived';
 };
 
-export const hasDeparted = (distanceM: number, accuracyM: number): boolean =>
+export const isBeyondDepartureRadius = (distanceM: number, accuracyM: number): boolean =>
   distanceM > accuracyM + DEPARTURE_MARGIN_M;
 
 /** Clockwise, in sectors of 45°. */

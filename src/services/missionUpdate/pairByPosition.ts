@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import type { PointPair, StoredPoint } from '@/types/missionUpdate.types';
 import type { RoutePoint } from '@/types/routeImport.types';
 import { computeGreatCircleDistance } from '@/utils/geodesy';
@@ -14,7 +14,7 @@ export const measurePairDistance = ({ storedPoint, listedPoint }: PointPair): nu
   computeGreatCircleDistance({ lat: storedPoint.listedLat, lon: storedPoint.listedLon }, listedPoint);
 
 const hasSameAttributes = ({ storedPoint, listedPoint }: PointPair): boolean =>
-  isEqual(storedPoint.importedAttributes, listedPoint.importedAttributes);
+  isDeepEqual(storedPoint.importedAttributes, listedPoint.importedAttributes);
 
 const isIdentical = (pair: PointPair): boolean =>
   (pair.listedPoint.isNameGenerated ?? pair.storedPoint.listedName === pair.listedPoint.name) &&

@@ -76,7 +76,7 @@ const trashRetakenPhotos = (transaction: Database, entries: DraftEntry[]): void 
 };
 
 /** Saving reinstates a discarded survey whose photo has been restored, unless that would replace its point's values. */
-const staysDiscarded = (database: Database, { state, pointId, templateId }: Survey): boolean =>
+const isDiscardedAndSuperseded = (database: Database, { state, pointId, templateId }: Survey): boolean =>
   state === 'discarded' &&
   listSurveysAtPoint(database, pointId).some(
     (survey) => survey.isCurrent && survey.templateId === templateId && !isProofOnly(survey),
@@ -88,7 +88,7 @@ const saveContent = (transaction: Database, content: DraftContent, hasProblem: b
     isNewProblem || describesAnotherAsset(content) ? separateNewPhotos(transaction, content) : content.survey;
   // Nobody has checked the prefilled values of an asset that could not be surveyed.
   const values = isNewProblem && !content.hasEditedValues ? {} : content.values;
-  const state = staysDiscarded(transaction, survey) ? 'discarded' : 'saved';
+  const state = isDiscardedAndSuperseded(transaction, survey) ? 'discarded' : 'saved';
   applySurveyDraft(transaction, { ...content, survey, values }, { state, hasProblem });
   content.entries.forEach((entry) => applyPhotoDraft(transaction, entry));
   if (survey.id === content.survey.id) trashRetakenPhotos(transaction, content.entries);

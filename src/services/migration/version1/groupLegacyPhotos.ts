@@ -28,10 +28,10 @@ const mergeValues = (
 ): TemplateValues | null => {
   const groupValues = convertValues(group, template);
   const photoValues = convertValues(photo, template);
-  const losesInput = (member: LegacyPhoto): boolean =>
+  const hasUnconvertibleDraft = (member: LegacyPhoto): boolean =>
     member.draft !== null && convertValues(applyDraftValues(member), template) === null;
   const convertedPhotos = template?.id === group.template?.id ? [photo] : group.photos;
-  if (!groupValues || !photoValues || convertedPhotos.some(losesInput)) return null;
+  if (!groupValues || !photoValues || convertedPhotos.some(hasUnconvertibleDraft)) return null;
 
   const hasConflict = Object.entries(photoValues).some(([id, value]) => (groupValues[id] ?? value) !== value);
   return hasConflict ? null : { ...groupValues, ...photoValues };
@@ -60,7 +60,7 @@ const groupConsecutivePhotos = (photos: LegacyPhoto[], state: SurveyState): Phot
   return groups;
 };
 
-const holdsEveryValue = (group: PhotoGroup, photo: LegacyPhoto): boolean => {
+const containsAllValues = (group: PhotoGroup, photo: LegacyPhoto): boolean => {
   const values = convertValues(photo, group.template);
   return values !== null && Object.entries(values).every(([id, value]) => group.values[id] === value);
 };
@@ -84,7 +84,7 @@ const groupTemplatePhotos = (photos: LegacyPhoto[]): PhotoGroup[] => {
     const seriesGroups = [...savedGroups, ...openGroups].filter(
       (group) => photo.seriesId !== null && group.photos.some(({ seriesId }) => seriesId === photo.seriesId),
     );
-    const group = [...savedGroups, ...seriesGroups].findLast((candidate) => holdsEveryValue(candidate, photo));
+    const group = [...savedGroups, ...seriesGroups].findLast((candidate) => containsAllValues(candidate, photo));
     (group?.photos ?? unmatchedPhotos).push(photo);
   }
   return [...savedGroups, ...groupConsecutivePhotos(unmatchedPhotos, 'discarded'), ...openGroups];

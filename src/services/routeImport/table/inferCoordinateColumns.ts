@@ -2,7 +2,7 @@ import { parsePosition, parsePositionPair } from '../coordinateText';
 import type { CoordinateColumns } from '../headerMatching';
 import { isDegreePosition, isMetricPosition, isSourcePosition, swapAxes, type TableRow } from '../sourceLayer';
 
-interface ColumnGuess extends CoordinateColumns {
+interface ColumnCandidate extends CoordinateColumns {
   /** Higher for values that are more typical of coordinates. */
   score: number;
 }
@@ -14,7 +14,7 @@ const TYPICAL_ANGLE_DECIMAL_COUNT = 5;
 
 const countDecimals = (text: string): number => /[.,](\d+)$/.exec(text)?.[1]?.length ?? 0;
 
-const guessColumnsAt = (cells: string[], index: number): ColumnGuess | null => {
+const inferColumnsAtIndex = (cells: string[], index: number): ColumnCandidate | null => {
   const texts = [cells[index] ?? '', cells[index + 1] ?? ''] as const;
   const position = parsePosition(...texts);
   const decimalCount = Math.min(...texts.map(countDecimals));
@@ -39,11 +39,11 @@ const guessColumnsAt = (cells: string[], index: number): ColumnGuess | null => {
 
 /** Finds the cell, or the two adjacent cells, whose values in `rows` most resemble positions. */
 export const inferCoordinateColumns = (rows: TableRow[]): CoordinateColumns | null => {
-  const guessesByColumns = new Map<string, ColumnGuess>();
+  const guessesByColumns = new Map<string, ColumnCandidate>();
   for (const row of rows) {
     const cells = row.storedCells ?? row.cells;
     for (const index of cells.keys()) {
-      const guess = guessColumnsAt(cells, index);
+      const guess = inferColumnsAtIndex(cells, index);
       if (!guess) continue;
       const key = `${guess.latColumnIndex},${guess.lonColumnIndex}`;
       guessesByColumns.set(key, { ...guess, score: guess.score + (guessesByColumns.get(key)?.score ?? 0) });

@@ -5,7 +5,7 @@ import { createMalformedFileError, RouteRejectionError } from '../../routeReject
 import { getBaseName, type ReadContext, type SourceFile, type SourceLayer } from '../../sourceLayer';
 import { createFeatureLayerBuilder } from '../createFeatureLayerBuilder';
 import { openDbfTable } from './openDbfTable';
-import { holdsShapes, listRecordOffsets, readRecordGeometry } from './shpRecords';
+import { isLineOrPolygonFile, listRecordOffsets, readRecordGeometry } from './shpRecords';
 
 export const createMissingPartError = ({ fileName }: SourceFile, extension: string): RouteRejectionError =>
   new RouteRejectionError({
@@ -28,8 +28,8 @@ export const readShapefileLayer = async (
   const view = createDataView(await shpFile.readBytes());
   const indexBytes = await readPart('shx');
   const recordOffsets = listRecordOffsets(view, indexBytes ? createDataView(indexBytes) : null);
-  if (holdsShapes(view) !== builder.readsShapes) {
-    if (holdsShapes(view)) builder.countShapes(recordOffsets.length);
+  if (isLineOrPolygonFile(view) !== builder.readsShapes) {
+    if (isLineOrPolygonFile(view)) builder.countShapes(recordOffsets.length);
     return builder.buildLayer(name, null);
   }
 

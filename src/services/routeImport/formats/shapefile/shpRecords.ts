@@ -18,7 +18,7 @@ const readShapeType = (view: DataView, offset: number): number => {
   return type === MULTIPATCH_TYPE ? type : type % 10;
 };
 
-export const holdsShapes = (view: DataView): boolean =>
+export const isLineOrPolygonFile = (view: DataView): boolean =>
   [SHAPE_TYPES.polyline, SHAPE_TYPES.polygon].includes(readShapeType(view, FILE_HEADER.shapeTypeOffset));
 
 /** Returns the offset of each record's content. Only the `.shx` index reveals the gaps that editing in place leaves. */

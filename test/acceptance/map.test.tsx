@@ -338,7 +338,7 @@ describe('a map of two neighbouring points', () => {
     await pressButton('P-001 · To visit');
 
     const zIndexes = Object.fromEntries(phone.map.props.markers.map(({ pointName, zIndex }) => [pointName, zIndex]));
-    expect(zIndexes['P-001']).toBeGreaterThan(zIndexes['P-002']);
+    expect(zIndexes).toMatchObject({ 'P-001': 2, 'P-002': 1 });
   });
 
   it('is not framed again when a toast shortens it', async () => {

@@ -78,13 +78,18 @@ describe('Mission Detail', () => {
     expect(listRowNames()).toEqual(['P-002', 'P-001']);
   });
 
-  it('finds a point by its imported address, and shows that address', async () => {
-    await openMission({ points: [{}, { importedAttributes: { Address: 'Place de l’Église' } }] });
-    await pressButton('Search points');
-    await enterText('Search', 'eGLi');
+  describe('searched for an imported address', () => {
+    beforeEach(async () => {
+      await openMission({ points: [{}, { importedAttributes: { Address: 'Place de l’Église' } }] });
+      await pressButton('Search points');
+      await enterText('Search', 'eGLi');
+    });
 
-    await expectText('Place de l’Église');
-    expect(listRowNames()).toEqual(['P-002']);
+    it('lists only the matching point', () => waitFor(() => expect(listRowNames()).toEqual(['P-002'])));
+
+    it('shows the address', async () => {
+      await expectText('Place de l’Église');
+    });
   });
 
   it('undoes the confirmation of the suggested point', async () => {

@@ -42,6 +42,6 @@ describe('computeFittedRegion', () => {
   });
 
   it('uses the full width for an east-west route', () => {
-    expect(computeFittedInsets(0.001, 0.02).left).toBeLessThan(BUTTON_COLUMN_WIDTH_DP);
+    expect(computeFittedInsets(0.001, 0.02).left).toBeCloseTo(32);
   });
 });

@@ -1,6 +1,6 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelectedPoint } from '@/hooks/missions/useSelectedPoint';
+import { useCaptureView } from '@/hooks/capture/useCaptureView';
 import { palette } from '@/theme/palette';
 import { ActionCard } from '../ActionCard';
 import { CourseIndicator } from '../CourseIndicator';
@@ -14,7 +14,7 @@ interface SelectedPointCardProps {
 /** Capture's point. A problem can be reported from any distance, since the user may be unable to approach it. */
 export const SelectedPointCard: FC<SelectedPointCardProps> = ({ onClear, onReported }) => {
   const { t } = useTranslation();
-  const point = useSelectedPoint();
+  const point = useCaptureView()?.point;
   const [isReporting, setIsReporting] = useState(false);
   if (!point) return null;
   return (

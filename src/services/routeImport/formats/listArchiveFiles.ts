@@ -4,7 +4,7 @@ import { computeCrc32 } from '@/services/storage/computeCrc32';
 import { createDataView } from '@/utils/createDataView';
 import { createMalformedFileError, RouteRejectionError } from '../routeRejectionError';
 import type { ReadContext, SourceFile } from '../sourceLayer';
-import { hasSignature } from './binaryData';
+import { hasSignature } from './hasSignature';
 
 export const ZIP_SIGNATURE = 'PK\x03\x04';
 

@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 import { createDataView } from '@/utils/createDataView';
 import { createMalformedFileError } from '../../routeRejectionError';
 import { createEmptyGeometry, type SourceGeometry } from '../../sourceLayer';
-import { hasSignature } from '../binaryData';
+import { hasSignature } from '../hasSignature';
 
 const HEADER = { flagsOffset: 3, sizeBytes: 8 };
 /** By the envelope code in bits 1 to 3 of the flags. */

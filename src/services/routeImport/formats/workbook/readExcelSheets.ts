@@ -3,8 +3,8 @@ import { createStageReporter, type ProgressReporter } from '@/utils/createProgre
 import { forEachInSlices } from '@/utils/forEachInSlices';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
 import type { SourceFile } from '../../sourceLayer';
-import { hasSignature } from '../binaryData';
 import { loadWorkbookLibrary } from '../deferredLibraries';
+import { hasSignature } from '../hasSignature';
 import { appendSheetRow, formatCellDate, type SheetRows } from './sheetRows';
 import { splitXlsx } from './splitXlsx';
 

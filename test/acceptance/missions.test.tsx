@@ -131,14 +131,22 @@ describe('Mission Detail', () => {
     expect(getPoint(phone.database, point.id)).toEqual(point);
   });
 
-  it('keeps a ticked point among those to visit until the filter is pressed again', async () => {
-    await openMission({ points: [{}, {}] });
-    await pressControl('checkbox', 'P-001 visited');
-    await screen.findByRole('radio', { name: 'To visit, 1' });
-    expect(listRowNames()).toEqual(['P-001', 'P-002']);
+  describe('after a point is ticked', () => {
+    beforeEach(async () => {
+      await openMission({ points: [{}, {}] });
+      await pressControl('checkbox', 'P-001 visited');
+      await screen.findByRole('radio', { name: 'To visit, 1' });
+    });
 
-    await selectOption('To visit, 1');
-    expect(listRowNames()).toEqual(['P-002']);
+    it('keeps it among those to visit', () => {
+      expect(listRowNames()).toEqual(['P-001', 'P-002']);
+    });
+
+    it('removes it when the filter is pressed again', async () => {
+      await selectOption('To visit, 1');
+
+      expect(listRowNames()).toEqual(['P-002']);
+    });
   });
 
   it('has no defects filter if neither the template nor a point uses defects', async () => {

@@ -9,17 +9,19 @@ import {
   selectOption,
   takeAndSavePhoto,
 } from '@test/support/app';
+import { openMission } from '@test/support/missionFlow';
 import { createSavedPhoto, insertMission, listPhotos } from '@test/support/records';
 import { getPoint } from '@/services/missions/pointQueries';
 import { palette } from '@/theme/palette';
 
 let phone;
+let mission;
 let points;
 
 beforeEach(async () => {
   phone = await createTestPhone();
   // P-001 is at the fix, P-002 is 25 km north and P-003 is 222 m north.
-  ({ points } = insertMission(phone, { points: [{}, { lat: 46 }, {}] }));
+  ({ mission, points } = insertMission(phone, { points: [{}, { lat: 46 }, {}] }));
 });
 
 afterEach(() => jest.useRealTimers());
@@ -30,11 +32,6 @@ const emitFix = (changes) => act(async () => phone.location.emitFix(changes));
 
 const expectSelectedPoint = (text) =>
   waitFor(() => expect(screen.getByRole('button', { name: 'Choose a point' })).toHaveAccessibilityValue({ text }));
-
-const openMission = async () => {
-  await openTab('Missions');
-  await pressButton('Clermont nord');
-};
 
 describe('Capture without a selected point', () => {
   beforeEach(async () => {
@@ -165,7 +162,7 @@ describe('Capture with a selected point', () => {
   });
 
   it('clears the point when it is ticked in its mission', async () => {
-    await openMission();
+    await openMission(mission);
     await pressControl('checkbox', 'P-001 visited');
     await openTab('Capture');
 
@@ -173,7 +170,7 @@ describe('Capture with a selected point', () => {
   });
 
   it('clears the point when its outcome is recorded in Point Detail', async () => {
-    await openMission();
+    await openMission(mission);
     const [pointButton] = await screen.findAllByRole('button', { name: 'P-001' });
     await act(async () => fireEvent.press(pointButton));
     await pressButton('More actions');
@@ -187,7 +184,7 @@ describe('Capture with a selected point', () => {
   });
 
   it('clears the point when its mission is deleted', async () => {
-    await openMission();
+    await openMission(mission);
     await pressButton('More actions');
     await pressButton('Delete mission');
     await pressButton('Delete');

@@ -13,6 +13,7 @@ import { hasListChanges, isChanged, isMoved } from './planMissionUpdate';
 const formatList = (...rows) => ['name,lat,lon,code', ...rows].join('\n');
 const [ROW_A, ROW_B, ROW_C] = ['A,45.1,3,k1', 'B,45.101,3,k2', 'C,45.102,3,k3'];
 const REVISED_LIST = formatList('D,45.103,3,k4', 'A,45.1001,3,k1', 'B,45.101,3,k9');
+const AMBIGUOUS_LIST = formatList('A,45.2,3,k5', 'A,45.3,3,k6', ROW_B);
 
 let services, mission;
 
@@ -160,12 +161,15 @@ describe('mission update: matching', () => {
     expect(findMission(services.database, mission.missionId).importSettings.keyHeader).toBe('code');
   });
 
-  it('reports a key that two rows share, and leaves its point as it is', async () => {
-    const list = formatList('A,45.2,3,k5', 'A,45.3,3,k6', ROW_B);
+  it('reports a key that two rows share', async () => {
+    expect((await mission.planUpdate(AMBIGUOUS_LIST)).ambiguousKeys).toMatchObject([{ key: 'A' }]);
+  });
+
+  it('leaves a point as it is when two rows share its key', async () => {
     const previousPoint = mission.getPoint('A');
 
-    expect((await mission.planUpdate(list)).ambiguousKeys).toMatchObject([{ key: 'A' }]);
-    await mission.applyUpdate(list);
+    await mission.applyUpdate(AMBIGUOUS_LIST);
+
     expect(mission.listPoints()).toMatchObject([previousPoint, { name: 'B' }]);
   });
 

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldColumnList } from '@/components/listedValues/FieldColumnList';
-import { MessageView } from '@/components/shared/MessageView';
+import { MissionNotFoundView } from '@/components/missions/MissionNotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -18,13 +18,7 @@ export const ListedValuesScreen: FC<RootScreenProps<'ListedValues'>> = ({ naviga
   return (
     <Screen header={header}>
       <QueryView query={query}>
-        {(mission) =>
-          mission ? (
-            <FieldColumnList mission={mission} />
-          ) : (
-            <MessageView icon="flag" title={t('missions.notFoundTitle')} />
-          )
-        }
+        {(mission) => (mission ? <FieldColumnList mission={mission} /> : <MissionNotFoundView />)}
       </QueryView>
     </Screen>
   );

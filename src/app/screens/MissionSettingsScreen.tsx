@@ -2,10 +2,10 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeliverySettingsCard } from '@/components/export/settings/DeliverySettingsCard';
 import { ListedValuesCard } from '@/components/listedValues/ListedValuesCard';
+import { MissionNotFoundView } from '@/components/missions/MissionNotFoundView';
 import { ColumnSettings } from '@/components/missions/settings/ColumnSettings';
 import { NameSetting } from '@/components/missions/settings/NameSetting';
 import { TemplateSetting } from '@/components/missions/settings/TemplateSetting';
-import { MessageView } from '@/components/shared/MessageView';
 import { NavigationCard } from '@/components/shared/NavigationCard';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
@@ -39,7 +39,7 @@ export const MissionSettingsScreen: FC<RootScreenProps<'MissionSettings'>> = ({ 
               />
             </ScrollContent>
           ) : (
-            <MessageView icon="flag" title={t('missions.notFoundTitle')} />
+            <MissionNotFoundView />
           )
         }
       </QueryView>

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissionNotFoundView } from '@/components/missions/MissionNotFoundView';
 import { MissionUpdateForm } from '@/components/missionUpdate/MissionUpdateForm';
-import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -30,7 +30,7 @@ export const MissionUpdateScreen: FC<RootScreenProps<'MissionUpdate'>> = ({ navi
           mission ? (
             <MissionUpdateForm mission={mission} storedPoints={storedPoints} fileListId={params.fileListId} />
           ) : (
-            <MessageView icon="flag" title={t('missions.notFoundTitle')} />
+            <MissionNotFoundView />
           )
         }
       </QueryView>

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useHasFix } from '@/hooks/position/usePosition';
 import {
   BUTTON_COLUMN_WIDTH_DP,
   computeDefaultRegion,
@@ -42,7 +43,7 @@ export const useMapCamera = (size: Size, filter: MarkerFilter): MapCamera => {
   const { positionTracker } = services;
   const { runAction, showToast } = useFeedback();
   const isFocused = useIsFocused();
-  const hasFix = useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().fix !== null);
+  const hasFix = useHasFix();
   const [state, setState] = useState(INITIAL_STATE);
   const { region } = state;
 

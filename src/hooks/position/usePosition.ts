@@ -29,3 +29,9 @@ export const useCurrentFix = (): PositionFix | null => {
   const { positionTracker } = useServices();
   return useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().fix);
 };
+
+/** Re-renders only when the fix is gained or lost. */
+export const useHasFix = (): boolean => {
+  const { positionTracker } = useServices();
+  return useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().fix !== null);
+};

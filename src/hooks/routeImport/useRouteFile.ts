@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
+import { useHasFix } from '@/hooks/position/usePosition';
 import { getRegisteredFiles } from '@/services/storage/pickedFileRegistry';
 import {
   type ImportedRouteFile,
@@ -44,7 +45,7 @@ export const useRouteFile = ({ fileListId, buildChoices, onFileRead }: RouteFile
   const { runSingleFlight } = useSingleFlight();
   const [parsedFile, setParsedFile] = useState<ParsedRouteFile | null>(null);
   const [wasMappedWithFix, setWasMappedWithFix] = useState(false);
-  const hasFix = useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().fix !== null);
+  const hasFix = useHasFix();
 
   const runParser = async (
     parseFile: (options: MappingOptions) => Promise<ParsedRouteFile>,

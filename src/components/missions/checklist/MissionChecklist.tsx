@@ -1,15 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LocationBanner } from '@/components/position/LocationBanner';
-import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
 import { usePositionTracking } from '@/hooks/position/usePosition';
 import { useGetChecklistQuery } from '@/store/missionEndpoints';
+import { MissionNotFoundView } from '../MissionNotFoundView';
 import { ArchivedBanner } from './ArchivedBanner';
 import { MissionHeader } from './MissionHeader';
 import { MissionMenu } from './MissionMenu';
@@ -23,7 +22,6 @@ interface MissionChecklistProps {
 }
 
 export const MissionChecklist: FC<MissionChecklistProps> = ({ missionId, onClose, onRepeated }) => {
-  const { t } = useTranslation();
   const locationProblem = usePositionTracking();
   // The screen stays mounted behind Capture, where every saved photo would read all of its points again.
   const query = useGetChecklistQuery(useIsFocused() ? missionId : skipToken);
@@ -49,7 +47,7 @@ export const MissionChecklist: FC<MissionChecklistProps> = ({ missionId, onClose
       {query.data?.mission.isArchived && <ArchivedBanner mission={query.data.mission} />}
       <QueryView query={query}>
         {(checklist) => {
-          if (!checklist) return <MessageView icon="flag" title={t('missions.notFoundTitle')} />;
+          if (!checklist) return <MissionNotFoundView />;
           if (checklist.points.length === 0) return <NoPointsView mission={checklist.mission} />;
           return <PointChecklist checklist={checklist} sortedPoints={sortedPoints} />;
         }}

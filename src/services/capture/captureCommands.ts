@@ -2,7 +2,7 @@ import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { readPointLink } from '@/services/missions/pointQueries';
 import { findCapturingDraft, getSurveyDraft } from '@/services/surveys/draftQueries';
-import { ensureSurveyDraft, readCurrentValues, startSurvey, writeSurveyDraft } from '@/services/surveys/openDraft';
+import { ensureSurveyDraft, startSurvey, writeSurveyDraft } from '@/services/surveys/openDraft';
 import { releaseDrafts } from '@/services/surveys/releaseDrafts';
 import { findSurvey, getSurvey } from '@/services/surveys/surveyQueries';
 import { findTemplateVersion } from '@/services/templates/templateVersions';
@@ -20,7 +20,7 @@ export const ensureCapturingDraft = (
   const start = { id: target.surveyId, pointId, template: target.template, createdAt: target.createdAt };
   const survey = findSurvey(transaction, target.surveyId);
   if (survey) ensureSurveyDraft(transaction, survey);
-  else startSurvey(transaction, start, readCurrentValues(transaction, start));
+  else startSurvey(transaction, start);
   writeSurveyDraft(transaction, target.surveyId, { isCapturing: true });
   return getSurveyDraft(transaction, target.surveyId);
 };

@@ -28,7 +28,7 @@ export interface CaptureView extends CaptureState {
 export const readCaptureView = ({ database }: Services, selection: CaptureSelection): CaptureView => {
   const state = readCaptureState(database, selection);
   const { pointId, missionId } = state.link;
-  const point = pointId === null ? null : findPoint(database, pointId);
+  const point = findPoint(database, pointId);
   const mission = findMission(database, missionId);
   const hasSavedSurvey = findJoinableSurvey(listSurveysAtPoint(database, pointId), null) !== null;
   return {

@@ -7,7 +7,7 @@ import { photoDrafts, photos, surveyDrafts, surveys } from '@/services/database/
 import { retargetSpan } from '@/services/spans/retargetSpans';
 import { applyPhotoDraft, readDraftContent } from '@/services/surveys/applyDraft';
 import { getSurveyDraft } from '@/services/surveys/draftQueries';
-import { readCurrentValues, startSurvey, writeSurveyDraft } from '@/services/surveys/openDraft';
+import { startSurvey, writeSurveyDraft } from '@/services/surveys/openDraft';
 import { assignPhotos } from '@/services/surveys/photoAssignments';
 import { listSurveySpans } from '@/services/surveys/surveyQueries';
 
@@ -30,7 +30,7 @@ export const moveCaptureToPoint = (services: Services, surveyId: string, pointId
     transaction.delete(surveyDrafts).where(eq(surveyDrafts.surveyId, surveyId)).run();
 
     const start = { pointId, template };
-    const newSurvey = startSurvey(transaction, start, readCurrentValues(transaction, start));
+    const newSurvey = startSurvey(transaction, start);
     transaction.update(photos).set({ replacedPhotoId: null }).where(isMoved).run();
     assignPhotos(transaction, newSurvey, isMoved);
     if (isOpen) transaction.delete(surveys).where(eq(surveys.id, surveyId)).run();

@@ -28,8 +28,10 @@ export const pointSummaryColumns = {
   isSurveyMissing: missionPoints.isSurveyMissing,
 };
 
-export const findPoint = (database: Database, pointId: string): MissionPoint | null =>
-  database.select().from(missionPoints).where(eq(missionPoints.id, pointId)).all()[0] ?? null;
+export const findPoint = (database: Database, pointId: string | null): MissionPoint | null =>
+  pointId === null
+    ? null
+    : (database.select().from(missionPoints).where(eq(missionPoints.id, pointId)).all()[0] ?? null);
 
 export const getPoint = (database: Database, pointId: string): MissionPoint => {
   const point = findPoint(database, pointId);

@@ -45,7 +45,7 @@ export const ensureSurveyDraft = (transaction: Database, survey: Survey, values 
 };
 
 /** Returns the point's current values for the fields that `template` still has. */
-export const readCurrentValues = (database: Database, { pointId, template }: SurveyStart): TemplateValues => {
+const readCurrentValues = (database: Database, { pointId, template }: SurveyStart): TemplateValues => {
   const survey = listSurveysAtPoint(database, pointId).find(
     ({ isCurrent, templateId }) => isCurrent && templateId === template?.templateId,
   );
@@ -55,7 +55,11 @@ export const readCurrentValues = (database: Database, { pointId, template }: Sur
 };
 
 /** Stores an open survey and its draft, prefilled with `values` over the listed ones. Runs inside `commitWrite`. */
-export const startSurvey = (transaction: Database, start: SurveyStart, values: TemplateValues): Survey => {
+export const startSurvey = (
+  transaction: Database,
+  start: SurveyStart,
+  values = readCurrentValues(transaction, start),
+): Survey => {
   const survey = insertSurvey(transaction, { ...start, state: 'open' });
   const { fields = [], spanFields } = start.template ?? {};
   if (spanFields) copyCurrentSpans(transaction, survey, spanFields);
@@ -78,7 +82,7 @@ export const openPointForm = (services: Services, pointId: string, template: Tem
     const survey =
       pointSurveys.find(({ state, templateId }) => state === 'open' && templateId === template.id) ??
       findJoinableSurvey(pointSurveys, template.id) ??
-      startSurvey(transaction, start, readCurrentValues(transaction, start));
+      startSurvey(transaction, start);
     ensureSurveyDraft(transaction, survey);
     writeSurveyDraft(transaction, survey.id, { isFormOpen: true });
     return survey.id;

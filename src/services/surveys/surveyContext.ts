@@ -48,7 +48,7 @@ export const readSurveyContext = (
   template: TemplateVersion | null,
   { measuredPosition, spans }: Pick<SurveyDraft, 'measuredPosition' | 'spans'>,
 ): SurveyContext => {
-  const point = survey.pointId === null ? null : findPoint(database, survey.pointId);
+  const point = findPoint(database, survey.pointId);
   const mission = point && findMission(database, point.missionId);
   const position = measuredPosition ?? point;
   const origin = point && position && { id: point.id, name: point.name, lat: position.lat, lon: position.lon };

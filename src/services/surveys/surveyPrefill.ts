@@ -17,7 +17,7 @@ export const readListedPrefill = (
   pointId: string | null,
   fields: TemplateField[],
 ): TemplateValues => {
-  const point = pointId === null || fields.length === 0 ? null : findPoint(database, pointId);
+  const point = fields.length === 0 ? null : findPoint(database, pointId);
   const mission = point && findMission(database, point.missionId);
   return point && mission ? selectPrefillValues(fields, getListedValues(mission, point, fields)) : {};
 };

@@ -40,7 +40,7 @@ const previewPhoto = (database: Database, { photo, draft }: DraftEntry): Photo =
 });
 
 const findClosablePoint = (database: Database, survey: Survey): MissionPoint | null => {
-  const point = survey.pointId === null ? null : findPoint(database, survey.pointId);
+  const point = findPoint(database, survey.pointId);
   // `reportProblem` closes the point's latest draft.
   const latestEdited = listSurveysAtPoint(database, survey.pointId).find(({ id }) => findSurveyDraft(database, id));
   if (!point || survey.hasProblem || latestEdited?.id !== survey.id) return null;

@@ -11,7 +11,7 @@ import { retargetMovedSpans } from '@/services/spans/retargetSpans';
 import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
 import type { Reversal, TaskControl } from '@/types/task.types';
-import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter } from '@/utils/createProgressReporter';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { listSourceIds, listTargetSurveys, readMoveSources } from './moveQueries';
 import { releaseDrafts } from './releaseDrafts';

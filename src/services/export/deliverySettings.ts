@@ -1,4 +1,4 @@
-import { eq, isNull, not, or } from 'drizzle-orm';
+import { desc, eq, isNull, not, or } from 'drizzle-orm';
 import isDeepEqual from 'fast-deep-equal';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
@@ -33,7 +33,7 @@ export interface DeliveryForm {
   /** Null for the app's defaults. */
   missionName: string | null;
   values: DeliveryValues;
-  /** The imported columns and the fields that a file name can use. */
+  /** The imported columns and the fields that a file name can use. The app's defaults get the newest mission's columns. */
   columnNames: string[];
   fieldLabels: string[];
   exampleValues: FileNameValues;
@@ -42,9 +42,13 @@ export interface DeliveryForm {
 /** A brace would end the token. */
 const listTokenNames = (names: string[]): string[] => [...new Set(names)].filter((name) => !/[{}]/.test(name));
 
+const findNewestMission = (database: Database): { id: string } | undefined =>
+  database.select({ id: missions.id }).from(missions).orderBy(desc(missions.createdAt)).limit(1).all()[0];
+
 export const readDeliveryForm = (database: Database, missionId: string | null): DeliveryForm => {
   const mission = findMission(database, missionId);
-  const columns = mission ? listImportedColumns(database, mission.id) : [];
+  const columnSource = mission ?? findNewestMission(database);
+  const columns = columnSource ? listImportedColumns(database, columnSource.id) : [];
   const templates = listTemplates(database);
   const fields =
     templates.find(({ id }) => id === mission?.templateId)?.fields ?? templates.flatMap((template) => template.fields);

@@ -49,10 +49,13 @@ describe('findPatternError', () => {
   it.each([
     [DEFAULT_SETTINGS.fileNamePattern, null],
     ['{date}_{pole}', { reason: 'unknownToken', token: '{pole}' }],
+    ['{column:INSEE}_{date}', null],
+    ['{column:INSE}_{date}', { reason: 'unknownToken', token: '{column:INSE}' }],
+    ['{field:INSEE}_{date}', { reason: 'unknownToken', token: '{field:INSEE}' }],
     ['{date}_{time', { reason: 'unmatchedBrace' }],
     ['survey', { reason: 'noToken' }],
   ])('validates %s', (pattern, expectedError) => {
-    expect(findPatternError(pattern)).toEqual(expectedError);
+    expect(findPatternError(pattern, [...FILE_NAME_TOKENS, 'column:INSEE'])).toEqual(expectedError);
   });
 });
 

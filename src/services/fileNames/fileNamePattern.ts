@@ -46,9 +46,10 @@ export const transliterateFileName = (text: string, maxLength: number): string =
   return sanitizeFileName(composedText.replace(/(?!\w)[\p{L}\p{M}\p{Nd}]/gu, transliterate), maxLength);
 };
 
-export const findPatternError = (pattern: string): PatternError | null => {
+/** `availableTokens` are those that can have a value, which excludes a column or a field that does not exist. */
+export const findPatternError = (pattern: string, availableTokens: readonly string[]): PatternError | null => {
   const matches = [...pattern.matchAll(TOKEN_PATTERN)];
-  const unknownMatch = matches.find(([, name = '']) => !isFileNameToken(name));
+  const unknownMatch = matches.find(([, name = '']) => !availableTokens.includes(name));
   if (unknownMatch) return { reason: 'unknownToken', token: unknownMatch[0] };
   if (/[{}]/.test(pattern.replace(TOKEN_PATTERN, ''))) return { reason: 'unmatchedBrace' };
   return matches.length === 0 ? { reason: 'noToken' } : null;

@@ -22,7 +22,11 @@ export const FileNameDialog: FC<FileNameDialogProps> = ({ form, onSave, onClose 
   const savedPattern = form.values.fileNamePattern;
   const [pattern, setPattern] = useState(savedPattern);
   const exampleFileName = useExampleFileName(pattern, form.exampleValues);
-  const error = findPatternError(pattern);
+  const fixedOptions = FILE_NAME_TOKENS.map((token) => ({ token, label: t(`delivery.tokens.${token}`) }));
+  const columnOptions = form.columnNames.map((label) => ({ token: `column:${label}` as const, label }));
+  const fieldOptions = form.fieldLabels.map((label) => ({ token: `field:${label}` as const, label }));
+  const availableTokens = [...fixedOptions, ...columnOptions, ...fieldOptions].map(({ token }) => token);
+  const error = findPatternError(pattern, availableTokens);
 
   return (
     <SettingDialog
@@ -55,24 +59,9 @@ export const FileNameDialog: FC<FileNameDialogProps> = ({ form, onSave, onClose 
           </AppText>
         )}
       </Section>
-      <TokenChips
-        title={t('delivery.tokensTitle')}
-        options={FILE_NAME_TOKENS.map((token) => ({ token, label: t(`delivery.tokens.${token}`) }))}
-        pattern={pattern}
-        onChange={setPattern}
-      />
-      <TokenChips
-        title={t('delivery.columnsTitle')}
-        options={form.columnNames.map((label) => ({ token: `column:${label}`, label }))}
-        pattern={pattern}
-        onChange={setPattern}
-      />
-      <TokenChips
-        title={t('delivery.fieldsTitle')}
-        options={form.fieldLabels.map((label) => ({ token: `field:${label}`, label }))}
-        pattern={pattern}
-        onChange={setPattern}
-      />
+      <TokenChips title={t('delivery.tokensTitle')} options={fixedOptions} pattern={pattern} onChange={setPattern} />
+      <TokenChips title={t('delivery.columnsTitle')} options={columnOptions} pattern={pattern} onChange={setPattern} />
+      <TokenChips title={t('delivery.fieldsTitle')} options={fieldOptions} pattern={pattern} onChange={setPattern} />
       <AppText variant="caption" color="caption">
         {t('delivery.patternHint')}
       </AppText>

@@ -7,12 +7,14 @@ import { CELL_STYLES, NAMESPACES, XML_DECLARATION } from './workbookXml';
 // Excel's limits.
 const MAX_TEXT_LENGTH = 32_767;
 const MAX_LINK_COUNT = 65_530;
+const MAX_ROW_HEIGHT_PT = 409;
 
 // In characters. The header's padding leaves room for its filter button.
 const MAX_COLUMN_WIDTH = 70;
 const CELL_PADDING = 4;
 const HEADER_PADDING = 6;
 
+const LINE_HEIGHT_PT = 15;
 const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
 
@@ -54,6 +56,15 @@ const formatNumberCell = (reference: string, style: number, value: number): stri
 
 const selectTextStyle = (text: string): 'paragraph' | 'text' =>
   text.length > MAX_COLUMN_WIDTH || text.includes('\n') ? 'paragraph' : 'text';
+
+const countWrappedLines = (text: string): number =>
+  selectTextStyle(text) === 'text'
+    ? 1
+    : text.split('\n').reduce((sum, { length }) => sum + Math.max(1, Math.ceil(length / MAX_COLUMN_WIDTH)), 0);
+
+/** LibreOffice does not fit a row to its wrapped text when it opens the file. */
+const formatRowHeight = (lineCount: number): string =>
+  lineCount === 1 ? '' : ` ht="${Math.min(lineCount * LINE_HEIGHT_PT, MAX_ROW_HEIGHT_PT)}" customHeight="1"`;
 
 function* formatLinks(links: CellLink[]): Generator<string> {
   if (links.length === 0) return;
@@ -99,13 +110,16 @@ export const createSheet = <Row>(name: string, { columns, rows }: Table<Row>): S
     yield `<sheetData><row r="1">${headerCells.join('')}</row>`;
     for (const [rowIndex, row] of rows.entries()) {
       let cells = '';
+      let lineCount = 1;
       for (const column of sheetColumns) {
         const value = column.getValue(row);
         if (value === null || value === '') continue;
-        column.width = Math.max(column.width, String(value).length + CELL_PADDING);
+        const text = String(value);
+        column.width = Math.max(column.width, text.length + CELL_PADDING);
+        lineCount = Math.max(lineCount, countWrappedLines(text));
         cells += formatCell(`${column.name}${rowIndex + 2}`, column, row, value);
       }
-      yield `<row r="${rowIndex + 2}">${cells}</row>`;
+      yield `<row r="${rowIndex + 2}"${formatRowHeight(lineCount)}>${cells}</row>`;
     }
     yield `</sheetData><autoFilter ref="${range}"/>`;
     yield* formatLinks(links);

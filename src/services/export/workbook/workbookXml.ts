@@ -30,15 +30,11 @@ const formatFill = (color: string): string =>
 // A cell in this built-in format stays text when the user edits it.
 const TEXT_FORMAT_ID = 49;
 
-/** Text is indented, so that it stands apart from a right-aligned number in the previous column. */
-const formatCellStyle = (numberFormatId: number, { fontId = 0, fillId = 0, wrapsText = false } = {}): string => {
-  const indentation = numberFormatId === TEXT_FORMAT_ID ? ' horizontal="left" indent="1"' : '';
-  return (
-    `<xf numFmtId="${numberFormatId}" fontId="${fontId}" fillId="${fillId}" borderId="0" xfId="0"` +
-    ' applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1">' +
-    `<alignment vertical="top" wrapText="${Number(wrapsText)}"${indentation}/></xf>`
-  );
-};
+/** Numbers are left-aligned too: in a column fitted to a long header, they would seem to be under the next one. */
+const formatCellStyle = (numberFormatId: number, { fontId = 0, fillId = 0, wrapsText = false } = {}): string =>
+  `<xf numFmtId="${numberFormatId}" fontId="${fontId}" fillId="${fillId}" borderId="0" xfId="0"` +
+  ' applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1">' +
+  `<alignment horizontal="left" vertical="top" wrapText="${Number(wrapsText)}"/></xf>`;
 
 export const STYLES_XML = [
   `${XML_DECLARATION}<styleSheet ${NAMESPACES}><numFmts count="3">`,

@@ -113,7 +113,7 @@ describe('ZIP export', () => {
     phone.fileStorage.deleteFile(listPhotos(phone)[0].originalPath);
 
     await pressButton('Share ZIP');
-    await screen.findByText(/P-001.*\sOriginal damaged: the last good stamped copy is delivered/);
+    await screen.findByText(/Original damaged: the last good stamped copy is delivered \(P-001\)/);
     await pressButton('Export the rest');
 
     expect(await listSharedEntries()).toContain('missing-or-damaged.csv');

@@ -2,6 +2,7 @@ import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReportCard } from '@/components/report/ReportCard';
+import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { FooterBar } from '@/components/shared/FooterBar';
 import { QueryView } from '@/components/shared/QueryView';
@@ -29,10 +30,14 @@ export const ExportForm: FC<ExportFormProps> = ({ source }) => {
   const exportArchive = useExportArchive(scope);
   const { data: summary } = summaryQuery;
   const isDisabled = !summary || isExportEmpty(summary);
+  const unfinishedPhotoCount = summary?.unfinishedPhotoCount ?? 0;
   const hasRows = summary !== undefined && summary.photoCount + summary.pointCount > 0;
 
   return (
     <>
+      {unfinishedPhotoCount > 0 && (
+        <Banner icon="warning" message={t('exporting.unfinished', { count: unfinishedPhotoCount })} />
+      )}
       <ScrollContent>
         {source.kind !== 'selection' && <ScopeField source={source} scope={scope} onChange={setScope} />}
         <QueryView query={summaryQuery}>

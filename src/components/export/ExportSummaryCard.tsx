@@ -2,7 +2,6 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Banner } from '@/components/shared/Banner';
 import { Card } from '@/components/shared/Card';
 import { formatByteSize } from '@/i18n/localizedFormats';
 import { isExportEmpty } from '@/services/export/summarizeExport';
@@ -17,18 +16,13 @@ interface ExportSummaryCardProps {
 
 export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summary }) => {
   const { t } = useTranslation();
-  const { photoCount, unfinishedPhotoCount, withdrawnFileCount, voiceNoteCount, pointCount, missionNames, sizeBytes } =
-    summary;
-  const unfinishedNotice = unfinishedPhotoCount > 0 && (
-    <Banner icon="warning" message={t('exporting.unfinished', { count: unfinishedPhotoCount })} />
-  );
+  const { photoCount, withdrawnFileCount, voiceNoteCount, pointCount, missionNames, sizeBytes } = summary;
 
   if (isExportEmpty(summary)) {
     return (
       <Card aria-live="polite" style={styles.card}>
         <AppText variant="title">{t('exporting.emptyTitle')}</AppText>
         <AppText color="caption">{t(`exporting.emptyMessages.${scopeKind}`)}</AppText>
-        {unfinishedNotice}
       </Card>
     );
   }
@@ -52,7 +46,6 @@ export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summa
           {t('exporting.withdrawn', { count: withdrawnFileCount })}
         </AppText>
       )}
-      {unfinishedNotice}
     </Card>
   );
 };

@@ -5,10 +5,17 @@ import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
 import { createExportArchive } from '@/services/export/createExportArchive';
 import { markExported } from '@/services/export/exportMarks';
 import type { DeliveryDestination, ExportScope, PhotoEntry } from '@/types/export.types';
-import { describePhoto } from '@/utils/photoLabels';
+import type { Photo } from '@/types/photo.types';
+import { groupByKey } from '@/utils/groupByKey';
 import { useFileDelivery } from './useFileDelivery';
 
-const MAX_LISTED_PROBLEM_COUNT = 3;
+const MAX_LISTED_POINT_COUNT = 3;
+
+/** A photo without a point is named by its date. */
+const formatPointList = (photos: Photo[]): string => {
+  const names = [...new Set(photos.map(({ pointName, localDate }) => pointName ?? localDate))];
+  return names.slice(0, MAX_LISTED_POINT_COUNT).join(', ') + (names.length > MAX_LISTED_POINT_COUNT ? '…' : '');
+};
 
 /** Returns the action that builds the archive, delivers it, and marks its content only once it is known to be sent. */
 export const useExportArchive = (scope: ExportScope): ((destination: DeliveryDestination) => void) => {
@@ -18,16 +25,18 @@ export const useExportArchive = (scope: ExportScope): ((destination: DeliveryDes
   const { runSingleFlight } = useSingleFlight();
   const deliverFiles = useFileDelivery();
 
-  const describeProblems = ({ photo, problems }: PhotoEntry): string =>
-    [describePhoto(photo), ...problems.map(({ reason }) => t(`exporting.problemReasons.${reason}`))].join('\n');
+  const describeProblems = (entries: PhotoEntry[]): string[] => {
+    const photoProblems = entries.flatMap(({ photo, problems }) => problems.map(({ reason }) => ({ photo, reason })));
+    return [...groupByKey(photoProblems, ({ reason }) => reason)].map(
+      ([reason, group]) =>
+        `• ${t(`exporting.problemReasons.${reason}`)} (${formatPointList(group.map(({ photo }) => photo))})`,
+    );
+  };
 
   const confirmProblems = (entries: PhotoEntry[]): Promise<boolean> =>
     requestConfirmation({
       title: t('exporting.problemsTitle', { count: entries.length }),
-      message: [
-        ...entries.slice(0, MAX_LISTED_PROBLEM_COUNT).map(describeProblems),
-        t('exporting.problemsMessage'),
-      ].join('\n\n'),
+      message: `${describeProblems(entries).join('\n')}\n\n${t('exporting.problemsMessage')}`,
       confirmLabel: t('exporting.exportRest'),
     });
 

@@ -119,11 +119,11 @@ describe('scopes', () => {
 
   it.each([
     ['new', { kind: 'notExported' }],
-    ['dated', { kind: 'dateRange', range: { startDate: '2027-01-08', endDate: '2027-01-08' } }],
+    ['dated', { kind: 'dateRange', range: { startDate: '2027-01-05', endDate: '2027-01-05' } }],
   ])("exports only a mission's %s photos", async (_name, subset) => {
     await deliverExport(services);
-    const { id } = await createPhotoAt(services, '2027-01-08 09:00:00', { pointId: photo.pointId });
-    await createPhotoAt(services, '2027-01-08 10:00:00');
+    const { id } = await createPhotoAt(services, '2027-01-05 09:00:00', { pointId: photo.pointId });
+    await createPhotoAt(services, '2027-01-05 10:00:00');
 
     expect(await exportPhotoIds({ ...subset, missionId: mission.id })).toEqual([id]);
   });

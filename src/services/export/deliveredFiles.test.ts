@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   createArchive,
+  createPhotoAt,
   deliverExport,
   exportEntries,
   exportRecords,
@@ -9,10 +10,11 @@ import {
 } from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
 import { createSavedPhoto, insertMission, insertTemplate, listPhotos } from '@test/support/records';
-import { renamePoint } from '@/services/missions/editPoints';
+import { deletePoint, renamePoint } from '@/services/missions/editPoints';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { restorePhotos, trashPhotos } from '@/services/photos/trash';
 import { movePhotosToPoint } from '@/services/surveys/movePhotos';
+import { resolveDatePreset } from '@/utils/dateRange';
 import { updateDeliverySettings } from './deliverySettings';
 import { markExported } from './exportMarks';
 import { isExportEmpty, summarizeExport } from './summarizeExport';
@@ -45,6 +47,25 @@ describe('changes.csv', () => {
     await movePhotosToPoint(services, [photo.id], points[1].id);
 
     expect(await exportChanges()).toEqual([['photos/P-001_1.jpg', 'Renamed', 'photos/P-002_1.jpg']]);
+  });
+
+  it('sends a moved photo again when a selected one takes its path', async () => {
+    await movePhotosToPoint(services, [photo.id], points[1].id);
+    const { id } = await createSavedPhoto(services, { pointId: points[0].id });
+
+    expect(await exportChanges({ kind: 'selection', photoIds: [id] })).toEqual([
+      ['photos/P-001_1.jpg', 'Replaced', 'photos/P-002_1.jpg'],
+    ]);
+  });
+
+  it("lists an earlier photo that was edited today in a mission's export of today", async () => {
+    const earlierPhoto = await createPhotoAt(services, '2026-03-02 10:00:00', { pointId: points[1].id });
+    await deliverExport(services);
+    editPhoto(services.database, earlierPhoto, { note: 'Split' });
+
+    expect(
+      await exportChanges({ kind: 'dateRange', missionId: mission.id, range: resolveDatePreset('today') }),
+    ).toEqual([['photos/P-002_1.jpg', 'Replaced', '']]);
   });
 
   it('lists an edited photo as replaced', async () => {
@@ -99,12 +120,37 @@ describe('changes.csv', () => {
     ]);
   });
 
+  it('lists the files that deleting their point renames', async () => {
+    const [point] = insertMission(services, { points: [{ name: 'B', importedAttributes: { INSEE: '63041' } }] }).points;
+    updateDeliverySettings(services, point.missionId, { fileNamePattern: '{column:INSEE}_{pointName}' });
+    await createSavedPhoto(services, { pointId: point.id });
+    await deliverExport(services);
+    deletePoint(services, point.id);
+
+    expect(await exportChanges()).toEqual([['photos/63041_B.jpg', 'Renamed', 'photos/B.jpg']]);
+  });
+
   it('lists the files that a new setting renames', async () => {
     updateDeliverySettings(services, mission.id, { hasPointDirectories: true });
 
     expect(await exportChanges({ kind: 'library' })).toEqual([
       ['photos/P-001_1.jpg', 'Renamed', 'photos/P-001/P-001_1.jpg'],
     ]);
+  });
+});
+
+describe('Undo of a move', () => {
+  it('leaves nothing new to export', async () => {
+    (await movePhotosToPoint(services, [photo.id], points[1].id)).revertChange();
+
+    expect(summarizeExport(services, NOT_EXPORTED).photoCount).toBe(0);
+  });
+
+  it('is no longer offered once the office has the move', async () => {
+    const { canRevert } = await movePhotosToPoint(services, [photo.id], points[1].id);
+    await deliverExport(services, { scope: NOT_EXPORTED });
+
+    expect(canRevert()).toBe(false);
   });
 });
 

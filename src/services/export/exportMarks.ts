@@ -1,13 +1,14 @@
 import { and, eq, getTableName, sql, type Column, type SQL, type Table } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
+import { invalidateReversals } from '@/services/database/createReversal';
 import { buildBulkInsert } from '@/services/database/jsonRows';
 import { deliveredFiles, missionPoints, photos, pointVisits, spans, surveys } from '@/services/database/schema';
 import { isPhotoTrashed } from '@/services/photos/photoConditions';
 import type { DeliveredFile } from '@/types/delivery.types';
 import type { ExportResult, FileChange, PhotoEntry, WrittenArchive } from '@/types/export.types';
 import type { Database } from '@/types/storage.types';
-import { createProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
 import { groupByKey } from '@/utils/groupByKey';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { getArchivePath } from './archive/photoEntries';
@@ -99,7 +100,7 @@ export const markExported = async (services: Services, archive: ExportResult): P
   const { database } = services;
   const { revision, points, surveys: surveyRecords } = archive.content;
   const exportedAt = Date.now();
-  const reportProgress = createProgressReporter({});
+  const reportProgress = createProgressReporter({}, SHORT_YIELD_INTERVAL_MS);
   const runBatches = <Item>(items: Item[], writeBatch: (batch: Item[]) => unknown): Promise<unknown[]> =>
     mapInBatches(
       items,
@@ -107,6 +108,8 @@ export const markExported = async (services: Services, archive: ExportResult): P
       () => reportProgress(0),
     );
 
+  // Undo would restore export marks that no longer describe the office's files.
+  invalidateReversals(database);
   await runBatches(archive.changes, (changes) =>
     database.transaction((transaction) => forgetChangedFiles(transaction, archive, changes)),
   );

@@ -14,6 +14,12 @@ import type { Database } from '@/types/storage.types';
 export const getScopeMissionId = (scope: ExportScope): string | null =>
   ('missionId' in scope ? scope.missionId : null) ?? null;
 
+const isTimeInRange = (time: Column, { startDate, endDate }: DateRange): SQL | undefined =>
+  and(
+    startDate === null ? undefined : gte(time, parseISO(startDate).getTime()),
+    endDate === null ? undefined : lte(time, endOfDay(parseISO(endDate)).getTime()),
+  );
+
 const buildSubsetCondition = (scope: ExportScope): SQL | undefined => {
   switch (scope.kind) {
     case 'library':
@@ -25,7 +31,11 @@ const buildSubsetCondition = (scope: ExportScope): SQL | undefined => {
       // Without `unlikely`, the query planner scans the table instead of photosByExportTime.
       return sql`unlikely(${isNull(photos.exportedAt)})`;
     case 'dateRange':
-      return buildDateRangeCondition(scope.range);
+      // The library's range is one of capture dates. A mission's is one of work, which includes edits.
+      return or(
+        buildDateRangeCondition(scope.range),
+        scope.missionId ? isTimeInRange(photos.editedAt, scope.range) : undefined,
+      );
   }
 };
 
@@ -92,12 +102,6 @@ export const buildRecipientCondition = (scope: ExportScope, exportedMissions: Mi
 
 export const buildWithdrawnCondition = (scope: ExportScope, exportedMissions: Mission[]): SQL | undefined =>
   and(buildRecipientCondition(scope, exportedMissions), isFileWithdrawn);
-
-const isTimeInRange = (time: Column, { startDate, endDate }: DateRange): SQL | undefined =>
-  and(
-    startDate === null ? undefined : gte(time, parseISO(startDate).getTime()),
-    endDate === null ? undefined : lte(time, endOfDay(parseISO(endDate)).getTime()),
-  );
 
 /** Matches the missions that have work in `scope`. A visit or a survey is work even if it has no photo. */
 const buildWorkCondition = (database: Database, scope: ExportScope): SQL | undefined => {

@@ -72,6 +72,9 @@ export const renamePoint = (services: Services, pointId: string, typedName: stri
     if (name !== point.name) writePointNames(transaction, [{ ...point, name }]);
   });
 
-/** Its photos and their values stay in the library. */
+/** Its photos and their values stay in the library, and are exported again, since their names can use its columns. */
 export const deletePoint = (services: Services, pointId: string): void =>
-  commitWrite(services, 'missions', (transaction) => deletePointRows(transaction, eq(missionPoints.id, pointId)));
+  commitWrite(services, 'missions', (transaction) => {
+    transaction.update(photos).set({ exportedAt: null }).where(eq(photos.pointId, pointId)).run();
+    deletePointRows(transaction, eq(missionPoints.id, pointId));
+  });

@@ -5,13 +5,14 @@ import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
 import type { ExportContent, PhotoEntry } from '@/types/export.types';
 import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
+import { groupByKey } from '@/utils/groupByKey';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { listDeliveredImagePaths } from '../deliveredFiles';
 import { getArchivePath, listFileKinds } from './photoEntries';
 
 /**
- * Returns the delivered photos outside the scope that have lost or gained the unsuffixed name of their step. They are sent
- * again, since another photo would otherwise overwrite the office's only copy.
+ * Returns the delivered photos outside the scope that an edit has renamed, or that have lost or gained the unsuffixed name
+ * of their step. They are sent again, since another photo could otherwise overwrite the office's only copy.
  */
 const listDisplacedPhotos = async (
   database: Database,
@@ -20,14 +21,15 @@ const listDisplacedPhotos = async (
 ): Promise<Photo[]> => {
   await yieldIfBusy();
   const scopePhotos = new Set(content.photos);
-  const scopePointIds = new Set(content.photos.map(({ pointId }) => pointId));
   const otherPhotos = content.surveys.flatMap(({ photos }) => photos).filter((photo) => !scopePhotos.has(photo));
   const pathsByPhotoId = new Map(
     await mapInBatches(otherPhotos, (batch) => listDeliveredImagePaths(database, batch), yieldIfBusy),
   );
+  const editedPhotos = otherPhotos.filter(({ id, exportedAt }) => exportedAt === null && pathsByPhotoId.has(id));
+  const affectedPointIds = new Set(content.photos.concat(editedPhotos).map(({ pointId }) => pointId));
   const candidates = otherPhotos.flatMap((photo) => {
     const path = pathsByPhotoId.get(photo.id);
-    return path && (scopePointIds.has(photo.pointId) || path !== removeNumberSuffix(path)) ? { photo, path } : [];
+    return path && (affectedPointIds.has(photo.pointId) || path !== removeNumberSuffix(path)) ? { photo, path } : [];
   });
 
   const getName = await reservePhotoNames(
@@ -37,7 +39,8 @@ const listDisplacedPhotos = async (
   );
   return candidates.flatMap(({ photo, path }) => {
     const newPath = getArchivePath(getName(photo.id), 'image');
-    return newPath !== path && removeNumberSuffix(newPath) === removeNumberSuffix(path) ? photo : [];
+    if (newPath === path) return [];
+    return photo.exportedAt === null || removeNumberSuffix(newPath) === removeNumberSuffix(path) ? photo : [];
   });
 };
 
@@ -50,9 +53,12 @@ export const reservePhotoEntries = async (
 ): Promise<PhotoEntry[]> => {
   const photos = (await listDisplacedPhotos(database, content, yieldIfBusy)).concat(content.photos);
   await yieldIfBusy();
+  // Naming a photo reads every photo of its point, so a point should not span several batches.
+  const pointGroups = [...groupByKey(photos, ({ pointId, surveyId }) => pointId ?? surveyId).values()];
+  await yieldIfBusy();
   const getName = await reservePhotoNames(
     database,
-    photos.map(({ id }) => id),
+    pointGroups.flat().map(({ id }) => id),
     yieldIfBusy,
   );
   const appSettings = readDeliverySettings(database, null);

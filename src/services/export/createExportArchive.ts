@@ -4,10 +4,11 @@ import { populateShareDirectory } from '@/services/sharing/populateShareDirector
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { ExportResult, ExportScope, FileWrittenListener, PhotoEntry } from '@/types/export.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS, type ProgressReporter } from '@/utils/createProgressReporter';
 import { CancellationError } from '@/utils/errors';
 import { archivePhotos, measureEntry } from './archive/archivePhotos';
-import { createPartWriter, ENTRY_OVERHEAD_BYTES, type PartWriter } from './archive/createPartWriter';
+import { archiveTableFile } from './archive/archiveTableFile';
+import { createPartWriter, type PartWriter } from './archive/createPartWriter';
 import { inspectPhotoFiles } from './archive/inspectPhotoFiles';
 import { reservePhotoEntries } from './archive/reservePhotoEntries';
 import { buildExportName } from './buildExportName';
@@ -103,10 +104,8 @@ const writeArchive = async (
   const context = await readTableContext(services.database, plan.index, entries, yieldIfBusy);
 
   const tables = await buildSheetTables(context, yieldIfBusy);
-  for (const { path, createContent } of listTableFiles(context, tables, changes)) {
-    const bytes = await createContent(yieldIfBusy);
-    if (!writer.hasRoomFor(bytes.length + ENTRY_OVERHEAD_BYTES)) await writer.endPart();
-    await writer.addFile(path, bytes);
+  for (const file of listTableFiles(context, tables, changes)) {
+    await archiveTableFile(writer, file, yieldIfBusy);
     fraction += (1 - PHOTOS_END) / MAX_TABLE_FILE_COUNT;
   }
   await writer.endLastPart();
@@ -124,7 +123,7 @@ export const createExportArchive = async (
   if (previousDirectory !== undefined) fileStorage.deleteDirectory(previousDirectory);
 
   await assertFreeSpace(fileStorage, summarizeExport(services, request.scope).pendingRenderBytes);
-  const reportProgress = createProgressReporter(control);
+  const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
   const plan = await planArchive(services, request.scope, reportProgress);
   const { maxPartSizeBytes } = plan;
   const peakBytes = request.movesFiles ? Math.min(plan.sizeBytes, maxPartSizeBytes) : plan.sizeBytes;

@@ -10,6 +10,9 @@ import { buildFileNameValues, type PhotoNumbers } from './buildFileNameValues';
 import { formatBaseName, hasPatternToken } from './fileNamePattern';
 import { listNamingRows, type NamingRow } from './listNamingRows';
 
+// Each photo brings the other photos of its point.
+const PHOTOS_PER_BATCH = 20;
+
 // formatBaseName never outputs two consecutive separators, so a suffixed name cannot equal an unsuffixed one.
 const SUFFIX_SEPARATOR = '--';
 
@@ -129,7 +132,7 @@ export const reservePhotoNames = async (
   const reserveBatch = (batch: string[]): [string, PhotoName][] =>
     database.transaction((transaction) => reserveBaseNames(transaction, batch)).map(buildEntry);
 
-  const namesByPhotoId = new Map(await mapInBatches(photoIds, reserveBatch, onBatchEnd));
+  const namesByPhotoId = new Map(await mapInBatches(photoIds, reserveBatch, onBatchEnd, PHOTOS_PER_BATCH));
   return (photoId) => {
     const name = namesByPhotoId.get(photoId);
     if (!name) throw new Error(`Photo has no name: photoId=${photoId}`);

@@ -73,9 +73,19 @@ describe('ZIP parts', () => {
     }
   });
 
-  it('never exceed a limit that each file fits in', async () => {
+  it('split a table that is larger than a part by rows', async () => {
+    const entries = (await exportParts(20_000)).flatMap((part) => Object.entries(part.entries));
+
+    const kmlFiles = entries.filter(([path]) => path.endsWith('.kml'));
+    expect(kmlFiles.map(([path, bytes]) => [path, bytes.toString().match(/<Placemark>/g).length])).toEqual([
+      ['photos_1-6.kml', 6],
+      ['photos_7-12.kml', 6],
+    ]);
+  });
+
+  it('never exceed a limit that each photo fits in', async () => {
     await fc.assert(
-      fc.asyncProperty(fc.integer({ min: 40_000, max: 200_000 }), async (maxPartSizeBytes) => {
+      fc.asyncProperty(fc.integer({ min: 20_000, max: 200_000 }), async (maxPartSizeBytes) => {
         const sizes = (await exportParts(maxPartSizeBytes)).map(({ sizeBytes }) => sizeBytes);
 
         expect(sizes.filter((sizeBytes) => sizeBytes > maxPartSizeBytes)).toEqual([]);

@@ -1,6 +1,7 @@
 import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import { computeCrc32 } from '@/services/storage/computeCrc32';
 import type { FileWriter } from '@/types/storage.types';
+import { yieldToEventLoop } from '@/utils/scheduling';
 import { getZipTime } from './getZipTime';
 
 const STORE_METHOD = 0;
@@ -40,6 +41,8 @@ export const createArchiveWriter = (output: FileWriter): ArchiveWriter => {
     finalizeArchive: async () => {
       const bytes = strToU8(checksumLines.join(''));
       writeEntry('SHA256SUMS', bytes, await computeCrc32(bytes));
+      // fflate builds the whole central directory in one call.
+      await yieldToEventLoop();
       zip.end();
     },
   };

@@ -17,6 +17,8 @@ interface PartOptions {
 export interface PartWriter {
   /** The SHA-256 of each file written so far, in any part. */
   checksumsByPath: Map<string, string>;
+  /** The size of the largest file that fits in an empty part. */
+  maxFileSizeBytes: number;
   /** One-based. */
   getPartNumber: () => number;
   /** True if the current part can take `sizeBytes` more, or is still empty. */
@@ -61,6 +63,7 @@ export const createPartWriter = (
 
   return {
     checksumsByPath,
+    maxFileSizeBytes: maxPartSizeBytes - 2 * ENTRY_OVERHEAD_BYTES,
     getPartNumber: () => partNumber,
     hasRoomFor: (sizeBytes) => part === null || part.sizeBytes + sizeBytes <= maxPartSizeBytes,
     addFile: async (path, bytes, knownChecksums = {}) => {

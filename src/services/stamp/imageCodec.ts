@@ -66,6 +66,7 @@ export const encodeJpeg = ({ ImageFormat }: RasterSkia, image: SkImage, quality:
 
 export const encodeScaledJpeg = (skia: RasterSkia, image: SkImage, { size, quality }: JpegOptions): Uint8Array => {
   'worklet';
+  if (size.width === image.width() && size.height === image.height()) return encodeJpeg(skia, image, quality);
   const scaledImage = rasterizeImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size));
   try {
     return encodeJpeg(skia, scaledImage, quality);

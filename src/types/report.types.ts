@@ -1,6 +1,7 @@
 import type { Mission, MissionPoint, PointVisit } from './mission.types';
 import type { Photo, StampOptions } from './photo.types';
 import type { ResolvedSpan, SurveyRecord } from './survey.types';
+import type { TemplateField } from './template.types';
 
 /** `pointArchive` is a ZIP file of the PDF files that `pointFiles` writes. */
 export type ReportFormat = 'volumes' | 'pointFiles' | 'pointArchive';
@@ -13,6 +14,12 @@ export interface ReportFigure {
   side?: 'before' | 'after';
 }
 
+export interface ReportSpan extends ResolvedSpan {
+  fields: TemplateField[];
+  /** True if the survey of the other end holds it. Its azimuth is still from the point of the sheet. */
+  isIncoming: boolean;
+}
+
 /** A survey as a sheet shows it. */
 export interface ReportSurvey {
   /** An `unsaved` survey has never been saved, or was discarded, and holds only photos. */
@@ -22,7 +29,6 @@ export interface ReportSurvey {
   visit: PointVisit | null;
   /** Its counterpart in the mission that this one repeats. */
   previousRecord: SurveyRecord | null;
-  spans: ResolvedSpan[];
   figures: ReportFigure[];
 }
 
@@ -34,7 +40,7 @@ export interface ReportMission {
   pointsByLatitude: MissionPoint[];
 }
 
-/** A row of the point table and, if `hasSheet`, the pages of that point. */
+/** The content of the sheet of a point. */
 export interface PointEntry extends ReportMission {
   point: MissionPoint;
   /** Latest first. */
@@ -42,17 +48,38 @@ export interface PointEntry extends ReportMission {
   surveys: ReportSurvey[];
   /** The photos of an unfinished survey, which the report leaves out. */
   unfinishedPhotoCount: number;
-  hasSheet: boolean;
 }
 
 /** The photos that have no point, or whose point has been deleted. */
 interface UnassignedEntry {
   point: null;
   surveys: ReportSurvey[];
-  hasSheet: true;
 }
 
 export type ReportEntry = PointEntry | UnassignedEntry;
+
+interface OutlineCounts {
+  /** The index among the results of `splitEntry`. */
+  partIndex: number;
+  hasSheet: boolean;
+  figureCount: number;
+}
+
+/** A row of the point table. */
+export interface PointOutline extends OutlineCounts, ReportMission {
+  point: MissionPoint;
+  /** Without those of the previous mission. */
+  photoCount: number;
+  defectLabels: string[];
+}
+
+interface UnassignedOutline extends OutlineCounts {
+  point: null;
+  surveyIds: string[];
+}
+
+/** What stays in memory of an entry. Its surveys and photos are read again when its sheet is drawn. */
+export type EntryOutline = PointOutline | UnassignedOutline;
 
 export interface ReportContent {
   title: string;
@@ -64,11 +91,15 @@ export interface ReportContent {
   unfinishedPhotoCount: number;
   missions: ReportMission[];
   /** In route order, then the photos without a point. */
-  entries: ReportEntry[];
+  outlines: EntryOutline[];
+  /** The ids of the points at which a span ends. */
+  spanTargetIds: Set<string | null>;
   surveyorNames: string[];
   /** Empty if there is no logo. */
   logoUri: string;
   /** The current settings, which may differ from those of a photo's stamp. */
   displayOptions: StampOptions;
+  /** Returns the entries in the order of `outlines`. */
+  readEntries: (outlines: EntryOutline[], onBatchEnd: () => Promise<void>) => Promise<ReportEntry[]>;
   getBaseName: (photoId: string) => string;
 }

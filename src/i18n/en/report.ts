@@ -60,6 +60,7 @@ export const report = {
     spanTarget: 'Span to',
     spanLength: 'Length',
     spanAzimuth: 'Azimuth',
+    incomingSpan: 'Recorded at the other end',
     computed: 'calc.',
     noImage: 'No image',
     imageProblems: {

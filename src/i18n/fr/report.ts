@@ -62,6 +62,7 @@ export const report: typeof english.report = {
     spanTarget: 'Portée vers',
     spanLength: 'Longueur',
     spanAzimuth: 'Azimut',
+    incomingSpan: 'Relevée à l’autre extrémité',
     computed: 'calc.',
     noImage: 'Aucune image',
     imageProblems: {

@@ -17,6 +17,15 @@ const POINTS_PER_BATCH = 25;
 
 type TemplatesById = Map<string | null, TemplateVersion>;
 
+export const readTemplatesById = (database: Database): TemplatesById => {
+  const rows = database.select().from(templateVersions).all();
+  return new Map(rows.map((template) => [template.id, template]));
+};
+
+/** Oldest first. Returns tuples, since mapping 10,000 rows to objects takes longer than reading them. */
+export const listPhotoLinks = (database: Database, scope: ExportScope): [photoId: string, surveyId: string][] =>
+  database.values(sql`select id, surveyId from ${photos} where ${buildExportCondition(scope)} order by createdAt, id`);
+
 /** Leaves out a survey that is not saved and has no saved photo. */
 const readSurveyRecords = (database: Database, templatesById: TemplatesById, rows: Survey[]): SurveyRecord[] => {
   const surveyIds = rows.map(({ id }) => id);
@@ -43,7 +52,20 @@ const readSurveyRecords = (database: Database, templatesById: TemplatesById, row
     });
 };
 
-const readPointRecords = (database: Database, templatesById: TemplatesById, pointIds: string[]): PointRecord[] => {
+export const readSurveysById = (
+  database: Database,
+  templatesById: TemplatesById,
+  surveyIds: string[],
+): SurveyRecord[] => {
+  const rows = database.select().from(surveys).where(isInList(surveys.id, surveyIds)).orderBy(surveys.createdAt).all();
+  return readSurveyRecords(database, templatesById, rows);
+};
+
+export const readPointRecords = (
+  database: Database,
+  templatesById: TemplatesById,
+  pointIds: string[],
+): PointRecord[] => {
   const surveyRows = database
     .select()
     .from(surveys)
@@ -73,7 +95,7 @@ const readPointRecords = (database: Database, templatesById: TemplatesById, poin
     }));
 };
 
-const listPointIds = (database: Database, missionId: string): string[] =>
+export const listPointIds = (database: Database, missionId: string): string[] =>
   database
     .select({ id: missionPoints.id })
     .from(missionPoints)
@@ -90,13 +112,9 @@ export const readExportContent = async (
 ): Promise<ExportContent> => {
   const revision = readRevision(database);
   const missions = listExportMissions(database, scope);
-  const templateRows = database.select().from(templateVersions).all();
-  const templatesById: TemplatesById = new Map(templateRows.map((template) => [template.id, template]));
+  const templatesById = readTemplatesById(database);
   await onBatchEnd();
-  // Mapping 10,000 rows to objects takes longer than reading them.
-  const photoLinks = database.values<[photoId: string, surveyId: string]>(
-    sql`select id, surveyId from ${photos} where ${buildExportCondition(scope)} order by createdAt, id`,
-  );
+  const photoLinks = listPhotoLinks(database, scope);
   await onBatchEnd();
 
   const readPoints = (pointIds: string[]): PointRecord[] => readPointRecords(database, templatesById, pointIds);
@@ -109,15 +127,7 @@ export const readExportContent = async (
 
   const otherSurveyIds = new Set(photoLinks.map(([, surveyId]) => surveyId));
   for (const { survey } of pointSurveys) otherSurveyIds.delete(survey.id);
-  const readSurveys = (surveyIds: string[]): SurveyRecord[] => {
-    const rows = database
-      .select()
-      .from(surveys)
-      .where(isInList(surveys.id, surveyIds))
-      .orderBy(surveys.createdAt)
-      .all();
-    return readSurveyRecords(database, templatesById, rows);
-  };
+  const readSurveys = (surveyIds: string[]): SurveyRecord[] => readSurveysById(database, templatesById, surveyIds);
   const allSurveys = pointSurveys.concat(await mapInBatches([...otherSurveyIds], readSurveys, onBatchEnd));
 
   const targetIds = allSurveys.flatMap((record) => record.spans).flatMap(({ targetPointId }) => targetPointId ?? []);

@@ -11,7 +11,7 @@ import { populateShareDirectory } from '@/services/sharing/populateShareDirector
 import { MAX_THUMBNAIL_BYTES } from '@/services/stamp/encodeThumbnail';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { ExportScope, FileWrittenListener } from '@/types/export.types';
-import type { ReportEntry, ReportFormat } from '@/types/report.types';
+import type { EntryOutline, ReportFormat } from '@/types/report.types';
 import type { TaskControl } from '@/types/task.types';
 import { createNameAllocator } from '@/utils/createNameAllocator';
 import { createProgressReporter } from '@/utils/createProgressReporter';
@@ -20,7 +20,7 @@ import { loadReportFonts } from './layout/reportFonts';
 import { readReportContent } from './readReportContent';
 import { renderPointFile, renderVolume } from './renderReport';
 import type { ReportJob } from './sections/reportContext.types';
-import { countFigures, MAX_VOLUME_FIGURE_COUNT, splitEntry, splitIntoVolumes } from './splitIntoVolumes';
+import { MAX_VOLUME_FIGURE_COUNT, splitIntoVolumes } from './splitIntoVolumes';
 
 /** A point's own file also holds the fonts and the logo. */
 const TEXT_BYTES_PER_SHEET = { volumes: 10_000, pointFiles: 80_000, pointArchive: 80_000 };
@@ -41,7 +41,7 @@ interface ReportFile {
 }
 
 const listVolumeFiles = (job: ReportJob, reportName: string): ReportFile[] => {
-  const volumes = splitIntoVolumes(job.content.entries, MAX_VOLUME_FIGURE_COUNT);
+  const volumes = splitIntoVolumes(job.content.outlines, MAX_VOLUME_FIGURE_COUNT);
   return volumes.map((_, volumeIndex) => ({
     baseName: volumes.length === 1 ? reportName : `${reportName}_vol${volumeIndex + 1}of${volumes.length}`,
     renderBytes: () => renderVolume(job, volumes, volumeIndex),
@@ -50,14 +50,19 @@ const listVolumeFiles = (job: ReportJob, reportName: string): ReportFile[] => {
 
 const listPointFiles = (job: ReportJob, reportName: string): ReportFile[] => {
   const { allocateName } = createNameAllocator();
-  const formatName = (entry: ReportEntry): string =>
-    entry.point
-      ? formatBaseName('{pointName}_{missionName}', { pointName: entry.point.name, missionName: entry.mission.name })
+  const formatName = (outline: EntryOutline): string =>
+    outline.point
+      ? formatBaseName('{pointName}_{missionName}', {
+          pointName: outline.point.name,
+          missionName: outline.mission.name,
+        })
       : reportName;
-  return job.content.entries
+  return job.content.outlines
     .filter(({ hasSheet }) => hasSheet)
-    .flatMap((entry) => splitEntry(entry, MAX_VOLUME_FIGURE_COUNT))
-    .map((entry) => ({ baseName: allocateName(formatName(entry)), renderBytes: () => renderPointFile(job, entry) }));
+    .map((outline) => ({
+      baseName: allocateName(formatName(outline)),
+      renderBytes: () => renderPointFile(job, outline),
+    }));
 };
 
 const writePdfFile = async (
@@ -107,9 +112,9 @@ export const createReport = async (services: Services, request: ReportRequest, c
   const { scope, format, onFileWritten } = request;
   const reportProgress = createProgressReporter(control);
   const content = await readReportContent(database, scope, () => reportProgress(0));
-  const sheetEntries = content.entries.filter(({ hasSheet }) => hasSheet);
-  const reportBytes = sheetEntries.reduce(
-    (sum, entry) => sum + TEXT_BYTES_PER_SHEET[format] + countFigures(entry) * MAX_THUMBNAIL_BYTES,
+  const sheetOutlines = content.outlines.filter(({ hasSheet }) => hasSheet);
+  const reportBytes = sheetOutlines.reduce(
+    (sum, { figureCount }) => sum + TEXT_BYTES_PER_SHEET[format] + figureCount * MAX_THUMBNAIL_BYTES,
     0,
   );
   await assertFreeSpace(fileStorage, reportBytes + summarizeExport(services, scope).pendingRenderBytes);
@@ -123,10 +128,10 @@ export const createReport = async (services: Services, request: ReportRequest, c
     projectedFormatters: new Map(
       content.missions.map(({ mission }) => [mission.id, createProjectedFormatter(mission.crs)]),
     ),
-    advanceProgress: createProgressTracker(reportProgress, content.entries),
+    advanceProgress: createProgressTracker(reportProgress, content.outlines),
   };
   const reportName = buildExportName(database, scope, i18n.t('report.fileNamePrefix'));
-  const listFiles = format === 'volumes' || sheetEntries.length === 0 ? listVolumeFiles : listPointFiles;
+  const listFiles = format === 'volumes' || sheetOutlines.length === 0 ? listVolumeFiles : listPointFiles;
   const files = listFiles(job, reportName);
 
   await populateShareDirectory(services, async (directory) => {

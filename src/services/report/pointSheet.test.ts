@@ -96,6 +96,13 @@ describe('point sheet', () => {
     expect((await renderFirstSheet()).text).toContain('Span to Length Azimuth P-002 44.5 m (calc.) 0°');
   });
 
+  it('has a span that was recorded at its other end', async () => {
+    await surveyPoint(services, pointIds[0], {}, 1);
+    insertComputedSpan((await surveyPoint(services, pointIds[1], {}, 1)).surveyId, pointIds[0]);
+
+    expect((await renderFirstSheet()).text).toMatch(/P-002 44\.5 m \(calc\.\) 180°.* Recorded at the other end/);
+  });
+
   it('has the values of a span', async () => {
     const spanFields = [{ id: 'cable', label: 'Cable', type: 'text', required: false, choices: [] }];
     services.database.update(templates).set({ spanFields }).run();

@@ -1,23 +1,29 @@
-import { and } from 'drizzle-orm';
 import { i18n } from '@/i18n/i18n';
-import { photos } from '@/services/database/schema';
-import { countUnfinishedPhotos, getScopeMissionId } from '@/services/export/exportQueries';
-import { readExportContent } from '@/services/export/readExportContent';
+import { spans } from '@/services/database/schema';
+import { countUnfinishedPhotos, getScopeMissionId, listExportMissions } from '@/services/export/exportQueries';
+import { listPhotoLinks, listPointIds } from '@/services/export/readExportContent';
+import { formatDefect, listSurveyDefects } from '@/services/export/tables/buildFindingColumns';
 import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
-import { isPhotoActive, isPhotoUnfinished } from '@/services/photos/photoConditions';
 import { readStampOptions } from '@/services/settings/readStampOptions';
 import { readLogoUri } from '@/services/settings/surveyorProfile';
-import type { ExportContent, ExportScope, PointRecord } from '@/types/export.types';
+import type { ExportScope, PointRecord } from '@/types/export.types';
 import type { Photo } from '@/types/photo.types';
-import type { PointEntry, ReportContent, ReportEntry, ReportMission } from '@/types/report.types';
+import type {
+  EntryOutline,
+  PointEntry,
+  PointOutline,
+  ReportContent,
+  ReportEntry,
+  ReportMission,
+} from '@/types/report.types';
 import type { Database } from '@/types/storage.types';
 import { formatLocalDate } from '@/utils/dateRange';
 import { groupByKey } from '@/utils/groupByKey';
-import { mapInBatches } from '@/utils/mapInBatches';
-import { buildPointSurveys, buildUnassignedSurveys } from './reportSurveys';
+import { createEntryReader, POINTS_PER_BATCH } from './createEntryReader';
+import { countFigures, groupBySize, MAX_VOLUME_FIGURE_COUNT, splitEntry } from './splitIntoVolumes';
 
-const isPointInScope = (scope: ExportScope, scopePhotos: Set<Photo>, record: PointRecord): boolean => {
-  if (record.surveys.some((survey) => survey.photos.some((photo) => scopePhotos.has(photo)))) return true;
+const isPointInScope = (scope: ExportScope, scopePhotoIds: Set<string>, record: PointRecord): boolean => {
+  if (record.surveys.some((survey) => survey.photos.some(({ id }) => scopePhotoIds.has(id)))) return true;
   const surveys = record.surveys.map(({ survey }) => survey).filter(({ state }) => state === 'saved');
   switch (scope.kind) {
     case 'library':
@@ -34,46 +40,84 @@ const isPointInScope = (scope: ExportScope, scopePhotos: Set<Photo>, record: Poi
   }
 };
 
-const readEntries = async (
+/** Leaves out the photos of the previous mission. */
+const listOwnPhotos = ({ surveys }: ReportEntry): Photo[] =>
+  surveys.flatMap(({ figures }) => figures.flatMap(({ photo, side }) => (photo && side !== 'before' ? photo : [])));
+
+const buildPointOutlines = (reportMission: ReportMission, entry: PointEntry): PointOutline[] => {
+  const { point, surveys, unfinishedPhotoCount } = entry;
+  const defects = surveys.flatMap(({ kind, record }) => (kind === 'current' ? listSurveyDefects(record) : []));
+  return splitEntry(entry, MAX_VOLUME_FIGURE_COUNT).map((part, partIndex) => ({
+    ...reportMission,
+    point,
+    partIndex,
+    hasSheet: point.visited || point.visitComment !== '' || surveys.length + unfinishedPhotoCount > 0,
+    figureCount: countFigures(part),
+    photoCount: listOwnPhotos(part).length,
+    defectLabels: partIndex === 0 ? defects.map(formatDefect) : [],
+  }));
+};
+
+/** Reads every entry of `scope` in batches, and keeps only what the summary and the file names need. */
+const readOutlines = async (
   database: Database,
   scope: ExportScope,
-  content: ExportContent,
-  missions: ReportMission[],
   onBatchEnd: () => Promise<void>,
-): Promise<ReportEntry[]> => {
-  const scopePhotos = new Set(content.photos);
-  const pointsById = new Map(content.points.map(({ point }) => [point.id, point]));
-  const source = { database, pointsById, selectedPhotos: scope.kind === 'selection' ? scopePhotos : null };
-  const unfinishedPhotos = groupByKey(
-    database.select({ pointId: photos.pointId }).from(photos).where(and(isPhotoActive, isPhotoUnfinished)).all(),
-    ({ pointId }) => pointId,
-  );
+): Promise<Pick<ReportContent, 'missions' | 'outlines' | 'surveyorNames' | 'readEntries'> & { photoIds: string[] }> => {
+  const photoLinks = listPhotoLinks(database, scope);
+  const scopePhotoIds = new Set(photoLinks.map(([photoId]) => photoId));
+  // The survey of each point is deleted from it once read.
+  const unassignedLinks = groupByKey(photoLinks, ([, surveyId]) => surveyId);
+  await onBatchEnd();
+  const reader = createEntryReader(database, scope, scopePhotoIds);
 
-  const buildEntry = (reportMission: ReportMission, record: PointRecord): PointEntry => {
-    const { point } = record;
-    const surveys = buildPointSurveys(source, reportMission.mission, record);
-    const unfinishedPhotoCount = unfinishedPhotos.get(point.id)?.length ?? 0;
-    const hasSheet = point.visited || point.visitComment !== '' || surveys.length + unfinishedPhotoCount > 0;
-    return { ...reportMission, point, visits: [...record.visits].reverse(), surveys, unfinishedPhotoCount, hasSheet };
+  const missions: ReportMission[] = [];
+  const outlines: EntryOutline[] = [];
+  const ownPhotos: Pick<Photo, 'id' | 'createdAt'>[] = [];
+  const surveyorNames = new Set<string>();
+  const registerEntry = (entry: ReportEntry): void => {
+    for (const { id, createdAt } of listOwnPhotos(entry)) ownPhotos.push({ id, createdAt });
+    for (const { record } of entry.surveys) surveyorNames.add(record.survey.surveyorName);
+    for (const visit of entry.point ? entry.visits : []) surveyorNames.add(visit.surveyorName);
+  };
+  const registerPoint = (reportMission: ReportMission, record: PointRecord): void => {
+    reportMission.allPoints.push(record.point);
+    reportMission.pointsByLatitude.push(record.point);
+    for (const { survey } of record.surveys) unassignedLinks.delete(survey.id);
+    if (!isPointInScope(scope, scopePhotoIds, record)) return;
+    const entry = reader.buildPointEntry(reportMission, record);
+    registerEntry(entry);
+    outlines.push(...buildPointOutlines(reportMission, entry));
   };
 
-  const entries: ReportEntry[] = [];
-  const filterBatch = (batch: PointRecord[]): PointRecord[] =>
-    batch.filter((record) => isPointInScope(scope, scopePhotos, record));
-  const recordsByMission = groupByKey(
-    await mapInBatches(content.points, filterBatch, onBatchEnd),
-    ({ point }) => point.missionId,
-  );
-  for (const reportMission of missions) {
-    for (const record of recordsByMission.get(reportMission.mission.id) ?? []) {
-      entries.push(buildEntry(reportMission, record));
-      await onBatchEnd();
+  for (const mission of listExportMissions(database, scope)) {
+    const reportMission: ReportMission = { mission, allPoints: [], pointsByLatitude: [] };
+    for (const pointIds of groupBySize(listPointIds(database, mission.id), () => 1, POINTS_PER_BATCH)) {
+      for (const record of reader.readRecords(pointIds)) {
+        registerPoint(reportMission, record);
+        await onBatchEnd();
+      }
+    }
+    reportMission.pointsByLatitude.sort((first, second) => first.lat - second.lat);
+    missions.push(reportMission);
+  }
+
+  for (const group of groupBySize([...unassignedLinks], ([, links]) => links.length, MAX_VOLUME_FIGURE_COUNT)) {
+    const surveyIds = group.map(([surveyId]) => surveyId);
+    const entry = await reader.readUnassignedEntry(surveyIds, onBatchEnd);
+    registerEntry(entry);
+    for (const [partIndex, part] of splitEntry(entry, MAX_VOLUME_FIGURE_COUNT).entries()) {
+      outlines.push({ point: null, surveyIds, partIndex, hasSheet: true, figureCount: countFigures(part) });
     }
   }
 
-  const unassignedRecords = content.surveys.filter(({ survey }) => !pointsById.has(survey.pointId ?? ''));
-  const surveys = buildUnassignedSurveys(unassignedRecords, scopePhotos);
-  return surveys.length > 0 ? [...entries, { point: null, surveys, hasSheet: true }] : entries;
+  return {
+    missions,
+    outlines,
+    photoIds: ownPhotos.sort((first, second) => first.createdAt - second.createdAt).map(({ id }) => id),
+    surveyorNames: [...surveyorNames].filter(Boolean),
+    readEntries: reader.readEntries,
+  };
 };
 
 /** Awaits `onBatchEnd` between batches, so that the caller can yield to the event loop or cancel. */
@@ -83,39 +127,20 @@ export const readReportContent = async (
   onBatchEnd: () => Promise<void>,
 ): Promise<ReportContent> => {
   const missionId = getScopeMissionId(scope);
-  const content = await readExportContent(database, scope, onBatchEnd);
-  const pointsByMission = groupByKey(
-    content.points.map(({ point }) => point),
-    (point) => point.missionId,
-  );
-  const missions = content.missions.map((mission) => {
-    const allPoints = pointsByMission.get(mission.id) ?? [];
-    return { mission, allPoints, pointsByLatitude: [...allPoints].sort((first, second) => first.lat - second.lat) };
-  });
-  const entries = await readEntries(database, scope, content, missions, onBatchEnd);
-
-  const surveys = entries.flatMap((entry) => entry.surveys);
-  const photoIds = surveys
-    .flatMap(({ figures }) => figures.flatMap(({ photo, side }) => (photo && side !== 'before' ? photo : [])))
-    .sort((first, second) => first.createdAt - second.createdAt)
-    .map(({ id }) => id);
+  const { photoIds, ...content } = await readOutlines(database, scope, onBatchEnd);
   await onBatchEnd();
   const getName = await reservePhotoNames(database, photoIds, onBatchEnd);
-  const authoredRows = [
-    ...surveys.map(({ record }) => record.survey),
-    ...entries.flatMap((entry) => (entry.point ? entry.visits : [])),
-  ];
+  const spanTargets = database.selectDistinct({ id: spans.targetPointId }).from(spans).all();
 
   return {
-    title: missionId === null ? i18n.t('report.selectionTitle') : (missions[0]?.mission.name ?? ''),
+    ...content,
+    title: missionId === null ? i18n.t('report.selectionTitle') : (content.missions[0]?.mission.name ?? ''),
     createdAt: Date.now(),
     isMission: missionId !== null,
     isPartial: scope.kind !== 'mission',
     photoCount: photoIds.length,
     unfinishedPhotoCount: countUnfinishedPhotos(database, scope),
-    missions,
-    entries,
-    surveyorNames: [...new Set(authoredRows.map(({ surveyorName }) => surveyorName))].filter(Boolean),
+    spanTargetIds: new Set(spanTargets.map(({ id }) => id)),
     logoUri: readLogoUri({ database }),
     displayOptions: readStampOptions(database, { missionId }),
     getBaseName: (photoId) => getName(photoId).baseName,

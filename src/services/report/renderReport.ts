@@ -1,7 +1,8 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { i18n } from '@/i18n/i18n';
-import type { ReportEntry } from '@/types/report.types';
+import type { EntryOutline } from '@/types/report.types';
 import { joinLabels } from '@/utils/photoLabels';
+import { POINTS_PER_BATCH } from './createEntryReader';
 import { createImageEmbedder } from './layout/createImageEmbedder';
 import { createNavigation } from './layout/createNavigation';
 import { createPageCanvas } from './layout/createPageCanvas';
@@ -17,6 +18,7 @@ import { drawPointTable } from './sections/drawPointTable';
 import { drawSheet, formatSheetTitle } from './sections/drawSheet';
 import { drawTitleBand } from './sections/drawTitleBand';
 import type { ReportContext, ReportJob } from './sections/reportContext.types';
+import { groupBySize } from './splitIntoVolumes';
 
 /** pdf-lib copies each image byte by byte, and yields after this many objects. */
 const OBJECTS_PER_TICK = 16;
@@ -59,9 +61,9 @@ const renderDocument = async (
 };
 
 /** Each volume has the summary of the whole report, then the sheets and the table of its own points. */
-export const renderVolume = (job: ReportJob, volumes: ReportEntry[][], volumeIndex: number): Promise<Uint8Array> => {
+export const renderVolume = (job: ReportJob, volumes: EntryOutline[][], volumeIndex: number): Promise<Uint8Array> => {
   const { content, labels } = job;
-  const entries = volumes[volumeIndex] ?? [];
+  const outlines = volumes[volumeIndex] ?? [];
   const volumeCount = volumes.length;
   const volumeLabel = volumeCount > 1 ? i18n.t('report.volume', { volumeNumber: volumeIndex + 1, volumeCount }) : '';
 
@@ -74,13 +76,20 @@ export const renderVolume = (job: ReportJob, volumes: ReportEntry[][], volumeInd
       await drawMissionPlan(context, mission);
       await drawDefectTable(context, mission, volumes);
     }
-    for (const entry of entries.filter(({ hasSheet }) => hasSheet)) {
-      context.flow.startPage();
-      await drawSheet(context, entry);
+    const sheetOutlines = outlines.filter(({ hasSheet }) => hasSheet);
+    for (const batch of groupBySize(sheetOutlines, () => 1, POINTS_PER_BATCH)) {
+      for (const entry of await content.readEntries(batch, () => job.advanceProgress(0))) {
+        context.flow.startPage();
+        await drawSheet(context, entry);
+      }
     }
-    await drawPointTable(context, entries);
+    await drawPointTable(context, outlines);
   });
 };
 
-export const renderPointFile = (job: ReportJob, entry: ReportEntry): Promise<Uint8Array> =>
-  renderDocument(job, formatSheetTitle(job, entry), (context) => drawSheet(context, entry));
+export const renderPointFile = (job: ReportJob, outline: EntryOutline): Promise<Uint8Array> =>
+  renderDocument(job, formatSheetTitle(job, outline), async (context) => {
+    for (const entry of await job.content.readEntries([outline], () => job.advanceProgress(0))) {
+      await drawSheet(context, entry);
+    }
+  });

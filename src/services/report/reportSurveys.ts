@@ -1,9 +1,7 @@
-import { resolveSpan } from '@/services/spans/resolveSpan';
 import { findPreviousRecord, pairPhotos } from '@/services/surveys/previousSurvey';
 import { isProofOnly } from '@/services/surveys/surveyQueries';
 import type { PointRecord } from '@/types/export.types';
 import type { Mission, MissionPoint } from '@/types/mission.types';
-import type { Photo } from '@/types/photo.types';
 import type { ReportFigure, ReportSurvey } from '@/types/report.types';
 import type { Database } from '@/types/storage.types';
 import type { Survey, SurveyRecord } from '@/types/survey.types';
@@ -12,13 +10,12 @@ const KIND_ORDER = { current: 0, earlier: 1, unsaved: 2 };
 
 interface SurveySource {
   database: Database;
-  pointsById: Map<string, MissionPoint>;
   /** Null if a sheet shows every photo of its point. */
-  selectedPhotos: Set<Photo> | null;
+  selectedPhotoIds: Set<string> | null;
 }
 
-const listFigures = ({ photos }: SurveyRecord, selectedPhotos: Set<Photo> | null): ReportFigure[] =>
-  photos.filter((photo) => selectedPhotos?.has(photo) ?? true).map((photo) => ({ photo }));
+const listFigures = ({ photos }: SurveyRecord, selectedPhotoIds: Set<string> | null): ReportFigure[] =>
+  photos.filter((photo) => selectedPhotoIds?.has(photo.id) ?? true).map((photo) => ({ photo }));
 
 const classifySurvey = (survey: Survey, { visits }: PointRecord): ReportSurvey['kind'] => {
   if (survey.state !== 'saved') return 'unsaved';
@@ -28,7 +25,7 @@ const classifySurvey = (survey: Survey, { visits }: PointRecord): ReportSurvey['
 
 /** Pairs one current survey with the survey of the same point in the mission that `mission` repeats. */
 const pairWithPreviousSurvey = (
-  { database, selectedPhotos }: SurveySource,
+  { database, selectedPhotoIds }: SurveySource,
   { templateId }: Mission,
   point: MissionPoint,
   surveys: ReportSurvey[],
@@ -42,7 +39,7 @@ const pairWithPreviousSurvey = (
     candidates.find(({ record }) => record.survey.templateId === previousRecord.survey.templateId) ?? candidates[0];
   const pairFigures = ({ record }: ReportSurvey): ReportFigure[] =>
     pairPhotos(previousRecord, record)
-      .filter(({ after }) => !selectedPhotos || (after && selectedPhotos.has(after)))
+      .filter(({ after }) => !selectedPhotoIds || (after && selectedPhotoIds.has(after.id)))
       .flatMap(({ before, after }) => [
         { photo: before, side: 'before' },
         { photo: after, side: 'after' },
@@ -54,7 +51,7 @@ const pairWithPreviousSurvey = (
 
 /** Returns the current surveys, then the others, each latest first. */
 export const buildPointSurveys = (source: SurveySource, mission: Mission, pointRecord: PointRecord): ReportSurvey[] => {
-  const { pointsById, selectedPhotos } = source;
+  const { selectedPhotoIds } = source;
   const { point, visits } = pointRecord;
   const surveys = pointRecord.surveys
     .map((record): ReportSurvey => ({
@@ -62,10 +59,9 @@ export const buildPointSurveys = (source: SurveySource, mission: Mission, pointR
       record,
       visit: visits.find(({ surveyId }) => surveyId === record.survey.id) ?? null,
       previousRecord: null,
-      spans: record.spans.map((span) => resolveSpan(span, point, pointsById.get(span.targetPointId ?? '') ?? null)),
-      figures: listFigures(record, selectedPhotos),
+      figures: listFigures(record, selectedPhotoIds),
     }))
-    .filter(({ kind, figures }) => !selectedPhotos || kind === 'current' || figures.length > 0)
+    .filter(({ kind, figures }) => !selectedPhotoIds || kind === 'current' || figures.length > 0)
     .sort(
       (first, second) =>
         KIND_ORDER[first.kind] - KIND_ORDER[second.kind] ||
@@ -75,17 +71,16 @@ export const buildPointSurveys = (source: SurveySource, mission: Mission, pointR
 };
 
 /** Merges consecutive surveys without a template, so that their photos share one grid. */
-export const buildUnassignedSurveys = (records: SurveyRecord[], scopePhotos: Set<Photo>): ReportSurvey[] => {
+export const buildUnassignedSurveys = (records: SurveyRecord[], scopePhotoIds: Set<string>): ReportSurvey[] => {
   const surveys: ReportSurvey[] = [];
   for (const record of records) {
-    const figures = listFigures(record, scopePhotos);
+    const figures = listFigures(record, scopePhotoIds);
     const lastSurvey = surveys.at(-1);
     if (lastSurvey && !lastSurvey.record.template && !record.template) {
       lastSurvey.figures.push(...figures);
     } else {
       const kind = record.survey.state === 'saved' || !record.template ? 'current' : 'unsaved';
-      const spans = record.spans.map((span) => resolveSpan(span, null, null));
-      surveys.push({ kind, record, visit: null, previousRecord: null, spans, figures });
+      surveys.push({ kind, record, visit: null, previousRecord: null, figures });
     }
   }
   return surveys;

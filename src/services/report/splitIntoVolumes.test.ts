@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { countFigures, splitIntoVolumes } from './splitIntoVolumes';
+import { countFigures, splitEntry, splitIntoVolumes } from './splitIntoVolumes';
 
 const MAX_FIGURE_COUNT = 10;
 
@@ -12,10 +12,15 @@ const buildEntries = (figureCounts) =>
     })),
   }));
 const listFigures = (entries) => entries.flatMap(({ surveys }) => surveys).flatMap(({ figures }) => figures);
+const splitEntries = (entries) => {
+  const parts = entries.flatMap((entry) => splitEntry(entry, MAX_FIGURE_COUNT));
+  const outlines = parts.map((part) => ({ ...part, figureCount: countFigures(part) }));
+  return splitIntoVolumes(outlines, MAX_FIGURE_COUNT);
+};
 const assertForAnyEntries = (assertVolumes) =>
   fc.assert(
     fc.property(fc.array(fc.array(fc.nat(25), { maxLength: 3 })).map(buildEntries), (entries) =>
-      assertVolumes(splitIntoVolumes(entries, MAX_FIGURE_COUNT), entries),
+      assertVolumes(splitEntries(entries), entries),
     ),
     { seed: 17 },
   );
@@ -31,7 +36,7 @@ it('never exceeds the limit', () => {
 });
 
 it('does not split a point that fits in a volume', () => {
-  const volumes = splitIntoVolumes(buildEntries([[4], [4], [], [2, 2]]), MAX_FIGURE_COUNT);
+  const volumes = splitEntries(buildEntries([[4], [4], [], [2, 2]]));
 
   expect(volumes.map((entries) => entries.map(countFigures))).toEqual([[4, 4, 0], [4]]);
 });

@@ -1,4 +1,4 @@
-import type { ReportEntry, ReportSurvey } from '@/types/report.types';
+import type { EntryOutline, ReportEntry, ReportSurvey } from '@/types/report.types';
 
 /**
  * pdf-lib holds a whole file in memory, twice while it serializes it. This keeps a file under 50 MB, and a working day
@@ -9,8 +9,8 @@ export const MAX_VOLUME_FIGURE_COUNT = 440;
 export const countFigures = ({ surveys }: ReportEntry): number =>
   surveys.reduce((sum, { figures }) => sum + figures.length, 0);
 
-/** Returns at least one group of consecutive items. Only a group of one item can exceed `maxSize`. */
-const groupBySize = <Item>(items: Item[], measureItem: (item: Item) => number, maxSize: number): Item[][] => {
+/** Returns groups of consecutive items. Only a group of one item can exceed `maxSize`. */
+export const groupBySize = <Item>(items: Item[], measureItem: (item: Item) => number, maxSize: number): Item[][] => {
   let group: Item[] = [];
   let groupSize = 0;
   const groups = [group];
@@ -24,7 +24,7 @@ const groupBySize = <Item>(items: Item[], measureItem: (item: Item) => number, m
     group.push(item);
     groupSize += itemSize;
   }
-  return groups;
+  return items.length > 0 ? groups : [];
 };
 
 /** Returns `entry` alone, unless it has more than `maxFigureCount` figures. An even limit never splits a pair. */
@@ -36,9 +36,8 @@ export const splitEntry = (entry: ReportEntry, maxFigureCount: number): ReportEn
   return surveyGroups.map((surveys) => ({ ...entry, surveys }));
 };
 
-export const splitIntoVolumes = (entries: ReportEntry[], maxFigureCount: number): ReportEntry[][] =>
-  groupBySize(
-    entries.flatMap((entry) => splitEntry(entry, maxFigureCount)),
-    (entry) => (entry.hasSheet ? Math.max(1, countFigures(entry)) : 0),
-    maxFigureCount,
-  );
+/** An empty report has one volume, for its summary. */
+export const splitIntoVolumes = (outlines: EntryOutline[], maxFigureCount: number): EntryOutline[][] =>
+  outlines.length === 0
+    ? [[]]
+    : groupBySize(outlines, ({ hasSheet, figureCount }) => (hasSheet ? Math.max(1, figureCount) : 0), maxFigureCount);

@@ -1,7 +1,6 @@
 import { i18n } from '@/i18n/i18n';
-import { formatDefect, listSurveyDefects } from '@/services/export/tables/buildFindingColumns';
 import type { MissionPoint } from '@/types/mission.types';
-import type { ReportEntry, ReportMission } from '@/types/report.types';
+import type { EntryOutline, ReportMission } from '@/types/report.types';
 import { groupByKey } from '@/utils/groupByKey';
 import { joinLabels } from '@/utils/photoLabels';
 import { measureRowsHeight } from '../layout/createPageFlow';
@@ -21,19 +20,13 @@ interface DefectRow {
   volumeNumber: number;
 }
 
-const listDefectRows = (missionId: string, volumes: ReportEntry[][]): DefectRow[] =>
-  volumes
-    .flatMap((entries, volumeIndex) =>
-      entries.flatMap(({ point, surveys }) => {
-        if (point?.missionId !== missionId || point.defectCount === 0) return [];
-        const defects = surveys.flatMap(({ kind, record }) => (kind === 'current' ? listSurveyDefects(record) : []));
-        return defects.length > 0
-          ? { point, defectLabels: defects.map(formatDefect), volumeNumber: volumeIndex + 1 }
-          : [];
-      }),
-    )
-    // A point with more photos than a volume takes has consecutive entries.
-    .filter(({ point }, index, rows) => point !== rows[index - 1]?.point);
+const listDefectRows = (missionId: string, volumes: EntryOutline[][]): DefectRow[] =>
+  volumes.flatMap((outlines, volumeIndex) =>
+    outlines
+      .filter((outline) => outline.point !== null)
+      .filter(({ point, defectLabels }) => point.missionId === missionId && defectLabels.length > 0)
+      .map(({ point, defectLabels }) => ({ point, defectLabels, volumeNumber: volumeIndex + 1 })),
+  );
 
 /** Returns `State: Cracked (12) · Pruning needed (3)`, most frequent first. */
 const formatDefectTotals = (rows: DefectRow[]): string => {
@@ -52,7 +45,7 @@ const formatDefectTotals = (rows: DefectRow[]): string => {
 export const drawDefectTable = async (
   context: ReportContext,
   { mission }: ReportMission,
-  volumes: ReportEntry[][],
+  volumes: EntryOutline[][],
 ): Promise<void> => {
   const { canvas, flow, labels } = context;
   const items = listDefectRows(mission.id, volumes);

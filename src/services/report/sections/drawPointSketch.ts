@@ -1,5 +1,5 @@
 import type { MissionPoint } from '@/types/mission.types';
-import type { PointEntry } from '@/types/report.types';
+import type { PointEntry, ReportSpan } from '@/types/report.types';
 import type { Bounds } from '../layout/createPageCanvas';
 import { pageColors, textStyles } from '../layout/pageStyles';
 import { createLocalProjection, createSketch, drawMarker, METRES_PER_DEGREE } from './createSketch';
@@ -34,7 +34,7 @@ const listNeighbours = ({ point, pointsByLatitude }: PointEntry, radiusM: number
       const { x, y } = projectLocally(neighbour);
       return { neighbour, distanceM: Math.hypot(x, y) };
     })
-    .filter(({ neighbour, distanceM }) => neighbour !== point && distanceM <= radiusM)
+    .filter(({ neighbour, distanceM }) => neighbour.id !== point.id && distanceM <= radiusM)
     .sort((first, second) => first.distanceM - second.distanceM)
     .slice(0, MAX_NEIGHBOUR_COUNT)
     .map(({ neighbour }) => neighbour);
@@ -46,16 +46,19 @@ const findNearestPoints = (entry: PointEntry): MissionPoint[] => {
   return closePoints.length === MAX_NEIGHBOUR_COUNT ? closePoints : listNeighbours(entry, MAX_NEIGHBOUR_DISTANCE_M);
 };
 
-/** Draws the point, its nearest neighbours and the spans of its current surveys. */
-export const drawPointSketch = (context: ReportContext, entry: PointEntry, frame: Bounds): void => {
+/** Draws the point, its nearest neighbours and `spans`. */
+export const drawPointSketch = (
+  context: ReportContext,
+  entry: PointEntry,
+  spans: ReportSpan[],
+  frame: Bounds,
+): void => {
   const { canvas } = context;
-  const { point, surveys } = entry;
+  const { point } = entry;
   const neighbours = findNearestPoints(entry);
-  const spanEnds = surveys
-    .flatMap(({ kind, spans }) => (kind === 'current' ? spans : []))
-    .flatMap(({ line, targetLabel, targetPointId }) =>
-      line ? { ...line[1], name: targetLabel, id: targetPointId } : [],
-    );
+  const spanEnds = spans.flatMap(({ line, targetLabel, targetPointId }) =>
+    line ? { ...line[1], name: targetLabel, id: targetPointId } : [],
+  );
   const otherEnds = spanEnds.filter((end) => !neighbours.some(({ id }) => id === end.id));
   const landmarks = [...neighbours, ...otherEnds];
   const { locatePosition, reserveMarker, drawLabel } = createSketch(context, frame, [point, ...landmarks]);

@@ -1,4 +1,4 @@
-import type { PointEntry, ReportEntry } from '@/types/report.types';
+import type { EntryOutline, PointOutline } from '@/types/report.types';
 import { formatCoordinates } from '@/utils/geoFormatting';
 import { groupByKey } from '@/utils/groupByKey';
 import { joinLabels } from '@/utils/photoLabels';
@@ -10,10 +10,7 @@ import type { ReportContext } from './reportContext.types';
 /** The point's sheet has the full text. */
 const MAX_LINE_COUNT = 3;
 
-const countOwnPhotos = ({ surveys }: PointEntry): number =>
-  surveys.flatMap(({ figures }) => figures).filter(({ photo, side }) => photo && side !== 'before').length;
-
-const buildColumns = ({ content, labels, statusLabels }: ReportContext): TableColumn<PointEntry>[] => [
+const buildColumns = ({ content, labels, statusLabels }: ReportContext): TableColumn<PointOutline>[] => [
   { header: labels.point, width: 86, getText: ({ point }) => point.name, getStyle: () => textStyles.strong },
   {
     header: labels.coordinates,
@@ -33,7 +30,7 @@ const buildColumns = ({ content, labels, statusLabels }: ReportContext): TableCo
     getText: ({ point }) => formatTimestamp(point.visitedAt),
     getStyle: () => textStyles.caption,
   },
-  { header: labels.photoCount, width: 40, getText: (entry) => String(countOwnPhotos(entry)) },
+  { header: labels.photoCount, width: 40, getText: ({ photoCount }) => String(photoCount) },
   {
     header: labels.comment,
     maxLineCount: MAX_LINE_COUNT,
@@ -44,13 +41,13 @@ const buildColumns = ({ content, labels, statusLabels }: ReportContext): TableCo
 ];
 
 /** Starts a page for the table of each mission. */
-export const drawPointTable = async (context: ReportContext, entries: ReportEntry[]): Promise<void> => {
+export const drawPointTable = async (context: ReportContext, outlines: EntryOutline[]): Promise<void> => {
   const { canvas, flow, navigation, content, labels } = context;
-  const entriesByMission = groupByKey(
-    entries.filter((entry) => entry.point !== null),
+  const outlinesByMission = groupByKey(
+    outlines.filter((outline) => outline.point !== null),
     ({ mission }) => mission,
   );
-  for (const [mission, items] of entriesByMission) {
+  for (const [mission, items] of outlinesByMission) {
     const title = joinLabels([labels.pointTable, !content.isMission && mission.name]);
     flow.startPage();
     navigation.addBookmark(title);

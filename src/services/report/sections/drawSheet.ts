@@ -1,9 +1,10 @@
 import { i18n } from '@/i18n/i18n';
-import type { PointEntry, ReportEntry } from '@/types/report.types';
+import type { EntryOutline, PointEntry, ReportEntry, ReportSpan } from '@/types/report.types';
 import { computeGreatCircleDistance } from '@/utils/geodesy';
 import { formatAccuracy, formatCoordinates, formatLength } from '@/utils/geoFormatting';
 import { joinLabels } from '@/utils/photoLabels';
 import { BLOCK_GAP, CELL_PADDING, CONTENT_WIDTH, pageColors, statusStyles, textStyles } from '../layout/pageStyles';
+import { resolveIncomingSpans, resolveSurveySpans } from '../reportSpans';
 import {
   buildBarRow,
   buildTextRow,
@@ -14,7 +15,7 @@ import {
 } from './commonRows';
 import { drawFigures } from './drawFigures';
 import { drawPointSketch } from './drawPointSketch';
-import { drawSurveyValues } from './drawSurveyValues';
+import { drawSpans, drawSurveyValues } from './drawSurveyValues';
 import { drawTable } from './drawTable';
 import type { ReportContext, ReportJob } from './reportContext.types';
 
@@ -25,7 +26,7 @@ const SKETCH_SIZE = { width: 200, height: 140 };
 /** The heading of a further survey and the start of its content, which stay on one page. */
 const MIN_SURVEY_HEIGHTS = { withFigures: 300, withoutFigures: 60 };
 
-export const formatSheetTitle = ({ content, labels }: ReportJob, entry: ReportEntry): string =>
+export const formatSheetTitle = ({ content, labels }: ReportJob, entry: ReportEntry | EntryOutline): string =>
   entry.point ? joinLabels([entry.point.name, !content.isMission && entry.mission.name]) : labels.withoutPoint;
 
 const drawTitleBar = ({ canvas, flow, logo }: ReportContext, title: string, defectCount: number): void => {
@@ -79,12 +80,12 @@ const listPointFacts = (context: ReportContext, { point, mission, visits, survey
   ].filter(({ value }) => value !== '');
 };
 
-const drawPointDetails = async (context: ReportContext, entry: PointEntry): Promise<void> => {
+const drawPointDetails = async (context: ReportContext, entry: PointEntry, spans: ReportSpan[]): Promise<void> => {
   const { canvas, flow, labels, statusLabels } = context;
   const { point, visits, unfinishedPhotoCount } = entry;
   const frame = { x: CONTENT_WIDTH - SKETCH_SIZE.width, y: flow.getCursorY(), ...SKETCH_SIZE };
   buildValueRows(canvas, listPointFacts(context, entry), 2, frame.x - BLOCK_GAP).forEach(flow.drawRow);
-  drawPointSketch(context, entry, frame);
+  drawPointSketch(context, entry, spans, frame);
   flow.advanceCursor(Math.max(0, frame.y + frame.height - flow.getCursorY()) + BLOCK_GAP / 2);
 
   if (point.visitComment !== '') {
@@ -121,13 +122,27 @@ export const drawSheet = async (context: ReportContext, entry: ReportEntry): Pro
   flow.pushRepeatedRow(
     buildBarRow(canvas, `${title} (${labels.continued})`, textStyles.inverseHeading, pageColors.navy),
   );
-  if (entry.point) await drawPointDetails(context, entry);
-  for (const [index, survey] of entry.surveys.entries()) {
+  const { database } = context.services;
+  const surveys = entry.surveys.map((survey) => ({
+    ...survey,
+    spans: resolveSurveySpans(database, entry.point, survey.record),
+  }));
+  if (entry.point) {
+    const incomingSpans = context.content.spanTargetIds.has(entry.point.id)
+      ? resolveIncomingSpans(database, entry.point)
+      : [];
+    const currentSurveys = surveys.filter(({ kind }) => kind === 'current');
+    await drawPointDetails(context, entry, [...currentSurveys.flatMap(({ spans }) => spans), ...incomingSpans]);
+    if (currentSurveys[0]) currentSurveys[0].spans.push(...incomingSpans);
+    else await drawSpans(context, incomingSpans);
+  }
+  for (const [index, survey] of surveys.entries()) {
     if (index > 0) {
       flow.advanceCursor(BLOCK_GAP);
       flow.reserveHeight(MIN_SURVEY_HEIGHTS[survey.figures.length > 0 ? 'withFigures' : 'withoutFigures']);
     }
     await drawSurveyValues(context, entry, survey);
+    if (survey.kind !== 'unsaved') await drawSpans(context, survey.spans);
     await drawFigures(context, survey.figures, { isUnassigned: !entry.point, isFirstSurvey: index === 0 });
   }
   flow.popRepeatedRow();

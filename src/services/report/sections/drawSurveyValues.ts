@@ -3,7 +3,7 @@ import { formatDecimal, formatFieldValue } from '@/i18n/localizedFormats';
 import { getListedValues, listDifferingFields } from '@/services/listedValues/listedValues';
 import { pairAnswers, type ComparedPair, type FieldAnswer } from '@/services/surveys/previousSurvey';
 import { listDefects } from '@/services/templates/listDefects';
-import type { ReportEntry, ReportSurvey } from '@/types/report.types';
+import type { ReportEntry, ReportSpan, ReportSurvey } from '@/types/report.types';
 import type { ResolvedSpan, SurveyRecord } from '@/types/survey.types';
 import type { TemplateField, TemplateValues } from '@/types/template.types';
 import { formatLocalDate } from '@/utils/dateRange';
@@ -77,7 +77,7 @@ const drawComparison = (context: ReportContext, before: SurveyRecord, after: Sur
   });
 };
 
-const drawSpans = (context: ReportContext, { record, spans }: ReportSurvey): Promise<void> => {
+export const drawSpans = (context: ReportContext, spans: ReportSpan[]): Promise<void> => {
   const { labels } = context;
   const { units } = context.content.displayOptions;
   const appendSource = (text: string, isMeasured: boolean): string =>
@@ -94,8 +94,8 @@ const drawSpans = (context: ReportContext, { record, spans }: ReportSurvey): Pro
     azimuthDeg === null || azimuthRef === null
       ? BLANK_VALUE
       : appendSource(formatAzimuth({ azimuthDeg, azimuthRef }, i18n.t), isAzimuthMeasured);
-  const listAnswers = ({ templateValues }: ResolvedSpan): FieldAnswer[] =>
-    (record.template?.spanFields ?? []).flatMap((field) => findAnswer(field, templateValues) ?? []);
+  const listAnswers = ({ fields, templateValues }: ReportSpan): FieldAnswer[] =>
+    fields.flatMap((field) => findAnswer(field, templateValues) ?? []);
   const formatLabelledAnswer = (answer: FieldAnswer): string =>
     i18n.t('spans.answer', { label: answer.field.label, value: formatAnswer(answer) });
 
@@ -106,7 +106,8 @@ const drawSpans = (context: ReportContext, { record, spans }: ReportSurvey): Pro
       { header: labels.spanAzimuth, width: 96, getText: formatSpanAzimuth },
       {
         header: '',
-        getText: (span) => joinLabels(listAnswers(span).map(formatLabelledAnswer)),
+        getText: (span) =>
+          joinLabels([...listAnswers(span).map(formatLabelledAnswer), span.isIncoming && labels.incomingSpan]),
         getStyle: (span) => (listAnswers(span).some(isDefect) ? textStyles.warning : textStyles.body),
       },
     ],
@@ -114,7 +115,7 @@ const drawSpans = (context: ReportContext, { record, spans }: ReportSurvey): Pro
   });
 };
 
-/** Draws the survey's heading, its values and its spans. */
+/** Draws the survey's heading and its values. */
 export const drawSurveyValues = async (
   context: ReportContext,
   entry: ReportEntry,
@@ -130,5 +131,4 @@ export const drawSurveyValues = async (
   if (kind === 'unsaved') return;
   if (previousRecord) await drawComparison(context, previousRecord, record);
   else buildValueRows(canvas, listValues(context, entry, record), 4).forEach(flow.drawRow);
-  await drawSpans(context, survey);
 };

@@ -46,7 +46,7 @@ const drawCredits = ({ canvas, flow, content, labels }: ReportContext): void => 
 export const drawTitleBand = (context: ReportContext, volumeLabel: string): void => {
   const { canvas, flow, content, logo } = context;
   const { title, createdAt, isMission, photoCount, unfinishedPhotoCount } = content;
-  const pointCount = content.entries.filter(({ point }) => point).length;
+  const pointCount = content.outlines.filter(({ point, partIndex }) => point && partIndex === 0).length;
   const reportKind = i18n.t(isMission ? 'report.missionReport' : 'report.photoReport');
   const details = joinLabels([
     pointCount > 0 && i18n.t('common.pointCount', { count: pointCount }),

@@ -25,6 +25,8 @@ const MAX_LOGO_WIDTH = 110;
 const SKETCH_SIZE = { width: 200, height: 140 };
 /** The heading of a further survey and the start of its content, which stay on one page. */
 const MIN_SURVEY_HEIGHTS = { withFigures: 300, withoutFigures: 60 };
+/** More attributes than this take one small line each, which leaves the page's height to the photos. */
+const MAX_STACKED_ATTRIBUTE_COUNT = 12;
 
 export const formatSheetTitle = ({ content, labels }: ReportJob, entry: ReportEntry | EntryOutline): string =>
   entry.point ? joinLabels([entry.point.name, !content.isMission && entry.mission.name]) : labels.withoutPoint;
@@ -80,6 +82,12 @@ const listPointFacts = (context: ReportContext, { point, mission, visits, survey
   ].filter(({ value }) => value !== '');
 };
 
+const inlineLabel = ({ label, value }: LabelledValue): LabelledValue => ({
+  label: '',
+  value: i18n.t('spans.answer', { label, value }),
+  style: { ...textStyles.small, color: pageColors.navy },
+});
+
 const drawPointDetails = async (context: ReportContext, entry: PointEntry, spans: ReportSpan[]): Promise<void> => {
   const { canvas, flow, labels, statusLabels } = context;
   const { point, visits, unfinishedPhotoCount } = entry;
@@ -100,7 +108,8 @@ const drawPointDetails = async (context: ReportContext, entry: PointEntry, spans
     .filter(({ value }) => value !== '');
   if (attributes.length > 0) {
     flow.drawRow(buildBarRow(canvas, labels.importedAttributes, textStyles.strong));
-    buildValueRows(canvas, attributes, 4).forEach(flow.drawRow);
+    const values = attributes.length > MAX_STACKED_ATTRIBUTE_COUNT ? attributes.map(inlineLabel) : attributes;
+    buildValueRows(canvas, values, 4).forEach(flow.drawRow);
   }
   await drawTable(context, {
     columns: [

@@ -34,9 +34,9 @@ export interface ReportSurvey {
 
 export interface ReportMission {
   mission: Mission;
-  /** Every point of the mission, for its progress and its plan. */
-  allPoints: MissionPoint[];
-  /** The same from south to north, for the search of a point's neighbours. */
+  /** The points that are visited or need a visit, for the mission's progress and its plan. */
+  countedPoints: MissionPoint[];
+  /** Every point from south to north, for the search of a point's neighbours. */
   pointsByLatitude: MissionPoint[];
 }
 

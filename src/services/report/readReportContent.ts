@@ -4,6 +4,7 @@ import { countUnfinishedPhotos, getScopeMissionId, listExportMissions } from '@/
 import { listPhotoLinks, listPointIds } from '@/services/export/readExportContent';
 import { formatDefect, listSurveyDefects } from '@/services/export/tables/buildFindingColumns';
 import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
+import { needsVisit } from '@/services/missions/pointFilters';
 import { readStampOptions } from '@/services/settings/readStampOptions';
 import { readLogoUri } from '@/services/settings/surveyorProfile';
 import type { ExportScope, PointRecord } from '@/types/export.types';
@@ -81,7 +82,7 @@ const readOutlines = async (
     for (const visit of entry.point ? entry.visits : []) surveyorNames.add(visit.surveyorName);
   };
   const registerPoint = (reportMission: ReportMission, record: PointRecord): void => {
-    reportMission.allPoints.push(record.point);
+    if (record.point.visited || needsVisit(record.point)) reportMission.countedPoints.push(record.point);
     reportMission.pointsByLatitude.push(record.point);
     for (const { survey } of record.surveys) unassignedLinks.delete(survey.id);
     if (!isPointInScope(scope, scopePhotoIds, record)) return;
@@ -91,7 +92,7 @@ const readOutlines = async (
   };
 
   for (const mission of listExportMissions(database, scope)) {
-    const reportMission: ReportMission = { mission, allPoints: [], pointsByLatitude: [] };
+    const reportMission: ReportMission = { mission, countedPoints: [], pointsByLatitude: [] };
     for (const pointIds of groupBySize(listPointIds(database, mission.id), () => 1, POINTS_PER_BATCH)) {
       for (const record of reader.readRecords(pointIds)) {
         registerPoint(reportMission, record);

@@ -3,6 +3,7 @@ import { createTestServices } from '@test/support/createTestServices';
 import { renderReportPages } from '@test/support/pdf';
 import { createSavedPhoto, insertMission } from '@test/support/records';
 import { i18n } from '@/i18n/i18n';
+import { missionPoints } from '@/services/database/schema';
 import { deleteMission } from '@/services/missions/editMission';
 import { writeSetting } from '@/services/settings/storedSettings';
 
@@ -25,6 +26,16 @@ describe('summary', () => {
     const text = joinText(await renderMission(insertMission(services, { points }).mission));
 
     expect(text).toContain('Points visited: 3 of 4 2 Done 0 Inaccessible 1 Not found 1 To visit');
+  });
+
+  it.each([
+    ['the progress', 'Points visited: 1 of 1 1 Done 0 Inaccessible 0 Not found 0 To visit'],
+    ['the last table', 'Removed from the list'],
+  ])('does not ask for a visit to a removed point in %s', async (_title, expected) => {
+    const { mission } = insertMission(services, { points: [{ visited: true }, {}] });
+    services.database.update(missionPoints).set({ isRemovedFromList: true }).run();
+
+    expect(joinText(await renderMission(mission))).toContain(expected);
   });
 
   it('repeats the header of the last table on each of its pages', async () => {

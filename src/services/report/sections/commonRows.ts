@@ -1,9 +1,12 @@
 import type { PDFImage } from '@cantoo/pdf-lib';
+import { needsVisit } from '@/services/missions/pointFilters';
+import type { MissionPoint } from '@/types/mission.types';
 import { formatLocalDateTime } from '@/utils/dateRange';
 import { fitSize } from '@/utils/fitSize';
 import type { Bounds, PageCanvas } from '../layout/createPageCanvas';
 import type { Row } from '../layout/createPageFlow';
 import { CELL_PADDING, CONTENT_WIDTH, pageColors, textStyles, type TextStyle } from '../layout/pageStyles';
+import type { ReportJob } from './reportContext.types';
 
 const MAX_HEADING_LINE_COUNT = 2;
 
@@ -15,6 +18,9 @@ export interface LabelledValue {
 
 export const formatTimestamp = (timestamp: number | null): string =>
   timestamp === null ? '–' : formatLocalDateTime(timestamp);
+
+export const formatOutcome = ({ labels, statusLabels }: ReportJob, point: MissionPoint): string =>
+  point.visited || needsVisit(point) ? statusLabels[point.visitOutcome ?? 'pending'] : labels.removedFromList;
 
 export const buildTextRow = (canvas: PageCanvas, text: string, style: TextStyle): Row => ({
   cells: [{ x: 0, lines: canvas.layOutText(text, style, CONTENT_WIDTH) }],

@@ -26,22 +26,22 @@ const drawLegend = (context: ReportContext, y: number): void => {
   }
 };
 
-export const drawMissionPlan = async (context: ReportContext, { allPoints }: ReportMission): Promise<void> => {
+export const drawMissionPlan = async (context: ReportContext, { countedPoints }: ReportMission): Promise<void> => {
   const { flow, navigation, advanceProgress } = context;
-  const [firstPoint, ...otherPoints] = allPoints;
+  const [firstPoint, ...otherPoints] = countedPoints;
   if (!firstPoint) return;
 
   flow.reserveHeight(PLAN_HEIGHT + LEGEND_HEIGHT);
   const frame = { x: 0, y: flow.getCursorY(), width: CONTENT_WIDTH, height: PLAN_HEIGHT };
   const { locatePosition, reserveMarker, drawLabel } = createSketch(context, frame, [firstPoint, ...otherPoints]);
-  const isDense = allPoints.length > MAX_LABEL_COUNT;
-  const defectPoints = allPoints.filter(({ defectCount }) => defectCount > 0);
-  for (const point of [...allPoints.filter(({ defectCount }) => defectCount === 0), ...defectPoints]) {
+  const isDense = countedPoints.length > MAX_LABEL_COUNT;
+  const defectPoints = countedPoints.filter(({ defectCount }) => defectCount > 0);
+  for (const point of [...countedPoints.filter(({ defectCount }) => defectCount === 0), ...defectPoints]) {
     drawMarker(context, point, locatePosition(point), MARKER_DIAMETERS[isDense ? 'small' : 'large']);
     await advanceProgress(0);
   }
 
-  const labelledPoints = isDense ? defectPoints.slice(0, MAX_LABEL_COUNT) : allPoints;
+  const labelledPoints = isDense ? defectPoints.slice(0, MAX_LABEL_COUNT) : countedPoints;
   labelledPoints.map(locatePosition).forEach(reserveMarker);
   for (const point of labelledPoints) {
     const bounds = drawLabel(point.name, locatePosition(point), textStyles.small);

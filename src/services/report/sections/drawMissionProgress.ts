@@ -36,10 +36,10 @@ const drawStatusTiles = ({ canvas, flow }: ReportContext, points: MissionPoint[]
   flow.advanceCursor(TILE_HEIGHT + BLOCK_GAP);
 };
 
-export const drawMissionProgress = (context: ReportContext, { mission, allPoints }: ReportMission): void => {
+export const drawMissionProgress = (context: ReportContext, { mission, countedPoints }: ReportMission): void => {
   const { canvas, flow, content } = context;
-  const pointCount = allPoints.length;
-  const visitedCount = allPoints.filter(({ visited }) => visited).length;
+  const pointCount = countedPoints.length;
+  const visitedCount = countedPoints.filter(({ visited }) => visited).length;
   const progressKey = content.isPartial ? 'report.wholeMissionProgress' : 'report.progress';
   const rows = [
     buildTextRow(canvas, content.isMission ? context.labels.summary : mission.name, textStyles.heading),
@@ -50,5 +50,5 @@ export const drawMissionProgress = (context: ReportContext, { mission, allPoints
   flow.reserveHeight(measureRowsHeight(rows) + MIN_BODY_HEIGHT);
   rows.forEach(flow.drawRow);
   drawProgressBar(context, visitedCount / Math.max(pointCount, 1));
-  drawStatusTiles(context, allPoints);
+  drawStatusTiles(context, countedPoints);
 };

@@ -10,6 +10,7 @@ import {
   buildTextRow,
   buildValueRows,
   drawFittedImage,
+  formatOutcome,
   formatTimestamp,
   type LabelledValue,
 } from './commonRows';
@@ -50,7 +51,7 @@ const drawTitleBar = ({ canvas, flow, logo }: ReportContext, title: string, defe
 };
 
 const listPointFacts = (context: ReportContext, { point, mission, visits, surveys }: PointEntry): LabelledValue[] => {
-  const { labels, statusLabels, projectedFormatters } = context;
+  const { labels, projectedFormatters } = context;
   const { coordFormat, units } = context.content.displayOptions;
   const status = point.visitOutcome ?? 'pending';
   const formatter = projectedFormatters.get(mission.id);
@@ -59,7 +60,7 @@ const listPointFacts = (context: ReportContext, { point, mission, visits, survey
   const { measuredAccuracyM } = point;
   const isMeasured = measuredAccuracyM !== null;
   return [
-    { label: labels.outcome, value: statusLabels[status], style: statusStyles[status] },
+    { label: labels.outcome, value: formatOutcome(context, point), style: statusStyles[status] },
     { label: labels.visitedAt, value: formatTimestamp(point.visitedAt) },
     isMeasured
       ? { label: labels.measuredPosition, value: joinLabels([coordinates, formatAccuracy(measuredAccuracyM)]) }

@@ -18,6 +18,12 @@ import { getPoint } from '@/services/missions/pointQueries';
 import * as checklistQueries from '@/services/missions/readChecklist';
 import * as geodesy from '@/utils/geodesy';
 
+// The exports of a service are read-only, so `spyOn` needs a copy.
+jest.mock('@/services/missions/readChecklist', () => ({
+  __esModule: true,
+  ...jest.requireActual('@/services/missions/readChecklist'),
+}));
+
 let phone;
 
 beforeEach(async () => {

@@ -14,6 +14,12 @@ import { findPhotoDraft } from '@/services/photos/photoQueries';
 import * as stampDrawing from '@/services/stamp/drawStamp';
 import * as draftEditing from '@/services/surveys/editDraft';
 
+// The exports of a service are read-only, so `spyOn` needs a copy.
+jest.mock('@/services/surveys/editDraft', () => ({
+  __esModule: true,
+  ...jest.requireActual('@/services/surveys/editDraft'),
+}));
+
 const STORAGE_FULL_MESSAGE = /storage is full/;
 
 let phone;

@@ -72,6 +72,8 @@ const CASES = [
   ],
   ['Export', 'report', [...MISSION_STEPS, 'Export mission'], 'PDF report'],
   ['Backup', 'status', ['Settings', 'Backup'], 'Restore a backup'],
+  ['Storage', 'list', ['Settings', 'Storage'], /^Free up space/],
+  ['MissionUpdate', 'preview', [...MISSION_STEPS, 'More actions', 'Update from file'], 'Back'],
 ];
 
 /** The photos have no position, so that they are not on the map. */

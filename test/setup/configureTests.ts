@@ -3,6 +3,9 @@ import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 20270107, numRuns: 200 });
 
+// React captures a stack for each element, and Jest has raised the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 const consoleMessages = [];
 console.warn = console.error = (...values) => consoleMessages.push(format(...values));
 

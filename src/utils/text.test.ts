@@ -17,6 +17,14 @@ describe('splitSearchTerms', () => {
   it('removes the trailing zeros of decimal numbers only', () => {
     expect(splitSearchTerms('1,20 8.0 10,00 200')).toEqual(['1.2', '8', '10', '200']);
   });
+
+  it('separates words joined by punctuation', () => {
+    expect(splitSearchTerms('Saint-Étienne boîtier,rue')).toEqual(['saint', 'etienne', 'boitier', 'rue']);
+  });
+
+  it('keeps a reference as one term', () => {
+    expect(splitSearchTerms('P-002 CAB-0043 CH-A12')).toEqual(['p002', 'cab0043', 'cha12']);
+  });
 });
 
 describe('truncateText', () => {

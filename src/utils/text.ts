@@ -22,9 +22,15 @@ export const normalizeSearchText = (text: string): string =>
     ),
   );
 
-/** A decimal number loses its trailing zeros, so that `1,20` matches a stored 1.2. */
+// It needs two letters on each side, so a reference such as `P-002` stays one term.
+const WORD_SEPARATOR_PATTERN = /([a-z]{2})[-,;/]+(?=[a-z]{2})/gi;
+
+/**
+ * Words joined by punctuation are separate terms, so that `Saint-Jean` matches "Saint Jean". A decimal number loses its
+ * trailing zeros, so that `1,20` matches a stored 1.2.
+ */
 export const splitSearchTerms = (searchQuery: string): string[] =>
-  normalizeSearchText(searchQuery)
+  normalizeSearchText(removeDiacritics(searchQuery).replace(WORD_SEPARATOR_PATTERN, '$1 '))
     .split(' ')
     .filter(Boolean)
     .map((term) => (/^\d+\.\d+$/.test(term) ? term.replace(/\.?0+$/, '') : term));

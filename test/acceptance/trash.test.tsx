@@ -66,14 +66,15 @@ describe('acceptance 9: restore', () => {
 });
 
 describe('Trash', () => {
-  it('enlarges a photo', async () => {
-    const photo = await createTrashedPhoto();
+  it('enlarges a photo with its stamp and annotation', async () => {
+    await createTrashedPhoto();
+    const [{ stampedPath }] = listPhotos(phone);
     await openTrash();
 
     await pressButton('Enlarge photo');
 
-    expect(screen.getByTestId('fitted-image')).toHaveProp('source', [
-      { uri: phone.fileStorage.getUri(photo.originalPath) },
+    expect(await screen.findByTestId('fitted-image')).toHaveProp('source', [
+      { uri: phone.fileStorage.getUri(stampedPath) },
     ]);
   });
 

@@ -1,15 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EnlargedImageModal } from '@/components/photo/EnlargedImageModal';
 import { ActionBar } from '@/components/shared/ActionBar';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSelection } from '@/hooks/library/useSelection';
 import { useTrashActions } from '@/hooks/trash/useTrashActions';
 import { listAllTrashedPhotos } from '@/services/library/trashQueries';
 import { spacing } from '@/theme/dimensions';
-import type { TrashedPhoto, TrashPage } from '@/types/library.types';
+import type { TrashPage } from '@/types/library.types';
 import { TrashedPhotoCard } from './TrashedPhotoCard';
 import { TrashSummary } from './TrashSummary';
 
@@ -20,10 +20,10 @@ interface TrashListProps {
 
 export const TrashList: FC<TrashListProps> = ({ page: { photos, totalCount }, onLoadMore }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const services = useServices();
   const { selectedItems, toggleItems, replaceItems } = useSelection();
   const { restoreWithUndo, confirmAndDelete, confirmAndEmptyTrash } = useTrashActions();
-  const [enlargedPhoto, setEnlargedPhoto] = useState<TrashedPhoto | null>(null);
   const selectedIds = [...selectedItems.keys()];
 
   // A restore, a deletion or an Undo changes the count, and may have removed selected photos from the trash.
@@ -32,6 +32,9 @@ export const TrashList: FC<TrashListProps> = ({ page: { photos, totalCount }, on
     setPreviousTotalCount(totalCount);
     replaceItems([]);
   }
+
+  const openPhoto = (photoId: string): void =>
+    navigation.navigate('PhotoDetail', { photoId, list: { photoIds: photos.map(({ id }) => id) } });
 
   return (
     <>
@@ -44,7 +47,7 @@ export const TrashList: FC<TrashListProps> = ({ page: { photos, totalCount }, on
             photo={photo}
             isSelected={selectedItems.has(photo.id)}
             onToggle={() => toggleItems([photo])}
-            onEnlarge={() => setEnlargedPhoto(photo)}
+            onEnlarge={() => openPhoto(photo.id)}
           />
         )}
         keyExtractor={(photo) => photo.id}
@@ -71,13 +74,6 @@ export const TrashList: FC<TrashListProps> = ({ page: { photos, totalCount }, on
           },
         ]}
       />
-      {enlargedPhoto && (
-        <EnlargedImageModal
-          pointName={enlargedPhoto.pointName}
-          path={enlargedPhoto.originalPath}
-          onClose={() => setEnlargedPhoto(null)}
-        />
-      )}
     </>
   );
 };

@@ -26,7 +26,8 @@ export const SpanList: FC<SpanListProps> = ({ view, fields }) => {
   const { units } = useAppSettings();
   const [modalProps, setModalProps] = useState<{ initialEntry: OutgoingSpan | null } | null>(null);
   const { origin, incomingSpans, outgoingSpans } = view.context;
-  const isEmpty = incomingSpans.length + outgoingSpans.length === 0;
+  const spanCount = incomingSpans.length + outgoingSpans.length;
+  const isButtonInline = spanCount === 1;
 
   // A survey without a point has no neighbours to choose from.
   const handleAdd = (): void =>
@@ -34,9 +35,9 @@ export const SpanList: FC<SpanListProps> = ({ view, fields }) => {
 
   return (
     <Section title={t('spans.title')}>
-      <View style={styles.row}>
-        {!isEmpty && (
-          <View style={styles.list}>
+      <View style={isButtonInline ? styles.row : styles.column}>
+        {spanCount > 0 && (
+          <View style={isButtonInline ? styles.fill : styles.column}>
             {incomingSpans.map((entry) => (
               <View key={entry.span.id} style={[styles.span, styles.incoming]}>
                 <SpanSummary {...entry} isIncoming />
@@ -58,9 +59,9 @@ export const SpanList: FC<SpanListProps> = ({ view, fields }) => {
         <Button
           variant="secondary"
           icon="add"
-          label={t(isEmpty ? 'spans.addSpan' : 'spans.add')}
+          label={t(isButtonInline ? 'spans.add' : 'spans.addSpan')}
           aria-label={t('spans.addSpan')}
-          style={isEmpty ? styles.fill : styles.compact}
+          style={isButtonInline && styles.compact}
           onPress={handleAdd}
         />
       </View>
@@ -71,7 +72,7 @@ export const SpanList: FC<SpanListProps> = ({ view, fields }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  list: { flex: 1, gap: spacing.sm },
+  column: { gap: spacing.sm },
   span: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -44,12 +44,13 @@ const SAMPLE_MISSIONS: SampleMission[] = [
     buildAttributes: (index) => {
       // Columns that have the labels of the starter's fields prefill them, in either language.
       const labels = i18n.t('templates.starters.pole', { returnObjects: true });
+      const instruction = i18n.language === 'fr' ? 'Étiquette jaune, ne pas monter' : 'Yellow label: do not climb';
       return {
         [labels.material]: (index % 5 === 3 ? labels.concrete : labels.wood).toUpperCase(),
         [labels.height]: index === 8 ? '26 ft' : `${7 + (index % 3)} m`,
         [labels.network]: labels.telecom,
         'N° appui': `0${747_699 + index}`,
-        ...(index % 7 === 5 && { Consigne: 'Étiquette jaune, ne pas monter' }),
+        ...(index % 7 === 5 && { Consigne: instruction }),
       };
     },
     instructionColumn: 'Consigne',

@@ -184,6 +184,25 @@ describe('Mission Detail', () => {
     await expectText('Do not climb');
   });
 
+  it('shows the instruction on the way to a point', async () => {
+    const distantPoint = { lat: 46, importedAttributes: { Safety: 'Guard dog' } };
+    await openMission({ instructionColumn: 'Safety', points: [distantPoint] });
+
+    await pressButton('Guide me');
+    await screen.findByRole('button', { name: 'Drive there' });
+
+    await expectText('Guard dog');
+  });
+
+  it('takes a starter as its template when there is no template yet', async () => {
+    await openMission();
+    await pressMenuAction('Mission settings');
+    await pressButton('Add “Pole survey”');
+    await pressButton('Back');
+
+    await expectText(/visited · Pole survey$/);
+  });
+
   it('makes a point that was shot with no template incomplete once the mission has one', async () => {
     insertTemplate(phone);
     const { points } = insertMission(phone, { points: [{ visited: true }] });

@@ -22,6 +22,7 @@ import {
 } from '@test/support/missionFlow';
 import { getSmallJpeg, listPhotos } from '@test/support/records';
 import { surveyPoint } from '@test/support/surveys';
+import { updateMission } from '@/services/missions/editMission';
 import { listMissionSummaries } from '@/services/missions/missionQueries';
 import { computeDestination } from '@/utils/geodesy';
 
@@ -123,6 +124,21 @@ describe('listed values', () => {
     await completePoint();
 
     expect((await exportPointRecords())[0]['Differs from the list']).toBe('Material | Height');
+  });
+
+  it('can be paired with the template of Capture in a mission that has none', async () => {
+    await arrangeMission({}, { points: [{ importedAttributes: { MAT: 'Metal' } }] });
+    updateMission(phone, mission.id, { templateId: null });
+    await phone.preferences.setItem(
+      'captureSelection',
+      JSON.stringify({ templateId: mission.templateId, pointId: null }),
+    );
+    await launchApp(phone);
+    await openMission(mission);
+
+    for (const label of ['More actions', 'Mission settings', 'Values from the list']) await pressButton(label);
+
+    expect(await screen.findByRole('button', { name: 'Column for Material' })).toBeOnTheScreen();
   });
 });
 

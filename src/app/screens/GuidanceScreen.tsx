@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { GuidanceActions } from '@/components/guidance/GuidanceActions';
 import { GuidancePanel } from '@/components/guidance/GuidancePanel';
 import { LocationBanner } from '@/components/position/LocationBanner';
+import { Banner } from '@/components/shared/Banner';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { usePositionTracking } from '@/hooks/position/usePosition';
-import { getPointCaption } from '@/services/missions/pointColumns';
+import { getPointCaption, getPointInstruction } from '@/services/missions/pointColumns';
 import { useGetMissionPointQuery, useGetMissionSummaryQuery } from '@/store/missionEndpoints';
 import type { RootScreenProps } from '@/types/navigation.types';
 
@@ -18,6 +19,7 @@ export const GuidanceScreen: FC<RootScreenProps<'Guidance'>> = ({ navigation, ro
   const query = useGetMissionPointQuery(route.params.pointId);
   const { data: mission } = useGetMissionSummaryQuery(query.data?.missionId ?? skipToken);
   const caption = mission && query.data && getPointCaption(mission, query.data);
+  const instruction = mission && query.data && getPointInstruction(mission, query.data);
   const locationProblem = usePositionTracking();
 
   return (
@@ -31,6 +33,7 @@ export const GuidanceScreen: FC<RootScreenProps<'Guidance'>> = ({ navigation, ro
       }
     >
       {locationProblem && <LocationBanner problem={locationProblem} />}
+      {instruction && <Banner icon="info" message={instruction} />}
       <QueryView query={query}>
         {(point) =>
           point ? (

@@ -9,6 +9,7 @@ import type { ImportedRouteFile } from './parseRouteFile';
 import { readShapeLayers } from './readShapeLayers';
 
 const ADDRESS_HEADER_PATTERN = /^((full|site|street) )?(adresse|address)( complete| postale)?$|^(rue|voie|street)$/;
+const INSTRUCTION_HEADER_PATTERN = /^(safety )?(consigne|instruction)s?( (de )?securite)?$|^(securite|safety)$/;
 
 /** Stores a mission with the points of a list and the choices that read it, and returns its id. */
 export const createImportedMission = (
@@ -16,16 +17,17 @@ export const createImportedMission = (
   mission: Pick<Mission, 'name' | 'templateId'>,
   { source, choices, result: route }: ImportedRouteFile,
 ): string => {
-  const addressColumn = route.columns.find(
-    ({ header }, index) =>
-      index !== route.columnMapping.nameColumnIndex && ADDRESS_HEADER_PATTERN.test(normalizeHeader(header)),
-  );
+  const findHeader = (pattern: RegExp): string | undefined =>
+    route.columns.find(
+      ({ header }, index) => index !== route.columnMapping.nameColumnIndex && pattern.test(normalizeHeader(header)),
+    )?.header;
   return createMission(services, {
     ...mission,
     sourceFile: source.fileName,
     crs: route.crs,
     points: route.points,
-    captionColumn: addressColumn?.header,
+    captionColumn: findHeader(ADDRESS_HEADER_PATTERN),
+    instructionColumn: findHeader(INSTRUCTION_HEADER_PATTERN),
     importSettings: buildImportSettings(route, choices),
   });
 };

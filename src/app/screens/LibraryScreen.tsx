@@ -17,7 +17,7 @@ export const LibraryScreen: FC = () => {
   const isVisible = useIsScreenVisible();
   const criteria = useAppSelector(selectLibraryCriteria);
   const selection = useLibrarySelection(criteria);
-  const { limit, extendLimit } = usePageLimit(JSON.stringify(criteria));
+  const { limit, extendLimit } = usePageLimit(criteria);
   const query = useGetLibraryPageQuery(isVisible ? { criteria, limit } : skipToken);
 
   return (

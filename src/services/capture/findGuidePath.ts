@@ -13,8 +13,7 @@ export const findGuidePath = (
   point: MissionPoint,
   { template, steps, currentStep }: CaptureState,
 ): string | null => {
-  const record =
-    findPreviousRecord(database, point, template?.templateId ?? null) ?? findPreviousRecord(database, point, null);
+  const record = findPreviousRecord(database, point, template?.templateId ?? null);
   if (!record) return null;
   const photo = steps.length === 0 ? record.photos[0] : currentStep && findStepPhoto(record.photos, currentStep.name);
   if (!photo) return null;

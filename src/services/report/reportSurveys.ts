@@ -32,7 +32,7 @@ const pairWithPreviousSurvey = (
 ): ReportSurvey[] => {
   const candidates = surveys.filter(({ kind, record }) => kind === 'current' && !record.survey.hasProblem);
   if (point.previousPointId === null || candidates.length === 0) return surveys;
-  const previousRecord = findPreviousRecord(database, point, templateId) ?? findPreviousRecord(database, point, null);
+  const previousRecord = findPreviousRecord(database, point, templateId);
   if (!previousRecord) return surveys;
 
   const pairedSurvey =

@@ -1,3 +1,4 @@
+import { findPoint } from '@/services/missions/pointQueries';
 import { getFieldKey } from '@/services/templates/fieldIdentity';
 import type { MissionPoint } from '@/types/mission.types';
 import type { Photo } from '@/types/photo.types';
@@ -21,16 +22,19 @@ export interface ComparedPair<Item> {
 }
 
 /**
- * Returns the survey of the same point in the mission that this one repeats: that of `templateId`, or of any template
- * if that is null. The proof of a problem is never returned.
+ * Returns the survey of the same point in the latest of the repeated missions that has one: that of `templateId`, or
+ * else of any template. The proof of a problem is never returned.
  */
 export const findPreviousRecord = (
   database: Database,
   point: Pick<MissionPoint, 'previousPointId'>,
   templateId: string | null,
 ): SurveyRecord | null => {
-  const survey = findJoinableSurvey(listSurveysAtPoint(database, point.previousPointId), templateId);
-  return survey && readSurveyRecord(database, survey);
+  const previousPoint = point.previousPointId === null ? null : findPoint(database, point.previousPointId);
+  if (!previousPoint) return null;
+  const pointSurveys = listSurveysAtPoint(database, previousPoint.id);
+  const survey = findJoinableSurvey(pointSurveys, templateId) ?? findJoinableSurvey(pointSurveys, null);
+  return survey ? readSurveyRecord(database, survey) : findPreviousRecord(database, previousPoint, templateId);
 };
 
 /** Pairs the photos of each step by its name, then the other photos in order. */

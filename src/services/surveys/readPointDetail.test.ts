@@ -93,6 +93,17 @@ describe('a point of a repeated mission', () => {
     ]);
   });
 
+  it('is compared with an older mission if the previous one did not survey it', () => {
+    recordVisit(services, repeatedPointId, 'inaccessible');
+    const thirdMissionId = repeatMission(services, readDetail(repeatedPointId).mission.id, 'Third');
+    const [thirdPoint] = listPointSummaries(services.database, thirdMissionId);
+
+    expect(readDetail(thirdPoint.id).comparison).toMatchObject({
+      previousMissionName: job.mission.name,
+      before: { survey: { pointId } },
+    });
+  });
+
   it('has no comparison once the previous mission is deleted', () => {
     deleteMission(services, job.mission.id);
 

@@ -31,11 +31,11 @@ const findComparison = (
   mission: Mission,
   currentRecords: SurveyRecord[],
 ): SurveyComparison | null => {
-  const before = findPreviousRecord(database, point, mission.templateId) ?? findPreviousRecord(database, point, null);
+  const before = findPreviousRecord(database, point, mission.templateId);
   if (!before) return null;
   const candidates = currentRecords.filter(({ survey }) => !survey.hasProblem);
   return {
-    previousMissionName: readPointLink(database, point.previousPointId).missionName,
+    previousMissionName: readPointLink(database, before.survey.pointId).missionName,
     before,
     after: candidates.find(({ survey }) => survey.templateId === before.survey.templateId) ?? candidates[0] ?? null,
   };

@@ -32,7 +32,7 @@ export interface SurveyContext {
 }
 
 const readPreviousValues = (database: Database, point: MissionPoint, template: TemplateVersion): TemplateValues => {
-  const record = findPreviousRecord(database, point, template.templateId) ?? findPreviousRecord(database, point, null);
+  const record = findPreviousRecord(database, point, template.templateId);
   return Object.fromEntries(
     template.fields.flatMap((field) => {
       const answer = findAnswer(record, getFieldKey(field));

@@ -42,7 +42,11 @@ const deleteDeliveredFiles = (transaction: Database, files: DeliveredFile[], con
 };
 
 /** A trashed photo also loses its mark, so that it is sent again if it is restored. */
-const forgetChangedFiles = (transaction: Database, { scope, content }: WrittenArchive, changes: FileChange[]): void => {
+const deleteChangedFileRecords = (
+  transaction: Database,
+  { scope, content }: WrittenArchive,
+  changes: FileChange[],
+): void => {
   const files = changes.map(({ file }) => file);
   const photoIds = files.map(({ photoId }) => photoId);
   deleteDeliveredFiles(transaction, files, buildRecipientCondition(scope, content.missions));
@@ -111,7 +115,7 @@ export const markExported = async (services: Services, archive: ExportResult): P
   // Undo would restore export marks that no longer describe the office's files.
   invalidateReversals(database);
   await runBatches(archive.changes, (changes) =>
-    database.transaction((transaction) => forgetChangedFiles(transaction, archive, changes)),
+    database.transaction((transaction) => deleteChangedFileRecords(transaction, archive, changes)),
   );
   const markedPhotos = await runBatches(archive.entries, (entries) =>
     database.transaction((transaction) => markPhotos(transaction, archive, entries, exportedAt)),

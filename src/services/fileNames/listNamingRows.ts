@@ -10,6 +10,7 @@ import type { Photo } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
 import type { TemplateVersion } from '@/types/template.types';
+import { memoizeByKey } from '@/utils/memoizeByKey';
 
 const PHOTO_COLUMNS = {
   id: photos.id,
@@ -41,21 +42,12 @@ export interface NamingRow extends Pick<Photo, keyof typeof PHOTO_COLUMNS>, Pick
   settings: DeliverySettings;
 }
 
-const memoizeById = <Value>(readValue: (id: string | null) => Value): ((id: string | null) => Value) => {
-  const valuesById = new Map<string | null, Value>();
-  return (id) => {
-    const value = valuesById.get(id) ?? readValue(id);
-    valuesById.set(id, value);
-    return value;
-  };
-};
-
 /** Returns the photos of `photoIds` and the other saved, active photos of their points, oldest first. */
 export const listNamingRows = (database: Database, photoIds: string[]): NamingRow[] => {
   const isRequested = isInList(photos.id, photoIds);
   const requestedPointIds = database.select({ pointId: photos.pointId }).from(photos).where(isRequested);
-  const getTemplate = memoizeById((versionId) => findTemplateVersion(database, versionId));
-  const getSettings = memoizeById((missionId) => readDeliverySettings(database, missionId));
+  const getTemplate = memoizeByKey((versionId: string | null) => findTemplateVersion(database, versionId));
+  const getSettings = memoizeByKey((missionId: string | null) => readDeliverySettings(database, missionId));
   return database
     .select({
       ...PHOTO_COLUMNS,

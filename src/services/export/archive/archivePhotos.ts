@@ -45,8 +45,8 @@ export const archivePhotos = async (
     partRowBytes = 0;
   };
 
-  const makeRoomFor = async (sizeBytes: number): Promise<void> => {
-    if (writer.hasRoomFor(sizeBytes + partRowBytes)) return;
+  const ensureCapacity = async (sizeBytes: number): Promise<void> => {
+    if (writer.hasCapacity(sizeBytes + partRowBytes)) return;
     await addPartTable();
     await writer.endPart();
   };
@@ -61,9 +61,9 @@ export const archivePhotos = async (
       const rowBytes = measureNextLine();
       return { entry, rowBytes, sizeBytes: rowBytes + measureEntry(services, entry) };
     });
-    await makeRoomFor(measuredEntries.reduce((sum, { sizeBytes }) => sum + sizeBytes, emptyTableBytes));
+    await ensureCapacity(measuredEntries.reduce((sum, { sizeBytes }) => sum + sizeBytes, emptyTableBytes));
     for (const { entry, rowBytes, sizeBytes } of measuredEntries) {
-      await makeRoomFor(sizeBytes + emptyTableBytes);
+      await ensureCapacity(sizeBytes + emptyTableBytes);
       const archivedEntry = await archivePhoto(services, writer, entry);
       archivedEntries.set(entry, archivedEntry);
       partRows.push(archivedEntry);

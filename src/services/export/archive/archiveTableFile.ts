@@ -13,6 +13,6 @@ export const archiveTableFile = async (
     for (const file of splitFile(fileCount)) await archiveTableFile(writer, file, yieldIfBusy);
     return;
   }
-  if (!writer.hasRoomFor(bytes.length + ENTRY_OVERHEAD_BYTES)) await writer.endPart();
+  if (!writer.hasCapacity(bytes.length + ENTRY_OVERHEAD_BYTES)) await writer.endPart();
   await writer.addFile(path, bytes);
 };

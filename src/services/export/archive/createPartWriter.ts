@@ -22,7 +22,7 @@ export interface PartWriter {
   /** One-based. */
   getPartNumber: () => number;
   /** True if the current part can take `sizeBytes` more, or is still empty. */
-  hasRoomFor: (sizeBytes: number) => boolean;
+  hasCapacity: (sizeBytes: number) => boolean;
   /** Computes those of the checksums of `bytes` that are not in `knownChecksums`. */
   addFile: (path: string, bytes: Uint8Array, knownChecksums?: Partial<Checksums>) => Promise<void>;
   endPart: () => Promise<void>;
@@ -65,7 +65,7 @@ export const createPartWriter = (
     checksumsByPath,
     maxFileSizeBytes: maxPartSizeBytes - 2 * ENTRY_OVERHEAD_BYTES,
     getPartNumber: () => partNumber,
-    hasRoomFor: (sizeBytes) => part === null || part.sizeBytes + sizeBytes <= maxPartSizeBytes,
+    hasCapacity: (sizeBytes) => part === null || part.sizeBytes + sizeBytes <= maxPartSizeBytes,
     addFile: async (path, bytes, knownChecksums = {}) => {
       const crc32 = knownChecksums.crc32 ?? (await computeCrc32(bytes));
       const sha256 = knownChecksums.sha256 ?? (await computeSha256(bytes));

@@ -19,7 +19,7 @@ export const openMemoryDatabaseFile = (
   fileStorage: MemoryFileStorage,
   path: string,
 ): DatabaseFile => {
-  const connection = new sqlJs.Database(fileStorage.files.get(path)?.slice()) as SqlJsDatabase & { filename: string };
+  const connection = new sqlJs.Database(fileStorage.files.get(path)) as SqlJsDatabase & { filename: string };
   return {
     database: drizzle(connection),
     sqlitePath: `/${connection.filename}`,

@@ -18,7 +18,9 @@ import type { OriginalState } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { backUpPhotoFiles } from './backUpPhotoFiles';
-import { listRecordedPhotos } from './listRecordedPhotos';
+import { listRecordedPhotos, type RecordedPhoto } from './listRecordedPhotos';
+
+const RECORDS_PER_INSERT = 200;
 
 type FileBackupResult = Omit<BackupResult, 'photoCount' | 'newerRowCount'>;
 
@@ -47,12 +49,12 @@ export const backUpLibraryFiles = async (
   const isOriginalDamaged = async (photoId: string): Promise<boolean> =>
     (await readIntactOriginal(services, getPhoto(database, photoId))) === null;
 
-  const isUnchanged = (photoId: string, phoneState: OriginalState, copySizes: Record<string, number>): boolean => {
+  const isUnchanged = ([photoId, phoneState, hasEveryRecord, fileNames, sizes]: RecordedPhoto): boolean => {
+    if (!hasEveryRecord || phoneState === 'damaged') return false;
     const originalSize = fileStorage.getFileSize(`${getPhotoDirectory(photoId)}/${ORIGINAL_FILE_NAME}`);
-    if (phoneState === 'damaged' || (phoneState === 'present' && originalSize !== copySizes[ORIGINAL_FILE_NAME]))
-      return false;
+    if (phoneState === 'present' && originalSize !== sizes[fileNames.indexOf(ORIGINAL_FILE_NAME)]) return false;
     const copies = directoryCache.findDirectory(getPhotoSegments(photoId))?.listEntries().files;
-    return Object.keys(copySizes).every((fileName) => copies?.get(fileName)?.getSize() === copySizes[fileName]);
+    return fileNames.every((fileName, index) => copies?.get(fileName)?.getSize() === sizes[index]);
   };
 
   const backUpPhoto = async ({ photoId, files }: PhotoFileSet, phoneState: OriginalState): Promise<FileRecord[]> => {
@@ -91,8 +93,9 @@ export const backUpLibraryFiles = async (
   const onBatchEnd = (): Promise<void> => reportProgress(processedCount / photoCount);
   await forEachRowBatch(database, 'main.photos', onBatchEnd, async (isInBatch) => {
     const statesById = new Map<string, OriginalState>();
-    for (const [photoId, phoneState, copySizes] of listRecordedPhotos(database, isInBatch)) {
-      if (copySizes && isUnchanged(photoId, phoneState, copySizes)) processedCount += 1;
+    for (const recordedPhoto of listRecordedPhotos(database, isInBatch)) {
+      const [photoId, phoneState] = recordedPhoto;
+      if (isUnchanged(recordedPhoto)) processedCount += 1;
       else statesById.set(photoId, phoneState);
       await onBatchEnd();
     }
@@ -101,6 +104,7 @@ export const backUpLibraryFiles = async (
     const records: FileRecord[] = [];
     for (const fileSet of readPhotoFileSets(database, 'backup', [...statesById.keys()])) {
       records.push(...(await backUpPhoto(fileSet, statesById.get(fileSet.photoId) ?? 'present')));
+      if (records.length >= RECORDS_PER_INSERT) insertFileRecords(database, records.splice(0));
       processedCount += 1;
       await onBatchEnd();
     }

@@ -3,8 +3,14 @@ import { CAPTURE_FILE_NAME, ORIGINAL_FILE_NAME, PHOTOS_DIRECTORY } from '@/servi
 import type { OriginalState } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 
-/** `copySizes` gives the size of each recorded copy by file name. It is null if a current file has no record. */
-export type RecordedPhoto = [photoId: string, originalState: OriginalState, copySizes: Record<string, number> | null];
+/** `fileNames` and `sizes` describe the recorded copies. An object whose keys are unique names is slower to parse. */
+export type RecordedPhoto = [
+  photoId: string,
+  originalState: OriginalState,
+  hasEveryRecord: 0 | 1,
+  fileNames: string[],
+  sizes: number[],
+];
 
 // Plain text, since it interpolates only constants.
 const HAS_EVERY_RECORD = sql.raw(`total(
@@ -20,7 +26,7 @@ and source.id not in (select photoId from main.photoDrafts)`);
 export const listRecordedPhotos = (database: Database, condition: SQL): RecordedPhoto[] => {
   const [row] = database.all<{ elements: string | null }>(sql`
     select group_concat(element) as elements from (
-      select json_array(source.id, originalState, iif(${HAS_EVERY_RECORD}, json_group_object(coalesce(fileName, ''), sizeBytes), null)) as element
+      select json_array(source.id, originalState, ${HAS_EVERY_RECORD}, json_group_array(fileName), json_group_array(sizeBytes)) as element
       from main.photos source
       left join main.voiceNotes voice on voice.photoId = source.id
       left join backup.backupFiles copy on copy.photoId = source.id

@@ -20,6 +20,9 @@ const INDEX_TABLES = [
   'deletedSurveys (id text primary key) without rowid',
 ];
 
+/** The SQL indexes that only the Library and the map read. They would make up a quarter of the file. */
+const OMITTED_SQL_INDEXES = ['photosByTime', 'photosByDay', 'photosByMission', 'photosByTemplate', 'photosByPosition'];
+
 /** Opens a temporary database. It needs no durability, since an interrupted task starts again from the drive. */
 export const withDatabaseFile = async <Result>(
   { openDatabaseFile }: Services,
@@ -46,6 +49,7 @@ export const withAttachedIndex = <Result>(
     database.run(sql`attach ${file.sqlitePath} as backup`);
     try {
       database.run(sql`PRAGMA backup.synchronous = OFF`);
+      database.all(sql`PRAGMA backup.journal_mode = MEMORY`);
       // With the default 2 MB, a merge reads the pages of each SQL index many times.
       database.run(sql`PRAGMA backup.cache_size = -16000`);
       return await task(file.database);
@@ -58,6 +62,7 @@ export const withAttachedIndex = <Result>(
 export const initializeIndex = async (database: Database): Promise<void> => {
   await upgradeSchema(database);
   dropTriggers(database);
+  for (const name of OMITTED_SQL_INDEXES) database.run(sql`drop index ${sql.identifier(name)}`);
   for (const definition of INDEX_TABLES) database.run(sql.raw(`create table ${definition}`));
 };
 

@@ -30,7 +30,9 @@ export const applyMigrationSql = (database: Database, version: number): string =
   database.run(
     sql`create table if not exists __drizzle_migrations (id SERIAL PRIMARY KEY, hash text NOT NULL, created_at numeric)`,
   );
-  for (const statement of source.split('--> statement-breakpoint')) database.run(sql.raw(statement));
+  // A backup omits some SQL indexes, and Drizzle generates an unconditional DROP INDEX.
+  const statements = source.replace(/^DROP INDEX `/gm, 'DROP INDEX IF EXISTS `').split('--> statement-breakpoint');
+  for (const statement of statements) database.run(sql.raw(statement));
   database.run(sql`insert into __drizzle_migrations (hash, created_at) values ('', ${entry.when})`);
   return entry.tag;
 };

@@ -8,6 +8,7 @@ import { renderStreetScene } from './renderStreetScene';
 export const loadBulkLibrary = async (
   { database, fileStorage, graphics, computeSha256 }: Services,
   photoCount: number,
+  seed = 1,
 ): Promise<void> => {
   const image = renderStreetScene(graphics.skia, { width: 120, height: 160 }, 1);
   const checksums = {
@@ -17,7 +18,7 @@ export const loadBulkLibrary = async (
     stampedCrc32: await computeCrc32(image),
     stampedSha256: await computeSha256(image),
   };
-  const rows = generatePhotoRows(photoCount, 1).map((row) => ({ ...row, ...checksums }));
+  const rows = generatePhotoRows(photoCount, seed).map((row) => ({ ...row, ...checksums }));
 
   for (const { originalPath, stampedPath, thumbnailPath } of rows) {
     for (const path of [originalPath, stampedPath, thumbnailPath]) fileStorage.writeFile(path, image);

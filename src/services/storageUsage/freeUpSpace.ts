@@ -10,14 +10,16 @@ import {
   countRows,
   forEachRowBatch,
   selectValues,
+  type BatchCallback,
 } from '@/services/backupIndex/mergeSql';
 import { isFullSizeImage, readPhotoFileSets } from '@/services/backupIndex/photoFileSets';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
 import { readRevision } from '@/services/database/versionedTables';
+import { readIntactOriginal } from '@/services/photos/originalIntegrity';
 import { runPhotoBatch } from '@/services/photos/photoBatchJournal';
-import { countPhotos } from '@/services/photos/photoQueries';
+import { countPhotos, getPhoto } from '@/services/photos/photoQueries';
 import type { PhotoFileSet, ValidBackup } from '@/types/backup.types';
 import type { ExternalDirectory } from '@/types/externalStorage.types';
 import type { ImageRemovalPlan } from '@/types/storageUsage.types';
@@ -30,6 +32,19 @@ const IS_REMOVABLE = sql`source.originalState = 'present' and source.renderedRev
   and ${buildEqualityTest(['versionVector', 'stampedPath'])}
   and source.surveyId not in (select surveyId from main.surveyDrafts)`;
 
+/** The background job may not have reached a migrated photo yet, and a version 1 backup has no hash for its copy. */
+const hashPendingOriginals = async (
+  services: Services,
+  photoIds: string[],
+  onPhotoEnd: BatchCallback,
+): Promise<void> => {
+  for (const photoId of photoIds) {
+    const photo = getPhoto(services.database, photoId);
+    if (photo.originalSha256 === null) await readIntactOriginal(services, photo);
+    await onPhotoEnd();
+  }
+};
+
 /** Reads the drive's copies of both images. Resolves to their size, or to null unless they equal the phone's. */
 const verifyImageCopies = async (
   services: Services,
@@ -38,7 +53,7 @@ const verifyImageCopies = async (
 ): Promise<number | null> => {
   const images = files.filter(isFullSizeImage);
   const { verifiedFiles } = await backUpPhotoFiles(services, images, directory, 'content');
-  const equalFiles = verifiedFiles.filter(({ sha256, rowDigest }) => sha256 === (rowDigest.sha256 ?? sha256));
+  const equalFiles = verifiedFiles.filter(({ sha256, rowDigest }) => sha256 === rowDigest.sha256);
   return equalFiles.length === images.length ? equalFiles.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) : null;
 };
 
@@ -61,6 +76,7 @@ const findRemovablePhotos = async (
       database,
       sql`select source.id as value from ${buildRowPairs('main', 'photos')} where ${isInBatch} and ${isCandidate} and ${IS_REMOVABLE}`,
     );
+    await hashPendingOriginals(services, batchIds, onBatchEnd);
     for (const fileSet of readPhotoFileSets(database, 'main', batchIds)) {
       const imageBytes = await verifyImageCopies(services, fileSet, ensureDirectory(getPhotoSegments(fileSet.photoId)));
       if (imageBytes !== null) photoIds.push(fileSet.photoId);

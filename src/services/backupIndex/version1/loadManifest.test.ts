@@ -4,6 +4,7 @@ import { createFakeServiceAdapters } from '@test/fakes/createFakeServiceAdapters
 import {
   backUpToDrive,
   copyFixtureToDrive,
+  corruptFile,
   createPhoneWithDrive,
   findDriveBackups,
   findDrivePath,
@@ -17,8 +18,10 @@ import { listFilePaths } from '@test/support/files';
 import { mutateBytes, MUTATION_COUNT } from '@test/support/mutateBytes';
 import { listPhotos } from '@test/support/records';
 import { readPointValues } from '@test/support/surveys';
+import { createTaskControl } from '@test/support/taskControls';
 import { createOriginalHasher } from '@/services/photos/createOriginalHasher';
 import { hasRequiredChanges } from '@/services/restore/restoreMessages';
+import { planImageRemoval } from '@/services/storageUsage/freeUpSpace';
 import { discardDraft } from '@/services/surveys/closeDraft';
 import { findInterruptedDraft } from '@/services/surveys/draftQueries';
 
@@ -146,6 +149,25 @@ describe('version 1 migration', () => {
       damage: { fileCount: 0 },
     });
     expect(readPointValues(phone.database, photo.pointId)).toEqual({ Hauteur: 7.5 });
+  });
+});
+
+describe('Free up space before the migrated originals are hashed', () => {
+  const planRemoval = async (phone) => {
+    const { missionId } = listPhotos(phone).find((photo) => photo.missionId && photo.stampedPath);
+    return planImageRemoval(phone, await phone.externalStorage.pickDirectory(), missionId, createTaskControl());
+  };
+
+  it('includes originals whose copies are intact', async () => {
+    expect((await planRemoval(await createMigratedPhone())).photoIds).not.toEqual([]);
+  });
+
+  it('skips originals whose copies are corrupt at the same size', async () => {
+    const phone = await createMigratedPhone();
+    for (const { originalPath } of listPhotos(phone))
+      corruptFile(phone.externalStorage.driveStorage, findDrivePath(phone, originalPath));
+
+    expect((await planRemoval(phone)).photoIds).toEqual([]);
   });
 });
 

@@ -76,6 +76,8 @@ export interface DamageReport {
   fileCount: number;
   /** The first few. */
   listedFiles: { photoLabel: string; fileName: string }[];
+  /** The photos that have such a file, up to a limit. */
+  photoIds: string[];
 }
 
 export interface BackupResult {
@@ -105,6 +107,8 @@ export interface LastBackup extends Pick<ValidBackup, 'createdAt' | 'location' |
   replicaId?: string;
   revision?: number;
   damagedFileCount?: number;
+  /** The next backup hashes the copies of these photos, since their sizes may be correct. */
+  damagedPhotoIds?: string[];
   checkedAt?: number;
 }
 

@@ -18,6 +18,7 @@ import type { OriginalState } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { backUpPhotoFiles } from './backUpPhotoFiles';
+import { readLastBackup } from './backupStatus';
 import { listRecordedPhotos, type RecordedPhoto } from './listRecordedPhotos';
 
 const RECORDS_PER_INSERT = 200;
@@ -43,6 +44,7 @@ export const backUpLibraryFiles = async (
 ): Promise<FileBackupResult> => {
   const { database, fileStorage } = services;
   const directoryCache = createDirectoryCache(directory);
+  const previouslyDamagedIds = new Set((await readLastBackup(services))?.damagedPhotoIds);
   const result = { copiedBytes: 0, repairableCount: 0, absentImageCount: 0, damage: createDamageReport() };
 
   /** Reads the original, and flags the photo if it is damaged. */
@@ -50,7 +52,7 @@ export const backUpLibraryFiles = async (
     (await readIntactOriginal(services, getPhoto(database, photoId))) === null;
 
   const isUnchanged = ([photoId, phoneState, hasEveryRecord, fileNames, sizes]: RecordedPhoto): boolean => {
-    if (!hasEveryRecord || phoneState === 'damaged') return false;
+    if (!hasEveryRecord || phoneState === 'damaged' || previouslyDamagedIds.has(photoId)) return false;
     const originalSize = fileStorage.getFileSize(`${getPhotoDirectory(photoId)}/${ORIGINAL_FILE_NAME}`);
     if (phoneState === 'present' && originalSize !== sizes[fileNames.indexOf(ORIGINAL_FILE_NAME)]) return false;
     const copies = directoryCache.findDirectory(getPhotoSegments(photoId))?.listEntries().files;
@@ -69,7 +71,7 @@ export const backUpLibraryFiles = async (
       services,
       files,
       photoDirectory,
-      isDamaged ? 'content' : 'size',
+      isDamaged || previouslyDamagedIds.has(photoId) ? 'content' : 'size',
     );
 
     const isOriginalMissing = missingFiles.includes(original);

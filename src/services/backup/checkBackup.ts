@@ -70,6 +70,7 @@ export const checkBackup = (services: Services, backup: ValidBackup, control: Ta
         ...lastBackup,
         checkedAt: Date.now(),
         damagedFileCount: result.damage.fileCount,
+        damagedPhotoIds: result.damage.photoIds,
       });
     } else if (backup.damagedFileNames.length > 0) {
       await writeLastBackup(services, { ...lastBackup, damagedFileCount: backup.damagedFileNames.length });

@@ -133,6 +133,7 @@ export const withNewBackup = async <Result>(
       replicaId: readReplicaId(database),
       revision,
       damagedFileCount: result.damage.fileCount,
+      damagedPhotoIds: result.damage.photoIds,
     });
     return await processBackup(result, {
       ...source,

@@ -8,6 +8,8 @@ import { describePhoto } from '@/utils/photoLabels';
 import type { SchemaName } from './mergeSql';
 
 const MAX_LISTED_FILES = 10;
+/** The ids are stored in one preference. */
+const MAX_DAMAGED_PHOTO_IDS = 1000;
 
 type FileReference = [path: string | null, sha256?: string | null, sizeBytes?: number | null];
 
@@ -66,7 +68,7 @@ export const isSourceFile = ({ kind }: PhotoFile): boolean => kind === 'original
 /** The files that Free up space removes. */
 export const isFullSizeImage = ({ kind }: PhotoFile): boolean => kind === 'original' || kind === 'stamped';
 
-export const createDamageReport = (): DamageReport => ({ fileCount: 0, listedFiles: [] });
+export const createDamageReport = (): DamageReport => ({ fileCount: 0, listedFiles: [], photoIds: [] });
 
 export const reportDamagedFiles = (
   report: DamageReport,
@@ -75,6 +77,7 @@ export const reportDamagedFiles = (
   files: PhotoFile[],
 ): void => {
   report.fileCount += files.length;
+  if (files.length > 0 && report.photoIds.length < MAX_DAMAGED_PHOTO_IDS) report.photoIds.push(photoId);
   for (const { fileName } of files.slice(0, MAX_LISTED_FILES - report.listedFiles.length)) {
     report.listedFiles.push({ fileName, photoLabel: describePhoto(getPhoto(indexDatabase, photoId)) });
   }

@@ -125,7 +125,7 @@ export const applyRestorePlan = async (
     const photoResult = await restorePhotos(services, indexDatabase, backup, reportProgress);
     await restoreTables(database, LATE_TABLE_NAMES, reportEnd);
     await adoptExportMarks(database, reportEnd);
-    await adoptAsLastBackup(services, backup, photoResult.damage.fileCount, reportEnd);
+    await adoptAsLastBackup(services, backup, photoResult.damage, reportEnd);
     return { ...photoResult, updatedRowCount };
   };
 

@@ -4,7 +4,7 @@ import { getVersionedTable } from '@/services/backupIndex/backupTables';
 import { buildEqualityTest, buildRowPairs, forEachRowBatch, type BatchCallback } from '@/services/backupIndex/mergeSql';
 import type { Services } from '@/services/createServices';
 import { readRevision, VERSIONED_TABLES } from '@/services/database/versionedTables';
-import type { ValidBackup } from '@/types/backup.types';
+import type { DamageReport, ValidBackup } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
 
 /** For each table with an export mark, the columns besides its content that change when the mark is cleared. */
@@ -31,7 +31,7 @@ export const adoptExportMarks = async (database: Database, onBatchEnd: BatchCall
 export const adoptAsLastBackup = async (
   services: Services,
   { createdAt, location, photoCount, installationId }: ValidBackup,
-  damagedFileCount: number,
+  damage: DamageReport,
   onBatchEnd: BatchCallback,
 ): Promise<void> => {
   const { database } = services;
@@ -52,6 +52,7 @@ export const adoptAsLastBackup = async (
   await writeLastBackup(services, {
     ...{ createdAt, location, photoCount, installationId, replicaId, revision },
     checkedAt: knownState?.checkedAt,
-    damagedFileCount: Math.max(damagedFileCount, knownState?.damagedFileCount ?? 0),
+    damagedFileCount: Math.max(damage.fileCount, knownState?.damagedFileCount ?? 0),
+    damagedPhotoIds: [...new Set([...damage.photoIds, ...(knownState?.damagedPhotoIds ?? [])])],
   });
 };

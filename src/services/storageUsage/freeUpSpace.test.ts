@@ -1,5 +1,6 @@
 import {
   backUpToDrive,
+  checkDriveBackup,
   corruptFile,
   createPhoneWithDrive,
   createSampleLibrary,
@@ -10,6 +11,7 @@ import {
 } from '@test/support/backup';
 import { createTestServices } from '@test/support/createTestServices';
 import { createTaskControl } from '@test/support/taskControls';
+import { readBackupStatus } from '@/services/backup/backupStatus';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { openSurveyForm } from '@/services/surveys/openDraft';
 import { planImageRemoval, removePhotoImages } from './freeUpSpace';
@@ -116,6 +118,18 @@ describe('a freed photo', () => {
     await restoreFromDrive(newPhone, { onPlan: (_plan, choices) => (choices.groupKeys = []) });
 
     expect(readPhoneContent(newPhone)).toEqual(readPhoneContent(phone));
+  });
+
+  it.each([
+    ['a check', checkDriveBackup],
+    ['a restore', restoreFromDrive],
+  ])('keeps later backups marked as damaged once %s has found its only copy corrupt', async (_name, readDrive) => {
+    corruptFile(drive, findDrivePath(phone, photo.originalPath));
+    await readDrive(phone);
+    await backUpToDrive(phone);
+    await backUpToDrive(phone);
+
+    expect(await readBackupStatus(phone)).toMatchObject({ state: 'damaged' });
   });
 
   it('is reported as absent from a second drive, and not as damaged', async () => {

@@ -1,4 +1,4 @@
-import { ne } from 'drizzle-orm';
+import { ne, sql } from 'drizzle-orm';
 import { appSettings } from '@/services/database/schema';
 import type { AppSettings } from '@/types/appSettings.types';
 import type { Database } from '@/types/storage.types';
@@ -34,9 +34,11 @@ export const writeSetting = <Key extends keyof AppSettings>(
   key: Key,
   value: AppSettings[Key],
 ): void => {
+  // Drizzle would bind a null `value` as SQL NULL, which the column rejects.
+  const json = sql`${JSON.stringify(value)}`;
   database
     .insert(appSettings)
-    .values({ key, value })
-    .onConflictDoUpdate({ target: appSettings.key, set: { value } })
+    .values({ key, value: json })
+    .onConflictDoUpdate({ target: appSettings.key, set: { value: json } })
     .run();
 };

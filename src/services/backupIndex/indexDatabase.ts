@@ -4,6 +4,7 @@ import { dropTriggers } from '@/services/database/triggers';
 import { upgradeSchema } from '@/services/migration/migrateDatabase';
 import type { StagedIndex } from '@/types/backup.types';
 import type { Database, DatabaseFile } from '@/types/storage.types';
+import { yieldToEventLoop } from '@/utils/scheduling';
 import { countRows } from './mergeSql';
 
 export type IndexSummary = Omit<StagedIndex, 'stagingPath'>;
@@ -61,9 +62,12 @@ export const withAttachedIndex = <Result>(
 /** Brings an empty or version 1 database to the current schema, and makes it an index. */
 export const initializeIndex = async (database: Database): Promise<void> => {
   await upgradeSchema(database);
-  dropTriggers(database);
-  for (const name of OMITTED_SQL_INDEXES) database.run(sql`drop index ${sql.identifier(name)}`);
-  for (const definition of INDEX_TABLES) database.run(sql.raw(`create table ${definition}`));
+  await yieldToEventLoop();
+  database.transaction((transaction) => {
+    dropTriggers(transaction);
+    for (const name of OMITTED_SQL_INDEXES) transaction.run(sql`drop index ${sql.identifier(name)}`);
+    for (const definition of INDEX_TABLES) transaction.run(sql.raw(`create table ${definition}`));
+  });
 };
 
 export const writeIndexInfo = (

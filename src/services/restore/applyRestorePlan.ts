@@ -94,6 +94,7 @@ const restorePhotos = async (
       reportDamagedFiles(result.damage, indexDatabase, row.rowKey, damagedFiles);
     }
     processedCount += rows.length;
+    await reportProgress(processedCount / photoCount);
   }
   return result;
 };

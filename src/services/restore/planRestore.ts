@@ -13,6 +13,7 @@ import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
 import { groupByKey } from '@/utils/groupByKey';
+import { yieldToEventLoop } from '@/utils/scheduling';
 import { compareRows } from './compareRows';
 import { describeConflict } from './describeConflict';
 import { buildPendingTest, PLAN_LISTS, type PlannedRow } from './plannedRows';
@@ -141,6 +142,7 @@ export const planRestore = (services: Services, backup: ValidBackup, control: Ta
       await compareRows(database, backup.indexFile.checksum === null, () => reportProgress(0));
       await planRepairs(services, reportProgress);
       const conflicts = await listConflicts(database, indexDatabase, () => reportProgress(1));
+      await yieldToEventLoop();
       return { backup, revision, conflicts, ...summarizePlan(database) };
     });
   });

@@ -24,8 +24,8 @@ export const useStampedFile = (photo: Photo): StampedFile => {
   );
   // `OriginalStateBanner` explains the other states.
   const isPresent = photo.originalState === 'present';
-  const isSuspect = useMemo(() => !hasExpectedOriginalSize(fileStorage, photo), [fileStorage, photo]);
-  const needsRender = isFocused && isPresent && (stampedPath === null || isSuspect) && errorMessage === null;
+  const needsVerification = useMemo(() => !hasExpectedOriginalSize(fileStorage, photo), [fileStorage, photo]);
+  const needsRender = isFocused && isPresent && (stampedPath === null || needsVerification) && errorMessage === null;
 
   useEffect(() => {
     if (!needsRender) return;

@@ -63,8 +63,8 @@ export const backUpLibraryFiles = async (
     const original = files[0];
     const phoneSize = fileStorage.getFileSize(original.path);
     const hasExpectedSize = phoneSize === (getDriveExpectation(original).sizeBytes ?? phoneSize);
-    const isSuspect = phoneState === 'damaged' || (phoneState === 'present' && !hasExpectedSize);
-    const isDamaged = isSuspect && (await isOriginalDamaged(photoId));
+    const needsVerification = phoneState === 'damaged' || (phoneState === 'present' && !hasExpectedSize);
+    const isDamaged = needsVerification && (await isOriginalDamaged(photoId));
 
     const photoDirectory = directoryCache.ensureDirectory(getPhotoSegments(photoId));
     const { verifiedFiles, copiedFiles, missingFiles } = await backUpPhotoFiles(

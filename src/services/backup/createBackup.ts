@@ -68,7 +68,7 @@ const stageBaseIndex = async (
   const isOwn = ownFiles.length > 0;
   const backup = await stageLatestBackup(services, source, isOwn ? ownFiles : indexFiles, {
     onBatchEnd,
-    trustsChecksum: isOwn,
+    skipsRowValidation: isOwn,
   });
   if (backup.status === 'valid' || backup.status === 'newerFormat') {
     const { stagingPath, indexFile, retainedFileNames, damagedFileNames } = requireValidBackup(backup);

@@ -14,7 +14,7 @@ import { loadManifest } from './version1/loadManifest';
 export interface StagingOptions {
   onBatchEnd: BatchCallback;
   /** True when a backup continues its own index, whose rows it validated as it wrote them. */
-  trustsChecksum?: boolean;
+  skipsRowValidation?: boolean;
 }
 
 type StagingResult = StagedIndex | 'damaged' | 'newerFormat';
@@ -33,7 +33,7 @@ export const stageIndex = async (
   services: Services,
   directory: ExternalDirectory,
   indexFile: IndexFile,
-  { onBatchEnd, trustsChecksum }: StagingOptions,
+  { onBatchEnd, skipsRowValidation }: StagingOptions,
 ): Promise<StagingResult> => {
   const { fileStorage, temporaryFiles } = services;
   const stagingPath = temporaryFiles.createStagingPath();
@@ -54,7 +54,7 @@ export const stageIndex = async (
       }
       if (readDatabaseVersion(database) > DATABASE_VERSION) return 'newerFormat';
 
-      const needsValidation = isManifest || !trustsChecksum;
+      const needsValidation = isManifest || !skipsRowValidation;
       if (needsValidation) await assertIndexIntegrity(file);
       await upgradeSchema(database);
       dropTriggers(database);

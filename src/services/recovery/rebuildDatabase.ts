@@ -8,7 +8,7 @@ import type { ServiceAdapters } from '@/types/adapters.types';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter } from '@/utils/createProgressReporter';
-import { findSurvivingVoiceNote } from './findSurvivingFiles';
+import { findRecoverableVoiceNote } from './findRecoverableFiles';
 import { recoverPhotos } from './recoverPhotos';
 import { salvageRows } from './salvageRows';
 
@@ -56,7 +56,7 @@ const repairVoiceNotes = async (services: Services): Promise<void> => {
   const { database } = services;
   const hasNoVoiceRow = sql`voiceNoteId is not null and voiceNoteId not in (select id from voiceNotes)`;
   for (const photo of database.select().from(photos).where(hasNoVoiceRow).all()) {
-    const voiceNote = await findSurvivingVoiceNote(services, photo);
+    const voiceNote = await findRecoverableVoiceNote(services, photo);
     if (voiceNote)
       database
         .insert(voiceNotes)

@@ -23,7 +23,7 @@ import type { Database, VersionVector } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter } from '@/utils/createProgressReporter';
 import { yieldToEventLoop } from '@/utils/scheduling';
-import { findSurvivingRender, findSurvivingVoiceNote } from './findSurvivingFiles';
+import { findRecoverableRender, findRecoverableVoiceNote } from './findRecoverableFiles';
 
 const BATCH_SIZE = 2000;
 
@@ -68,11 +68,11 @@ const insertRecoveredRows = (
 
 const recoverPhoto = async (services: Services, photoId: string): Promise<void> => {
   const originalPath = `${getPhotoDirectory(photoId)}/${ORIGINAL_FILE_NAME}`;
-  const render = await findSurvivingRender(services, photoId, originalPath);
+  const render = await findRecoverableRender(services, photoId, originalPath);
   if (!render && services.fileStorage.getFileSize(originalPath) === null) return;
 
   const record = await readCaptureRecord(services, photoId);
-  const voiceNote = await findSurvivingVoiceNote(services, record);
+  const voiceNote = await findRecoverableVoiceNote(services, record);
   if (findPhoto(services.database, photoId)) return;
   commitWrite(services, 'photos', (transaction) => insertRecoveredRows(transaction, record, render, voiceNote));
 };

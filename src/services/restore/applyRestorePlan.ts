@@ -15,7 +15,7 @@ import type { RestoreChoices, RestorePlan, RestoreResult } from '@/types/restore
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
-import { adoptAsLastBackup, adoptExportMarks } from './finishRestore';
+import { recordAsLastBackup, mergeExportMarks } from './finishRestore';
 import { deletePlannedRows, listPlannedRows, PLAN_LISTS, resolvePlan, type PlannedRow } from './plannedRows';
 import { computeRestoreSize, planRestore } from './planRestore';
 import { listNextPhotoBatch, restorePhotoBatch } from './restorePhotoBatch';
@@ -125,8 +125,8 @@ export const applyRestorePlan = async (
     await restoreTables(database, EARLY_TABLE_NAMES, reportStart);
     const photoResult = await restorePhotos(services, indexDatabase, backup, reportProgress);
     await restoreTables(database, LATE_TABLE_NAMES, reportEnd);
-    await adoptExportMarks(database, reportEnd);
-    await adoptAsLastBackup(services, backup, photoResult.damage, reportEnd);
+    await mergeExportMarks(database, reportEnd);
+    await recordAsLastBackup(services, backup, photoResult.damage, reportEnd);
     return { ...photoResult, updatedRowCount };
   };
 

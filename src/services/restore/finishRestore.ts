@@ -11,7 +11,7 @@ import type { Database } from '@/types/storage.types';
 const EDIT_TIME_COLUMNS = { photos: ['editedAt'], surveys: ['updatedAt'], pointVisits: [] };
 
 /** A row that is the same on both sides has been exported if either side says so. */
-export const adoptExportMarks = async (database: Database, onBatchEnd: BatchCallback): Promise<void> => {
+export const mergeExportMarks = async (database: Database, onBatchEnd: BatchCallback): Promise<void> => {
   for (const [tableName, editTimeColumns] of Object.entries(EDIT_TIME_COLUMNS)) {
     const table = sql.identifier(tableName);
     const isSameRow = buildEqualityTest([...getVersionedTable(tableName).contentColumns, ...editTimeColumns]);
@@ -28,7 +28,7 @@ export const adoptExportMarks = async (database: Database, onBatchEnd: BatchCall
  * Makes `backup` the phone's last backup, unless its database has one from another installation. The rows that `backup`
  * lacks are logged again, so that they are the ones that count as not backed up.
  */
-export const adoptAsLastBackup = async (
+export const recordAsLastBackup = async (
   services: Services,
   { createdAt, location, photoCount, installationId }: ValidBackup,
   damage: DamageReport,

@@ -30,7 +30,7 @@ export interface StagedPhoto {
 }
 
 /** A deleted photo that the user has asked for comes with its images, if this drive has them. */
-const staysFreed = ({ row, backupSet, phoneSet, includesFreedImages }: PhotoJob): boolean =>
+const isFreedAfterRestore = ({ row, backupSet, phoneSet, includesFreedImages }: PhotoJob): boolean =>
   (phoneSet ?? backupSet).originalState === 'freed' &&
   !includesFreedImages &&
   (row.groupKey === null || backupSet.files[0].copyDigest === null);
@@ -43,7 +43,7 @@ export const stagePhotoFiles = async (
   stagingDirectory: string,
 ): Promise<StagedPhoto> => {
   const { row, backupSet, phoneSet } = job;
-  const isFreed = staysFreed(job);
+  const isFreed = isFreedAfterRestore(job);
   const { files } = isCopied(row) ? backupSet : (phoneSet ?? backupSet);
   const neededFiles = files.filter((file) => !(isFreed && isFullSizeImage(file)));
   const hasDirectory =

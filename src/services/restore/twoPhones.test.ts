@@ -65,7 +65,7 @@ beforeEach(async () => {
 });
 
 describe('changes on one phone', () => {
-  const workOnA = async () => {
+  const editPhoneA = async () => {
     editPhoto(phoneA.database, photo, { note: 'From A' });
     editSurvey(phoneA, { Height: '8' });
     recordVisit(phoneA, pointIds[0], 'done');
@@ -73,7 +73,7 @@ describe('changes on one phone', () => {
   };
 
   it('are counted in the plan', async () => {
-    await workOnA();
+    await editPhoneA();
 
     expect(await planTransferToB()).toMatchObject({
       addedCounts: { pointVisits: 1 },
@@ -83,7 +83,7 @@ describe('changes on one phone', () => {
   });
 
   it('give the other phone the same rows and files', async () => {
-    await workOnA();
+    await editPhoneA();
     await transferToB();
 
     expect(readPhoneContent(phoneB)).toEqual(readPhoneContent(phoneA));

@@ -9,7 +9,7 @@ import { isCompleteJpeg } from '@/utils/jpegSegments';
 const VOICE_BYTES_PER_SEC = 8000;
 
 /** Resolves to a voice note for the longest recording in the photo's directory. Its duration is estimated from its size. */
-export const findSurvivingVoiceNote = async (
+export const findRecoverableVoiceNote = async (
   { fileStorage, computeSha256 }: Services,
   { id: photoId, createdAt }: Pick<Photo, 'id' | 'createdAt'>,
 ): Promise<VoiceNote | null> => {
@@ -39,7 +39,7 @@ const isCompleteJpegFile = async ({ fileStorage }: Services, path: string): Prom
 };
 
 /** If the original is missing or truncated and a stamped JPEG survives, resolves to the columns that keep the latter. */
-export const findSurvivingRender = async (
+export const findRecoverableRender = async (
   services: Services,
   photoId: string,
   originalPath: string,

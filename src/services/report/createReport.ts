@@ -94,7 +94,7 @@ const writeArchive = async (
   try {
     for (const { baseName, renderBytes } of files) {
       const bytes = await renderBytes();
-      if (!writer.hasRoomFor(bytes.length + ENTRY_OVERHEAD_BYTES)) await writer.endPart();
+      if (!writer.hasCapacity(bytes.length + ENTRY_OVERHEAD_BYTES)) await writer.endPart();
       await writer.addFile(`${baseName}.pdf`, bytes);
     }
     await writer.endLastPart();

@@ -35,6 +35,7 @@ const HERMES_CALLER = { engine: 'hermes' };
 const PRESETS_WITHOUT_WORKLETS = [['babel-preset-expo', { worklets: false, reanimated: false }]];
 
 const commonOptions = {
+  testEnvironment: './test/setup/SharedLibraryEnvironment.js',
   // A global is slow to read in a test's context. These become local variables of each module.
   sandboxInjectedGlobals: [
     'Array',
@@ -77,7 +78,6 @@ const createPlatformProject = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testMatch,
   transform: createPlatformTransform(platform),
-  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',

@@ -8,6 +8,7 @@ import { IncomingSpanRows } from '@/components/spans/IncomingSpanRows';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useSurveyActions } from '@/hooks/missions/useSurveyActions';
 import { listMissingItems } from '@/services/missions/pointCompleteness';
+import { needsVisit } from '@/services/missions/pointFilters';
 import { palette } from '@/theme/palette';
 import type { PointDetail } from '@/types/pointDetail.types';
 import { IconCaption } from '../IconCaption';
@@ -31,7 +32,7 @@ export const PointSections: FC<PointSectionsProps> = ({ detail }) => {
   return (
     <ScrollContent>
       <VisitSummary
-        visit={{ outcome: point.visitOutcome, comment: point.visitComment }}
+        visit={point.visited || needsVisit(point) ? { outcome: point.visitOutcome, comment: point.visitComment } : null}
         createdAt={point.visitedAt}
         surveyorName={latestVisit?.surveyorName}
         defectCount={point.defectCount}

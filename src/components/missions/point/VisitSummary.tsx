@@ -11,7 +11,7 @@ import { joinLabels } from '@/utils/photoLabels';
 import { formatVisitDateTime } from '../pointLabels';
 
 interface VisitSummaryProps {
-  /** Null for a survey that no visit closed, which has no status. */
+  /** Null where there is no status: a survey that no visit closed, or an unvisited point removed from the list. */
   visit: Pick<PointVisit, 'outcome' | 'comment'> | null;
   createdAt: number | null;
   surveyorName: string | undefined;

@@ -1,5 +1,4 @@
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
-// SQL checksum b3c43458
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial_schema.sql';

@@ -40,14 +40,21 @@ const startRestore = async () => {
 };
 
 describe('backup screen', () => {
-  it('backs up, checks the backup, and shows its state in Settings', async () => {
+  it('checks a backup', async () => {
+    await createSavedPhoto(phone);
+    await backUpToDrive(phone);
+    await openBackupScreen();
+
+    await pressButton('Check backup');
+
+    await expectText('The backup is intact');
+  });
+
+  it('shows a new backup in Settings', async () => {
     await createSavedPhoto(phone);
     await openBackupScreen();
 
     await pressButton('Back up now');
-    await pressButton('Close');
-    await pressButton('Check backup');
-    await expectText('The backup is intact');
     await pressButton('Close');
     await pressButton('Back');
 

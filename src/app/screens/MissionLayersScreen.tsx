@@ -22,7 +22,11 @@ export const MissionLayersScreen: FC<RootScreenProps<'MissionLayers'>> = ({ navi
   const query = useListMissionLayersQuery(missionId);
 
   return (
-    <Screen header={<ScreenHeader title={t('missionLayers.title')} subtitle={mission?.name} onBack={() => navigation.goBack()} />}>
+    <Screen
+      header={
+        <ScreenHeader title={t('missionLayers.title')} subtitle={mission?.name} onBack={() => navigation.goBack()} />
+      }
+    >
       <QueryView query={query}>
         {(layers) =>
           layers.length === 0 ? (

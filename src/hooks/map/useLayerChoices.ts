@@ -23,7 +23,10 @@ export const useLayerChoices = (storedChoices: LayerChoices, allMissions: Missio
   const dispatch = useAppDispatch();
   const [archivedMissionId, setArchivedMissionId] = useState<string>();
   const missions = allMissions.filter(({ id, isArchived }) => !isArchived || id === archivedMissionId);
-  const choices = { ...storedChoices, missionId: missions.find(({ id }) => id === storedChoices.missionId)?.id ?? null };
+  const choices = {
+    ...storedChoices,
+    missionId: missions.find(({ id }) => id === storedChoices.missionId)?.id ?? null,
+  };
 
   const updateChoices: UpdateLayerChoices = (changes) => {
     const value = { ...choices, ...changes };

@@ -21,12 +21,9 @@ const PLAIN_PACKAGES = [
 // These also ship JSX or assets.
 const TRANSFORMED_PACKAGES = [...PLAIN_PACKAGES, '@maplibre', '@shopify', 'dejavu-fonts-ttf'];
 
-// Each project transforms its own copy of a module. Tests need Babel for jest.mock, and the stamp for its worklets.
-const PLAIN_MODULE_TRANSFORM = {
-  [`/node_modules/(${PLAIN_PACKAGES.join('|')})/.+\\.m?js$`]: './test/setup/esbuildTransformer.js',
-  '^(?!.*node_modules).*/src/(i18n|store|services(?!/stamp))/.+(?<!\\.test)\\.ts$':
-    './test/setup/esbuildTransformer.js',
-};
+// Our own TypeScript, and the plain packages.
+const FAST_TRANSFORM_PATTERN = `^(?!.*node_modules).+\\.tsx?$|/node_modules/(${PLAIN_PACKAGES.join('|')})/.+\\.m?js$`;
+const FAST_TRANSFORMER = './test/setup/fastTransformer.js';
 
 const SCRIPT_PATTERN = '\\.m?[jt]sx?$';
 // Compiling for Hermes, as Metro does, skips the transforms of classes and async functions.
@@ -66,7 +63,7 @@ const commonOptions = {
 const createPlatformTransform = (platform) => {
   const caller = { ...HERMES_CALLER, name: 'metro', bundler: 'jest', platform };
   return {
-    ...PLAIN_MODULE_TRANSFORM,
+    [FAST_TRANSFORM_PATTERN]: [FAST_TRANSFORMER, { caller }],
     [`/node_modules/.+${SCRIPT_PATTERN}`]: ['babel-jest', { caller, presets: PRESETS_WITHOUT_WORKLETS }],
     [SCRIPT_PATTERN]: ['babel-jest', { caller }],
   };
@@ -102,7 +99,7 @@ module.exports = {
       ...commonOptions,
       displayName: 'node',
       transform: {
-        ...PLAIN_MODULE_TRANSFORM,
+        [FAST_TRANSFORM_PATTERN]: [FAST_TRANSFORMER, { caller: HERMES_CALLER, presets: PRESETS_WITHOUT_WORKLETS }],
         [SCRIPT_PATTERN]: ['babel-jest', { caller: HERMES_CALLER, presets: PRESETS_WITHOUT_WORKLETS }],
       },
       testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],

@@ -5,6 +5,12 @@ import { createTestPhone } from '@test/support/app';
 import { App } from '@/app/App';
 import * as progressReporting from '@/utils/createProgressReporter';
 
+// A module's exports are read-only, so `spyOn` needs a copy.
+jest.mock('@/utils/createProgressReporter', () => ({
+  __esModule: true,
+  ...jest.requireActual('@/utils/createProgressReporter'),
+}));
+
 describe('version 1 migration at launch', () => {
   let resumeMigration;
 

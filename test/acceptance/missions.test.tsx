@@ -18,7 +18,8 @@ import { getPoint } from '@/services/missions/pointQueries';
 import * as checklistQueries from '@/services/missions/readChecklist';
 import * as geodesy from '@/utils/geodesy';
 
-// The exports of a service are read-only, so `spyOn` needs a copy.
+// A module's exports are read-only, so `spyOn` needs a copy.
+jest.mock('@/utils/geodesy', () => ({ __esModule: true, ...jest.requireActual('@/utils/geodesy') }));
 jest.mock('@/services/missions/readChecklist', () => ({
   __esModule: true,
   ...jest.requireActual('@/services/missions/readChecklist'),

@@ -14,7 +14,11 @@ import { findPhotoDraft } from '@/services/photos/photoQueries';
 import * as stampDrawing from '@/services/stamp/drawStamp';
 import * as draftEditing from '@/services/surveys/editDraft';
 
-// The exports of a service are read-only, so `spyOn` needs a copy.
+// A module's exports are read-only, so `spyOn` needs a copy.
+jest.mock('@/services/stamp/drawStamp', () => ({
+  __esModule: true,
+  ...jest.requireActual('@/services/stamp/drawStamp'),
+}));
 jest.mock('@/services/surveys/editDraft', () => ({
   __esModule: true,
   ...jest.requireActual('@/services/surveys/editDraft'),

@@ -3,6 +3,9 @@ import { TextDecoder } from 'node:util';
 // The Node build of @exodus/bytes throws on Expo's UTF-8-only TextDecoder.
 globalThis.TextDecoder = TextDecoder;
 
+// React Native's preset makes this a mock function, which would record each of React's calls.
+performance.now = Date.now;
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(

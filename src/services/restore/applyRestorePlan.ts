@@ -14,7 +14,7 @@ import type { ValidBackup } from '@/types/backup.types';
 import type { RestoreChoices, RestorePlan, RestoreResult } from '@/types/restore.types';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS, type ProgressReporter } from '@/utils/createProgressReporter';
 import { recordAsLastBackup, mergeExportMarks } from './finishRestore';
 import { deletePlannedRows, listPlannedRows, PLAN_LISTS, resolvePlan, type PlannedRow } from './plannedRows';
 import { computeRestoreSize, planRestore } from './planRestore';
@@ -110,7 +110,7 @@ export const applyRestorePlan = async (
   const { backup, revision } = confirmedPlan;
   // An outdated plan would overwrite what has changed since. In the new one, that is a conflict that the phone wins.
   const plan = revision === readRevision(database) ? confirmedPlan : await planRestore(services, backup, control);
-  const reportProgress = createProgressReporter(control);
+  const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
   const reportStart = (): Promise<void> => reportProgress(0);
   const reportEnd = (): Promise<void> => reportProgress(1);
 

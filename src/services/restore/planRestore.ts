@@ -11,7 +11,7 @@ import type { PhotoFileSet, ValidBackup } from '@/types/backup.types';
 import type { OptionalGroup, RestoreChoices, RestoreConflict, RestorePlan, RowCounts } from '@/types/restore.types';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS, type ProgressReporter } from '@/utils/createProgressReporter';
 import { groupByKey } from '@/utils/groupByKey';
 import { yieldToEventLoop } from '@/utils/scheduling';
 import { compareRows } from './compareRows';
@@ -134,7 +134,7 @@ const summarizePlan = (database: Database): Omit<RestorePlan, 'backup' | 'revisi
 export const planRestore = (services: Services, backup: ValidBackup, control: TaskControl): Promise<RestorePlan> =>
   runDriveTask(services, 'backup.errors.readFailed', async () => {
     const { database } = services;
-    const reportProgress = createProgressReporter(control);
+    const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
     await removeDeletedPhotos(services);
     const revision = readRevision(database);
 

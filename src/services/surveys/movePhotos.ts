@@ -11,7 +11,8 @@ import { retargetMovedSpans } from '@/services/spans/retargetSpans';
 import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
 import type { Reversal, TaskControl } from '@/types/task.types';
-import { createProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
+import { yieldToEventLoop } from '@/utils/scheduling';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { listSourceIds, listTargetSurveys, readMoveSources } from './moveQueries';
 import { releaseDrafts } from './releaseDrafts';
@@ -59,7 +60,7 @@ export const movePhotosToPoint = async (
   control: Partial<TaskControl> = {},
 ): Promise<Reversal> => {
   const { database } = services;
-  const reportProgress = createProgressReporter(control);
+  const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
   const sourceIds = listSourceIds(database, photoIds, pointId);
   releaseDrafts(services, [...sourceIds, ...listSurveysAtPoint(database, pointId).map(({ id }) => id)]);
 

@@ -8,7 +8,8 @@ import type { DeliveredFile } from '@/types/delivery.types';
 import type { Database } from '@/types/storage.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
 
-const PHOTOS_PER_BATCH = 250;
+// Each batch rewrites the sequences of its names, which can hold every photo. A fixed count keeps the total linear.
+const BATCH_COUNT = 20;
 
 const listDeliveredFiles = (database: Database, photoIds: string[]): DeliveredFile[] => {
   const baseNames = new Map(reserveBaseNames(database, photoIds).map(({ row, baseName }) => [row.id, baseName]));
@@ -40,9 +41,10 @@ export const recordDeliveredFiles = async (database: Database, reportProgress: P
     .all()
     .map(({ id }) => id);
 
-  for (let offset = 0; offset < photoIds.length; offset += PHOTOS_PER_BATCH) {
+  const batchSize = Math.ceil(photoIds.length / BATCH_COUNT);
+  for (let offset = 0; offset < photoIds.length; offset += batchSize) {
     await reportProgress(offset / photoIds.length);
-    const files = listDeliveredFiles(database, photoIds.slice(offset, offset + PHOTOS_PER_BATCH));
+    const files = listDeliveredFiles(database, photoIds.slice(offset, offset + batchSize));
     database.run(buildBulkInsert('deliveredFiles', files));
   }
 };

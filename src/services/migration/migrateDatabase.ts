@@ -81,6 +81,8 @@ export const upgradeSchema = async (database: Database, control: Partial<TaskCon
 export const migrateDatabase = async (database: Database, control?: Partial<TaskControl>): Promise<void> => {
   // This pragma returns a row. `all` steps the statement to completion, whereas `run` would leave it in progress.
   database.all(sql`PRAGMA journal_mode = WAL`);
+  // In KiB. With the default of 2 MB, a bulk write spills its pages to the log and reads them back.
+  database.run(sql`PRAGMA cache_size = -16000`);
   await upgradeSchema(database, control);
   database.run(sql`PRAGMA foreign_keys = ON`);
 };

@@ -21,6 +21,7 @@ import { planPhotoMove, type MovePlan, type SurveyPlacement } from './planPhotoM
 import { listSurveysAtPoint } from './surveyQueries';
 import { buildValueColumns } from './surveyRows';
 
+const PHOTOS_PER_BATCH = 1000;
 const SURVEYS_PER_BATCH = 200;
 
 /** A new survey is blank at another point. Unlinked photos keep their values. */
@@ -46,7 +47,15 @@ const buildNewSurveys = (database: Database, newSurveys: MovePlan['newSurveys'])
 };
 
 const writePlacements = (transaction: Database, placements: SurveyPlacement[]): void => {
-  if (placements.length > 0) transaction.run(buildBulkUpdate('surveys', placements));
+  const rows = placements.map(({ id, state, pointId, isCurrent, creationOrder, exportedAt }) => ({
+    id,
+    state,
+    pointId,
+    isCurrent,
+    creationOrder,
+    exportedAt,
+  }));
+  if (rows.length > 0) transaction.run(buildBulkUpdate('surveys', rows));
 };
 
 /**
@@ -61,7 +70,10 @@ export const movePhotosToPoint = async (
 ): Promise<Reversal> => {
   const { database } = services;
   const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
-  const sourceIds = listSourceIds(database, photoIds, pointId);
+  const listBatchSourceIds = (batch: string[]): string[] => listSourceIds(database, batch, pointId);
+  const sourceIds = [
+    ...new Set(await mapInBatches(photoIds, listBatchSourceIds, () => reportProgress(0), PHOTOS_PER_BATCH)),
+  ];
   releaseDrafts(services, [...sourceIds, ...listSurveysAtPoint(database, pointId).map(({ id }) => id)]);
 
   const movedIds = new Set(photoIds);
@@ -82,6 +94,7 @@ export const movePhotosToPoint = async (
   );
 
   const sourceSurveys = sources.map(({ survey }) => survey);
+  await yieldToEventLoop();
   const revertSpans = commitWrite(services, 'photos', (transaction) => {
     snapshotAssignments(transaction, plan.assignments);
     transaction.run(buildBulkInsert('surveys', newSurveys));

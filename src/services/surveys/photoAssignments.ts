@@ -22,12 +22,12 @@ const RESTORED_COLUMNS = sql.raw(
 const searchTextWithValues = sql`
   substr(photos.searchText, 1, instr(photos.searchText, ${SURVEY_TEXT_SEPARATOR})) || surveys.searchText`;
 
-/** A photo that changes point takes the stamp settings of that mission, but keeps its surveyor. */
+/** A photo that changes mission takes the stamp settings of that mission, but keeps its surveyor. */
 const buildLinkAssignments = (
   database: Database,
   { missionId, missionName, pointId, pointName }: PointLink,
 ): SQL => sql`
-  stampOptions = iif(photos.pointId is ${pointId}, stampOptions, json_patch(
+  stampOptions = iif(missionId is ${missionId}, stampOptions, json_patch(
     ${JSON.stringify(readStampOptions(database, { missionId }))},
     json_object('surveyorName', stampOptions ->> 'surveyorName')
   )),

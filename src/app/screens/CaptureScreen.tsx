@@ -6,7 +6,7 @@ import { LastPhotoButton } from '@/components/capture/LastPhotoButton';
 import { LowStorageBanner } from '@/components/capture/LowStorageBanner';
 import { Viewfinder } from '@/components/capture/Viewfinder';
 import { WelcomeHint } from '@/components/capture/WelcomeHint';
-import { PointGuidance } from '@/components/missions/guidance/PointGuidance';
+import { PointGuidance } from '@/components/guidance/PointGuidance';
 import { LocationBanner } from '@/components/position/LocationBanner';
 import { StepActionButton } from '@/components/series/StepActionButton';
 import { StepBar } from '@/components/series/StepBar';

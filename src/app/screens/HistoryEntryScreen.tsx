@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SurveySection } from '@/components/missions/point/SurveySection';
-import { VisitSummary } from '@/components/missions/point/VisitSummary';
+import { SurveySection } from '@/components/pointDetail/SurveySection';
+import { VisitSummary } from '@/components/pointDetail/VisitSummary';
 import { IconButton } from '@/components/shared/IconButton';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FC } from 'react';
-import { MissionChecklist } from '@/components/missions/checklist/MissionChecklist';
+import { MissionChecklist } from '@/components/checklist/MissionChecklist';
 import type { MissionStackParamList } from '@/types/navigation.types';
 
 /** The key resets the filter, the search and the order when the route shows another mission. */

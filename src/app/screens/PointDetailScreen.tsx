@@ -1,9 +1,9 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PointActions } from '@/components/missions/point/PointActions';
-import { PointBanners } from '@/components/missions/point/PointBanners';
-import { PointMenu } from '@/components/missions/point/PointMenu';
-import { PointSections } from '@/components/missions/point/PointSections';
+import { PointActions } from '@/components/pointDetail/PointActions';
+import { PointBanners } from '@/components/pointDetail/PointBanners';
+import { PointMenu } from '@/components/pointDetail/PointMenu';
+import { PointSections } from '@/components/pointDetail/PointSections';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';

@@ -1,8 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoMissionsView } from '@/components/missions/list/NoMissionsView';
-import { PointOptionList } from '@/components/missions/picker/PointOptionList';
-import { SelectedPointCard } from '@/components/missions/picker/SelectedPointCard';
+import { NoMissionsView } from '@/components/missions/NoMissionsView';
+import { PointOptionList } from '@/components/points/PointOptionList';
+import { SelectedPointCard } from '@/components/points/SelectedPointCard';
 import { Button } from '@/components/shared/Button';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';

@@ -1,11 +1,11 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconCaption } from '@/components/missions/IconCaption';
 import { AccuracyBadge } from '@/components/position/AccuracyBadge';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
+import { IconCaption } from '@/components/shared/IconCaption';
 import { Section } from '@/components/shared/Section';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';

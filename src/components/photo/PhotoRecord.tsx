@@ -1,7 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MoveToPointButton } from '@/components/missions/picker/MoveToPointButton';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
 import { SurveyValueRows } from '@/components/survey/SurveyValueRows';
@@ -12,6 +11,7 @@ import type { AdjacentPhotos } from '@/services/library/findAdjacentPhotos';
 import type { PhotoView } from '@/services/surveys/surveyViews';
 import { spacing } from '@/theme/dimensions';
 import { CaptureDetails } from './CaptureDetails';
+import { MoveToPointButton } from './MoveToPointButton';
 import { OriginalStateBanner } from './OriginalStateBanner';
 import { PhotoPager } from './PhotoPager';
 import { PositionDetails } from './PositionDetails';

@@ -1,7 +1,7 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameField } from '@/components/missions/forms/NameField';
-import { MissionTemplateField } from '@/components/missions/settings/MissionTemplateField';
+import { MissionTemplateField } from '@/components/missionSettings/MissionTemplateField';
+import { NameField } from '@/components/missions/NameField';
 import { Section } from '@/components/shared/Section';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';

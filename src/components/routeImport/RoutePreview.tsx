@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CourseIndicator } from '@/components/missions/CourseIndicator';
+import { CourseIndicator } from '@/components/points/CourseIndicator';
 import { AppText } from '@/components/shared/AppText';
 import { Section } from '@/components/shared/Section';
 import { useAppSettings } from '@/store/storeHooks';

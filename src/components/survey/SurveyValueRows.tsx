@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { describeListedValue } from '@/components/listedValues/describeListedValue';
-import { FieldValue } from '@/components/missions/point/FieldValue';
+import { FieldValue } from '@/components/pointDetail/FieldValue';
 import { AppText } from '@/components/shared/AppText';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { SpanSummary } from '@/components/spans/SpanSummary';

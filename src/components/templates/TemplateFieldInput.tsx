@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeListedValue } from '@/components/listedValues/describeListedValue';
-import { IconCaption } from '@/components/missions/IconCaption';
+import { IconCaption } from '@/components/shared/IconCaption';
 import { NumberField } from '@/components/shared/NumberField';
 import { Section } from '@/components/shared/Section';
 import { formatFieldValue } from '@/i18n/localizedFormats';

@@ -3,13 +3,13 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import type { TFunction } from 'i18next';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import type { IconCaptionProps } from '@/components/shared/IconCaption';
 import { getDateLocale, i18n } from '@/i18n/i18n';
 import type { MissingItem } from '@/services/missions/pointCompleteness';
 import { palette } from '@/theme/palette';
 import type { ChecklistPoint } from '@/types/checklist.types';
 import type { SurveyRecord } from '@/types/survey.types';
 import { joinLabels } from '@/utils/photoLabels';
-import type { IconCaptionProps } from './IconCaption';
 
 const NAME_PREFIX_LENGTH = 5;
 const NAME_SUFFIX_LENGTH = 10;

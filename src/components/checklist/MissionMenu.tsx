@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NameDialog } from '@/components/missions/NameDialog';
+import { AddPointDialog } from '@/components/points/AddPointDialog';
 import { OverflowMenu } from '@/components/shared/OverflowMenu';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -11,8 +13,6 @@ import { deleteMission } from '@/services/missions/editMission';
 import { repeatMission, suggestRepeatName } from '@/services/missions/repeatMission';
 import type { MenuAction } from '@/types/feedback.types';
 import type { MissionSummary } from '@/types/mission.types';
-import { AddPointDialog } from '../forms/AddPointDialog';
-import { NameDialog } from '../forms/NameDialog';
 
 interface MissionMenuProps {
   mission: MissionSummary;

@@ -1,11 +1,11 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NameDialog } from '@/components/missions/NameDialog';
 import { NavigationCard } from '@/components/shared/NavigationCard';
 import { Section } from '@/components/shared/Section';
 import { useServices } from '@/contexts/ServicesContext';
 import { renameMission } from '@/services/missions/editMission';
 import type { Mission } from '@/types/mission.types';
-import { NameDialog } from '../forms/NameDialog';
 
 interface NameSettingProps {
   mission: Mission;

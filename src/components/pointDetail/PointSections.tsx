@@ -1,7 +1,9 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeMissingItem } from '@/components/points/pointLabels';
 import { Button } from '@/components/shared/Button';
 import { DetailRow } from '@/components/shared/DetailRow';
+import { IconCaption } from '@/components/shared/IconCaption';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { Section } from '@/components/shared/Section';
 import { IncomingSpanRows } from '@/components/spans/IncomingSpanRows';
@@ -11,8 +13,6 @@ import { listMissingItems } from '@/services/missions/pointCompleteness';
 import { needsVisit } from '@/services/missions/pointFilters';
 import { palette } from '@/theme/palette';
 import type { PointDetail } from '@/types/pointDetail.types';
-import { IconCaption } from '../IconCaption';
-import { describeMissingItem } from '../pointLabels';
 import { ComparisonSection } from './ComparisonSection';
 import { HistoryRow } from './HistoryRow';
 import { PositionSection } from './PositionSection';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { describeSurvey } from '@/components/points/pointLabels';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { PhotoStrip } from '@/components/survey/PhotoStrip';
@@ -11,7 +12,6 @@ import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useSurveyActions } from '@/hooks/missions/useSurveyActions';
 import type { Photo } from '@/types/photo.types';
 import type { StepChoice, SurveyRecord } from '@/types/survey.types';
-import { describeSurvey } from '../pointLabels';
 
 interface SurveySectionProps {
   record: SurveyRecord;

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatVisitDateTime } from '@/components/points/pointLabels';
 import { AppText } from '@/components/shared/AppText';
 import { StatusBadge } from '@/components/shared/StatusBadge';
 import { spacing } from '@/theme/dimensions';
@@ -8,7 +9,6 @@ import { palette } from '@/theme/palette';
 import { pointStatusStyles } from '@/theme/pointStatusStyles';
 import type { PointVisit } from '@/types/mission.types';
 import { joinLabels } from '@/utils/photoLabels';
-import { formatVisitDateTime } from '../pointLabels';
 
 interface VisitSummaryProps {
   /** Null where there is no status: a survey that no visit closed, or an unvisited point removed from the list. */

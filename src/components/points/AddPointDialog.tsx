@@ -1,12 +1,12 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MeasurementReadout } from '@/components/measurement/MeasurementReadout';
+import { NameDialog } from '@/components/missions/NameDialog';
 import { useServices } from '@/contexts/ServicesContext';
 import { useMeasurement } from '@/hooks/measurement/useMeasurement';
 import { appendPoint } from '@/services/missions/editPoints';
 import { isPointNameTaken } from '@/services/missions/isPointNameTaken';
 import type { MissionSummary } from '@/types/mission.types';
-import { NameDialog } from './NameDialog';
 
 interface AddPointDialogProps {
   mission: MissionSummary;

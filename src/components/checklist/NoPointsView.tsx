@@ -1,8 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddPointButton } from '@/components/points/AddPointButton';
 import { MessageView } from '@/components/shared/MessageView';
 import type { MissionSummary } from '@/types/mission.types';
-import { AddPointButton } from '../forms/AddPointButton';
 
 interface NoPointsViewProps {
   mission: MissionSummary;

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ViewfinderPrompt, type PromptButton } from '@/components/capture/ViewfinderPrompt';
+import { abbreviatePointName } from '@/components/points/pointLabels';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
@@ -10,7 +11,6 @@ import type { CaptureView } from '@/services/capture/captureView';
 import { moveCaptureToPoint } from '@/services/capture/moveCaptureToPoint';
 import { needsVisit } from '@/services/missions/pointFilters';
 import { palette } from '@/theme/palette';
-import { abbreviatePointName } from '../pointLabels';
 
 interface PointGuidanceProps {
   view: CaptureView;

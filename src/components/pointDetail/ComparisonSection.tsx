@@ -3,6 +3,7 @@ import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
+import { formatVisitDateTime } from '@/components/points/pointLabels';
 import { AppText } from '@/components/shared/AppText';
 import { Section } from '@/components/shared/Section';
 import { Touchable } from '@/components/shared/Touchable';
@@ -10,7 +11,6 @@ import { pairAnswers, pairPhotos } from '@/services/surveys/previousSurvey';
 import type { Photo } from '@/types/photo.types';
 import type { SurveyComparison } from '@/types/pointDetail.types';
 import { describePhoto, joinLabels } from '@/utils/photoLabels';
-import { formatVisitDateTime } from '../pointLabels';
 import { ComparisonRow } from './ComparisonRow';
 import { FieldValue } from './FieldValue';
 

@@ -1,8 +1,8 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/shared/AppText';
-import { Icon, type IconName } from '@/components/shared/Icon';
 import { spacing } from '@/theme/dimensions';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 export interface IconCaptionProps {
   icon: IconName;

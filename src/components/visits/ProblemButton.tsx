@@ -2,7 +2,7 @@ import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 import type { PointSummary } from '@/types/mission.types';
-import { ProblemDialog } from '../forms/ProblemDialog';
+import { ProblemDialog } from './ProblemDialog';
 
 interface ProblemButtonProps {
   point: PointSummary;

@@ -1,9 +1,9 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionCard } from '@/components/points/ActionCard';
+import type { RowButton } from '@/components/shared/ButtonRow';
 import { useExportMission } from '@/hooks/missions/useExportMission';
 import { palette } from '@/theme/palette';
-import { ActionCard } from '../ActionCard';
-import type { RowButton } from '@/components/shared/ButtonRow';
 
 interface CompletionCardProps {
   missionId: string;

@@ -1,20 +1,20 @@
 import { useState, type FC, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CardList } from '@/components/shared/CardList';
 import { MessageView } from '@/components/shared/MessageView';
 import { NoMatchView } from '@/components/shared/NoMatchView';
 import { QueryView } from '@/components/shared/QueryView';
+import { SearchField } from '@/components/shared/SearchField';
+import { SelectField } from '@/components/shared/SelectField';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
 import { usePointSearch } from '@/hooks/missions/usePointSearch';
 import { useGetChecklistQuery } from '@/store/missionEndpoints';
 import { spacing } from '@/theme/dimensions';
 import type { MissionSummary } from '@/types/mission.types';
-import { AddPointButton } from '../forms/AddPointButton';
-import { CardList } from '@/components/shared/CardList';
-import { PointCard } from '../PointCard';
-import { describePointProgress } from '../pointLabels';
-import { SearchField } from '@/components/shared/SearchField';
-import { SelectField } from '@/components/shared/SelectField';
+import { AddPointButton } from './AddPointButton';
+import { PointCard } from './PointCard';
+import { describePointProgress } from './pointLabels';
 
 interface PointOptionListProps extends PropsWithChildren {
   missions: MissionSummary[];

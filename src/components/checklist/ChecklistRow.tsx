@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PointCard } from '@/components/points/PointCard';
+import { describeMissingItem, describePointProgress } from '@/components/points/pointLabels';
+import type { IconCaptionProps } from '@/components/shared/IconCaption';
 import { listMissingItems } from '@/services/missions/pointCompleteness';
 import { palette } from '@/theme/palette';
 import type { ChecklistPoint } from '@/types/checklist.types';
-import type { IconCaptionProps } from '../IconCaption';
-import { PointCard } from '../PointCard';
-import { describeMissingItem, describePointProgress } from '../pointLabels';
 import { VisitCheckbox } from './VisitCheckbox';
 
 interface ChecklistRowProps {

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
+import { MissionNotFoundView } from '@/components/missions/MissionNotFoundView';
 import { LocationBanner } from '@/components/position/LocationBanner';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
@@ -8,7 +9,6 @@ import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { usePointOrder } from '@/hooks/missions/usePointOrder';
 import { usePositionTracking } from '@/hooks/position/usePosition';
 import { useGetChecklistQuery } from '@/store/missionEndpoints';
-import { MissionNotFoundView } from '../MissionNotFoundView';
 import { ArchivedBanner } from './ArchivedBanner';
 import { MissionHeader } from './MissionHeader';
 import { MissionMenu } from './MissionMenu';

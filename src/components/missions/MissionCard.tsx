@@ -9,7 +9,7 @@ import { spacing } from '@/theme/dimensions';
 import type { MissionSummary } from '@/types/mission.types';
 import { formatLocalDate } from '@/utils/dateRange';
 import { joinLabels } from '@/utils/photoLabels';
-import { MissionProgress } from '../MissionProgress';
+import { MissionProgress } from './MissionProgress';
 
 interface MissionCardProps {
   mission: MissionSummary;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
+import { IconCaption, type IconCaptionProps } from '@/components/shared/IconCaption';
 import { Touchable } from '@/components/shared/Touchable';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { ChecklistPoint } from '@/types/checklist.types';
 import { joinLabels } from '@/utils/photoLabels';
 import { CourseIndicator } from './CourseIndicator';
-import { IconCaption, type IconCaptionProps } from './IconCaption';
 import { MatchingAttributes } from './MatchingAttributes';
 import { listPointRemarks } from './pointLabels';
 

@@ -1,10 +1,10 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ProblemDialog } from '@/components/visits/ProblemDialog';
 import { useCaptureView } from '@/hooks/capture/useCaptureView';
 import { palette } from '@/theme/palette';
-import { ActionCard } from '../ActionCard';
-import { CourseIndicator } from '../CourseIndicator';
-import { ProblemDialog } from '../forms/ProblemDialog';
+import { ActionCard } from './ActionCard';
+import { CourseIndicator } from './CourseIndicator';
 
 interface SelectedPointCardProps {
   onClear: () => void;

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { describePhotoCount, describeSurvey, formatVisitDateTime } from '@/components/points/pointLabels';
 import { AppText } from '@/components/shared/AppText';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import type { HistoryEntry } from '@/types/pointDetail.types';
 import { joinLabels } from '@/utils/photoLabels';
-import { describePhotoCount, describeSurvey, formatVisitDateTime } from '../pointLabels';
 
 interface HistoryRowProps {
   pointId: string;

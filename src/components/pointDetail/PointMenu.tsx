@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NameDialog } from '@/components/missions/NameDialog';
+import { describeSurvey } from '@/components/points/pointLabels';
 import { OverflowMenu } from '@/components/shared/OverflowMenu';
 import { SelectModal } from '@/components/shared/SelectModal';
+import { VisitDialog } from '@/components/visits/VisitDialog';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
@@ -13,9 +16,6 @@ import { isPointNameTaken } from '@/services/missions/isPointNameTaken';
 import { useListTemplatesQuery } from '@/store/templateEndpoints';
 import type { MenuAction } from '@/types/feedback.types';
 import type { PointDetail } from '@/types/pointDetail.types';
-import { NameDialog } from '../forms/NameDialog';
-import { VisitDialog } from '../forms/VisitDialog';
-import { describeSurvey } from '../pointLabels';
 
 interface PointMenuProps {
   detail: PointDetail;

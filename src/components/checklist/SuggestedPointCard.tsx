@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionCard } from '@/components/points/ActionCard';
+import { CourseIndicator } from '@/components/points/CourseIndicator';
 import type { RowButton } from '@/components/shared/ButtonRow';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { usePointButtons } from '@/hooks/missions/usePointButtons';
@@ -8,8 +10,6 @@ import { useVisitActions } from '@/hooks/missions/useVisitActions';
 import { palette } from '@/theme/palette';
 import type { ChecklistPoint } from '@/types/checklist.types';
 import { joinLabels } from '@/utils/photoLabels';
-import { ActionCard } from '../ActionCard';
-import { CourseIndicator } from '../CourseIndicator';
 
 interface SuggestedPointCardProps {
   point: ChecklistPoint;

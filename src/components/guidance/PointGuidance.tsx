@@ -10,6 +10,7 @@ import { useVisitActions } from '@/hooks/missions/useVisitActions';
 import type { CaptureView } from '@/services/capture/captureView';
 import { moveCaptureToPoint } from '@/services/capture/moveCaptureToPoint';
 import { needsVisit } from '@/services/missions/pointFilters';
+import { recordVisit } from '@/services/missions/pointVisits';
 import { palette } from '@/theme/palette';
 
 interface PointGuidanceProps {
@@ -30,7 +31,7 @@ export const PointGuidance: FC<PointGuidanceProps> = ({ view, disabled }) => {
   const services = useServices();
   const { runAction, requestConfirmation } = useFeedback();
   const { selectPoint } = useCaptureActions();
-  const { markVisitedAndAdvance } = useVisitActions();
+  const { advanceFromPoint } = useVisitActions();
   const reachedPoint = useReachedPoint({ selectedPointId: point?.id ?? null, currentMissionId });
   const otherPoint = reachedPoint?.id === point?.id ? null : reachedPoint;
   const selectedName = abbreviatePointName(point?.name ?? '');
@@ -41,7 +42,7 @@ export const PointGuidance: FC<PointGuidanceProps> = ({ view, disabled }) => {
   const buildVisitButton = (pointId: string, variant: PromptButton['variant']): PromptButton => ({
     variant,
     label: t('missions.markVisited'),
-    onPress: () => runAction(() => markVisitedAndAdvance(pointId, 'done')),
+    onPress: () => runAction(() => advanceFromPoint(pointId, 'done', recordVisit(services, pointId, 'done'))),
   });
 
   const buildSwitchButton = (target: ReachedPoint): PromptButton => ({

@@ -53,6 +53,12 @@ export const PointMenu: FC<PointMenuProps> = ({ detail: { point, missionTemplate
     label: t('point.enterValues'),
     onPress: () => setOpenDialog('template'),
   };
+  const photoIds = currentRecords.flatMap(({ photos }) => photos.map(({ id }) => id));
+  const movePhotosAction: MenuAction = {
+    icon: 'flag',
+    label: t('point.movePhotos'),
+    onPress: () => navigation.navigate('PointPicker', { photoIds }),
+  };
   const deleteSurveyActions = currentRecords.map((record): MenuAction => ({
     icon: 'delete-outline',
     label:
@@ -75,6 +81,7 @@ export const PointMenu: FC<PointMenuProps> = ({ detail: { point, missionTemplate
     },
     { icon: 'post-add', label: t('point.newSurvey'), onPress: () => startSurveyAt(pointId) },
     ...(canChooseTemplate ? [chooseTemplateAction] : []),
+    ...(photoIds.length > 0 ? [movePhotosAction] : []),
     { icon: 'drive-file-rename-outline', label: t('point.rename'), onPress: () => setOpenDialog('rename') },
     ...deleteSurveyActions,
     { icon: 'wrong-location', label: t('point.deletePoint'), isDestructive: true, onPress: confirmAndDelete },

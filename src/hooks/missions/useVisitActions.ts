@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
+import type { CaptureSelection } from '@/services/capture/captureState';
 import { findSurveyInProgress } from '@/services/capture/captureView';
 import { findNextPoint, readPointName } from '@/services/missions/nearbyPoints';
 import { deleteVisit, recordVisit } from '@/services/missions/pointVisits';
+import { applyVisitMove, type VisitMove } from '@/services/surveys/moveVisit';
 import { restoreSelection } from '@/store/captureSlice';
 import type { RootState } from '@/store/createAppStore';
 import type { ToastRequest } from '@/types/feedback.types';
@@ -14,15 +15,15 @@ import type { VisitOutcome } from '@/types/mission.types';
 
 interface VisitActions {
   /** Also clears Capture's selection if it is this point. */
-  markVisited: (pointId: string, outcome: VisitOutcome, comment?: string) => void;
+  markVisited: (pointId: string, outcome: VisitOutcome, comment: string) => void;
   /** Marks the point done as `markVisited` does, and offers Undo. */
   markDoneWithUndo: (pointId: string) => void;
-  /** Records the visit, then calls `advanceFromPoint`. */
-  markVisitedAndAdvance: (pointId: string, outcome: VisitOutcome) => void;
   /** Selects the mission's nearest unvisited point for Capture. Offers to undo `visitId`, unless it is null. */
   advanceFromPoint: (pointId: string, outcome: VisitOutcome, visitId: string | null) => void;
   /** Offers Undo. The earlier visit and its comment stay in the point's history. */
   markUnvisited: (pointId: string) => void;
+  /** Offers Undo. If Capture has selected the target, it advances to the next point. */
+  moveVisit: (move: VisitMove) => void;
 }
 
 /** Keeps visits and Capture's selected point consistent. Call the actions inside `runAction`. */
@@ -33,52 +34,61 @@ export const useVisitActions = (): VisitActions => {
   const { selectPoint } = useCaptureActions();
   const store = useStore<RootState>();
 
-  return useMemo((): VisitActions => {
-    /** Returns the toast action that deletes the visit and restores Capture's current selection. */
-    const createUndoAction = (visitId: string): ToastRequest['action'] => {
-      const { selection } = store.getState().capture;
-      const onPress = (): void => {
-        deleteVisit(services, visitId);
-        store.dispatch(restoreSelection(selection));
-      };
-      return { label: t('common.undo'), onPress };
+  const getSelection = (): CaptureSelection => store.getState().capture.selection;
+
+  /** Returns the toast action that deletes the visits and restores Capture's current selection. */
+  const createUndoAction = (visitIds: string[]): ToastRequest['action'] => {
+    const selection = getSelection();
+    const onPress = (): void => {
+      for (const visitId of visitIds) deleteVisit(services, visitId);
+      store.dispatch(restoreSelection(selection));
     };
+    return { label: t('common.undo'), onPress };
+  };
 
-    const deselectPoint = (pointId: string): void => {
-      if (store.getState().capture.selection.pointId === pointId && !findSurveyInProgress(services)) selectPoint(null);
-    };
+  const deselectPoint = (pointId: string): void => {
+    if (getSelection().pointId === pointId && !findSurveyInProgress(services)) selectPoint(null);
+  };
 
-    const describeVisit = (pointId: string, status: VisitOutcome | 'pending'): string =>
-      t(`capture.marked.${status}`, { name: readPointName(services, pointId) });
+  const describeVisit = (pointId: string, status: VisitOutcome | 'pending'): string =>
+    t(`capture.marked.${status}`, { name: readPointName(services, pointId) });
 
-    const advanceFromPoint: VisitActions['advanceFromPoint'] = (pointId, outcome, visitId) => {
-      const action = visitId === null ? undefined : createUndoAction(visitId);
-      const message = describeVisit(pointId, outcome);
-      if (findSurveyInProgress(services)) return showToast({ message, action });
+  /** Shows the toast, with the name of the selected point. A survey in progress keeps its own point. */
+  const selectNextPoint = (visitedPointId: string, { message, action }: ToastRequest): void => {
+    if (findSurveyInProgress(services)) return showToast({ message, action });
 
-      const nextPoint = findNextPoint(services, pointId);
-      selectPoint(nextPoint?.id ?? null);
-      const nextStep = nextPoint ? t('capture.nextPointIs', { name: nextPoint.name }) : t('capture.allVisited');
-      showToast({ message: `${message} ${nextStep}`, action });
-    };
+    const nextPoint = findNextPoint(services, visitedPointId);
+    selectPoint(nextPoint?.id ?? null);
+    const nextStep = nextPoint ? t('capture.nextPointIs', { name: nextPoint.name }) : t('capture.allVisited');
+    showToast({ message: `${message} ${nextStep}`, action });
+  };
 
-    return {
-      markVisited: (pointId, outcome, comment) => {
-        recordVisit(services, pointId, outcome, comment);
-        deselectPoint(pointId);
-      },
-      markDoneWithUndo: (pointId) => {
-        const action = createUndoAction(recordVisit(services, pointId, 'done'));
-        deselectPoint(pointId);
-        showToast({ message: describeVisit(pointId, 'done'), action });
-      },
-      markVisitedAndAdvance: (pointId, outcome) =>
-        advanceFromPoint(pointId, outcome, recordVisit(services, pointId, outcome)),
-      advanceFromPoint,
-      markUnvisited: (pointId) => {
-        const action = createUndoAction(recordVisit(services, pointId, null));
-        showToast({ message: describeVisit(pointId, 'pending'), action });
-      },
-    };
-  }, [t, services, showToast, selectPoint, store]);
+  return {
+    markVisited: (pointId, outcome, comment) => {
+      recordVisit(services, pointId, outcome, comment);
+      deselectPoint(pointId);
+    },
+    markDoneWithUndo: (pointId) => {
+      const action = createUndoAction([recordVisit(services, pointId, 'done')]);
+      deselectPoint(pointId);
+      showToast({ message: describeVisit(pointId, 'done'), action });
+    },
+    advanceFromPoint: (pointId, outcome, visitId) => {
+      const action = visitId === null ? undefined : createUndoAction([visitId]);
+      selectNextPoint(pointId, { message: describeVisit(pointId, outcome), action });
+    },
+    markUnvisited: (pointId) => {
+      const action = createUndoAction([recordVisit(services, pointId, null)]);
+      showToast({ message: describeVisit(pointId, 'pending'), action });
+    },
+    moveVisit: (move) => {
+      const { source, target } = move;
+      const action = createUndoAction(applyVisitMove(services, move));
+      const message = target
+        ? t('missions.visitMove.result', { name: target.name })
+        : describeVisit(source.id, 'pending');
+      if (target?.id === getSelection().pointId) selectNextPoint(target.id, { message, action });
+      else showToast({ message, action });
+    },
+  };
 };

@@ -116,6 +116,19 @@ export const missions = {
   unlinked_one: 'Photo removed from its point',
   unlinked_other: '{{count}} photos removed from their point',
 
+  visitMove: {
+    title: 'Move the visit too?',
+    message: '{{targetName}} will be marked as visited, and {{sourceName}} will be to visit again.',
+    confirm: 'Move the visit',
+    decline: 'Only the photos',
+    result: 'Visit moved to {{name}}.',
+  },
+  visitUntick: {
+    title: 'Untick {{sourceName}}?',
+    message: 'Its visit has no photo left. Untick it if it is still to visit.',
+    confirm: 'Untick',
+    decline: 'Keep it visited',
+  },
   markVisited: 'Mark visited',
   reportProblem: 'Report a problem',
 };

@@ -24,6 +24,7 @@ export const point = {
   recordVisit: 'Record visit',
   editVisit: 'Edit visit',
 
+  movePhotos: 'Move photos to another point',
   rename: 'Rename point',
   renameMessage: 'Its photos will be stamped with the new name, and exported again.',
   deletePoint: 'Delete point',

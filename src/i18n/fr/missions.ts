@@ -122,6 +122,19 @@ export const missions: typeof english.missions = {
   unlinked_one: 'Photo détachée de son point',
   unlinked_other: '{{count}} photos détachées de leur point',
 
+  visitMove: {
+    title: 'Rattacher aussi la visite ?',
+    message: '{{targetName}} sera marqué visité, et {{sourceName}} sera de nouveau à visiter.',
+    confirm: 'Rattacher la visite',
+    decline: 'Seulement les photos',
+    result: 'Visite rattachée à {{name}}.',
+  },
+  visitUntick: {
+    title: 'Décocher {{sourceName}} ?',
+    message: 'Sa visite n’a plus de photo. Décochez-le s’il reste à visiter.',
+    confirm: 'Décocher',
+    decline: 'Le laisser visité',
+  },
   markVisited: 'Marquer visité',
   reportProblem: 'Signaler un problème',
 };

@@ -26,6 +26,7 @@ export const point: typeof english.point = {
   recordVisit: 'Noter la visite',
   editVisit: 'Modifier la visite',
 
+  movePhotos: 'Rattacher à un autre point',
   rename: 'Renommer le point',
   renameMessage: 'Ses photos porteront le nouveau nom et seront exportées de nouveau.',
   deletePoint: 'Supprimer le point',

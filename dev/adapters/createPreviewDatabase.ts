@@ -4,6 +4,7 @@ import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
 import type { ServiceAdapters } from '@/types/adapters.types';
 import type { Database, FileStorage } from '@/types/storage.types';
 import { createStoreWriter } from './createStoreWriter';
+import { runSqlJsTransaction } from './openSqlJsDatabase';
 
 /** Calls `onSave` after each synchronous run of writes. */
 const wrapConnection = (connection: SqlJsDatabase, onSave: (bytes: Uint8Array) => void): Database => {
@@ -32,13 +33,15 @@ export const createPreviewDatabase = async (
   sqlJs: SqlJsStatic,
   storageName: string,
   fileStorage: FileStorage,
-): Promise<Pick<ServiceAdapters, 'openDatabase' | 'moveDatabase'>> => {
+): Promise<Pick<ServiceAdapters, 'openDatabase' | 'runTransactionAsync' | 'moveDatabase'>> => {
   const store = createStore(`${storageName}-database`, 'database');
   const writeEntry = createStoreWriter(store);
   let connection = new sqlJs.Database(await get<Uint8Array>(storageName, store));
 
+  const openDatabase = (): Database => wrapConnection(connection, (bytes) => writeEntry(storageName, bytes));
   return {
-    openDatabase: () => wrapConnection(connection, (bytes) => writeEntry(storageName, bytes)),
+    openDatabase,
+    runTransactionAsync: (statements) => runSqlJsTransaction(openDatabase(), connection, statements),
     moveDatabase: async (targetPath) => {
       fileStorage.writeFile(targetPath, (await get<Uint8Array>(storageName, store)) ?? '');
       connection = new sqlJs.Database();

@@ -1,5 +1,5 @@
 import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
-import type { SqlRow, SqlValue, TemporaryDatabase } from '@/types/storage.types';
+import type { Database, SqlRow, SqlValue, TemporaryDatabase } from '@/types/storage.types';
 
 export const querySqlJsRows = (connection: SqlJsDatabase, source: string, parameters?: SqlValue[]): Promise<SqlRow[]> =>
   new Promise((resolve) => {
@@ -17,3 +17,13 @@ export const openSqlJsDatabase = (sqlJs: SqlJsStatic, bytes: Uint8Array): Tempor
     close: () => Promise.resolve(connection.close()),
   };
 };
+
+/** `database` wraps `connection`. Unlike `prepare`, `exec` accepts a statement that is larger than the stack. */
+export const runSqlJsTransaction = (
+  database: Database,
+  connection: SqlJsDatabase,
+  statements: string[],
+): Promise<void> =>
+  new Promise((resolve) =>
+    resolve(database.transaction(() => statements.forEach((source) => connection.exec(source)))),
+  );

@@ -110,11 +110,11 @@ const buildRoute = ({
  * Creates two missions along streets near `SAMPLE_POSITION`. Each starts with four done points, which receive the
  * sample photos, and an inaccessible one.
  */
-export const createSampleMissions = (services: Services, templates: Template[]): void => {
+export const createSampleMissions = async (services: Services, templates: Template[]): Promise<void> => {
   for (const [missionIndex, sample] of SAMPLE_MISSIONS.entries()) {
     const { name, sourceFile, instructionColumn, inaccessibleComment } = sample;
     const templateId = templates[missionIndex]?.id;
-    const missionId = createMission(services, {
+    const missionId = await createMission(services, {
       name,
       sourceFile,
       templateId,

@@ -89,7 +89,7 @@ const surveyPoint = async (
 export const loadSampleData = async (services: Services): Promise<void> => {
   const { database } = services;
   const sampleTemplates = buildStarterTemplates().map((starter) => createTemplate(services, starter));
-  createSampleMissions(services, sampleTemplates);
+  await createSampleMissions(services, sampleTemplates);
 
   for (const [index, mission] of database.select().from(missions).all().entries()) {
     const template = sampleTemplates[index];

@@ -7,7 +7,7 @@ import { createWorkletRunner } from './createWorkletRunner';
 import { readDeviceFont } from './deviceAssets';
 import { DeviceCameraPreview } from './DeviceCameraPreview';
 import { deviceCompassSensors } from './deviceCompassSensors';
-import { moveDeviceDatabase, openDeviceDatabase, openDeviceDatabaseFile } from './deviceDatabase';
+import { moveDeviceDatabase, openDeviceDatabase, openDeviceDatabaseFile, runDeviceTransaction } from './deviceDatabase';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceDictation } from './deviceDictation';
 import { deviceExternalStorage } from './deviceExternalStorage';
@@ -26,6 +26,7 @@ import { openDeviceTemporaryDatabase } from './deviceTemporaryDatabase';
 
 export const createDeviceAdapters = (): Adapters => ({
   openDatabase: openDeviceDatabase,
+  runTransactionAsync: runDeviceTransaction,
   moveDatabase: moveDeviceDatabase,
   openTemporaryDatabase: openDeviceTemporaryDatabase,
   openDatabaseFile: openDeviceDatabaseFile,

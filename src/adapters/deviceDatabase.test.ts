@@ -18,7 +18,8 @@ let database;
 
 const nativeModule = createFakeExpoSqlite(() => connection);
 globalThis.expo.modules.ExpoSQLite = nativeModule;
-const { moveDeviceDatabase, openDeviceDatabase, openDeviceDatabaseFile } = jest.requireActual('./deviceDatabase');
+const { moveDeviceDatabase, openDeviceDatabase, openDeviceDatabaseFile, runDeviceTransaction } =
+  jest.requireActual('./deviceDatabase');
 
 beforeEach(async () => {
   connection = new (await initSqlJs()).Database();
@@ -81,6 +82,47 @@ it('keeps the text that follows a NUL', () => {
   database.insert(notes).values({ content: 'Pole\0 12' }).run();
 
   expect(database.select().from(notes).all()[0].content).toBe('Pole 12');
+});
+
+describe('an asynchronous transaction', () => {
+  const buildInsert = (content) => `insert into notes (content) values ('${content}')`;
+  const listContents = () =>
+    database
+      .select()
+      .from(notes)
+      .all()
+      .map(({ content }) => content);
+
+  it('commits every statement', async () => {
+    await runDeviceTransaction([buildInsert('First'), buildInsert('Second')]);
+
+    expect(listContents()).toEqual(['First', 'Second']);
+  });
+
+  it('is one native call, during which SQLite holds the mutex', async () => {
+    const execAsync = jest.spyOn(nativeModule.NativeDatabase.prototype, 'execAsync');
+    await runDeviceTransaction(['select 1', 'select 2']);
+
+    expect(execAsync.mock.calls).toEqual([['begin;\nselect 1;\nselect 2;\ncommit']]);
+  });
+
+  it('rolls back when a statement fails', async () => {
+    await expect(runDeviceTransaction([buildInsert('First'), buildInsert('First')])).rejects.toThrow('UNIQUE');
+
+    expect(listContents()).toEqual([]);
+  });
+
+  it('reports a full disk and not the rollback that follows it', async () => {
+    database.all(sql`PRAGMA max_page_count = 4`);
+
+    await expect(runDeviceTransaction([buildInsert('x'.repeat(100_000))])).rejects.toThrow('database or disk is full');
+  });
+
+  it('keeps the text that follows a NUL', async () => {
+    await runDeviceTransaction([buildInsert('Pole\0 12')]);
+
+    expect(listContents()).toEqual(['Pole 12']);
+  });
 });
 
 it('closes the database, then moves its write-ahead log and its file', async () => {

@@ -22,9 +22,8 @@ type DriverStatement = Record<ExecuteMethod, (parameters: SQLiteBindValue[]) => 
 const DATABASE_NAME = 'jalon.db';
 const EMPTY_RESULT: BufferedResult = { changes: 0, lastInsertRowId: 0, getAllSync: () => [], getFirstSync: () => null };
 
-// iOS binds text as a C string, which would drop everything after a NUL.
-const removeNulCharacters = (value: SQLiteBindValue): SQLiteBindValue =>
-  typeof value === 'string' ? value.replace(/\0/g, '') : value;
+// SQLite receives a script, and on iOS any text, as a C string, which would drop everything after a NUL.
+const removeNulCharacters = (text: string): string => text.replace(/\0/g, '');
 
 /** Drizzle never finalizes a statement and garbage collection does not either, so each execution finalizes its own. */
 const createDriverStatement = (connection: SQLiteDatabase, source: string): DriverStatement => {
@@ -34,7 +33,8 @@ const createDriverStatement = (connection: SQLiteDatabase, source: string): Driv
 
     const statement: DriverStatement & Pick<SQLiteStatement, 'finalizeSync'> = connection.prepareSync(source);
     try {
-      const result = statement[method](parameters.map(removeNulCharacters));
+      const values = parameters.map((value) => (typeof value === 'string' ? removeNulCharacters(value) : value));
+      const result = statement[method](values);
       const rows = result.getAllSync();
       const { changes, lastInsertRowId } = result;
       return { changes, lastInsertRowId, getAllSync: () => rows, getFirstSync: () => rows[0] };
@@ -61,6 +61,18 @@ export const openDeviceDatabase = (): Database => {
   const connection = openDatabaseSync(DATABASE_NAME);
   appConnections.push(connection);
   return wrapConnection(connection);
+};
+
+/** `sqlite3_exec` holds the connection's mutex throughout, so no other statement runs inside the transaction. */
+export const runDeviceTransaction = async (statements: string[]): Promise<void> => {
+  const [connection] = appConnections;
+  if (!connection) throw new Error(`Database is not open: name=${DATABASE_NAME}`);
+  try {
+    await connection.execAsync(removeNulCharacters(['begin', ...statements, 'commit'].join(';\n')));
+  } catch (error) {
+    if (connection.isInTransactionSync()) connection.execSync('rollback');
+    throw error;
+  }
 };
 
 export const moveDeviceDatabase = async (targetPath: string): Promise<void> => {

@@ -21,7 +21,7 @@ export interface CoreServices extends ServiceAdapters {
   /** Emits the origin of each failure that a damaged database has caused. */
   databaseDamage: Emitter<'action' | 'background'>;
   graphics: Graphics;
-  /** Held by renders, deletions, backups and restores. A holder must not await the render queue, which would deadlock. */
+  /** Held by renders, deletions, bulk writes, backups and restores. A holder must not await one, which would deadlock. */
   photoFileLock: Lock;
   temporaryFiles: TemporaryFiles;
 }

@@ -10,9 +10,9 @@ export const { useGetMissionToUpdateQuery, useFindRevisedMissionQuery } = servic
     getMissionToUpdate: build.query<{ mission: Mission | null; storedPoints: StoredPoint[] }, string>({
       query:
         (missionId) =>
-        ({ database }) => ({
+        async ({ database }) => ({
           mission: findMission(database, missionId),
-          storedPoints: listStoredPoints(database, missionId),
+          storedPoints: await listStoredPoints(database, missionId),
         }),
       providesTags: ['missions'],
     }),

@@ -26,6 +26,8 @@ import type {
 /** Adapters that do not depend on React. */
 export interface ServiceAdapters {
   openDatabase: () => Database;
+  /** Runs `statements` on the app's database in one transaction. On a phone, it runs outside the JavaScript thread. */
+  runTransactionAsync: (statements: string[]) => Promise<void>;
   /** Closes the app's database and moves it to `targetPath` of `fileStorage`. `openDatabase` then gives an empty one. */
   moveDatabase: (targetPath: string) => Promise<void>;
   openTemporaryDatabase: (bytes: Uint8Array) => Promise<TemporaryDatabase>;

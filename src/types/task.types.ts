@@ -6,8 +6,8 @@ export interface TaskControl {
 }
 
 /** Reverts one committed command. */
-export interface Reversal {
+export interface Reversal<Result = void> {
   /** False once a later change has made the command irreversible. */
   canRevert: () => boolean;
-  revertChange: () => void;
+  revertChange: () => Result;
 }

@@ -86,8 +86,8 @@ describe('survey record with 4 steps and 5 fields', () => {
     ]);
   });
 
-  it('marks only that point as done', () => {
-    expect(listStoredPoints().map((point) => point.visitOutcome)).toEqual(['done', null, null]);
+  it('marks only that point as done', async () => {
+    expect((await listStoredPoints()).map((point) => point.visitOutcome)).toEqual(['done', null, null]);
   });
 
   it('selects the nearest unvisited point, not the next in the route', async () => {
@@ -142,7 +142,11 @@ describe('survey record after the first of two steps', () => {
     for (const label of [...buttonLabels, 'Report a problem', 'Inaccessible']) await pressButton(label);
 
     await screen.findByRole('button', { name: 'Choose a point', value: { text: 'P-003' } });
-    expect(listStoredPoints()[0]).toMatchObject({ visitOutcome: 'inaccessible', photoCount: 1, blankFieldLabels: [] });
+    expect((await listStoredPoints())[0]).toMatchObject({
+      visitOutcome: 'inaccessible',
+      photoCount: 1,
+      blankFieldLabels: [],
+    });
   });
 
   it('warns at another pole, and moves there on request', async () => {
@@ -260,7 +264,7 @@ describe('survey record in its form', () => {
     await relaunchApp(phone);
     await pressButton('Mark visited');
 
-    expect(listStoredPoints()[0].visitOutcome).toBe('done');
+    expect((await listStoredPoints())[0].visitOutcome).toBe('done');
   });
 
   it('stays saved, at a selected and unvisited point, when Done is undone', async () => {
@@ -274,7 +278,7 @@ describe('survey record in its form', () => {
     await pressButton('Done, next');
 
     await expectText('Material is required');
-    expect(listStoredPoints()[0].visited).toBe(false);
+    expect((await listStoredPoints())[0].visited).toBe(false);
   });
 });
 
@@ -309,7 +313,7 @@ describe('survey record', () => {
     jest.spyOn(Date, 'now').mockReturnValue(secondDate);
     await saveWithRequiredValue('Done, next');
 
-    expect(listStoredPoints()[0]).toMatchObject({ visitOutcome: 'done', visitedAt: secondDate });
+    expect((await listStoredPoints())[0]).toMatchObject({ visitOutcome: 'done', visitedAt: secondDate });
   });
 
   it('holds values entered with no photo', async () => {

@@ -61,9 +61,11 @@ export const injectFault = (services, { faultIndex, onFault, canFail }) => {
   interceptFileWrites(services.fileStorage, 'phone', onFaultPoint);
   interceptFileWrites(services.externalStorage.driveStorage, 'drive', onFaultPoint);
   interceptMethod(services.preferences, 'setItem', (key) => onFaultPoint({ label: `set ${key}`, volume: 'phone' }));
-  interceptMethod(services.connection, 'prepare', (statement) => {
-    if (WRITE_STATEMENT_PATTERN.test(statement))
+  for (const methodName of ['prepare', 'exec']) {
+    interceptMethod(services.connection, methodName, (statement) => {
+      if (!WRITE_STATEMENT_PATTERN.test(statement)) return;
       onFaultPoint({ label: statement.trim().slice(0, 40), volume: 'phone' });
-  });
+    });
+  }
   return fault;
 };

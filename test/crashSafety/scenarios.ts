@@ -135,7 +135,10 @@ export const SCENARIOS = {
       const oldPhone = await createPhoneWithDrive(services);
       const { id } = await createSavedPhoto(oldPhone, { note: 'Cracked', hasVoiceNote: true });
       await oldPhone.renderQueue.ensureRendered(id);
-      createMission(oldPhone, { name: 'Riom', points: [{ name: 'P-1', lat: 45, lon: 3, importedAttributes: {} }] });
+      await createMission(oldPhone, {
+        name: 'Riom',
+        points: [{ name: 'P-1', lat: 45, lon: 3, importedAttributes: {} }],
+      });
       await backUpToDrive(oldPhone);
       await prepareRenderedPhoto(services);
     },

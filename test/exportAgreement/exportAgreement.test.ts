@@ -50,8 +50,8 @@ const buildExpectedTables = (model) => {
 };
 
 /** Reads the queries of the mission screen, Point detail and Photo Detail. */
-const readScreenTables = ({ services, mission }) => {
-  const { points } = readChecklist(services.database, mission.id);
+const readScreenTables = async ({ services, mission }) => {
+  const { points } = await readChecklist(services.database, mission.id);
   const details = points.map(({ id }) => readPointDetail(services.database, id));
   const records = details.flatMap(({ currentRecords, history }) => [
     ...currentRecords,
@@ -124,7 +124,7 @@ it('export agrees with the screens', async () => {
       const expectedTables = buildExpectedTables(job.model);
       deliveredPoints = (await deliverChanges(job)) ?? deliveredPoints;
 
-      expect(readScreenTables(job)).toEqual(expectedTables);
+      expect(await readScreenTables(job)).toEqual(expectedTables);
       expect(deliveredPoints).toEqual(expectedTables.points);
     }
     expect(parseExportedTables(await exportEntries(job.services))).toEqual(buildExpectedTables(job.model));

@@ -165,7 +165,7 @@ export const runUserCommand = async (job, { commandIndex, pointIndex, index, isU
 
   const undoCommand = await runCommand(job, { pointId: job.pointIds[pointIndex], pointName, index });
   if (isUndone && undoCommand) {
-    undoCommand();
+    await undoCommand();
     job.model = previousModel;
   }
 };

@@ -38,6 +38,14 @@ export const createFakeExpoSqlite = (getConnection) => {
       openPaths.delete(this.path);
     }
 
+    execSync(source) {
+      getConnection().exec(source);
+    }
+
+    async execAsync(source) {
+      this.execSync(source);
+    }
+
     prepareSync(nativeStatement, source) {
       nativeStatement.statement = getConnection().prepare(source);
       openStatements.add(nativeStatement);

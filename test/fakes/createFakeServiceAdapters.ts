@@ -4,7 +4,7 @@ import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 import { createMemoryFileStorage } from '@dev/adapters/createMemoryFileStorage';
 import { createMemoryMapFileAccess } from '@dev/adapters/map/createMemoryMapFileAccess';
-import { openSqlJsDatabase } from '@dev/adapters/openSqlJsDatabase';
+import { openSqlJsDatabase, runSqlJsTransaction } from '@dev/adapters/openSqlJsDatabase';
 import { openMemoryDatabaseFile } from '@dev/adapters/openMemoryDatabaseFile';
 import { runWorkletDirectly } from '@dev/adapters/runWorkletDirectly';
 import { createEmitter } from '@/utils/createEmitter';
@@ -26,7 +26,7 @@ const FONT_PATHS = {
 /** The adapters of one simulated phone, with real SQLite. They also run in plain Node, for the benchmarks. */
 export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
   const sqlJs = await initSqlJs();
-  const connection = new sqlJs.Database(databaseBytes);
+  let connection = new sqlJs.Database(databaseBytes);
   let database = drizzle(connection);
   const preferenceValues = new Map();
   // Tests set `freeBytes`, `pickedFile` and `shareOutcome` (an array for several files), and read the rest.
@@ -47,10 +47,12 @@ export const createFakeServiceAdapters = async (databaseBytes?: Uint8Array) => {
     connection,
     database,
     openDatabase: () => database,
+    runTransactionAsync: (statements) => runSqlJsTransaction(database, connection, statements),
     // A test passes the damaged file as `databaseBytes`.
     moveDatabase: async (targetPath) => {
       fileStorage.writeFile(targetPath, databaseBytes);
-      database = drizzle(new sqlJs.Database());
+      connection = new sqlJs.Database();
+      database = drizzle(connection);
     },
     openTemporaryDatabase: async (bytes) => openSqlJsDatabase(sqlJs, bytes),
     openDatabaseFile: (path) => openMemoryDatabaseFile(sqlJs, fileStorage, path),

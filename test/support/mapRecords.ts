@@ -1,7 +1,6 @@
 import { generatePhotoRows } from '@dev/sampleData/generatePhotoRows';
 import { insertPhotosWithSurveys } from '@dev/sampleData/insertPhotosWithSurveys';
-import { insertRows } from '@/services/database/insertRows';
-import { spans } from '@/services/database/schema';
+import { buildBulkInsert } from '@/services/database/jsonRows';
 import { MARKER_LAYERS } from '@/services/map/layerChoices';
 import { projectToMercator } from '@/utils/mercator';
 import { GOOD_FIX } from '../fakes/createFakeLocation';
@@ -25,7 +24,14 @@ export const sumProperty = (items, propertyName) => items.reduce((total, item) =
 export const insertSpans = async (services, pointId, spanOverrides) => {
   const { surveyId } = await createSavedPhoto(services, { pointId });
   const measurements = { lengthM: 38, isLengthMeasured: true, azimuthDeg: 44, isAzimuthMeasured: true };
-  const span = { surveyId, targetLabel: '', azimuthRef: 'true', templateValues: {}, ...measurements };
+  const span = {
+    surveyId,
+    targetPointId: null,
+    targetLabel: '',
+    azimuthRef: 'true',
+    templateValues: {},
+    ...measurements,
+  };
   const rows = spanOverrides.map((overrides, order) => ({ ...span, id: `${surveyId}-${order}`, order, ...overrides }));
-  insertRows(services.database, spans, rows);
+  services.database.run(buildBulkInsert('spans', rows));
 };

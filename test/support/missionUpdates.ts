@@ -15,7 +15,7 @@ const DEFAULT_OPTIONS = { keyHeader: null, importsVisits: true, updatesList: fal
 export const importListedMission = async (services, content, choices = {}) => {
   const { database } = services;
   const firstFile = await parseRouteFile(services, { files: [createPickedFile('first.csv', content)], ...choices });
-  const missionId = createImportedMission(services, { name: 'North', templateId: null }, firstFile);
+  const missionId = await createImportedMission(services, { name: 'North', templateId: null }, firstFile);
 
   const readRevision = (revisedContent) =>
     parseRouteFile(services, {
@@ -31,7 +31,7 @@ export const importListedMission = async (services, content, choices = {}) => {
     getPoint: (pointName) => listPoints().find(({ name }) => name === pointName),
     planUpdate: async (revisedContent, options = {}) => {
       const { result } = await readRevision(revisedContent);
-      return planMissionUpdate(listStoredPoints(database, missionId), result, { ...DEFAULT_OPTIONS, ...options });
+      return planMissionUpdate(await listStoredPoints(database, missionId), result, { ...DEFAULT_OPTIONS, ...options });
     },
     applyUpdate: async (revisedContent, options = {}) =>
       applyMissionUpdate(services, missionId, await readRevision(revisedContent), { ...DEFAULT_OPTIONS, ...options }),

@@ -3,9 +3,9 @@ import { renderStreetScene } from '@dev/sampleData/renderStreetScene';
 import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
 import { resolveCaptureTarget } from '@/services/capture/captureState';
 import { prepareCaptureStorage } from '@/services/capture/storeCapture';
-import { insertRows } from '@/services/database/insertRows';
+import { buildBulkInsert } from '@/services/database/jsonRows';
 import { refreshPointStates } from '@/services/database/refreshPointStates';
-import { missionPoints, missions, photos, pointVisits, templates } from '@/services/database/schema';
+import { missions, photos, templates } from '@/services/database/schema';
 import { findMission } from '@/services/missions/missionQueries';
 import { listMissionPoints } from '@/services/missions/pointQueries';
 import { buildPointRow } from '@/services/missions/pointRows';
@@ -14,6 +14,7 @@ import { getPhoto } from '@/services/photos/photoQueries';
 import { saveSurvey } from '@/services/surveys/closeDraft';
 import { getSurveyDraft } from '@/services/surveys/draftQueries';
 import { updatePhotoDraft } from '@/services/surveys/editDraft';
+import { groupByKey } from '@/utils/groupByKey';
 import { GOOD_FIX } from '../fakes/createFakeLocation';
 
 let smallJpeg;
@@ -124,8 +125,10 @@ export const insertMission = ({ database }, { points: pointOverrides = [{}], ...
     if (visited) visitRows.push({ ...visit, id: createUuid(), pointId: row.id });
   });
   database.insert(missions).values(mission).run();
-  insertRows(database, missionPoints, pointRows);
-  insertRows(database, pointVisits, visitRows);
+  for (const rows of groupByKey(pointRows, (row) => Object.keys(row).join()).values()) {
+    database.run(buildBulkInsert('missionPoints', rows));
+  }
+  database.run(buildBulkInsert('pointVisits', visitRows));
   refreshPointStates(database);
   return { mission: findMission(database, mission.id), points: listMissionPoints(database, mission.id) };
 };

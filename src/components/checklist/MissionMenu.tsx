@@ -35,7 +35,7 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
   const missionId = mission.id;
 
   const repeatAndOpen = async (name: string): Promise<void> =>
-    onRepeated(await runWithProgress(t('missions.repeating'), () => repeatMission(services, missionId, name)));
+    onRepeated(await runWithProgress(t('missions.creating'), () => repeatMission(services, missionId, name)));
 
   const archiveAndClose = (): void => {
     archiveMission();
@@ -44,7 +44,7 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
 
   const confirmAndDelete = async (): Promise<void> => {
     if (!(await confirmDeletion({ missionId }, mission.name))) return;
-    deleteMission(services, missionId);
+    await runWithProgress(t('missions.deleting'), () => deleteMission(services, missionId));
     onRemoved();
   };
 

@@ -65,8 +65,8 @@ export const MissionUpdateForm: FC<MissionUpdateFormProps> = ({ mission, storedP
       });
       if (!isConfirmed) return;
     }
-    await runWithProgress(t('missionUpdate.applying'), () =>
-      Promise.resolve(applyMissionUpdate(services, mission.id, update.file, update.options)),
+    await runWithProgress(t('missionUpdate.applying'), (control) =>
+      applyMissionUpdate(services, mission.id, update.file, update.options, control),
     );
     openMission(mission.id);
     showToast({ message: t('missionUpdate.applied') });

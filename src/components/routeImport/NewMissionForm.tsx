@@ -58,11 +58,12 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ fileListId, onCreated 
 
   const submitForm = form.handleSubmit(async ({ name }) => {
     const mission = { name, templateId };
-    if (!importedFile) return onCreated(createMission(services, mission), null);
-    const missionId = createImportedMission(services, mission, importedFile);
-    onCreated(missionId, importedFile.result);
+    const missionId = await runWithProgress(t('missions.creating'), (control) =>
+      importedFile ? createImportedMission(services, mission, importedFile, control) : createMission(services, mission),
+    );
+    onCreated(missionId, importedFile?.result ?? null);
     // The mission stays if its lines are refused or cancelled.
-    if (importsShapes && shapeCount > 0) {
+    if (importedFile && importsShapes && shapeCount > 0) {
       await runWithProgress(t('missionLayers.adding'), (control) =>
         importListShapes(services, missionId, importedFile, control),
       );

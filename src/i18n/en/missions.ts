@@ -49,7 +49,8 @@ export const missions = {
   repeat: 'Repeat mission',
   repeatMessage:
     'The new mission has the same points and settings, all to visit. Each point shows its survey from this one, to compare.',
-  repeating: 'Creating the mission',
+  creating: 'Creating the mission',
+  deleting: 'Deleting the mission',
   createRepeat: 'Create the mission',
   archive: 'Archive mission',
   unarchive: 'Unarchive',

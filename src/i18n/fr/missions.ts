@@ -51,7 +51,8 @@ export const missions: typeof english.missions = {
   repeat: 'Refaire la mission',
   repeatMessage:
     'La nouvelle mission reprend les réglages et les points, tous à visiter. Chaque point montre son relevé précédent, pour comparer.',
-  repeating: 'Création de la mission',
+  creating: 'Création de la mission',
+  deleting: 'Suppression de la mission',
   createRepeat: 'Créer la mission',
   archive: 'Archiver la mission',
   unarchive: 'Désarchiver',

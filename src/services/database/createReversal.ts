@@ -1,7 +1,5 @@
-import type { ChangeTopic, CoreServices } from '@/services/createServices';
 import type { Database } from '@/types/storage.types';
 import type { Reversal } from '@/types/task.types';
-import { commitWrite } from './commitWrite';
 import { surveyDrafts } from './schema';
 import { readRevision } from './versionedTables';
 
@@ -17,19 +15,15 @@ const readDatabaseState = (database: Database): string => {
   return [readRevision(database), invalidationCounts.get(database), ...drafts.map(({ surveyId }) => surveyId)].join();
 };
 
-/** Call it just after a commit. `write` restores earlier rows, which is valid until a row changes or a draft opens. */
-export const createReversal = (
-  services: CoreServices,
-  topic: ChangeTopic,
-  write: (transaction: Database) => void,
-): Reversal => {
-  const expectedState = readDatabaseState(services.database);
-  const canRevert = (): boolean => readDatabaseState(services.database) === expectedState;
+/** Call it just after a commit. `restoreRows` is valid until a row changes or a draft opens. */
+export const createReversal = <Result>(database: Database, restoreRows: () => Result): Reversal<Result> => {
+  const expectedState = readDatabaseState(database);
+  const canRevert = (): boolean => readDatabaseState(database) === expectedState;
   return {
     canRevert,
     revertChange: () => {
       if (!canRevert()) throw new Error(`Database changed since the command: expectedState=${expectedState}`);
-      commitWrite(services, topic, write);
+      return restoreRows();
     },
   };
 };

@@ -1,9 +1,9 @@
 import { Column, is, sql, type GetColumnData, type SQL } from 'drizzle-orm';
 import type { Database } from '@/types/storage.types';
 
-type Selection = Record<string, Column | SQL>;
+export type Selection = Record<string, Column | SQL>;
 
-type SelectedRow<Fields extends Selection> = {
+export type SelectedRow<Fields extends Selection> = {
   [Name in keyof Fields]: Fields[Name] extends SQL<infer Value>
     ? Value
     : Fields[Name] extends Column

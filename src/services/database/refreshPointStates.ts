@@ -59,13 +59,14 @@ const UPDATE_POINTS = `
     )
   where isStale`;
 
+export const REFRESH_STATEMENTS = [sql.raw(UPDATE_SURVEYS), sql.raw(UPDATE_POINTS)];
+
 /**
  * Derives the status, position and completeness of each stale point from its visits and surveys. The results are stored
  * so that the map can index them and a list reads one row for each point. Returns whether a point was stale.
  */
 export const refreshPointStates = (transaction: Database): boolean => {
   if (transaction.all(sql`select 1 from missionPoints where isStale limit 1`).length === 0) return false;
-  transaction.run(sql.raw(UPDATE_SURVEYS));
-  transaction.run(sql.raw(UPDATE_POINTS));
+  for (const statement of REFRESH_STATEMENTS) transaction.run(statement);
   return true;
 };

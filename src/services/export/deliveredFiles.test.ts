@@ -141,7 +141,7 @@ describe('changes.csv', () => {
 
 describe('Undo of a move', () => {
   it('leaves nothing new to export', async () => {
-    (await movePhotosToPoint(services, [photo.id], points[1].id)).revertChange();
+    await (await movePhotosToPoint(services, [photo.id], points[1].id)).revertChange();
 
     expect(summarizeExport(services, NOT_EXPORTED).photoCount).toBe(0);
   });

@@ -3,8 +3,8 @@ import type { Feature } from 'geojson';
 import { v4 as createUuid } from 'uuid';
 import { getCurrentLanguage } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
+import { commitBulkWrite } from '@/services/database/commitBulkWrite';
 import { commitWrite } from '@/services/database/commitWrite';
-import { insertRows } from '@/services/database/insertRows';
 import { missionLayers } from '@/services/database/schema';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
@@ -98,7 +98,8 @@ export const addMissionLayers = async (
 
   const newRows = rows.filter((row) => !isAlreadyStored(services.database, row));
   assertWithinLimits(services.database, missionId, newRows);
-  commitWrite(services, 'missions', (transaction) => insertRows(transaction, missionLayers, newRows));
+  const statements = newRows.map((row) => services.database.insert(missionLayers).values(row));
+  await commitBulkWrite(services, 'missions', statements);
   return { duplicateCount: rows.length - newRows.length };
 };
 

@@ -1,6 +1,7 @@
-import { and, between, count, desc, eq, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
 import { missionPoints, missions } from '@/services/database/schema';
+import { readPointsInBatches } from '@/services/missions/pointQueries';
 import type { Coordinates } from '@/types/geo.types';
 import type { Mission } from '@/types/mission.types';
 import type { StoredPoint } from '@/types/missionUpdate.types';
@@ -9,31 +10,24 @@ import type { Database } from '@/types/storage.types';
 /** About a kilometre. */
 const AREA_MARGIN_DEG = 0.01;
 
-/** Returns the points in route order. */
-export const listStoredPoints = (database: Database, missionId: string): StoredPoint[] => {
-  const { id, name, order, origin, listedName, listedLat, listedLon, isRemovedFromList, importedAttributes } =
-    missionPoints;
-  const hasVisit = sql`exists (select 1 from pointVisits where pointId = missionPoints.id)`.mapWith(Boolean);
-  const hasSurvey = sql`exists (select 1 from surveys where pointId = missionPoints.id)`.mapWith(Boolean);
-  return database
-    .select({
-      id,
-      name,
-      order,
-      origin,
-      listedName,
-      listedLat,
-      listedLon,
-      isRemovedFromList,
-      importedAttributes,
-      hasVisit,
-      hasSurvey,
-    })
-    .from(missionPoints)
-    .where(eq(missionPoints.missionId, missionId))
-    .orderBy(order)
-    .all();
-};
+const hasRowIn = (tableName: string): SQL<boolean> =>
+  sql`json(iif(exists (select 1 from ${sql.identifier(tableName)} where pointId = missionPoints.id), 'true', 'false'))`;
+
+/** Resolves to the points in route order. */
+export const listStoredPoints = (database: Database, missionId: string): Promise<StoredPoint[]> =>
+  readPointsInBatches(database, missionId, {
+    id: missionPoints.id,
+    name: missionPoints.name,
+    order: missionPoints.order,
+    origin: missionPoints.origin,
+    listedName: missionPoints.listedName,
+    listedLat: missionPoints.listedLat,
+    listedLon: missionPoints.listedLon,
+    isRemovedFromList: missionPoints.isRemovedFromList,
+    importedAttributes: missionPoints.importedAttributes,
+    hasVisit: hasRowIn('pointVisits'),
+    hasSurvey: hasRowIn('surveys'),
+  });
 
 /** Returns the mission that already has most of `points`, by name and in their area. */
 export const findRevisedMission = (

@@ -21,14 +21,16 @@ beforeEach(async () => {
 const listPointNames = (missionId) => listPointSummaries(services.database, missionId).map(({ name }) => name);
 
 describe('createMission', () => {
-  it('stores 2,000 points in route order', () => {
+  it('stores 2,000 points in route order', async () => {
     const points = buildPoints(2000);
 
-    expect(listPointNames(createMission(services, { name: 'East', points }))).toEqual(points.map(({ name }) => name));
+    expect(listPointNames(await createMission(services, { name: 'East', points }))).toEqual(
+      points.map(({ name }) => name),
+    );
   });
 
-  it('stores the attributes and the map position of a point', () => {
-    const missionId = createMission(services, { name: 'East', points: buildPoints(1) });
+  it('stores the attributes and the map position of a point', async () => {
+    const missionId = await createMission(services, { name: 'East', points: buildPoints(1) });
 
     expect(getPoint(services.database, listPointSummaries(services.database, missionId)[0].id)).toMatchObject({
       ...projectToMercator(POSITION),
@@ -36,18 +38,18 @@ describe('createMission', () => {
     });
   });
 
-  it('creates an open mission without a file', () => {
-    createMission(services, { name: '  East  side ' });
+  it('creates an open mission without a file', async () => {
+    await createMission(services, { name: '  East  side ' });
 
     expect(listMissionSummaries(services.database)).toMatchObject([
       { name: 'East side', sourceFile: '', status: 'open', pointCount: 0, visitedCount: 0 },
     ]);
   });
 
-  it('stores nothing if the last insert fails', () => {
+  it('stores nothing if the last insert fails', async () => {
     const points = [...buildPoints(150), { ...buildPoints(1)[0], name: null }];
 
-    expect(() => createMission(services, { name: 'East', points })).toThrow('insert into "missionPoints"');
+    await expect(createMission(services, { name: 'East', points })).rejects.toThrow('NOT NULL constraint failed');
     expect(listMissionSummaries(services.database)).toEqual([]);
   });
 });
@@ -70,14 +72,14 @@ describe('renameMission and deleteMission', () => {
   it.each([renameMission, deleteMission])('%p leaves the photos unchanged', async (changeMission) => {
     const { mission, points } = insertMission(services);
     const photo = await createSavedPhoto(services, { pointId: points[0].id });
-    changeMission(services, mission.id, 'Renamed');
+    await changeMission(services, mission.id, 'Renamed');
 
     expect(listPhotos(services)).toEqual([photo]);
   });
 
-  it('deletes the points with their mission', () => {
+  it('deletes the points with their mission', async () => {
     const { mission } = insertMission(services);
-    deleteMission(services, mission.id);
+    await deleteMission(services, mission.id);
 
     expect(listPointNames(mission.id)).toEqual([]);
   });
@@ -100,8 +102,8 @@ describe('appendPoint', () => {
     expect(findMissionSummary(services.database, mission.id).status).toBe('open');
   });
 
-  it('refuses a 2,001st point', () => {
-    const missionId = createMission(services, { name: 'East', points: buildPoints(2000) });
+  it('refuses a 2,001st point', async () => {
+    const missionId = await createMission(services, { name: 'East', points: buildPoints(2000) });
 
     expect(() => appendPoint(services, missionId, 'Extra', POSITION)).toThrow('pointCount=2001');
   });

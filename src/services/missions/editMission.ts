@@ -1,12 +1,16 @@
 import { eq } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
+import { commitBulkWrite } from '@/services/database/commitBulkWrite';
 import { commitWrite } from '@/services/database/commitWrite';
 import { buildBulkInsert } from '@/services/database/jsonRows';
 import { missionPoints, missions } from '@/services/database/schema';
 import type { RoutePoint } from '@/types/routeImport.types';
+import type { TaskControl } from '@/types/task.types';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
+import { mapInBatches } from '@/utils/mapInBatches';
 import { nameSchema } from './missionInputs';
-import { assertPointCount, buildPointRow, deletePointRows } from './pointRows';
+import { assertPointCount, buildPointDeletion, buildPointRow } from './pointRows';
 
 type MissionSettings = Partial<Omit<typeof missions.$inferInsert, 'id' | 'name' | 'createdAt' | 'versionVector'>>;
 
@@ -15,24 +19,24 @@ interface NewMission extends MissionSettings {
   points?: RoutePoint[];
 }
 
-/** Stores a mission and its points in one transaction, and returns its id. */
-export const createMission = (services: Services, { name, points = [], ...settings }: NewMission): string => {
+/** Stores a mission and its points in one transaction, and resolves to its id. */
+export const createMission = async (
+  services: Services,
+  { name, points = [], sourceFile = '', ...settings }: NewMission,
+  control: Partial<TaskControl> = {},
+): Promise<string> => {
   assertPointCount(points.length);
   const missionId = createUuid();
-  const pointRows = points.map((point, order) => buildPointRow(point, { missionId, order, origin: 'list' }));
-  commitWrite(services, 'missions', (transaction) => {
-    transaction
-      .insert(missions)
-      .values({
-        ...settings,
-        sourceFile: settings.sourceFile ?? '',
-        id: missionId,
-        name: nameSchema.parse(name),
-        createdAt: Date.now(),
-      })
-      .run();
-    transaction.run(buildBulkInsert('missionPoints', pointRows));
-  });
+  const row = { ...settings, id: missionId, name: nameSchema.parse(name), sourceFile, createdAt: Date.now() };
+  const pointInserts = await mapInBatches(
+    [...points.entries()],
+    (batch) => {
+      const rows = batch.map(([order, point]) => buildPointRow(point, { missionId, order, origin: 'list' }));
+      return [buildBulkInsert('missionPoints', rows)];
+    },
+    createProgressReporter(control, SHORT_YIELD_INTERVAL_MS),
+  );
+  await commitBulkWrite(services, 'missions', [services.database.insert(missions).values(row), ...pointInserts]);
   return missionId;
 };
 
@@ -55,8 +59,8 @@ export const renameMission = (services: Services, missionId: string, name: strin
 };
 
 /** Its photos and their values stay in the library. */
-export const deleteMission = (services: Services, missionId: string): void =>
-  commitWrite(services, 'missions', (transaction) => {
-    deletePointRows(transaction, eq(missionPoints.missionId, missionId));
-    transaction.delete(missions).where(eq(missions.id, missionId)).run();
-  });
+export const deleteMission = (services: Services, missionId: string): Promise<void> =>
+  commitBulkWrite(services, 'missions', [
+    ...buildPointDeletion(eq(missionPoints.missionId, missionId)),
+    services.database.delete(missions).where(eq(missions.id, missionId)),
+  ]);

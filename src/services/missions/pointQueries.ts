@@ -1,8 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { and, between, eq, max, sql } from 'drizzle-orm';
+import { readRowsAsJson, type SelectedRow, type Selection } from '@/services/database/readRowsAsJson';
 import { missionPoints, missions } from '@/services/database/schema';
 import type { MissionPoint, PointSummary } from '@/types/mission.types';
 import type { PointLink } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
+import { yieldToEventLoop } from '@/utils/scheduling';
+
+const POINTS_PER_BATCH = 500;
 
 export const EMPTY_POINT_LINK: PointLink = { missionId: null, missionName: null, pointId: null, pointName: null };
 
@@ -73,3 +77,27 @@ export const listPointSummaries = (database: Database, missionId: string): Point
     .where(eq(missionPoints.missionId, missionId))
     .orderBy(missionPoints.order)
     .all();
+
+/** Resolves to `fields` of each point, in route order. It yields between batches of a large mission. */
+export const readPointsInBatches = async <Fields extends Selection>(
+  database: Database,
+  missionId: string,
+  fields: Fields,
+): Promise<SelectedRow<Fields>[]> => {
+  const { order } = missionPoints;
+  const isInMission = eq(missionPoints.missionId, missionId);
+  const lastOrder =
+    database
+      .select({ value: max(order) })
+      .from(missionPoints)
+      .where(isInMission)
+      .all()[0]?.value ?? 0;
+
+  const rows: SelectedRow<Fields>[] = [];
+  for (let firstOrder = 0; firstOrder <= lastOrder; firstOrder += POINTS_PER_BATCH) {
+    const isInBatch = and(isInMission, between(order, firstOrder, firstOrder + POINTS_PER_BATCH - 1));
+    rows.push(...readRowsAsJson(database, fields, sql`${missionPoints} where ${isInBatch}`, order));
+    if (lastOrder >= POINTS_PER_BATCH) await yieldToEventLoop();
+  }
+  return rows;
+};

@@ -1,8 +1,10 @@
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 import { isInList } from '@/services/database/conditions';
-import { missionPoints, spans, surveys } from '@/services/database/schema';
+import { buildBulkUpdate } from '@/services/database/jsonRows';
+import { missionPoints } from '@/services/database/schema';
 import { hasNoPhoto } from '@/services/photos/deletePhotoRow';
+import { buildPointNameUpdate } from '@/services/photos/editPhoto';
 import type { MissionPoint } from '@/types/mission.types';
 import type { RoutePoint } from '@/types/routeImport.types';
 import type { Database } from '@/types/storage.types';
@@ -43,32 +45,34 @@ export const buildPointRow = (
 
 /**
  * Deletes the points that match `condition`, with their visits and their surveys that have no photo. The foreign keys
- * unlink the other surveys, and the spans to these points, which keep the name as a label. Runs inside `commitWrite`.
+ * unlink the other surveys, and the spans to these points, which keep the name as a label.
  */
-export const deletePointRows = (transaction: Database, condition: SQL): void => {
-  const pointIds = transaction.select({ id: missionPoints.id }).from(missionPoints).where(condition);
-  transaction
-    .update(spans)
-    .set({ targetLabel: sql`(select name from missionPoints where missionPoints.id = spans.targetPointId)` })
-    .where(inArray(spans.targetPointId, pointIds))
-    .run();
-  transaction
-    .delete(surveys)
-    .where(and(inArray(surveys.pointId, pointIds), hasNoPhoto))
-    .run();
-  transaction.delete(missionPoints).where(condition).run();
+export const buildPointDeletion = (condition: SQL): SQL[] => {
+  const pointIds = sql`(select id from missionPoints where ${condition})`;
+  return [
+    sql`update spans set targetLabel = (select name from missionPoints where missionPoints.id = spans.targetPointId)
+      where targetPointId in ${pointIds}`,
+    sql`delete from surveys where pointId in ${pointIds} and ${hasNoPhoto}`,
+    sql`delete from missionPoints where ${condition}`,
+  ];
+};
+
+/** Stores the new name of each of `points` of `missionId`. Their photos are stamped with it, and so exported again. */
+export const buildPointRenaming = (
+  database: Database,
+  missionId: string,
+  points: Pick<MissionPoint, 'id' | 'name' | 'importedAttributes'>[],
+): SQL[] => {
+  const updates = points.map((point) => ({
+    id: point.id,
+    name: point.name,
+    searchText: buildPointSearchText(point),
+    hasUnexportedChange: true,
+    isStale: true,
+  }));
+  return [buildBulkUpdate('missionPoints', updates), buildPointNameUpdate(database, missionId, points)];
 };
 
 /** Includes `pointIds` in the next export of what is new. */
-export const markPointsChanged = (transaction: Database, pointIds: (string | null)[]): void => {
-  transaction
-    .update(missionPoints)
-    .set({ hasUnexportedChange: true })
-    .where(
-      isInList(
-        missionPoints.id,
-        pointIds.filter((id) => id !== null),
-      ),
-    )
-    .run();
-};
+export const buildPointChangeMark = (pointIds: (string | null)[]): SQL =>
+  sql`update missionPoints set hasUnexportedChange = true where ${isInList(missionPoints.id, pointIds)}`;

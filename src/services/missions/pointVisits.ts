@@ -7,7 +7,7 @@ import { pointVisits } from '@/services/database/schema';
 import { readSettings } from '@/services/settings/storedSettings';
 import type { PointVisit, VisitOutcome } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
-import { markPointsChanged } from './pointRows';
+import { buildPointChangeMark } from './pointRows';
 
 type NewVisit = Pick<PointVisit, 'pointId' | 'outcome'> &
   Partial<Pick<PointVisit, 'comment' | 'surveyId' | 'createdAt' | 'surveyorName'>>;
@@ -49,7 +49,7 @@ export const editVisitComment = (services: Services, visitId: string, typedComme
 export const deleteVisit = (services: Services, visitId: string): void =>
   commitWrite(services, 'missions', (transaction) => {
     const [visit] = transaction.delete(pointVisits).where(eq(pointVisits.id, visitId)).returning().all();
-    if (visit && visit.exportedAt !== null) markPointsChanged(transaction, [visit.pointId]);
+    if (visit && visit.exportedAt !== null) transaction.run(buildPointChangeMark([visit.pointId]));
   });
 
 /** Returns the latest first. */

@@ -19,7 +19,9 @@ describe('readChecklist', () => {
     await surveyPoint(services, pointIds[0], { Height: '8' }, 2);
     recordVisit(services, pointIds[0], 'done');
 
-    expect(readChecklist(database, mission.id).points[0]).toMatchObject(listPointSummaries(database, mission.id)[0]);
+    expect((await readChecklist(database, mission.id)).points[0]).toMatchObject(
+      listPointSummaries(database, mission.id)[0],
+    );
   });
 
   it.each([
@@ -28,7 +30,7 @@ describe('readChecklist', () => {
   ])('derives usesDefects=%s from the template', async (expected, template) => {
     const { database, mission } = await createSurveyJob(template);
 
-    expect(readChecklist(database, mission.id).usesDefects).toBe(expected);
+    expect((await readChecklist(database, mission.id)).usesDefects).toBe(expected);
   });
 
   it('uses defects without a template if a point has one', async () => {
@@ -36,7 +38,7 @@ describe('readChecklist', () => {
     await surveyPoint(services, pointIds[0], { Leaning: true });
     updateMission(services, mission.id, { templateId: null });
 
-    expect(readChecklist(database, mission.id).usesDefects).toBe(true);
+    expect((await readChecklist(database, mission.id)).usesDefects).toBe(true);
   });
 });
 
@@ -47,7 +49,7 @@ describe('countPointsByFilter', () => {
     recordVisit(services, pointIds[0], 'done');
     recordVisit(services, pointIds[1], 'done');
 
-    expect(countPointsByFilter(readChecklist(database, mission.id).points)).toEqual({
+    expect(countPointsByFilter((await readChecklist(database, mission.id)).points)).toEqual({
       toVisit: 1,
       incomplete: 1,
       defects: 1,
@@ -61,7 +63,7 @@ describe('countPointsByFilter', () => {
     await createSavedPhoto(services, { pointId: points[0].id });
     updateMission(services, mission.id, { templateId: template.id });
 
-    expect(countPointsByFilter(readChecklist(database, mission.id).points).incomplete).toBe(1);
+    expect(countPointsByFilter((await readChecklist(database, mission.id)).points).incomplete).toBe(1);
   });
 });
 
@@ -84,8 +86,8 @@ describe('imported columns', () => {
     }));
   });
 
-  it('gives each row its caption and its instruction', () => {
-    expect(readChecklist(database, mission.id).points).toMatchObject([
+  it('gives each row its caption and its instruction', async () => {
+    expect((await readChecklist(database, mission.id)).points).toMatchObject([
       { caption: 'Rue Blatin', instruction: null },
       { caption: null, instruction: 'Do not climb' },
     ]);

@@ -17,8 +17,8 @@ describe('an unvisited point that was removed from the list', () => {
     ({ mission, points } = insertMission(services, { points: [removedPoint, { visited: true }] }));
   });
 
-  it('is listed under All, and not under To visit', () => {
-    const checklist = readChecklist(services.database, mission.id);
+  it('is listed under All, and not under To visit', async () => {
+    const checklist = await readChecklist(services.database, mission.id);
 
     expect(countPointsByFilter(checklist.points)).toMatchObject({ toVisit: 0, all: 2 });
   });

@@ -18,13 +18,14 @@ describe('repeatMission', () => {
     ({ services, database, mission, pointIds } = await createSurveyJob());
   });
 
-  const repeatAndListPoints = (missionId) => listMissionPoints(database, repeatMission(services, missionId, 'Again'));
+  const repeatAndListPoints = async (missionId) =>
+    listMissionPoints(database, await repeatMission(services, missionId, 'Again'));
 
-  it('copies the settings of an archived mission to an unarchived one', () => {
+  it('copies the settings of an archived mission to an unarchived one', async () => {
     const settings = { crs: 'EPSG:2154', captionColumn: 'Address', deliveryOverrides: { maxLongSidePx: 1600 } };
     updateMission(services, mission.id, { ...settings, isArchived: true });
 
-    expect(findMission(database, repeatMission(services, mission.id, 'Again'))).toMatchObject({
+    expect(findMission(database, await repeatMission(services, mission.id, 'Again'))).toMatchObject({
       ...settings,
       name: 'Again',
       templateId: mission.templateId,
@@ -41,28 +42,28 @@ describe('repeatMission', () => {
     await surveyPoint(services, pointIds[0], { Height: '8' }, 1);
     recordVisit(services, pointIds[0], 'done');
 
-    expect(repeatAndListPoints(mission.id)).toMatchObject(expectedPoints);
+    expect(await repeatAndListPoints(mission.id)).toMatchObject(expectedPoints);
   });
 
-  it('keeps both names of a renamed point', () => {
+  it('keeps both names of a renamed point', async () => {
     renamePoint(services, pointIds[0], 'Corner');
 
-    expect(repeatAndListPoints(mission.id)[0]).toMatchObject({ name: 'Corner', listedName: 'P-001' });
+    expect((await repeatAndListPoints(mission.id))[0]).toMatchObject({ name: 'Corner', listedName: 'P-001' });
   });
 
-  it('omits the points that were removed from the list', () => {
+  it('omits the points that were removed from the list', async () => {
     const revisedMission = insertMission(services, { points: [{ isRemovedFromList: true }, {}] }).mission;
 
-    expect(repeatAndListPoints(revisedMission.id).map(({ name }) => name)).toEqual(['P-002']);
+    expect((await repeatAndListPoints(revisedMission.id)).map(({ name }) => name)).toEqual(['P-002']);
   });
 
-  it('copies the layers', () => {
+  it('copies the layers', async () => {
     const layer = { name: 'Cables', sourceFile: 'cables.kml', featureCount: 0, vertexCount: 0, geojson: '{}' };
     database
       .insert(missionLayers)
       .values({ ...layer, id: 'cables', missionId: mission.id })
       .run();
-    const missionId = repeatMission(services, mission.id, 'Again');
+    const missionId = await repeatMission(services, mission.id, 'Again');
 
     expect(database.select().from(missionLayers).all()).toMatchObject([{ id: 'cables' }, { ...layer, missionId }]);
   });

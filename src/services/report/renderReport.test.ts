@@ -120,7 +120,7 @@ describe('photo caption', () => {
   it('names the point of a deleted mission', async () => {
     const { mission, points } = insertMission(services);
     const photo = await createSavedPhoto(services, { pointId: points[0].id });
-    deleteMission(services, mission.id);
+    await deleteMission(services, mission.id);
 
     expect(joinText(await renderSelection(photo))).toContain('P-001 · Clermont nord');
   });

@@ -67,7 +67,7 @@ describe.each([
 
   it('a deleted mission has its visits, values and photos', async () => {
     const { versionVector, ...expectedPoint } = getPoint(phone.database, pointIds[0]);
-    deleteMission(phone, mission.id);
+    await deleteMission(phone, mission.id);
     const database = await restoreDeleted();
 
     expect(getPoint(database, pointIds[0])).toMatchObject(expectedPoint);
@@ -75,7 +75,7 @@ describe.each([
   });
 
   it('a deleted mission stays deleted unless it is selected', async () => {
-    deleteMission(phone, mission.id);
+    await deleteMission(phone, mission.id);
     const target = await prepareTarget();
     await restoreFromDrive(target);
 

@@ -130,7 +130,7 @@ describe('changes on one phone', () => {
   });
 
   it('do not unlink a survey from a mission that only the first phone has deleted', async () => {
-    deleteMission(phoneA, photo.missionId);
+    await deleteMission(phoneA, photo.missionId);
 
     expect(hasRequiredChanges(await planTransferToB())).toBe(false);
   });

@@ -11,17 +11,18 @@ import { readShapeLayers } from './readShapeLayers';
 const ADDRESS_HEADER_PATTERN = /^((full|site|street) )?(adresse|address)( complete| postale)?$|^(rue|voie|street)$/;
 const INSTRUCTION_HEADER_PATTERN = /^(safety )?(consigne|instruction)s?( (de )?securite)?$|^(securite|safety)$/;
 
-/** Stores a mission with the points of a list and the choices that read it, and returns its id. */
+/** Stores a mission with the points of a list and the choices that read it, and resolves to its id. */
 export const createImportedMission = (
   services: Services,
   mission: Pick<Mission, 'name' | 'templateId'>,
   { source, choices, result: route }: ImportedRouteFile,
-): string => {
+  control?: TaskControl,
+): Promise<string> => {
   const findHeader = (pattern: RegExp): string | undefined =>
     route.columns.find(
       ({ header }, index) => index !== route.columnMapping.nameColumnIndex && pattern.test(normalizeHeader(header)),
     )?.header;
-  return createMission(services, {
+  const importedMission = {
     ...mission,
     sourceFile: source.fileName,
     crs: route.crs,
@@ -29,7 +30,8 @@ export const createImportedMission = (
     captionColumn: findHeader(ADDRESS_HEADER_PATTERN),
     instructionColumn: findHeader(INSTRUCTION_HEADER_PATTERN),
     importSettings: buildImportSettings(route, choices),
-  });
+  };
+  return createMission(services, importedMission, control);
 };
 
 /** Adds the lines and areas of a list's file to the mission's map. */

@@ -1,10 +1,13 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
-import { missionPoints, spans, surveys } from '@/services/database/schema';
+import { buildBulkInsert, buildBulkUpdate } from '@/services/database/jsonRows';
+import { missionPoints, spans } from '@/services/database/schema';
 import { findPoint, getPoint } from '@/services/missions/pointQueries';
 import type { MissionPoint } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
 import type { Span, Survey } from '@/types/survey.types';
+import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { mapInBatches } from '@/utils/mapInBatches';
 import { recomputeSpan } from './resolveSpan';
 import { listIncomingSpans } from './spanQueries';
 
@@ -28,13 +31,15 @@ const hasEnteredValues = ({ isLengthMeasured, isAzimuthMeasured, templateValues 
 
 /**
  * Returns `span` for a survey that has moved from `previousPointId` to `pointId`. A span between these two points
- * changes direction. Returns null if it has no entered values, and its target already has a span to `pointId`.
+ * changes direction. Returns null if it has no entered values, and its target already has a span to `pointId`
+ * other than `movedSpanIds`.
  */
 export const retargetSpan = (
   database: Database,
   span: Span,
   previousPointId: string | null,
   pointId: string,
+  movedSpanIds = new Set<string>(),
 ): Span | null => {
   if (span.targetPointId === null) return span;
   const origin = getPoint(database, pointId);
@@ -42,36 +47,42 @@ export const retargetSpan = (
     .map((id) => (id === null ? null : findCounterpart(database, findPoint(database, id), origin.missionId)))
     .find((candidate) => candidate?.id !== pointId);
   if (!target) return detachSpan(span);
-  const isDuplicate = listIncomingSpans(database, origin).some((entry) => entry.span.targetPointId === target.id);
+  const isDuplicate = listIncomingSpans(database, origin).some(
+    (entry) => entry.span.targetPointId === target.id && !movedSpanIds.has(entry.span.id),
+  );
   if (isDuplicate && !hasEnteredValues(span)) return null;
   return recomputeSpan({ ...span, targetPointId: target.id }, origin, target);
 };
 
-/**
- * Applies `retargetSpan` to those of `previousSurveys` that are now at `pointId`, and returns the function that
- * reverts this. Both run inside `commitWrite`.
- */
-export const retargetMovedSpans = (
-  transaction: Database,
-  previousSurveys: Pick<Survey, 'id' | 'pointId'>[],
+/** Resolves to the statements that apply `retargetSpan` to `movedSurveys`, and to those that revert it. */
+export const planSpanMove = async (
+  database: Database,
+  movedSurveys: Pick<Survey, 'id' | 'pointId'>[],
   pointId: string,
-): ((revertTransaction: Database) => void) => {
-  const previousPointIds = new Map(previousSurveys.map((survey) => [survey.id, survey.pointId]));
+  reportProgress: ProgressReporter,
+): Promise<{ statements: SQL[]; reversalStatements: SQL[] }> => {
+  const previousPointIds = new Map(movedSurveys.map((survey) => [survey.id, survey.pointId]));
   const { versionVector, ...contentColumns } = getTableColumns(spans);
-  const rows = transaction
-    .select(contentColumns)
-    .from(spans)
-    .innerJoin(surveys, eq(surveys.id, spans.surveyId))
-    .where(and(eq(surveys.pointId, pointId), isInList(spans.surveyId, [...previousPointIds.keys()])))
-    .all();
+  const rows = await mapInBatches(
+    [...previousPointIds.keys()],
+    (surveyIds) => database.select(contentColumns).from(spans).where(isInList(spans.surveyId, surveyIds)).all(),
+    reportProgress,
+  );
+  const movedSpanIds = new Set(rows.map(({ id }) => id));
+  const updatedSpans: Span[] = [];
+  const deletedRows: Span[] = [];
   for (const row of rows) {
-    const span = retargetSpan(transaction, row, previousPointIds.get(row.surveyId) ?? null, pointId);
-    if (span) transaction.update(spans).set(span).where(eq(spans.id, row.id)).run();
-    else transaction.delete(spans).where(eq(spans.id, row.id)).run();
+    const span = retargetSpan(database, row, previousPointIds.get(row.surveyId) ?? null, pointId, movedSpanIds);
+    if (span) updatedSpans.push(span);
+    else deletedRows.push(row);
+    await reportProgress(1);
   }
-  return (revertTransaction) => {
-    for (const row of rows) {
-      revertTransaction.insert(spans).values(row).onConflictDoUpdate({ target: spans.id, set: row }).run();
-    }
+  const deletedIds = deletedRows.map(({ id }) => id);
+  return {
+    statements: [
+      buildBulkUpdate('spans', updatedSpans),
+      sql`delete from spans where ${isInList(spans.id, deletedIds)}`,
+    ],
+    reversalStatements: [buildBulkUpdate('spans', rows), buildBulkInsert('spans', deletedRows)],
   };
 };

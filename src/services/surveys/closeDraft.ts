@@ -126,7 +126,7 @@ export const discardDraft = (services: Services, surveyId: string, formValues?: 
   });
 
   const trashedPhotoIds = listPhotoIds(entries.filter(isNewActivePhoto));
-  const reversal = createReversal(services, 'photos', (transaction) => {
+  const restoreDraft = (transaction: Database): void => {
     transaction.update(surveys).set({ state: survey.state }).where(eq(surveys.id, survey.id)).run();
     markPhotosActive(transaction, trashedPhotoIds);
     transaction
@@ -137,7 +137,8 @@ export const discardDraft = (services: Services, surveyId: string, formValues?: 
       // An unsaved recording of a saved photo has been deleted with the draft.
       writePhotoDraft(transaction, { ...entry.draft, voiceNote: findVoiceNote(transaction, entry.photo.id) });
     }
-  });
+  };
+  const reversal = createReversal(services.database, () => commitWrite(services, 'photos', restoreDraft));
   return { ...reversal, surveyId: survey.id, trashedPhotoIds };
 };
 

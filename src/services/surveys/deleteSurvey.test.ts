@@ -83,7 +83,7 @@ it('counts, then deletes, the surveys of a mission that have no photo', async ()
   const withoutPhoto = await surveyPoint(services, otherPointId, { Height: '9' }, 0);
   const surveyCount = countSurveysWithoutPhoto(database, { missionId: mission.id });
 
-  deleteMission(services, mission.id);
+  await deleteMission(services, mission.id);
 
   expect([surveyCount, findSurvey(database, withoutPhoto.surveyId)]).toEqual([1, null]);
 });

@@ -3,7 +3,7 @@ import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { createReversal } from '@/services/database/createReversal';
 import { surveys } from '@/services/database/schema';
-import { markPointsChanged } from '@/services/missions/pointRows';
+import { buildPointChangeMark } from '@/services/missions/pointRows';
 import { isSurveyUnreachable } from '@/services/photos/deletePhotoRow';
 import { markPhotosActive, markPhotosTrashed } from '@/services/photos/trash';
 import type { Reversal } from '@/types/task.types';
@@ -19,12 +19,14 @@ export const deleteSurvey = (services: Services, surveyId: string): Reversal => 
   commitWrite(services, 'photos', (transaction) => {
     transaction.update(surveys).set({ state: 'discarded' }).where(eq(surveys.id, surveyId)).run();
     markPhotosTrashed(transaction, photoIds);
-    markPointsChanged(transaction, [survey.pointId]);
+    transaction.run(buildPointChangeMark([survey.pointId]));
   });
-  return createReversal(services, 'photos', (transaction) => {
-    transaction.update(surveys).set({ state: survey.state }).where(eq(surveys.id, surveyId)).run();
-    markPhotosActive(transaction, photoIds);
-  });
+  return createReversal(database, () =>
+    commitWrite(services, 'photos', (transaction) => {
+      transaction.update(surveys).set({ state: survey.state }).where(eq(surveys.id, surveyId)).run();
+      markPhotosActive(transaction, photoIds);
+    }),
+  );
 };
 
 /** Deletes the discarded surveys that have no photo, which were kept only for Undo. */

@@ -58,8 +58,8 @@ describe('a photo moved to a surveyed point', () => {
     expect(getPoint(database, sourceId)).toMatchObject({ missingSteps: ['Head'], hasUnexportedChange: true });
   });
 
-  it('returns to its survey and its step on Undo', () => {
-    reversal.revertChange();
+  it('returns to its survey and its step on Undo', async () => {
+    await reversal.revertChange();
 
     expect(getPhoto(database, photoId)).toMatchObject({
       surveyId: source.surveyId,
@@ -103,7 +103,7 @@ describe('photos moved to a point without a survey', () => {
   it.each([2, 4])('leave no survey there when moving %i of them is undone', async (photoCount) => {
     const reversal = await movePhotosToPoint(services, source.photoIds.slice(0, photoCount), emptyPointId);
 
-    reversal.revertChange();
+    await reversal.revertChange();
 
     expect(listPointRecords(database, emptyPointId)).toEqual([]);
     expect(getPoint(database, sourceId)).toMatchObject({ photoCount: 4, missingSteps: [] });
@@ -125,8 +125,8 @@ describe('the last photo of a survey that is moved one photo at a time', () => {
     expect(listPointRecords(database, emptyPointId).map(({ photos }) => photos.length)).toEqual([4]);
   });
 
-  it('takes the values back on Undo', () => {
-    reversal.revertChange();
+  it('takes the values back on Undo', async () => {
+    await reversal.revertChange();
 
     expect(source.photoIds.map(readPhotoValues)).toEqual([{}, {}, {}, { Height: 11 }]);
   });

@@ -1,22 +1,21 @@
 import type { Services } from '@/services/createServices';
-import { commitWrite } from '@/services/database/commitWrite';
+import { commitBulkWrite } from '@/services/database/commitBulkWrite';
 import { isInList } from '@/services/database/conditions';
 import { createReversal } from '@/services/database/createReversal';
 import { computeCreationOrder } from '@/services/database/creationOrder';
 import { buildBulkInsert, buildBulkUpdate } from '@/services/database/jsonRows';
 import { surveys } from '@/services/database/schema';
 import { readPointLink } from '@/services/missions/pointQueries';
-import { markPointsChanged } from '@/services/missions/pointRows';
-import { retargetMovedSpans } from '@/services/spans/retargetSpans';
+import { buildPointChangeMark } from '@/services/missions/pointRows';
+import { planSpanMove } from '@/services/spans/retargetSpans';
 import type { Database } from '@/types/storage.types';
 import type { Survey } from '@/types/survey.types';
 import type { Reversal, TaskControl } from '@/types/task.types';
 import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
-import { yieldToEventLoop } from '@/utils/scheduling';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { listSourceIds, listTargetSurveys, readMoveSources } from './moveQueries';
 import { releaseDrafts } from './releaseDrafts';
-import { restoreAssignmentSnapshot, snapshotAssignments, writePhotoAssignments } from './photoAssignments';
+import { buildAssignmentSnapshot, buildAssignmentUpdate, RESTORE_ASSIGNMENT_SNAPSHOT } from './photoAssignments';
 import { planPhotoMove, type MovePlan, type SurveyPlacement } from './planPhotoMove';
 import { listSurveysAtPoint } from './surveyQueries';
 import { buildValueColumns } from './surveyRows';
@@ -46,28 +45,16 @@ const buildNewSurveys = (database: Database, newSurveys: MovePlan['newSurveys'])
   }));
 };
 
-const writePlacements = (transaction: Database, placements: SurveyPlacement[]): void => {
-  const rows = placements.map(({ id, state, pointId, isCurrent, creationOrder, exportedAt }) => ({
-    id,
-    state,
-    pointId,
-    isCurrent,
-    creationOrder,
-    exportedAt,
-  }));
-  if (rows.length > 0) transaction.run(buildBulkUpdate('surveys', rows));
-};
-
 /**
  * Moves active photos to a point by the rules of `planPhotoMove`, or unlinks them if `pointId` is null. Visits never
- * move. It reads in batches and writes in one transaction, so the caller must block other edits until it settles.
+ * move.
  */
 export const movePhotosToPoint = async (
   services: Services,
   photoIds: string[],
   pointId: string | null,
   control: Partial<TaskControl> = {},
-): Promise<Reversal> => {
+): Promise<Reversal<Promise<void>>> => {
   const { database } = services;
   const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
   const listBatchSourceIds = (batch: string[]): string[] => listSourceIds(database, batch, pointId);
@@ -94,23 +81,27 @@ export const movePhotosToPoint = async (
   );
 
   const sourceSurveys = sources.map(({ survey }) => survey);
-  await yieldToEventLoop();
-  const revertSpans = commitWrite(services, 'photos', (transaction) => {
-    snapshotAssignments(transaction, plan.assignments);
-    transaction.run(buildBulkInsert('surveys', newSurveys));
-    writePlacements(transaction, plan.changedSurveys);
-    writePhotoAssignments(transaction, plan.assignments, readPointLink(transaction, pointId));
-    markPointsChanged(
-      transaction,
-      sources.map(({ survey }) => survey.pointId),
-    );
-    return pointId === null ? null : retargetMovedSpans(transaction, sourceSurveys, pointId);
-  });
-  return createReversal(services, 'photos', (transaction) => {
-    writePlacements(transaction, [...sourceSurveys, ...targetSurveys.map(({ survey }) => survey)]);
-    revertSpans?.(transaction);
-    restoreAssignmentSnapshot(transaction);
-    const newSurveyIds = plan.newSurveys.map(({ survey }) => survey.id);
-    transaction.delete(surveys).where(isInList(surveys.id, newSurveyIds)).run();
-  });
+  const arrivedIds = new Set(plan.changedSurveys.flatMap((survey) => (survey.pointId === pointId ? survey.id : [])));
+  const movedSurveys = sourceSurveys.filter(({ id }) => arrivedIds.has(id));
+  const spanMove =
+    pointId === null ? null : await planSpanMove(database, movedSurveys, pointId, () => reportProgress(1));
+
+  await commitBulkWrite(services, 'photos', [
+    ...buildAssignmentSnapshot(plan.assignments),
+    buildBulkInsert('surveys', newSurveys),
+    buildBulkUpdate('surveys', plan.changedSurveys),
+    buildAssignmentUpdate(database, plan.assignments, readPointLink(database, pointId)),
+    buildPointChangeMark(sourceSurveys.map((survey) => survey.pointId)),
+    ...(spanMove?.statements ?? []),
+  ]);
+
+  const newSurveyIds = plan.newSurveys.map(({ survey }) => survey.id);
+  return createReversal(database, () =>
+    commitBulkWrite(services, 'photos', [
+      buildBulkUpdate('surveys', [...sourceSurveys, ...targetSurveys.map(({ survey }) => survey)]),
+      ...(spanMove?.reversalStatements ?? []),
+      RESTORE_ASSIGNMENT_SNAPSHOT,
+      database.delete(surveys).where(isInList(surveys.id, newSurveyIds)),
+    ]),
+  );
 };

@@ -23,8 +23,8 @@ describe('a photo moved to another mission', () => {
     });
   });
 
-  it('has its stamp settings again after Undo', () => {
-    reversal.revertChange();
+  it('has its stamp settings again after Undo', async () => {
+    await reversal.revertChange();
 
     expect(getPhoto(services.database, photo.id).stampOptions).toEqual(photo.stampOptions);
   });

@@ -70,7 +70,8 @@ describe('a point of a repeated mission', () => {
 
   beforeEach(async () => {
     previousPhotoIds = (await surveyPoint(services, pointId, { Height: '8', 'Pruning needed': false }, 2)).photoIds;
-    repeatedPointId = listPointSummaries(services.database, repeatMission(services, job.mission.id, 'Again'))[0].id;
+    repeatedPointId = listPointSummaries(services.database, await repeatMission(services, job.mission.id, 'Again'))[0]
+      .id;
   });
 
   it('pairs its photos with the previous ones by step', async () => {
@@ -93,9 +94,9 @@ describe('a point of a repeated mission', () => {
     ]);
   });
 
-  it('is compared with an older mission if the previous one did not survey it', () => {
+  it('is compared with an older mission if the previous one did not survey it', async () => {
     recordVisit(services, repeatedPointId, 'inaccessible');
-    const thirdMissionId = repeatMission(services, readDetail(repeatedPointId).mission.id, 'Third');
+    const thirdMissionId = await repeatMission(services, readDetail(repeatedPointId).mission.id, 'Third');
     const [thirdPoint] = listPointSummaries(services.database, thirdMissionId);
 
     expect(readDetail(thirdPoint.id).comparison).toMatchObject({
@@ -104,8 +105,8 @@ describe('a point of a repeated mission', () => {
     });
   });
 
-  it('has no comparison once the previous mission is deleted', () => {
-    deleteMission(services, job.mission.id);
+  it('has no comparison once the previous mission is deleted', async () => {
+    await deleteMission(services, job.mission.id);
 
     expect(readDetail(repeatedPointId).comparison).toBeNull();
   });

@@ -1,6 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { insertRows } from '@/services/database/insertRows';
-import { spans } from '@/services/database/schema';
+import { buildBulkInsert } from '@/services/database/jsonRows';
 import { getListedValues, selectPrefillValues } from '@/services/listedValues/listedValues';
 import { findMission } from '@/services/missions/missionQueries';
 import { findPoint } from '@/services/missions/pointQueries';
@@ -36,5 +35,5 @@ export const copyCurrentSpans = (transaction: Database, newSurvey: Survey, spanF
     order,
     templateValues: transferValues(sourceFields, span.templateValues, spanFields),
   }));
-  insertRows(transaction, spans, rows);
+  transaction.run(buildBulkInsert('spans', rows));
 };

@@ -108,7 +108,7 @@ describe('moved survey', () => {
 
   it('finds its target by name in another mission', async () => {
     const photo = await saveSpan(south, middle);
-    const repeatedPoints = listMissionPoints(database, repeatMission(services, mission.id, 'Again'));
+    const repeatedPoints = listMissionPoints(database, await repeatMission(services, mission.id, 'Again'));
 
     expect(await moveSurvey(photo, repeatedPoints[0])).toMatchObject([{ targetPointId: repeatedPoints[1].id }]);
   });
@@ -123,7 +123,7 @@ describe('moved survey', () => {
     const photo = await saveSpan(south, middle);
     const expectedSpans = listSurveySpans(database, photo.surveyId);
 
-    (await movePhotosToPoint(services, [photo.id], middle.id)).revertChange();
+    await (await movePhotosToPoint(services, [photo.id], middle.id)).revertChange();
 
     expect(listSurveySpans(database, photo.surveyId)).toEqual(expectedSpans);
   });

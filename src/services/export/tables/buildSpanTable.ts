@@ -7,7 +7,7 @@ import type { MissionPoint } from '@/types/mission.types';
 import type { Span, SurveyRecord } from '@/types/survey.types';
 import { buildFieldColumns, listTemplates } from './buildValueColumns';
 import { buildAuthorColumns } from './sharedColumns';
-import { deduplicateHeaders, roundToHundredths } from './tableColumns';
+import { deduplicateHeaders, roundCoordinate, roundToHundredths } from './tableColumns';
 import type { ContentIndex } from './tableContext';
 
 export interface SpanRow {
@@ -61,10 +61,10 @@ export const buildSpanTable = (index: ContentIndex): Table<SpanRow> => {
         { template: record.template, values: span.templateValues },
       ]),
       { header: headers.isEndListed, getValue: ({ span }) => span.targetPointId !== null },
-      { header: headers.startLatitude, getValue: ({ start }) => start?.lat ?? null },
-      { header: headers.startLongitude, getValue: ({ start }) => start?.lon ?? null },
-      { header: headers.endLatitude, getValue: ({ end }) => end?.lat ?? null },
-      { header: headers.endLongitude, getValue: ({ end }) => end?.lon ?? null },
+      { header: headers.startLatitude, getValue: ({ start }) => roundCoordinate(start?.lat) },
+      { header: headers.startLongitude, getValue: ({ start }) => roundCoordinate(start?.lon) },
+      { header: headers.endLatitude, getValue: ({ end }) => roundCoordinate(end?.lat) },
+      { header: headers.endLongitude, getValue: ({ end }) => roundCoordinate(end?.lon) },
       {
         header: headers.mission,
         getValue: ({ record }) =>

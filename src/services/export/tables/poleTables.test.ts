@@ -157,6 +157,15 @@ describe('a span', () => {
     });
   });
 
+  it('ends at a position that is rounded to the centimetre', async () => {
+    editSurvey({ spans: [{ ...SPAN, targetLabel: 'Façade', lengthM: 14, azimuthDeg: 92, azimuthRef: 'true' }] });
+
+    expect(await exportFirstRecord('spans.csv')).toMatchObject({
+      'To latitude': '46.4999956',
+      'To longitude': '3.0001828',
+    });
+  });
+
   it('is a line in spans.geojson', async () => {
     editSurvey({ spans: [{ ...SPAN, targetPointId: points[1].id }] });
 

@@ -4,7 +4,7 @@ import type { Coordinates } from '@/types/geo.types';
 import type { Mission } from '@/types/mission.types';
 import type { Survey } from '@/types/survey.types';
 import { computeGreatCircleDistance } from '@/utils/geodesy';
-import { buildProjectedColumns, roundToHundredths } from './tableColumns';
+import { buildProjectedColumns, roundCoordinate, roundToHundredths } from './tableColumns';
 import type { ContentIndex } from './tableContext';
 
 type Measurement = Coordinates & { accuracyM: number; pointId: string | null };
@@ -57,8 +57,8 @@ export const buildMeasurementColumns = <Row>(
   });
 
   return [
-    { header: headers.measuredLatitude, getValue: (row) => getMeasurement(row)?.lat ?? null },
-    { header: headers.measuredLongitude, getValue: (row) => getMeasurement(row)?.lon ?? null },
+    { header: headers.measuredLatitude, getValue: (row) => roundCoordinate(getMeasurement(row)?.lat) },
+    { header: headers.measuredLongitude, getValue: (row) => roundCoordinate(getMeasurement(row)?.lon) },
     ...projectedColumns
       .slice(0, 2)
       .map((column) => ({ ...column, header: i18n.t('exporting.measuredAxis', { axis: column.header }) })),

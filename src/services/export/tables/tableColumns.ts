@@ -12,6 +12,10 @@ type MissionPosition = Pick<Photo, 'missionId' | 'lat' | 'lon'>;
 export const roundToHundredths = (value: number | null | undefined): number | null =>
   typeof value === 'number' ? Number(value.toFixed(2)) : null;
 
+/** Keeps 7 decimals, which is about a centimetre. */
+export const roundCoordinate = (degrees: number | undefined): number | null =>
+  degrees === undefined ? null : Number(degrees.toFixed(7));
+
 /** Returns `YYYY-MM-DD HH:mm:ss` in the phone's time zone. */
 export const formatTimestamp = (timestamp: number | null | undefined): string | null =>
   typeof timestamp === 'number' ? lightFormat(timestamp, 'yyyy-MM-dd HH:mm:ss') : null;

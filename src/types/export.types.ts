@@ -18,6 +18,8 @@ export type ExportScope =
 
 export interface ExportSummary {
   photoCount: number;
+  /** Those of `photoCount` that are outside the scope, and are sent again under a new name. */
+  resentPhotoCount: number;
   /** The photos that are left out because their survey has not been saved since they were taken. */
   unfinishedPhotoCount: number;
   /** The files that were sent, and whose photo has since been deleted or has left its mission. */
@@ -27,8 +29,6 @@ export interface ExportSummary {
   missionNames: string[];
   /** Estimated size of the archive. */
   sizeBytes: number;
-  /** Estimated size of the stamped JPEGs that the export must render first. */
-  pendingRenderBytes: number;
 }
 
 export interface UnexportedCounts {
@@ -55,7 +55,7 @@ export interface ExportContent {
   surveys: SurveyRecord[];
   /** The points at which the spans of `surveys` end, in any mission. */
   spanTargets: MissionPoint[];
-  /** The photos of the scope, oldest first. */
+  /** The photos of the scope and those that are sent again with it, oldest first. */
   photos: Photo[];
 }
 

@@ -103,7 +103,7 @@ const parseExportedTables = (entries) => {
 /** Sends what is not yet exported, and resolves to the rows of points.csv, or to null if there is nothing to send. */
 const deliverChanges = async ({ services }) => {
   const scope = { kind: 'notExported' };
-  if (isExportEmpty(summarizeExport(services, scope))) return null;
+  if (isExportEmpty(await summarizeExport(services, scope))) return null;
   const archive = await createArchive(services, { scope });
   await markExported(services, archive);
   return parseExportedTables(await readArchiveEntries(await services.fileStorage.readFile(archive.paths[0]))).points;

@@ -16,7 +16,8 @@ interface ExportSummaryCardProps {
 
 export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summary }) => {
   const { t } = useTranslation();
-  const { photoCount, withdrawnFileCount, voiceNoteCount, pointCount, missionNames, sizeBytes } = summary;
+  const { photoCount, resentPhotoCount, withdrawnFileCount, voiceNoteCount, pointCount, missionNames, sizeBytes } =
+    summary;
 
   if (isExportEmpty(summary)) {
     return (
@@ -41,6 +42,11 @@ export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summa
       <AppText variant="caption" color="caption">
         {t(photoCount === 0 ? 'exporting.pointsOnly' : 'exporting.contents')}
       </AppText>
+      {resentPhotoCount > 0 && (
+        <AppText variant="caption" color="caption">
+          {t('exporting.resent', { count: resentPhotoCount })}
+        </AppText>
+      )}
       {withdrawnFileCount > 0 && (
         <AppText variant="caption" color="caption">
           {t('exporting.withdrawn', { count: withdrawnFileCount })}

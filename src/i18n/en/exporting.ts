@@ -39,6 +39,8 @@ export const exporting = {
   tooManyToShare:
     'You can share up to {{maxCount}} photos at a time, and {{photoCount}} are selected. Select fewer, or export them as a ZIP file.',
   pointsMarked: 'Points marked as exported',
+  resent_one: 'This includes {{count}} photo that you already sent, whose file name has changed.',
+  resent_other: 'This includes {{count}} photos that you already sent, whose file names have changed.',
   withdrawn_one: 'It also lists {{count}} file that you sent and have since deleted or moved.',
   withdrawn_other: 'It also lists {{count}} files that you sent and have since deleted or moved.',
   sentTitle: 'Was the ZIP sent?',

@@ -41,6 +41,8 @@ export const exporting: typeof english.exporting = {
   tooManyToShare:
     'Vous pouvez partager jusqu’à {{maxCount}} photos à la fois, et {{photoCount}} sont sélectionnées. Sélectionnez-en moins, ou exportez-les dans un fichier ZIP.',
   pointsMarked: 'Points marqués comme exportés',
+  resent_one: 'Dont {{count}} photo déjà envoyée, qui a changé de nom.',
+  resent_other: 'Dont {{count}} photos déjà envoyées, qui ont changé de nom.',
   withdrawn_one: 'Il signale aussi {{count}} fichier envoyé, puis supprimé ou déplacé.',
   withdrawn_other: 'Il signale aussi {{count}} fichiers envoyés, puis supprimés ou déplacés.',
   sentTitle: 'Le ZIP a-t-il été envoyé ?',

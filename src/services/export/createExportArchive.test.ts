@@ -92,7 +92,7 @@ describe('entries', () => {
   it('stays within the announced size', async () => {
     const { paths } = await createArchive(services);
 
-    const { sizeBytes } = summarizeExport(services, { kind: 'library' });
+    const { sizeBytes } = await summarizeExport(services, { kind: 'library' });
 
     expect(services.fileStorage.getFileSize(paths[0])).toBeLessThanOrEqual(sizeBytes);
   });

@@ -8,14 +8,14 @@ import { createProgressReporter, SHORT_YIELD_INTERVAL_MS, type ProgressReporter 
 import { CancellationError } from '@/utils/errors';
 import { archivePhotos, measureEntry } from './archive/archivePhotos';
 import { archiveTableFile } from './archive/archiveTableFile';
-import { createPartWriter, type PartWriter } from './archive/createPartWriter';
+import { createPartWriter } from './archive/createPartWriter';
 import { inspectPhotoFiles } from './archive/inspectPhotoFiles';
 import { reservePhotoEntries } from './archive/reservePhotoEntries';
 import { buildExportName } from './buildExportName';
 import { listFileChanges } from './deliveredFiles';
 import { getScopeMissionId } from './exportQueries';
 import { readExportContent } from './readExportContent';
-import { estimateTableBytes, summarizeExport } from './summarizeExport';
+import { estimatePendingRenderBytes, estimateTableBytes } from './summarizeExport';
 import { buildSheetTables } from './tables/buildSheetTables';
 import { listTableFiles, MAX_TABLE_FILE_COUNT } from './tables/listTableFiles';
 import { indexContent, readTableContext, type ContentIndex } from './tables/tableContext';
@@ -76,40 +76,38 @@ const planArchive = async (
 
 const writeArchive = async (
   services: Services,
-  writer: PartWriter,
   request: ArchiveRequest,
-  plan: ArchivePlan,
+  plan: ArchivePlan & { basePath: string },
   reportProgress: ProgressReporter,
 ): Promise<ExportResult> => {
-  const entries = await archivePhotos(
-    services,
-    writer,
-    { ...plan, hasPartLimit: Number.isFinite(plan.maxPartSizeBytes) },
-    (fraction) => reportProgress(INSPECTION_END + fraction * (PHOTOS_END - INSPECTION_END)),
-  );
-  await assertProblemsAccepted(
-    request,
-    entries.filter(({ problems }, index) => problems !== plan.entries[index]?.problems),
-  );
-
-  let fraction = PHOTOS_END;
-  const yieldIfBusy = (): Promise<void> => reportProgress(fraction);
-  const archive = {
-    scope: request.scope,
-    content: plan.index.content,
-    entries,
-    checksumsByPath: writer.checksumsByPath,
+  let progress = INSPECTION_END;
+  const yieldIfBusy = (): Promise<void> => reportProgress(progress);
+  const reportPhotoProgress: ProgressReporter = (fraction) => {
+    progress = INSPECTION_END + fraction * (PHOTOS_END - INSPECTION_END);
+    return yieldIfBusy();
   };
-  const changes = await listFileChanges(services.database, archive, yieldIfBusy);
-  const context = await readTableContext(services.database, plan.index, entries, yieldIfBusy);
+  const writer = createPartWriter(services, { ...plan, onFileWritten: request.onFileWritten, yieldIfBusy });
+  try {
+    const entries = await archivePhotos(services, writer, plan, reportPhotoProgress);
+    await assertProblemsAccepted(
+      request,
+      entries.filter(({ problems }, index) => problems !== plan.entries[index]?.problems),
+    );
 
-  const tables = await buildSheetTables(context, yieldIfBusy);
-  for (const file of listTableFiles(context, tables, changes)) {
-    await archiveTableFile(writer, file, yieldIfBusy);
-    fraction += (1 - PHOTOS_END) / MAX_TABLE_FILE_COUNT;
+    const { checksumsByPath } = writer;
+    const archive = { scope: request.scope, content: plan.index.content, entries, checksumsByPath };
+    const changes = await listFileChanges(services.database, archive, yieldIfBusy);
+    const context = await readTableContext(services.database, plan.index, entries, yieldIfBusy);
+    const tables = await buildSheetTables(context, yieldIfBusy);
+    for (const file of listTableFiles(context, tables, changes)) {
+      await archiveTableFile(writer, file, yieldIfBusy);
+      progress += (1 - PHOTOS_END) / MAX_TABLE_FILE_COUNT;
+    }
+    await writer.endLastPart();
+    return { ...archive, changes };
+  } finally {
+    writer.closeOutput();
   }
-  await writer.endLastPart();
-  return { ...archive, changes };
 };
 
 /** Writes the ZIP files to a share directory, replacing this launch's previous ones. A failure leaves no file. */
@@ -122,25 +120,16 @@ export const createExportArchive = async (
   const previousDirectory = previousDirectories.get(services);
   if (previousDirectory !== undefined) fileStorage.deleteDirectory(previousDirectory);
 
-  await assertFreeSpace(fileStorage, summarizeExport(services, request.scope).pendingRenderBytes);
+  await assertFreeSpace(fileStorage, estimatePendingRenderBytes(services, request.scope));
   const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
   const plan = await planArchive(services, request.scope, reportProgress);
-  const { maxPartSizeBytes } = plan;
-  const peakBytes = request.movesFiles ? Math.min(plan.sizeBytes, maxPartSizeBytes) : plan.sizeBytes;
+  const peakBytes = request.movesFiles ? Math.min(plan.sizeBytes, plan.maxPartSizeBytes) : plan.sizeBytes;
   await assertFreeSpace(fileStorage, peakBytes, 'exporting.notEnoughSpace');
   await assertProblemsAccepted(request, plan.entries);
 
-  return populateShareDirectory(services, async (directory) => {
+  return populateShareDirectory(services, (directory) => {
     previousDirectories.set(services, directory);
-    const writer = createPartWriter(services, {
-      basePath: `${directory}/${buildExportName(database, request.scope, 'Jalon')}`,
-      maxPartSizeBytes,
-      onFileWritten: request.onFileWritten,
-    });
-    try {
-      return await writeArchive(services, writer, request, plan, reportProgress);
-    } finally {
-      writer.closeOutput();
-    }
+    const basePath = `${directory}/${buildExportName(database, request.scope, 'Jalon')}`;
+    return writeArchive(services, request, { ...plan, basePath }, reportProgress);
   });
 };

@@ -3,7 +3,7 @@ import { populateShareDirectory } from '@/services/sharing/populateShareDirector
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { ExportScope } from '@/types/export.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
 import { reservePhotoEntries } from './archive/reservePhotoEntries';
 import { buildExportName } from './buildExportName';
 import { readExportContent } from './readExportContent';
@@ -21,7 +21,7 @@ export const createWorkbookFile = async (
   control: TaskControl,
 ): Promise<string> => {
   const { database, fileStorage } = services;
-  const reportProgress = createProgressReporter(control);
+  const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
   const content = await readExportContent(database, scope, () => reportProgress(0.1));
   const entries = await reservePhotoEntries(database, content, false, () => reportProgress(0.3));
   const context = await readTableContext(database, indexContent(database, content), entries, () => reportProgress(0.4));

@@ -10,6 +10,7 @@ import {
 } from '@test/support/archives';
 import { createTestServices } from '@test/support/createTestServices';
 import { createSavedPhoto, insertMission, insertTemplate, listPhotos } from '@test/support/records';
+import { photoSequences } from '@/services/database/schema';
 import { deletePoint, renamePoint } from '@/services/missions/editPoints';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { restorePhotos, trashPhotos } from '@/services/photos/trash';
@@ -99,7 +100,7 @@ describe('changes.csv', () => {
     trashPhotos(services, [photo.id]);
     await deliverExport(services, { scope: NOT_EXPORTED });
 
-    expect(isExportEmpty(summarizeExport(services, NOT_EXPORTED))).toBe(true);
+    expect(isExportEmpty(await summarizeExport(services, NOT_EXPORTED))).toBe(true);
   });
 
   it('sends a photo again if it is restored after its deletion was reported', async () => {
@@ -107,7 +108,7 @@ describe('changes.csv', () => {
     await deliverExport(services);
     restorePhotos(services, [photo.id]);
 
-    expect(summarizeExport(services, NOT_EXPORTED).photoCount).toBe(1);
+    expect((await summarizeExport(services, NOT_EXPORTED)).photoCount).toBe(1);
   });
 
   it('tells the first mission of a photo that was moved to another and sent with it', async () => {
@@ -139,11 +140,41 @@ describe('changes.csv', () => {
   });
 });
 
+describe('the summary of a selection', () => {
+  let selection;
+
+  beforeEach(async () => {
+    selection = { kind: 'selection', photoIds: [(await createSavedPhoto(services, { pointId: points[1].id })).id] };
+  });
+
+  it('counts a renamed photo that is sent again with it', async () => {
+    renamePoint(services, points[0].id, 'R-1');
+
+    expect(await summarizeExport(services, selection)).toMatchObject({ photoCount: 2, resentPhotoCount: 1 });
+  });
+
+  it('does not count an edited photo that has kept its name', async () => {
+    editPhoto(services.database, photo, { note: 'Split' });
+
+    expect(await summarizeExport(services, selection)).toMatchObject({ photoCount: 1, resentPhotoCount: 0 });
+  });
+
+  it('reserves no name', async () => {
+    const listSequences = () => services.database.select().from(photoSequences).all();
+    renamePoint(services, points[0].id, 'R-1');
+    const expectedSequences = listSequences();
+
+    await summarizeExport(services, selection);
+
+    expect(listSequences()).toEqual(expectedSequences);
+  });
+});
+
 describe('Undo of a move', () => {
   it('leaves nothing new to export', async () => {
     await (await movePhotosToPoint(services, [photo.id], points[1].id)).revertChange();
 
-    expect(summarizeExport(services, NOT_EXPORTED).photoCount).toBe(0);
+    expect((await summarizeExport(services, NOT_EXPORTED)).photoCount).toBe(0);
   });
 
   it('is no longer offered once the office has the move', async () => {

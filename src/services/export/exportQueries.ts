@@ -20,7 +20,8 @@ const isTimeInRange = (time: Column, { startDate, endDate }: DateRange): SQL | u
     endDate === null ? undefined : lte(time, endOfDay(parseISO(endDate)).getTime()),
   );
 
-const buildSubsetCondition = (scope: ExportScope): SQL | undefined => {
+/** Returns undefined if `scope` has every photo of its mission or of the library. */
+export const buildSubsetCondition = (scope: ExportScope): SQL | undefined => {
   switch (scope.kind) {
     case 'library':
     case 'mission':
@@ -48,12 +49,12 @@ const buildScopeCondition = (scope: ExportScope): SQL | undefined => {
   );
 };
 
-/** Matches the active photos of `scope`, except new photos whose draft is still open. */
-export const buildExportCondition = (scope: ExportScope): SQL | undefined =>
-  and(buildScopeCondition(scope), not(isPhotoUnfinished));
-
-const countExportPhotos = (database: Database, scope: ExportScope): number =>
-  countPhotos(database, buildExportCondition(scope));
+/** Matches the active photos of `scope`, except new photos whose draft is still open, and those of `resentPhotoIds`. */
+export const buildExportCondition = (scope: ExportScope, resentPhotoIds: string[] = []): SQL | undefined =>
+  or(
+    and(buildScopeCondition(scope), not(isPhotoUnfinished)),
+    resentPhotoIds.length > 0 ? isInList(photos.id, resentPhotoIds) : undefined,
+  );
 
 export const countUnfinishedPhotos = (database: Database, scope: ExportScope): number =>
   countPhotos(database, and(buildScopeCondition(scope), isPhotoUnfinished));
@@ -77,7 +78,7 @@ const buildUnexportedPointCondition = (database: Database): SQL | undefined =>
   );
 
 export const countUnexported = (database: Database): UnexportedCounts => ({
-  photoCount: countExportPhotos(database, { kind: 'notExported' }),
+  photoCount: countPhotos(database, buildExportCondition({ kind: 'notExported' })),
   pointCount: countPoints(database, buildUnexportedPointCondition(database)),
 });
 

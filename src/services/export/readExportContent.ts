@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
 import { missionPoints, photos, pointVisits, spans, surveys, templateVersions } from '@/services/database/schema';
 import { readRevision } from '@/services/database/versionedTables';
@@ -11,9 +11,10 @@ import type { TemplateVersion } from '@/types/template.types';
 import { groupByKey } from '@/utils/groupByKey';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { buildExportCondition, listExportMissions } from './exportQueries';
+import { listResentPhotoIds } from './listResentPhotoIds';
 
-// Each point brings its surveys and photos.
-const POINTS_PER_BATCH = 25;
+/** Each point brings its surveys and photos. */
+export const POINTS_PER_BATCH = 25;
 
 type TemplatesById = Map<string | null, TemplateVersion>;
 
@@ -23,8 +24,8 @@ export const readTemplatesById = (database: Database): TemplatesById => {
 };
 
 /** Oldest first. Returns tuples, since mapping 10,000 rows to objects takes longer than reading them. */
-export const listPhotoLinks = (database: Database, scope: ExportScope): [photoId: string, surveyId: string][] =>
-  database.values(sql`select id, surveyId from ${photos} where ${buildExportCondition(scope)} order by createdAt, id`);
+export const listPhotoLinks = (database: Database, condition: SQL | undefined): [photoId: string, surveyId: string][] =>
+  database.values(sql`select id, surveyId from ${photos} where ${condition} order by createdAt, id`);
 
 /** Leaves out a survey that is not saved and has no saved photo. */
 const readSurveyRecords = (database: Database, templatesById: TemplatesById, rows: Survey[]): SurveyRecord[] => {
@@ -113,8 +114,8 @@ export const readExportContent = async (
   const revision = readRevision(database);
   const missions = listExportMissions(database, scope);
   const templatesById = readTemplatesById(database);
-  await onBatchEnd();
-  const photoLinks = listPhotoLinks(database, scope);
+  const resentPhotoIds = await listResentPhotoIds(database, scope, missions, onBatchEnd);
+  const photoLinks = listPhotoLinks(database, buildExportCondition(scope, resentPhotoIds));
   await onBatchEnd();
 
   const readPoints = (pointIds: string[]): PointRecord[] => readPointRecords(database, templatesById, pointIds);

@@ -21,13 +21,13 @@ beforeEach(async () => {
   photo = getPhoto(services.database, photoIds[0]);
 });
 
-it('makes nothing new when a survey is saved unchanged under other stamp settings', () => {
+it('makes nothing new when a survey is saved unchanged under other stamp settings', async () => {
   writeSetting(services.database, 'units', 'ft');
   openSurveyForm(services, photo.surveyId);
 
   saveSurvey(services, photo.surveyId, buildFormValues(services, photo.surveyId));
 
-  expect(isExportEmpty(summarizeExport(services, { kind: 'notExported' }))).toBe(true);
+  expect(isExportEmpty(await summarizeExport(services, { kind: 'notExported' }))).toBe(true);
 });
 
 it('leaves a current stamp alone', () => {

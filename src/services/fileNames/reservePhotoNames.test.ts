@@ -89,13 +89,13 @@ describe.each(['{pointName}_{photoIndex}', '{pointName}'])('named photos with th
   });
 
   it('keep their name when an earlier photo leaves the point', async () => {
-    movePhotosToPoint(services, [photos[0].id], null);
+    await movePhotosToPoint(services, [photos[0].id], null);
 
     expect(await reserveBaseName(photos[1])).toBe(baseNames[1]);
   });
 
   it('keep their name when an earlier photo joins the point', async () => {
-    movePhotosToPoint(services, [(await createPhotoAt(services, '2027-01-07 08:00:00')).id], pointId);
+    await movePhotosToPoint(services, [(await createPhotoAt(services, '2027-01-07 08:00:00')).id], pointId);
 
     expect(await reserveBaseNames(photos)).toEqual(baseNames);
   });

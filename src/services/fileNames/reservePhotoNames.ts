@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { findStepPhoto } from '@/services/surveys/surveySteps';
 import type { PhotoName } from '@/types/export.types';
 import type { Database } from '@/types/storage.types';
@@ -18,6 +19,8 @@ const SUFFIX_SEPARATOR = '--';
 
 /** Removes the suffix that distinguishes equal names from a path that has an extension. */
 export const removeNumberSuffix = (path: string): string => path.replace(/--\d+(?=\.\w+$)/, '');
+
+type NameLookup = (photoId: string) => PhotoName;
 
 interface NamedRow {
   row: NamingRow;
@@ -110,15 +113,19 @@ export const reserveBaseNames = (transaction: Database, photoIds: string[]): Nam
   return assignSuffixes(transaction, namedRows).filter(({ row }) => requestedIds.has(row.id));
 };
 
-/**
- * Gives each of `photoIds` a different name, and returns the function that looks it up. Numbers and suffixes are stored,
- * so a photo keeps them after others are moved or deleted. Awaits `onBatchEnd` between transactions.
- */
-export const reservePhotoNames = async (
+const previewBaseNames = (transaction: Database, photoIds: string[]): NamedRow[] => {
+  transaction.run(sql`savepoint preview`);
+  const namedRows = reserveBaseNames(transaction, photoIds);
+  transaction.run(sql`rollback to preview`);
+  return namedRows;
+};
+
+const resolvePhotoNames = async (
   database: Database,
   photoIds: string[],
-  onBatchEnd: () => Promise<void> = () => Promise.resolve(),
-): Promise<(photoId: string) => PhotoName> => {
+  resolveBaseNames: typeof reserveBaseNames,
+  onBatchEnd: () => Promise<void>,
+): Promise<NameLookup> => {
   const { isAllocated, allocateName } = createNameAllocator();
   const buildEntry = ({ row, baseName: reservedName }: NamedRow): [string, PhotoName] => {
     const formatToken = (token: 'missionName' | 'pointName'): string =>
@@ -129,13 +136,30 @@ export const reservePhotoNames = async (
     const hasDirectory = row.settings.hasPointDirectories && row.pointId !== null;
     return [row.id, { baseName, relativePath: hasDirectory ? `${formatToken('pointName')}/${baseName}` : baseName }];
   };
-  const reserveBatch = (batch: string[]): [string, PhotoName][] =>
-    database.transaction((transaction) => reserveBaseNames(transaction, batch)).map(buildEntry);
+  const resolveBatch = (batch: string[]): [string, PhotoName][] =>
+    database.transaction((transaction) => resolveBaseNames(transaction, batch)).map(buildEntry);
 
-  const namesByPhotoId = new Map(await mapInBatches(photoIds, reserveBatch, onBatchEnd, PHOTOS_PER_BATCH));
+  const namesByPhotoId = new Map(await mapInBatches(photoIds, resolveBatch, onBatchEnd, PHOTOS_PER_BATCH));
   return (photoId) => {
     const name = namesByPhotoId.get(photoId);
     if (!name) throw new Error(`Photo has no name: photoId=${photoId}`);
     return name;
   };
 };
+
+/**
+ * Gives each of `photoIds` a different name. Numbers and suffixes are stored, so a photo keeps them after others are
+ * moved or deleted. Awaits `onBatchEnd` between transactions.
+ */
+export const reservePhotoNames = (
+  database: Database,
+  photoIds: string[],
+  onBatchEnd: () => Promise<void> = () => Promise.resolve(),
+): Promise<NameLookup> => resolvePhotoNames(database, photoIds, reserveBaseNames, onBatchEnd);
+
+/** Like `reservePhotoNames`, but stores nothing. A name that is not yet reserved may get another suffix when it is. */
+export const previewPhotoNames = (
+  database: Database,
+  photoIds: string[],
+  onBatchEnd: () => Promise<void>,
+): Promise<NameLookup> => resolvePhotoNames(database, photoIds, previewBaseNames, onBatchEnd);

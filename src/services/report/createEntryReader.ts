@@ -10,9 +10,6 @@ import { mapInBatches } from '@/utils/mapInBatches';
 import { buildPointSurveys, buildUnassignedSurveys } from './reportSurveys';
 import { MAX_VOLUME_FIGURE_COUNT, splitEntry } from './splitIntoVolumes';
 
-/** Each point brings its surveys and photos. */
-export const POINTS_PER_BATCH = 25;
-
 /** Retains none of the rows that it reads. */
 interface EntryReader {
   readRecords: (pointIds: string[]) => PointRecord[];

@@ -1,9 +1,10 @@
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
 import { createPartWriter, ENTRY_OVERHEAD_BYTES } from '@/services/export/archive/createPartWriter';
+import { writeInChunks } from '@/services/export/archive/writeInChunks';
 import { buildExportName } from '@/services/export/buildExportName';
 import { getScopeMissionId } from '@/services/export/exportQueries';
-import { summarizeExport } from '@/services/export/summarizeExport';
+import { estimatePendingRenderBytes } from '@/services/export/summarizeExport';
 import { formatBaseName } from '@/services/fileNames/fileNamePattern';
 import { createProjectedFormatter } from '@/services/projection/projectedFormat';
 import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
@@ -14,7 +15,7 @@ import type { ExportScope, FileWrittenListener } from '@/types/export.types';
 import type { EntryOutline, ReportFormat } from '@/types/report.types';
 import type { TaskControl } from '@/types/task.types';
 import { createNameAllocator } from '@/utils/createNameAllocator';
-import { createProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
 import { createProgressTracker } from './createProgressTracker';
 import { loadReportFonts } from './layout/reportFonts';
 import { readReportContent } from './readReportContent';
@@ -24,8 +25,6 @@ import { MAX_VOLUME_FIGURE_COUNT, splitIntoVolumes } from './splitIntoVolumes';
 
 /** A point's own file also holds the fonts and the logo. */
 const TEXT_BYTES_PER_SHEET = { volumes: 10_000, pointFiles: 80_000, pointArchive: 80_000 };
-/** Bounds the native copy that each write makes. */
-const WRITE_CHUNK_BYTES = 4_000_000;
 
 interface ReportRequest {
   scope: ExportScope;
@@ -73,24 +72,26 @@ const writePdfFile = async (
   const bytes = await file.renderBytes();
   const output = services.fileStorage.openFileWriter(path);
   try {
-    for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
-      await advanceProgress(0);
-      output.write(bytes.slice(offset, offset + WRITE_CHUNK_BYTES));
-    }
+    await writeInChunks(output, bytes, () => advanceProgress(0));
   } finally {
     output.close();
   }
 };
 
 const writeArchive = async (
-  services: Services,
+  { services, advanceProgress }: ReportJob,
   { scope, onFileWritten }: ReportRequest,
   files: ReportFile[],
   basePath: string,
 ): Promise<void> => {
   const maxPartSizeBytes =
     readDeliverySettings(services.database, getScopeMissionId(scope)).maxPartSizeBytes ?? Infinity;
-  const writer = createPartWriter(services, { basePath, maxPartSizeBytes, onFileWritten });
+  const writer = createPartWriter(services, {
+    basePath,
+    maxPartSizeBytes,
+    onFileWritten,
+    yieldIfBusy: () => advanceProgress(0),
+  });
   try {
     for (const { baseName, renderBytes } of files) {
       const bytes = await renderBytes();
@@ -110,14 +111,14 @@ const writeArchive = async (
 export const createReport = async (services: Services, request: ReportRequest, control: TaskControl): Promise<void> => {
   const { database, fileStorage } = services;
   const { scope, format, onFileWritten } = request;
-  const reportProgress = createProgressReporter(control);
+  const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
   const content = await readReportContent(database, scope, () => reportProgress(0));
   const sheetOutlines = content.outlines.filter(({ hasSheet }) => hasSheet);
   const reportBytes = sheetOutlines.reduce(
     (sum, { figureCount }) => sum + TEXT_BYTES_PER_SHEET[format] + figureCount * MAX_THUMBNAIL_BYTES,
     0,
   );
-  await assertFreeSpace(fileStorage, reportBytes + summarizeExport(services, scope).pendingRenderBytes);
+  await assertFreeSpace(fileStorage, reportBytes + estimatePendingRenderBytes(services, scope));
 
   const job: ReportJob = {
     services,
@@ -135,7 +136,7 @@ export const createReport = async (services: Services, request: ReportRequest, c
   const files = listFiles(job, reportName);
 
   await populateShareDirectory(services, async (directory) => {
-    if (format === 'pointArchive') return writeArchive(services, request, files, `${directory}/${reportName}`);
+    if (format === 'pointArchive') return writeArchive(job, request, files, `${directory}/${reportName}`);
     for (const file of files) {
       const path = `${directory}/${file.baseName}.pdf`;
       await writePdfFile(job, file, path);

@@ -1,7 +1,12 @@
 import { i18n } from '@/i18n/i18n';
 import { spans } from '@/services/database/schema';
-import { countUnfinishedPhotos, getScopeMissionId, listExportMissions } from '@/services/export/exportQueries';
-import { listPhotoLinks, listPointIds } from '@/services/export/readExportContent';
+import {
+  buildExportCondition,
+  countUnfinishedPhotos,
+  getScopeMissionId,
+  listExportMissions,
+} from '@/services/export/exportQueries';
+import { listPhotoLinks, listPointIds, POINTS_PER_BATCH } from '@/services/export/readExportContent';
 import { formatDefect, listSurveyDefects } from '@/services/export/tables/buildFindingColumns';
 import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import { needsVisit } from '@/services/missions/pointFilters';
@@ -20,7 +25,7 @@ import type {
 import type { Database } from '@/types/storage.types';
 import { formatLocalDate } from '@/utils/dateRange';
 import { groupByKey } from '@/utils/groupByKey';
-import { createEntryReader, POINTS_PER_BATCH } from './createEntryReader';
+import { createEntryReader } from './createEntryReader';
 import { countFigures, groupBySize, MAX_VOLUME_FIGURE_COUNT, splitEntry } from './splitIntoVolumes';
 
 const isPointInScope = (scope: ExportScope, scopePhotoIds: Set<string>, record: PointRecord): boolean => {
@@ -65,7 +70,7 @@ const readOutlines = async (
   scope: ExportScope,
   onBatchEnd: () => Promise<void>,
 ): Promise<Pick<ReportContent, 'missions' | 'outlines' | 'surveyorNames' | 'readEntries'> & { photoIds: string[] }> => {
-  const photoLinks = listPhotoLinks(database, scope);
+  const photoLinks = listPhotoLinks(database, buildExportCondition(scope));
   const scopePhotoIds = new Set(photoLinks.map(([photoId]) => photoId));
   // The survey of each point is deleted from it once read.
   const unassignedLinks = groupByKey(photoLinks, ([, surveyId]) => surveyId);

@@ -1,8 +1,8 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { i18n } from '@/i18n/i18n';
+import { POINTS_PER_BATCH } from '@/services/export/readExportContent';
 import type { EntryOutline } from '@/types/report.types';
 import { joinLabels } from '@/utils/photoLabels';
-import { POINTS_PER_BATCH } from './createEntryReader';
 import { createImageEmbedder } from './layout/createImageEmbedder';
 import { createNavigation } from './layout/createNavigation';
 import { createPageCanvas } from './layout/createPageCanvas';
@@ -19,9 +19,6 @@ import { drawSheet, formatSheetTitle } from './sections/drawSheet';
 import { drawTitleBand } from './sections/drawTitleBand';
 import type { ReportContext, ReportJob } from './sections/reportContext.types';
 import { groupBySize } from './splitIntoVolumes';
-
-/** pdf-lib copies each image byte by byte, and yields after this many objects. */
-const OBJECTS_PER_TICK = 16;
 
 /** Resolves to the bytes of a PDF file whose pages `drawContent` has drawn. */
 const renderDocument = async (
@@ -57,7 +54,7 @@ const renderDocument = async (
     await font.embed();
     await advanceProgress(0);
   }
-  return document.save({ objectsPerTick: OBJECTS_PER_TICK, useObjectStreams: false });
+  return document.save({ useObjectStreams: false });
 };
 
 /** Each volume has the summary of the whole report, then the sheets and the table of its own points. */

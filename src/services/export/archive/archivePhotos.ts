@@ -18,7 +18,6 @@ export const measureEntry = (services: Services, entry: PhotoEntry): number =>
 interface PhotoBatch {
   index: ContentIndex;
   entries: PhotoEntry[];
-  hasPartLimit: boolean;
 }
 
 /**
@@ -29,7 +28,7 @@ interface PhotoBatch {
 export const archivePhotos = async (
   services: Services,
   writer: PartWriter,
-  { index, entries, hasPartLimit }: PhotoBatch,
+  { index, entries }: PhotoBatch,
   reportProgress: ProgressReporter,
 ): Promise<PhotoEntry[]> => {
   const columns = buildPhotoColumns(index);
@@ -52,6 +51,7 @@ export const archivePhotos = async (
   };
 
   const pointGroups = [...groupByKey(entries, ({ photo }) => photo.pointId ?? photo.surveyId).values()];
+  const hasPartLimit = Number.isFinite(writer.maxFileSizeBytes);
   const tableLines = formatCsv({ columns, rows: hasPartLimit ? pointGroups.flat() : [] });
   const measureNextLine = (): number => strToU8(tableLines.next().value ?? '').length;
   const emptyTableBytes = measureNextLine() + ENTRY_OVERHEAD_BYTES;

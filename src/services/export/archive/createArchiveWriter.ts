@@ -1,10 +1,16 @@
-import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import { computeCrc32 } from '@/services/storage/computeCrc32';
 import type { FileWriter } from '@/types/storage.types';
-import { yieldToEventLoop } from '@/utils/scheduling';
-import { getZipTime } from './getZipTime';
-
-const STORE_METHOD = 0;
+import { mapInBatches } from '@/utils/mapInBatches';
+import { concatenateBlocks, encodeText } from '../formats/encodeText';
+import { writeInChunks } from './writeInChunks';
+import {
+  encodeCentralHeader,
+  encodeDosTime,
+  encodeEndRecords,
+  encodeLocalHeader,
+  getZipTime,
+  type ZipEntry,
+} from './zipRecords';
 
 export interface Checksums {
   crc32: number;
@@ -12,38 +18,39 @@ export interface Checksums {
 }
 
 export interface ArchiveWriter {
-  addFile: (path: string, bytes: Uint8Array, checksums: Checksums) => void;
+  addFile: (path: string, bytes: Uint8Array, checksums: Checksums) => Promise<void>;
   /** Writes `SHA256SUMS` and the central directory. */
   finalizeArchive: () => Promise<void>;
 }
 
 /** Streams the uncompressed entries of one ZIP file to `output`, retaining no entry's content. */
-export const createArchiveWriter = (output: FileWriter): ArchiveWriter => {
-  const mtime = getZipTime();
+export const createArchiveWriter = (output: FileWriter, yieldIfBusy: () => Promise<void>): ArchiveWriter => {
+  const dosTime = encodeDosTime(getZipTime());
+  const entries: ZipEntry[] = [];
   const checksumLines: string[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    output.write(chunk);
-  });
+  let offset = 0;
 
-  // ZipPassThrough would compute the CRC-32 again, which is nearly the whole cost of an export.
-  const writeEntry = (path: string, bytes: Uint8Array, crc32: number): void => {
-    const entry: ZipInputFile = { filename: path, mtime, size: bytes.length, crc: crc32, compression: STORE_METHOD };
-    zip.add(entry);
-    entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
+  const writeEntry = (path: string, bytes: Uint8Array, crc32: number): Promise<void> => {
+    const entry = { path, sizeBytes: bytes.length, crc32, dosTime, offset };
+    const header = encodeLocalHeader(entry);
+    entries.push(entry);
+    offset += header.length + bytes.length;
+    output.write(header);
+    return writeInChunks(output, bytes, yieldIfBusy);
   };
 
   return {
     addFile: (path, bytes, { crc32, sha256 }) => {
-      writeEntry(path, bytes, crc32);
       checksumLines.push(`${sha256}  ${path}\n`);
+      return writeEntry(path, bytes, crc32);
     },
     finalizeArchive: async () => {
-      const bytes = strToU8(checksumLines.join(''));
-      writeEntry('SHA256SUMS', bytes, await computeCrc32(bytes));
-      // fflate builds the whole central directory in one call.
-      await yieldToEventLoop();
-      zip.end();
+      const checksums = await encodeText(checksumLines, yieldIfBusy);
+      await writeEntry('SHA256SUMS', checksums, await computeCrc32(checksums));
+      const headers = await mapInBatches(entries, (batch) => batch.map(encodeCentralHeader), yieldIfBusy);
+      const directory = await concatenateBlocks(headers, yieldIfBusy);
+      await writeInChunks(output, directory, yieldIfBusy);
+      output.write(encodeEndRecords(entries.length, offset, directory.length));
     },
   };
 };

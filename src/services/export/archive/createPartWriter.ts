@@ -12,6 +12,7 @@ interface PartOptions {
   basePath: string;
   maxPartSizeBytes: number;
   onFileWritten: FileWrittenListener;
+  yieldIfBusy: () => Promise<void>;
 }
 
 export interface PartWriter {
@@ -34,7 +35,7 @@ export interface PartWriter {
 /** Writes `<basePath>.zip`, or the independent archives `<basePath>_part1.zip` to `<basePath>_part<n>of<n>.zip`. */
 export const createPartWriter = (
   { fileStorage, computeSha256 }: Services,
-  { basePath, maxPartSizeBytes, onFileWritten }: PartOptions,
+  { basePath, maxPartSizeBytes, onFileWritten, yieldIfBusy }: PartOptions,
 ): PartWriter => {
   const stagingPath = `${basePath}.tmp`;
   const checksumsByPath = new Map<string, string>();
@@ -43,7 +44,7 @@ export const createPartWriter = (
 
   const openPart = (): NonNullable<typeof part> => {
     const output = fileStorage.openFileWriter(stagingPath);
-    return { output, archive: createArchiveWriter(output), sizeBytes: ENTRY_OVERHEAD_BYTES };
+    return { output, archive: createArchiveWriter(output, yieldIfBusy), sizeBytes: ENTRY_OVERHEAD_BYTES };
   };
 
   const closeOutput = (): void => {
@@ -70,7 +71,7 @@ export const createPartWriter = (
       const crc32 = knownChecksums.crc32 ?? (await computeCrc32(bytes));
       const sha256 = knownChecksums.sha256 ?? (await computeSha256(bytes));
       part ??= openPart();
-      part.archive.addFile(path, bytes, { crc32, sha256 });
+      await part.archive.addFile(path, bytes, { crc32, sha256 });
       part.sizeBytes += bytes.length + ENTRY_OVERHEAD_BYTES;
       checksumsByPath.set(path, sha256);
     },

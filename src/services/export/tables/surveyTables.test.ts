@@ -92,7 +92,7 @@ describe('survey record in the export', () => {
   it('gives a moved photo the values of its new point', async () => {
     await surveyPoint(services, pointIds[0], { Height: '8' }, 1);
     const { photoIds } = await surveyPoint(services, pointIds[1], { Height: '11' }, 2);
-    movePhotosToPoint(services, [photoIds[1]], pointIds[0]);
+    await movePhotosToPoint(services, [photoIds[1]], pointIds[0]);
 
     const photos = await exportRecords(services, 'photos.csv');
 
@@ -148,7 +148,7 @@ describe('survey record in the export', () => {
   it('counts the photos of an unfinished survey as left out', async () => {
     await captureDraftPhotos(services, pointIds[0], 2);
 
-    expect(summarizeExport(services, NOT_EXPORTED)).toMatchObject({
+    expect(await summarizeExport(services, NOT_EXPORTED)).toMatchObject({
       photoCount: 0,
       unfinishedPhotoCount: 2,
     });

@@ -1,7 +1,7 @@
 import { Zip, ZipDeflate } from 'fflate';
 import { i18n } from '@/i18n/i18n';
 import type { Table } from '@/types/export.types';
-import { getZipTime } from '../archive/getZipTime';
+import { getZipTime } from '../archive/zipRecords';
 import { concatenateBlocks, encodeBlocks } from '../formats/encodeText';
 import type { SheetTables } from '../tables/buildSheetTables';
 import { createSheet, type Sheet } from './createSheet';

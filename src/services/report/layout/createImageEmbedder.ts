@@ -1,6 +1,7 @@
 import { PDFName, PDFStream, type PDFDocument, type PDFImage, type PDFRef } from '@cantoo/pdf-lib';
 import { strFromU8 } from 'fflate';
 import { findJpegSegments, SEGMENT_HEADER_BYTES, SEGMENT_TYPES } from '@/utils/jpegSegments';
+import { ByteStream } from './ByteStream';
 
 /** The segment's sequence number and the segment count follow its identifier. */
 const PROFILE_OFFSET = SEGMENT_HEADER_BYTES + SEGMENT_TYPES.iccProfile.identifier.length + 2;
@@ -17,6 +18,8 @@ export const createImageEmbedder = (document: PDFDocument): ((jpeg: Uint8Array) 
   return async (jpeg) => {
     const image = await document.embedJpg(jpeg);
     await image.embed();
+    const { dict } = context.lookup(image.ref, PDFStream);
+    context.assign(image.ref, new ByteStream(dict, jpeg));
     const [segment, ...otherSegments] = findJpegSegments(jpeg, 'iccProfile');
     if (!segment || otherSegments.length > 0) return image;
 
@@ -25,7 +28,7 @@ export const createImageEmbedder = (document: PDFDocument): ((jpeg: Uint8Array) 
     if (!profileText.startsWith('RGB ', COLOR_SPACE_OFFSET)) return image;
     const profileRef = profileRefs.get(profileText) ?? context.register(context.stream(profile, { N: 3 }));
     profileRefs.set(profileText, profileRef);
-    context.lookup(image.ref, PDFStream).dict.set(PDFName.of('ColorSpace'), context.obj(['ICCBased', profileRef]));
+    dict.set(PDFName.of('ColorSpace'), context.obj(['ICCBased', profileRef]));
     return image;
   };
 };

@@ -9,6 +9,7 @@ import { insertOrientationTag } from '@test/support/images';
 import { DeviceCameraPreview } from './DeviceCameraPreview';
 
 jest.mock('expo-sensors', () => ({ Accelerometer: { addListener: jest.fn() } }));
+jest.mock('./useCameraStartup', () => ({ useCameraStartup: () => ({}) }));
 jest.useFakeTimers();
 
 const cameraRef = createRef();
@@ -87,7 +88,7 @@ describe('a picture that the native view tags as portrait', () => {
   });
 
   it.each([
-    ['nearly flat', { x: -0.1, y: 0, z: -0.99 }],
+    ['flat since the camera opened', { x: -0.1, y: 0, z: -0.99 }],
     ['upright enough for the native view', { x: -0.8, y: 0, z: -0.6 }],
   ])('keeps its tag on a phone that is %s', async (_title, acceleration) => {
     expect(await captureOrientation(acceleration)).toBe(PORTRAIT_ORIENTATION);

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { DeviceScannerView } from './DeviceScannerView';
 
 jest.mock('expo-camera', () => ({ CameraView: jest.fn(() => null) }));
+jest.mock('./useCameraStartup', () => ({ useCameraStartup: () => ({}) }));
 
 const renderCamera = (props) => {
   render(<DeviceScannerView isTorchOn={false} {...props} />);

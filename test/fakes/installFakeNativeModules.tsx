@@ -58,6 +58,7 @@ const mockAssetDownload = () =>
  */
 export const installFakeNativeModules = ({ connection, coords, pictureBytes }) => {
   const expoModules = {
+    CameraInterruptions: createFakeNativeEmitter(),
     ExpoAudio: { AudioPlayer: class {}, AudioRecorder: class {}, getRecordingPermissionsAsync: async () => GRANTED },
     ExpoCamera: { getCameraPermissionsAsync: async () => GRANTED },
     ExpoCrypto: { digest: (algorithm, output, bytes) => output.set(createHash(algorithm).update(bytes).digest()) },

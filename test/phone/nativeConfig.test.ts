@@ -139,9 +139,12 @@ const describeIosProject = () => {
     expect(entitlements).toEqual({});
   });
 
-  it.each(['backup-exclusion', 'recording-haptics'])('links the local module %s', (moduleName) => {
-    expect(autolinkedModules).toContain(moduleName);
-  });
+  it.each(['backup-exclusion', 'camera-interruptions', 'recording-haptics'])(
+    'links the local module %s',
+    (moduleName) => {
+      expect(autolinkedModules).toContain(moduleName);
+    },
+  );
 };
 
 it('links the module that flushes files', () => {

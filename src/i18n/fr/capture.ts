@@ -8,8 +8,8 @@ export const capture: typeof english.capture = {
   cameraDeniedTitle: 'Jalon a besoin de l’appareil photo',
   cameraDeniedMessage:
     'Autorisez son accès dans les réglages du téléphone pour prendre des photos et scanner des étiquettes.',
-  cameraFailedTitle: 'L’appareil photo n’a pas démarré',
-  cameraFailedMessage: 'Une autre application l’utilise peut-être. Fermez-la, puis réessayez.',
+  cameraFailedTitle: 'Appareil photo indisponible',
+  cameraFailedMessage: 'Fermez toute application qui l’utilise, ou laissez refroidir le téléphone, puis réessayez.',
   pictureFailed: 'L’appareil n’a pas pris la photo. Réessayez.',
   notStoredTitle: 'La photo n’est pas encore enregistrée',
   photoSteps: 'Étapes photo',

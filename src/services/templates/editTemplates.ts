@@ -15,6 +15,13 @@ import { buildTemplateVersion, storeTemplateVersion } from './templateVersions';
 
 const assignFieldId = (field: TemplateFieldContent): TemplateField => ({ ...field, id: createUuid() });
 
+export const assignFieldIds = ({ name, fields, photoSteps, spanFields }: TemplateContent): TemplateDefinition => ({
+  name,
+  fields: fields.map(assignFieldId),
+  photoSteps,
+  spanFields: spanFields?.map(assignFieldId) ?? null,
+});
+
 /**
  * Stores `content`. A name that is in use gets a copy number, so this also duplicates a template. With the name of a
  * deleted template it takes that one's id, so that its surveys and missions have their template again.
@@ -23,11 +30,8 @@ export const createTemplate = ({ database, changes }: Services, content: Templat
   const createdAt = Date.now();
   const name = findUnusedName(listTemplates(database), content.name);
   const template: Template = {
+    ...assignFieldIds({ ...content, name }),
     id: findDeletedTemplateId(database, name) ?? createUuid(),
-    name,
-    fields: content.fields.map(assignFieldId),
-    photoSteps: content.photoSteps,
-    spanFields: content.spanFields?.map(assignFieldId) ?? null,
     createdAt,
     updatedAt: createdAt,
   };

@@ -1,12 +1,10 @@
-import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
-import type { Template, TemplateContent, TemplateField, TemplateFieldContent } from '@/types/template.types';
+import type { Template, TemplateContent } from '@/types/template.types';
 import { CancellationError } from '@/utils/errors';
-import { createTemplate, updateTemplate } from './editTemplates';
+import { assignFieldIds, createTemplate, updateTemplate } from './editTemplates';
 import { serializeTemplate } from './templateFile';
 import { findTemplateByName, isNameOrCopyName } from './templateNames';
 import { listTemplates } from './templateQueries';
-import { isSameLabel } from './templateRules';
 
 /** Asks what to do with the local template that has the imported name. Null cancels the import. */
 export type ConflictResolver = (localTemplate: Template) => Promise<'keepBoth' | 'replace' | null>;
@@ -20,13 +18,6 @@ interface TemplateImportResult {
 const isCopyOf = (template: Template, content: TemplateContent): boolean =>
   isNameOrCopyName(template.name, content.name) &&
   serializeTemplate({ ...template, name: content.name }) === serializeTemplate(content);
-
-/** A field keeps the id of the local field with its label, so that a point's latest values still prefill it. */
-const assignFieldIds = (fields: TemplateFieldContent[], localFields: TemplateField[]): TemplateField[] =>
-  fields.map((field) => ({
-    ...field,
-    id: localFields.find(({ label }) => isSameLabel(label, field.label))?.id ?? createUuid(),
-  }));
 
 /** Importing the same content again changes nothing. A local template is replaced only through `resolveConflict`. */
 export const importTemplate = async (
@@ -43,11 +34,7 @@ export const importTemplate = async (
     const resolution = await resolveConflict(localTemplate);
     if (resolution === null) throw new CancellationError();
     if (resolution === 'replace') {
-      updateTemplate(services, localTemplate.id, {
-        ...content,
-        fields: assignFieldIds(content.fields, localTemplate.fields),
-        spanFields: content.spanFields && assignFieldIds(content.spanFields, localTemplate.spanFields ?? []),
-      });
+      updateTemplate(services, localTemplate.id, assignFieldIds(content));
       return { status: 'replaced', name: content.name };
     }
   }

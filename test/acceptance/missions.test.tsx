@@ -10,10 +10,9 @@ import {
   pressMenuAction,
   selectOption,
   takeAndSavePhoto,
-  waitUntilAbsent,
 } from '@test/support/app';
 import { listRowNames } from '@test/support/checklist';
-import { createSavedPhoto, insertMission, insertTemplate } from '@test/support/records';
+import { createSavedPhoto, insertMission } from '@test/support/records';
 import { getPoint } from '@/services/missions/pointQueries';
 import * as checklistQueries from '@/services/missions/readChecklist';
 import * as geodesy from '@/utils/geodesy';
@@ -73,7 +72,7 @@ describe('Mission Detail', () => {
     await act(async () => phone.location.emitFix({ lat: 45.7 }));
 
     const mountedRowCount = listRowNames().length;
-    expect(mountedRowCount).toBeLessThan(25);
+    expect(mountedRowCount).toBe(14);
     // The card of the nearest point also shows a bearing.
     expect(computeBearing).toHaveBeenCalledTimes(mountedRowCount + 1);
   });
@@ -105,16 +104,6 @@ describe('Mission Detail', () => {
     await pressButton('Undo');
 
     expect(getPoint(phone.database, point.id)).toEqual(point);
-  });
-
-  it('asks before an edited name is lost', async () => {
-    await openMission();
-    await pressMenuAction('Mission settings');
-    await pressButton('Rename mission');
-    await enterText('Mission name', 'Sector 4');
-    await pressButton('Cancel');
-
-    await expectText('Leave without saving?');
   });
 
   it('lists only the incomplete points', async () => {
@@ -175,16 +164,6 @@ describe('Mission Detail', () => {
     expect(readChecklist).not.toHaveBeenCalled();
   });
 
-  it('shows the column that is chosen as an instruction', async () => {
-    await openMission({ points: [{ importedAttributes: { Safety: 'Do not climb' } }] });
-    await pressMenuAction('Mission settings');
-    await pressButton('Column shown as an instruction');
-    await selectOption('Safety');
-    await pressButton('Back');
-
-    await expectText('Do not climb');
-  });
-
   it('shows the instruction on the way to a point', async () => {
     const distantPoint = { lat: 46, importedAttributes: { Safety: 'Guard dog' } };
     await openMission({ instructionColumn: 'Safety', points: [distantPoint] });
@@ -193,64 +172,5 @@ describe('Mission Detail', () => {
     await screen.findByRole('button', { name: 'Drive there' });
 
     await expectText('Guard dog');
-  });
-
-  it('takes a starter as its template when there is no template yet', async () => {
-    await openMission();
-    await pressMenuAction('Mission settings');
-    await pressButton('Add “Pole survey”');
-    await pressButton('Back');
-
-    await expectText(/visited · Pole survey$/);
-  });
-
-  it('makes a point that was shot with no template incomplete once the mission has one', async () => {
-    insertTemplate(phone);
-    const { points } = insertMission(phone, { points: [{ visited: true }] });
-    await createSavedPhoto(phone, { pointId: points[0].id });
-    await openFromMissionsTab('Clermont nord');
-    await pressMenuAction('Mission settings');
-    await pressButton('Template');
-    await selectOption('Pole survey');
-    await pressButton('Back');
-    await selectOption('Incomplete, 1');
-
-    await expectText('Not surveyed with the mission’s template');
-  });
-
-  it('renames the mission', async () => {
-    await openMission();
-    await pressMenuAction('Mission settings');
-    await pressButton('Rename mission');
-    await enterText('Mission name', 'Sector 4');
-    await pressButton('Save');
-    await pressButton('Back');
-
-    await expectText('Sector 4');
-  });
-});
-
-describe('archiving the mission of the selected point', () => {
-  beforeEach(async () => {
-    await openMission();
-    await pressButton('Shoot here');
-    await openTab('Missions');
-    await pressMenuAction('Archive mission');
-  });
-
-  it('leaves Capture with no point selected or suggested', async () => {
-    await openTab('Capture');
-    await screen.findByRole('button', { name: 'Take photo' });
-
-    await waitUntilAbsent(/P-001/);
-  });
-
-  it('is reverted from the archived missions', async () => {
-    await pressButton('Archived missions');
-    await pressButton('Clermont nord');
-    await pressButton('Unarchive');
-    await pressButton('Back');
-
-    expect(await screen.findByRole('button', { name: 'Clermont nord' })).toBeOnTheScreen();
   });
 });

@@ -4,6 +4,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissionCardList } from '@/components/missions/MissionCardList';
+import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -15,9 +16,10 @@ export const ArchivedMissionsScreen: FC<NativeStackScreenProps<MissionStackParam
 }) => {
   const { t } = useTranslation();
   const query = useListArchivedMissionsQuery(useIsFocused() ? undefined : skipToken);
+  const emptyView = <MessageView icon="archive" title={t('missions.noArchivedMissions')} />;
   return (
     <Screen header={<ScreenHeader title={t('missions.archivedMissions')} onBack={() => navigation.goBack()} />}>
-      <QueryView query={query}>{(missions) => <MissionCardList missions={missions} />}</QueryView>
+      <QueryView query={query}>{(missions) => <MissionCardList missions={missions} emptyView={emptyView} />}</QueryView>
     </Screen>
   );
 };

@@ -14,5 +14,10 @@ interface NextPointCardProps {
 export const NextPointCard: FC<NextPointCardProps> = ({ points }) => {
   const fix = useCurrentFix();
   const point = fix ? findNearestPointToVisit(points, fix) : points.find(needsVisit);
-  return point && <SuggestedPointCard point={point} isReached={isAtPoint(fix, point)} />;
+  const hasInstructionLine = points.some(({ instruction }) => instruction !== null);
+  return (
+    point && (
+      <SuggestedPointCard point={point} isReached={isAtPoint(fix, point)} hasInstructionLine={hasInstructionLine} />
+    )
+  );
 };

@@ -1,4 +1,4 @@
-import type { FC, ReactNode } from 'react';
+import type { FC, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { ButtonRow, type RowButton } from '@/components/shared/ButtonRow';
@@ -8,7 +8,7 @@ import { Touchable } from '@/components/shared/Touchable';
 import { sizes, spacing } from '@/theme/dimensions';
 import { joinLabels } from '@/utils/photoLabels';
 
-interface ActionCardProps {
+interface ActionCardProps extends PropsWithChildren {
   title: string;
   caption: string;
   borderColor: string;
@@ -19,8 +19,8 @@ interface ActionCardProps {
   onPress?: () => void;
 }
 
-/** A highlighted card above a list. */
-export const ActionCard: FC<ActionCardProps> = ({ title, caption, borderColor, aside, buttons, onPress }) => {
+/** A highlighted card above a list. Its children precede the buttons. */
+export const ActionCard: FC<ActionCardProps> = ({ title, caption, borderColor, aside, buttons, onPress, children }) => {
   const summary = (
     <>
       <View style={styles.texts}>
@@ -44,6 +44,7 @@ export const ActionCard: FC<ActionCardProps> = ({ title, caption, borderColor, a
       ) : (
         <View style={styles.summary}>{summary}</View>
       )}
+      {children && <View style={styles.details}>{children}</View>}
       <ButtonRow buttons={buttons} />
     </Card>
   );
@@ -53,4 +54,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.md, paddingTop: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
   texts: { flex: 1 },
+  details: { paddingBottom: spacing.sm },
 });

@@ -57,6 +57,7 @@ export const missions = {
   archived: '{{name}} archived.',
   archivedBanner: 'Archived: hidden from the list, the map and the camera.',
   archivedMissions: 'Archived missions',
+  noArchivedMissions: 'No archived missions',
   missionCount_one: '{{count}} mission',
   missionCount_other: '{{count}} missions',
 
@@ -70,6 +71,7 @@ export const missions = {
   visitedCheckbox: '{{name}} visited',
   atThisPoint: 'You are here',
   nextPoint: 'Next',
+  noInstruction: 'No instruction',
   removedFromList: 'Removed from the list',
   defectCount_one: '{{count}} defect',
   defectCount_other: '{{count}} defects',

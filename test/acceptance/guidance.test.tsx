@@ -38,13 +38,18 @@ const walkToDistance = (distanceM) =>
 const countArrows = () => screen.queryAllByTestId('bearing-arrow', { includeHiddenElements: true }).length;
 
 describe('guidance screen', () => {
-  it('shows the arrow, the distance and the accuracy, and keeps the screen on', async () => {
+  it('shows the arrow, the distance and the accuracy', async () => {
     await openGuidance();
 
     await expectText('Ahead, to the right · 0°');
     await expectText('38 m');
     await expectText('Good ±5 m');
     expect(countArrows()).toBe(1);
+  });
+
+  it('keeps the screen on', async () => {
+    await openGuidance();
+
     expect(useKeepAwake).toHaveBeenCalled();
   });
 

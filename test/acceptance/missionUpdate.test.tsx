@@ -1,4 +1,4 @@
-import { createTestPhone, expectText, launchApp, openTab, pressButton } from '@test/support/app';
+import { createTestPhone, expectText, launchApp, openTab, pressButton, pressMenuAction } from '@test/support/app';
 import { createPickedFile } from '@test/support/files';
 import { importListedMission } from '@test/support/missionUpdates';
 
@@ -13,8 +13,7 @@ const chooseFile = async (text) => {
 
 const openUpdate = async () => {
   await pressButton(/North/);
-  await pressButton('More actions');
-  await pressButton('Update from file');
+  await pressMenuAction('Update from file');
 };
 
 beforeEach(async () => {

@@ -102,17 +102,6 @@ describe('template fields in the note editor', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 500 - spacing.md });
   });
 
-  it.each([
-    ['clears an optional choice', false, []],
-    ['keeps a required choice', true, ['Wood']],
-  ])('%s on a second press', async (_behavior, required, expectedValues) => {
-    await openNoteEditor([{ ...MATERIAL_FIELD, required }]);
-    await selectOption('Wood');
-    await selectOption('Wood');
-
-    expect(await saveAndListValues()).toEqual(expectedValues);
-  });
-
   it('scans the bare value into a text field', async () => {
     await openNoteEditor([BOX_FIELD]);
     await scanIntoBoxField('CAB-0043');

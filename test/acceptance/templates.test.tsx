@@ -195,17 +195,6 @@ describe('with a template', () => {
       expect((await saveAndGetTemplate()).photoSteps).toEqual(['Inside', 'Front']);
     });
 
-    it.each([
-      ['Choice 2', 'wood', 'This choice is already listed'],
-      ['Step 2', 'Front ', 'Another step has this name'],
-    ])('refuses a duplicate in %s', async (label, text, expectedMessage) => {
-      await pressButton('Material');
-      await enterText(label, text);
-      await pressButton('Save');
-
-      expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-    });
-
     it('shows a duplicate label on a collapsed field until either label changes', async () => {
       await pressButton('Box ID');
       await enterText('Label of field 1', 'material');

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, type FC, type PropsWithChildren } fr
 import { useTranslation } from 'react-i18next';
 import { useFeedback, useFeedbackState } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useImportTemplateFile } from '@/hooks/templates/useImportTemplate';
+import { useImportTemplateFile } from '@/hooks/templates/useImportTemplateFile';
 import { registerPickedFiles } from '@/services/storage/pickedFileRegistry';
 import { isTemplateFile } from '@/services/templates/templateFile';
 import type { RootStackParamList } from '@/types/navigation.types';

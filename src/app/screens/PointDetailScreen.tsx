@@ -1,20 +1,25 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PointActions } from '@/components/pointDetail/PointActions';
+import { StyleSheet } from 'react-native';
 import { PointBanners } from '@/components/pointDetail/PointBanners';
 import { PointMenu } from '@/components/pointDetail/PointMenu';
 import { PointSections } from '@/components/pointDetail/PointSections';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { FooterBar } from '@/components/shared/FooterBar';
 import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { usePointButtons } from '@/hooks/missions/usePointButtons';
 import { usePositionTracking } from '@/hooks/position/usePosition';
 import { useGetPointDetailQuery } from '@/store/missionEndpoints';
+import { spacing } from '@/theme/dimensions';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const PointDetailScreen: FC<RootScreenProps<'PointDetail'>> = ({ navigation, route }) => {
   const { t } = useTranslation();
   const query = useGetPointDetailQuery(route.params.pointId);
+  const { guideButton, shootButton } = usePointButtons(route.params.pointId);
   usePositionTracking();
 
   const header = (
@@ -34,7 +39,9 @@ export const PointDetailScreen: FC<RootScreenProps<'PointDetail'>> = ({ navigati
             <>
               <PointBanners detail={detail} />
               <PointSections detail={detail} />
-              <PointActions pointId={detail.point.id} />
+              <FooterBar style={styles.footer}>
+                <ButtonRow buttons={[guideButton, shootButton]} />
+              </FooterBar>
             </>
           ) : (
             <MessageView icon="wrong-location" title={t('missions.pointNotFoundTitle')} />
@@ -44,3 +51,7 @@ export const PointDetailScreen: FC<RootScreenProps<'PointDetail'>> = ({ navigati
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PointCard } from '@/components/points/PointCard';
-import { describeMissingItem, describePointProgress } from '@/components/points/pointLabels';
+import { describeMissingItem } from '@/components/points/pointLabels';
 import type { IconCaptionProps } from '@/components/shared/IconCaption';
 import { listMissingItems } from '@/services/missions/pointCompleteness';
 import { palette } from '@/theme/palette';
@@ -29,7 +29,6 @@ export const ChecklistRow: FC<ChecklistRowProps> = ({ point, searchText = '', ar
   return (
     <PointCard
       point={point}
-      statusText={describePointProgress(point, t)}
       isIncomplete={missingItems.length > 0 && !areMissingItemsListed}
       extraRemarks={areMissingItemsListed ? missingItemRemarks : []}
       searchText={searchText}

@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionCard } from '@/components/points/ActionCard';
 import type { RowButton } from '@/components/shared/ButtonRow';
-import { useExportMission } from '@/hooks/missions/useExportMission';
 import { palette } from '@/theme/palette';
 
 interface CompletionCardProps {
@@ -14,7 +14,7 @@ interface CompletionCardProps {
 /** Shown once every point is visited: it says whether anything is missing before the user leaves the site. */
 export const CompletionCard: FC<CompletionCardProps> = ({ missionId, incompleteCount, onReview }) => {
   const { t } = useTranslation();
-  const exportMission = useExportMission(missionId);
+  const navigation = useNavigation();
   const isComplete = incompleteCount === 0;
   const reviewButton: RowButton = {
     variant: 'secondary',
@@ -22,7 +22,11 @@ export const CompletionCard: FC<CompletionCardProps> = ({ missionId, incompleteC
     label: t('missions.review'),
     onPress: onReview,
   };
-  const exportButton: RowButton = { icon: 'ios-share', label: t('missions.export'), onPress: exportMission };
+  const exportButton: RowButton = {
+    icon: 'ios-share',
+    label: t('missions.export'),
+    onPress: () => navigation.navigate('Export', { source: { kind: 'mission', missionId } }),
+  };
   return (
     <ActionCard
       title={t('missions.status.completed')}

@@ -1,8 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MissionNotFoundView } from '@/components/missions/MissionNotFoundView';
+import { AddPointButton } from '@/components/points/AddPointButton';
 import { LocationBanner } from '@/components/position/LocationBanner';
+import { MessageView } from '@/components/shared/MessageView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -12,7 +15,6 @@ import { useGetChecklistQuery } from '@/store/missionEndpoints';
 import { ArchivedBanner } from './ArchivedBanner';
 import { MissionHeader } from './MissionHeader';
 import { MissionMenu } from './MissionMenu';
-import { NoPointsView } from './NoPointsView';
 import { PointChecklist } from './PointChecklist';
 
 interface MissionChecklistProps {
@@ -22,6 +24,7 @@ interface MissionChecklistProps {
 }
 
 export const MissionChecklist: FC<MissionChecklistProps> = ({ missionId, onClose, onRepeated }) => {
+  const { t } = useTranslation();
   const locationProblem = usePositionTracking();
   // The screen stays mounted behind Capture, where every saved photo would read all of its points again.
   const query = useGetChecklistQuery(useIsFocused() ? missionId : skipToken);
@@ -48,8 +51,12 @@ export const MissionChecklist: FC<MissionChecklistProps> = ({ missionId, onClose
       <QueryView query={query}>
         {(checklist) => {
           if (!checklist) return <MissionNotFoundView />;
-          if (checklist.points.length === 0) return <NoPointsView mission={checklist.mission} />;
-          return <PointChecklist checklist={checklist} sortedPoints={sortedPoints} />;
+          if (checklist.points.length > 0) return <PointChecklist checklist={checklist} sortedPoints={sortedPoints} />;
+          return (
+            <MessageView icon="flag" title={t('missions.noPointsTitle')} message={t('missions.noPointsMessage')}>
+              <AddPointButton mission={checklist.mission} />
+            </MessageView>
+          );
         }}
       </QueryView>
     </Screen>

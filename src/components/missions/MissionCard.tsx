@@ -1,15 +1,17 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
+import { ProgressBar } from '@/components/shared/ProgressBar';
+import { StatusBadge } from '@/components/shared/StatusBadge';
 import { Touchable } from '@/components/shared/Touchable';
 import { formatDayLabel } from '@/i18n/localizedFormats';
 import { spacing } from '@/theme/dimensions';
+import { palette } from '@/theme/palette';
 import type { MissionSummary } from '@/types/mission.types';
 import { formatLocalDate } from '@/utils/dateRange';
 import { joinLabels } from '@/utils/photoLabels';
-import { MissionProgress } from './MissionProgress';
 
 interface MissionCardProps {
   mission: MissionSummary;
@@ -18,9 +20,10 @@ interface MissionCardProps {
 
 export const MissionCard: FC<MissionCardProps> = ({ mission, onPress }) => {
   const { t } = useTranslation();
-  const { name, sourceFile, createdAt, visitedCount, pointCount } = mission;
+  const { name, sourceFile, createdAt, status, visitedCount, pointCount } = mission;
+  const progressText = t('missions.progress', { visitedCount, pointCount });
   return (
-    <Touchable label={name} accessibilityHint={t('missions.progress', { visitedCount, pointCount })} onPress={onPress}>
+    <Touchable label={name} accessibilityHint={progressText} onPress={onPress}>
       <Card style={styles.card}>
         <AppText variant="heading" numberOfLines={2}>
           {name}
@@ -28,7 +31,17 @@ export const MissionCard: FC<MissionCardProps> = ({ mission, onPress }) => {
         <AppText variant="caption" color="caption" numberOfLines={1}>
           {joinLabels([formatDayLabel(formatLocalDate(createdAt)), sourceFile || t('missions.withoutFile')])}
         </AppText>
-        <MissionProgress mission={mission} />
+        <View style={styles.progress}>
+          <AppText variant="label" style={styles.progressText}>
+            {progressText}
+          </AppText>
+          <StatusBadge
+            text={t(`missions.status.${status}`)}
+            icon={status === 'completed' ? 'check' : 'timelapse'}
+            color={status === 'completed' ? palette.good : palette.accent}
+          />
+        </View>
+        <ProgressBar label={progressText} fraction={visitedCount / Math.max(1, pointCount)} color={palette.good} />
       </Card>
     </Touchable>
   );
@@ -36,4 +49,6 @@ export const MissionCard: FC<MissionCardProps> = ({ mission, onPress }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  progressText: { flex: 1 },
 });

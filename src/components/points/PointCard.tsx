@@ -11,12 +11,10 @@ import type { ChecklistPoint } from '@/types/checklist.types';
 import { joinLabels } from '@/utils/photoLabels';
 import { CourseIndicator } from './CourseIndicator';
 import { MatchingAttributes } from './MatchingAttributes';
-import { listPointRemarks } from './pointLabels';
+import { describePointProgress, listPointRemarks } from './pointLabels';
 
 interface PointCardProps {
   point: ChecklistPoint;
-  /** Shares one line with the point's caption, so that a change of status does not resize the row. */
-  statusText: string;
   isIncomplete?: boolean;
   /** Follow the point's own remarks. */
   extraRemarks?: IconCaptionProps[];
@@ -29,7 +27,6 @@ interface PointCardProps {
 /** A point's row in a list. */
 export const PointCard: FC<PointCardProps> = ({
   point,
-  statusText,
   isIncomplete,
   extraRemarks = [],
   searchText,
@@ -38,7 +35,8 @@ export const PointCard: FC<PointCardProps> = ({
 }) => {
   const { t } = useTranslation();
   const warningText = isIncomplete && t('missions.incomplete');
-  const captionText = joinLabels([statusText, point.caption]) || t('missions.pointStatus.pending');
+  // The progress shares the caption's line, so that a change of status does not resize the row.
+  const captionText = joinLabels([describePointProgress(point, t), point.caption]) || t('missions.pointStatus.pending');
   const remarks = [...listPointRemarks(point, t), ...extraRemarks];
   return (
     <Card style={styles.card}>

@@ -14,7 +14,6 @@ import { spacing } from '@/theme/dimensions';
 import type { MissionSummary } from '@/types/mission.types';
 import { AddPointButton } from './AddPointButton';
 import { PointCard } from './PointCard';
-import { describePointProgress } from './pointLabels';
 
 interface PointOptionListProps extends PropsWithChildren {
   missions: MissionSummary[];
@@ -81,14 +80,7 @@ export const PointOptionList: FC<PointOptionListProps> = ({ missions, initialMis
             getKey={({ id }) => id}
             header={searchText === '' && header}
             emptyView={emptyView}
-            renderCard={(point) => (
-              <PointCard
-                point={point}
-                statusText={describePointProgress(point, t)}
-                searchText={searchText}
-                onPress={() => onPick(point.id)}
-              />
-            )}
+            renderCard={(point) => <PointCard point={point} searchText={searchText} onPress={() => onPick(point.id)} />}
           />
         )}
       </QueryView>

@@ -17,7 +17,7 @@ export const templates = {
   emptyMessage:
     'A template lists the photos to take and the values to record. Start with one of these, or make your own.',
   deleteTitle: 'Delete “{{name}}”?',
-  deleteMessage: 'Photos already taken with it keep their values.',
+  deleteMessage: 'Surveys already made keep their values. A mission that uses it will need another template.',
   deletedLabel: 'template deleted',
   blankValue: 'Not filled in',
   input: {

@@ -18,7 +18,8 @@ export const templates: typeof english.templates = {
   emptyTitle: 'Aucun modèle',
   emptyMessage: 'Un modèle liste les photos à prendre et les valeurs à relever. Partez d’un exemple ou créez le vôtre.',
   deleteTitle: 'Supprimer « {{name}} » ?',
-  deleteMessage: 'Les photos déjà prises avec ce modèle conservent leurs valeurs.',
+  deleteMessage:
+    'Les relevés déjà faits conservent leurs valeurs. Une mission qui l’utilise aura besoin d’un autre modèle.',
   deletedLabel: 'modèle supprimé',
   blankValue: 'Non renseigné',
   input: {

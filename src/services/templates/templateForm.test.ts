@@ -23,6 +23,16 @@ it('accepts labels that differ only in accents', () => {
   expect(listErrors({ fields: [createField({ label: 'Cote' }), createField({ label: 'Côté' })] })).toEqual([]);
 });
 
+it.each([
+  [
+    'fields.0.choices.1.label: duplicateChoice',
+    { fields: [createField({ type: 'choice', choices: [{ label: 'Wood' }, { label: 'wood' }] })] },
+  ],
+  ['photoSteps.1.label: duplicatePhotoStep', { photoSteps: [{ label: 'Front' }, { label: 'Front ' }] }],
+])('reports %s', (expectedError, overrides) => {
+  expect(listErrors(overrides)).toEqual([expectedError]);
+});
+
 it('reports blank choices as blank, not as duplicates', () => {
   expect(listErrors({ fields: [createField({ type: 'choice' })] })).toEqual([
     'fields.0.choices.0.label: blank',

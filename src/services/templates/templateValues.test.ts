@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createTemplateInputsSchema, formatTemplateInputs, parseTemplateInputs } from './templateValues';
+import { createTemplateInputsSchema, formatTemplateInputs, parseTemplateInputs, toggleAnswer } from './templateValues';
 
 const createFields = (overrides) => [{ id: 'field', label: 'Label', required: false, choices: [], ...overrides }];
 const NUMBER_FIELDS = createFields({ type: 'number' });
@@ -26,6 +26,15 @@ it.each(['abc', '7 m', '1,234.5', '-', '0x10', 'Infinity', '1e999', '12345678901
 
 it('treats whitespace as blank in a required field', () => {
   expect(findError(createFields({ type: 'text', required: true }), '  ')).toBe('required');
+});
+
+it.each([
+  ['clears an optional choice', false, ''],
+  ['keeps a required choice', true, 'Wood'],
+])('%s on a second tap', (_behavior, required, expectedInput) => {
+  const [field] = createFields({ type: 'choice', choices: ['Wood'], required });
+
+  expect(toggleAnswer(field, 'Wood', 'Wood')).toBe(expectedInput);
 });
 
 it('round-trips a stored number through its input', () => {

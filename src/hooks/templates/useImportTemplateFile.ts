@@ -26,15 +26,3 @@ export const useImportTemplateFile = (): ((file: PickedFile) => Promise<void>) =
     showToast({ message: t(`templates.file.${status}`, { name }) });
   };
 };
-
-/** Returns the action that picks a template file and imports it. */
-export const useImportTemplate = (): (() => void) => {
-  const { pickFile } = useServices();
-  const { runAction } = useFeedback();
-  const importTemplateFile = useImportTemplateFile();
-  return () =>
-    runAction(async () => {
-      const file = await pickFile();
-      if (file) await importTemplateFile(file);
-    });
-};

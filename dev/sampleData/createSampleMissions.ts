@@ -3,7 +3,7 @@ import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { createMission } from '@/services/missions/editMission';
-import { listPointSummaries } from '@/services/missions/pointQueries';
+import { listMissionPoints } from '@/services/missions/pointQueries';
 import { insertVisit } from '@/services/missions/pointVisits';
 import type { ImportedAttributes } from '@/types/mission.types';
 import type { RoutePoint } from '@/types/routeImport.types';
@@ -122,7 +122,7 @@ export const createSampleMissions = async (services: Services, templates: Templa
       instructionColumn,
       points: buildRoute(sample),
     });
-    const visitedPoints = listPointSummaries(services.database, missionId).slice(0, VISITED_POINT_COUNT);
+    const visitedPoints = listMissionPoints(services.database, missionId).slice(0, VISITED_POINT_COUNT);
     for (const [index, point] of visitedPoints.entries()) {
       const isDone = index < DONE_POINT_COUNT;
       commitWrite(services, 'missions', (transaction) =>

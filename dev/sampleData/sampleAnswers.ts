@@ -1,5 +1,5 @@
 import type { Services } from '@/services/createServices';
-import { listPointSummaries } from '@/services/missions/pointQueries';
+import { listMissionPoints } from '@/services/missions/pointQueries';
 import { createSpan } from '@/services/spans/spanForm';
 import { updateSurveyDraft } from '@/services/surveys/editDraft';
 import { parseTemplateInputs } from '@/services/templates/templateValues';
@@ -40,7 +40,7 @@ export const addSampleMeasurements = (
   point: MissionPoint,
   spanFields: TemplateField[],
 ): void => {
-  const nextPoint = listPointSummaries(services.database, point.missionId)[point.order + 1] ?? null;
+  const nextPoint = listMissionPoints(services.database, point.missionId)[point.order + 1] ?? null;
   const templateValues = parseTemplateInputs(spanFields, buildSampleInputs(spanFields, point));
   const routeSpan = { ...createSpan(point, nextPoint), templateValues };
   if (point.order !== SHOWCASE_ORDER) return updateSurveyDraft(services, surveyId, { spans: [routeSpan] });

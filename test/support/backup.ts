@@ -67,8 +67,8 @@ export const findDriveBackups = async (services, directory?) =>
 
 /** Returns the services of the next launch of a phone whose database file has been emptied, after recovery. */
 export const relaunchWithEmptyDatabase = async (services) => {
-  const { connection, database } = await createFakeServiceAdapters();
-  const relaunchedServices = await createTestServices({ ...services, connection, database });
+  const { connection, database, runTransactionAsync } = await createFakeServiceAdapters();
+  const relaunchedServices = await createTestServices({ ...services, connection, database, runTransactionAsync });
   await reconcileStorage(relaunchedServices);
   return relaunchedServices;
 };

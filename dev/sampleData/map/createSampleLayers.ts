@@ -1,13 +1,13 @@
 import type { Services } from '@/services/createServices';
 import { addMissionLayers, type NewMissionLayer } from '@/services/missionLayers/editMissionLayers';
 import { listMissionSummaries } from '@/services/missions/missionQueries';
-import { listPointSummaries } from '@/services/missions/pointQueries';
+import { listMissionPoints } from '@/services/missions/pointQueries';
 import { buildSegment } from '@/utils/shapeGeometry';
 
 /** Gives each sample mission a cable from each point to the next. */
 export const createSampleLayers = async (services: Services): Promise<void> => {
   for (const { id: missionId } of listMissionSummaries(services.database)) {
-    const points = listPointSummaries(services.database, missionId);
+    const points = listMissionPoints(services.database, missionId);
     const features = points.flatMap((start, index): NewMissionLayer['features'] => {
       const end = points[index + 1];
       if (!end) return [];

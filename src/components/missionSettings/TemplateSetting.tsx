@@ -6,7 +6,7 @@ import { Section } from '@/components/shared/Section';
 import { StarterList } from '@/components/templates/StarterList';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { updateMission } from '@/services/missions/editMission';
+import { setMissionTemplate } from '@/services/missions/editMission';
 import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
 import { useListTemplatesQuery } from '@/store/templateEndpoints';
 import type { Mission } from '@/types/mission.types';
@@ -19,12 +19,14 @@ interface TemplateSettingProps {
 export const TemplateSetting: FC<TemplateSettingProps> = ({ mission }) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { runAction } = useFeedback();
+  const { runAction, runWithProgress } = useFeedback();
   const query = useListTemplatesQuery();
   const title = t('missions.settings.template');
   const isDeleted = mission.templateId !== null && query.data?.every(({ id }) => id !== mission.templateId);
   const handleChange = (templateId: string | null): void =>
-    runAction(() => updateMission(services, mission.id, { templateId }));
+    runAction(() =>
+      runWithProgress(t('missionUpdate.applying'), () => setMissionTemplate(services, mission.id, templateId)),
+    );
 
   return (
     <Section title={title} errorMessage={isDeleted ? t('missions.settings.templateDeleted') : undefined}>

@@ -1,18 +1,20 @@
+import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
-import { useServices } from '@/contexts/ServicesContext';
-import { trashPhotos } from '@/services/photos/trash';
-import { useTrashToast } from './useTrashToast';
+import { useTrashCommand } from '@/hooks/trash/useTrashCommand';
 
 /** Returns the action that moves photos to the trash with Undo. `onTrashed` runs only if the move succeeds. */
 export const useTrashPhotos = (onTrashed?: () => void): ((photoIds: string[]) => void) => {
-  const services = useServices();
-  const { runAction } = useFeedback();
-  const showTrashToast = useTrashToast();
+  const { t } = useTranslation();
+  const { runAction, showToast } = useFeedback();
+  const runTrashCommand = useTrashCommand();
 
   return (photoIds) =>
-    runAction(() => {
-      trashPhotos(services, photoIds);
-      showTrashToast(photoIds);
+    runAction(async () => {
+      await runTrashCommand('trash', photoIds);
+      showToast({
+        message: t('photo.trashed', { count: photoIds.length }),
+        action: { label: t('common.undo'), onPress: () => runTrashCommand('restore', photoIds) },
+      });
       onTrashed?.();
     });
 };

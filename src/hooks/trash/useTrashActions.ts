@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { listAllTrashedPhotos } from '@/services/library/trashQueries';
-import { deletePhotosForever, restorePhotos, trashPhotos } from '@/services/photos/trash';
+import { useTrashCommand } from './useTrashCommand';
 
 interface TrashActions {
   restoreWithUndo: (photoIds: string[]) => void;
@@ -14,6 +14,7 @@ export const useTrashActions = (): TrashActions => {
   const { t } = useTranslation();
   const services = useServices();
   const { runAction, requestConfirmation, showToast } = useFeedback();
+  const runTrashCommand = useTrashCommand();
 
   const deleteIfConfirmed = async (title: string, photoIds: string[]): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -22,16 +23,16 @@ export const useTrashActions = (): TrashActions => {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deletePhotosForever(services, photoIds);
+    if (isConfirmed) await runTrashCommand('delete', photoIds);
   };
 
   return {
     restoreWithUndo: (photoIds) =>
-      runAction(() => {
-        restorePhotos(services, photoIds);
+      runAction(async () => {
+        await runTrashCommand('restore', photoIds);
         showToast({
           message: t('trash.restored', { count: photoIds.length }),
-          action: { label: t('common.undo'), onPress: () => trashPhotos(services, photoIds) },
+          action: { label: t('common.undo'), onPress: () => runTrashCommand('trash', photoIds) },
         });
       }),
     confirmAndDelete: (photoIds) => runAction(() => deleteIfConfirmed(t('trash.deleteTitle'), photoIds)),

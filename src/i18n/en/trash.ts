@@ -11,6 +11,7 @@ export const trash = {
   restore: 'Restore',
   restored_one: 'Photo restored',
   restored_other: '{{count}} photos restored',
+  progress: { trash: 'Moving the photos to the trash', restore: 'Restoring the photos', delete: 'Deleting the photos' },
   deleteForever: 'Delete forever',
   deleteTitle: 'Delete forever?',
   emptyTrash: 'Empty trash',

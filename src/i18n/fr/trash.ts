@@ -13,6 +13,7 @@ export const trash: typeof english.trash = {
   restore: 'Restaurer',
   restored_one: 'Photo restaurée',
   restored_other: '{{count}} photos restaurées',
+  progress: { trash: 'Mise à la corbeille', restore: 'Restauration des photos', delete: 'Suppression des photos' },
   deleteForever: 'Supprimer définitivement',
   deleteTitle: 'Supprimer définitivement ?',
   emptyTrash: 'Vider la corbeille',

@@ -4,7 +4,7 @@ import { refreshPointStates } from '@/services/database/refreshPointStates';
 import { createTriggers, dropTriggers } from '@/services/database/triggers';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
 import { copyVersion1Rows } from './version1/copyVersion1Rows';
 
 /** The number of migrations that a current database has had. */
@@ -38,9 +38,17 @@ export const applyMigrationSql = (database: Database, version: number): string =
 };
 
 const applyPendingMigrations = async (database: Database, reportProgress: ProgressReporter): Promise<void> => {
+  const initialVersion = readDatabaseVersion(database);
   dropTriggers(database);
-  for (let version = readDatabaseVersion(database) + 1; version <= DATABASE_VERSION; version += 1) {
-    await DATA_STEPS[applyMigrationSql(database, version)]?.(database, reportProgress);
+  for (let version = initialVersion + 1; version <= DATABASE_VERSION; version += 1) {
+    await DATA_STEPS[applyMigrationSql(database, version)]?.(database, createStageReporter(reportProgress, 0, 2));
+  }
+
+  // The remaining steps use the current schema, so they follow every migration.
+  if (initialVersion === 1) {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- The naming code must not load at every start-up.
+    const delivery = require('./version1/recordDeliveredFiles') as typeof import('./version1/recordDeliveredFiles');
+    await delivery.recordDeliveredFiles(database, createStageReporter(reportProgress, 1, 2));
   }
   refreshPointStates(database);
   createTriggers(database);

@@ -5,7 +5,7 @@ import { createMission, deleteMission, renameMission, updateMission } from './ed
 import { appendPoint, deletePoint } from './editPoints';
 import { isPointNameTaken } from './isPointNameTaken';
 import { findMissionSummary, listArchivedMissions, listMissionSummaries } from './missionQueries';
-import { getPoint, listPointSummaries } from './pointQueries';
+import { getPoint, listMissionPoints } from './pointQueries';
 
 const POSITION = { lat: 45.7, lon: 3.1 };
 
@@ -18,7 +18,7 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-const listPointNames = (missionId) => listPointSummaries(services.database, missionId).map(({ name }) => name);
+const listPointNames = (missionId) => listMissionPoints(services.database, missionId).map(({ name }) => name);
 
 describe('createMission', () => {
   it('stores 2,000 points in route order', async () => {
@@ -32,7 +32,7 @@ describe('createMission', () => {
   it('stores the attributes and the map position of a point', async () => {
     const missionId = await createMission(services, { name: 'East', points: buildPoints(1) });
 
-    expect(getPoint(services.database, listPointSummaries(services.database, missionId)[0].id)).toMatchObject({
+    expect(getPoint(services.database, listMissionPoints(services.database, missionId)[0].id)).toMatchObject({
       ...projectToMercator(POSITION),
       importedAttributes: { type: 'Wood' },
     });

@@ -40,12 +40,21 @@ export const createMission = async (
   return missionId;
 };
 
-/** Existing surveys keep their template when `templateId` changes. */
-export const updateMission = (services: Services, missionId: string, settings: MissionSettings): void => {
+export const updateMission = (
+  services: Services,
+  missionId: string,
+  settings: Omit<MissionSettings, 'templateId'>,
+): void => {
   commitWrite(services, 'missions', (transaction) =>
     transaction.update(missions).set(settings).where(eq(missions.id, missionId)).run(),
   );
 };
+
+/** Existing surveys keep their template. The completeness of every point is derived again. */
+export const setMissionTemplate = (services: Services, missionId: string, templateId: string | null): Promise<void> =>
+  commitBulkWrite(services, 'missions', [
+    services.database.update(missions).set({ templateId }).where(eq(missions.id, missionId)),
+  ]);
 
 /** Existing photos keep the `missionName` on their stamp, so none is rendered or exported again. */
 export const renameMission = (services: Services, missionId: string, name: string): void => {

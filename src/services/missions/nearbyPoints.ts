@@ -1,11 +1,11 @@
-import { and, between, desc, eq, inArray } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { missionPoints, missions } from '@/services/database/schema';
 import type { Coordinates, MercatorPosition } from '@/types/geo.types';
 import type { PointSummary } from '@/types/mission.types';
 import { projectToMercator } from '@/utils/mercator';
 import { findNearestPointToVisit, type NearbyPoint } from './pointProximity';
-import { getPoint, listPointSummaries } from './pointQueries';
+import { getPoint, listNearestPoints } from './pointQueries';
 
 // 305 m at the equator and 53 m at 80°, so half a cell exceeds the arrival radius.
 const CELL_SIZE = 8192;
@@ -38,7 +38,9 @@ export const listNearbyPoints = ({ database }: Services, center: MercatorPositio
 /** Returns the point to visit, in the same mission, that is nearest to the fix or, without one, to `pointId`. */
 export const findNextPoint = ({ database, positionTracker }: Services, pointId: string): PointSummary | null => {
   const point = getPoint(database, pointId);
-  return findNearestPointToVisit(listPointSummaries(database, point.missionId), positionTracker.readFix() ?? point);
+  const origin = positionTracker.readFix() ?? point;
+  const isToVisit = sql`not visited and not isRemovedFromList`;
+  return findNearestPointToVisit(listNearestPoints(database, point.missionId, origin, isToVisit), origin);
 };
 
 export const readPointName = ({ database }: Services, pointId: string): string => getPoint(database, pointId).name;

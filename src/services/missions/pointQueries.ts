@@ -1,11 +1,14 @@
-import { and, between, eq, max, sql } from 'drizzle-orm';
+import { and, between, eq, max, sql, type SQL } from 'drizzle-orm';
 import { readRowsAsJson, type SelectedRow, type Selection } from '@/services/database/readRowsAsJson';
 import { missionPoints, missions } from '@/services/database/schema';
+import type { Coordinates } from '@/types/geo.types';
 import type { MissionPoint, PointSummary } from '@/types/mission.types';
 import type { PointLink } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
+import { projectToMercator } from '@/utils/mercator';
 import { yieldToEventLoop } from '@/utils/scheduling';
 
+const NEAREST_POINT_COUNT = 20;
 const POINTS_PER_BATCH = 500;
 
 export const EMPTY_POINT_LINK: PointLink = { missionId: null, missionName: null, pointId: null, pointName: null };
@@ -69,14 +72,24 @@ export const listMissionPoints = (database: Database, missionId: string): Missio
     .orderBy(missionPoints.order)
     .all();
 
-/** Like `listMissionPoints`, without the imported attributes. */
-export const listPointSummaries = (database: Database, missionId: string): PointSummary[] =>
-  database
+/** Returns the 20 points of the mission that match `condition` and are nearest to `origin` on the map, nearest first. */
+export const listNearestPoints = (
+  database: Database,
+  missionId: string,
+  origin: Coordinates,
+  condition: SQL,
+): PointSummary[] => {
+  const { mercatorX, mercatorY } = projectToMercator(origin);
+  const deltaX = sql`(${missionPoints.mercatorX} - ${mercatorX})`;
+  const deltaY = sql`(${missionPoints.mercatorY} - ${mercatorY})`;
+  return database
     .select(pointSummaryColumns)
     .from(missionPoints)
-    .where(eq(missionPoints.missionId, missionId))
-    .orderBy(missionPoints.order)
+    .where(and(eq(missionPoints.missionId, missionId), condition))
+    .orderBy(sql`${deltaX} * ${deltaX} + ${deltaY} * ${deltaY}`, missionPoints.order)
+    .limit(NEAREST_POINT_COUNT)
     .all();
+};
 
 /** Resolves to `fields` of each point, in route order. It yields between batches of a large mission. */
 export const readPointsInBatches = async <Fields extends Selection>(

@@ -1,10 +1,10 @@
 import { createTestServices } from '@test/support/createTestServices';
 import { createSavedPhoto, insertMission } from '@test/support/records';
 import { createSurveyJob, POLE_TEMPLATE, surveyPoint } from '@test/support/surveys';
-import { updateMission } from './editMission';
+import { setMissionTemplate } from './editMission';
 import { getPointInstruction, listImportedColumns } from './pointColumns';
 import { countPointsByFilter } from './pointFilters';
-import { listPointSummaries } from './pointQueries';
+import { listMissionPoints } from './pointQueries';
 import { recordVisit } from './pointVisits';
 import { readChecklist } from './readChecklist';
 
@@ -19,9 +19,17 @@ describe('readChecklist', () => {
     await surveyPoint(services, pointIds[0], { Height: '8' }, 2);
     recordVisit(services, pointIds[0], 'done');
 
-    expect((await readChecklist(database, mission.id)).points[0]).toMatchObject(
-      listPointSummaries(database, mission.id)[0],
-    );
+    const { caption, instruction, ...summary } = (await readChecklist(database, mission.id)).points[0];
+
+    expect(listMissionPoints(database, mission.id)[0]).toMatchObject(summary);
+  });
+
+  it('reads each point of a large mission once, in route order', async () => {
+    const services = await createTestServices();
+    const orders = [1999, 500, 0, 499, 1500];
+    const { mission, points } = insertMission(services, { points: orders.map((order) => ({ order })) });
+
+    expect((await readChecklist(services.database, mission.id)).points).toMatchObject(points.map(({ id }) => ({ id })));
   });
 
   it.each([
@@ -36,7 +44,7 @@ describe('readChecklist', () => {
   it('uses defects without a template if a point has one', async () => {
     const { services, database, mission, pointIds } = await createSurveyJob(DEFECT_TEMPLATE);
     await surveyPoint(services, pointIds[0], { Leaning: true });
-    updateMission(services, mission.id, { templateId: null });
+    await setMissionTemplate(services, mission.id, null);
 
     expect((await readChecklist(database, mission.id)).usesDefects).toBe(true);
   });
@@ -61,7 +69,7 @@ describe('countPointsByFilter', () => {
     const { services, database, template } = await createSurveyJob();
     const { mission, points } = insertMission(services, { points: [{ visited: true }] });
     await createSavedPhoto(services, { pointId: points[0].id });
-    updateMission(services, mission.id, { templateId: template.id });
+    await setMissionTemplate(services, mission.id, template.id);
 
     expect(countPointsByFilter((await readChecklist(database, mission.id)).points).incomplete).toBe(1);
   });

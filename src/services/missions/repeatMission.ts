@@ -3,32 +3,18 @@ import { v4 as createUuid } from 'uuid';
 import type { Services } from '@/services/createServices';
 import { commitBulkWrite } from '@/services/database/commitBulkWrite';
 import { VERSIONED_TABLES } from '@/services/database/versionedTables';
-import type { Database } from '@/types/storage.types';
 import { MAX_NAME_LENGTH, nameSchema } from './missionInputs';
+import { findMission } from './missionQueries';
 
-/**
- * Returns the statement that copies the content columns of the rows that match `condition`, and the ids of the copies.
- * An expression in `overrides` refers to the copied row as `source`.
- */
-const buildRowCopy = (
-  database: Database,
-  tableName: string,
-  condition: SQL,
-  overrides: Record<string, SQL | string | number>,
-): { statement: SQL; copyIds: string[] } => {
+/** Copies the content columns of the rows that match `condition`. `overrides` can refer to the copied row. */
+const buildRowCopy = (tableName: string, condition: SQL, overrides: Record<string, SQL | string | number>): SQL => {
   const table = sql.identifier(tableName);
   const contentColumns = VERSIONED_TABLES.find((entry) => entry.tableName === tableName)?.contentColumns ?? [];
   const columnNames = [...new Set([...contentColumns, ...Object.keys(overrides)])];
   const columns = columnNames.map((name) => sql.identifier(name));
-  const values = columnNames.map((name) => sql`${overrides[name] ?? sql`source.${sql.identifier(name)}`}`);
-
-  const sourceRows = database.all<{ id: string }>(sql`select id from ${table} where ${condition} order by rowid`);
-  const copyIdsBySourceId = Object.fromEntries(sourceRows.map(({ id }) => [id, createUuid()]));
-  const statement = sql`
-    insert into ${table} (id, ${sql.join(columns, sql`, `)})
-    select copyId.value, ${sql.join(values, sql`, `)}
-    from json_each(${JSON.stringify(copyIdsBySourceId)}) copyId cross join ${table} source on source.id = copyId.key`;
-  return { statement, copyIds: Object.values(copyIdsBySourceId) };
+  const values = columnNames.map((name) => sql`${overrides[name] ?? sql.identifier(name)}`);
+  return sql`insert into ${table} (${sql.join(columns, sql`, `)})
+    select ${sql.join(values, sql`, `)} from ${table} where ${condition} order by rowid`;
 };
 
 /**
@@ -40,24 +26,28 @@ export const repeatMission = async (
   previousMissionId: string,
   typedName: string,
 ): Promise<string> => {
-  const { database } = services;
-  const missionCopy = buildRowCopy(database, 'missions', sql`id = ${previousMissionId}`, {
-    name: nameSchema.parse(typedName),
-    createdAt: Date.now(),
-    isArchived: sql`false`,
-    previousMissionId,
-  });
-  const [missionId] = missionCopy.copyIds;
-  if (missionId === undefined) throw new Error(`Mission not found: missionId=${previousMissionId}`);
-
+  if (!findMission(services.database, previousMissionId)) {
+    throw new Error(`Mission not found: missionId=${previousMissionId}`);
+  }
+  const missionId = createUuid();
+  const randomId = sql`lower(hex(randomblob(16)))`;
   const isInPreviousMission = sql`missionId = ${previousMissionId}`;
-  const layerCopy = buildRowCopy(database, 'missionLayers', isInPreviousMission, { missionId });
-  const pointCopy = buildRowCopy(database, 'missionPoints', sql`${isInPreviousMission} and not isRemovedFromList`, {
-    missionId,
-    previousPointId: sql`source.id`,
-    searchText: sql`source.searchText`,
-  });
-  await commitBulkWrite(services, 'missions', [missionCopy.statement, layerCopy.statement, pointCopy.statement]);
+  await commitBulkWrite(services, 'missions', [
+    buildRowCopy('missions', sql`id = ${previousMissionId}`, {
+      id: missionId,
+      name: nameSchema.parse(typedName),
+      createdAt: Date.now(),
+      isArchived: sql`false`,
+      previousMissionId,
+    }),
+    buildRowCopy('missionLayers', isInPreviousMission, { id: randomId, missionId }),
+    buildRowCopy('missionPoints', sql`${isInPreviousMission} and not isRemovedFromList`, {
+      id: randomId,
+      missionId,
+      previousPointId: sql`id`,
+      searchText: sql`searchText`,
+    }),
+  ]);
   return missionId;
 };
 

@@ -1,14 +1,11 @@
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { missionPoints, spans, surveys, templateVersions } from '@/services/database/schema';
-import { findPoint } from '@/services/missions/pointQueries';
+import { findPoint, listNearestPoints } from '@/services/missions/pointQueries';
 import type { IncomingSpan, SpanPoint } from '@/types/span.types';
 import type { Database } from '@/types/storage.types';
 import type { Span } from '@/types/survey.types';
 import { normalizeDegrees } from '@/utils/geodesy';
-import { projectToMercator } from '@/utils/mercator';
 import { recomputeSpan } from './resolveSpan';
-
-const CANDIDATE_COUNT = 20;
 
 const { versionVector, surveyId, order, ...spanColumns } = getTableColumns(spans);
 const pointColumns = { id: missionPoints.id, name: missionPoints.name, lat: missionPoints.lat, lon: missionPoints.lon };
@@ -21,17 +18,8 @@ export const findSpanTarget = (database: Database, { targetPointId }: Span): Spa
 /** Returns the other points of the mission that are nearest to `origin`, nearest first. */
 export const listSpanCandidates = (database: Database, origin: SpanPoint): SpanPoint[] => {
   const point = findPoint(database, origin.id);
-  if (!point) return [];
-  const { mercatorX, mercatorY } = projectToMercator(origin);
-  const deltaX = sql`(${missionPoints.mercatorX} - ${mercatorX})`;
-  const deltaY = sql`(${missionPoints.mercatorY} - ${mercatorY})`;
-  return database
-    .select(pointColumns)
-    .from(missionPoints)
-    .where(and(eq(missionPoints.missionId, point.missionId), ne(missionPoints.id, origin.id)))
-    .orderBy(sql`${deltaX} * ${deltaX} + ${deltaY} * ${deltaY}`, missionPoints.order)
-    .limit(CANDIDATE_COUNT)
-    .all();
+  const candidates = point ? listNearestPoints(database, point.missionId, origin, ne(missionPoints.id, origin.id)) : [];
+  return candidates.map(({ id, name, lat, lon }) => ({ id, name, lat, lon }));
 };
 
 /** Returns the spans that the current surveys of other points have to `point`, as seen from `point`. */

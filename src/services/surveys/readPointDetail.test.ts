@@ -1,7 +1,7 @@
 import { buildFormValues, captureDraftPhotos, createSurveyJob, surveyPoint } from '@test/support/surveys';
 import { startNewSurvey } from '@/services/capture/captureCommands';
 import { deleteMission } from '@/services/missions/editMission';
-import { listPointSummaries } from '@/services/missions/pointQueries';
+import { listMissionPoints } from '@/services/missions/pointQueries';
 import { recordVisit } from '@/services/missions/pointVisits';
 import { repeatMission } from '@/services/missions/repeatMission';
 import { reportProblem, saveSurvey } from './closeDraft';
@@ -70,7 +70,7 @@ describe('a point of a repeated mission', () => {
 
   beforeEach(async () => {
     previousPhotoIds = (await surveyPoint(services, pointId, { Height: '8', 'Pruning needed': false }, 2)).photoIds;
-    repeatedPointId = listPointSummaries(services.database, await repeatMission(services, job.mission.id, 'Again'))[0]
+    repeatedPointId = listMissionPoints(services.database, await repeatMission(services, job.mission.id, 'Again'))[0]
       .id;
   });
 
@@ -97,7 +97,7 @@ describe('a point of a repeated mission', () => {
   it('is compared with an older mission if the previous one did not survey it', async () => {
     recordVisit(services, repeatedPointId, 'inaccessible');
     const thirdMissionId = await repeatMission(services, readDetail(repeatedPointId).mission.id, 'Third');
-    const [thirdPoint] = listPointSummaries(services.database, thirdMissionId);
+    const [thirdPoint] = listMissionPoints(services.database, thirdMissionId);
 
     expect(readDetail(thirdPoint.id).comparison).toMatchObject({
       previousMissionName: job.mission.name,

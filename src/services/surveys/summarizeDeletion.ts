@@ -1,9 +1,9 @@
-import { and, count, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Services } from '@/services/createServices';
-import { missionLayers, missionPoints, photos, pointVisits } from '@/services/database/schema';
+import { missionLayers, missionPoints, photos, pointVisits, surveys } from '@/services/database/schema';
+import { hasNoPhoto } from '@/services/photos/deletePhotoRow';
 import { isPhotoActive } from '@/services/photos/photoConditions';
-import { countSurveysWithoutPhoto } from './surveyQueries';
 
 export type DeletionScope = { missionId: string } | { pointId: string };
 
@@ -25,7 +25,7 @@ export const summarizeDeletion = ({ database }: Services, scope: DeletionScope):
     deletedCounts: {
       points: isMission ? countRows(missionPoints, isInScope) : 0,
       visits: countRows(pointVisits, and(inArray(pointVisits.pointId, pointIds), isNotNull(pointVisits.outcome))),
-      surveys: countSurveysWithoutPhoto(database, scope),
+      surveys: countRows(surveys, and(inArray(surveys.pointId, pointIds), sql`+state = 'saved'`, hasNoPhoto)),
       layers: isMission ? countRows(missionLayers, eq(missionLayers.missionId, scope.missionId)) : 0,
     },
     keptPhotoCount: countRows(photos, and(inArray(photos.pointId, pointIds), isPhotoActive)),

@@ -1,6 +1,5 @@
-import { and, count, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
-import { missionPoints, photos, spans, surveys } from '@/services/database/schema';
-import { hasNoPhoto } from '@/services/photos/deletePhotoRow';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { photos, spans, surveys } from '@/services/database/schema';
 import { findTemplateVersion } from '@/services/templates/templateVersions';
 import type { Database } from '@/types/storage.types';
 import type { Span, Survey, SurveyRecord } from '@/types/survey.types';
@@ -68,15 +67,3 @@ export const findJoinableSurvey = <Row extends Pick<Survey, 'isCurrent' | 'hasPr
   pointSurveys.find(
     (survey) => survey.isCurrent && !survey.hasProblem && (templateId === null || survey.templateId === templateId),
   ) ?? null;
-
-/** Counts the saved surveys that deleting a point or a mission deletes too, because they have no photo. */
-export const countSurveysWithoutPhoto = (
-  database: Database,
-  scope: { missionId: string } | { pointId: string },
-): number => {
-  const isInScope =
-    'pointId' in scope ? eq(missionPoints.id, scope.pointId) : eq(missionPoints.missionId, scope.missionId);
-  const pointIds = database.select({ id: missionPoints.id }).from(missionPoints).where(isInScope);
-  const condition = and(inArray(surveys.pointId, pointIds), sql`+${surveys.state} = 'saved'`, hasNoPhoto);
-  return database.select({ surveyCount: count() }).from(surveys).where(condition).all()[0]?.surveyCount ?? 0;
-};

@@ -13,7 +13,7 @@ import { skipStep, startNewSurvey } from '@/services/capture/captureCommands';
 import { readCaptureState } from '@/services/capture/captureState';
 import { photos, surveys } from '@/services/database/schema';
 import { readLibraryPage } from '@/services/library/readLibraryPage';
-import { updateMission } from '@/services/missions/editMission';
+import { setMissionTemplate } from '@/services/missions/editMission';
 import { listMissingItems } from '@/services/missions/pointCompleteness';
 import { getPoint } from '@/services/missions/pointQueries';
 import { listPointVisits, recordVisit } from '@/services/missions/pointVisits';
@@ -128,11 +128,11 @@ describe('survey record', () => {
   });
 
   it('is missing at a visited point that was shot without the template', async () => {
-    updateMission(services, mission.id, { templateId: null });
+    await setMissionTemplate(services, mission.id, null);
     await createSavedPhoto(services, { pointId });
     recordVisit(services, pointId, 'done');
 
-    updateMission(services, mission.id, { templateId: template.id });
+    await setMissionTemplate(services, mission.id, template.id);
 
     expect(listPointMissingItems()).toEqual([{ kind: 'survey' }]);
   });

@@ -119,6 +119,16 @@ describe('moved survey', () => {
     expect(spans).toMatchObject([{ targetPointId: null, targetLabel: middle.name, lengthM: null, azimuthDeg: null }]);
   });
 
+  it('has a span that the move deleted again after Undo', async () => {
+    await saveSpan(north, middle);
+    const photo = await saveSpan(south, north);
+    const expectedSpans = listSurveySpans(database, photo.surveyId);
+
+    await (await movePhotosToPoint(services, [photo.id], middle.id)).revertChange();
+
+    expect(listSurveySpans(database, photo.surveyId)).toEqual(expectedSpans);
+  });
+
   it('has its spans again after Undo', async () => {
     const photo = await saveSpan(south, middle);
     const expectedSpans = listSurveySpans(database, photo.surveyId);

@@ -3,7 +3,7 @@ import { createSavedPhoto, insertTemplate } from '@test/support/records';
 import { captureDraftPhotos, createSurveyJob, POLE_TEMPLATE, surveyPoint } from '@test/support/surveys';
 import { startNewSurvey } from '@/services/capture/captureCommands';
 import { templates } from '@/services/database/schema';
-import { updateMission } from '@/services/missions/editMission';
+import { setMissionTemplate } from '@/services/missions/editMission';
 import { recordVisit } from '@/services/missions/pointVisits';
 import { movePhotosToPoint } from '@/services/surveys/movePhotos';
 import { summarizeExport } from '../summarizeExport';
@@ -121,7 +121,7 @@ describe('survey record in the export', () => {
   it('has one column for a field or a step of a template that was deleted and added again', async () => {
     await surveyPoint(services, pointIds[0], { Height: '8' }, 1);
     services.database.delete(templates).run();
-    updateMission(services, mission.id, { templateId: insertTemplate(services, POLE_TEMPLATE).id });
+    await setMissionTemplate(services, mission.id, insertTemplate(services, POLE_TEMPLATE).id);
     await surveyPoint(services, pointIds[1], { Height: '11' }, 1);
 
     const points = await exportPoints();

@@ -64,9 +64,6 @@ const COPY_STATEMENTS = [
 
 const POINTS_PER_BATCH = 500;
 
-/** The share of the progress that the copy takes. Naming the exported photos takes the rest. */
-const COPY_FRACTION = 0.5;
-
 const countRows = (database: Database, tableName: string): number =>
   database.all<{ rowCount: number }>(sql`select count(*) as rowCount from ${sql.identifier(tableName)}`)[0]?.rowCount ??
   0;
@@ -80,13 +77,13 @@ const writePointSearchTexts = async (database: Database, reportProgress: Progres
       searchText: buildPointSearchText({ name, importedAttributes: JSON.parse(attributes) as ImportedAttributes }),
     }));
     database.run(buildBulkUpdate('missionPoints', rows));
-    await reportProgress(COPY_FRACTION);
+    await reportProgress(1);
   }
 };
 
 /** Fills the tables of version 2 from those of version 1, then drops the latter. */
 export const copyVersion1Rows = async (database: Database, reportProgress: ProgressReporter): Promise<void> => {
-  await copyPhotos(database, (fraction) => reportProgress(fraction * COPY_FRACTION));
+  await copyPhotos(database, reportProgress);
   for (const statement of COPY_STATEMENTS) database.run(statement);
   await writePointSearchTexts(database, reportProgress);
 
@@ -99,11 +96,4 @@ export const copyVersion1Rows = async (database: Database, reportProgress: Progr
   for (const tableName of [...COPIED_TABLES, 'snapshots', 'assets']) {
     database.run(sql`drop table ${sql.identifier(`v1_${tableName}`)}`);
   }
-
-  // A fresh install runs this step too.
-  if (countRows(database, 'photos') === 0) return;
-  // This follows the row counts, since naming a photo can add a row to photoSequences.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The naming code must not load at every start-up.
-  const { recordDeliveredFiles } = require('./recordDeliveredFiles') as typeof import('./recordDeliveredFiles');
-  await recordDeliveredFiles(database, (fraction) => reportProgress(COPY_FRACTION + fraction * (1 - COPY_FRACTION)));
 };

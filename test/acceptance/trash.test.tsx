@@ -118,6 +118,7 @@ describe('Trash', () => {
     await pressControl('checkbox', 'Select all');
     await pressButton('Restore');
 
+    await screen.findByText('70 photos restored');
     expect(listPhotos(phone).filter(({ status }) => status === 'active')).toHaveLength(70);
   });
 });

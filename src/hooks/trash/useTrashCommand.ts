@@ -9,8 +9,8 @@ import {
   type TrashCommand,
 } from '@/services/photos/trash';
 
-/** About 20 ms of writing. */
-export const MAX_SYNCHRONOUS_PHOTO_COUNT = 100;
+/** About 10 ms of database work in Node. */
+const MAX_SYNCHRONOUS_PHOTO_COUNT = 50;
 
 const SYNCHRONOUS_COMMANDS = { trash: trashPhotos, restore: restorePhotos, delete: deletePhotosForever };
 

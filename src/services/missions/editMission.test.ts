@@ -110,6 +110,13 @@ describe('appendPoint', () => {
 });
 
 describe('deletePoint', () => {
+  it('leaves the mission a change to export', () => {
+    const { mission, points } = insertMission(services, { points: [{}, {}] });
+    deletePoint(services, points[1].id);
+
+    expect(listMissionPoints(services.database, mission.id)).toMatchObject([{ hasUnexportedChange: true }]);
+  });
+
   it('completes the mission when the remaining points are visited', () => {
     const { mission, points } = insertMission(services, { points: [{ visited: true }, {}] });
     deletePoint(services, points[1].id);

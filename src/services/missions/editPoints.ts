@@ -1,4 +1,4 @@
-import { count, eq, max } from 'drizzle-orm';
+import { count, eq, max, sql } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { missionPoints, photos } from '@/services/database/schema';
@@ -45,6 +45,10 @@ export const renamePoint = (services: Services, pointId: string, typedName: stri
 /** Its photos and their values stay in the library, and are exported again, since their names can use its columns. */
 export const deletePoint = (services: Services, pointId: string): void =>
   commitWrite(services, 'missions', (transaction) => {
+    const { missionId } = getPoint(transaction, pointId);
     transaction.update(photos).set({ exportedAt: null }).where(eq(photos.pointId, pointId)).run();
     for (const statement of buildPointDeletion(eq(missionPoints.id, pointId))) transaction.run(statement);
+    // Any changed point makes the next export list the whole mission, from which this one is then absent.
+    transaction.run(sql`update missionPoints set hasUnexportedChange = true
+      where id = (select id from missionPoints where missionId = ${missionId} limit 1)`);
   });

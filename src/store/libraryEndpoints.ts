@@ -1,4 +1,5 @@
-import { countLibraryPhotos, hasAnyDefect, listNamedGroups } from '@/services/library/libraryGroups';
+import { countLibraryPhotos, hasAnyDefect } from '@/services/library/libraryCounts';
+import { listNamedGroups } from '@/services/library/libraryGroups';
 import { readLibraryPage } from '@/services/library/readLibraryPage';
 import { readTrashPage } from '@/services/library/trashQueries';
 import type {

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type FC, type ReactElement } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { useMemo, useState, type FC, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LibrarySelection } from '@/hooks/library/useLibrarySelection';
 import { buildGridRows } from '@/services/library/buildGridRows';
@@ -19,6 +20,11 @@ interface PhotoGridProps {
 export const PhotoGrid: FC<PhotoGridProps> = ({ page, counts, selection, onLoadMore }) => {
   const rows = useMemo(() => buildGridRows(page.photos), [page.photos]);
 
+  // New criteria get a new list, scrolled to the top. Reusing it while the user types can throw, because FlashList
+  // does not discard the pending layout events of removed rows (Shopify/flash-list#2291).
+  const [list, setList] = useState({ key: 0, criteria: page.criteria });
+  if (!isDeepEqual(list.criteria, page.criteria)) setList({ key: list.key + 1, criteria: page.criteria });
+
   const renderRow = ({ item: row }: { item: GridRow }): ReactElement =>
     row.kind === 'header' ? (
       <GroupHeader
@@ -33,9 +39,7 @@ export const PhotoGrid: FC<PhotoGridProps> = ({ page, counts, selection, onLoadM
 
   return (
     <FlashList
-      // New criteria get a new list, scrolled to the top. Reusing it while the user types can throw, because FlashList
-      // does not discard the pending layout events of removed rows (Shopify/flash-list#2291).
-      key={JSON.stringify(page.criteria)}
+      key={list.key}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}

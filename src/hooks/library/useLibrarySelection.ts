@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { listGroupMembers, listSelectedPhotos } from '@/services/library/libraryGroups';
+import { listGroupMembers, listSelectedPhotos } from '@/services/library/selectionQueries';
 import { endLibrarySelection, startLibrarySelection } from '@/store/librarySelectionSlice';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 import type { GroupMember, LibraryCriteria, SelectedPhoto } from '@/types/library.types';

@@ -3,7 +3,8 @@ import { createTestServices } from '@test/support/createTestServices';
 import { buildCriteria, insertPhotoRows, listIds } from '@test/support/library';
 import { insertMission } from '@test/support/records';
 import { photos } from '@/services/database/schema';
-import { EMPTY_FILTERS, hasActiveFilters, UNASSIGNED_KEY } from './libraryFilters';
+import { EMPTY_FILTERS, hasActiveFilters } from './libraryFilters';
+import { UNASSIGNED_KEY } from './libraryGroups';
 import { readLibraryPage } from './readLibraryPage';
 
 const TEMPLATE = {
@@ -67,6 +68,12 @@ describe('search', () => {
     ]);
 
     expect(findPhotoIds({ searchQuery })).toEqual([expectedPhoto.id]);
+  });
+
+  it('finds a photo by the name of its deleted mission', () => {
+    const [expectedPhoto] = insertPhotoRows(services, [{ missionId: 'deleted', missionName: 'Riom' }, {}]);
+
+    expect(findPhotoIds({ searchQuery: 'riom' })).toEqual([expectedPhoto.id]);
   });
 
   it.each(['trashed', 'deleted'])('excludes a %s photo', (status) => {

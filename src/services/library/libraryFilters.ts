@@ -1,13 +1,11 @@
 import { and, eq, inArray, isNotNull, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { missionPoints, missions, photos } from '@/services/database/schema';
+import { missionPoints, photos } from '@/services/database/schema';
 import { buildDateRangeCondition, isPhotoActive } from '@/services/photos/photoConditions';
 import type { LibraryCriteria, LibraryFilters } from '@/types/library.types';
 import type { Database } from '@/types/storage.types';
 import { UNBOUNDED_DATE_RANGE } from '@/utils/dateRange';
 import { normalizeSearchText, splitSearchTerms } from '@/utils/text';
-
-/** The group key and filter value of the photos that have no point, no mission or no template. */
-export const UNASSIGNED_KEY = 'unassigned';
+import { GROUP_ID_FIELDS, listNamedGroups, UNASSIGNED_KEY } from './libraryGroups';
 
 export const EMPTY_FILTERS: LibraryFilters = {
   searchQuery: '',
@@ -20,16 +18,8 @@ export const EMPTY_FILTERS: LibraryFilters = {
   requiresDefect: false,
 };
 
-/** The field of `LibraryFilters`, and the column of `photos`, that holds each grouping's id. */
-export const GROUP_ID_FIELDS = { point: 'pointId', mission: 'missionId', template: 'templateId' } as const;
-
-/** A term matches the photo's own text, the imported columns of its point, or the name of its mission. */
-const buildTermCondition = (database: Database, term: string): SQL | undefined => {
-  const missionIds = database
-    .select({ id: missions.id, name: missions.name })
-    .from(missions)
-    .all()
-    .flatMap(({ id, name }) => (normalizeSearchText(name).includes(term) ? id : []));
+/** Matches the photos that have `term` in their own text or their point's imported columns, or are in `missionIds`. */
+const buildTermCondition = (database: Database, term: string, missionIds: string[]): SQL | undefined => {
   // Unlike LIKE, instr has no wildcards to escape.
   const pointIds = sql`select id from ${missionPoints} where instr(${missionPoints.searchText}, ${term}) > 0`;
   // Testing each photo against an empty list would slow down the searches that scan the whole index.
@@ -39,6 +29,20 @@ const buildTermCondition = (database: Database, term: string): SQL | undefined =
     hasMatchingPoint ? sql`${photos.pointId} in (${pointIds})` : undefined,
     missionIds.length > 0 ? inArray(photos.missionId, missionIds) : undefined,
   );
+};
+
+const listSearchConditions = (database: Database, searchQuery: string): (SQL | undefined)[] => {
+  const terms = splitSearchTerms(searchQuery);
+  if (terms.length === 0) return [];
+  // Unlike the missions table, the groups include deleted missions, whose names the Library still shows.
+  const missions = listNamedGroups(database, 'mission').map(({ groupKey, name }) => ({
+    id: groupKey,
+    searchText: normalizeSearchText(name ?? ''),
+  }));
+  return terms.map((term) => {
+    const missionIds = missions.filter(({ searchText }) => searchText.includes(term)).map(({ id }) => id);
+    return buildTermCondition(database, term, missionIds);
+  });
 };
 
 const buildIdCondition = (column: SQLWrapper, id: string): SQL =>
@@ -74,11 +78,7 @@ export const hasActiveFilters = (filters: LibraryFilters): boolean =>
 
 /** Matches the active photos that satisfy `filters`. */
 export const buildFilterCondition = (database: Database, filters: LibraryFilters): SQL | undefined =>
-  and(
-    isPhotoActive,
-    ...listFilterConditions(filters),
-    ...splitSearchTerms(filters.searchQuery).map((term) => buildTermCondition(database, term)),
-  );
+  and(isPhotoActive, ...listFilterConditions(filters), ...listSearchConditions(database, filters.searchQuery));
 
 /** Returns the filters that match only the group `groupKey`, which must be one that `filters` allows. */
 export const narrowFiltersToGroup = ({ filters, grouping }: LibraryCriteria, groupKey: string): LibraryFilters =>

@@ -1,8 +1,9 @@
 import { createTestServices } from '@test/support/createTestServices';
 import { buildCriteria, insertPhotoRows, listIds } from '@test/support/library';
 import { insertMission, insertTemplate } from '@test/support/records';
-import { listGroupMembers, listSelectedPhotos, listNamedGroups } from './libraryGroups';
+import { listNamedGroups } from './libraryGroups';
 import { describeFilters, formatGroupLabel } from './libraryLabels';
+import { listGroupMembers, listSelectedPhotos } from './selectionQueries';
 
 let services;
 
@@ -74,6 +75,16 @@ describe('listSelectedPhotos', () => {
     const members = listSelectedPhotos(services, buildCriteria({ grouping: 'mission' }), listIds(rows.slice(0, 2)));
 
     expect(members).toEqual([{ id: rows[0].id, groupKey: 'north', isHidden: false }]);
+  });
+
+  it.each(['durtol', 'clermont'])('flags the photos that the search %j excludes', (searchQuery) => {
+    const { mission, points } = insertMission(services, { points: [{ importedAttributes: { Town: 'Durtol' } }] });
+    const rows = insertPhotoRows(services, [{ missionId: mission.id, pointId: points[0].id }, {}]);
+
+    expect(listSelectedPhotos(services, buildCriteria({ searchQuery }), listIds(rows))).toMatchObject([
+      { id: rows[1].id, isHidden: true },
+      { id: rows[0].id, isHidden: false },
+    ]);
   });
 });
 

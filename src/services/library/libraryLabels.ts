@@ -3,7 +3,7 @@ import { i18n } from '@/i18n/i18n';
 import { formatDayLabel } from '@/i18n/localizedFormats';
 import type { Grouping, LibraryFilters, NamedGroup, NamedGrouping } from '@/types/library.types';
 import { joinLabels } from '@/utils/photoLabels';
-import { UNASSIGNED_KEY } from './libraryFilters';
+import { UNASSIGNED_KEY } from './libraryGroups';
 
 /** A `groupKey` that is absent from `namedGroups`, because it has no active photo, gets the grouping's name. */
 export const formatGroupLabel = (grouping: Grouping, groupKey: string, namedGroups: NamedGroup[]): string => {

@@ -2,8 +2,8 @@ import { sql } from 'drizzle-orm';
 import { photos } from '@/services/database/schema';
 import type { LibraryFilters, LibraryPhoto } from '@/types/library.types';
 import type { Database } from '@/types/storage.types';
-import { buildFilterCondition, GROUP_ID_FIELDS, UNASSIGNED_KEY } from './libraryFilters';
-import { buildGroupKey } from './libraryGroups';
+import { buildFilterCondition } from './libraryFilters';
+import { buildGroupKey, GROUP_ID_FIELDS, UNASSIGNED_KEY } from './libraryGroups';
 import { libraryPhotoColumns } from './photoSummaryColumns';
 
 /** The index that has a group's photos in display order. Those of a point are in the order taken. */

@@ -5,9 +5,10 @@ import { buildCriteria, insertPhotoRows, listIds } from '@test/support/library';
 import { insertMission } from '@test/support/records';
 import { photos } from '@/services/database/schema';
 import { buildGridRows } from './buildGridRows';
-import { UNASSIGNED_KEY } from './libraryFilters';
-import { countLibraryPhotos, listGroupMembers } from './libraryGroups';
+import { countLibraryPhotos } from './libraryCounts';
+import { UNASSIGNED_KEY } from './libraryGroups';
 import { readLibraryPage } from './readLibraryPage';
+import { listGroupMembers } from './selectionQueries';
 
 const GROUPINGS = ['day', 'point', 'mission', 'template'];
 

@@ -3,8 +3,8 @@ import { photos } from '@/services/database/schema';
 import { findLatestPhoto } from '@/services/photos/photoQueries';
 import type { LibraryCriteria, LibraryFilters, LibraryPage, LibraryPhoto, NamedGrouping } from '@/types/library.types';
 import type { Database } from '@/types/storage.types';
-import { buildFilterCondition, GROUP_ID_FIELDS, narrowFiltersToGroup, UNASSIGNED_KEY } from './libraryFilters';
-import { buildGroupKey, listNamedGroups } from './libraryGroups';
+import { buildFilterCondition, narrowFiltersToGroup } from './libraryFilters';
+import { buildGroupKey, GROUP_ID_FIELDS, listNamedGroups, UNASSIGNED_KEY } from './libraryGroups';
 import { listGroupedPhotos } from './listGroupedPhotos';
 import { libraryPhotoColumns } from './photoSummaryColumns';
 import { listLatestPointIds, listPointGroups } from './pointGroups';
@@ -14,10 +14,7 @@ export const FIRST_PAGE_SIZE = 60;
 // The order is that of photosByDay, photosByMission and photosByTemplate, so the scan stops at `limit` matches.
 const listNewestPhotos = (database: Database, { filters, grouping }: LibraryCriteria, limit: number): LibraryPhoto[] =>
   database
-    .select({
-      ...libraryPhotoColumns,
-      groupKey: buildGroupKey(grouping),
-    })
+    .select({ ...libraryPhotoColumns, groupKey: buildGroupKey(grouping) })
     .from(photos)
     .where(buildFilterCondition(database, filters))
     .orderBy(desc(photos.localDate), desc(photos.createdAt))

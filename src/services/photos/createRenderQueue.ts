@@ -35,9 +35,9 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
   const failures = createEmitter<Photo>();
   const failedPhotoIds = new Set<string>();
 
-  const renderOnce = async (photoId: string): Promise<boolean> => {
-    if (!(await renderPhoto(services, getPhoto(database, photoId)))) return false;
-    failedPhotoIds.delete(photoId);
+  const renderOnce = async (photo: Photo): Promise<boolean> => {
+    if (!(await renderPhoto(services, photo))) return false;
+    failedPhotoIds.delete(photo.id);
     changes.emit('photos');
     return true;
   };
@@ -49,7 +49,7 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
       const isDamaged = !hasExpectedOriginalSize(fileStorage, photo) && !(await readIntactOriginal(services, photo));
       return isDamaged ? { ...photo, originalState: 'damaged' } : photo;
     }
-    if (await renderOnce(photoId)) return renderUntilCurrent(photoId);
+    if (await renderOnce(photo)) return renderUntilCurrent(photoId);
 
     const damagedPhoto = getPhoto(database, photoId);
     if (hasStampedFile(fileStorage, damagedPhoto)) {
@@ -59,9 +59,9 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
     throw createUnavailableError(damagedPhoto);
   };
 
-  const findPendingPhotoId = (): string | undefined =>
+  const findPendingPhoto = (): Photo | undefined =>
     database
-      .select({ id: photos.id })
+      .select()
       .from(photos)
       .where(
         and(
@@ -73,18 +73,19 @@ export const createRenderQueue = (services: CoreServices): RenderQueue => {
       )
       .orderBy(desc(photos.createdAt))
       .limit(1)
-      .all()[0]?.id;
+      .all()[0];
 
   const renderPendingPhoto = async (): Promise<boolean> => {
-    const photoId = findPendingPhotoId();
-    if (photoId === undefined) return false;
+    const photo = findPendingPhoto();
+    if (!photo) return false;
 
     try {
-      if (!(await renderOnce(photoId))) failures.emit(getPhoto(database, photoId));
+      if (await renderOnce(photo)) return true;
     } catch {
-      failedPhotoIds.add(photoId);
-      failures.emit(getPhoto(database, photoId));
+      failedPhotoIds.add(photo.id);
     }
+    // The photo may have been trashed during the render.
+    failures.emit(getPhoto(database, photo.id));
     return true;
   };
 

@@ -1,5 +1,4 @@
 import type { CoreServices } from '@/services/createServices';
-import type { Database } from '@/types/storage.types';
 import { listRevisionPaths } from './photoFiles';
 import { findPhoto, findPhotoDraft, findVoiceNote } from './photoQueries';
 
@@ -8,22 +7,20 @@ const FILE_KINDS_BY_OPERATION = { render: ['stamped', 'thumbnail'], voice: ['voi
 
 type RevisingOperation = keyof typeof FILE_KINDS_BY_OPERATION;
 
-const listReferencedPaths = (database: Database, photoId: string): (string | null | undefined)[] => {
-  const photo = findPhoto(database, photoId);
-  const voiceNotes = [findVoiceNote(database, photoId), findPhotoDraft(database, photoId)?.voiceNote];
-  return [photo?.stampedPath, photo?.thumbnailPath, ...voiceNotes.map((voiceNote) => voiceNote?.path)];
-};
-
 /** Deletes the files of `operation` that no row refers to: superseded revisions and uncommitted writes. */
 export const deleteUnreferencedFiles = (
   { database, fileStorage }: CoreServices,
   operation: RevisingOperation,
   photoId: string,
 ): void => {
+  const photo = findPhoto(database, photoId);
   // Recovery may yet adopt the files of a photo that has no row.
-  if (!findPhoto(database, photoId)) return;
+  if (!photo) return;
 
-  const referencedPaths = listReferencedPaths(database, photoId);
+  const referencedPaths =
+    operation === 'render'
+      ? [photo.stampedPath, photo.thumbnailPath]
+      : [findVoiceNote(database, photoId)?.path, findPhotoDraft(database, photoId)?.voiceNote?.path];
   for (const path of listRevisionPaths(fileStorage, photoId, FILE_KINDS_BY_OPERATION[operation])) {
     if (!referencedPaths.includes(path)) fileStorage.deleteFile(path);
   }

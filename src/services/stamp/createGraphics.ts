@@ -11,7 +11,7 @@ export interface Graphics {
   /**
    * Runs `worklet` off the JavaScript thread. Dispose its Skia arguments only after the promise settles.
    * Skia's host objects cache their methods without a lock, so `worklet` must use no object that a mounted `Canvas`
-   * uses on the UI thread. Of the factories, that leaves `Skia.Surface`.
+   * uses on the UI thread. Of the factories, that leaves `Skia.Surface`, and plain functions such as `Skia.Paint`.
    */
   runRasterWorklet: <Arguments extends unknown[], Result>(
     worklet: (skia: RasterSkia, ...workletArguments: Arguments) => Result,
@@ -23,8 +23,8 @@ export const createGraphics = async (
   skia: SkiaModule,
   { readFont, runWorklet }: ServiceAdapters,
 ): Promise<Graphics> => {
-  const { Skia, FilterMode, ImageFormat, MipmapMode } = skia;
-  const rasterSkia = { Skia, FilterMode, ImageFormat, MipmapMode };
+  const { Skia, BlendMode, FilterMode, ImageFormat, MipmapMode } = skia;
+  const rasterSkia = { Skia, BlendMode, FilterMode, ImageFormat, MipmapMode };
 
   const fontProvider = Skia.TypefaceFontProvider.Make();
   for (const font of STAMP_FONTS) {

@@ -5,7 +5,7 @@ import type { RasterSkia } from '@/types/graphics.types';
 import type { PickedFile } from '@/types/storage.types';
 import { UserFacingError } from '@/utils/errors';
 import type { Graphics } from './createGraphics';
-import { decodeImage, drawScaledImage, getImageSize, limitSize, rasterizeImage } from './imageCodec';
+import { decodeImage, getImageSize, limitSize, scaleImage } from './imageCodec';
 
 const MAX_FILE_BYTES = 20_000_000;
 const MAX_MEGAPIXELS = 50;
@@ -15,10 +15,7 @@ const JPEG_QUALITY = 92;
 const encodeOpaqueImage = (skia: RasterSkia, image: SkImage, background: SkColor): string => {
   'worklet';
   const size = limitSize(getImageSize(image), MAX_SIDE_PX);
-  const opaqueImage = rasterizeImage(skia, size, (canvas) => {
-    canvas.clear(background);
-    drawScaledImage(skia, canvas, image, size);
-  });
+  const opaqueImage = scaleImage(skia, image, size, (canvas) => canvas.drawColor(background, skia.BlendMode.DstOver));
   try {
     return opaqueImage.encodeToBase64(skia.ImageFormat.JPEG, JPEG_QUALITY);
   } finally {

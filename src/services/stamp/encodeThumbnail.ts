@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { RasterSkia, Size } from '@/types/graphics.types';
-import { encodeScaledJpeg, getImageSize, limitSize } from './imageCodec';
+import { encodeJpeg, getImageSize, limitSize, scaleImage } from './imageCodec';
 
 /** Without metadata. Keeps the report of a working day of 420 photos under 50 MB. */
 export const MAX_THUMBNAIL_BYTES = 110_000;
@@ -20,7 +20,12 @@ export const encodeThumbnail = (skia: RasterSkia, image: SkImage): Thumbnail => 
   'worklet';
   for (let sidePx = MAX_SIDE_PX; ; sidePx *= RETRY_SCALE) {
     const size = limitSize(getImageSize(image), sidePx);
-    const jpeg = encodeScaledJpeg(skia, image, { size, quality: JPEG_QUALITY });
-    if (jpeg.length <= MAX_THUMBNAIL_BYTES) return { jpeg, size };
+    const scaledImage = scaleImage(skia, image, size);
+    try {
+      const jpeg = encodeJpeg(skia, scaledImage, JPEG_QUALITY);
+      if (jpeg.length <= MAX_THUMBNAIL_BYTES) return { jpeg, size };
+    } finally {
+      scaledImage.dispose();
+    }
   }
 };

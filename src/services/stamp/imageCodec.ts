@@ -3,12 +3,6 @@ import type { RasterSkia, Size } from '@/types/graphics.types';
 
 // The caller disposes every SkImage returned here. Pixel memory is native, and garbage collection frees it too late.
 
-interface JpegOptions {
-  size: Size;
-  /** From 0 to 100. */
-  quality: number;
-}
-
 /**
  * Reads the header only: the pixels are decoded when the image is drawn. Applies the EXIF orientation.
  * Returns null if `bytes` is not an image. `bytes` must span its whole buffer.
@@ -51,26 +45,30 @@ export const rasterizeImage = ({ Skia }: RasterSkia, size: Size, draw: (canvas: 
   }
 };
 
-export const drawScaledImage = (skia: RasterSkia, canvas: SkCanvas, image: SkImage, size: Size): void => {
+/** Returns a copy of `image` at `size`, on which `drawOverlay` has drawn. */
+export const scaleImage = (
+  skia: RasterSkia,
+  image: SkImage,
+  size: Size,
+  drawOverlay?: (canvas: SkCanvas) => void,
+): SkImage => {
   'worklet';
-  canvas.save();
-  canvas.scale(size.width / image.width(), size.height / image.height());
-  canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.Nearest);
-  canvas.restore();
+  return rasterizeImage(skia, size, (canvas) => {
+    // The surface is empty, so blending would only cost time.
+    const paint = skia.Skia.Paint();
+    paint.setBlendMode(skia.BlendMode.Src);
+    paint.setAntiAlias(false);
+    canvas.save();
+    canvas.scale(size.width / image.width(), size.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.Nearest, paint);
+    canvas.restore();
+    paint.dispose();
+    drawOverlay?.(canvas);
+  });
 };
 
+/** `quality` is from 0 to 100. */
 export const encodeJpeg = ({ ImageFormat }: RasterSkia, image: SkImage, quality: number): Uint8Array => {
   'worklet';
   return image.encodeToBytes(ImageFormat.JPEG, quality);
-};
-
-export const encodeScaledJpeg = (skia: RasterSkia, image: SkImage, { size, quality }: JpegOptions): Uint8Array => {
-  'worklet';
-  if (size.width === image.width() && size.height === image.height()) return encodeJpeg(skia, image, quality);
-  const scaledImage = rasterizeImage(skia, size, (canvas) => drawScaledImage(skia, canvas, image, size));
-  try {
-    return encodeJpeg(skia, scaledImage, quality);
-  } finally {
-    scaledImage.dispose();
-  }
 };

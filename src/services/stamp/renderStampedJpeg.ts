@@ -2,12 +2,13 @@ import type { SkImage, SkPicture } from '@shopify/react-native-skia';
 import { insertMetadata } from '@/services/exif/insertMetadata';
 import type { SizeLimits } from '@/types/delivery.types';
 import type { RasterSkia, Size } from '@/types/graphics.types';
+import { UserFacingError } from '@/utils/errors';
+import { describePhoto } from '@/utils/photoLabels';
 import type { StampContent } from './buildStampLines';
 import type { Graphics } from './createGraphics';
-import { decodePhotoImage } from './decodePhotoImage';
 import { drawStamp } from './drawStamp';
 import { encodeThumbnail, type Thumbnail } from './encodeThumbnail';
-import { drawScaledImage, encodeJpeg, getImageSize, limitSize, rasterizeImage } from './imageCodec';
+import { decodeImage, encodeJpeg, getImageSize, limitSize, scaleImage } from './imageCodec';
 
 export const NO_SIZE_LIMITS: SizeLimits = { maxLongSidePx: null, maxFileSizeBytes: null };
 
@@ -32,15 +33,6 @@ const recordStamp = (graphics: Graphics, size: Size, content: StampContent): SkP
   return picture;
 };
 
-/** Scales `originalImage` to `size`, then draws `stamp`, which was recorded at that size. */
-const rasterizeStampedImage = (skia: RasterSkia, originalImage: SkImage, stamp: SkPicture, size: Size): SkImage => {
-  'worklet';
-  return rasterizeImage(skia, size, (canvas) => {
-    drawScaledImage(skia, canvas, originalImage, size);
-    canvas.drawPicture(stamp);
-  });
-};
-
 /** Tries `JPEG_QUALITIES` in order. If none fits `maxJpegBytes`, `jpeg` is the last attempt and `thumbnail` is null. */
 const encodeStampedImages = (
   skia: RasterSkia,
@@ -49,7 +41,7 @@ const encodeStampedImages = (
   { size, maxJpegBytes }: { size: Size; maxJpegBytes: number },
 ): { jpeg: Uint8Array; thumbnail: Thumbnail | null } => {
   'worklet';
-  const stampedImage = rasterizeStampedImage(skia, originalImage, stamp, size);
+  const stampedImage = scaleImage(skia, originalImage, size, (canvas) => canvas.drawPicture(stamp));
   try {
     let jpeg: Uint8Array = new Uint8Array();
     for (const quality of JPEG_QUALITIES) {
@@ -72,7 +64,12 @@ export const renderStampedJpeg = async (
   content: StampContent,
   { maxLongSidePx, maxFileSizeBytes }: SizeLimits = NO_SIZE_LIMITS,
 ): Promise<StampedImages> => {
-  const originalImage = decodePhotoImage(graphics.skia, originalBytes, content);
+  const originalImage = decodeImage(graphics.skia, originalBytes);
+  if (!originalImage) {
+    throw new UserFacingError(`Cannot decode the image: photoId=${content.id}`, 'errors.unreadableImage', {
+      photo: describePhoto(content),
+    });
+  }
   const maxFileBytes = maxFileSizeBytes ?? Infinity;
 
   const renderWithinLimit = async (size: Size, maxJpegBytes: number): Promise<StampedImages> => {

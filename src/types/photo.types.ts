@@ -4,7 +4,7 @@ import type { SizeLimits, StampExtra } from './delivery.types';
 import type { AccuracyClass, AzimuthReference } from './geo.types';
 import type { TemplateVersion } from './template.types';
 
-/** `deleted` hides a photo everywhere until the render queue has removed its files and then its row. */
+/** `deleted` hides a photo everywhere until a background job has removed its files and then its row. */
 export type PhotoStatus = 'active' | 'trashed' | 'deleted';
 
 /**

@@ -1,5 +1,4 @@
-import { DOUBLE_TAP_WINDOW_MS } from '@/theme/timing';
-import { acceptTap, guardArea } from './tapGuard';
+import { acceptTap, DOUBLE_TAP_WINDOW_MS, guardArea } from './tapGuard';
 
 const FIRST_TAP = { pageX: 100, pageY: 300 };
 

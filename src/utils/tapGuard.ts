@@ -1,6 +1,7 @@
-import { DOUBLE_TAP_WINDOW_MS } from '@/theme/timing';
 import { createEmitter } from './createEmitter';
 
+/** A tap that follows another at the same position within this delay is treated as accidental. */
+export const DOUBLE_TAP_WINDOW_MS = 500;
 // Less than a touch target, so that a quick tap on the centre of a neighbouring control is accepted.
 const DOUBLE_TAP_SLOP = 40;
 

@@ -1,10 +1,9 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Section } from '@/components/shared/Section';
-import { spacing } from '@/theme/dimensions';
-import type { AccuracyClass } from '@/types/geo.types';
 import { CheckboxTile } from '@/components/shared/CheckboxTile';
+import { Section } from '@/components/shared/Section';
+import { TileGrid } from '@/components/shared/TileGrid';
+import type { AccuracyClass } from '@/types/geo.types';
 
 const ACCURACY_CLASSES: AccuracyClass[] = ['good', 'fair', 'poor', 'none'];
 
@@ -21,22 +20,16 @@ export const AccuracyFilter: FC<AccuracyFilterProps> = ({ selectedClasses, onCha
 
   return (
     <Section title={t('library.accuracy')}>
-      <View style={styles.tiles}>
+      <TileGrid role="group" label={t('library.accuracy')}>
         {ACCURACY_CLASSES.map((accuracyClass) => (
           <CheckboxTile
             key={accuracyClass}
             label={t(`position.accuracyClass.${accuracyClass}`)}
             isChecked={selectedClasses.includes(accuracyClass)}
-            style={styles.tile}
             onChange={(isChecked) => handleClassChange(accuracyClass, isChecked)}
           />
         ))}
-      </View>
+      </TileGrid>
     </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: '40%' },
-});

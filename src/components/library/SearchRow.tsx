@@ -29,7 +29,7 @@ export const SearchRow: FC = () => {
   return (
     <View style={styles.row}>
       <SearchField
-        label={t('library.search')}
+        label={t('common.search')}
         placeholder={t('library.searchPlaceholder')}
         maxLength={MAX_QUERY_LENGTH}
         value={filters.searchQuery}

@@ -30,7 +30,7 @@ export const PhotoActions: FC<PhotoActionsProps> = ({ photo: { id: photoId, surv
   const handleRestore = (): void => runAction(() => restorePhotos(services, [photoId]));
 
   if (status !== 'active') {
-    return <ActionBar actions={[{ icon: 'restore-from-trash', label: t('photo.restore'), onPress: handleRestore }]} />;
+    return <ActionBar actions={[{ icon: 'restore-from-trash', label: t('trash.restore'), onPress: handleRestore }]} />;
   }
   return (
     <ActionBar

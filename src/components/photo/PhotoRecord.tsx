@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
+import { Button } from '@/components/shared/Button';
 import { SurveyValueRows } from '@/components/survey/SurveyValueRows';
 import { TemplateValueDetails } from '@/components/templates/TemplateValueDetails';
 import { SavedVoiceNote } from '@/components/voice/SavedVoiceNote';
@@ -11,7 +13,6 @@ import type { AdjacentPhotos } from '@/services/library/findAdjacentPhotos';
 import type { PhotoView } from '@/services/surveys/surveyViews';
 import { spacing } from '@/theme/dimensions';
 import { CaptureDetails } from './CaptureDetails';
-import { MoveToPointButton } from './MoveToPointButton';
 import { OriginalStateBanner } from './OriginalStateBanner';
 import { PhotoPager } from './PhotoPager';
 import { PositionDetails } from './PositionDetails';
@@ -26,6 +27,7 @@ interface PhotoRecordProps {
 export const PhotoRecord: FC<PhotoRecordProps> = ({ view, adjacentPhotos, onPhotoChange }) => {
   const { photo, survey, template, hasDraft } = view;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { stampedPath, errorMessage, retryRender } = useStampedFile(photo);
   const isTrashed = photo.status !== 'active';
   return (
@@ -50,7 +52,14 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ view, adjacentPhotos, onPhot
         {!template && survey.measuredPosition && <SurveyValueRows survey={survey} template={null} showsBlankFields />}
         <PositionDetails photo={photo} />
         <CaptureDetails photo={photo} />
-        {!hasDraft && !isTrashed && <MoveToPointButton photoId={photo.id} />}
+        {!hasDraft && !isTrashed && (
+          <Button
+            variant="secondary"
+            icon="flag"
+            label={t('photo.moveToPoint')}
+            onPress={() => navigation.navigate('PointPicker', { photoIds: [photo.id] })}
+          />
+        )}
       </View>
     </ScrollView>
   );

@@ -1,6 +1,5 @@
 export const library = {
   title: 'Library',
-  search: 'Search',
   searchPlaceholder: 'Note, point, address…',
   clearSearch: 'Clear search',
   filters: 'Filters',

@@ -31,5 +31,4 @@ export const photo = {
   previous: 'Previous photo',
   next: 'Next photo',
   inTrash: 'This photo is in the trash. Restore it to edit or share it.',
-  restore: 'Restore',
 };

@@ -2,7 +2,6 @@ import type * as english from '../en/library';
 
 export const library: typeof english.library = {
   title: 'Galerie',
-  search: 'Rechercher',
   searchPlaceholder: 'Note, point, adresse…',
   clearSearch: 'Effacer la recherche',
   filters: 'Filtres',

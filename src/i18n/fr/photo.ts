@@ -33,5 +33,4 @@ export const photo: typeof english.photo = {
   previous: 'Photo précédente',
   next: 'Photo suivante',
   inTrash: 'Cette photo est à la corbeille. Restaurez-la pour la modifier ou la partager.',
-  restore: 'Restaurer',
 };

@@ -21,10 +21,11 @@ export const deletePhotoRow = (database: Database, photoId: string): void =>
       .where(eq(photos.id, photoId))
       .returning({ surveyId: photos.surveyId })
       .all();
-    if (photo)
+    if (photo) {
       transaction
         .delete(surveys)
         .where(and(eq(surveys.id, photo.surveyId), isSurveyUnreachable))
         .run();
+    }
     refreshPointStates(transaction);
   });

@@ -54,13 +54,12 @@ it('resets the orientation tag of a rotated original', async () => {
 });
 
 it.each([
-  ['bottom', [false, true]],
-  ['top', [true, false]],
+  ['bottom', [255, 97]],
+  ['top', [97, 255]],
 ])('draws a semi-transparent band at the %s', async (stampPosition, expected) => {
   const { readPixel } = inspectImage(graphics.skia, await renderJpeg(1, { stampOptions: { stampPosition } }));
 
-  const isGrey = ([, green]) => green > 60 && green < 160;
-  expect([readPixel(0.95, 0.02), readPixel(0.95, 0.98)].map(isGrey)).toEqual(expected);
+  expect([0.02, 0.98].map((y) => readPixel(0.95, y)[1])).toEqual(expected);
 });
 
 it('names the photo whose original cannot be decoded', async () => {

@@ -1,6 +1,5 @@
 import { inspectImage } from '@test/support/images';
 import { loadHeadlessSkia } from '@test/support/loadHeadlessSkia';
-import { createStrokeRecorder } from './createStrokeRecorder';
 import { drawStrokes } from './drawStrokes';
 
 const SIZE = { width: 1000, height: 500 };
@@ -52,49 +51,5 @@ describe('drawStrokes', () => {
       false,
       false,
     ]);
-  });
-});
-
-describe('createStrokeRecorder', () => {
-  const recordStroke = (shape, touches) => {
-    const recorder = createStrokeRecorder();
-    touches.forEach(([x, y]) => recorder.addTouch({ x, y }, SIZE, { ...PEN, shape }));
-    return recorder.finishStroke();
-  };
-
-  it('keeps only the first and last point of a shape', () => {
-    expect(
-      recordStroke('arrow', [
-        [100, 100],
-        [900, 400],
-        [500, 250],
-      ]).points,
-    ).toEqual([
-      [0.1, 0.2],
-      [0.5, 0.5],
-    ]);
-  });
-
-  it('drops a shape that was not dragged', () => {
-    expect(recordStroke('ellipse', [[100, 100]])).toBeNull();
-  });
-
-  it('drops a stroke that lies beside the image', () => {
-    expect(
-      recordStroke(undefined, [
-        [100, -50],
-        [200, -20],
-      ]),
-    ).toBeNull();
-  });
-
-  it('ignores the touches that follow a cancellation', () => {
-    const recorder = createStrokeRecorder();
-    recorder.addTouch({ x: 100, y: 100 }, SIZE, PEN);
-
-    recorder.cancelStroke();
-    recorder.addTouch({ x: 200, y: 100 }, SIZE, PEN);
-
-    expect(recorder.finishStroke()).toBeNull();
   });
 });

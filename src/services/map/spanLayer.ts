@@ -1,12 +1,14 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { LineString } from 'geojson';
+import { isInList } from '@/services/database/conditions';
+import { readRowsAsJson } from '@/services/database/readRowsAsJson';
 import { missionPoints, missions, spans, surveys } from '@/services/database/schema';
 import { isMissionInScope } from '@/services/missions/missionScope';
 import { resolveSpan } from '@/services/spans/resolveSpan';
+import type { SpanPoint } from '@/types/span.types';
 import type { Database } from '@/types/storage.types';
 import type { Span } from '@/types/survey.types';
-import { createProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { buildSegment } from '@/utils/shapeGeometry';
 import { joinFeatures, serializeFeature } from '@/utils/shapeText';
@@ -14,7 +16,7 @@ import { joinFeatures, serializeFeature } from '@/utils/shapeText';
 export const SPAN_LAYER_ID = 'spans';
 /** Google Maps has one native view for each span. */
 export const MAX_SPAN_COUNT = 10_000;
-const SPANS_PER_BATCH = 200;
+const SPANS_PER_BATCH = 100;
 
 export interface MapSpan extends Pick<Span, 'id' | 'lengthM' | 'azimuthDeg' | 'azimuthRef'> {
   originName: string;
@@ -30,57 +32,55 @@ export interface SpanLayer {
   isTruncated: boolean;
 }
 
-const targets = alias(missionPoints, 'targets');
+const selectPoint = (pointId: SQL): SQL<SpanPoint | null> =>
+  sql`json((select json_object('id', id, 'name', name, 'lat', lat, 'lon', lon) from missionPoints where id = ${pointId}))`;
+
+const SPAN_FIELDS = {
+  ...getTableColumns(spans),
+  origin: selectPoint(sql`(select pointId from surveys where id = ${spans.surveyId})`),
+  target: selectPoint(sql`${spans.targetPointId}`),
+};
 
 /** Omits a span that `resolveSpan` gives no line. */
 const readMapSpans = (database: Database, spanIds: string[]): MapSpan[] =>
-  database
-    .select({
-      span: spans,
-      origin: { name: missionPoints.name, lat: missionPoints.lat, lon: missionPoints.lon },
-      target: { name: targets.name, lat: targets.lat, lon: targets.lon },
-    })
-    .from(spans)
-    .innerJoin(surveys, eq(surveys.id, spans.surveyId))
-    .innerJoin(missionPoints, eq(missionPoints.id, surveys.pointId))
-    .leftJoin(targets, eq(targets.id, spans.targetPointId))
-    .where(inArray(spans.id, spanIds))
-    .all()
-    .flatMap(({ span, origin, target }) => {
-      const { id, line, targetLabel, lengthM, azimuthDeg, azimuthRef } = resolveSpan(span, origin, target);
-      if (!line) return [];
-      const geometry = buildSegment(...line);
-      return { id, lengthM, azimuthDeg, azimuthRef, originName: origin.name, targetName: targetLabel, geometry };
-    });
+  readRowsAsJson(database, SPAN_FIELDS, sql`${spans} where ${isInList(spans.id, spanIds)}`, spans.id).flatMap((row) => {
+    const { id, line, targetLabel, lengthM, azimuthDeg, azimuthRef } = resolveSpan(row, row.origin, row.target);
+    if (!row.origin || !line) return [];
+    const geometry = buildSegment(...line);
+    return { id, lengthM, azimuthDeg, azimuthRef, originName: row.origin.name, targetName: targetLabel, geometry };
+  });
 
 export const findMapSpan = (database: Database, spanId: string): MapSpan | null =>
   readMapSpans(database, [spanId])[0] ?? null;
 
-/** Serializes the spans of the current surveys, and yields to the event loop between batches. */
-export const buildSpanLayer = async (database: Database, missionId: string | null): Promise<SpanLayer> => {
-  const reportProgress = createProgressReporter({});
-  const newestIds = database
-    .select({ id: spans.id })
+/** Oldest first, so that a new span changes only the end of the layer. One JSON value is much faster than its rows. */
+const listCurrentSpanIds = (database: Database, missionId: string | null): string[] => {
+  const [row] = database
+    .select({ idsJson: sql<string>`json_group_array(${spans.id} order by ${spans}.rowid)` })
     .from(spans)
     .innerJoin(surveys, eq(surveys.id, spans.surveyId))
     .innerJoin(missionPoints, eq(missionPoints.id, surveys.pointId))
     .innerJoin(missions, eq(missions.id, missionPoints.missionId))
     .where(and(eq(surveys.isCurrent, true), isMissionInScope(missionId)))
-    .orderBy(desc(sql`${spans}.rowid`))
-    .limit(MAX_SPAN_COUNT + 1)
-    .all()
-    .map(({ id }) => id);
+    .all();
+  return JSON.parse(row?.idsJson ?? '[]') as string[];
+};
+
+/** Serializes the spans of the current surveys, and yields to the event loop between batches. */
+export const buildSpanLayer = async (database: Database, missionId: string | null): Promise<SpanLayer> => {
+  const reportProgress = createProgressReporter({}, SHORT_YIELD_INTERVAL_MS);
+  const currentIds = listCurrentSpanIds(database, missionId);
+  await reportProgress(0);
 
   const features = await mapInBatches(
-    // Oldest first, so that a new span changes only the end of the layer.
-    newestIds.slice(0, MAX_SPAN_COUNT).reverse(),
+    currentIds.slice(-MAX_SPAN_COUNT),
     (spanIds) => readMapSpans(database, spanIds).map(({ id, geometry }) => ({ id, text: serializeFeature(geometry) })),
-    () => reportProgress(0),
+    reportProgress,
     SPANS_PER_BATCH,
   );
   return {
     geojson: joinFeatures(features.map(({ text }) => text)),
     spanIds: features.map(({ id }) => id),
-    isTruncated: newestIds.length > MAX_SPAN_COUNT,
+    isTruncated: currentIds.length > MAX_SPAN_COUNT,
   };
 };

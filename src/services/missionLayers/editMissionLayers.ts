@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Feature } from 'geojson';
 import { v4 as createUuid } from 'uuid';
 import { getCurrentLanguage } from '@/i18n/i18n';
@@ -8,7 +8,12 @@ import { commitWrite } from '@/services/database/commitWrite';
 import { missionLayers } from '@/services/database/schema';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import {
+  createProgressReporter,
+  createStageReporter,
+  SHORT_YIELD_INTERVAL_MS,
+  type ProgressReporter,
+} from '@/utils/createProgressReporter';
 import { UserFacingError } from '@/utils/errors';
 import { forEachInSlices } from '@/utils/forEachInSlices';
 import { listPaths, type ShapeGeometry } from '@/utils/shapeGeometry';
@@ -25,27 +30,38 @@ export interface NewMissionLayer {
   features: Feature<ShapeGeometry, Record<string, string>>[];
 }
 
-type LayerRow = typeof missionLayers.$inferInsert;
+interface SerializedLayer {
+  name: string;
+  featureCount: number;
+  vertexCount: number;
+  geojson: string;
+  attributesJson: string;
+}
 
-const countVertices = (features: NewMissionLayer['features']): number =>
-  features.flatMap(({ geometry }) => listPaths(geometry)).reduce((total, path) => total + path.length, 0);
-
-const serializeFeatures = async (
-  features: NewMissionLayer['features'],
+const serializeLayer = async (
+  { name, features }: NewMissionLayer,
   reportProgress: ProgressReporter,
-): Promise<string> => {
+): Promise<SerializedLayer> => {
   const featureTexts: string[] = [];
-  await forEachInSlices(features, reportProgress, ({ geometry }) => featureTexts.push(serializeFeature(geometry)));
-  return joinFeatures(featureTexts);
+  const attributeTexts: string[] = [];
+  let vertexCount = 0;
+  await forEachInSlices(features, reportProgress, ({ geometry, properties }) => {
+    featureTexts.push(serializeFeature(geometry));
+    attributeTexts.push(JSON.stringify(properties));
+    for (const path of listPaths(geometry)) vertexCount += path.length;
+  });
+  const texts = { geojson: joinFeatures(featureTexts), attributesJson: `[${attributeTexts.join()}]` };
+  await reportProgress(1);
+  return { name, featureCount: features.length, vertexCount, ...texts };
 };
 
-const assertWithinLimits = (database: Database, missionId: string, newRows: LayerRow[]): void => {
+const assertWithinLimits = (database: Database, missionId: string, newLayers: SerializedLayer[]): void => {
   const storedRows = database
     .select({ vertexCount: missionLayers.vertexCount, featureCount: missionLayers.featureCount })
     .from(missionLayers)
     .where(eq(missionLayers.missionId, missionId))
     .all();
-  const rows = [...storedRows, ...newRows];
+  const rows = [...storedRows, ...newLayers];
   const vertexCount = rows.reduce((total, row) => total + row.vertexCount, 0);
   const featureCount = rows.reduce((total, row) => total + row.featureCount, 0);
   if (vertexCount <= MAX_VERTEX_COUNT && featureCount <= MAX_FEATURE_COUNT) return;
@@ -60,18 +76,13 @@ const assertWithinLimits = (database: Database, missionId: string, newRows: Laye
 };
 
 /** Ignores the names, since a second download of a file gets another one. */
-const isAlreadyStored = (database: Database, { missionId, geojson, attributes = [] }: LayerRow): boolean =>
+const isAlreadyStored = (database: Database, missionId: string, layer: SerializedLayer): boolean =>
   database
-    .select({ id: missionLayers.id })
+    .select({ geojson: missionLayers.geojson, attributesJson: sql<string>`${missionLayers.attributes}` })
     .from(missionLayers)
-    .where(
-      and(
-        eq(missionLayers.missionId, missionId),
-        eq(missionLayers.geojson, geojson),
-        eq(missionLayers.attributes, attributes),
-      ),
-    )
-    .all().length > 0;
+    .where(and(eq(missionLayers.missionId, missionId), eq(missionLayers.featureCount, layer.featureCount)))
+    .all()
+    .some(({ geojson, attributesJson }) => geojson === layer.geojson && attributesJson === layer.attributesJson);
 
 /** Adds those of `layers` that the mission does not have yet or, past a limit, none. */
 export const addMissionLayers = async (
@@ -81,26 +92,22 @@ export const addMissionLayers = async (
   layers: NewMissionLayer[],
   control: Partial<TaskControl> = {},
 ): Promise<{ duplicateCount: number }> => {
-  const reportProgress = createProgressReporter(control);
-  const rows: LayerRow[] = [];
-  for (const [index, { name, features }] of layers.entries()) {
-    rows.push({
-      id: createUuid(),
-      missionId,
-      name,
-      sourceFile,
-      featureCount: features.length,
-      vertexCount: countVertices(features),
-      attributes: features.map(({ properties }) => properties),
-      geojson: await serializeFeatures(features, createStageReporter(reportProgress, index, layers.length)),
-    });
+  const { database } = services;
+  const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
+  const newLayers: SerializedLayer[] = [];
+  for (const [index, layer] of layers.entries()) {
+    const serializedLayer = await serializeLayer(layer, createStageReporter(reportProgress, index, layers.length));
+    if (!isAlreadyStored(database, missionId, serializedLayer)) newLayers.push(serializedLayer);
   }
 
-  const newRows = rows.filter((row) => !isAlreadyStored(services.database, row));
-  assertWithinLimits(services.database, missionId, newRows);
-  const statements = newRows.map((row) => services.database.insert(missionLayers).values(row));
+  assertWithinLimits(database, missionId, newLayers);
+  const statements = newLayers.map(({ attributesJson, ...layer }) =>
+    database
+      .insert(missionLayers)
+      .values({ ...layer, id: createUuid(), missionId, sourceFile, attributes: sql`${attributesJson}` }),
+  );
   await commitBulkWrite(services, 'missions', statements);
-  return { duplicateCount: rows.length - newRows.length };
+  return { duplicateCount: layers.length - newLayers.length };
 };
 
 export const deleteMissionLayer = (services: Services, layerId: string): void =>

@@ -7,7 +7,7 @@ import type {
   RouteParseResult,
 } from '@/types/routeImport.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS, type ProgressReporter } from '@/utils/createProgressReporter';
 import { listLayerOptions } from './mapping/layerSelection';
 import { mapSourceLayers } from './mapping/mapSourceLayers';
 import { readSourceLayers } from './readSourceLayers';
@@ -83,7 +83,7 @@ export const parseRouteFile = async (
   request: RouteParseRequest,
 ): Promise<ParsedRouteFile> => {
   const { files, buildChoices, devicePosition = null, signal, onProgress, ...requestedChoices } = request;
-  const reportProgress = createProgressReporter({ signal, onProgress });
+  const reportProgress = createProgressReporter({ signal, onProgress }, SHORT_YIELD_INTERVAL_MS);
   try {
     const layers = await readSourceLayers(adapters, files, {
       content: 'points',
@@ -103,7 +103,8 @@ export const remapRouteFile = (
   { source }: ParsedRouteFile,
   choices: RouteChoices,
   { devicePosition = null, ...control }: MappingOptions = {},
-): Promise<ParsedRouteFile> => mapSource(source, choices, devicePosition, createProgressReporter(control));
+): Promise<ParsedRouteFile> =>
+  mapSource(source, choices, devicePosition, createProgressReporter(control, SHORT_YIELD_INTERVAL_MS));
 
 export const isImportedFile = (file: ParsedRouteFile | null): file is ImportedRouteFile =>
   file?.result.status === 'imported';

@@ -1,7 +1,12 @@
 import type { Feature, MultiLineString, MultiPolygon, Position } from 'geojson';
 import { WGS_84_SYSTEM } from '@/services/projection/resolveDeclaredCrs';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import {
+  createProgressReporter,
+  createStageReporter,
+  SHORT_YIELD_INTERVAL_MS,
+  type ProgressReporter,
+} from '@/utils/createProgressReporter';
 import { forEachInSlices } from '@/utils/forEachInSlices';
 import { createPositionConverter, requireSupportedSystem } from './mapping/createPositionConverter';
 import { readSourceLayers } from './readSourceLayers';
@@ -67,7 +72,7 @@ export const readShapeLayers = async (
   files: SourceFile[],
   { maxVertexCount, ...control }: ShapeReadOptions,
 ): Promise<ShapeLayer[]> => {
-  const reportProgress = createProgressReporter(control);
+  const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
   const sourceLayers = await readSourceLayers(adapters, files, {
     content: 'shapes',
     maxVertexCount,

@@ -1,8 +1,8 @@
-import { ensureString } from 'ensure-string';
 import { createStageReporter } from '@/utils/createProgressReporter';
 import { RouteRejectionError } from '../routeRejectionError';
 import { getBaseName, type ReadContext, type SourceFile, type SourceLayer } from '../sourceLayer';
 import { readCsvLayer } from './csv/readCsvLayer';
+import { decodeText } from './decodeText';
 import { readGeoPackageLayers, SQLITE_SIGNATURE } from './geoPackage/readGeoPackageLayers';
 import { hasSignature } from './hasSignature';
 import { readJsonLayer } from './json/readJsonLayer';
@@ -39,7 +39,7 @@ const readArchive = async (
 
   const kmlDocuments: string[] = [];
   for (const { fileName, readBytes } of entries) {
-    if (/\.kml$/i.test(fileName)) kmlDocuments.push(ensureString(await readBytes()));
+    if (/\.kml$/i.test(fileName)) kmlDocuments.push(await decodeText(await readBytes(), context.reportProgress));
   }
   const kmlLayers = kmlDocuments.length > 0 ? [await readXmlLayer(name, kmlDocuments, context)] : [];
   const layers = isNested ? kmlLayers : [...kmlLayers, ...(await readFileLayers(entries, context, true))];
@@ -53,7 +53,7 @@ const readStandaloneFile = async (file: SourceFile, context: ReadContext, isEntr
   if (hasSignature(bytes, ZIP_SIGNATURE)) return readArchive(name, bytes, context, isEntry);
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return readWorkbookLayers(bytes, [], context);
   if (hasSignature(bytes, SQLITE_SIGNATURE)) return readGeoPackageLayers(bytes, context);
-  return [await readTextLayer(name, ensureString(bytes), context)];
+  return [await readTextLayer(name, await decodeText(bytes, context.reportProgress), context)];
 };
 
 /** The tables of an archive come after its geographic files, and have no shapes. */

@@ -155,6 +155,13 @@ it('reads quoted cells across chunk boundaries', async () => {
   expect(points).toEqual(names.map((name) => ({ name, lat: 45.1, lon: 3.1, importedAttributes: { note } })));
 });
 
+it.each([
+  [250_000, { status: 'imported' }],
+  [350_000, { rejectionReason: 'malformed_file', lineNumber: 3 }],
+])('applies the length limit to a row of %i characters', async (length, expected) => {
+  expect(await parseRouteContent(`lat,lon,note\n45,3,a\n45,3,${'a'.repeat(length)}\n`)).toMatchObject(expected);
+});
+
 describe('stray quotes', () => {
   it.each([
     ['"Les Aulnes" route basse', '"Les Aulnes" route basse'],

@@ -9,7 +9,8 @@ import { escapeStrayQuotes } from './escapeStrayQuotes';
 /** Separates the cells of a survey listing, where any number of them counts as one. */
 export const LISTING_DELIMITER = ' ';
 
-const CHUNK_LENGTH = 256 * 1024;
+const CHUNK_LENGTH = 64 * 1024;
+const MAX_ROW_LENGTH = 256 * 1024;
 const SAMPLE_LINE_COUNT = 500;
 
 /** Tools that export for Excel write `="0747699"` to keep a leading zero. */
@@ -41,7 +42,7 @@ export const readSampleRows = async (
   delimiter: string,
   reportProgress: ProgressReporter,
 ): Promise<TableRow[]> => {
-  const sampleText = await escapeStrayQuotes(text.slice(0, CHUNK_LENGTH), delimiter, () => reportProgress(0));
+  const sampleText = await escapeStrayQuotes(text.slice(0, MAX_ROW_LENGTH), delimiter, () => reportProgress(0));
   await reportProgress(0);
   const { data } = Papa.parse<string[]>(sampleText, { delimiter, newline: '\n', preview: SAMPLE_LINE_COUNT });
   return data
@@ -52,23 +53,24 @@ export const readSampleRows = async (
 
 const assertValidChunk = (
   { data, errors, meta }: Papa.ParseResult<string[]>,
-  text: string,
+  parsedLength: number,
   rowOffset: number,
 ): void => {
   // An error past the last complete row belongs to a partial row, which the next chunk parses again.
   const hasUnclosedQuote = errors.some(({ row = 0 }) => row < data.length);
   if (hasUnclosedQuote) throw new RouteRejectionError({ rejectionReason: 'truncated_file' });
-  const isRowTooLong = data.length === 0 && meta.cursor + CHUNK_LENGTH < text.length;
-  if (isRowTooLong) throw createMalformedFileError(rowOffset + 1);
+  if (parsedLength - meta.cursor > MAX_ROW_LENGTH) throw createMalformedFileError(rowOffset + data.length + 1);
 };
 
 const parseInChunks = (text: string, delimiter: string, reportProgress: ProgressReporter): Promise<TableRow[]> =>
   new Promise((resolve, reject) => {
     const rows: TableRow[] = [];
     let rowOffset = 0;
+    let parsedLength = 0;
 
     const appendChunk = async (chunk: Papa.ParseResult<string[]>): Promise<void> => {
-      assertValidChunk(chunk, text, rowOffset);
+      parsedLength = Math.min(parsedLength + CHUNK_LENGTH, text.length);
+      assertValidChunk(chunk, parsedLength, rowOffset);
       const reportChunkProgress = (): Promise<void> => reportProgress(chunk.meta.cursor / text.length);
       await forEachInSlices(chunk.data, reportChunkProgress, (record, index) => {
         const row = buildRow(record, delimiter, rowOffset + index + 1);

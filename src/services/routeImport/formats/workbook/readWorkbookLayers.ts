@@ -1,8 +1,8 @@
-import { ensureString } from 'ensure-string';
 import { createStageReporter } from '@/utils/createProgressReporter';
 import { RouteRejectionError } from '../../routeRejectionError';
 import type { ReadContext, SourceFile, SourceLayer } from '../../sourceLayer';
 import { buildTableLayer } from '../../table/buildTableLayer';
+import { decodeText } from '../decodeText';
 import { readBinarySheets, readXlsxSheets } from './readExcelSheets';
 import { readOdsSheets } from './readOdsSheets';
 import type { SheetRows } from './sheetRows';
@@ -14,7 +14,8 @@ export const isWorkbookArchive = (entries: SourceFile[]): boolean =>
 
 const readSheets = async (bytes: Uint8Array, entries: SourceFile[], context: ReadContext): Promise<SheetRows[]> => {
   const findEntry = (name: string): SourceFile | undefined => entries.find(({ fileName }) => fileName === name);
-  const readText = async (name: string): Promise<string> => ensureString((await findEntry(name)?.readBytes()) ?? '');
+  const readText = async (name: string): Promise<string> =>
+    decodeText((await findEntry(name)?.readBytes()) ?? new Uint8Array(), context.reportProgress);
   if (findEntry('Index/Document.iwa')) throw new RouteRejectionError({ rejectionReason: 'unsupported_workbook' });
 
   const odsManifest = await readText('META-INF/manifest.xml');

@@ -5,6 +5,7 @@ import type { ProgressReporter } from '@/utils/createProgressReporter';
 import { forEachInSlices } from '@/utils/forEachInSlices';
 import { createMalformedFileError } from '../../routeRejectionError';
 import type { SourceFile } from '../../sourceLayer';
+import { decodeText } from '../decodeText';
 
 /** A workbook that has every sheet of the original, and some of its rows. */
 interface WorkbookSlice {
@@ -52,7 +53,7 @@ const listElements = async (
   { parentName, childName }: { parentName: string; childName: string },
   reportProgress: ProgressReporter,
 ): Promise<string[]> => {
-  const xml = ensureString(await entry.readBytes());
+  const xml = await decodeText(await entry.readBytes(), reportProgress);
   const boundaryPattern = new RegExp(`<(?:\\w+:)?${childName}[\\s/>]|</(?:\\w+:)?${parentName}\\s*>`, 'g');
   const elements: string[] = [];
   let startIndex: number | null = null;

@@ -76,7 +76,7 @@ export const readBinarySheets = async (bytes: Uint8Array, reportProgress: Progre
   const { sheets } = await readWorkbook(bytes);
   const allSheetRows: SheetRows[] = [];
   for (const [index, sheet] of sheets.entries()) {
-    const sheetRows: SheetRows = { name: sheet.name, rows: [] };
+    const sheetRows: SheetRows = { name: sheet.name, rows: [], merges: sheet.merges ?? [] };
     const appendRow = createRowAppender(sheet, sheetRows);
     const reportSheetProgress = createStageReporter(reportProgress, index, sheets.length);
     await forEachInSlices(sheet.rows, reportSheetProgress, (_, rowIndex) => appendRow(rowIndex + 1, rowIndex));
@@ -91,7 +91,8 @@ export const readXlsxSheets = async (entries: SourceFile[], reportProgress: Prog
   await splitXlsx(entries, reportProgress, async ({ bytes, rowNumbers }) => {
     const { sheets } = await readWorkbook(bytes);
     for (const [index, sheet] of sheets.entries()) {
-      const sheetRows = (allSheetRows[index] ??= { name: sheet.name, rows: [] });
+      const sheetRows = (allSheetRows[index] ??= { name: sheet.name, rows: [], merges: [] });
+      for (const merge of sheet.merges ?? []) sheetRows.merges.push(merge);
       rowNumbers.slice(0, sheet.rows.length).forEach(createRowAppender(sheet, sheetRows));
     }
   });

@@ -10,7 +10,7 @@ const isCell = (tagName: string): boolean => tagName === 'table-cell' || tagName
 /** True inside a paragraph of the cell itself, and not of its comment or drawing. */
 const isInCellParagraph = (path: readonly string[]): boolean => path[path.indexOf('table-cell') + 1] === 'p';
 
-const parseRepeatCount = (text = '1'): number => Math.max(1, Number.parseInt(text, 10) || 1);
+const parseCount = (text = '1'): number => Math.max(1, Number.parseInt(text, 10) || 1);
 
 const createOdsHandler = (sheets: SheetRows[]): XmlHandler => {
   let rowNumber = 1;
@@ -22,10 +22,13 @@ const createOdsHandler = (sheets: SheetRows[]): XmlHandler => {
     const text = date ? formatCellDate(date) : cell.text.trim();
     const storedText = cell.attributes['office:value'] ?? text;
     const startIndex = row.columnCount;
-    row.columnCount += parseRepeatCount(cell.attributes['table:number-columns-repeated']);
+    row.columnCount += parseCount(cell.attributes['table:number-columns-repeated']);
     // Blank cells and rows repeat to the edge of the sheet, so only those before a value are stored.
     if (storedText === '') return;
     assertTableSize(0, row.columnCount);
+    const startRow = rowNumber - 1;
+    const endRow = startRow + parseCount(cell.attributes['table:number-rows-spanned']) - 1;
+    if (endRow > startRow) sheets.at(-1)?.merges.push({ startRow, endRow, startCol: startIndex });
     for (let index = row.cells.length; index < row.columnCount; index += 1) {
       row.cells.push(index < startIndex ? '' : text || storedText);
       row.storedCells.push(index < startIndex ? '' : storedText);
@@ -46,10 +49,10 @@ const createOdsHandler = (sheets: SheetRows[]): XmlHandler => {
       if (isCell(tagName)) {
         cell = { attributes, text: '' };
       } else if (tagName === 'table-row') {
-        const repeatCount = parseRepeatCount(attributes['table:number-rows-repeated']);
+        const repeatCount = parseCount(attributes['table:number-rows-repeated']);
         row = { repeatCount, columnCount: 0, cells: [], storedCells: [] };
       } else if (tagName === 'table') {
-        sheets.push({ name: attributes['table:name'] ?? '', rows: [] });
+        sheets.push({ name: attributes['table:name'] ?? '', rows: [], merges: [] });
         rowNumber = 1;
       } else if (tagName !== 'p' && isInCellParagraph(path)) {
         cell.text += /^(s|tab|line-break)$/.test(tagName) ? `${text} ` : text;

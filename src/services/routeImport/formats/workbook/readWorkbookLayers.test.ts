@@ -1,3 +1,4 @@
+import { writeOds } from 'hucre/ods';
 import { writeXlsx } from 'hucre/xlsx';
 import { createSourceFile, readerAdapters } from '@test/support/parseRouteBytes';
 import { parseRouteContent, POLES, readRouteFixture } from '@test/support/routeFiles';
@@ -54,6 +55,31 @@ it('reads a header of two rows', async () => {
   expect(points).toEqual([
     { name: '747699', lat: 45.1, lon: 3.1, importedAttributes: { 'N°': '12', Rue: 'rue Haute' } },
   ]);
+});
+
+describe.each([
+  ['XLSX', writeXlsx],
+  ['ODS', writeOds],
+])('a merged cell of %s', (_format, writeWorkbook) => {
+  /** Merges the second and third rows of the second sheet, in each of `columnIndexes`. */
+  const parseMergedRows = async (columnIndexes, ...dataRows) => {
+    const rows = [['name', 'lat', 'lon', 'note', 'town'], ...dataRows];
+    const merges = columnIndexes.map((index) => ({ startRow: 1, endRow: 2, startCol: index, endCol: index }));
+    return parseRouteContent(await writeWorkbook({ sheets: [buildSheet('A', []), { name: 'B', rows, merges }] }));
+  };
+
+  it('fills each row that it spans', async () => {
+    const { points } = await parseMergedRows([4], ['P1', 45, 3, null, 'Riom'], ['P2', 45, 3], ['P3', 45, 3]);
+
+    expect(points.map(({ importedAttributes }) => importedAttributes.town)).toEqual(['Riom', 'Riom', undefined]);
+  });
+
+  it('gives one point if it holds the position', async () => {
+    expect(await parseMergedRows([0, 1, 2], ['P1', 45, 3, 'Cable'], [null, null, null, 'Drop'])).toMatchObject({
+      points: [{ name: 'P1' }],
+      skippedRows: [{ rowNumber: 3, name: 'P1' }],
+    });
+  });
 });
 
 describe('a workbook with several lists', () => {

@@ -5,7 +5,7 @@ import { buildTableLayer } from '../../table/buildTableLayer';
 import { decodeText } from '../decodeText';
 import { readBinarySheets, readXlsxSheets } from './readExcelSheets';
 import { readOdsSheets } from './readOdsSheets';
-import type { SheetRows } from './sheetRows';
+import { fillMergedCells, type SheetRows } from './sheetRows';
 import { isXlsxSheet } from './splitXlsx';
 
 /** True for the entries of an Excel, OpenDocument or Numbers file. */
@@ -37,8 +37,9 @@ export const readWorkbookLayers = async (
 ): Promise<SourceLayer[]> => {
   const reportProgress = createStageReporter(context.reportProgress, 0, 2);
   const layers: SourceLayer[] = [];
-  for (const { name, rows } of await readSheets(bytes, entries, { ...context, reportProgress })) {
-    layers.push(await buildTableLayer(name, rows, createStageReporter(context.reportProgress, 1, 2)));
+  for (const sheet of await readSheets(bytes, entries, { ...context, reportProgress })) {
+    const rows = await fillMergedCells(sheet, () => reportProgress(1));
+    layers.push(await buildTableLayer(sheet.name, rows, createStageReporter(context.reportProgress, 1, 2)));
   }
   return layers;
 };

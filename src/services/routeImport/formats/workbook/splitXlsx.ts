@@ -7,7 +7,7 @@ import { createMalformedFileError } from '../../routeRejectionError';
 import type { SourceFile } from '../../sourceLayer';
 import { decodeText } from '../decodeText';
 
-/** A workbook that has every sheet of the original, and some of its rows. */
+/** A workbook that has every sheet of the original, and some of its rows or of its merged ranges. */
 interface WorkbookSlice {
   bytes: Uint8Array;
   /** The original number of each row, by its index in the slice. */
@@ -39,6 +39,7 @@ const OTHER_SHEET_TYPE_PATTERN = /(Type=["'])[^"']*(?:chart|dialog|Macro)sheet(?
 const WORKSHEET_TYPE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
 
 const CELL_VALUE_PATTERN = /[<:](?:v|is)[\s>]/;
+const MERGE_BATCH_PATTERN = /(?:<(?:\w+:)?mergeCell\s[^<>]*>\s*(?:<\/(?:\w+:)?mergeCell>\s*)?){1,500}/g;
 const ROW_NUMBER_PATTERN = /^[^>]*\sr=["'](\d+)/;
 /** Each matches up to a number, and captures the text before it. */
 const ROW_REFERENCE_PATTERN = /(\sr=["'][A-Za-z]*)\d+(?=[^<>]*>)/g;
@@ -49,11 +50,10 @@ export const isXlsxSheet = ({ fileName }: SourceFile): boolean => SHEET_PATH_PAT
 
 /** Returns the markup of each `childName` element. Its parent has no other kind of child. */
 const listElements = async (
-  entry: SourceFile,
+  xml: string,
   { parentName, childName }: { parentName: string; childName: string },
   reportProgress: ProgressReporter,
 ): Promise<string[]> => {
-  const xml = await decodeText(await entry.readBytes(), reportProgress);
   const boundaryPattern = new RegExp(`<(?:\\w+:)?${childName}[\\s/>]|</(?:\\w+:)?${parentName}\\s*>`, 'g');
   const elements: string[] = [];
   let startIndex: number | null = null;
@@ -67,16 +67,20 @@ const listElements = async (
 };
 
 /** Leaves out the rows that are only formatted, which can run to the end of a sheet. */
-const listFilledRows = async (sheet: SourceFile, reportProgress: ProgressReporter): Promise<RowElement[]> => {
+const listFilledRows = async (
+  sheetPath: string,
+  sheetXml: string,
+  reportProgress: ProgressReporter,
+): Promise<RowElement[]> => {
   const rows: RowElement[] = [];
   let rowNumber = 0;
-  const elements = await listElements(sheet, { parentName: 'sheetData', childName: 'row' }, reportProgress);
+  const elements = await listElements(sheetXml, { parentName: 'sheetData', childName: 'row' }, reportProgress);
   await forEachInSlices(
     elements,
     () => reportProgress(0),
     (xml) => {
       rowNumber = Number(ROW_NUMBER_PATTERN.exec(xml)?.[1] ?? rowNumber + 1);
-      if (CELL_VALUE_PATTERN.test(xml)) rows.push({ sheetPath: sheet.fileName, rowNumber, xml });
+      if (CELL_VALUE_PATTERN.test(xml)) rows.push({ sheetPath, rowNumber, xml });
     },
   );
   return rows;
@@ -96,12 +100,11 @@ const openPackage = async (entries: SourceFile[], reportProgress: ProgressReport
     else if (COMMON_PATH_PATTERN.test(entry.fileName)) commonEntries[entry.fileName] = await readCommonEntry(entry);
   }
   const stringsEntry = entries.find(({ fileName }) => SHARED_STRINGS_PATH_PATTERN.test(fileName));
+  const stringsXml = stringsEntry ? await decodeText(await stringsEntry.readBytes(), reportProgress) : '';
   return {
     commonEntries,
     sharedStringsPath: stringsEntry?.fileName ?? 'xl/sharedStrings.xml',
-    sharedStringElements: stringsEntry
-      ? await listElements(stringsEntry, { parentName: 'sst', childName: 'si' }, reportProgress)
-      : [],
+    sharedStringElements: await listElements(stringsXml, { parentName: 'sst', childName: 'si' }, reportProgress),
   };
 };
 
@@ -158,7 +161,18 @@ export const splitXlsx = async (
   const commonSizeBytes = Object.values(xlsxPackage.commonEntries).reduce((total, { length }) => total + length, 0);
   const minSliceLength = Math.max(MIN_SLICE_LENGTH, MIN_ROWS_TO_COMMON_RATIO * commonSizeBytes);
   const rowsBySheet: RowElement[][] = [];
-  for (const sheet of entries.filter(isXlsxSheet)) rowsBySheet.push(await listFilledRows(sheet, reportProgress));
+  for (const { fileName, readBytes } of entries.filter(isXlsxSheet)) {
+    const sheetXml = await decodeText(await readBytes(), reportProgress);
+    rowsBySheet.push(await listFilledRows(fileName, sheetXml, reportProgress));
+    for (const [mergesXml] of sheetXml.slice(sheetXml.lastIndexOf('sheetData')).matchAll(MERGE_BATCH_PATTERN)) {
+      await reportProgress(0);
+      const sheetBytes = strToU8(`<worksheet><mergeCells>${mergesXml}</mergeCells></worksheet>`);
+      await readSlice({
+        bytes: storeEntries({ ...xlsxPackage.commonEntries, [fileName]: sheetBytes }),
+        rowNumbers: [],
+      });
+    }
+  }
 
   const rows = rowsBySheet.flat();
   let startIndex = 0;

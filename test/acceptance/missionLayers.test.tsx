@@ -1,7 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { GOOD_FIX } from '@test/fakes/createFakeLocation';
-import { createTestPhone, expectText, launchApp, layOutMap, openTab, pressButton } from '@test/support/app';
+import { createTestPhone, expectText, launchApp, pressButton, pressControl } from '@test/support/app';
 import { createPickedFile } from '@test/support/files';
+import { openMap } from '@test/support/mapFlow';
 import { insertSpans } from '@test/support/mapRecords';
 import { insertMission } from '@test/support/records';
 import { buildSegment } from '@/utils/shapeGeometry';
@@ -31,8 +32,7 @@ beforeEach(async () => {
   });
   phone.system.pickedFile = createPickedFile('cables.geojson', Buffer.from(geojson));
   await launchApp(phone);
-  await openTab('Map');
-  await layOutMap();
+  await openMap();
   for (const buttonName of ['Layers', 'Manage lines and areas', 'Add from a file', 'Show on map'])
     await pressButton(buttonName);
   await waitForLayerCount(2);
@@ -57,6 +57,17 @@ it('shows the length of a pressed span', async () => {
 
   await expectText('Span P-001 – P-002');
   await expectText('38 m');
+});
+
+it('shows hidden lines again after "Show on map"', async () => {
+  await pressButton('Layers');
+  await pressControl('checkbox', 'Lines and areas');
+  await waitForLayerCount(0);
+
+  await pressButton('Manage lines and areas');
+  await pressButton('Show on map');
+
+  await waitForLayerCount(2);
 });
 
 it('sends neither the cables nor the spans again after a pan or a new fix', async () => {

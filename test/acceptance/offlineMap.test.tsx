@@ -1,15 +1,8 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { encodePmtiles } from '@dev/sampleData/map/encodePmtiles';
-import {
-  createTestPhone,
-  expectText,
-  launchApp,
-  layOutMap,
-  openTab,
-  pressButton,
-  relaunchApp,
-} from '@test/support/app';
+import { createTestPhone, expectText, launchApp, openTab, pressButton, relaunchApp } from '@test/support/app';
 import { createPickedFile } from '@test/support/files';
+import { openMap } from '@test/support/mapFlow';
 import { buildTileset, encodeMbtiles } from '@test/support/mapFiles';
 import { insertMission } from '@test/support/records';
 
@@ -32,8 +25,7 @@ const openMapWithoutSignal = async () => {
   await importFromSettings();
   await expectText('Covers Clermont nord');
   await relaunchApp(phone);
-  await openTab('Map');
-  await layOutMap();
+  await openMap();
   await phone.map.fireTileError();
   await expectText('Offline map: Auvergne');
 };
@@ -65,8 +57,7 @@ describe('offline map', () => {
   });
 
   it('replaces the online map after an import from the Layers dialog', async () => {
-    await openTab('Map');
-    await layOutMap();
+    await openMap();
     await phone.map.fireTileLoad();
 
     await pressButton('Layers');

@@ -179,15 +179,14 @@ describe('region', () => {
 });
 
 describe('markers', () => {
-  it('draws the marker view at its coordinates', () => {
-    renderMap();
+  beforeEach(() => void renderMap());
 
+  it('draws the marker view at its coordinates', () => {
     expect(screen.getByLabelText('3 photos')).toHaveTextContent('3');
     expect(screen.getByLabelText('3 photos').props.coordinate).toEqual(EXPECTED_LAT_LNG);
   });
 
   it('stops rasterizing a marker after its layout', () => {
-    renderMap();
     fireEvent(screen.getByText('3'), 'layout');
     advanceTime(20);
 
@@ -195,23 +194,19 @@ describe('markers', () => {
   });
 
   it('keeps a press from the map only for a marker with onPress', () => {
-    props.renderOverlay = ({ Marker }) => <Marker {...POSITION} label="My position" />;
-    renderMap();
+    updateMap({ renderOverlay: ({ Marker }) => <Marker {...POSITION} label="My position" /> });
 
     expect(screen.getByLabelText('3 photos')).toHaveProp('stopPropagation', true);
     expect(screen.getByLabelText('My position')).toHaveProp('stopPropagation', false);
   });
 
   it('orders the markers by id', () => {
-    props.markers = ['b', 'c', 'a'].map((id) => ({ ...POSITION, id, viewKey: id, view: <Text>{id}</Text> }));
-    renderMap();
+    updateMap({ markers: ['b', 'c', 'a'].map((id) => ({ ...POSITION, id, viewKey: id, view: <Text>{id}</Text> })) });
 
     expect(screen.getByTestId('provider')).toHaveTextContent('abc');
   });
 
   it('leaves the location layer of the provider off', () => {
-    renderMap();
-
     expect(screen.getByTestId('provider')).not.toHaveProp('showsUserLocation');
   });
 });
@@ -220,9 +215,12 @@ describe('shape layers', () => {
   const LINE = buildSegment({ lat: 45, lon: 3 }, { lat: 46, lon: 3 });
   const LAYER = { id: 'cables', geojson: serializeShapes([LINE]), shapeStyle: shapeStyles.missionLayer };
 
-  it('leave presses to the map, which reports their position', () => {
+  beforeEach(() => {
     props.shapeLayers = [LAYER];
     renderMap();
+  });
+
+  it('leave presses to the map, which reports their position', () => {
     fireProviderEvent('press', { nativeEvent: { coordinate: { latitude: 45.777222, longitude: 3.087025 } } });
 
     expect(screen.getByTestId('shapes')).toHaveProp('tappable', false);
@@ -231,18 +229,15 @@ describe('shape layers', () => {
 
   it('mount one batch in each turn of the event loop', () => {
     const listBatchSizes = () => screen.getAllByTestId('shapes').map((view) => view.props.geojson.features.length);
-    props.shapeLayers = [{ ...LAYER, geojson: serializeShapes(Array(250).fill(LINE)) }];
-    renderMap();
+    updateMap({ shapeLayers: [{ ...LAYER, geojson: serializeShapes(Array(250).fill(LINE)) }] });
     expect(listBatchSizes()).toEqual([200]);
 
-    act(() => jest.advanceTimersByTime(0));
+    advanceTime(0);
 
     expect(listBatchSizes()).toEqual([200, 50]);
   });
 
   it('are not sent again after a pan', () => {
-    props.shapeLayers = [LAYER];
-    renderMap();
     const sentGeojson = screen.getByTestId('shapes').props.geojson;
 
     updateMap({ region: { ...POSITION, zoom: 17 }, shapeLayers: [{ ...LAYER }] });

@@ -6,19 +6,16 @@ import { Banner } from '@/components/shared/Banner';
 import type { MapBaseState } from '@/hooks/map/useMapBase';
 import type { MapCamera } from '@/hooks/map/useMapCamera';
 import type { MapSelection } from '@/hooks/map/useMapSelection';
-import { useShapeLayers } from '@/hooks/map/useShapeLayers';
-import type { UpdateLayerChoices } from '@/hooks/map/useLayerChoices';
 import { describeCluster } from '@/services/map/describeCluster';
 import { findPressedCluster, findPressedShapes } from '@/services/map/findPressTarget';
-import { MARKER_LAYERS, type LayerChoices } from '@/services/map/layerChoices';
 import { computeExpansionRegion, MIN_POINT_NAME_ZOOM, OVERSCAN_DP } from '@/services/map/mapFraming';
 import { serializeShapes } from '@/utils/shapeText';
 import { useListClustersQuery } from '@/store/mapEndpoints';
 import { markerZIndexes, shapeStyles } from '@/theme/mapStyles';
 import type { MercatorPosition } from '@/types/geo.types';
 import type { Size } from '@/types/graphics.types';
-import type { MapCluster } from '@/types/mapCluster.types';
-import type { MapComponents, MapMarker, MapRegion } from '@/types/mapView.types';
+import type { MapCluster, MarkerFilter } from '@/types/mapCluster.types';
+import type { MapComponents, MapMarker, MapRegion, ShapeLayerProps } from '@/types/mapView.types';
 import { computeRegionBounds } from '@/utils/mapRegion';
 import { ClusterCard } from './cards/ClusterCard';
 import { EmptyMapCard } from './cards/EmptyMapCard';
@@ -33,24 +30,20 @@ interface ClusterMapProps {
   region: MapRegion;
   camera: MapCamera;
   base: MapBaseState;
-  choices: LayerChoices;
+  filter: MarkerFilter;
+  shapeLayers: ShapeLayerProps[];
   selection: MapSelection | null;
-  onChoicesChange: UpdateLayerChoices;
+  onShowAll: () => void;
   onSelectionChange: (selection: MapSelection | null) => void;
 }
 
 /** The clusters and the lines of `region` on the map, with the card of the selected one. */
 export const ClusterMap: FC<ClusterMapProps> = (props) => {
-  const { size, region, camera, base, choices, onChoicesChange, onSelectionChange } = props;
+  const { size, region, camera, base, filter, shapeLayers, selection, onShowAll, onSelectionChange } = props;
   const { t } = useTranslation();
-  const filter = { markerLayers: choices.markerLayers, missionId: choices.missionId };
   const bounds = computeRegionBounds(region, size, OVERSCAN_DP);
   const clustersQuery = useListClustersQuery(useIsFocused() ? { bounds, zoom: region.zoom, filter } : skipToken);
   const clusters = clustersQuery.data ?? [];
-  const shapeLayers = useShapeLayers(choices);
-  // A shape's layer may have been hidden or deleted since it was selected.
-  const selectedLayerId = props.selection?.type === 'shape' && props.selection.shape.layerId;
-  const selection = !selectedLayerId || shapeLayers.some(({ id }) => id === selectedLayerId) ? props.selection : null;
   const highlight = useMemo(
     () => selection?.type === 'shape' && serializeShapes([selection.shape.geometry]),
     [selection],
@@ -68,7 +61,7 @@ export const ClusterMap: FC<ClusterMapProps> = (props) => {
     // A zone can fill the view, so a press that closes a card selects nothing.
     const overlappingShapes = selection ? [] : findPressedShapes(shapeLayers, position, region.zoom);
     const [shape] = overlappingShapes;
-    onSelectionChange(shape ? { type: 'shape', id: shape.layerId, shape, overlappingShapes, ...position } : null);
+    onSelectionChange(shape ? { type: 'shape', id: shape.layer.id, shape, overlappingShapes, ...position } : null);
   };
 
   const buildMarker = (cluster: MapCluster): MapMarker => {
@@ -102,21 +95,14 @@ export const ClusterMap: FC<ClusterMapProps> = (props) => {
   const renderCard = (): ReactNode => {
     const handleClose = (): void => onSelectionChange(null);
     if (!selection) {
-      return (
-        shapeLayers.length === 0 && (
-          <EmptyMapCard
-            filter={filter}
-            onShowAll={() => onChoicesChange({ markerLayers: MARKER_LAYERS, missionId: null })}
-          />
-        )
-      );
+      return shapeLayers.length === 0 && <EmptyMapCard filter={filter} onShowAll={onShowAll} />;
     }
     if (selection.type === 'shape') {
       return (
         <ShapeCard
           shape={selection.shape}
           overlappingShapes={selection.overlappingShapes}
-          missionId={choices.missionId}
+          missionId={filter.missionId}
           onShapeChange={(shape) => onSelectionChange({ ...selection, shape })}
           onClose={handleClose}
         />

@@ -11,8 +11,9 @@ import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMapRequest } from '@/hooks/map/useMapRequest';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useLayerChoices } from '@/hooks/map/useLayerChoices';
+import { useShapeLayers } from '@/hooks/map/useShapeLayers';
 import { usePositionTracking } from '@/hooks/position/usePosition';
-import type { LayerChoices } from '@/services/map/layerChoices';
+import { ALL_CONTENT, type LayerChoices } from '@/services/map/layerChoices';
 import { getClusterId } from '@/services/map/listClusters';
 import { computeFileRegion, computeStreetRegion } from '@/services/map/mapFraming';
 import type { MapPoint } from '@/services/map/searchMapPoints';
@@ -37,13 +38,14 @@ export const MapWorkspace: FC<MapWorkspaceProps> = ({ storedChoices, allMissions
   const [size, handleLayout] = useLayoutSize();
   const camera = useMapCamera(size, choices);
   const base = useMapBase(choices, camera.region, size);
-  const [selection, setSelection] = useMapSelection();
+  const shapeLayers = useShapeLayers(choices);
+  const [selection, setSelection] = useMapSelection(shapeLayers);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  const showMission = (missionId: string | null): void => {
-    updateChoices({ missionId });
+  const showContent = (changes: Partial<LayerChoices>): void => {
+    updateChoices(changes);
     setSelection(null);
-    camera.fitMarkers({ ...choices, missionId });
+    camera.fitMarkers({ ...choices, ...changes });
   };
 
   const showPoint = ({ missionId, visitOutcome, mercatorX, mercatorY }: MapPoint): void => {
@@ -63,7 +65,10 @@ export const MapWorkspace: FC<MapWorkspaceProps> = ({ storedChoices, allMissions
     if (camera.region) camera.setRegion(computeFileRegion(mapFile, camera.region, size));
   };
 
-  useMapRequest(camera.region !== null, { showPoint, showMission });
+  useMapRequest(camera.region !== null, {
+    showPoint,
+    showMission: (missionId) => showContent({ ...ALL_CONTENT, missionId }),
+  });
 
   // A hidden tab can be measured as empty, which must not change the region.
   const handleVisibleLayout = (event: LayoutChangeEvent): void => {
@@ -78,7 +83,7 @@ export const MapWorkspace: FC<MapWorkspaceProps> = ({ storedChoices, allMissions
           choices={choices}
           missions={missions}
           base={base}
-          onMissionSelect={showMission}
+          onMissionSelect={(missionId) => showContent({ missionId })}
           onPointSelect={showPoint}
         />
       }
@@ -91,9 +96,10 @@ export const MapWorkspace: FC<MapWorkspaceProps> = ({ storedChoices, allMissions
             region={camera.region}
             camera={camera}
             base={base}
-            choices={choices}
+            filter={{ markerLayers: choices.markerLayers, missionId: choices.missionId }}
+            shapeLayers={shapeLayers}
             selection={selection}
-            onChoicesChange={updateChoices}
+            onShowAll={() => showContent(ALL_CONTENT)}
             onSelectionChange={setSelection}
           />
         )}

@@ -6,6 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
 import { addMissionLayers, MAX_VERTEX_COUNT, type NewMissionLayer } from '@/services/missionLayers/editMissionLayers';
 import { readShapeLayers } from '@/services/routeImport/readShapeLayers';
+import { getMainFileName } from '@/services/routeImport/sourceLayer';
 import { LayerSelectionDialog } from './LayerSelectionDialog';
 
 interface AddLayersButtonProps {
@@ -30,9 +31,9 @@ export const AddLayersButton: FC<AddLayersButtonProps> = ({ missionId }) => {
 
   const pickLayers = async (): Promise<void> => {
     const files = await services.pickFiles();
-    const sourceFile = files[0]?.fileName;
-    if (sourceFile === undefined) return;
-    const layers = await runWithProgress(t('missionLayers.reading'), (control) =>
+    if (files.length === 0) return;
+    const sourceFile = getMainFileName(files);
+    const layers = await runWithProgress(t('routeImport.reading'), (control) =>
       readShapeLayers(services, files, { ...control, maxVertexCount: MAX_VERTEX_COUNT }),
     );
     if (layers.length > 1) setOffer({ sourceFile, layers });

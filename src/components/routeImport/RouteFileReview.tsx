@@ -2,9 +2,8 @@ import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import type { RouteFileState } from '@/hooks/routeImport/useRouteFile';
-import { describeRejection } from '@/services/routeImport/describeRejection';
-import { findRouteLayout } from '@/services/routeImport/findRouteLayout';
-import type { UnmappedRoute } from '@/types/routeImport.types';
+import { describeRejection } from '@/services/routeImport/routeRejectionError';
+import type { RouteLayout, RouteParseResult, UnmappedRoute } from '@/types/routeImport.types';
 import { ColumnMappingFields } from './ColumnMappingFields';
 import { DistantPointsNotice } from './DistantPointsNotice';
 import { FarFromJobNotice } from './FarFromJobNotice';
@@ -17,6 +16,12 @@ import { SkippedRowsPreview } from './SkippedRowsPreview';
 interface RouteFileReviewProps extends PropsWithChildren {
   routeFile: RouteFileState;
 }
+
+/** Returns null if no choice of columns or rows could make the layer importable. */
+const findRouteLayout = (result: RouteParseResult): RouteLayout | null => {
+  if (result.status === 'imported' || result.status === 'needsMapping') return result;
+  return 'layout' in result ? result.layout : null;
+};
 
 const getQuestionKey = (route: UnmappedRoute): 'columnsRequired' | 'crsRequired' | 'orderRequired' => {
   if (route.areColumnsRequired) return 'columnsRequired';

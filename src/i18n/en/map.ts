@@ -33,7 +33,7 @@ export const map = {
   span: 'Span {{originName}} – {{targetName}}',
   spanLength: 'Length',
   spanAzimuth: 'Azimuth',
-  spansTruncated: 'Only the {{maxSpanCount}} most recent spans are shown. Choose a mission to see its own.',
+  spansTruncated: 'Only the {{maxSpanCount, number}} most recent spans are shown. Choose a mission to see its own.',
   untitledPhoto: 'Photo',
   openPhoto: 'Open photo {{photo}}',
   openPoint: 'Open point {{pointName}}',

@@ -5,7 +5,7 @@ export const routeImport = {
   chooseAnotherFile: 'Choose another file',
   formats: 'Excel, ODS, CSV, shapefile, GeoPackage, KML, GPX or GeoJSON',
   createWithoutFile: 'Create without a file',
-  reading: 'Reading the file',
+  reading: 'Reading the file…',
   fileWaiting: '{{fileName}} will open when you finish here',
   import: 'Import',
   revisedList: 'Most of these points are already in the mission “{{missionName}}”.',
@@ -84,8 +84,8 @@ export const routeImport = {
   rejection: {
     no_valid_points: 'This file has no valid point. Check the choices below, or correct the file.',
     no_points: 'This file has no valid point. Ask for a file that lists the points to visit.',
-    too_many_rows: 'This file has more than {{maxCount}} rows. Keep only the points to visit.',
-    too_many_columns: 'This file has more than {{maxCount}} columns. Keep only those needed on site.',
+    too_many_rows: 'This file has more than {{maxCount, number}} rows. Keep only the points to visit.',
+    too_many_columns: 'This file has more than {{maxCount, number}} columns. Keep only those needed on site.',
     file_too_large: 'This file is {{size}}, and the limit is {{maxSize}}. Export only the points to visit.',
     malformed_file: 'This file is damaged. Export it again.',
     malformed_line: 'This file is damaged at line {{lineNumber}}. Export it again.',
@@ -94,9 +94,9 @@ export const routeImport = {
     only_shapes:
       'This file has only tracks, lines or areas, and no point to visit. Ask for a file that lists the points.',
     too_many_points:
-      'This list has {{pointCount}} points, and a mission holds at most {{maxPointCount}}. Choose the rows to keep below.',
+      'This list has {{pointCount, number}} points, and a mission holds at most {{maxPointCount, number}}. Choose the rows to keep below.',
     too_many_vertices:
-      'The lines and areas of this file have more than {{maxCount}} vertices. Ask for a smaller or simplified file.',
+      'The lines and areas of this file have more than {{maxCount, number}} vertices. Ask for a smaller or simplified file.',
     inflated_size_too_large:
       'This file unpacks to at least {{size}}, and the limit is {{maxSize}}. Export only the points to visit.',
     unsupported_crs: 'This file uses the system {{crs}}, which Jalon can’t convert accurately. Export it in WGS 84.',

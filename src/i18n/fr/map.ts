@@ -36,7 +36,7 @@ export const map: typeof english.map = {
   spanLength: 'Longueur',
   spanAzimuth: 'Azimut',
   spansTruncated:
-    'Seules les {{maxSpanCount}} portées les plus récentes sont affichées. Choisissez une mission pour voir les siennes.',
+    'Seules les {{maxSpanCount, number}} portées les plus récentes sont affichées. Choisissez une mission pour voir les siennes.',
   untitledPhoto: 'Photo',
   openPhoto: 'Ouvrir la photo {{photo}}',
   openPoint: 'Ouvrir le point {{pointName}}',

@@ -7,7 +7,6 @@ export const missionLayers: typeof english.missionLayers = {
     'Affichez câbles, conduites ou zones sur la carte, depuis un fichier GeoJSON, KML, KMZ ou GPX, un shapefile ou un GeoPackage.',
   manage: 'Gérer les lignes et zones',
   add: 'Ajouter depuis un fichier',
-  reading: 'Lecture du fichier…',
   adding: 'Ajout des couches…',
   chooseTitle: 'Quelles couches ?',
   addChosen: 'Ajouter',
@@ -18,7 +17,7 @@ export const missionLayers: typeof english.missionLayers = {
   noShapesTitle: 'Rien à ajouter',
   noShapesMessage: 'Ce fichier ne contient ni ligne ni zone. Pour visiter ses points, importez-le comme mission.',
   tooLarge:
-    'Les couches d’une mission sont limitées à {{maxFeatureCount}} lignes ou zones et {{maxVertexCount}} sommets en tout, et celles-ci dépassent. Supprimez une couche, ou demandez un fichier limité à votre secteur.',
+    'Les couches d’une mission sont limitées à {{maxFeatureCount, number}} lignes ou zones et {{maxVertexCount, number}} sommets en tout, et celles-ci dépassent. Supprimez une couche, ou demandez un fichier limité à votre secteur.',
   deleteTitle: 'Supprimer cette couche ?',
   deleteMessage: '« {{name}} » sera retirée de cette mission. Pour la retrouver, il vous faudra son fichier.',
   notDrawn_one:

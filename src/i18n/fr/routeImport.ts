@@ -7,7 +7,7 @@ export const routeImport: typeof english.routeImport = {
   chooseAnotherFile: 'Choisir un autre fichier',
   formats: 'Excel, ODS, CSV, shapefile, GeoPackage, KML, GPX ou GeoJSON',
   createWithoutFile: 'Créer sans fichier',
-  reading: 'Lecture du fichier',
+  reading: 'Lecture du fichier…',
   fileWaiting: '{{fileName}} s’ouvrira quand vous aurez terminé ici',
   import: 'Importer',
   revisedList: 'La plupart de ces points sont déjà dans la mission « {{missionName}} ».',
@@ -86,8 +86,8 @@ export const routeImport: typeof english.routeImport = {
   rejection: {
     no_valid_points: 'Ce fichier n’a aucun point valide. Vérifiez les choix ci-dessous ou corrigez le fichier.',
     no_points: 'Ce fichier n’a aucun point valide. Demandez un fichier qui liste les points à visiter.',
-    too_many_rows: 'Ce fichier compte plus de {{maxCount}} lignes. Ne gardez que les points à visiter.',
-    too_many_columns: 'Ce fichier compte plus de {{maxCount}} colonnes. Ne gardez que celles utiles sur place.',
+    too_many_rows: 'Ce fichier compte plus de {{maxCount, number}} lignes. Ne gardez que les points à visiter.',
+    too_many_columns: 'Ce fichier compte plus de {{maxCount, number}} colonnes. Ne gardez que celles utiles sur place.',
     file_too_large: 'Ce fichier pèse {{size}} et la limite est de {{maxSize}}. N’exportez que les points à visiter.',
     malformed_file: 'Ce fichier est endommagé. Exportez-le de nouveau.',
     malformed_line: 'Ce fichier est endommagé à la ligne {{lineNumber}}. Exportez-le de nouveau.',
@@ -96,9 +96,9 @@ export const routeImport: typeof english.routeImport = {
     only_shapes:
       'Ce fichier ne contient que des traces, des lignes ou des zones. Demandez un fichier qui liste les points à visiter.',
     too_many_points:
-      'Cette liste compte {{pointCount}} points, pour {{maxPointCount}} au plus par mission. Choisissez ci-dessous les lignes à garder.',
+      'Cette liste compte {{pointCount, number}} points, pour {{maxPointCount, number}} au plus par mission. Choisissez ci-dessous les lignes à garder.',
     too_many_vertices:
-      'Les tracés de ce fichier comptent plus de {{maxCount}} sommets. Demandez un fichier réduit ou simplifié.',
+      'Les tracés de ce fichier comptent plus de {{maxCount, number}} sommets. Demandez un fichier réduit ou simplifié.',
     inflated_size_too_large:
       'Décompressé, ce fichier pèse au moins {{size}} et la limite est de {{maxSize}}. N’exportez que les points à visiter.',
     unsupported_crs:

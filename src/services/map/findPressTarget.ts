@@ -12,7 +12,7 @@ const TOUCH_RADIUS_DP = sizes.touchTarget / 2;
 const OVERLAP_DP = 2;
 
 export interface ShapeReference {
-  layerId: string;
+  layer: Pick<ShapeLayerProps, 'id' | 'geojson'>;
   featureIndex: number;
   geometry: ShapeGeometry;
 }
@@ -33,7 +33,7 @@ export const findPressedCluster = (
  * Cables share ducts and poles, so it also returns the shapes that overlap that one, from the top down.
  */
 export const findPressedShapes = (
-  layers: Pick<ShapeLayerProps, 'id' | 'geojson'>[],
+  layers: ShapeReference['layer'][],
   position: MercatorPosition,
   zoom: number,
 ): ShapeReference[] => {
@@ -52,7 +52,7 @@ export const findPressedShapes = (
       const { distanceM, isInside } = measureProximity(geometry, origin);
       const distanceDp = distanceM / metresPerDp;
       if (isInside || distanceDp <= TOUCH_RADIUS_DP) {
-        candidates.push({ shape: { layerId: layer.id, featureIndex, geometry }, distanceDp });
+        candidates.push({ shape: { layer, featureIndex, geometry }, distanceDp });
       }
     }
   }

@@ -17,13 +17,9 @@ export interface LayerChoices extends MarkerFilter {
   hasLines: boolean;
 }
 
-const DEFAULT_CHOICES: LayerChoices = {
-  baseLayer: 'streets',
-  mapFileId: null,
-  markerLayers: MARKER_LAYERS,
-  missionId: null,
-  hasLines: true,
-};
+export const ALL_CONTENT = { markerLayers: MARKER_LAYERS, missionId: null, hasLines: true };
+
+const DEFAULT_CHOICES: LayerChoices = { ...ALL_CONTENT, baseLayer: 'streets', mapFileId: null };
 
 export const readLayerChoices = async (preferences: PreferenceStorage): Promise<LayerChoices> => ({
   ...DEFAULT_CHOICES,

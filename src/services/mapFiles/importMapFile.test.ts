@@ -164,6 +164,13 @@ it('writes a file for every glyph range beside a vector map', async () => {
   expect(services.fileStorage.listDirectory(`maps/${id}/NotoSans`)).toEqual(expectedNames);
 });
 
+it('leaves a point that was removed from the list out of the coverage', async () => {
+  insertMission(services, { points: [{}, { lon: 10, isRemovedFromList: true }] });
+  await importBytes(encodePmtiles(buildRasterTileset()));
+
+  expect(await summarizeMapFiles(services, null)).toMatchObject([{ missionCoverage: { pointCount: 1 } }]);
+});
+
 it('deletes every file of a map', async () => {
   const { id } = await importBytes(encodePmtiles(buildTileset()));
 
@@ -173,6 +180,8 @@ it('deletes every file of a map', async () => {
 });
 
 describe('a file of 4 GB', () => {
+  afterEach(() => jest.useRealTimers());
+
   const pickLargeFile = () => ({
     ...pickBytes(encodePmtiles(buildRasterTileset())),
     sizeBytes: 4e9,
@@ -203,10 +212,11 @@ describe('a file of 4 GB', () => {
     const onProgress = jest.fn(() => controller.abort());
     const storeFile = (path) => new Promise(() => services.fileStorage.writeFile(path, 'first half'));
     jest.spyOn(services.fileStorage, 'getFileSize').mockReturnValue(2e9);
+    jest.useFakeTimers();
 
     const result = importFile({ ...pickLargeFile(), storeFile }, { signal: controller.signal, onProgress });
 
-    await expect(result).rejects.toBeInstanceOf(CancellationError);
+    await Promise.all([expect(result).rejects.toBeInstanceOf(CancellationError), jest.advanceTimersByTimeAsync(300)]);
     expect(onProgress).toHaveBeenCalledWith(0.45);
     expect([...services.fileStorage.files.keys()]).toEqual([]);
   });

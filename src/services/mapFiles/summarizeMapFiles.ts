@@ -1,6 +1,7 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { missionPoints, missions } from '@/services/database/schema';
+import { IS_VISITED_OR_LISTED } from '@/services/missions/pointQueries';
 import type { MapFile } from '@/types/mapFile.types';
 import { coversPosition } from './mapFileCoverage';
 import { listMapFiles } from './storedMapFiles';
@@ -26,7 +27,7 @@ export const summarizeMapFiles = async (
   const positions = database
     .select({ mercatorX: missionPoints.mercatorX, mercatorY: missionPoints.mercatorY })
     .from(missionPoints)
-    .where(eq(missionPoints.missionId, mission?.id ?? ''))
+    .where(and(eq(missionPoints.missionId, mission?.id ?? ''), sql.raw(IS_VISITED_OR_LISTED)))
     .all();
 
   return (await listMapFiles(fileStorage)).map((mapFile) => {

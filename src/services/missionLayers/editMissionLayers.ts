@@ -1,7 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Feature } from 'geojson';
 import { v4 as createUuid } from 'uuid';
-import { getCurrentLanguage } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
 import { commitBulkWrite } from '@/services/database/commitBulkWrite';
 import { commitWrite } from '@/services/database/commitWrite';
@@ -68,10 +67,7 @@ const assertWithinLimits = (database: Database, missionId: string, newLayers: Se
   throw new UserFacingError(
     `Mission layers exceed a limit: vertexCount=${vertexCount}, featureCount=${featureCount}`,
     'missionLayers.tooLarge',
-    {
-      maxVertexCount: MAX_VERTEX_COUNT.toLocaleString(getCurrentLanguage()),
-      maxFeatureCount: MAX_FEATURE_COUNT.toLocaleString(getCurrentLanguage()),
-    },
+    { maxVertexCount: MAX_VERTEX_COUNT, maxFeatureCount: MAX_FEATURE_COUNT },
   );
 };
 

@@ -12,7 +12,7 @@ import { listLayerOptions } from './mapping/layerSelection';
 import { mapSourceLayers } from './mapping/mapSourceLayers';
 import { readSourceLayers } from './readSourceLayers';
 import { RouteRejectionError } from './routeRejectionError';
-import type { ReaderAdapters, SourceFile, SourceLayer } from './sourceLayer';
+import { getMainFileName, type ReaderAdapters, type SourceFile, type SourceLayer } from './sourceLayer';
 
 export interface MappingOptions extends Partial<TaskControl> {
   /** Ranks the readings of coordinates whose system or order the file does not state. */
@@ -28,7 +28,6 @@ interface RouteParseRequest extends MappingOptions, RouteChoices {
 
 interface RouteSource {
   files: SourceFile[];
-  /** The name of the file, or of the `.shp` among several. */
   fileName: string;
   /** Empty if the files could not be read. */
   layers: SourceLayer[];
@@ -57,7 +56,7 @@ const toRejectedRoute = (error: unknown): RejectedRoute => {
 
 const buildSource = (files: SourceFile[], layers: SourceLayer[]): RouteSource => ({
   files,
-  fileName: (files.find(({ fileName }) => /\.shp$/i.test(fileName)) ?? files[0])?.fileName ?? '',
+  fileName: getMainFileName(files),
   layers,
   layerOptions: listLayerOptions(layers),
   shapeCount: layers.reduce((total, { shapeCount }) => total + shapeCount, 0),

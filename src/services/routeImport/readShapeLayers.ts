@@ -1,4 +1,5 @@
-import type { Feature, MultiLineString, MultiPolygon, Position } from 'geojson';
+import type { MultiLineString, MultiPolygon, Position } from 'geojson';
+import type { NewMissionLayer } from '@/services/missionLayers/editMissionLayers';
 import { WGS_84_SYSTEM } from '@/services/projection/resolveDeclaredCrs';
 import type { TaskControl } from '@/types/task.types';
 import {
@@ -13,11 +14,6 @@ import { readSourceLayers } from './readSourceLayers';
 import { RouteRejectionError } from './routeRejectionError';
 import { readAttributes, type ReaderAdapters, type SourceFile, type SourceLayer } from './sourceLayer';
 
-interface ShapeLayer {
-  name: string;
-  features: Feature<MultiLineString | MultiPolygon, Record<string, string>>[];
-}
-
 interface ShapeReadOptions extends Partial<TaskControl> {
   maxVertexCount: number;
 }
@@ -25,9 +21,9 @@ interface ShapeReadOptions extends Partial<TaskControl> {
 const MIN_LINE_VERTEX_COUNT = 2;
 const MIN_RING_VERTEX_COUNT = 3;
 
-const convertLayer = async (layer: SourceLayer, reportProgress: ProgressReporter): Promise<ShapeLayer> => {
+const convertLayer = async (layer: SourceLayer, reportProgress: ProgressReporter): Promise<NewMissionLayer> => {
   const convertPosition = createPositionConverter(requireSupportedSystem(layer.declaredCrs) ?? WGS_84_SYSTEM);
-  const features: ShapeLayer['features'] = [];
+  const features: NewMissionLayer['features'] = [];
   let hasInvalidVertex = false;
 
   /** Leaves out each invalid vertex, and each part that is then too short. */
@@ -71,7 +67,7 @@ export const readShapeLayers = async (
   adapters: ReaderAdapters,
   files: SourceFile[],
   { maxVertexCount, ...control }: ShapeReadOptions,
-): Promise<ShapeLayer[]> => {
+): Promise<NewMissionLayer[]> => {
   const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
   const sourceLayers = await readSourceLayers(adapters, files, {
     content: 'shapes',
@@ -80,7 +76,7 @@ export const readShapeLayers = async (
   });
   const layersWithShapes = sourceLayers.filter(({ shapeCount }) => shapeCount > 0);
   const reportConversion = createStageReporter(reportProgress, 1, 2);
-  const layers: ShapeLayer[] = [];
+  const layers: NewMissionLayer[] = [];
   for (const [index, layer] of layersWithShapes.entries()) {
     layers.push(await convertLayer(layer, createStageReporter(reportConversion, index, layersWithShapes.length)));
   }

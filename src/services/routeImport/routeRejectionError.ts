@@ -1,11 +1,11 @@
+import { i18n } from '@/i18n/i18n';
 import { formatByteSize } from '@/i18n/localizedFormats';
 import type { RouteRejection } from '@/types/routeImport.types';
 import { UserFacingError } from '@/utils/errors';
 
 type RejectionMessage = [key: UserFacingError['messageKey'], values?: UserFacingError['messageValues']];
 
-/** Returns the translation that gives the cause and the remedy. */
-export const getRejectionMessage = (rejection: RouteRejection): RejectionMessage => {
+const getRejectionMessage = (rejection: RouteRejection): RejectionMessage => {
   const key = `routeImport.rejection.${rejection.rejectionReason}` as const;
   switch (rejection.rejectionReason) {
     case 'no_valid_points':
@@ -22,6 +22,12 @@ export const getRejectionMessage = (rejection: RouteRejection): RejectionMessage
     default:
       return [key, rejection];
   }
+};
+
+/** Returns the cause and the remedy in the user's language. */
+export const describeRejection = (rejection: RouteRejection): string => {
+  const [key, values] = getRejectionMessage(rejection);
+  return i18n.t(key, { replace: values });
 };
 
 /** Stops a reader. `parseRouteFile` converts it to a `rejected` result. */

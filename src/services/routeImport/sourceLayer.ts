@@ -85,6 +85,10 @@ export const createEmptyGeometry = (): SourceGeometry => ({ points: [], lines: [
 /** Removes the directories and the extension. */
 export const getBaseName = (fileName: string): string => fileName.replace(/^.*[/\\]|\.[a-z]+$/gi, '').trim();
 
+/** Returns the name of the file, or of the `.shp` among several. */
+export const getMainFileName = (files: SourceFile[]): string =>
+  (files.find(({ fileName }) => /\.shp$/i.test(fileName)) ?? files[0])?.fileName ?? '';
+
 /** Returns at most `maxCount` items, evenly spaced. */
 export const sampleEvenly = <Item>(items: Item[], maxCount: number): Item[] => {
   const step = Math.ceil(items.length / maxCount);

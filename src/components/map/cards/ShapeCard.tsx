@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, type FC } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
@@ -13,7 +13,6 @@ import { useGetMapSpanQuery, useGetShapeAttributesQuery, useGetSpanLayerQuery } 
 import { useAppSettings } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import { formatAzimuth, formatLength } from '@/utils/geoFormatting';
-import { serializeFeature } from '@/utils/shapeText';
 import { FloatingCard } from './FloatingCard';
 
 interface ShapeCardProps {
@@ -25,13 +24,13 @@ interface ShapeCardProps {
   onClose: () => void;
 }
 
-/** The attributes of a line, an area or a span. It closes once that no longer exists. */
+/** The attributes of a line, an area or a span. */
 export const ShapeCard: FC<ShapeCardProps> = ({ shape, overlappingShapes, missionId, onShapeChange, onClose }) => {
-  const { layerId, featureIndex, geometry } = shape;
+  const { layer, featureIndex } = shape;
   const { t } = useTranslation();
   const { units } = useAppSettings();
-  const isSpan = layerId === SPAN_LAYER_ID;
-  const { data: layerShape } = useGetShapeAttributesQuery(isSpan ? skipToken : { layerId, featureIndex });
+  const isSpan = layer.id === SPAN_LAYER_ID;
+  const { data: layerShape } = useGetShapeAttributesQuery(isSpan ? skipToken : { layerId: layer.id, featureIndex });
   const { data: spanLayer } = useGetSpanLayerQuery(isSpan ? missionId : skipToken);
   const { currentData: span } = useGetMapSpanQuery(spanLayer ? (spanLayer.spanIds[featureIndex] ?? '') : skipToken);
 
@@ -43,16 +42,7 @@ export const ShapeCard: FC<ShapeCardProps> = ({ shape, overlappingShapes, missio
     },
   });
 
-  // A new survey can shift another span to `featureIndex`.
-  const spanDetails =
-    span && (serializeFeature(span.geometry) === serializeFeature(geometry) ? describeSpan(span) : null);
-  const details = isSpan ? spanDetails : layerShape;
-  const isDeleted = details === null;
-
-  useEffect(() => {
-    if (isDeleted) onClose();
-  }, [isDeleted, onClose]);
-
+  const details = isSpan ? span && describeSpan(span) : layerShape;
   if (!details) return null;
   const entries = Object.entries(details.attributes);
   const shapeNumber = overlappingShapes.indexOf(shape) + 1;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,6 @@ import { Section } from '@/components/shared/Section';
 import type { UpdateLayerChoices } from '@/hooks/map/useLayerChoices';
 import { useImportMapFile } from '@/hooks/mapFiles/useImportMapFile';
 import { useMapFileSummaries } from '@/hooks/mapFiles/useMapFileSummaries';
-import { getCurrentLanguage } from '@/i18n/i18n';
 import { formatByteSize } from '@/i18n/localizedFormats';
 import { MARKER_LAYERS, type BaseLayer, type LayerChoices } from '@/services/map/layerChoices';
 import { MAX_SPAN_COUNT } from '@/services/map/spanLayer';
@@ -48,7 +48,7 @@ export const LayersDialog: FC<LayersDialogProps> = ({ choices, missionId, onChan
 
   const { data: missionLayers = [] } = useListMissionLayersQuery(choices.missionId);
   const omittedLayerCount = missionLayers.filter(({ isDrawn }) => !isDrawn).length;
-  const { data: spanLayer } = useGetSpanLayerQuery(choices.missionId);
+  const { data: spanLayer } = useGetSpanLayerQuery(hasLines ? choices.missionId : skipToken);
 
   const toggleLayer = (layer: MarkerLayer): void => {
     const otherLayers = markerLayers.filter((other) => other !== layer);
@@ -112,7 +112,7 @@ export const LayersDialog: FC<LayersDialogProps> = ({ choices, missionId, onChan
             )}
             {spanLayer?.isTruncated && (
               <AppText variant="caption" color="caption">
-                {t('map.spansTruncated', { maxSpanCount: MAX_SPAN_COUNT.toLocaleString(getCurrentLanguage()) })}
+                {t('map.spansTruncated', { maxSpanCount: MAX_SPAN_COUNT })}
               </AppText>
             )}
             {missionId !== undefined && (

@@ -1,19 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CaptureSelection } from '@/services/capture/captureState';
-import type { Azimuth } from '@/types/geo.types';
+import type { AzimuthLock } from '@/services/compass/azimuthLocks';
 
-interface CaptureSliceState {
+export interface CaptureSliceState {
   selection: CaptureSelection;
-  /** Overrides the live azimuth for the next photo. */
-  lockedAzimuth: Azimuth | null;
-  /** The locks that photos have used, which apply again to their retakes. */
-  lockedAzimuthsByPhotoId: Record<string, Azimuth>;
+  /** From 0 (widest) to 1. */
+  zoomsByKey: Record<string, number>;
+  azimuthLocks: AzimuthLock[];
 }
 
 const initialState: CaptureSliceState = {
   selection: { templateId: null, pointId: null },
-  lockedAzimuth: null,
-  lockedAzimuthsByPhotoId: {},
+  zoomsByKey: {},
+  azimuthLocks: [],
 };
 
 export const captureSlice = createSlice({
@@ -31,19 +30,13 @@ export const captureSlice = createSlice({
       if (selection.pointId !== action.payload) selection.overridesMissionTemplate = false;
       selection.pointId = action.payload;
     },
-    lockAzimuth: (state, action: PayloadAction<Azimuth>) => {
-      state.lockedAzimuth = action.payload;
+    setZoom: ({ zoomsByKey }, { payload }: PayloadAction<{ zoomKey: string; zoom: number }>) => {
+      zoomsByKey[payload.zoomKey] = payload.zoom;
     },
-    unlockAzimuth: (state, { payload }: PayloadAction<{ retakenPhotoId: string | undefined }>) => {
-      state.lockedAzimuth = null;
-      if (payload.retakenPhotoId) delete state.lockedAzimuthsByPhotoId[payload.retakenPhotoId];
-    },
-    consumeAzimuthLock: (state, { payload }: PayloadAction<{ photoId: string; azimuth: Azimuth }>) => {
-      state.lockedAzimuth = null;
-      state.lockedAzimuthsByPhotoId[payload.photoId] = payload.azimuth;
+    setAzimuthLocks: (state, action: PayloadAction<AzimuthLock[]>) => {
+      state.azimuthLocks = action.payload;
     },
   },
 });
 
-export const { restoreSelection, setTemplateId, setPointId, lockAzimuth, unlockAzimuth, consumeAzimuthLock } =
-  captureSlice.actions;
+export const { restoreSelection, setTemplateId, setPointId, setZoom, setAzimuthLocks } = captureSlice.actions;

@@ -1,25 +1,34 @@
 import { combineSlices, configureStore, createListenerMiddleware, type EnhancedStore } from '@reduxjs/toolkit';
-import type { CaptureSelection } from '@/services/capture/captureState';
-import type { Services } from '@/services/createServices';
+import type { ChangeTopic, Services } from '@/services/createServices';
 import { readSettings } from '@/services/settings/storedSettings';
-import { captureSlice, restoreSelection } from './captureSlice';
+import { readCapturePreferences, writeCapturePreferences } from './capturePreferences';
+import { captureSlice } from './captureSlice';
 import { filtersSlice } from './filtersSlice';
 import { librarySelectionSlice } from './librarySelectionSlice';
 import { serviceApi } from './serviceApi';
 import { settingsSlice } from './settingsSlice';
-
-const SELECTION_PREFERENCE_KEY = 'captureSelection';
 
 const rootReducer = combineSlices(settingsSlice, captureSlice, filtersSlice, librarySelectionSlice, serviceApi);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = EnhancedStore<RootState>;
 
+/** A write can emit several topics. They are invalidated together, so that a query that has several runs once. */
+const invalidateQueriesOnChange = ({ changes }: Services, store: AppStore): void => {
+  const pendingTopics: ChangeTopic[] = [];
+  changes.subscribe((topic) => {
+    if (pendingTopics.length === 0) {
+      queueMicrotask(() => store.dispatch(serviceApi.util.invalidateTags(pendingTopics.splice(0))));
+    }
+    pendingTopics.push(topic);
+  });
+};
+
 export const createAppStore = async (services: Services): Promise<AppStore> => {
   const listeners = createListenerMiddleware<RootState>();
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: { settings: readSettings(services.database) },
+    preloadedState: { settings: readSettings(services.database), capture: await readCapturePreferences(services) },
     // The development checks walk every cached row on each action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
@@ -27,14 +36,10 @@ export const createAppStore = async (services: Services): Promise<AppStore> => {
         .concat(serviceApi.middleware),
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
-  services.changes.subscribe((topic) => store.dispatch(serviceApi.util.invalidateTags([topic])));
-
-  const storedSelection = await services.preferences.getItem(SELECTION_PREFERENCE_KEY);
-  if (storedSelection) store.dispatch(restoreSelection(JSON.parse(storedSelection) as CaptureSelection));
+  invalidateQueriesOnChange(services, store);
   listeners.startListening({
-    predicate: (_action, state, previousState) => state.capture.selection !== previousState.capture.selection,
-    effect: () =>
-      services.preferences.setItem(SELECTION_PREFERENCE_KEY, JSON.stringify(store.getState().capture.selection)),
+    predicate: (_action, state, previousState) => state.capture !== previousState.capture,
+    effect: (_action, api) => writeCapturePreferences(services, api.getState().capture, api.getOriginalState().capture),
   });
   return store;
 };

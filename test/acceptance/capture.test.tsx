@@ -1,10 +1,20 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import exifr from 'exifr';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderStreetScene } from '@dev/sampleData/renderStreetScene';
-import { createTestPhone, launchApp, openTab, pressButton, selectOption, takeAndSavePhoto } from '@test/support/app';
+import {
+  createTestPhone,
+  launchApp,
+  openTab,
+  pressButton,
+  relaunchApp,
+  selectOption,
+  takeAndSavePhoto,
+} from '@test/support/app';
 import { readFileAtUri } from '@test/support/files';
 import { recognizeStampText } from '@test/support/images';
 import { createSavedPhoto, listPhotos } from '@test/support/records';
+import { createSurveyPhone, expectChecked, saveWithRequiredValue, takePhotos } from '@test/support/surveyFlow';
 import { palette } from '@/theme/palette';
 import { formatCaptureDateTime } from '@/utils/captureTime';
 
@@ -117,5 +127,44 @@ describe('acceptance 12: share', () => {
     expect(files.map(({ uri }) => readFileAtUri(phone.fileStorage, uri))).toEqual([
       await phone.fileStorage.readFile(listPhotos(phone)[0].stampedPath),
     ]);
+  });
+});
+
+describe('zoom', () => {
+  const readZoom = async () => (await screen.findByTestId('camera-preview')).props.zoom;
+
+  beforeEach(async () => {
+    ({ phone } = await createSurveyPhone());
+    await launchApp(phone);
+    await expectChecked('Head');
+  });
+
+  it('follows a pinch', async () => {
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('camera-pinch'), [{ scale: 1 }, { scale: 1 }, { scale: 2 }]),
+    );
+
+    expect(await readZoom()).toBe(0.5);
+  });
+
+  it('is remembered for each step at the next point', async () => {
+    await takePhotos(1);
+    await pressButton('Zoom in');
+    await takePhotos(1);
+    await saveWithRequiredValue('Done, next');
+
+    const firstZoom = await readZoom();
+    await takePhotos(1);
+
+    expect([firstZoom, await readZoom()]).toEqual([0, 0.25]);
+  });
+
+  it('survives a relaunch', async () => {
+    await pressButton('Zoom in');
+
+    await relaunchApp(phone);
+    await expectChecked('Head');
+
+    expect(await readZoom()).toBe(0.25);
   });
 });

@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import exifr from 'exifr';
 import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -8,6 +9,7 @@ import {
   launchApp,
   openTab,
   pressButton,
+  relaunchApp,
   selectOption,
   setAppState,
   takeAndSavePhoto,
@@ -111,12 +113,6 @@ describe('Lock', () => {
     await emitPose({ magneticAzimuthDeg: 88 });
   });
 
-  it('shows on Capture', async () => {
-    await pressButton('Back');
-
-    expect(await screen.findByLabelText('Locked 247° T')).toBeOnTheScreen();
-  });
-
   it('applies to the next photo only', async () => {
     await pressButton('Back');
 
@@ -141,6 +137,24 @@ describe('Lock', () => {
       ['Head', 247],
       ['Label', 90],
     ]);
+  });
+
+  it('shows on Capture after a relaunch', async () => {
+    await relaunchApp(phone);
+
+    expect(await screen.findByLabelText('Locked 247° T')).toBeOnTheScreen();
+  });
+
+  it('does not apply after a night in the background', async () => {
+    await pressButton('Back');
+    await setAppState('background');
+    const readClock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + millisecondsInDay);
+    await setAppState('active');
+
+    await takeAndSavePhoto();
+    readClock.mockRestore();
+
+    expect(listPhotos(phone)).toMatchObject([{ azimuthDeg: 90 }]);
   });
 
   it('is released by Unlock', async () => {

@@ -9,7 +9,7 @@ import {
   setAppState,
 } from '@test/support/app';
 import { setStorageFull } from '@test/support/files';
-import { listPhotos } from '@test/support/records';
+import { captureDraftPhoto, listPhotos } from '@test/support/records';
 import { findPhotoDraft } from '@/services/photos/photoQueries';
 import * as stampDrawing from '@/services/stamp/drawStamp';
 import * as draftEditing from '@/services/surveys/editDraft';
@@ -127,5 +127,38 @@ describe('autosave', () => {
     await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Annotate' })));
 
     expect(readDraftNote()).toBe('Pole');
+  });
+});
+
+describe('microphone permission', () => {
+  const launchWithPermission = async (values) => {
+    Object.assign(phone.audio.microphonePermission, values);
+    await captureDraftPhoto(phone);
+    await launchApp(phone);
+  };
+
+  it('disables the button and explains a refusal', async () => {
+    await launchWithPermission({ status: 'undetermined', answer: 'denied' });
+    await pressButton('Hold to record');
+
+    expect(await screen.findByText(/^Microphone off/)).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Hold to record' })).toBeDisabled();
+  });
+
+  it('links to the system settings', async () => {
+    await launchWithPermission({ status: 'denied' });
+    await pressButton('Open settings');
+
+    expect(phone.system.openedSettingsPages).toEqual(['app']);
+  });
+
+  it('enables the button on return from the settings', async () => {
+    await launchWithPermission({ status: 'denied' });
+    await screen.findByText(/^Microphone off/);
+    await setAppState('background');
+    phone.audio.microphonePermission.status = 'granted';
+    await setAppState('active');
+
+    expect(await screen.findByRole('button', { name: 'Hold to record' })).toBeEnabled();
   });
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestPhone, openTab, pressButton, relaunchApp } from './app';
-import { exportEntries, readArchiveEntries } from './archives';
+import { exportEntries, parseCsvRecords, readArchiveEntries } from './archives';
 import { backUpToDrive, createPhoneWithDrive, restoreFromDrive } from './backup';
 import { readFileAtUri } from './files';
 import { insertMission, insertTemplate } from './records';
@@ -13,7 +13,7 @@ export const createPhoneWithMission = async (templateContent, missionValues) => 
   const template = insertTemplate(phone, templateContent);
   const { mission, points } = insertMission(phone, { templateId: template.id, ...missionValues });
   await phone.preferences.setItem('captureSelection', JSON.stringify({ templateId: null, pointId: points[0].id }));
-  return { phone, mission, points };
+  return { phone, template, mission, points };
 };
 
 export const countTaps = async (runSteps) => {
@@ -62,3 +62,6 @@ export const exportAfterRestart = async (phone, mission) => {
   expect(selectTables(restoredEntries)).toEqual(selectTables(entries));
   return entries;
 };
+
+export const exportPointRecords = async (phone, mission) =>
+  parseCsvRecords((await exportAfterRestart(phone, mission))['points.csv']);

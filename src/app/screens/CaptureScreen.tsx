@@ -8,8 +8,8 @@ import { Viewfinder } from '@/components/capture/Viewfinder';
 import { WelcomeHint } from '@/components/capture/WelcomeHint';
 import { PointGuidance } from '@/components/guidance/PointGuidance';
 import { LocationBanner } from '@/components/position/LocationBanner';
-import { StepActionButton } from '@/components/series/StepActionButton';
-import { StepBar } from '@/components/series/StepBar';
+import { StepActionButton } from '@/components/photoSteps/StepActionButton';
+import { StepBar } from '@/components/photoSteps/StepBar';
 import { Screen } from '@/components/shared/Screen';
 import { useCaptureView } from '@/hooks/capture/useCaptureView';
 import { useShutter } from '@/hooks/capture/useShutter';
@@ -35,7 +35,6 @@ export const CaptureScreen: FC = () => {
       <LowStorageBanner />
       <Viewfinder
         cameraRef={cameraRef}
-        zoomKey={view?.currentStep?.name ?? ''}
         guidePath={view?.guidePath ?? null}
         prompts={
           <>

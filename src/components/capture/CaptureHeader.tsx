@@ -3,13 +3,13 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InlineCourse } from '@/components/points/InlineCourse';
-import { OpenFormButton } from '@/components/series/OpenFormButton';
 import { IconButton } from '@/components/shared/IconButton';
 import { ProblemButton } from '@/components/visits/ProblemButton';
 import type { CaptureView } from '@/services/capture/captureView';
 import { sizes, spacing } from '@/theme/dimensions';
 import { joinLabels } from '@/utils/photoLabels';
 import { HeaderSelector } from './HeaderSelector';
+import { OpenFormButton } from './OpenFormButton';
 
 interface CaptureHeaderProps {
   view: CaptureView | undefined;

@@ -21,8 +21,6 @@ const PREVIEW_ASPECT_RATIO = 3 / 4;
 
 interface ViewfinderProps extends PropsWithChildren {
   cameraRef: RefObject<CameraHandle | null>;
-  /** Each key has its own zoom level. */
-  zoomKey: string;
   /** An earlier photo to show over the preview, which the user can hide. */
   guidePath: string | null;
   /** Stacked at the top, beside the view options. */
@@ -35,7 +33,6 @@ interface ViewfinderProps extends PropsWithChildren {
 /** The camera and the controls over it. Its children go along the bottom edge. */
 export const Viewfinder: FC<ViewfinderProps> = ({
   cameraRef,
-  zoomKey,
   guidePath,
   prompts,
   cornerControl,
@@ -50,7 +47,7 @@ export const Viewfinder: FC<ViewfinderProps> = ({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isGuideOn, setIsGuideOn] = useState(true);
   const previewSize = fitSize(PREVIEW_ASPECT_RATIO, bounds);
-  const { zoom, changeZoom, pinchGesture } = useCameraZoom(zoomKey);
+  const { zoom, changeZoom, pinchGesture } = useCameraZoom();
 
   const attachCamera = useCallback(
     (camera: CameraHandle | null) => {

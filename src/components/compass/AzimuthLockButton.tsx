@@ -6,23 +6,21 @@ import { Button } from '@/components/shared/Button';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAzimuthLock } from '@/hooks/capture/useAzimuthLock';
 import { useHeadingSelector } from '@/hooks/compass/useCompass';
-import { lockAzimuth } from '@/store/captureSlice';
-import { useAppDispatch, useAppSettings } from '@/store/storeHooks';
+import { useAppSettings } from '@/store/storeHooks';
 import { sizes } from '@/theme/dimensions';
 
 export const AzimuthLockButton: FC = () => {
   const { t } = useTranslation();
   const { azimuthTracker } = useServices();
-  const dispatch = useAppDispatch();
   const { azimuthRef } = useAppSettings();
-  const { lockedAzimuth, releaseLock } = useAzimuthLock();
+  const { lockedAzimuth, lockAzimuth, unlockAzimuth } = useAzimuthLock();
   const isLocked = lockedAzimuth !== null;
   const hasHeading = useHeadingSelector(() => true);
 
   const handlePress = (): void => {
     const heading = isLocked ? null : azimuthTracker.readHeading(azimuthRef);
-    if (heading) dispatch(lockAzimuth({ azimuthDeg: heading.azimuthDeg, azimuthRef: heading.azimuthRef }));
-    else releaseLock();
+    if (heading) lockAzimuth({ azimuthDeg: heading.azimuthDeg, azimuthRef: heading.azimuthRef });
+    else unlockAzimuth();
     void impactAsync();
   };
 

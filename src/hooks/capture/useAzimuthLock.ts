@@ -1,21 +1,38 @@
-import { unlockAzimuth } from '@/store/captureSlice';
+import { usePolledValue } from '@/hooks/time/usePolledValue';
+import { findAzimuthLock, isLockExpired, type AzimuthLock } from '@/services/compass/azimuthLocks';
+import { setAzimuthLocks } from '@/store/captureSlice';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 import type { Azimuth } from '@/types/geo.types';
 import { useCaptureView } from './useCaptureView';
 
-interface AzimuthLock {
-  /** The azimuth locked for the next photo or, for a retake, the one that was locked for the photo that it replaces. */
+interface AzimuthLockController {
+  /** Overrides the live azimuth for the next photo. */
   lockedAzimuth: Azimuth | null;
-  releaseLock: () => void;
+  lockAzimuth: (azimuth: Azimuth) => void;
+  unlockAzimuth: () => void;
+  /** Gives the lock, if there is one, to the photo that has used it. It then applies only to a retake. */
+  assignLock: (photoId: string) => void;
 }
 
-export const useAzimuthLock = (): AzimuthLock => {
+export const useAzimuthLock = (): AzimuthLockController => {
   const dispatch = useAppDispatch();
-  const retakenPhotoId = useCaptureView()?.currentStep?.photo?.id;
-  const { lockedAzimuth, lockedAzimuthsByPhotoId } = useAppSelector((state) => state.capture);
-  const inheritedAzimuth = retakenPhotoId ? lockedAzimuthsByPhotoId[retakenPhotoId] : null;
+  const locks = useAppSelector((state) => state.capture.azimuthLocks);
+  const retakenPhotoId = useCaptureView()?.currentStep?.photo?.id ?? null;
+  const currentLock = usePolledValue(() => findAzimuthLock(locks, retakenPhotoId, Date.now()));
+
+  const replaceLock = (newLock: AzimuthLock | null): void => {
+    const otherLocks = locks.filter(
+      (lock) => lock.photoId !== null && lock.photoId !== retakenPhotoId && !isLockExpired(lock, Date.now()),
+    );
+    dispatch(setAzimuthLocks(newLock ? [...otherLocks, newLock] : otherLocks));
+  };
+
   return {
-    lockedAzimuth: lockedAzimuth ?? inheritedAzimuth ?? null,
-    releaseLock: () => dispatch(unlockAzimuth({ retakenPhotoId })),
+    lockedAzimuth: currentLock?.azimuth ?? null,
+    lockAzimuth: (azimuth) => replaceLock({ azimuth, lockedAt: Date.now(), photoId: null }),
+    unlockAzimuth: () => replaceLock(null),
+    assignLock: (photoId) => {
+      if (currentLock) replaceLock({ ...currentLock, photoId });
+    },
   };
 };

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
 import { useStoreWithRetry } from '@/hooks/feedback/useStoreWithRetry';
-import { readShutterRecord } from '@/services/capture/readShutterRecord';
+import { readShutterRecord } from '@/services/capture/captureRecord';
 import { deleteUnstoredCapture, prepareCaptureStorage } from '@/services/capture/storeCapture';
-import { consumeAzimuthLock } from '@/store/captureSlice';
-import { useAppDispatch, useAppSelector, useAppSettings } from '@/store/storeHooks';
+import { useAppSelector, useAppSettings } from '@/store/storeHooks';
 import type { CameraHandle } from '@/types/camera.types';
 import { getErrorMessage, UserFacingError } from '@/utils/errors';
 import { useAzimuthLock } from './useAzimuthLock';
@@ -24,10 +23,9 @@ export const useShutter = (): Shutter => {
   const navigation = useNavigation();
   const { isRunning: isCapturing, runSingleFlight } = useSingleFlight();
   const storeWithRetry = useStoreWithRetry(t('capture.notStoredTitle'));
-  const dispatch = useAppDispatch();
   const { azimuthRef } = useAppSettings();
   const selection = useAppSelector((state) => state.capture.selection);
-  const { lockedAzimuth } = useAzimuthLock();
+  const { lockedAzimuth, assignLock } = useAzimuthLock();
 
   const capturePhoto = async (camera: CameraHandle): Promise<void> => {
     const azimuth = lockedAzimuth ?? services.azimuthTracker.readAzimuth(azimuthRef);
@@ -40,7 +38,7 @@ export const useShutter = (): Shutter => {
     const storeCapture = prepareCaptureStorage(services, record, imageUri);
     const isStored = await storeWithRetry(async () => {
       const { surveyId, isFormOpen } = await storeCapture();
-      if (lockedAzimuth) dispatch(consumeAzimuthLock({ photoId: record.id, azimuth: lockedAzimuth }));
+      assignLock(record.id);
       if (isFormOpen) navigation.navigate('SurveyForm', { surveyId });
     });
     if (!isStored) deleteUnstoredCapture(services, record.id);

@@ -14,7 +14,7 @@ export const useShootAtPoint = (): ((pointId: string) => void) => {
   return (pointId) =>
     runAction(() => {
       const survey = findSurveyInProgress(services);
-      if (survey && survey.pointId !== pointId) showToast({ message: t('capture.finishSeriesFirst') });
+      if (survey && survey.pointId !== pointId) showToast({ message: t('capture.finishSurveyFirst') });
       else selectPoint(pointId);
       openCapture();
     });

@@ -1,8 +1,11 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import type { PositionFix } from '@/types/geo.types';
 import { useIsScreenVisible } from '@/hooks/navigation/useAppLifecycle';
 import { useIsPermissionGranted } from '@/hooks/permissions/usePermission';
+import { usePolledValue } from '@/hooks/time/usePolledValue';
+import type { PositionFix } from '@/types/geo.types';
+
+const STALE_FIX_AGE_SEC = 10;
 
 export type LocationProblem = 'denied' | 'disabled' | 'approximate';
 
@@ -34,4 +37,13 @@ export const useCurrentFix = (): PositionFix | null => {
 export const useHasFix = (): boolean => {
   const { positionTracker } = useServices();
   return useSyncExternalStore(positionTracker.subscribe, () => positionTracker.getState().fix !== null);
+};
+
+/** Returns the age of the fix in seconds once it is 10 s old, and null before that or without a fix. */
+export const useStaleFixAge = (): number | null => {
+  const { positionTracker } = useServices();
+  return usePolledValue(() => {
+    const ageSec = Math.floor((positionTracker.readFix()?.fixAgeMs ?? 0) / 1000);
+    return ageSec >= STALE_FIX_AGE_SEC ? ageSec : null;
+  });
 };

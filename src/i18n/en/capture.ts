@@ -20,7 +20,7 @@ export const capture = {
   addPhoto: 'Add a photo',
   openForm: 'Open the form',
   newSurvey: 'New survey',
-  finishSeriesFirst: 'Save or discard the survey in progress first.',
+  finishSurveyFirst: 'Save or discard the survey in progress first.',
 
   welcome: 'Surveying several points? Import their list, and choose a template above for their photos and fields.',
   importList: 'Import a list',

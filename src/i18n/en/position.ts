@@ -3,7 +3,6 @@ export const position = {
   azimuthSuffix: { true: 'T', magnetic: 'M' },
   azimuthReference: { true: 'true north', magnetic: 'magnetic north' },
   externalAccuracy: '{{accuracy}} external',
-  gps: 'GPS',
   externalGps: 'External GPS',
   altitude: 'Altitude {{altitude}}',
   searching: 'Searching for GPS…',

@@ -23,7 +23,7 @@ export const capture: typeof english.capture = {
   addPhoto: 'Ajouter une photo',
   openForm: 'Ouvrir la fiche',
   newSurvey: 'Nouveau relevé',
-  finishSeriesFirst: 'Enregistrez ou abandonnez d’abord le relevé en cours.',
+  finishSurveyFirst: 'Enregistrez ou abandonnez d’abord le relevé en cours.',
 
   welcome:
     'Plusieurs points à relever ? Importez leur liste, et choisissez ci-dessus un modèle de photos et de champs.',

@@ -5,7 +5,6 @@ export const position: typeof english.position = {
   azimuthSuffix: { true: 'NG', magnetic: 'NM' },
   azimuthReference: { true: 'nord géographique', magnetic: 'nord magnétique' },
   externalAccuracy: '{{accuracy}} externe',
-  gps: 'GPS',
   externalGps: 'GPS externe',
   altitude: 'Altitude {{altitude}}',
   searching: 'Recherche du GPS…',

@@ -1,7 +1,7 @@
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { readPointLink } from '@/services/missions/pointQueries';
-import { findCapturingDraft, getSurveyDraft } from '@/services/surveys/draftQueries';
+import { findCapturingDraft, findSurveyDraft, getSurveyDraft } from '@/services/surveys/draftQueries';
 import { ensureSurveyDraft, startSurvey, writeSurveyDraft } from '@/services/surveys/openDraft';
 import { releaseDrafts } from '@/services/surveys/releaseDrafts';
 import { findSurvey, getSurvey } from '@/services/surveys/surveyQueries';
@@ -11,27 +11,32 @@ import type { Database } from '@/types/storage.types';
 import type { StepChoice, SurveyDraft } from '@/types/survey.types';
 import { findSelectedTemplate, readDraftState, resolveCaptureTarget, type CaptureSelection } from './captureState';
 
-/** Gives the survey of `target` the capturing draft, and starts that survey if it is new. Runs inside `commitWrite`. */
+/** Gives the target's survey the capturing draft, and starts that survey if it is new. Runs inside `commitWrite`. */
 export const ensureCapturingDraft = (
   transaction: Database,
-  target: CaptureTarget & { createdAt?: number },
+  { surveyId, pointId, template, createdAt }: CaptureTarget & { createdAt?: number },
 ): SurveyDraft => {
-  const { pointId } = readPointLink(transaction, target.pointId);
-  const start = { id: target.surveyId, pointId, template: target.template, createdAt: target.createdAt };
-  const survey = findSurvey(transaction, target.surveyId);
-  if (survey) ensureSurveyDraft(transaction, survey);
-  else startSurvey(transaction, start);
-  writeSurveyDraft(transaction, target.surveyId, { isCapturing: true });
-  return getSurveyDraft(transaction, target.surveyId);
+  const draft = findSurveyDraft(transaction, surveyId);
+  if (draft?.isCapturing) return draft;
+
+  const survey = findSurvey(transaction, surveyId);
+  if (survey) {
+    ensureSurveyDraft(transaction, survey);
+  } else {
+    // The point may have been deleted since the shutter was pressed.
+    const link = readPointLink(transaction, pointId);
+    startSurvey(transaction, { id: surveyId, pointId: link.pointId, template, createdAt });
+  }
+  writeSurveyDraft(transaction, surveyId, { isCapturing: true });
+  return getSurveyDraft(transaction, surveyId);
 };
 
 /** Skips `stepNames` and goes to the next step. If there is none, the returned draft has `isFormOpen`. */
-export const advanceCapture = (transaction: Database, surveyId: string, stepNames: string[]): SurveyDraft => {
-  const draft = getSurveyDraft(transaction, surveyId);
-  const cursor = { selectedStep: null, skippedSteps: [...new Set([...draft.skippedSteps, ...stepNames])] };
-  const isFormOpen = readDraftState(transaction, { ...draft, ...cursor }).currentStep === null;
-  writeSurveyDraft(transaction, surveyId, { ...cursor, isFormOpen });
-  return { ...draft, ...cursor, isFormOpen };
+export const advanceCapture = (transaction: Database, draft: SurveyDraft, stepNames: string[]): SurveyDraft => {
+  const nextDraft = { ...draft, selectedStep: null, skippedSteps: [...new Set([...draft.skippedSteps, ...stepNames])] };
+  nextDraft.isFormOpen = readDraftState(transaction, nextDraft).currentStep === null;
+  writeSurveyDraft(transaction, draft.surveyId, nextDraft);
+  return nextDraft;
 };
 
 /** Leaves the current step without a photo. If that was a retake or an additional photo, it is only cancelled. */
@@ -39,7 +44,7 @@ export const skipStep = (services: Services, selection: CaptureSelection): Surve
   commitWrite(services, 'drafts', (transaction) => {
     const draft = ensureCapturingDraft(transaction, resolveCaptureTarget(transaction, selection));
     const { currentStep } = readDraftState(transaction, draft);
-    return advanceCapture(transaction, draft.surveyId, currentStep?.photo === null ? [currentStep.name] : []);
+    return advanceCapture(transaction, draft, currentStep?.photo === null ? [currentStep.name] : []);
   });
 
 /** Makes the next photo that of `selectedStep`: a retake if the step has one. */

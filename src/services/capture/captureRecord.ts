@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import type { Services } from '@/services/createServices';
 import { EMPTY_POINT_LINK } from '@/services/missions/pointQueries';
 import type { PositionTracker } from '@/services/position/createPositionTracker';
 import { readStampOptions } from '@/services/settings/readStampOptions';
@@ -6,6 +7,7 @@ import type { Azimuth } from '@/types/geo.types';
 import type { CaptureRecord, CaptureTarget, ShutterReading } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
 import { classifyAccuracy } from '@/utils/accuracy';
+import { resolveCaptureTarget, type CaptureSelection } from './captureState';
 
 /** Returns the target of a photo that has no point and no template. */
 export const buildPlainTarget = (surveyId: string): CaptureTarget => ({
@@ -42,3 +44,13 @@ export const buildCaptureRecord = (
   ...target,
   stampOptions: readStampOptions(database, target),
 });
+
+/** Reads the time, the fix, the survey and the step of a shutter press, before the camera has returned the image. */
+export const readShutterRecord = (
+  { database, positionTracker }: Services,
+  selection: CaptureSelection,
+  azimuth: Azimuth | null,
+): CaptureRecord => {
+  const reading = buildShutterReading(positionTracker.readFix(), azimuth);
+  return buildCaptureRecord(database, reading, resolveCaptureTarget(database, selection));
+};

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { findMission } from '@/services/missions/missionQueries';
 import { readPointLink } from '@/services/missions/pointQueries';
-import { findCapturingDraft, hasUnsavedChanges } from '@/services/surveys/draftQueries';
+import { findCapturingDraft } from '@/services/surveys/draftQueries';
 import { findJoinableSurvey, getSurvey, listSurveysAtPoint, readSurveyRecord } from '@/services/surveys/surveyQueries';
 import { buildSurveySteps, findCurrentStep } from '@/services/surveys/surveySteps';
 import { findTemplate } from '@/services/templates/templateQueries';
@@ -29,8 +29,8 @@ export interface CaptureState {
   steps: SurveyStep[];
   /** Null if the photo belongs to no step. */
   currentStep: SurveyStep | null;
-  /** True while the survey has unsaved photos or edits. It then keeps its point and its template. */
-  isInProgress: boolean;
+  /** True if `surveyId` has the capturing draft. */
+  hasDraft: boolean;
 }
 
 export const findSelectedTemplate = (
@@ -52,7 +52,7 @@ export const readDraftState = (database: Database, draft: SurveyDraft): CaptureS
     surveyId: survey.id,
     steps,
     currentStep: findCurrentStep(steps, draft.selectedStep),
-    isInProgress: hasUnsavedChanges({ database }, survey.id),
+    hasDraft: true,
   };
 };
 
@@ -66,7 +66,7 @@ const readSelectionState = (database: Database, selection: CaptureSelection): Ca
   const template = record ? record.template : selectedTemplate;
   const steps = selectedTemplate && template ? buildSurveySteps(template.photoSteps, record?.photos ?? []) : [];
   const surveyId = record?.survey.id ?? null;
-  return { link, template, surveyId, steps, currentStep: findCurrentStep(steps, null), isInProgress: false };
+  return { link, template, surveyId, steps, currentStep: findCurrentStep(steps, null), hasDraft: false };
 };
 
 /** The capturing draft takes precedence over `selection`, until `releaseCapture` closes it. */

@@ -15,7 +15,6 @@ import { findPhoto } from '@/services/photos/photoQueries';
 import { markPhotosTrashed } from '@/services/photos/trash';
 import { findSurveyDraft, readPhotoDraft } from '@/services/surveys/draftQueries';
 import { writePhotoDraft } from '@/services/surveys/editDraft';
-import { writeSurveyDraft } from '@/services/surveys/openDraft';
 import { findSurvey, getSurvey, readSurveyRecord } from '@/services/surveys/surveyQueries';
 import { findStepPhoto } from '@/services/surveys/surveySteps';
 import { copyVoiceNote } from '@/services/voice/voiceNoteAudio';
@@ -26,8 +25,9 @@ import { advanceCapture, ensureCapturingDraft } from './captureCommands';
 import { serializeCaptureRecord } from './captureFile';
 
 const findRetakenEntry = (database: Database, { id, surveyId, photoStep }: CaptureRecord): DraftEntry | null => {
+  if (photoStep === null) return null;
   const survey = findSurvey(database, surveyId);
-  if (!survey || photoStep === null) return null;
+  if (!survey) return null;
   const otherPhotos = readSurveyRecord(database, survey).photos.filter((photo) => photo.id !== id);
   const photo = findStepPhoto(otherPhotos, photoStep);
   return photo && { photo, draft: readPhotoDraft(database, photo) };
@@ -46,15 +46,15 @@ const insertCapture = (
   transaction: Database,
   record: CaptureRecord,
   digest: OriginalDigest,
+  retaken: DraftEntry | null,
   voiceNote: VoiceNote | null,
 ): SurveyDraft => {
   const { id, surveyId, photoStep, template } = record;
   deleteRecoveredRows(transaction, record);
   // A photo without a step that joins a saved survey does not resume the missing steps.
   const skipsSteps = photoStep === null && findSurveyDraft(transaction, surveyId) === null;
-  const { selectedPhotoId } = ensureCapturingDraft(transaction, record);
+  const draft = ensureCapturingDraft(transaction, record);
 
-  const retaken = findRetakenEntry(transaction, record);
   if (retaken?.draft.isNewPhoto) markPhotosTrashed(transaction, [retaken.photo.id]);
   // After several retakes in one draft, the last replaces the photo that the first one did.
   const replacedPhotoId = (retaken?.draft.isNewPhoto ? retaken.photo.replacedPhotoId : null) ?? retaken?.photo.id;
@@ -65,10 +65,8 @@ const insertCapture = (
   const note = retaken?.draft.note ?? '';
   writePhotoDraft(transaction, { photoId: id, isNewPhoto: true, photoStep, note, voiceNote, annotationStrokes: null });
 
-  if (selectedPhotoId === null || photoStep === null || retaken) {
-    writeSurveyDraft(transaction, surveyId, { selectedPhotoId: id });
-  }
-  return advanceCapture(transaction, surveyId, skipsSteps ? (template?.photoSteps ?? []) : []);
+  const selectedPhotoId = photoStep === null || retaken ? id : (draft.selectedPhotoId ?? id);
+  return advanceCapture(transaction, { ...draft, selectedPhotoId }, skipsSteps ? (template?.photoSteps ?? []) : []);
 };
 
 /**
@@ -111,9 +109,12 @@ export const prepareCaptureStorage = (
       fileStorage.syncPaths([PHOTOS_DIRECTORY]),
     ]);
 
-    const retakenVoiceNote = findRetakenEntry(database, record)?.draft.voiceNote;
+    const retaken = findRetakenEntry(database, record);
+    const retakenVoiceNote = retaken?.draft.voiceNote;
     const voiceNote = retakenVoiceNote ? await copyVoiceNote(services, retakenVoiceNote, record.id) : null;
-    return commitWrite(services, 'photos', (transaction) => insertCapture(transaction, record, digest, voiceNote));
+    return commitWrite(services, 'photos', (transaction) =>
+      insertCapture(transaction, record, digest, retaken, voiceNote),
+    );
   };
 };
 

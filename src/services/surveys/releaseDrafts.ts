@@ -11,7 +11,7 @@ export const releaseDrafts = (services: Services, surveyIds: string[]): void => 
   const drafts = database.select().from(surveyDrafts).where(isInList(surveyDrafts.surveyId, surveyIds)).all();
   for (const { surveyId } of drafts) {
     if (hasUnsavedChanges(services, surveyId)) {
-      throw new UserFacingError(`Survey is in progress: surveyId=${surveyId}`, 'capture.finishSeriesFirst');
+      throw new UserFacingError(`Survey is in progress: surveyId=${surveyId}`, 'capture.finishSurveyFirst');
     }
     discardDraft(services, surveyId);
   }

@@ -4,7 +4,7 @@ import { createTestServices } from '@test/support/createTestServices';
 import { buildCriteria } from '@test/support/library';
 import { listPhotos } from '@test/support/records';
 import { getValuesByLabel, readPointValues, readSurveyValues } from '@test/support/surveys';
-import { readCaptureState } from '@/services/capture/captureState';
+import { readCaptureView } from '@/services/capture/captureView';
 import { missionPoints, surveys } from '@/services/database/schema';
 import { reservePhotoNames } from '@/services/fileNames/reservePhotoNames';
 import { readLibraryPage } from '@/services/library/readLibraryPage';
@@ -107,7 +107,7 @@ describe('version 1 migration', () => {
   });
 
   it('resumes the open series after its last step', () => {
-    expect(readCaptureState(database, { pointId: null, templateId: null })).toMatchObject({
+    expect(readCaptureView({ database }, { pointId: null, templateId: null })).toMatchObject({
       link: { pointName: 'P-005' },
       currentStep: { name: 'Base' },
       isInProgress: true,

@@ -5,20 +5,18 @@ import {
   listIndexFiles,
 } from '@/services/backupIndex/backupLayout';
 import {
-  initializeIndex,
+  createEmptyIndex,
   readIndexSummary,
   withAttachedIndex,
-  withDatabaseFile,
   writeIndexInfo,
 } from '@/services/backupIndex/indexDatabase';
-import type { BatchCallback } from '@/services/backupIndex/mergeSql';
 import type { Services } from '@/services/createServices';
 import { readRevision } from '@/services/database/versionedTables';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
 import type { BackupResult, BackupSource, IndexFile, StagedIndex, ValidBackup } from '@/types/backup.types';
 import type { ExternalDirectory } from '@/types/externalStorage.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
 import { UserFacingError } from '@/utils/errors';
 import { backUpLibraryFiles } from './backUpLibraryFiles';
 import { getInstallationId, listRestoredDirectoryNames, readReplicaId, writeLastBackup } from './backupStatus';
@@ -58,16 +56,13 @@ const openBackupDirectory = async (
 };
 
 /** Stages the index to merge into: the installation's latest, else the directory's latest, else an empty one. */
-const stageBaseIndex = async (
-  services: Services,
-  source: BackupSource,
-  onBatchEnd: BatchCallback,
-): Promise<BaseIndex> => {
+const stageBaseIndex = async (services: Services, source: BackupSource, control: TaskControl): Promise<BaseIndex> => {
+  const reportProgress = createProgressReporter(control);
   const indexFiles = listIndexFiles(source.directory);
   const ownFiles = indexFiles.filter(({ installationId }) => installationId === source.installationId);
   const isOwn = ownFiles.length > 0;
   const backup = await stageLatestBackup(services, source, isOwn ? ownFiles : indexFiles, {
-    onBatchEnd,
+    onBatchEnd: () => reportProgress(0),
     skipsRowValidation: isOwn,
   });
   if (backup.status === 'valid' || backup.status === 'newerFormat') {
@@ -79,7 +74,7 @@ const stageBaseIndex = async (
   }
 
   const stagingPath = services.temporaryFiles.createStagingPath();
-  await withDatabaseFile(services, stagingPath, ({ database }) => initializeIndex(database));
+  await createEmptyIndex(services, stagingPath);
   return { stagingPath, ownIndexFile: null, retainedFileNames: ownFiles.map(({ fileName }) => fileName) };
 };
 
@@ -87,15 +82,17 @@ const updateIndex = (
   services: Services,
   directory: ExternalDirectory,
   { stagingPath, ownIndexFile, retainedFileNames }: BaseIndex,
-  reportProgress: ProgressReporter,
+  control: TaskControl,
 ): Promise<{ index: StagedIndex; result: BackupResult }> =>
   withAttachedIndex(services, stagingPath, async (indexDatabase) => {
     const isOwnManifest = ownIndexFile?.checksum === null;
+    const reportMergeProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
     const { conflictCount, newerRowCount } = await mergeIntoIndex(services.database, isOwnManifest, () =>
-      reportProgress(INDEX_FRACTION),
+      reportMergeProgress(INDEX_FRACTION),
     );
+    const reportFileProgress = createProgressReporter(control);
     const fileResult = await backUpLibraryFiles(services, indexDatabase, directory, (fraction) =>
-      reportProgress(INDEX_FRACTION + fraction * (1 - 2 * INDEX_FRACTION)),
+      reportFileProgress(INDEX_FRACTION + fraction * (1 - 2 * INDEX_FRACTION)),
     );
 
     const overwrittenNames = conflictCount > 0 && ownIndexFile ? [ownIndexFile.fileName] : [];
@@ -111,7 +108,7 @@ const updateIndex = (
 export const withNewBackup = async <Result>(
   services: Services,
   pickedDirectory: ExternalDirectory,
-  reportProgress: ProgressReporter,
+  control: TaskControl,
   processBackup: (result: BackupResult, backup: ValidBackup) => Promise<Result> | Result,
 ): Promise<Result> => {
   const { database, fileStorage } = services;
@@ -121,9 +118,9 @@ export const withNewBackup = async <Result>(
   await removeDeletedPhotos(services);
   const revision = readRevision(database);
 
-  const baseIndex = await stageBaseIndex(services, source, () => reportProgress(0));
+  const baseIndex = await stageBaseIndex(services, source, control);
   try {
-    const { index, result } = await updateIndex(services, directory, baseIndex, reportProgress);
+    const { index, result } = await updateIndex(services, directory, baseIndex, control);
     const indexFile = await publishIndex(services, source, index);
     await writeLastBackup(services, {
       createdAt: index.createdAt,
@@ -155,5 +152,5 @@ export const createBackup = (
   control: TaskControl,
 ): Promise<BackupResult> =>
   runDriveTask(services, 'backup.errors.writeFailed', () =>
-    withNewBackup(services, pickedDirectory, createProgressReporter(control), (result) => result),
+    withNewBackup(services, pickedDirectory, control, (result) => result),
   );

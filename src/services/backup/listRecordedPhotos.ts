@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { selectJsonValues } from '@/services/backupIndex/mergeSql';
 import { CAPTURE_FILE_NAME, ORIGINAL_FILE_NAME, PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { OriginalState } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';
@@ -22,14 +23,13 @@ const HAS_EVERY_RECORD = sql.raw(`total(
 ) = 2 + (stampedPath is not null) + (thumbnailPath is not null) + (voice.path is not null)
 and source.id not in (select photoId from main.photoDrafts)`);
 
-/** Returns the little that a backup needs to skip an unchanged photo, for those of the phone that match `condition`. */
-export const listRecordedPhotos = (database: Database, condition: SQL): RecordedPhoto[] => {
-  const [row] = database.all<{ elements: string | null }>(sql`
-    select group_concat(element) as elements from (
-      select json_array(source.id, originalState, ${HAS_EVERY_RECORD}, json_group_array(fileName), json_group_array(sizeBytes)) as element
+/** Returns the columns that identify an unchanged photo, for the phone's photos that match `condition`. */
+export const listRecordedPhotos = (database: Database, condition: SQL): RecordedPhoto[] =>
+  selectJsonValues(
+    database,
+    sql`select json_array(source.id, originalState, ${HAS_EVERY_RECORD}, json_group_array(fileName), json_group_array(sizeBytes)) as value
       from main.photos source
       left join main.voiceNotes voice on voice.photoId = source.id
       left join backup.backupFiles copy on copy.photoId = source.id
-      where ${condition} and +status <> 'deleted' group by source.rowid)`);
-  return JSON.parse(`[${row?.elements ?? ''}]`) as RecordedPhoto[];
-};
+      where ${condition} and +status <> 'deleted' group by source.rowid`,
+  );

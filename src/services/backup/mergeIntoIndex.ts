@@ -51,7 +51,7 @@ const copyChangedRows = async (
   // Two phones create the row of one setting independently, so its versions cannot be compared.
   const relation = tableName === 'appSettings' ? sql`'newer'` : buildRowRelation(table);
 
-  await forEachRowBatch(database, `main.${tableName}`, onBatchEnd, (isInBatch) => {
+  await forEachRowBatch(database, `main.${tableName}`, onBatchEnd, async (isInBatch) => {
     const rowids = selectValues<number>(
       database,
       sql`select source.rowid as value from ${rowPairs} where ${isInBatch} and ${isChanged}`,
@@ -68,6 +68,7 @@ const copyChangedRows = async (
 
     // A restore would refuse the whole index for one such row.
     assertRowsValid(database, tableName, isListed);
+    await onBatchEnd();
     const isCopied = sql`${isListed} and ${relation} <> 'older'`;
     if (tableName === 'surveys') recordDeletedSurveys(database, isCopied);
     copyRows(database, 'main', tableName, isCopied);

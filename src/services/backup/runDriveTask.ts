@@ -3,6 +3,7 @@ import { rethrowLocalFailure } from '@/services/backupIndex/rethrowLocalFailure'
 import type { Services } from '@/services/createServices';
 import { isDatabaseDamaged } from '@/services/database/databaseDamage';
 import { getErrorMessage, UserFacingError } from '@/utils/errors';
+import { yieldToEventLoop } from '@/utils/scheduling';
 
 /**
  * Runs `task` while no render or deletion runs, because both change files. The platforms have no common code for a
@@ -13,6 +14,7 @@ export const runDriveTask = async <Result>(
   failureKey: ParseKeys,
   task: () => Promise<Result>,
 ): Promise<Result> => {
+  await yieldToEventLoop();
   try {
     return await services.photoFileLock.runExclusively(task);
   } catch (error) {

@@ -5,7 +5,7 @@ import { upgradeSchema } from '@/services/migration/migrateDatabase';
 import type { StagedIndex } from '@/types/backup.types';
 import type { Database, DatabaseFile } from '@/types/storage.types';
 import { yieldToEventLoop } from '@/utils/scheduling';
-import { countRows } from './mergeSql';
+import { countRows, selectValues } from './mergeSql';
 
 export type IndexSummary = Omit<StagedIndex, 'stagingPath'>;
 
@@ -69,6 +69,21 @@ export const initializeIndex = async (database: Database): Promise<void> => {
     for (const definition of INDEX_TABLES) transaction.run(sql.raw(`create table ${definition}`));
   });
 };
+
+/** Copies the schema of the app's database, since running every migration would block the thread several times longer. */
+export const createEmptyIndex = (services: Services, path: string): Promise<void> =>
+  withDatabaseFile(services, path, ({ database }) => {
+    const definitions = selectValues(
+      services.database,
+      sql`select sql as value from sqlite_master where type in ('table', 'index') and name not glob 'sqlite_*'`,
+    );
+    const migrations = services.database.values(sql`select * from __drizzle_migrations`);
+    database.transaction((transaction) => {
+      for (const definition of definitions) transaction.run(sql.raw(definition));
+      for (const migration of migrations) transaction.run(sql`insert into __drizzle_migrations values ${migration}`);
+    });
+    return initializeIndex(database);
+  });
 
 export const writeIndexInfo = (
   indexDatabase: Database,

@@ -83,6 +83,12 @@ export const selectValues = <Value = string>(database: Database, query: SQL): Va
   return JSON.parse(row?.json ?? '[]') as Value[];
 };
 
+/** Like `selectValues`, for a `query` whose column `value` is JSON text. */
+export const selectJsonValues = <Value>(database: Database, query: SQL): Value[] => {
+  const [row] = database.all<{ elements: string | null }>(sql`select group_concat(value) as elements from (${query})`);
+  return JSON.parse(`[${row?.elements ?? ''}]`) as Value[];
+};
+
 export const countRows = (database: Database, rowSource: SQL): number =>
   selectValues<number>(database, sql`select count(*) as value from ${rowSource}`)[0] ?? 0;
 

@@ -5,7 +5,7 @@ import { getFileName } from '@/services/storage/getFileName';
 import type { DamageReport, FileDigest, PhotoFile, PhotoFileSet } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
 import { describePhoto } from '@/utils/photoLabels';
-import type { SchemaName } from './mergeSql';
+import { selectJsonValues, type SchemaName } from './mergeSql';
 
 const MAX_LISTED_FILES = 10;
 /** The ids are stored in one preference. */
@@ -19,15 +19,20 @@ interface PhotoFileRow extends Omit<PhotoFileSet, 'files'> {
   thumbnail: FileReference;
   voice: FileReference;
   draftVoice: FileReference;
-  copyDigests: Record<string, FileDigest>;
+  copies: FileReference[];
 }
 
-const buildFileSet = ({ photoId, originalState, copyDigests, ...row }: PhotoFileRow): PhotoFileSet => {
+const getDigest = (reference: FileReference): FileDigest => ({
+  sha256: reference[1] ?? null,
+  sizeBytes: reference[2] ?? null,
+});
+
+const buildFileSet = ({ photoId, originalState, copies, ...row }: PhotoFileRow): PhotoFileSet => {
   const buildFile = (kind: PhotoFile['kind'], reference: FileReference): PhotoFile => {
     const fileName = getFileName(reference[0] ?? '');
     const path = `${getPhotoDirectory(photoId)}/${fileName}`;
-    const rowDigest = { sha256: reference[1] ?? null, sizeBytes: reference[2] ?? null };
-    return { kind, path, fileName, rowDigest, copyDigest: copyDigests[fileName] ?? null };
+    const copy = copies.find(([copyName]) => copyName === fileName);
+    return { kind, path, fileName, rowDigest: getDigest(reference), copyDigest: copy ? getDigest(copy) : null };
   };
   const files: PhotoFileSet['files'] = [buildFile('original', row.original), buildFile('capture', [CAPTURE_FILE_NAME])];
   if (row.stamped[0]) files.push(buildFile('stamped', row.stamped));
@@ -41,8 +46,8 @@ const buildFileSet = ({ photoId, originalState, copyDigests, ...row }: PhotoFile
 export const readPhotoFileSets = (database: Database, schemaName: SchemaName, photoIds: string[]): PhotoFileSet[] => {
   if (photoIds.length === 0) return [];
   const schema = sql.identifier(schemaName);
-  const [row] = database.all<{ json: string }>(sql`
-    select json_group_array(json_object(
+  const query = sql`
+    select json_object(
       'photoId', photo.id,
       'originalState', originalState,
       'original', json_array(originalPath, originalSha256, originalSize),
@@ -50,16 +55,16 @@ export const readPhotoFileSets = (database: Database, schemaName: SchemaName, ph
       'thumbnail', json_array(thumbnailPath),
       'voice', json_array(voice.path, voice.sha256),
       'draftVoice', json_array(draft.voiceNote ->> 'path', draft.voiceNote ->> 'sha256'),
-      'copyDigests', json((
-        select json_group_object(fileName, json_object('sizeBytes', sizeBytes, 'sha256', copy.sha256))
+      'copies', json((
+        select json_group_array(json_array(fileName, copy.sha256, sizeBytes))
         from backup.backupFiles copy where copy.photoId = photo.id
       ))
-    )) as json
+    ) as value
     from json_each(${JSON.stringify(photoIds)}) requested
     cross join ${schema}.photos photo on photo.id = requested.value
     left join ${schema}.voiceNotes voice on voice.photoId = photo.id
-    left join ${schema}.photoDrafts draft on draft.photoId = photo.id`);
-  return (JSON.parse(row?.json ?? '[]') as PhotoFileRow[]).map(buildFileSet);
+    left join ${schema}.photoDrafts draft on draft.photoId = photo.id`;
+  return selectJsonValues<PhotoFileRow>(database, query).map(buildFileSet);
 };
 
 /** A source file is one that the app cannot generate again. */

@@ -21,6 +21,7 @@ import { computeRestoreSize, planRestore } from './planRestore';
 import { listNextPhotoBatch, restorePhotoBatch } from './restorePhotoBatch';
 import { restoreDeletedSurveys, restorePoints, restoreSpans, restoreSurveys, restoreTemplates } from './restoreRecords';
 import { restoreSettings } from './restoreSettings';
+import { runYieldingTransaction } from './runYieldingTransaction';
 import { writePlannedRows } from './writePlannedRows';
 
 const ROWS_PER_BATCH = 100;
@@ -52,20 +53,11 @@ const restoreTable = async (database: Database, tableName: string, onBatchEnd: B
   }
 };
 
-/**
- * Uses one transaction, so that no mission is left with part of its points. It stays open while the loop yields:
- * nothing else writes meanwhile, since the progress dialog blocks the screen and the lock the background jobs.
- */
-const restoreTables = async (database: Database, tableNames: string[], onBatchEnd: BatchCallback): Promise<void> => {
-  database.run(sql`begin`);
-  try {
+/** Uses one transaction, so that no mission is left with part of its points. */
+const restoreTables = (database: Database, tableNames: string[], onBatchEnd: BatchCallback): Promise<void> =>
+  runYieldingTransaction(database, async () => {
     for (const tableName of tableNames) await restoreTable(database, tableName, onBatchEnd);
-    database.run(sql`commit`);
-  } catch (error) {
-    database.run(sql`rollback`);
-    throw error;
-  }
-};
+  });
 
 const restorePhotos = async (
   services: Services,
@@ -82,12 +74,8 @@ const restorePhotos = async (
   for (let rows = listNextPhotoBatch(database); rows.length > 0; rows = listNextPhotoBatch(database)) {
     const reportBatchProgress: ProgressReporter = (fraction) =>
       reportProgress((processedCount + fraction * rows.length) / photoCount);
-    for (const { row, stagedFiles, missingFiles } of await restorePhotoBatch(
-      services,
-      drive,
-      rows,
-      reportBatchProgress,
-    )) {
+    const stagedPhotos = await restorePhotoBatch(services, drive, rows, reportBatchProgress);
+    for (const { row, stagedFiles, missingFiles } of stagedPhotos) {
       if (row.action === 'add') result.addedPhotoCount += 1;
       if (row.action === 'files' && stagedFiles.length > 0) result.repairedPhotoCount += 1;
       const damagedFiles = missingFiles.filter((file) => isSourceFile(file) || file.copyDigest);
@@ -120,6 +108,7 @@ export const applyRestorePlan = async (
       database,
       sql`backup.plannedRows where action in ('update', 'remove', 'takeBackup')`,
     );
+    await reportStart();
     restoreSettings(database);
     await mergeUnversionedRows(database, 'backup', reportStart);
     await restoreTables(database, EARLY_TABLE_NAMES, reportStart);

@@ -153,6 +153,7 @@ export const compareRows = async (
   onBatchEnd: BatchCallback,
 ): Promise<void> => {
   createPlanTable(database);
+  await onBatchEnd();
   for (const table of VERSIONED_TABLES) {
     if (table.tableName !== 'appSettings') await planTableRows(database, table, onBatchEnd);
   }

@@ -13,7 +13,6 @@ import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter, SHORT_YIELD_INTERVAL_MS, type ProgressReporter } from '@/utils/createProgressReporter';
 import { groupByKey } from '@/utils/groupByKey';
-import { yieldToEventLoop } from '@/utils/scheduling';
 import { compareRows } from './compareRows';
 import { describeConflict } from './describeConflict';
 import { buildPendingTest, PLAN_LISTS, type PlannedRow } from './plannedRows';
@@ -97,13 +96,25 @@ const buildOptionalGroup = (database: Database, groupKey: string, totals: PlanTo
   return { groupKey, kind, missionName, rowCounts: sumRowCounts(totals), sizeBytes: sumSizes(totals) };
 };
 
-const summarizePlan = (database: Database): Omit<RestorePlan, 'backup' | 'revision' | 'conflicts'> => {
+/** Several totals can have the same table, action and group. */
+const listPlanTotals = async (database: Database, onBatchEnd: BatchCallback): Promise<PlanTotal[]> => {
+  const totals: PlanTotal[] = [];
   // A survey without a point is only the form of its photos, which are counted.
-  const totals = database.all<PlanTotal>(sql`
-    select tableName, action, groupKey, total(sizeBytes) as sizeBytes, count(*) filter (where
-      tableName <> 'surveys' or action <> 'add' or (select pointId from backup.surveys where id = rowKey) is not null
-    ) as rowCount
-    from backup.plannedRows group by tableName, action, groupKey`);
+  const isCounted = sql`tableName <> 'surveys' or action <> 'add'
+    or (select pointId from backup.surveys where id = rowKey) is not null`;
+  await forEachRowBatch(database, 'backup.plannedRows', onBatchEnd, (isInBatch) => {
+    const batchTotals = database.all<PlanTotal>(sql`
+      select tableName, action, groupKey, total(sizeBytes) as sizeBytes, count(*) filter (where ${isCounted}) as rowCount
+      from backup.plannedRows source where ${isInBatch} group by +tableName, action, groupKey`);
+    totals.push(...batchTotals);
+  });
+  return totals;
+};
+
+const summarizePlan = (
+  database: Database,
+  totals: PlanTotal[],
+): Omit<RestorePlan, 'backup' | 'revision' | 'conflicts'> => {
   const totalsByGroup = groupByKey(totals, ({ groupKey }) => groupKey);
   const requiredTotals = totalsByGroup.get(null) ?? [];
   const countActions = (...actions: PlanTotal['action'][]): RowCounts =>
@@ -142,8 +153,8 @@ export const planRestore = (services: Services, backup: ValidBackup, control: Ta
       await compareRows(database, backup.indexFile.checksum === null, () => reportProgress(0));
       await planRepairs(services, reportProgress);
       const conflicts = await listConflicts(database, indexDatabase, () => reportProgress(1));
-      await yieldToEventLoop();
-      return { backup, revision, conflicts, ...summarizePlan(database) };
+      const totals = await listPlanTotals(database, () => reportProgress(1));
+      return { backup, revision, conflicts, ...summarizePlan(database, totals) };
     });
   });
 

@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { buildRowPairs } from '@/services/backupIndex/mergeSql';
+import { buildRowPairs, selectJsonValues } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
 import type { RestoreChoices } from '@/types/restore.types';
 import type { Database } from '@/types/storage.types';
@@ -55,9 +55,12 @@ export const resolvePlan = (database: Database, { groupKeys, backupConflictKeys 
 
 /** In the backup's order. A negative `limit` means none. */
 export const listPlannedRows = (database: Database, tableName: string, condition: SQL, limit = -1): PlannedRow[] =>
-  database.all(sql`
-    select rowid, rowKey, action, groupKey from backup.plannedRows where tableName = ${tableName} and ${condition}
-    order by ${limit < 0 ? sql`+rowid` : sql`rowid`} limit ${limit}`);
+  selectJsonValues(
+    database,
+    sql`select json_object('rowid', rowid, 'rowKey', rowKey, 'action', action, 'groupKey', groupKey) as value
+      from backup.plannedRows where tableName = ${tableName} and ${condition}
+      order by ${limit < 0 ? sql`+rowid` : sql`rowid`} limit ${limit}`,
+  );
 
 const listRowids = (rows: PlannedRow[]): string => rows.map(({ rowid }) => rowid).join();
 

@@ -7,8 +7,10 @@ import { PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { ValidBackup } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { mapInBatches } from '@/utils/mapInBatches';
 import { isAdded, listPlannedRows, listRowKeys, PLAN_LISTS, selectRowKeys, type PlannedRow } from './plannedRows';
 import { readFileSetPairs } from './readFileSetPairs';
+import { runYieldingTransaction } from './runYieldingTransaction';
 import { installPhotoFiles, stagePhotoFiles, type PhotoJob, type StagedPhoto } from './stagePhotoFiles';
 import { writePhotoRows } from './writePhotoRows';
 
@@ -63,14 +65,19 @@ export const restorePhotoBatch = async (
     }
     if (stagedPhotos.some(({ stagedFiles }) => stagedFiles.length > 0)) await fileStorage.syncPaths([PHOTOS_DIRECTORY]);
     // Not `commitWrite`: refreshing the screens after each batch would take longer than the batch.
-    database.transaction((transaction) => {
-      writePhotoRows(transaction, stagedPhotos);
-      refreshPointStates(transaction);
+    await runYieldingTransaction(database, async () => {
+      await writePhotoRows(database, stagedPhotos, () => reportProgress(1));
+      refreshPointStates(database);
     });
   };
 
   try {
-    for (const job of listPhotoJobs(database, rows)) {
+    const jobs = await mapInBatches(
+      rows,
+      (batch) => listPhotoJobs(database, batch),
+      () => reportProgress(0),
+    );
+    for (const job of jobs) {
       const stagedPhoto = await stagePhotoFiles(services, directoryCache, job, `${batchDirectory}/${job.row.rowKey}`);
       if (stagedPhoto.missingFiles.length > 0) assertDriveConnected(backup);
       stagedPhotos.push(stagedPhoto);

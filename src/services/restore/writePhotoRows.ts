@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import { OWNED_TABLES } from '@/services/backupIndex/backupTables';
-import { copyRows, selectValues, type SchemaName } from '@/services/backupIndex/mergeSql';
+import { copyRows, selectValues, type BatchCallback, type SchemaName } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
 import { surveys } from '@/services/database/schema';
 import { hasNoPhoto, isSurveyUnreachable } from '@/services/photos/deletePhotoRow';
@@ -113,7 +113,11 @@ const deleteEmptiedSurveys = (transaction: Database, surveyIds: string[]): void 
 };
 
 /** Writes a batch of photos, whose files are in place, with the surveys that they belong to. Runs inside a transaction. */
-export const writePhotoRows = (transaction: Database, stagedPhotos: StagedPhoto[]): void => {
+export const writePhotoRows = async (
+  transaction: Database,
+  stagedPhotos: StagedPhoto[],
+  onTableEnd: BatchCallback,
+): Promise<void> => {
   const rows = stagedPhotos.map(({ row }) => row);
   const copiedRows = rows.filter(isCopied);
   const replacedIds = listRowKeys(rows.filter(isReplaced));
@@ -124,7 +128,9 @@ export const writePhotoRows = (transaction: Database, stagedPhotos: StagedPhoto[
 
   planAbsentRows(transaction, 'surveys', sql`source.id in (${copiedSurveyIds})`);
   writeSurveys(transaction, listPlannedRows(transaction, 'surveys', sql`rowKey in (${copiedSurveyIds})`));
+  await onTableEnd();
   writePlannedRows(transaction, 'photos', rows, buildOverrides(transaction, stagedPhotos));
+  await onTableEnd();
   for (const { tableName, ownerColumn } of OWNED_TABLES.filter(({ ownerTable }) => ownerTable === 'photos')) {
     const ownerId = sql.identifier(ownerColumn);
     transaction.run(sql`delete from main.${sql.identifier(tableName)} where ${isInList(ownerId, replacedIds)}`);

@@ -24,7 +24,7 @@ import type { PhotoFileSet, ValidBackup } from '@/types/backup.types';
 import type { ExternalDirectory } from '@/types/externalStorage.types';
 import type { ImageRemovalPlan } from '@/types/storageUsage.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter, type ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
 
 const PHOTOS_PER_BATCH = 100;
 
@@ -96,16 +96,17 @@ export const planImageRemoval = (
   control: TaskControl,
 ): Promise<ImageRemovalPlan> =>
   runDriveTask(services, 'backup.errors.writeFailed', () => {
-    const reportProgress = createProgressReporter(control);
+    const backupControl = { ...control, onProgress: (fraction: number) => control.onProgress(fraction / 2) };
+    const reportCheckProgress = createStageReporter(createProgressReporter(control), 1, 2);
     const revision = readRevision(services.database);
     const checkImages = async (_result: unknown, backup: ValidBackup): Promise<ImageRemovalPlan> => ({
       ...(await withAttachedIndex(services, backup.stagingPath, () =>
-        findRemovablePhotos(services, backup, missionId, (fraction) => reportProgress((1 + fraction) / 2)),
+        findRemovablePhotos(services, backup, missionId, reportCheckProgress),
       )),
       backupLocation: backup.location,
       revision,
     });
-    return withNewBackup(services, pickedDirectory, (fraction) => reportProgress(fraction / 2), checkImages);
+    return withNewBackup(services, pickedDirectory, backupControl, checkImages);
   });
 
 /** Marks the plan's photos as freed, unless they have changed since, and then deletes their full-size images. */

@@ -6,7 +6,7 @@ import { runPhotoBatch } from '@/services/photos/photoBatchJournal';
 import { PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { ValidBackup } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
-import type { ProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS, type ProgressReporter } from '@/utils/createProgressReporter';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { isAdded, listPlannedRows, listRowKeys, PLAN_LISTS, selectRowKeys, type PlannedRow } from './plannedRows';
 import { readFileSetPairs } from './readFileSetPairs';
@@ -64,9 +64,11 @@ export const restorePhotoBatch = async (
       await reportProgress(1);
     }
     if (stagedPhotos.some(({ stagedFiles }) => stagedFiles.length > 0)) await fileStorage.syncPaths([PHOTOS_DIRECTORY]);
+    // This reporter has no signal, so a cancellation does not roll back a batch whose files are in place.
+    const reportWriteProgress = createProgressReporter({}, SHORT_YIELD_INTERVAL_MS);
     // Not `commitWrite`: refreshing the screens after each batch would take longer than the batch.
     await runYieldingTransaction(database, async () => {
-      await writePhotoRows(database, stagedPhotos, () => reportProgress(1));
+      await writePhotoRows(database, stagedPhotos, () => reportWriteProgress(1));
       refreshPointStates(database);
     });
   };

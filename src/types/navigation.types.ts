@@ -3,8 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ExportSource } from './export.types';
 import type { LibraryCriteria } from './library.types';
 
-/** The photos that Photo Detail pages through: a fixed list, or a result of the Library. */
-export type PhotoList = { photoIds: string[] } | { criteria: LibraryCriteria };
+/** The photos that Photo Detail pages through. */
+export interface PhotoList {
+  photoIds: string[];
+  /** Present if `photoIds` is only the start of this result of the Library. */
+  criteria?: LibraryCriteria;
+}
 
 export type MissionStackParamList = {
   MissionList: undefined;

@@ -1,5 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import type { FC } from 'react';
+import { useEffect, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoActions } from '@/components/photo/PhotoActions';
 import { PhotoNotFoundView } from '@/components/photo/PhotoNotFoundView';
@@ -8,17 +7,26 @@ import { IconButton } from '@/components/shared/IconButton';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { useServices } from '@/contexts/ServicesContext';
 import { useTrashPhotos } from '@/hooks/photo/useTrashPhotos';
-import { useGetAdjacentPhotosQuery, useGetPhotoViewQuery } from '@/store/photoEndpoints';
+import { extendPhotoList } from '@/services/library/extendPhotoList';
+import { useGetPhotoViewQuery } from '@/store/photoEndpoints';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const PhotoDetailScreen: FC<RootScreenProps<'PhotoDetail'>> = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { photoId, list } = route.params;
+  const services = useServices();
+  const { photoId, list = { photoIds: [photoId] } } = route.params;
+  const { photoIds, criteria } = list;
   const query = useGetPhotoViewQuery(photoId);
-  const { data: adjacentPhotos } = useGetAdjacentPhotosQuery(list ? { list, photoId } : skipToken);
   const trashPhotos = useTrashPhotos(() => navigation.goBack());
   const photo = query.data?.photo;
+
+  useEffect(() => {
+    if (criteria && photoId === photoIds.at(-1)) {
+      navigation.setParams({ list: extendPhotoList(services, { photoIds, criteria }) });
+    }
+  }, [navigation, services, photoId, photoIds, criteria]);
 
   const header = (
     <ScreenHeader
@@ -41,7 +49,7 @@ export const PhotoDetailScreen: FC<RootScreenProps<'PhotoDetail'>> = ({ navigati
               <PhotoRecord
                 key={view.photo.id}
                 view={view}
-                adjacentPhotos={adjacentPhotos}
+                photoIds={photoIds}
                 onPhotoChange={(nextPhotoId) => navigation.setParams({ photoId: nextPhotoId })}
               />
               <PhotoActions photo={view.photo} />

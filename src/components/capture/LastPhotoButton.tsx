@@ -6,9 +6,9 @@ import { Touchable } from '@/components/shared/Touchable';
 import { EMPTY_FILTERS } from '@/services/library/libraryFilters';
 import { useGetLatestPhotoQuery } from '@/store/photoEndpoints';
 import { sizes } from '@/theme/dimensions';
-import type { PhotoList } from '@/types/navigation.types';
+import type { LibraryCriteria } from '@/types/library.types';
 
-const ALL_PHOTOS: PhotoList = { criteria: { filters: EMPTY_FILTERS, grouping: 'day' } };
+const ALL_PHOTOS: LibraryCriteria = { filters: EMPTY_FILTERS, grouping: 'day' };
 
 export const LastPhotoButton: FC = () => {
   const { t } = useTranslation();
@@ -18,7 +18,9 @@ export const LastPhotoButton: FC = () => {
   return (
     <Touchable
       label={t('capture.lastPhoto')}
-      onPress={() => navigation.navigate('PhotoDetail', { photoId: photo.id, list: ALL_PHOTOS })}
+      onPress={() =>
+        navigation.navigate('PhotoDetail', { photoId: photo.id, list: { photoIds: [photo.id], criteria: ALL_PHOTOS } })
+      }
     >
       <PhotoThumbnail photo={photo} size={sizes.touchTarget} />
     </Touchable>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import isDeepEqual from 'fast-deep-equal';
 import { useMemo, useState, type FC, type ReactElement } from 'react';
@@ -18,12 +19,19 @@ interface PhotoGridProps {
 }
 
 export const PhotoGrid: FC<PhotoGridProps> = ({ page, counts, selection, onLoadMore }) => {
+  const navigation = useNavigation();
   const rows = useMemo(() => buildGridRows(page.photos), [page.photos]);
 
   // New criteria get a new list, scrolled to the top. Reusing it while the user types can throw, because FlashList
   // does not discard the pending layout events of removed rows (Shopify/flash-list#2291).
   const [list, setList] = useState({ key: 0, criteria: page.criteria });
   if (!isDeepEqual(list.criteria, page.criteria)) setList({ key: list.key + 1, criteria: page.criteria });
+
+  const openPhoto = (photoId: string): void =>
+    navigation.navigate('PhotoDetail', {
+      photoId,
+      list: { photoIds: page.photos.map(({ id }) => id), criteria: page.hasMore ? page.criteria : undefined },
+    });
 
   const renderRow = ({ item: row }: { item: GridRow }): ReactElement =>
     row.kind === 'header' ? (
@@ -34,7 +42,7 @@ export const PhotoGrid: FC<PhotoGridProps> = ({ page, counts, selection, onLoadM
         selection={selection}
       />
     ) : (
-      <PhotoRow photos={row.photos} criteria={page.criteria} selection={selection} />
+      <PhotoRow photos={row.photos} selection={selection} onOpen={openPhoto} />
     );
 
   return (

@@ -1,21 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LibrarySelection } from '@/hooks/library/useLibrarySelection';
 import { GRID_COLUMN_COUNT } from '@/services/library/buildGridRows';
 import { spacing } from '@/theme/dimensions';
-import type { LibraryCriteria, LibraryPhoto } from '@/types/library.types';
+import type { LibraryPhoto } from '@/types/library.types';
 import { PhotoTile } from './PhotoTile';
 
 interface PhotoRowProps {
   photos: LibraryPhoto[];
-  /** The result that Photo Detail pages through. */
-  criteria: LibraryCriteria;
   selection: LibrarySelection;
+  onOpen: (photoId: string) => void;
 }
 
-export const PhotoRow: FC<PhotoRowProps> = ({ photos, criteria, selection }) => {
-  const navigation = useNavigation();
+export const PhotoRow: FC<PhotoRowProps> = ({ photos, selection, onOpen }) => {
   const cells = Array.from({ length: GRID_COLUMN_COUNT }, (_, columnIndex) => photos[columnIndex]);
 
   // Cells are keyed by column, so that the list recycles their views.
@@ -28,7 +25,7 @@ export const PhotoRow: FC<PhotoRowProps> = ({ photos, criteria, selection }) => 
               photo={photo}
               isSelecting={selection.isSelecting}
               isSelected={selection.selectedPhotos.has(photo.id)}
-              onOpen={() => navigation.navigate('PhotoDetail', { photoId: photo.id, list: { criteria } })}
+              onOpen={() => onOpen(photo.id)}
               onToggle={() => selection.togglePhoto(photo)}
             />
           )}

@@ -4,24 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { IconButton } from '@/components/shared/IconButton';
-import type { AdjacentPhotos } from '@/services/library/findAdjacentPhotos';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 
 const SWIPE_SLOP_DP = 16;
 const MIN_SWIPE_DISTANCE_DP = 60;
 
-interface PhotoPagerProps extends PropsWithChildren, Partial<AdjacentPhotos> {
+interface PhotoPagerProps extends PropsWithChildren {
+  photoIds: string[];
+  /** One of `photoIds`. */
+  currentPhotoId: string;
   onPhotoChange: (photoId: string) => void;
 }
 
 /** Goes to the previous or next photo with a swipe on its children, or with buttons for gloves. */
-export const PhotoPager: FC<PhotoPagerProps> = ({ previousPhotoId, nextPhotoId, onPhotoChange, children }) => {
+export const PhotoPager: FC<PhotoPagerProps> = ({ photoIds, currentPhotoId, onPhotoChange, children }) => {
   const { t } = useTranslation();
   const offsetX = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  const findTargetId = (translationX: number): string | null =>
-    (translationX > 0 ? previousPhotoId : nextPhotoId) ?? null;
+  const currentIndex = photoIds.indexOf(currentPhotoId);
+  const previousPhotoId = photoIds[currentIndex - 1];
+  const nextPhotoId = photoIds[currentIndex + 1];
+  const findTargetId = (translationX: number): string | undefined => (translationX > 0 ? previousPhotoId : nextPhotoId);
 
   const swipeGesture = Gesture.Pan()
     .activeOffsetX([-SWIPE_SLOP_DP, SWIPE_SLOP_DP])

@@ -9,7 +9,6 @@ import { SurveyValueRows } from '@/components/survey/SurveyValueRows';
 import { TemplateValueDetails } from '@/components/templates/TemplateValueDetails';
 import { SavedVoiceNote } from '@/components/voice/SavedVoiceNote';
 import { useStampedFile } from '@/hooks/photo/useStampedFile';
-import type { AdjacentPhotos } from '@/services/library/findAdjacentPhotos';
 import type { PhotoView } from '@/services/surveys/surveyViews';
 import { spacing } from '@/theme/dimensions';
 import { CaptureDetails } from './CaptureDetails';
@@ -20,11 +19,12 @@ import { StampedImage } from './StampedImage';
 
 interface PhotoRecordProps {
   view: PhotoView;
-  adjacentPhotos: AdjacentPhotos | undefined;
+  /** The photos to page through. */
+  photoIds: string[];
   onPhotoChange: (photoId: string) => void;
 }
 
-export const PhotoRecord: FC<PhotoRecordProps> = ({ view, adjacentPhotos, onPhotoChange }) => {
+export const PhotoRecord: FC<PhotoRecordProps> = ({ view, photoIds, onPhotoChange }) => {
   const { photo, survey, template, hasDraft } = view;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +42,7 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ view, adjacentPhotos, onPhot
       <OriginalStateBanner photo={photo} />
       {isTrashed && <Banner icon="delete" message={t('photo.inTrash')} />}
       {hasDraft && !isTrashed && <Banner icon="burst-mode" message={t('photo.seriesInProgress')} />}
-      <PhotoPager {...adjacentPhotos} onPhotoChange={onPhotoChange}>
+      <PhotoPager photoIds={photoIds} currentPhotoId={photo.id} onPhotoChange={onPhotoChange}>
         <StampedImage photo={photo} stampedPath={hasDraft ? null : stampedPath} style={styles.image} />
       </PhotoPager>
       <View style={styles.details}>

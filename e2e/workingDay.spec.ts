@@ -19,11 +19,11 @@ const requestedUrls: string[] = [];
 let archive: Record<string, Uint8Array>;
 
 const prepareMission = async (page: Page) => {
-  await pressButton(page, 'Choose a template');
-  await pressButton(page, 'Add “Pole survey”');
   await openTab(page, 'Missions');
-  await page.getByRole('button', { name: 'New mission' }).first().click();
+  await pressButton(page, 'New mission');
   await chooseRouteCsv(page, 'North sector.csv', Buffer.from(ROUTE_CSV, 'latin1'));
+  await pressButton(page, 'Template');
+  await page.getByRole('radio', { name: 'Pole survey' }).click();
   await pressButton(page, 'Import');
   await pressButton(page, 'Open mission');
   await pressButton(page, 'Shoot here');
@@ -79,7 +79,7 @@ test('names each photo after its point and step', () => {
   );
 });
 
-test('lists each photo with its step and the values of its series', () => {
+test('lists each photo with its step and the values of its survey', () => {
   expect(readTable('photos.csv')).toMatchObject([
     ...PHOTO_STEPS.map((Step) => ({ Point: 'E000757/63041', Step, Material: 'Wood' })),
     ...PHOTO_STEPS.map((Step) => ({ Point: 'Tête de ligne', Step, Material: 'Metal' })),

@@ -65,7 +65,8 @@ describe('mission settings', () => {
   it('takes a starter as its template when there is no template yet', async () => {
     await openMission();
     await pressMenuAction('Mission settings');
-    await pressButton('Add “Pole survey”');
+    await pressButton('Template');
+    await selectOption('Pole survey');
     await pressButton('Back');
 
     await expectText(/visited · Pole survey$/);

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { QueryView } from '@/components/shared/QueryView';
 import { Section } from '@/components/shared/Section';
-import { StarterList } from '@/components/templates/StarterList';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { setMissionTemplate } from '@/services/missions/editMission';
-import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
 import { useListTemplatesQuery } from '@/store/templateEndpoints';
 import type { Mission } from '@/types/mission.types';
 import { MissionTemplateField } from './MissionTemplateField';
@@ -21,7 +19,6 @@ export const TemplateSetting: FC<TemplateSettingProps> = ({ mission }) => {
   const services = useServices();
   const { runAction, runWithProgress } = useFeedback();
   const query = useListTemplatesQuery();
-  const title = t('missions.settings.template');
   const isDeleted = mission.templateId !== null && query.data?.every(({ id }) => id !== mission.templateId);
   const handleChange = (templateId: string | null): void =>
     runAction(() =>
@@ -29,13 +26,13 @@ export const TemplateSetting: FC<TemplateSettingProps> = ({ mission }) => {
     );
 
   return (
-    <Section title={title} errorMessage={isDeleted ? t('missions.settings.templateDeleted') : undefined}>
+    <Section
+      title={t('missions.settings.template')}
+      errorMessage={isDeleted ? t('missions.settings.templateDeleted') : undefined}
+    >
       <QueryView query={query}>
         {(templates) => (
-          <>
-            <MissionTemplateField templates={templates} templateId={mission.templateId} onChange={handleChange} />
-            {templates.length === 0 && <StarterList starters={buildStarterTemplates()} onAdd={handleChange} />}
-          </>
+          <MissionTemplateField templates={templates} templateId={mission.templateId} onChange={handleChange} />
         )}
       </QueryView>
       <AppText variant="caption" color="caption">

@@ -86,7 +86,7 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ fileListId, onCreated 
       <RouteFileReview routeFile={routeFile}>
         {importedFile && <RevisedListNotice importedFile={importedFile} exitScreen={exitScreen} />}
         {importedFile && <RoutePreview route={importedFile.result} />}
-        {templates.length > 0 && (importedFile !== null || !routeFile.parsedFile) && (
+        {(importedFile !== null || !routeFile.parsedFile) && (
           <Section title={t('missions.settings.template')}>
             <MissionTemplateField templates={templates} templateId={templateId} onChange={setChosenTemplateId} />
           </Section>

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { MessageView } from '@/components/shared/MessageView';
 import { ScrollContent } from '@/components/shared/ScrollContent';
-import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
-import { findTemplateByName } from '@/services/templates/templateNames';
+import { listUnusedStarters } from '@/services/templates/starterTemplates';
 import type { Template } from '@/types/template.types';
 import { StarterList } from './StarterList';
 import { TemplateRow } from './TemplateRow';
@@ -16,7 +15,7 @@ interface TemplateListProps {
 /** The user's templates, then the starters that are not among them. */
 export const TemplateList: FC<TemplateListProps> = ({ templates }) => {
   const { t } = useTranslation();
-  const starters = buildStarterTemplates().filter(({ name }) => !findTemplateByName(templates, name));
+  const starters = listUnusedStarters(templates);
 
   if (templates.length === 0) {
     return (

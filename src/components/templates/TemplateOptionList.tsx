@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { RadioCard } from '@/components/shared/RadioCard';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { useCaptureView } from '@/hooks/capture/useCaptureView';
-import { buildStarterTemplates } from '@/services/templates/buildStarterTemplates';
 import { formatTemplateSummary } from '@/services/templates/formatTemplateSummary';
+import { buildStarterTemplates } from '@/services/templates/starterTemplates';
 import type { Template } from '@/types/template.types';
 import { StarterList } from './StarterList';
 

@@ -21,12 +21,16 @@ export const usePhotoMove = (): ((photoIds: string[], pointId: string | null) =>
   const { requestChoice, runWithProgress, showToast } = useFeedback();
   const { moveVisit } = useVisitActions();
 
-  const confirmVisitMove = ({ source, target }: VisitMove): Promise<true | null> => {
+  const confirmVisitMove = ({ source, target, prefilledLabels }: VisitMove): Promise<true | null> => {
     const keyPrefix = target ? 'missions.visitMove' : 'missions.visitUntick';
     const names = { sourceName: source.name, targetName: target?.name };
+    const paragraphs: string[] = [t(`${keyPrefix}.message`, names)];
+    if (prefilledLabels.length > 0) {
+      paragraphs.push(t('missions.visitMove.prefilledValues', { ...names, labels: prefilledLabels.join(', ') }));
+    }
     return requestChoice({
       title: t(`${keyPrefix}.title`, names),
-      message: t(`${keyPrefix}.message`, names),
+      message: paragraphs.join('\n\n'),
       choices: [{ label: t(`${keyPrefix}.confirm`), value: true, variant: 'primary' }],
       // "Cancel" would read as cancelling the move of the photos.
       cancelLabel: t(`${keyPrefix}.decline`),

@@ -38,7 +38,6 @@ export const missions = {
     title: 'Mission settings',
     name: 'Name',
     template: 'Template',
-    noTemplate: 'No template',
     templateHint: 'Each point is surveyed with it. Surveys already made keep their own.',
     templateDeleted: 'This mission’s template has been deleted. Choose another.',
     captionColumn: 'Column under each point’s name',
@@ -107,6 +106,8 @@ export const missions = {
 
   choosePoint: 'Choose a point',
   noPoint: 'No point',
+  deselect: 'Deselect',
+  unlink: 'Remove from the point',
   changeMission: 'Change mission',
   selectedPoint: 'Selected',
   moving_one: 'Moving the photo',
@@ -122,6 +123,7 @@ export const missions = {
   visitMove: {
     title: 'Move the visit too?',
     message: '{{targetName}} will be marked as visited, and {{sourceName}} will be to visit again.',
+    prefilledValues: 'Check what the list had filled in for {{sourceName}}: {{labels}}.',
     confirm: 'Move the visit',
     decline: 'Only the photos',
     result: 'Visit moved to {{name}}.',

@@ -40,7 +40,6 @@ export const missions: typeof english.missions = {
     title: 'Réglages de la mission',
     name: 'Nom',
     template: 'Modèle',
-    noTemplate: 'Aucun modèle',
     templateHint: 'Il sert à relever chaque point. Les relevés déjà faits gardent le leur.',
     templateDeleted: 'Le modèle de cette mission a été supprimé. Choisissez-en un autre.',
     captionColumn: 'Colonne sous le nom des points',
@@ -113,6 +112,8 @@ export const missions: typeof english.missions = {
 
   choosePoint: 'Choisir un point',
   noPoint: 'Aucun point',
+  deselect: 'Quitter ce point',
+  unlink: 'Détacher du point',
   changeMission: 'Changer de mission',
   selectedPoint: 'Sélectionné',
   moving_one: 'Rattachement de la photo',
@@ -128,6 +129,7 @@ export const missions: typeof english.missions = {
   visitMove: {
     title: 'Rattacher aussi la visite ?',
     message: '{{targetName}} sera marqué visité, et {{sourceName}} sera de nouveau à visiter.',
+    prefilledValues: 'Vérifiez ce que la liste avait prérempli pour {{sourceName}} : {{labels}}.',
     confirm: 'Rattacher la visite',
     decline: 'Seulement les photos',
     result: 'Visite rattachée à {{name}}.',

@@ -1,3 +1,4 @@
+import { insertMission } from '@test/support/records';
 import { buildFormValues, captureDraftPhotos, createSurveyJob, surveyPoint } from '@test/support/surveys';
 import { listMissingItems } from '@/services/missions/pointCompleteness';
 import { getPoint } from '@/services/missions/pointQueries';
@@ -6,11 +7,11 @@ import { completeSurvey, reportProblem } from './closeDraft';
 import { movePhotosToPoint } from './movePhotos';
 import { applyVisitMove, planVisitMove } from './moveVisit';
 
-let services, database, sourceId, targetId, otherPointId;
+let services, database, template, sourceId, targetId, otherPointId;
 
 beforeEach(async () => {
   const job = await createSurveyJob();
-  ({ services, database } = job);
+  ({ services, database, template } = job);
   [sourceId, targetId, otherPointId] = job.pointIds;
 });
 
@@ -60,6 +61,22 @@ describe('planVisitMove', () => {
 
     expect(planVisitMove(services, await completePoint(sourceId), targetId).visit.outcome).toBe('done');
   });
+
+  it.each([
+    ['8', '9', ['Height']],
+    ['8', '8', []],
+    ['7', '9', []],
+  ])(
+    'with a height of 8, listed as %s at the source and %s at the target, reports %j as prefilled',
+    async (sourceHeight, targetHeight, expectedLabels) => {
+      const points = [sourceHeight, targetHeight].map((Height) => ({ importedAttributes: { Height } }));
+      const [source, target] = insertMission(services, { templateId: template.id, points }).points;
+
+      expect(planVisitMove(services, await completePoint(source.id), target.id).prefilledLabels).toEqual(
+        expectedLabels,
+      );
+    },
+  );
 
   it('returns null if the source is not visited', async () => {
     const { photoIds } = await surveyPoint(services, sourceId);

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { isInList } from '@/services/database/conditions';
@@ -6,6 +7,8 @@ import { findPoint } from '@/services/missions/pointQueries';
 import { insertVisit, listPointVisits } from '@/services/missions/pointVisits';
 import type { MissionPoint, PointVisit } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
+import type { SurveyRecord } from '@/types/survey.types';
+import { readListedPrefill } from './surveyPrefill';
 import { listPointRecords, listSurveysAtPoint } from './surveyQueries';
 
 export interface VisitMove {
@@ -14,6 +17,8 @@ export interface VisitMove {
   visit: PointVisit;
   /** Null if the photos go to no point, or to one that is already done. */
   target: MissionPoint | null;
+  /** The fields whose value is the one that the list prefills at `source`, and not at `target`. */
+  prefilledLabels: string[];
 }
 
 /** Returns null unless the photos that are at a point other than `targetId` are all at the same one. */
@@ -27,11 +32,15 @@ const findSourcePoint = (database: Database, photoIds: string[], targetId: strin
   return source && otherSources.length === 0 ? findPoint(database, source.pointId) : null;
 };
 
-/** Returns the photos of the survey that `visit` closed or, after a plain tick, all those of its point. */
-const listVisitPhotoIds = (database: Database, { pointId, surveyId }: PointVisit): string[] =>
-  listPointRecords(database, pointId)
-    .filter(({ survey }) => surveyId === null || survey.id === surveyId)
-    .flatMap((record) => record.photos.map(({ id }) => id));
+const listPrefilledLabels = (database: Database, { survey, template }: SurveyRecord, targetId: string): string[] => {
+  const fields = template?.fields ?? [];
+  const sourceValues = readListedPrefill(database, survey.pointId, fields);
+  const targetValues = readListedPrefill(database, targetId, fields);
+  return fields
+    .filter(({ id }) => id in sourceValues && isDeepEqual(sourceValues[id], survey.templateValues[id]))
+    .filter(({ id }) => !isDeepEqual(sourceValues[id], targetValues[id]))
+    .map(({ label }) => label);
+};
 
 /** Returns the visit that moving `photoIds` to `targetId` would leave without a photo. Call it before that move. */
 export const planVisitMove = (
@@ -43,12 +52,18 @@ export const planVisitMove = (
   const visit = source?.visited && listPointVisits(database, source.id)[0];
   if (!visit) return null;
 
-  const visitPhotoIds = listVisitPhotoIds(database, visit);
-  const movedIds = new Set(photoIds);
-  if (visitPhotoIds.length === 0 || !visitPhotoIds.every((photoId) => movedIds.has(photoId))) return null;
+  // A plain tick has closed no survey, and covers all those of its point.
+  const records = listPointRecords(database, source.id).filter(
+    ({ survey }) => visit.surveyId === null || visit.surveyId === survey.id,
+  );
+  const visitPhotos = records.flatMap((record) => record.photos);
+  if (visitPhotos.length === 0 || !visitPhotos.every(({ id }) => photoIds.includes(id))) return null;
 
   const target = findPoint(database, targetId);
-  return { source, visit, target: target?.visitOutcome === 'done' ? null : target };
+  if (!target || target.visitOutcome === 'done') return { source, visit, target: null, prefilledLabels: [] };
+
+  const prefilledLabels = records.flatMap((record) => listPrefilledLabels(database, record, target.id));
+  return { source, visit, target, prefilledLabels };
 };
 
 /**

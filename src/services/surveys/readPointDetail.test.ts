@@ -53,7 +53,10 @@ describe('readPointDetail', () => {
 
     expect(readDetail()).toMatchObject({
       currentRecords: [],
-      history: [{ visit: { id: visitId, comment: 'Locked gate' }, record: { survey: { id: surveyId } } }],
+      history: [
+        { visit: { outcome: null } },
+        { visit: { id: visitId, comment: 'Locked gate' }, record: { survey: { id: surveyId } } },
+      ],
     });
   });
 

@@ -47,7 +47,10 @@ export const readPointDetail = (database: Database, pointId: string): PointDetai
   const mission = point && findMission(database, point.missionId);
   if (!point || !mission) return null;
 
-  const [latestVisit = null, ...earlierVisits] = listPointVisits(database, pointId);
+  const visits = listPointVisits(database, pointId);
+  const [latestVisit = null] = visits;
+  // The status of an unticked point does not show the untick, so its history does.
+  const earlierVisits = point.visited ? visits.slice(1) : visits;
   const records = listPointRecords(database, pointId);
   const currentRecords = records.filter(
     ({ survey }) =>

@@ -2,9 +2,9 @@ import { createTestServices } from '@test/support/createTestServices';
 import { createPickedFile, readFileAtUri } from '@test/support/files';
 import { insertTemplate } from '@test/support/records';
 import { i18n } from '@/i18n/i18n';
-import { buildStarterTemplates } from './buildStarterTemplates';
 import { createTemplate } from './editTemplates';
 import { shareTemplate } from './shareTemplate';
+import { buildStarterTemplates } from './starterTemplates';
 import { readTemplateFile } from './templateFile';
 
 let services;

@@ -1,4 +1,4 @@
-import { buildStarterTemplates } from './buildStarterTemplates';
+import { buildStarterTemplates } from './starterTemplates';
 import { createBlankField, createTemplateFormSchema, toTemplateDefinition, toTemplateFormValues } from './templateForm';
 
 const createField = (overrides) => ({ ...createBlankField(), label: 'Box ID', ...overrides });

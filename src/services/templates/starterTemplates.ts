@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n/i18n';
-import type { TemplateContent, TemplateFieldContent, TemplateFieldType } from '@/types/template.types';
+import type { Template, TemplateContent, TemplateFieldContent, TemplateFieldType } from '@/types/template.types';
+import { findTemplateByName } from './templateNames';
 
 const buildOptionalField = (label: string, type: TemplateFieldType, choices: string[] = []): TemplateFieldContent => ({
   label,
@@ -51,3 +52,7 @@ export const buildStarterTemplates = (): TemplateContent[] => {
     },
   ];
 };
+
+/** Returns the starters whose name none of `templates` has. */
+export const listUnusedStarters = (templates: Template[]): TemplateContent[] =>
+  buildStarterTemplates().filter(({ name }) => !findTemplateByName(templates, name));

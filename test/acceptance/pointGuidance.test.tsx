@@ -148,7 +148,7 @@ describe('Capture with a selected point', () => {
 
   it('clears the point from the picker', async () => {
     await pressButton('Choose a point');
-    await pressButton('No point');
+    await pressButton('Deselect');
 
     await expectSelectedPoint('No point');
   });

@@ -141,7 +141,7 @@ describe('template selection', () => {
     expect(await screen.findByRole('button', { value: { text: 'Chamber inspection' } })).toBeOnTheScreen();
   });
 
-  it('shows the template of a series in progress after it is deleted', async () => {
+  it('shows the template of a survey in progress after it is deleted', async () => {
     const template = insertTemplate(phone, { name: 'Cabinet', photoSteps: ['Front', 'Inside'] });
     await captureDraftPhoto(phone, { templateId: template.id });
     deleteTemplate(phone, template.id);

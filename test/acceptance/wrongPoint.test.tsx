@@ -52,7 +52,7 @@ it('unticks a point whose photos are unlinked from Point Detail', async () => {
   await selectOption('All, 2');
   await pressPointRow('P-001');
   await pressMenuAction('Move photos to another point');
-  await pressButton('No point');
+  await pressButton('Remove from the point');
   await pressButton('Untick');
 
   expect(listOutcomes()).toEqual([null, null]);

@@ -15,8 +15,9 @@ import type { MissionStackParamList } from '@/types/navigation.types';
 
 export const MissionListScreen: FC<NativeStackScreenProps<MissionStackParamList, 'MissionList'>> = ({ navigation }) => {
   const { t } = useTranslation();
-  const query = useListMissionSummariesQuery(useIsFocused() ? undefined : skipToken);
-  const { data: archivedCount = 0 } = useCountArchivedMissionsQuery();
+  const queryArgument = useIsFocused() ? undefined : skipToken;
+  const query = useListMissionSummariesQuery(queryArgument);
+  const { data: archivedCount = 0 } = useCountArchivedMissionsQuery(queryArgument);
   return (
     <Screen header={<ScreenHeader title={t('tabs.Missions')} />}>
       <QueryView query={query}>

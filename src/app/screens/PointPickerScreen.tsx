@@ -52,7 +52,7 @@ export const PointPickerScreen: FC<RootScreenProps<'PointPicker'>> = ({ navigati
                 <Button
                   variant="secondary"
                   icon="link-off"
-                  label={t('missions.noPoint')}
+                  label={t('missions.unlink')}
                   onPress={() => pickPoint(null)}
                 />
               ) : (

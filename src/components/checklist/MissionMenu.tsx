@@ -54,7 +54,6 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
     {
       icon: 'map',
       label: t('guidance.showOnMap'),
-      disabled: mission.isArchived,
       onPress: () => navigation.navigate('Tabs', { screen: 'Map', params: { missionId } }, { pop: true }),
     },
     { icon: 'add-location-alt', label: t('missions.addPoint'), onPress: () => setOpenDialog('addPoint') },

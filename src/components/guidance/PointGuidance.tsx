@@ -1,7 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ViewfinderPrompt, type PromptButton } from '@/components/capture/ViewfinderPrompt';
-import { abbreviatePointName } from '@/components/points/pointLabels';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
@@ -12,6 +11,7 @@ import { moveCaptureToPoint } from '@/services/capture/moveCaptureToPoint';
 import { needsVisit } from '@/services/missions/pointFilters';
 import { recordVisit } from '@/services/missions/pointVisits';
 import { palette } from '@/theme/palette';
+import { abbreviatePointName } from '@/utils/abbreviatePointName';
 
 interface PointGuidanceProps {
   view: CaptureView;

@@ -26,7 +26,7 @@ export const SelectedPointCard: FC<SelectedPointCardProps> = ({ onClear, onRepor
         aside={<CourseIndicator point={point} />}
         buttons={[
           { variant: 'secondary', label: t('missions.reportProblem'), onPress: () => setIsReporting(true) },
-          { variant: 'secondary', label: t('missions.noPoint'), onPress: onClear },
+          { variant: 'secondary', label: t('missions.deselect'), onPress: onClear },
         ]}
       />
       {isReporting && (

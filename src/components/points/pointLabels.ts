@@ -2,7 +2,6 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import type { TFunction } from 'i18next';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { IconCaptionProps } from '@/components/shared/IconCaption';
 import { getDateLocale, i18n } from '@/i18n/i18n';
 import type { MissingItem } from '@/services/missions/pointCompleteness';
@@ -10,16 +9,6 @@ import { palette } from '@/theme/palette';
 import type { ChecklistPoint } from '@/types/checklist.types';
 import type { SurveyRecord } from '@/types/survey.types';
 import { joinLabels } from '@/utils/photoLabels';
-
-const NAME_PREFIX_LENGTH = 5;
-const NAME_SUFFIX_LENGTH = 10;
-
-/** Removes the middle of a long name, since the names of a mission's points usually differ at the end. */
-export const abbreviatePointName = (name: string): string => {
-  const graphemes = [...splitGraphemes(name)];
-  if (graphemes.length <= NAME_PREFIX_LENGTH + NAME_SUFFIX_LENGTH + 1) return name;
-  return [...graphemes.slice(0, NAME_PREFIX_LENGTH), '…', ...graphemes.slice(-NAME_SUFFIX_LENGTH)].join('');
-};
 
 const formatShortDate = (time: number): string =>
   format(time, isThisYear(time) ? 'd MMM' : 'd MMM yyyy', { locale: getDateLocale() });

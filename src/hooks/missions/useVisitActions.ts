@@ -12,6 +12,7 @@ import { restoreSelection } from '@/store/captureSlice';
 import type { RootState } from '@/store/createAppStore';
 import type { ToastRequest } from '@/types/feedback.types';
 import type { VisitOutcome } from '@/types/mission.types';
+import { abbreviatePointName } from '@/utils/abbreviatePointName';
 
 interface VisitActions {
   /** Also clears Capture's selection if it is this point. */
@@ -51,7 +52,7 @@ export const useVisitActions = (): VisitActions => {
   };
 
   const describeVisit = (pointId: string, status: VisitOutcome | 'pending'): string =>
-    t(`capture.marked.${status}`, { name: readPointName(services, pointId) });
+    t(`capture.marked.${status}`, { name: abbreviatePointName(readPointName(services, pointId)) });
 
   /** Shows the toast, with the name of the selected point. A survey in progress keeps its own point. */
   const selectNextPoint = (visitedPointId: string, { message, action }: ToastRequest): void => {
@@ -59,7 +60,9 @@ export const useVisitActions = (): VisitActions => {
 
     const nextPoint = findNextPoint(services, visitedPointId);
     selectPoint(nextPoint?.id ?? null);
-    const nextStep = nextPoint ? t('capture.nextPointIs', { name: nextPoint.name }) : t('capture.allVisited');
+    const nextStep = nextPoint
+      ? t('capture.nextPointIs', { name: abbreviatePointName(nextPoint.name) })
+      : t('capture.allVisited');
     showToast({ message: `${message} ${nextStep}`, action });
   };
 
@@ -85,7 +88,7 @@ export const useVisitActions = (): VisitActions => {
       const { source, target } = move;
       const action = createUndoAction(applyVisitMove(services, move));
       const message = target
-        ? t('missions.visitMove.result', { name: target.name })
+        ? t('missions.visitMove.result', { name: abbreviatePointName(target.name) })
         : describeVisit(source.id, 'pending');
       if (target?.id === getSelection().pointId) selectNextPoint(target.id, { message, action });
       else showToast({ message, action });

@@ -4,7 +4,7 @@ export const guidance = {
   driveThere: 'Drive there',
   noNavigationApp: 'This phone has no navigation app. Install one, then try again.',
   status: {
-    searching: 'Waiting for your position. Move into the open.',
+    searching: 'Waiting for your position. It needs location on and a view of the sky.',
     arrived: 'You have arrived. The point is within the GPS error: look around you.',
     uncertain: 'The point is within the GPS error. Wait in the open for a better position.',
   },

@@ -6,8 +6,8 @@ export const guidance: typeof english.guidance = {
   driveThere: 'Itinéraire',
   noNavigationApp: 'Ce téléphone n’a pas d’application de navigation. Installez-en une, puis réessayez.',
   status: {
-    searching: 'En attente de votre position. Placez-vous à découvert.',
-    arrived: 'Vous y êtes. Le point est dans la marge d’erreur du GPS : regardez autour de vous.',
+    searching: 'En attente de votre position. Il faut la localisation et un ciel dégagé.',
+    arrived: 'Vous y êtes, à l’erreur du GPS près. Regardez autour de vous.',
     uncertain: 'Le point est dans la marge d’erreur du GPS. Attendez à découvert une meilleure position.',
   },
   noCompass: 'Pas de boussole. Suivez le cap {{bearing}} (nord géographique).',

@@ -1,4 +1,4 @@
-import { abbreviatePointName } from './pointLabels';
+import { abbreviatePointName } from './abbreviatePointName';
 
 it.each([
   ['E000757/63041-ab', 'E000757/63041-ab'],

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/createServices';
 import type { MapContainer, PickedMapFile, Tileset } from '@/types/mapFile.types';
 import { getErrorMessage } from '@/utils/errors';
+import { yieldToEventLoop } from '@/utils/scheduling';
 import { describeTileset } from './describeTileset';
 import { detectFormat } from './fileSignatures';
 import { MapFileError } from './mapFileError';
@@ -44,6 +45,7 @@ export const inspectMapFile = async (services: Services, container: MapContainer
     const archive = await (container === 'mbtiles'
       ? prepareMbtiles(services, path)
       : readPmtilesArchive((offset, length) => services.fileStorage.readFileRange(path, offset, length)));
+    await yieldToEventLoop();
     return describeTileset(services.graphics.skia, archive);
   } catch (error) {
     throw error instanceof MapFileError ? error : new MapFileError('damaged', getErrorMessage(error));

@@ -3,6 +3,7 @@ import type { MercatorBounds } from '@/types/mapCluster.types';
 import type { Database } from '@/types/storage.types';
 import { createDataView } from '@/utils/createDataView';
 import { intersectBounds } from '@/utils/mercatorBounds';
+import { yieldToEventLoop } from '@/utils/scheduling';
 import { MapFileError } from './mapFileError';
 import type { TileArchive, TileIndex } from './tileArchive.types';
 import { computeCoverage, computeTileBounds, projectDeclaredBounds } from './tileCoverage';
@@ -53,6 +54,7 @@ export const readMbtilesArchive = async (database: Database): Promise<TileArchiv
   if (missingName) throw new MapFileError('unknownFormat', `missing table=${missingName}`);
   const integrity = database.all<{ quick_check: string }>(sql`pragma quick_check(1)`)[0]?.quick_check;
   if (integrity !== 'ok') throw new MapFileError('damaged', `quick_check=${integrity}`);
+  await yieldToEventLoop();
 
   const [summary] = database.all<Pick<TileArchive, 'minZoom' | 'maxZoom' | 'sampleTile'>>(sql`
     select (select min(zoom_level) from tiles) minZoom, (select max(zoom_level) from tiles) maxZoom, tile_data sampleTile

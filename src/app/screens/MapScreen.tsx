@@ -6,7 +6,10 @@ import { useGetLayerChoicesQuery, useListAllMissionsQuery } from '@/store/mapEnd
 
 export const MapScreen: FC = () => {
   const choicesQuery = useGetLayerChoicesQuery();
-  const missionsQuery = useListAllMissionsQuery();
+  // Every photo refetches the missions, and `isFetching` would render the whole map, even in a hidden tab.
+  const missionsQuery = useListAllMissionsQuery(undefined, {
+    selectFromResult: ({ data, isError }) => ({ data, isError }),
+  });
   const { data: choices } = choicesQuery;
   const { data: missions } = missionsQuery;
 

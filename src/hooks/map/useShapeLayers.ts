@@ -8,11 +8,12 @@ import type { ShapeLayerProps } from '@/types/mapView.types';
 
 /** Returns the missions' layers, then the surveyed spans. */
 export const useShapeLayers = ({ missionId, hasLines }: LayerChoices): ShapeLayerProps[] => {
-  const { data: summaries } = useListMissionLayersQuery(hasLines ? missionId : skipToken);
+  // A skipped query keeps its last data.
+  const scope = useIsFocused() && hasLines ? missionId : skipToken;
+  const { data: summaries } = useListMissionLayersQuery(scope);
   const drawnIds = summaries?.filter(({ isDrawn }) => isDrawn).map(({ id }) => id);
   const { data: geometries } = useGetLayerGeometriesQuery(drawnIds ?? skipToken);
-  // A skipped query keeps its last data.
-  const { data: spanLayer } = useGetSpanLayerQuery(useIsFocused() && hasLines ? missionId : skipToken);
+  const { data: spanLayer } = useGetSpanLayerQuery(scope);
 
   const missionLayers = (summaries ?? []).flatMap(({ id, layerIndex }) => {
     const geometry = geometries?.find((candidate) => candidate.id === id);

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,7 +20,7 @@ interface EmptyMapCardProps {
 export const EmptyMapCard: FC<EmptyMapCardProps> = ({ filter, onShowAll }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: hasContent = true } = useHasMapContentQuery(filter);
+  const { data: hasContent = true } = useHasMapContentQuery(useIsFocused() ? filter : skipToken);
   if (hasContent) return null;
 
   const isFiltered = filter.markerLayers.length < MARKER_LAYERS.length || filter.missionId !== null;

@@ -1,5 +1,4 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { isInList } from '@/services/database/conditions';
 import type { VersionedTable } from '@/services/database/versionedTables';
 import type { Database } from '@/types/storage.types';
 import { getTableShape } from './backupTables';
@@ -21,9 +20,6 @@ const listColumns = (columnNames: string[], alias: string): string =>
 
 export const buildEqualityTest = (columnNames: string[]): SQL =>
   sql.raw(`((${listColumns(columnNames, 'source')}) is (${listColumns(columnNames, 'target')}))`);
-
-export const buildSourceFilter = (columnName: string, values: string[]): SQL =>
-  isInList(sql`source.${sql.identifier(columnName)}`, values);
 
 /** A `from` clause that gives each `source` row of `sourceSchema` its `target`, whose columns are null if it is absent. */
 export const buildRowPairs = (sourceSchema: SchemaName, tableName: string): SQL => {

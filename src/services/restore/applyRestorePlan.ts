@@ -109,14 +109,14 @@ export const applyRestorePlan = async (
       sql`backup.plannedRows where action in ('update', 'remove', 'takeBackup')`,
     );
     await reportStart();
-    restoreSettings(database);
+    const updatedSettingCount = restoreSettings(database);
     await mergeUnversionedRows(database, 'backup', reportStart);
     await restoreTables(database, EARLY_TABLE_NAMES, reportStart);
     const photoResult = await restorePhotos(services, indexDatabase, backup, reportProgress);
     await restoreTables(database, LATE_TABLE_NAMES, reportEnd);
     await mergeExportMarks(database, reportEnd);
     await recordAsLastBackup(services, backup, photoResult.damage, reportEnd);
-    return { ...photoResult, updatedRowCount };
+    return { ...photoResult, updatedRowCount: updatedRowCount + updatedSettingCount };
   };
 
   return runDriveTask(services, 'backup.errors.readFailed', async () => {

@@ -115,14 +115,15 @@ const summarizePlan = (
   database: Database,
   totals: PlanTotal[],
 ): Omit<RestorePlan, 'backup' | 'revision' | 'conflicts'> => {
+  const { addedKeys, updatedKeys } = listRestorableSettings(database);
   const totalsByGroup = groupByKey(totals, ({ groupKey }) => groupKey);
   const requiredTotals = totalsByGroup.get(null) ?? [];
   const countActions = (...actions: PlanTotal['action'][]): RowCounts =>
     sumRowCounts(requiredTotals.filter(({ action }) => actions.includes(action)));
 
   return {
-    addedCounts: { ...countActions('add'), appSettings: listRestorableSettings(database).length },
-    updatedCounts: countActions('update', 'remove'),
+    addedCounts: { ...countActions('add'), appSettings: addedKeys.length },
+    updatedCounts: { ...countActions('update', 'remove'), appSettings: updatedKeys.length },
     repairCount: countActions('files')[PLAN_LISTS.damagedFiles] ?? 0,
     sizeBytes: sumSizes(requiredTotals),
     optionalGroups: [...totalsByGroup].flatMap(([groupKey, groupTotals]) =>

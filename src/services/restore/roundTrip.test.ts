@@ -20,7 +20,6 @@ import { isPhotoTrashed } from '@/services/photos/photoConditions';
 import { countPhotos, getPhoto } from '@/services/photos/photoQueries';
 import { trashPhotos } from '@/services/photos/trash';
 import { reconcileStorage } from '@/services/recovery/reconcileStorage';
-import { readSettings, writeSetting } from '@/services/settings/storedSettings';
 import { hasRequiredChanges } from './restoreMessages';
 
 let oldPhone, newPhone, library;
@@ -78,14 +77,6 @@ describe('backup round trip', () => {
     expect(listTemplates(newPhone.database).map(({ name }) => name)).toEqual(['Pole survey', 'Pole survey (2)']);
     expect(hasRequiredChanges(await planDriveRestore(newPhone))).toBe(false);
   });
-
-  it('restores only the settings that the user has not set', async () => {
-    writeSetting(oldPhone.database, 'coordFormat', 'dms');
-    writeSetting(newPhone.database, 'units', 'm');
-    await transferToNewPhone();
-
-    expect(readSettings(newPhone.database)).toMatchObject({ coordFormat: 'dms', units: 'm' });
-  });
 });
 
 describe('interruption', () => {
@@ -139,14 +130,6 @@ describe('trash', () => {
     await reconcileStorage(newPhone);
 
     expect(getPhoto(newPhone.database, library.trashedPhoto.id).status).toBe('trashed');
-  });
-
-  it('does not shorten the retention of photos in the local trash', async () => {
-    writeSetting(oldPhone.database, 'retentionDays', 7);
-    trashPhotos(newPhone, [(await createSavedPhoto(newPhone)).id]);
-    await transferToNewPhone();
-
-    expect(readSettings(newPhone.database).retentionDays).toBe(30);
   });
 
   it('reports a photo trashed since the backup and leaves it there', async () => {

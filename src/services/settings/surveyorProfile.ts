@@ -14,18 +14,14 @@ export const readLogoUri = ({ database }: { database: Database }): string => {
   return typeof row?.value === 'string' ? row.value : '';
 };
 
-/** Returns the app's settings. */
+/** Writes only the values that change, since a restore skips those that the user has set. Returns the app's settings. */
 export const writeSurveyorProfile = ({ database }: { database: Database }, profile: SurveyorProfile): AppSettings =>
   database.transaction((transaction) => {
-    writeSetting(transaction, 'surveyorName', profile.surveyorName.trim());
-    writeSetting(transaction, 'companyName', profile.companyName.trim());
-    // A restore skips a setting that has a row, so a logo that was never chosen gets none.
-    if (profile.logoUri !== readLogoUri({ database: transaction })) {
-      transaction
-        .insert(appSettings)
-        .values({ key: LOGO_KEY, value: profile.logoUri })
-        .onConflictDoUpdate({ target: appSettings.key, set: { value: profile.logoUri } })
-        .run();
+    const settings = readSettings(transaction);
+    for (const key of ['surveyorName', 'companyName'] as const) {
+      if (profile[key].trim() !== settings[key]) writeSetting(transaction, key, profile[key].trim());
     }
+    if (profile.logoUri !== readLogoUri({ database: transaction }))
+      writeSetting(transaction, LOGO_KEY, profile.logoUri);
     return readSettings(transaction);
   });

@@ -9,6 +9,7 @@ import { ViewAdaptersContext } from '@/contexts/ViewAdaptersContext';
 import { isCorruptionError } from '@/services/database/databaseDamage';
 import type { StartupProgress } from '@/services/recovery/openServices';
 import { quarantineDatabase } from '@/services/recovery/rebuildDatabase';
+import { serviceApi } from '@/store/serviceApi';
 import type { Adapters } from '@/types/adapters.types';
 import { RootNavigator } from './navigation/RootNavigator';
 import { DamagedDatabaseScreen } from './screens/DamagedDatabaseScreen';
@@ -23,7 +24,7 @@ interface AppContentProps {
 /** Starts the services behind the splash screen, then shows the navigator or the cause of the failure. */
 export const AppContent: FC<AppContentProps> = ({ adapters }) => {
   const [startup, setStartup] = useState<AppRuntime | StartupProgress | { error: unknown } | null>(null);
-  const photoFileLock = startup && 'services' in startup ? startup.services.photoFileLock : null;
+  const runtime = startup && 'services' in startup ? startup : null;
 
   const runStartup = useCallback(
     (preparation?: Promise<void>) => {
@@ -39,6 +40,9 @@ export const AppContent: FC<AppContentProps> = ({ adapters }) => {
     if (startup) hideSplashScreen();
   }, [startup]);
 
+  // Cancels the timers of the query cache, which would outlive the store.
+  useEffect(() => () => void runtime?.store.dispatch(serviceApi.util.resetApiState()), [runtime]);
+
   const handleRetry = (): void => {
     setStartup(null);
     runStartup();
@@ -47,8 +51,11 @@ export const AppContent: FC<AppContentProps> = ({ adapters }) => {
   const handleRebuild = useCallback((): void => {
     setStartup({ task: 'rebuild', fraction: 0 });
     // A render in progress still uses the connection.
-    runStartup(photoFileLock?.runExclusively(() => quarantineDatabase(adapters)) ?? quarantineDatabase(adapters));
-  }, [adapters, photoFileLock, runStartup]);
+    runStartup(
+      runtime?.services.photoFileLock.runExclusively(() => quarantineDatabase(adapters)) ??
+        quarantineDatabase(adapters),
+    );
+  }, [adapters, runtime, runStartup]);
 
   const renderFailure = (phase: 'startup' | 'render', error: unknown, onRetry: () => void): ReactNode =>
     isCorruptionError(error) ? (

@@ -3,7 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import initSqlJs from 'sql.js';
 import { installFakeNativeModules } from '@test/fakes/installFakeNativeModules';
 import { mountEntryPoint } from '@test/support/mountEntryPoint';
-import * as deferredScreens from '@/app/navigation/deferredScreens';
+import { deferredScreens } from '@/app/navigation/deferredScreens';
 
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));

@@ -15,22 +15,7 @@ import { useLanguageSetting } from '@/hooks/settings/useLanguageSetting';
 import { palette } from '@/theme/palette';
 import type { RootStackParamList } from '@/types/navigation.types';
 import { buildInitialState } from './buildInitialState';
-import {
-  loadBackupScreen,
-  loadDeliverySettingsScreen,
-  loadExportScreen,
-  loadGuidanceScreen,
-  loadListedValuesScreen,
-  loadMapFilesScreen,
-  loadMissionLayersScreen,
-  loadMissionUpdateScreen,
-  loadNewMissionScreen,
-  loadMissionSettingsScreen,
-  loadHistoryEntryScreen,
-  loadPointDetailScreen,
-  loadPointPickerScreen,
-  loadStorageScreen,
-} from './deferredScreens';
+import { deferredScreens } from './deferredScreens';
 import { IncomingFileRouter } from './IncomingFileRouter';
 import { TabNavigator } from './TabNavigator';
 
@@ -65,20 +50,20 @@ export const RootNavigator: FC<RootNavigatorProps> = ({ startsAtBackup }) => {
         <Stack.Screen name="Templates" component={TemplatesScreen} />
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
-        <Stack.Screen name="MissionSettings" getComponent={loadMissionSettingsScreen} />
-        <Stack.Screen name="ListedValues" getComponent={loadListedValuesScreen} />
-        <Stack.Screen name="HistoryEntry" getComponent={loadHistoryEntryScreen} />
-        <Stack.Screen name="PointDetail" getComponent={loadPointDetailScreen} />
-        <Stack.Screen name="MapFiles" getComponent={loadMapFilesScreen} />
-        <Stack.Screen name="MissionLayers" getComponent={loadMissionLayersScreen} />
-        <Stack.Screen name="Guidance" getComponent={loadGuidanceScreen} />
-        <Stack.Screen name="PointPicker" getComponent={loadPointPickerScreen} />
-        <Stack.Screen name="NewMission" getComponent={loadNewMissionScreen} />
-        <Stack.Screen name="MissionUpdate" getComponent={loadMissionUpdateScreen} />
-        <Stack.Screen name="Export" getComponent={loadExportScreen} />
-        <Stack.Screen name="DeliverySettings" getComponent={loadDeliverySettingsScreen} />
-        <Stack.Screen name="Storage" getComponent={loadStorageScreen} />
-        <Stack.Screen name="Backup" getComponent={loadBackupScreen} />
+        <Stack.Screen name="MissionSettings" getComponent={deferredScreens.loadMissionSettingsScreen} />
+        <Stack.Screen name="ListedValues" getComponent={deferredScreens.loadListedValuesScreen} />
+        <Stack.Screen name="HistoryEntry" getComponent={deferredScreens.loadHistoryEntryScreen} />
+        <Stack.Screen name="PointDetail" getComponent={deferredScreens.loadPointDetailScreen} />
+        <Stack.Screen name="MapFiles" getComponent={deferredScreens.loadMapFilesScreen} />
+        <Stack.Screen name="MissionLayers" getComponent={deferredScreens.loadMissionLayersScreen} />
+        <Stack.Screen name="Guidance" getComponent={deferredScreens.loadGuidanceScreen} />
+        <Stack.Screen name="PointPicker" getComponent={deferredScreens.loadPointPickerScreen} />
+        <Stack.Screen name="NewMission" getComponent={deferredScreens.loadNewMissionScreen} />
+        <Stack.Screen name="MissionUpdate" getComponent={deferredScreens.loadMissionUpdateScreen} />
+        <Stack.Screen name="Export" getComponent={deferredScreens.loadExportScreen} />
+        <Stack.Screen name="DeliverySettings" getComponent={deferredScreens.loadDeliverySettingsScreen} />
+        <Stack.Screen name="Storage" getComponent={deferredScreens.loadStorageScreen} />
+        <Stack.Screen name="Backup" getComponent={deferredScreens.loadBackupScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,7 +4,7 @@ import { CaptureScreen } from '@/app/screens/CaptureScreen';
 import { LibraryScreen } from '@/app/screens/LibraryScreen';
 import { TabBar } from '@/components/navigation/TabBar';
 import type { TabParamList } from '@/types/navigation.types';
-import { loadMapScreen, loadMissionNavigator, loadSettingsScreen } from './deferredScreens';
+import { deferredScreens } from './deferredScreens';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -12,8 +12,8 @@ export const TabNavigator: FC = () => (
   <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
     <Tab.Screen name="Capture" component={CaptureScreen} />
     <Tab.Screen name="Library" component={LibraryScreen} />
-    <Tab.Screen name="Map" getComponent={loadMapScreen} />
-    <Tab.Screen name="Missions" getComponent={loadMissionNavigator} />
-    <Tab.Screen name="Settings" getComponent={loadSettingsScreen} />
+    <Tab.Screen name="Map" getComponent={deferredScreens.loadMapScreen} />
+    <Tab.Screen name="Missions" getComponent={deferredScreens.loadMissionNavigator} />
+    <Tab.Screen name="Settings" getComponent={deferredScreens.loadSettingsScreen} />
   </Tab.Navigator>
 );

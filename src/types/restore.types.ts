@@ -8,6 +8,7 @@ export interface OptionalGroup {
   groupKey: string;
   /** `deleted` rows are left out by default, and `freed` images included. */
   kind: 'deleted' | 'freed';
+  missionId: string | null;
   missionName: string | null;
   rowCounts: RowCounts;
   sizeBytes: number;
@@ -41,6 +42,9 @@ export interface RestorePlan {
   locallyTrashedCount: number;
 }
 
+/** The mission whose freed images the user has asked for. */
+export type RestoreScope = Pick<OptionalGroup, 'missionId'>;
+
 export interface RestoreChoices {
   /** The optional groups to include. */
   groupKeys: string[];
@@ -58,6 +62,7 @@ export interface RestoreResult {
 
 export interface RestoreReviewRequest {
   plan: RestorePlan;
+  defaultChoices: RestoreChoices;
   /** Takes null if the user cancels. */
   onClose: (choices: RestoreChoices | null) => void;
 }

@@ -39,7 +39,7 @@ export const BackupScreen: FC<RootScreenProps<'Backup'>> = ({ navigation }) => {
           variant={needsRestore ? 'primary' : 'secondary'}
           label={t('backup.restore')}
           hint={t('backup.restoreHint')}
-          onPress={startRestore}
+          onPress={() => startRestore()}
         />
         <BackupAction
           icon="fact-check"

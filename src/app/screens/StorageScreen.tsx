@@ -35,7 +35,7 @@ export const StorageScreen: FC<RootScreenProps<'Storage'>> = ({ navigation }) =>
               <MissionUsageCard
                 usage={missionUsage}
                 onFreeUp={() => freeUpSpace(missionUsage.missionId)}
-                onRestore={startRestore}
+                onRestore={() => startRestore(missionUsage)}
               />
             )}
           />

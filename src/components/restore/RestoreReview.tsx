@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useExitGuard } from '@/hooks/navigation/useExitGuard';
 import { formatByteSize } from '@/i18n/localizedFormats';
 import { formatBackupTime } from '@/services/backup/backupMessages';
-import { computeRestoreSize, getDefaultChoices } from '@/services/restore/planRestore';
+import { computeRestoreSize } from '@/services/restore/planRestore';
 import { hasRequiredChanges } from '@/services/restore/restoreMessages';
 import { spacing } from '@/theme/dimensions';
 import type { RestoreChoices, RestoreReviewRequest } from '@/types/restore.types';
@@ -21,9 +21,9 @@ import { OptionalGroupList } from './OptionalGroupList';
 import { RestoreSummaryCard } from './RestoreSummaryCard';
 
 /** Shows what a restore changes, and takes the user's choices. Back cancels it. */
-export const RestoreReview: FC<RestoreReviewRequest> = ({ plan, onClose }) => {
+export const RestoreReview: FC<RestoreReviewRequest> = ({ plan, defaultChoices, onClose }) => {
   const { t } = useTranslation();
-  const [choices, setChoices] = useState(() => getDefaultChoices(plan));
+  const [choices, setChoices] = useState(defaultChoices);
   const sizeBytes = computeRestoreSize(plan, choices);
   useExitGuard(true, () => onClose(null));
 

@@ -10,11 +10,11 @@ import { readRestoredSettings } from '@/services/restore/restoreSettings';
 import { replaceSettings } from '@/store/settingsSlice';
 import { useAppDispatch } from '@/store/storeHooks';
 import type { ValidBackup } from '@/types/backup.types';
-import type { RestoreChoices, RestorePlan, RestoreReviewRequest } from '@/types/restore.types';
+import type { RestoreChoices, RestorePlan, RestoreReviewRequest, RestoreScope } from '@/types/restore.types';
 import { useSelectBackup } from './useSelectBackup';
 
 interface RestoreFlow {
-  startRestore: () => void;
+  startRestore: (scope?: RestoreScope) => void;
   /** The plan that is waiting for the user's choices. */
   review: RestoreReviewRequest | null;
 }
@@ -30,8 +30,10 @@ export const useRestoreBackup = (): RestoreFlow => {
   const selectBackup = useSelectBackup();
   const [review, setReview] = useState<RestoreReviewRequest | null>(null);
 
-  const requestChoices = (plan: RestorePlan): Promise<RestoreChoices | null> =>
-    new Promise<RestoreChoices | null>((onClose) => setReview({ plan, onClose })).finally(() => setReview(null));
+  const requestChoices = (plan: RestorePlan, defaultChoices: RestoreChoices): Promise<RestoreChoices | null> =>
+    new Promise<RestoreChoices | null>((onClose) => setReview({ plan, defaultChoices, onClose })).finally(() =>
+      setReview(null),
+    );
 
   const reloadSettings = (): void => {
     const settings = readRestoredSettings(services);
@@ -39,13 +41,14 @@ export const useRestoreBackup = (): RestoreFlow => {
     applyLanguage(settings.language);
   };
 
-  const restoreBackup = async (backup: ValidBackup): Promise<void> => {
+  const restoreBackup = async (backup: ValidBackup, scope?: RestoreScope): Promise<void> => {
     const plan = await runWithProgress(i18n.t('restore.comparing'), (control) =>
       planRestore(services, backup, control),
     );
     // An empty plan is applied too: it may bring export records and file numbers, and it updates the backup status.
     const isEmpty = !hasRequiredChanges(plan) && plan.optionalGroups.length === 0;
-    const choices = isEmpty ? getDefaultChoices(plan) : await requestChoices(plan);
+    const defaultChoices = getDefaultChoices(plan, scope);
+    const choices = isEmpty ? defaultChoices : await requestChoices(plan, defaultChoices);
     if (!choices) return;
 
     const result = await runWithProgress(i18n.t(isEmpty ? 'restore.comparing' : 'restore.restoring'), (control) =>
@@ -59,5 +62,5 @@ export const useRestoreBackup = (): RestoreFlow => {
     );
   };
 
-  return { review, startRestore: () => runAction(() => selectBackup(restoreBackup)) };
+  return { review, startRestore: (scope) => runAction(() => selectBackup((backup) => restoreBackup(backup, scope))) };
 };

@@ -8,7 +8,14 @@ import type { Services } from '@/services/createServices';
 import { readRevision } from '@/services/database/versionedTables';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
 import type { PhotoFileSet, ValidBackup } from '@/types/backup.types';
-import type { OptionalGroup, RestoreChoices, RestoreConflict, RestorePlan, RowCounts } from '@/types/restore.types';
+import type {
+  OptionalGroup,
+  RestoreChoices,
+  RestoreConflict,
+  RestorePlan,
+  RestoreScope,
+  RowCounts,
+} from '@/types/restore.types';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter, SHORT_YIELD_INTERVAL_MS, type ProgressReporter } from '@/utils/createProgressReporter';
@@ -93,7 +100,14 @@ const buildOptionalGroup = (database: Database, groupKey: string, totals: PlanTo
     sql`select name as value from backup.missions where id = ${missionId}
       union all select missionName from backup.photos where missionId = ${missionId} limit 1`,
   );
-  return { groupKey, kind, missionName, rowCounts: sumRowCounts(totals), sizeBytes: sumSizes(totals) };
+  return {
+    groupKey,
+    kind,
+    missionId: missionId || null,
+    missionName,
+    rowCounts: sumRowCounts(totals),
+    sizeBytes: sumSizes(totals),
+  };
 };
 
 /** Several totals can have the same table, action and group. */
@@ -159,9 +173,14 @@ export const planRestore = (services: Services, backup: ValidBackup, control: Ta
     });
   });
 
-/** Includes the freed images, leaves out what was deleted, and keeps the phone's side of each conflict. */
-export const getDefaultChoices = ({ optionalGroups }: RestorePlan): RestoreChoices => ({
-  groupKeys: optionalGroups.filter(({ kind }) => kind === 'freed').map(({ groupKey }) => groupKey),
+/**
+ * Includes the freed images, of every mission unless `scope` names one. Leaves out what was deleted, and keeps the
+ * phone's side of each conflict.
+ */
+export const getDefaultChoices = ({ optionalGroups }: RestorePlan, scope?: RestoreScope): RestoreChoices => ({
+  groupKeys: optionalGroups
+    .filter(({ kind, missionId }) => kind === 'freed' && (!scope || missionId === scope.missionId))
+    .map(({ groupKey }) => groupKey),
   backupConflictKeys: [],
 });
 

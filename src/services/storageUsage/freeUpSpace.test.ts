@@ -5,6 +5,7 @@ import {
   createPhoneWithDrive,
   createSampleLibrary,
   findDrivePath,
+  planDriveRestore,
   readPhoneContent,
   readTables,
   restoreFromDrive,
@@ -13,6 +14,7 @@ import { createTestServices } from '@test/support/createTestServices';
 import { createTaskControl } from '@test/support/taskControls';
 import { readBackupStatus } from '@/services/backup/backupStatus';
 import { editPhoto } from '@/services/photos/editPhoto';
+import { getDefaultChoices } from '@/services/restore/planRestore';
 import { openSurveyForm } from '@/services/surveys/openDraft';
 import { planImageRemoval, removePhotoImages } from './freeUpSpace';
 import { readStorageUsage } from './readStorageUsage';
@@ -103,6 +105,17 @@ describe('a freed photo', () => {
 
     expect(readPhoneContent(phone)).toEqual(expectedContent);
   });
+
+  it.each([true, false])(
+    'is selected for a restore only with its own mission, isOwnMission=%s',
+    async (isOwnMission) => {
+      const scope = { missionId: isOwnMission ? missionId : null };
+
+      expect(getDefaultChoices(await planDriveRestore(phone), scope).groupKeys).toEqual(
+        isOwnMission ? [`freed/${missionId}`] : [],
+      );
+    },
+  );
 
   it('comes whole to a new phone', async () => {
     await backUpToDrive(phone);

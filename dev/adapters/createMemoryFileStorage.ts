@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { FileStorage } from '@/types/storage.types';
+import { concatenateBytes } from '@/utils/concatenateBytes';
 
 export const MEMORY_URI_PREFIX = 'memory:///';
 
@@ -63,14 +64,8 @@ export const createMemoryFileStorage = (
       return {
         write: (bytes) => void chunks.push(bytes.slice()),
         close: () => {
-          const content = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-          let offset = 0;
-          for (const chunk of chunks) {
-            content.set(chunk, offset);
-            offset += chunk.length;
-          }
           deleteFile(path);
-          createFile(path, content);
+          createFile(path, concatenateBytes(chunks));
         },
       };
     },

@@ -6,9 +6,9 @@ import { bundledFonts } from '@/assets/bundledFonts';
 import glyphArchive from '@/assets/glyphs/notoSans.zip';
 import type { Adapters } from '@/types/adapters.types';
 import { updateSimulator } from '../simulator/simulatorState';
+import { createMemoryDrive } from './createMemoryDrive';
 import { createPreviewAudio } from './createPreviewAudio';
 import { createPreviewDatabase } from './createPreviewDatabase';
-import { createPreviewExternalStorage } from './createPreviewExternalStorage';
 import { createPreviewFileStorage } from './createPreviewFileStorage';
 import { createPreviewPermission } from './createPreviewPermission';
 import { createMemoryMapFileAccess } from './map/createMemoryMapFileAccess';
@@ -39,13 +39,15 @@ const readAsset = async (assetModuleId: number): Promise<Uint8Array> =>
 export const createPreviewAdapters = async (storageName: string): Promise<Adapters> => {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
   const fileStorage = await createPreviewFileStorage(storageName);
+  // Every `?seed=` has the same drive, so that one can restore the backup of another.
+  const drive = createMemoryDrive(fileStorage, await createPreviewFileStorage('jalon-external-drive'));
   registerMapProtocols(sqlJs, fileStorage);
   return {
     ...(await createPreviewDatabase(sqlJs, storageName, fileStorage)),
     openTemporaryDatabase: (bytes) => Promise.resolve(openSqlJsDatabase(sqlJs, bytes)),
     openDatabaseFile: (path) => openMemoryDatabaseFile(sqlJs, fileStorage, path),
     fileStorage,
-    externalStorage: await createPreviewExternalStorage(fileStorage),
+    externalStorage: { pickDirectory: () => Promise.resolve(drive) },
     mapFileAccess: createMemoryMapFileAccess(fileStorage, pickPreviewFile, () => readAsset(glyphArchive)),
     preferences: {
       getItem: (key) => Promise.resolve(localStorage.getItem(`${storageName}-${key}`)),

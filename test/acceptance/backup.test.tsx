@@ -62,7 +62,7 @@ describe('backup screen', () => {
     expect(await screen.findByText(/^Up to date · today at \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
-  it('shows what a restore adds and changes nothing if the user cancels', async () => {
+  it('restores nothing if the user leaves the list of what it adds', async () => {
     await createSampleLibrary(oldPhone);
     await backUpToDrive(oldPhone);
     await startRestore();

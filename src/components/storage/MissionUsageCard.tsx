@@ -46,7 +46,7 @@ export const MissionUsageCard: FC<MissionUsageCardProps> = ({ usage, onFreeUp, o
           <Button
             icon="settings-backup-restore"
             variant="secondary"
-            label={t('storage.bringBack')}
+            label={t('storage.restoreImages')}
             onPress={onRestore}
           />
         </>

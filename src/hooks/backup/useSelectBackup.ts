@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { describeFoundBackup } from '@/services/backup/backupMessages';
-import { getInstallationId } from '@/services/backup/backupStatus';
+import { ensureInstallationId } from '@/services/backup/backupStatus';
 import { findBackups, releaseBackups, requireValidBackup } from '@/services/backup/findBackups';
 import type { FoundBackup, ValidBackup } from '@/types/backup.types';
 
@@ -15,7 +15,7 @@ export const useSelectBackup = (): ((task: BackupTask) => Promise<void>) => {
   const { runWithProgress, requestChoice } = useFeedback();
 
   const requestBackup = async (backups: FoundBackup[]): Promise<FoundBackup | null> => {
-    const installationId = await getInstallationId(services);
+    const installationId = await ensureInstallationId(services);
     return requestChoice({
       title: t('backup.choice.title'),
       message: t('backup.choice.message'),

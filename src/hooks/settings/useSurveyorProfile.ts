@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -5,7 +6,7 @@ import { useSingleFlight } from '@/hooks/feedback/useSingleFlight';
 import { readLogoUri, writeSurveyorProfile, type SurveyorProfile } from '@/services/settings/surveyorProfile';
 import { encodeLogo } from '@/services/stamp/encodeLogo';
 import { replaceSettings } from '@/store/settingsSlice';
-import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
+import { useAppDispatch, useAppSettings } from '@/store/storeHooks';
 
 interface SurveyorProfileForm {
   profile: SurveyorProfile;
@@ -21,15 +22,14 @@ export const useSurveyorProfile = (onSaved: () => void): SurveyorProfileForm => 
   const { runAction } = useFeedback();
   const { runSingleFlight } = useSingleFlight();
   const dispatch = useAppDispatch();
-  const { surveyorName, companyName } = useAppSelector(({ settings }) => settings);
-  const [logoUri] = useState(() => readLogoUri(services));
-  const [profile, setProfile] = useState({ surveyorName, companyName, logoUri });
+  const { surveyorName, companyName } = useAppSettings();
+  const [savedProfile] = useState(() => ({ surveyorName, companyName, logoUri: readLogoUri(services) }));
+  const [profile, setProfile] = useState(savedProfile);
   const editProfile = (values: Partial<SurveyorProfile>): void => setProfile((current) => ({ ...current, ...values }));
 
   return {
     profile,
-    isDirty:
-      profile.surveyorName !== surveyorName || profile.companyName !== companyName || profile.logoUri !== logoUri,
+    isDirty: !isDeepEqual(profile, savedProfile),
     editProfile,
     chooseLogo: () =>
       runSingleFlight(async () => {

@@ -33,5 +33,5 @@ export const settings = {
   shortenRetentionMessage:
     'Photos that have been in the trash for longer will be deleted forever when Jalon next starts.',
   shortenRetention: 'Keep {{count}} days',
-  privacy: 'Your photos, notes and positions stay on this phone until you share or export them.',
+  privacy: 'Your photos, notes and positions stay on this phone until you share them, export them or back them up.',
 };

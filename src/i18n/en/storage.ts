@@ -18,7 +18,7 @@ export const storage = {
   freeUp: 'Free up space',
   freeUpShort: 'Free up space',
   freeUpMission: 'Free up space: {{name}}',
-  bringBack: 'Restore the images',
+  restoreImages: 'Restore the images',
   checking: 'Backing up and checking',
   removing: 'Freeing up space',
   confirmTitle: 'Free up {{size}}?',

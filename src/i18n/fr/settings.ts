@@ -37,5 +37,5 @@ export const settings: typeof english.settings = {
     'Les photos qui y sont depuis plus longtemps seront supprimées définitivement au prochain démarrage de Jalon.',
   shortenRetention: 'Conserver {{count}} jours',
   privacy:
-    'Vos photos, notes et positions restent sur ce téléphone jusqu’à ce que vous les partagiez ou les exportiez.',
+    'Vos photos, notes et positions restent sur ce téléphone jusqu’à ce que vous les partagiez, les exportiez ou les sauvegardiez.',
 };

@@ -20,7 +20,7 @@ export const storage: typeof english.storage = {
   freeUp: 'Libérer de l’espace',
   freeUpShort: 'Libérer',
   freeUpMission: 'Libérer de l’espace : {{name}}',
-  bringBack: 'Restaurer les images',
+  restoreImages: 'Restaurer les images',
   checking: 'Sauvegarde et vérification',
   removing: 'Libération de l’espace',
   confirmTitle: 'Libérer {{size}} ?',

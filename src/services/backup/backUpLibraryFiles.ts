@@ -47,9 +47,9 @@ export const backUpLibraryFiles = async (
   const previouslyDamagedIds = new Set((await readLastBackup(services))?.damagedPhotoIds);
   const result = { copiedBytes: 0, repairableCount: 0, absentImageCount: 0, damage: createDamageReport() };
 
-  /** Reads the original, and flags the photo if it is damaged. */
-  const isOriginalDamaged = async (photoId: string): Promise<boolean> =>
-    (await readIntactOriginal(services, getPhoto(database, photoId))) === null;
+  /** Resolves to whether the original is intact, and flags the photo if it is not. */
+  const verifyOriginal = async (photoId: string): Promise<boolean> =>
+    (await readIntactOriginal(services, getPhoto(database, photoId))) !== null;
 
   const isUnchanged = ([photoId, phoneState, hasEveryRecord, fileNames, sizes]: RecordedPhoto): boolean => {
     if (!hasEveryRecord || phoneState === 'damaged' || previouslyDamagedIds.has(photoId)) return false;
@@ -64,7 +64,7 @@ export const backUpLibraryFiles = async (
     const phoneSize = fileStorage.getFileSize(original.path);
     const hasExpectedSize = phoneSize === (getDriveExpectation(original).sizeBytes ?? phoneSize);
     const needsVerification = phoneState === 'damaged' || (phoneState === 'present' && !hasExpectedSize);
-    const isDamaged = needsVerification && (await isOriginalDamaged(photoId));
+    const isDamaged = needsVerification && !(await verifyOriginal(photoId));
 
     const photoDirectory = directoryCache.ensureDirectory(getPhotoSegments(photoId));
     const { verifiedFiles, copiedFiles, missingFiles } = await backUpPhotoFiles(
@@ -76,7 +76,7 @@ export const backUpLibraryFiles = async (
 
     const isOriginalMissing = missingFiles.includes(original);
     const isOnAnotherDrive = isOriginalMissing && phoneState === 'freed' && original.copyDigest === null;
-    if (isOriginalMissing && phoneState === 'present') await isOriginalDamaged(photoId);
+    if (isOriginalMissing && phoneState === 'present') await verifyOriginal(photoId);
     if (isOnAnotherDrive) result.absentImageCount += 1;
     if (isDamaged && !isOriginalMissing) result.repairableCount += 1;
     const damagedFiles = missingFiles.filter((file) => isSourceFile(file) && !(isOnAnotherDrive && file === original));

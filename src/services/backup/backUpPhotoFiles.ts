@@ -19,7 +19,7 @@ type Verification = 'size' | 'content';
 
 const verifyCopy = async (services: Services, file: PhotoFile, copy: ExternalFile): Promise<MeasuredDigest | null> => {
   const { fileStorage, temporaryFiles } = services;
-  // Nothing vouches for a copy that an interrupted backup has left, unless the phone's file is the shorter one.
+  // A copy without a recorded hash, left by an interrupted backup, is kept only if it is longer than the phone's file.
   const isUnverifiable = file.copyDigest === null && file.rowDigest.sha256 === null;
   if (isUnverifiable && copy.getSize() <= (fileStorage.getFileSize(file.path) ?? 0)) return null;
 

@@ -14,7 +14,7 @@ const RESTORED_DIRECTORIES_KEY = 'restoredDirectoryNames';
 const INSTALLATION_ID_LENGTH = 8;
 
 /** Creates the id on first use. */
-export const getInstallationId = async ({ preferences }: Services): Promise<string> => {
+export const ensureInstallationId = async ({ preferences }: Services): Promise<string> => {
   const storedId = await preferences.getItem(INSTALLATION_ID_KEY);
   if (storedId !== null) return storedId;
 

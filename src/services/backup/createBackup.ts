@@ -19,7 +19,7 @@ import type { TaskControl } from '@/types/task.types';
 import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
 import { UserFacingError } from '@/utils/errors';
 import { backUpLibraryFiles } from './backUpLibraryFiles';
-import { getInstallationId, listRestoredDirectoryNames, readReplicaId, writeLastBackup } from './backupStatus';
+import { ensureInstallationId, listRestoredDirectoryNames, readReplicaId, writeLastBackup } from './backupStatus';
 import { requireValidBackup, stageLatestBackup } from './findBackups';
 import { mergeIntoIndex } from './mergeIntoIndex';
 import { publishIndex } from './publishIndex';
@@ -41,7 +41,7 @@ const openBackupDirectory = async (
   services: Services,
   pickedDirectory: ExternalDirectory,
 ): Promise<ExternalDirectory> => {
-  const ownName = getInstallationDirectoryName(await getInstallationId(services));
+  const ownName = getInstallationDirectoryName(await ensureInstallationId(services));
   const knownNames = [ownName, ...(await listRestoredDirectoryNames(services))];
   if (pickedDirectory.name === ownName) return pickedDirectory;
   if (listIndexFiles(pickedDirectory).length > 0) {
@@ -113,7 +113,7 @@ export const withNewBackup = async <Result>(
 ): Promise<Result> => {
   const { database, fileStorage } = services;
   const directory = await openBackupDirectory(services, pickedDirectory);
-  const installationId = await getInstallationId(services);
+  const installationId = await ensureInstallationId(services);
   const source = { directory, installationId, location: formatLocation(pickedDirectory, directory) };
   await removeDeletedPhotos(services);
   const revision = readRevision(database);

@@ -76,9 +76,8 @@ export const findBackups = (
         backups.push(latestBackup);
         if (latestBackup.status !== 'valid') continue;
 
-        for (const indexFile of indexFiles.filter(({ fileName }) =>
-          latestBackup.retainedFileNames.includes(fileName),
-        )) {
+        const retainedFiles = indexFiles.filter(({ fileName }) => latestBackup.retainedFileNames.includes(fileName));
+        for (const indexFile of retainedFiles) {
           const backup = await stageLatestBackup(services, source, [indexFile], { onBatchEnd });
           if (backup.status === 'valid') backups.push({ ...backup, isRetained: true });
         }

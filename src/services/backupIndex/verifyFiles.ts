@@ -9,7 +9,7 @@ const getPhoneExpectation = ({ rowDigest, copyDigest }: PhotoFile): FileDigest =
   sizeBytes: rowDigest.sizeBytes ?? copyDigest?.sizeBytes ?? null,
 });
 
-/** Each side is judged by the hash that was recorded for it, so a disagreement never replaces an intact file. */
+/** Each side is compared with the hash that was recorded for it, so a disagreement never replaces an intact file. */
 export const getDriveExpectation = (file: PhotoFile): FileDigest =>
   file.copyDigest?.sha256 ? file.copyDigest : getPhoneExpectation(file);
 

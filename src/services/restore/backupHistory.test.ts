@@ -10,7 +10,7 @@ import {
 } from '@test/support/backup';
 import { createSavedPhoto, getSmallJpeg, listPhotos } from '@test/support/records';
 import { buildFormValues, createSurveyJob, POLE_TEMPLATE } from '@test/support/surveys';
-import { getInstallationId } from '@/services/backup/backupStatus';
+import { ensureInstallationId } from '@/services/backup/backupStatus';
 import { recordVisit } from '@/services/missions/pointVisits';
 import { editPhoto } from '@/services/photos/editPhoto';
 import { getPhoto } from '@/services/photos/photoQueries';
@@ -34,7 +34,7 @@ const readRecords = ({ database }) =>
 /** The model of one phone. `heldRecords` and `heldPhotoIds` are what its finished backups have held. */
 const createPhoneModel = async (services) => ({
   services,
-  installationId: await getInstallationId(services),
+  installationId: await ensureInstallationId(services),
   hasBackup: false,
   heldRecords: new Map(),
   heldPhotoIds: new Set(),

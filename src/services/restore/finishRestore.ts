@@ -50,7 +50,12 @@ export const recordAsLastBackup = async (
   }
   const knownState = lastBackup?.createdAt === createdAt ? lastBackup : null;
   await writeLastBackup(services, {
-    ...{ createdAt, location, photoCount, installationId, replicaId, revision },
+    createdAt,
+    location,
+    photoCount,
+    installationId,
+    replicaId,
+    revision,
     checkedAt: knownState?.checkedAt,
     damagedFileCount: Math.max(damage.fileCount, knownState?.damagedFileCount ?? 0),
     damagedPhotoIds: [...new Set([...damage.photoIds, ...(knownState?.damagedPhotoIds ?? [])])],

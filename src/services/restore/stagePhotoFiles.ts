@@ -57,7 +57,7 @@ export const stagePhotoFiles = async (
     absentFiles.length > 0 ? directoryCache.findDirectory(getPhotoSegments(row.rowKey)) : undefined;
   const copies = driveDirectory?.listEntries().files;
   for (const file of absentFiles) {
-    // Nothing vouches for a copy that an interrupted backup has left, unless the row has its hash.
+    // A copy that an interrupted backup has left can be verified only if the row has its hash.
     const copy = file.copyDigest || file.rowDigest.sha256 ? copies?.get(file.fileName) : undefined;
     if (copy) digests.set(file, await stageDriveFile(services, file, copy, stagingDirectory));
   }
@@ -78,7 +78,7 @@ export const stagePhotoFiles = async (
   };
 };
 
-/** Flushes the staged files and moves them into `photos/`, which so only ever receives complete files. */
+/** Flushes the staged files and moves them into `photos/`, which therefore receives only complete files. */
 export const installPhotoFiles = async (
   { fileStorage }: Services,
   { row, hasDirectory, stagedFiles }: StagedPhoto,

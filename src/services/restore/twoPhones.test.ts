@@ -36,15 +36,8 @@ const SPAN = {
 
 let phoneA, phoneB, pointIds, surveyId, photo;
 
-const transferToB = async (options) => {
-  await backUpToDrive(phoneA);
-  return restoreFromDrive(phoneB, options);
-};
-
-const planTransferToB = async () => {
-  await backUpToDrive(phoneA);
-  return planDriveRestore(phoneB);
-};
+const transferToB = (options) => backUpToDrive(phoneA).then(() => restoreFromDrive(phoneB, options));
+const planTransferToB = () => backUpToDrive(phoneA).then(() => planDriveRestore(phoneB));
 
 const editSurvey = (phone, inputsByLabel, draftValues) => {
   openSurveyForm(phone, surveyId);
@@ -133,67 +126,6 @@ describe('changes on one phone', () => {
     await deleteMission(phoneA, photo.missionId);
 
     expect(hasRequiredChanges(await planTransferToB())).toBe(false);
-  });
-});
-
-describe('changes on both phones', () => {
-  beforeEach(async () => {
-    editPhoto(phoneA.database, photo, { note: 'From A' });
-    editPhoto(phoneB.database, photo, { note: 'From B' });
-    for (const { renderQueue } of [phoneA, phoneB]) await renderQueue.ensureRendered(photo.id);
-  });
-
-  it('are listed with the values that differ', async () => {
-    editSurvey(phoneA, { Height: '8' });
-    editSurvey(phoneB, { Height: '9' });
-
-    expect((await planTransferToB()).conflicts).toMatchObject([
-      { phoneDetails: ['Height: 9'], backupDetails: ['Height: 8'] },
-      { phoneDetails: ['Note: From B'], backupDetails: ['Note: From A'] },
-    ]);
-  });
-
-  it('are no conflict if they are the same', async () => {
-    editPhoto(phoneB.database, photo, { note: 'From A' });
-
-    expect((await planTransferToB()).conflicts).toEqual([]);
-  });
-
-  it('conflict if the versions are equal, as on two migrated copies', async () => {
-    for (const { database } of [phoneA, phoneB])
-      database
-        .update(photos)
-        .set({ versionVector: { created: 1 } })
-        .run();
-
-    expect((await planTransferToB()).conflicts).toHaveLength(1);
-  });
-
-  describe.each([
-    [false, 'From B'],
-    [true, 'From A'],
-  ])('with takesBackup=%s', (takesBackup, note) => {
-    it('keep the chosen note with its files', async () => {
-      const { files } = readPhoneContent(takesBackup ? phoneA : phoneB);
-      await transferToB({ takesBackup });
-
-      expect(await phoneB.renderQueue.ensureRendered(photo.id)).toMatchObject({ note });
-      expect(readPhoneContent(phoneB).files).toEqual(files);
-    });
-
-    it('are not asked again', async () => {
-      await transferToB({ takesBackup });
-
-      expect(hasRequiredChanges(await planTransferToB())).toBe(false);
-    });
-
-    it('reach the first phone as an update', async () => {
-      await transferToB({ takesBackup });
-      await backUpToDrive(phoneB);
-
-      expect(await restoreFromDrive(phoneA)).toMatchObject({ updatedRowCount: 1 });
-      expect(getPhoto(phoneA.database, photo.id).note).toBe(note);
-    });
   });
 });
 

@@ -8,6 +8,6 @@ export const updateSetting = <Key extends keyof AppSettings>(
   key: Key,
   value: AppSettings[Key],
 ): AppSettings => {
-  writeSetting(database, key, value);
+  writeSetting<keyof AppSettings>(database, key, value);
   return readSettings(database);
 };

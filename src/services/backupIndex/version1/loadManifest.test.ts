@@ -159,7 +159,7 @@ describe('Free up space before the migrated originals are hashed', () => {
   };
 
   it('includes originals whose copies are intact', async () => {
-    expect((await planRemoval(await createMigratedPhone())).photoIds).not.toEqual([]);
+    expect((await planRemoval(await createMigratedPhone())).photoIds).toHaveLength(1);
   });
 
   it('skips originals whose copies are corrupt at the same size', async () => {

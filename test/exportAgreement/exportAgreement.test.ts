@@ -1,135 +1,143 @@
 import fc from 'fast-check';
-import { markExported } from '@/services/export/exportMarks';
-import { isExportEmpty, summarizeExport } from '@/services/export/summarizeExport';
+import { updateDeliverySettings } from '@/services/export/deliverySettings';
 import { readChecklist } from '@/services/missions/readChecklist';
 import { readPointDetail } from '@/services/surveys/readPointDetail';
 import { findPhotoView, findSurveyFormView } from '@/services/surveys/surveyViews';
-import { createArchive, exportEntries, parseCsvRecords, readArchiveEntries } from '../support/archives';
-import { createSurveyJob, getValuesByLabel } from '../support/surveys';
-import { createModel, findCurrentSurvey, getSurvey, POINT_NAMES } from './notebookModel';
-import { findDraftSurveyId, runUserCommand } from './userCommands';
+import { listPhotos } from '../support/records';
+import { createSurveyJob, getValuesByLabel, POLE_TEMPLATE } from '../support/surveys';
+import { createModel, findCurrentSurvey, findPoint, getSurvey } from './notebookModel';
+import { deliverScope, exportScope } from './office';
+import { findDraftSurveyId } from './surveyCommands';
+import { runUserCommand } from './userCommands';
 
+const { SEQUENCE_COUNT = 20, SEQUENCE_LENGTH = 16, SEQUENCE_SEED = 1 } = process.env;
+const getSystemTime = Date.now;
 const FIELD_LABELS = ['Height', 'Height (cm)', 'Pruning needed'];
 const CELL_TEXTS = { true: 'Yes', false: 'No', done: 'Done', inaccessible: 'Inaccessible' };
 
 const commandArbitrary = fc.record({
-  commandIndex: fc.noBias(fc.nat(999)),
-  pointIndex: fc.nat(POINT_NAMES.length - 1),
+  commandIndex: fc.nat(9999),
+  pointIndex: fc.nat(59),
   index: fc.nat(59),
   isUndone: fc.constantFrom(false, false, true),
 });
 
-/** The commands between two exports. */
-const sessionArbitrary = fc.array(commandArbitrary, { maxLength: 50, size: 'max' });
+const sequenceArbitrary = fc.noBias(
+  fc.record({
+    hasSteps: fc.boolean(),
+    fileNamePattern: fc.constantFrom('{pointName}_{photoIndex}_{date}', '{pointName}_{stepNumber}'),
+    writesZip: fc.nat(11).map((value) => value === 0),
+    commands: fc.array(commandArbitrary, { minLength: Number(SEQUENCE_LENGTH), maxLength: Number(SEQUENCE_LENGTH) }),
+  }),
+);
 
 const formatCell = (value) => CELL_TEXTS[value] ?? String(value ?? '');
 
-const formatValues = (valuesByLabel = {}) => FIELD_LABELS.map((label) => formatCell(valuesByLabel[label]));
-
-const listFinishedPhotos = ({ photos, draft }) =>
-  photos.filter(({ id, isTrashed }) => !isTrashed && !draft?.newPhotoIds.includes(id));
+const formatRow = (cells, valuesByLabel = {}) =>
+  [...cells, ...FIELD_LABELS.map((label) => valuesByLabel[label])].map(formatCell);
 
 const sortTables = ({ points, surveys, photos }) => ({ points, surveys: surveys.sort(), photos: photos.sort() });
 
 const buildExpectedTables = (model) => {
-  const photos = listFinishedPhotos(model);
+  const photos = model.photos.filter(({ id, isTrashed }) => !isTrashed && !model.draft?.newPhotoIds.includes(id));
+  const isListed = ({ key, state, pointId }) =>
+    (state === 'saved' && pointId !== null) || photos.some(({ surveyKey }) => surveyKey === key);
   return sortTables({
-    points: POINT_NAMES.map((name) => [
-      name,
-      formatCell(model.outcomesByPoint[name]),
-      ...formatValues(findCurrentSurvey(model, name)?.values),
-    ]),
+    points: model.points.map(({ id, name, outcome }) =>
+      formatRow([name, outcome], findCurrentSurvey(model, id)?.values),
+    ),
     surveys: model.surveys
-      .filter(({ key, state }) => state === 'saved' || photos.some(({ surveyKey }) => surveyKey === key))
-      .map(({ pointName, values }) => [pointName, ...formatValues(values)]),
-    photos: photos.map(({ id, step, note, surveyKey }) => {
-      const { pointName, values } = getSurvey(model, surveyKey);
-      return [id, pointName, step, note, ...formatValues(values)];
+      .filter(isListed)
+      .map(({ pointId, values }) => formatRow([findPoint(model, pointId)?.name], values)),
+    photos: photos.map(({ id, step, note, surveyKey, deletedPointName }) => {
+      const { pointId, values } = getSurvey(model, surveyKey);
+      return formatRow([id, findPoint(model, pointId)?.name ?? deletedPointName, step, note], values);
     }),
   });
 };
+
+const findOpenForm = (services) => findSurveyFormView(services, findDraftSurveyId(services) ?? '');
 
 /** Reads the queries of the mission screen, Point detail and Photo Detail. */
 const readScreenTables = async ({ services, mission }) => {
   const { points } = await readChecklist(services.database, mission.id);
   const details = points.map(({ id }) => readPointDetail(services.database, id));
-  const records = details.flatMap(({ currentRecords, history }) => [
-    ...currentRecords,
-    // Several visits can lead to one survey.
-    ...new Set(history.flatMap(({ record }) => record ?? [])),
-  ]);
-  const newPhotoIds = (findSurveyFormView(services, findDraftSurveyId(services) ?? '')?.entries ?? [])
-    .filter(({ draft }) => draft.isNewPhoto)
-    .map(({ photo }) => photo.id);
+  const newEntries = findOpenForm(services)?.entries.filter(({ draft }) => draft.isNewPhoto) ?? [];
+  const photoViews = listPhotos(services)
+    .filter(({ id, status }) => status === 'active' && !newEntries.some(({ photo }) => photo.id === id))
+    // Photo Detail previews an unsaved note, whereas the Library has the saved one.
+    .map((photo) => ({ ...findPhotoView(services, photo.id), photo }));
+  const records = [
+    ...details.flatMap(({ currentRecords, history }) => [
+      ...currentRecords,
+      ...history.flatMap(({ record }) => record ?? []),
+    ]),
+    ...photoViews.filter(({ survey }) => survey.pointId === null),
+  ];
+  const recordsById = new Map(records.map((record) => [record.survey.id, record]));
   return sortTables({
-    points: points.map(({ name, visitOutcome }, index) => [
-      name,
-      formatCell(visitOutcome),
-      ...formatValues(Object.assign({}, ...details[index].currentRecords.map(getValuesByLabel))),
-    ]),
-    surveys: records.map((record) => [
-      points.find(({ id }) => id === record.survey.pointId).name,
-      ...formatValues(getValuesByLabel(record)),
-    ]),
-    photos: records
-      .flatMap(({ photos }) => photos)
-      .filter(({ id }) => !newPhotoIds.includes(id))
-      .map(({ id, pointName, photoStep, note }) => [
-        id,
-        pointName,
-        formatCell(photoStep),
-        note,
-        ...formatValues(getValuesByLabel(findPhotoView(services, id))),
-      ]),
+    points: points.map(({ name, visitOutcome }, index) =>
+      formatRow([name, visitOutcome], Object.assign({}, ...details[index].currentRecords.map(getValuesByLabel))),
+    ),
+    surveys: [...recordsById.values()].map((record) =>
+      formatRow([findPoint({ points }, record.survey.pointId)?.name], getValuesByLabel(record)),
+    ),
+    photos: photoViews.map(({ photo, ...record }) =>
+      formatRow([photo.id, photo.pointName, photo.photoStep, photo.note], getValuesByLabel(record)),
+    ),
   });
 };
 
 const readFormValues = ({ services }) => {
-  const form = findSurveyFormView(services, findDraftSurveyId(services) ?? '');
-  const inputs = form?.template.fields.map(({ id, label }) => [label, form.draft.templateInputs[id]]);
-  return formatValues(Object.fromEntries(inputs ?? []));
+  const form = findOpenForm(services);
+  const inputs = form?.template?.fields.map(({ id, label }) => [label, form.draft.templateInputs[id]]);
+  return formatRow([], Object.fromEntries(inputs ?? []));
 };
 
-const parseExportedTables = (entries) => {
-  const parseTable = (path, headers) =>
-    parseCsvRecords(entries[path]).map((row) => [...headers.map((header) => row[header]), ...formatValues(row)]);
+const formatCsvTables = ({ points, surveys = [], photos }) => {
+  const formatRecords = (records, headers) =>
+    records.map((record) =>
+      formatRow(
+        headers.map((header) => record[header]),
+        record,
+      ),
+    );
   return sortTables({
-    points: parseTable('points.csv', ['Name', 'Visit outcome']),
-    surveys: parseTable('surveys.csv', ['Point']),
-    photos: parseTable('photos.csv', ['Photo ID', 'Point', 'Step', 'Note']),
+    points: formatRecords(points, ['Name', 'Visit outcome']),
+    surveys: formatRecords(surveys, ['Point']),
+    photos: formatRecords(photos, ['Photo ID', 'Point', 'Step', 'Note']),
   });
 };
 
-/** Sends what is not yet exported, and resolves to the rows of points.csv, or to null if there is nothing to send. */
-const deliverChanges = async ({ services }) => {
-  const scope = { kind: 'notExported' };
-  if (isExportEmpty(await summarizeExport(services, scope))) return null;
-  const archive = await createArchive(services, { scope });
-  await markExported(services, archive);
-  return parseExportedTables(await readArchiveEntries(await services.fileStorage.readFile(archive.paths[0]))).points;
+const createJob = async ({ hasSteps, fileNamePattern, writesZip }, clock) => {
+  const job = await createSurveyJob(hasSteps ? POLE_TEMPLATE : { ...POLE_TEMPLATE, photoSteps: [] });
+  updateDeliverySettings(job.services, null, { fileNamePattern });
+  const { points } = await readChecklist(job.database, job.mission.id);
+  const office = { points: points.map(({ name }) => ({ Name: name })), photos: [] };
+  return { ...job, clock, writesZip, office, model: createModel(points, { heightLabel: 'Height', hasSteps }) };
 };
+
+afterEach(() => (Date.now = getSystemTime));
 
 it('export agrees with the screens', async () => {
-  const sessionsArbitrary = fc.tuple(sessionArbitrary, fc.array(commandArbitrary, { maxLength: 3 }), sessionArbitrary);
+  const clock = { offsetMs: 0 };
+  // A Jest spy would record each of sql.js's many calls.
+  Date.now = () => getSystemTime() + clock.offsetMs;
 
-  const property = fc.asyncProperty(sessionsArbitrary, fc.context(), async (sessions, context) => {
-    const job = { ...(await createSurveyJob()), model: createModel() };
-    let deliveredPoints = buildExpectedTables(job.model).points;
-
-    for (const commands of sessions) {
-      for (const command of commands) {
-        await runUserCommand(job, command, (description) => context.log(description));
-        expect(readFormValues(job)).toEqual(formatValues(job.model.draft?.values));
-      }
-      const expectedTables = buildExpectedTables(job.model);
-      deliveredPoints = (await deliverChanges(job)) ?? deliveredPoints;
-
-      expect(await readScreenTables(job)).toEqual(expectedTables);
-      expect(deliveredPoints).toEqual(expectedTables.points);
+  const property = fc.asyncProperty(sequenceArbitrary, fc.context(), async (sequence, context) => {
+    const job = await createJob(sequence, clock);
+    for (const command of sequence.commands) {
+      await runUserCommand(job, command, (description) => context.log(description));
     }
-    expect(parseExportedTables(await exportEntries(job.services))).toEqual(buildExpectedTables(job.model));
+    await deliverScope(job, { kind: 'notExported' });
+
+    const expectedTables = buildExpectedTables(job.model);
+    expect(readFormValues(job)).toEqual(formatRow([], job.model.draft?.values));
+    expect(await readScreenTables(job)).toEqual(expectedTables);
+    expect(formatCsvTables(job.office)).toEqual({ ...expectedTables, surveys: [] });
+    expect(formatCsvTables(await exportScope(job, { kind: 'library' }))).toEqual(expectedTables);
   });
 
-  // Shrinking would take minutes, since each run renders and exports its photos.
-  await fc.assert(property, { numRuns: 4, endOnFailure: true });
+  // Shrinking would take minutes.
+  await fc.assert(property, { numRuns: Number(SEQUENCE_COUNT), seed: Number(SEQUENCE_SEED), endOnFailure: true });
 });

@@ -1,169 +1,106 @@
-import { releaseCapture, resumeCapture, skipStep, startNewSurvey } from '@/services/capture/captureCommands';
-import { readCaptureView } from '@/services/capture/captureView';
+import { millisecondsInDay } from 'date-fns/constants';
+import { appendPoint, deletePoint, renamePoint } from '@/services/missions/editPoints';
 import { deleteVisit, recordVisit } from '@/services/missions/pointVisits';
-import { restorePhotos, trashPhotos } from '@/services/photos/trash';
+import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
+import { deletePhotosForever, restorePhotos, trashPhotos } from '@/services/photos/trash';
 import { reconcileStorage } from '@/services/recovery/reconcileStorage';
-import { completeSurvey, discardDraft, reportProblem, saveSurvey } from '@/services/surveys/closeDraft';
-import { deleteSurvey } from '@/services/surveys/deleteSurvey';
-import { findCapturingDraft, findInterruptedDraft } from '@/services/surveys/draftQueries';
-import { autosaveForm } from '@/services/surveys/editDraft';
-import { movePhotosToPoint } from '@/services/surveys/movePhotos';
-import { openPointForm, openSurveyForm } from '@/services/surveys/openDraft';
-import { readPointDetail } from '@/services/surveys/readPointDetail';
-import { findPhotoView, findSurveyFormView } from '@/services/surveys/surveyViews';
 import { updateTemplate } from '@/services/templates/editTemplates';
-import { findTemplate } from '@/services/templates/templateQueries';
+import { resolveDatePreset } from '@/utils/dateRange';
 import { createTestServices } from '../support/createTestServices';
-import { captureDraftPhoto } from '../support/records';
-import { buildFormValues } from '../support/surveys';
+import { POLE_TEMPLATE } from '../support/surveys';
 import * as notebook from './notebookModel';
+import { deliverScope } from './office';
+import { COMMANDS_WITH_DRAFT, COMMANDS_WITHOUT_DRAFT, pickItem } from './surveyCommands';
 
-// Each command calls the services as its screen does, and updates `job.model`. It returns its Undo, if it has one.
-
-export const findDraftSurveyId = ({ database }) =>
-  (findInterruptedDraft(database) ?? findCapturingDraft(database))?.surveyId;
-
-const pickItem = (items, index) => items[index % items.length];
-
-const pickPhoto = ({ photos }, index, isTrashed) =>
-  pickItem(
-    photos.filter((photo) => photo.isTrashed === isTrashed),
-    index,
-  );
-
-const getDraftSurvey = (model) => notebook.getSurvey(model, model.draft.surveyKey);
-
-const pressShutter = async ({ services, model }, pointId = null) => {
-  const { currentStep } = readCaptureView(services, { pointId, templateId: null });
-  const { id } = await captureDraftPhoto(services, { pointId });
-  notebook.addPhoto(model, id, currentStep?.name ?? '', currentStep?.photo?.id);
+/** These are picked more often, so that a short sequence has saved photos and values for the others to work on. */
+const COMMAND_WEIGHTS = {
+  shootAtPoint: 12,
+  takeNextPhoto: 3,
+  typeValue: 7,
+  saveSurvey: 7,
+  discardDraft: 2,
+  movePhoto: 3,
 };
 
-const typeInForm = ({ services, model }, valuesByLabel, notes = {}) => {
-  const surveyId = findDraftSurveyId(services);
-  autosaveForm(services, surveyId, buildFormValues(services, surveyId, valuesByLabel, notes));
-  Object.assign(model.draft.values, valuesByLabel);
-  Object.assign(model.draft.notes, notes);
+const restartApp = async (job) => {
+  job.services = await createTestServices(job.services);
+  await reconcileStorage(job.services);
 };
 
 const COMMON_COMMANDS = {
-  trashPhoto: ({ services, model }, { index }) => {
-    const photo = pickPhoto(model, index, false);
+  trashPhoto: async ({ services }, { photo }) => {
     if (!photo) return;
-    trashPhotos(services, [photo.id]);
+    await trashPhotos(services, [photo.id]);
     photo.isTrashed = true;
   },
-  restorePhoto: ({ services, model }, { index }) => {
-    const photo = pickPhoto(model, index, true);
-    if (!photo) return;
-    restorePhotos(services, [photo.id]);
-    photo.isTrashed = false;
+  restorePhoto: async ({ services }, { trashedPhoto }) => {
+    if (!trashedPhoto) return;
+    await restorePhotos(services, [trashedPhoto.id]);
+    trashedPhoto.isTrashed = false;
   },
-  restartApp: async (job) => {
-    job.services = await createTestServices(job.services);
-    await reconcileStorage(job.services);
+  deletePhotoForever: async ({ services, model }, { trashedPhoto }) => {
+    if (!trashedPhoto) return;
+    await deletePhotosForever(services, [trashedPhoto.id]);
+    await removeDeletedPhotos(services);
+    model.photos = model.photos.filter((photo) => photo !== trashedPhoto);
   },
-};
-
-const COMMANDS_WITHOUT_DRAFT = {
-  shootAtPoint: (job, { pointId, pointName }) => {
-    releaseCapture(job.services);
-    notebook.openPoint(job.model, pointName);
-    return pressShutter(job, pointId);
-  },
-  startNewSurvey: ({ services, model }, { pointId, pointName }) => {
-    startNewSurvey(services, { pointId, templateId: null });
-    notebook.startSurvey(model, pointName);
-  },
-  enterValues: ({ services, model, template }, { pointId, pointName }) => {
-    openPointForm(services, pointId, findTemplate(services.database, template.id));
-    notebook.openPoint(model, pointName);
-  },
-  editNote: ({ services, model }, { index }) => {
-    const photo = pickPhoto(model, index, false);
-    if (!photo) return;
-    openSurveyForm(services, findPhotoView(services, photo.id).survey.id, photo.id);
-    notebook.openSurvey(model, notebook.getSurvey(model, photo.surveyKey));
-  },
-  movePhoto: async ({ services, model }, { pointId, pointName, index }) => {
-    const photo = pickPhoto(model, index, false);
-    if (!photo) return;
-    notebook.movePhoto(model, photo, pointName);
-    return (await movePhotosToPoint(services, [photo.id], pointId)).revertChange;
-  },
-  deleteSurvey: ({ services, model }, { pointId, pointName }) => {
-    const survey = notebook.findCurrentSurvey(model, pointName);
-    if (!survey) return;
-    const record = readPointDetail(services.database, pointId).currentRecords.find(({ survey }) => survey.isCurrent);
-    notebook.deleteSurvey(model, survey);
-    return deleteSurvey(services, record.survey.id).revertChange;
-  },
-  togglePoint: ({ services, model }, { pointId, pointName }) => {
-    const outcome = model.outcomesByPoint[pointName] ? null : 'done';
-    const visitId = recordVisit(services, pointId, outcome);
-    model.outcomesByPoint[pointName] = outcome;
+  togglePoint: ({ services }, { point }) => {
+    point.outcome = point.outcome ? null : 'done';
+    const visitId = recordVisit(services, point.id, point.outcome);
     return () => deleteVisit(services, visitId);
   },
-  relabelField: ({ services, model, template }) => {
-    const [heightField, ...otherFields] = template.fields;
-    model.heightLabel = model.heightLabel === 'Height' ? 'Height (cm)' : 'Height';
-    const fields = [{ ...heightField, label: model.heightLabel }, ...otherFields];
-    updateTemplate(services, template.id, { ...template, fields });
+  addPoint: ({ services, model, mission }, { index }) => {
+    const name = `N-${index}`;
+    model.points.push({ id: appendPoint(services, mission.id, name, { lat: 45, lon: 3 }), name, outcome: null });
   },
-};
-
-const COMMANDS_WITH_DRAFT = {
-  takeNextPhoto: (job) => {
-    resumeCapture(job.services, findDraftSurveyId(job.services), null);
-    return pressShutter(job);
+  renamePoint: ({ services }, { point }) => {
+    point.name += 'b';
+    renamePoint(services, point.id, point.name);
   },
-  takeSelectedPhoto: (job, { index }) => {
-    resumeCapture(job.services, findDraftSurveyId(job.services), pickItem([0, 1, 'additional'], index));
-    return pressShutter(job);
+  deletePoint: ({ services, model }, { point }) => {
+    if (model.points.length === 1) return;
+    deletePoint(services, point.id);
+    notebook.deletePoint(model, point);
   },
-  skipStep: ({ services }) => {
-    resumeCapture(services, findDraftSurveyId(services), null);
-    skipStep(services, { pointId: null, templateId: null });
+  editTemplate: ({ services, model, template }, { index }) => {
+    model.template = { heightLabel: pickItem(['Height', 'Height (cm)'], index), hasSteps: index % 4 < 2 };
+    const fields = template.fields.with(0, { ...template.fields[0], label: model.template.heightLabel });
+    const photoSteps = model.template.hasSteps ? POLE_TEMPLATE.photoSteps : [];
+    updateTemplate(services, template.id, { ...template, fields, photoSteps });
   },
-  typeHeight: (job, { index }) => typeInForm(job, { [getDraftSurvey(job.model).heightLabel]: String(index) }),
-  answerPruning: (job, { index }) => typeInForm(job, { 'Pruning needed': index % 2 === 0 }),
-  typeNote: (job, { index }) => {
-    const photo = pickItem(notebook.listActivePhotos(job.model, getDraftSurvey(job.model)), index);
-    if (photo) typeInForm(job, {}, { [photo.id]: `Note ${index}` });
+  restartApp,
+  startNextDay: (job) => {
+    job.clock.offsetMs += millisecondsInDay;
+    return restartApp(job);
   },
-  saveSurvey: ({ services, model }) => {
-    saveSurvey(services, findDraftSurveyId(services));
-    notebook.saveDraft(model);
-  },
-  completeSurvey: ({ services, model }) => {
-    const surveyId = findDraftSurveyId(services);
-    if (!findSurveyFormView(services, surveyId).closablePoint) return;
-    completeSurvey(services, surveyId);
-    model.outcomesByPoint[getDraftSurvey(model).pointName] = 'done';
-    notebook.saveDraft(model);
-  },
-  reportProblem: ({ services, model }) => {
-    const { pointId, pointName } = findSurveyFormView(services, findDraftSurveyId(services)).link;
-    reportProblem(services, { pointId, outcome: 'inaccessible', comment: '' });
-    model.outcomesByPoint[pointName] = 'inaccessible';
-    notebook.closeDraftWithProblem(model);
-  },
-  discardDraft: ({ services, model }) => {
-    const { revertChange, trashedPhotoIds } = discardDraft(services, findDraftSurveyId(services));
-    notebook.discardDraft(model);
-    return trashedPhotoIds.length > 0 ? revertChange : undefined;
-  },
+  exportChanges: (job) => deliverScope(job, { kind: 'notExported' }),
+  exportSubset: (job, { photo, index }) =>
+    photo && index % 2 === 0
+      ? deliverScope(job, { kind: 'selection', photoIds: [photo.id] })
+      : deliverScope(job, { kind: 'dateRange', missionId: job.mission.id, range: resolveDatePreset('today') }),
 };
 
 /** Runs one of the commands that the screens offer in the present state, and passes its description to `logCommand`. */
 export const runUserCommand = async (job, { commandIndex, pointIndex, index, isUndone }, logCommand) => {
-  const commands = { ...(job.model.draft ? COMMANDS_WITH_DRAFT : COMMANDS_WITHOUT_DRAFT), ...COMMON_COMMANDS };
-  const [commandName, runCommand] = pickItem(Object.entries(commands), commandIndex);
-  const pointName = notebook.POINT_NAMES[pointIndex];
+  const { draft, points, photos } = job.model;
+  const commands = { ...(draft ? COMMANDS_WITH_DRAFT : COMMANDS_WITHOUT_DRAFT), ...COMMON_COMMANDS };
+  const weightedNames = Object.keys(commands).flatMap((name) => Array(COMMAND_WEIGHTS[name] ?? 1).fill(name));
+  const commandName = pickItem(weightedNames, commandIndex);
+  const point = pickItem(points, pointIndex);
+  const pickPhoto = (isTrashed) =>
+    pickItem(
+      photos.filter((photo) => photo.isTrashed === isTrashed),
+      index,
+    );
   const previousModel = structuredClone(job.model);
-  logCommand(`${commandName}: pointName=${pointName}, index=${index}, isUndone=${isUndone}`);
+  logCommand(`${commandName}: pointName=${point.name}, index=${index}, isUndone=${isUndone}`);
 
-  const undoCommand = await runCommand(job, { pointId: job.pointIds[pointIndex], pointName, index });
+  const undoCommand = await commands[commandName](job, {
+    point,
+    index,
+    photo: pickPhoto(false),
+    trashedPhoto: pickPhoto(true),
+  });
   if (isUndone && undoCommand) {
     await undoCommand();
     job.model = previousModel;

@@ -9,10 +9,12 @@ import type { DeliveredFile } from '@/types/delivery.types';
 import type { ExportResult, FileChange, PhotoEntry, WrittenArchive } from '@/types/export.types';
 import type { Database } from '@/types/storage.types';
 import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
-import { groupByKey } from '@/utils/groupByKey';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { getArchivePath } from './archive/photoEntries';
 import { buildRecipientCondition } from './exportQueries';
+
+// Each row changes a different page of several indexes.
+const ROWS_PER_BATCH = 20;
 
 // The unary plus makes the query planner use the range of revisions, which is nearly always empty.
 const selectChangedIds = (table: Table, revision: number): SQL =>
@@ -28,18 +30,8 @@ const isTableUnchanged = (table: Table, revision: number): SQL => sql`not exists
 const isFullyDelivered = ({ problems }: PhotoEntry): boolean =>
   problems.every(({ reason }) => reason === 'lastGoodCopy');
 
-const deleteDeliveredFiles = (transaction: Database, files: DeliveredFile[], condition?: SQL): void => {
-  for (const [missionId, missionFiles] of groupByKey(files, (file) => file.missionId)) {
-    const hasPath = isInList(
-      deliveredFiles.path,
-      missionFiles.map(({ path }) => path),
-    );
-    transaction
-      .delete(deliveredFiles)
-      .where(and(eq(deliveredFiles.missionId, missionId), hasPath, condition))
-      .run();
-  }
-};
+const isAnyFile = (files: DeliveredFile[]): SQL =>
+  sql`(missionId, path) in (select value ->> 'missionId', value ->> 'path' from json_each(${JSON.stringify(files)}))`;
 
 /** A trashed photo also loses its mark, so that it is sent again if it is restored. */
 const deleteChangedFileRecords = (
@@ -49,7 +41,10 @@ const deleteChangedFileRecords = (
 ): void => {
   const files = changes.map(({ file }) => file);
   const photoIds = files.map(({ photoId }) => photoId);
-  deleteDeliveredFiles(transaction, files, buildRecipientCondition(scope, content.missions));
+  transaction
+    .delete(deliveredFiles)
+    .where(and(isAnyFile(files), buildRecipientCondition(scope, content.missions)))
+    .run();
   transaction
     .update(photos)
     .set({ exportedAt: null })
@@ -78,7 +73,7 @@ const markPhotos = (
       };
     }),
   );
-  deleteDeliveredFiles(transaction, files);
+  transaction.delete(deliveredFiles).where(isAnyFile(files)).run();
   transaction.run(buildBulkInsert('deliveredFiles', files));
 
   const { revision } = archive.content;
@@ -110,6 +105,7 @@ export const markExported = async (services: Services, archive: ExportResult): P
       items,
       (batch) => [writeBatch(batch)],
       () => reportProgress(0),
+      ROWS_PER_BATCH,
     );
 
   // Undo would restore export marks that no longer describe the office's files.

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { deliveredFiles, photos } from '@/services/database/schema';
 import { previewPhotoNames, removeNumberSuffix } from '@/services/fileNames/reservePhotoNames';
 import type { ExportScope } from '@/types/export.types';
@@ -21,14 +21,17 @@ const listCandidates = (database: Database, scope: ExportScope, missions: Missio
     sql`+${deliveredFiles.missionId} = coalesce(${photos.missionId}, '')`,
     buildRecipientCondition(scope, missions),
   )}`;
-  const isEdited = isNull(photos.exportedAt);
-  const affectedPointIds = sql`(
-    select pointId from ${photos} where ${buildExportCondition(scope)}
-    union all select pointId from ${deliveredPhotos} where ${isEdited})`;
-  const canBeRenamed = or(isEdited, sql`instr(path, '--')`, inArray(photos.pointId, affectedPointIds));
-  return database.values(
-    sql`select id, exportedAt, path from ${deliveredPhotos} where ${canBeRenamed} order by createdAt, id`,
-  );
+  const editedPhotos = sql`${deliveredPhotos} where ${buildSubsetCondition({ kind: 'notExported' })}`;
+  // With `or` in place of `union`, the query would read every photo.
+  return database.values(sql`
+    select id, exportedAt, path from ${deliveredPhotos} where id in (
+      select id from ${editedPhotos}
+      union all select photoId from deliveredFiles where instr(path, '--')
+      union all select id from photos where pointId in (
+        select pointId from photos where ${buildExportCondition(scope)}
+        union all select pointId from ${editedPhotos}
+      )
+    ) order by +createdAt, id`);
 };
 
 /**

@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '@/services/database/conditions';
 import { missionPoints, photos, pointVisits, spans, surveys, templateVersions } from '@/services/database/schema';
 import { readRevision } from '@/services/database/versionedTables';
@@ -14,7 +14,9 @@ import { buildExportCondition, listExportMissions } from './exportQueries';
 import { listResentPhotoIds } from './listResentPhotoIds';
 
 /** Each point brings its surveys and photos. */
-export const POINTS_PER_BATCH = 25;
+export const POINTS_PER_BATCH = 10;
+
+type PhotoLink = [photoId: string, surveyId: string];
 
 type TemplatesById = Map<string | null, TemplateVersion>;
 
@@ -23,9 +25,12 @@ export const readTemplatesById = (database: Database): TemplatesById => {
   return new Map(rows.map((template) => [template.id, template]));
 };
 
-/** Oldest first. Returns tuples, since mapping 10,000 rows to objects takes longer than reading them. */
-export const listPhotoLinks = (database: Database, condition: SQL | undefined): [photoId: string, surveyId: string][] =>
-  database.values(sql`select id, surveyId from ${photos} where ${condition} order by createdAt, id`);
+/** Oldest first. Selects one JSON value, since passing 10,000 rows to JavaScript takes longer than reading them. */
+export const listPhotoLinks = (database: Database, condition: SQL | undefined): PhotoLink[] => {
+  const json = sql<string>`json_group_array(json_array(id, surveyId) order by createdAt, id)`;
+  const [row] = database.select({ json }).from(photos).where(condition).all();
+  return JSON.parse(row?.json ?? '[]') as PhotoLink[];
+};
 
 /** Leaves out a survey that is not saved and has no saved photo. */
 const readSurveyRecords = (database: Database, templatesById: TemplatesById, rows: Survey[]): SurveyRecord[] => {
@@ -97,13 +102,7 @@ export const readPointRecords = (
 };
 
 export const listPointIds = (database: Database, missionId: string): string[] =>
-  database
-    .select({ id: missionPoints.id })
-    .from(missionPoints)
-    .where(eq(missionPoints.missionId, missionId))
-    .orderBy(missionPoints.order)
-    .all()
-    .map(({ id }) => id);
+  database.values<[string]>(sql`select id from missionPoints where missionId = ${missionId} order by "order"`).flat();
 
 /** Reads in batches, and awaits `onBatchEnd` after each, so that the caller can yield to the event loop or cancel. */
 export const readExportContent = async (

@@ -28,6 +28,7 @@ const renderDocument = async (
 ): Promise<Uint8Array> => {
   const { content, advanceProgress } = job;
   const title = joinLabels([content.title, subtitle]);
+  await advanceProgress(0);
   const document = await PDFDocument.create();
   document.setTitle(title, { showInWindowTitleBar: true });
   document.setAuthor(joinLabels([content.displayOptions.companyName, ...content.surveyorNames]));

@@ -1,6 +1,7 @@
 import { PDFName, type PDFDocument, type PDFImage, type PDFPage, type PDFRef, type RGB } from '@cantoo/pdf-lib';
 import { strToU8 } from 'fflate';
 import type { Size } from '@/types/graphics.types';
+import { ByteStream } from './ByteStream';
 import { PAGE_HEIGHT, PAGE_MARGIN, PAGE_WIDTH, type FontWeight, type TextStyle } from './pageStyles';
 import type { EmbeddedFonts, ReportFont } from './reportFonts';
 import { REPLACEMENT_CHARACTER, wrapText } from './wrapText';
@@ -97,7 +98,8 @@ export const createPageCanvas = (
     finishPage: () => {
       const { page, operators, imageRefs } = buffer;
       page.node.set(PDFName.Resources, context.obj({ Font: fontsRef, XObject: imageRefs }));
-      page.node.set(PDFName.Contents, context.register(context.stream(strToU8(operators.splice(0).join('\n')))));
+      const contents = new ByteStream(context.obj({}), strToU8(operators.splice(0).join('\n')));
+      page.node.set(PDFName.Contents, context.register(contents));
     },
     layOutText: (text, style, maxWidth, maxLineCount = Infinity) => {
       const font = metrics[style.weight];

@@ -1,11 +1,8 @@
-import fontkit, { type Font, type Glyph } from '@cantoo/fontkit';
+import fontkit, { type Font, type Glyph, type GlyphRun } from '@cantoo/fontkit';
 import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 import type { ServiceAdapters } from '@/types/adapters.types';
-import { yieldToEventLoop } from '@/utils/scheduling';
 import type { FontWeight } from './pageStyles';
 
-// Without substitutions, a text's width and encoding follow from its characters', which can be cached.
-const FONT_FEATURES = { liga: false, ccmp: false, frac: false, kern: false };
 /** U+FFFF terminates the cmap table and has no glyph. */
 const TEXT_RANGE = [0x20, 0xfffe] as const;
 /** The fallback font serves these blocks only: its other scripts need shaping, which the layout does not do. */
@@ -49,6 +46,8 @@ export interface ReportFonts {
  */
 const parseFontFile = (bytes: Uint8Array, [minCodePoint, maxCodePoint]: readonly [number, number]): FontFile => {
   const font = fontkit.create(bytes) as Font;
+  // pdf-lib reads only the glyphs of a layout. One for each character needs no shaping tables, which are slow to parse.
+  font.layout = (text: string) => ({ glyphs: font.glyphsForString(text) }) as GlyphRun;
   const codePoints = font.characterSet.filter((codePoint) => codePoint >= minCodePoint && codePoint <= maxCodePoint);
   const glyphsByCharacter = new Map(
     codePoints.map((codePoint) => [String.fromCodePoint(codePoint), font.glyphForCodePoint(codePoint)]),
@@ -82,7 +81,7 @@ const embedFontFiles = async (document: PDFDocument, files: Record<FontName, Fon
   const embedFile = ({ font, bytes }: FontFile): Promise<PDFFont> => {
     // Hands pdf-lib the parsed font, so that a report of one file per point parses each font once.
     document.registerFontkit({ create: () => font });
-    return document.embedFont(bytes, { subset: true, features: FONT_FEATURES });
+    return document.embedFont(bytes, { subset: true });
   };
   const fonts = {
     regular: await embedFile(files.regular),
@@ -115,14 +114,8 @@ const embedFontFiles = async (document: PDFDocument, files: Record<FontName, Fon
 
 /** Parses the fonts once for all the files of a report. */
 export const loadReportFonts = async (readFont: ServiceAdapters['readFont']): Promise<ReportFonts> => {
-  const loadFile = async (name: FontName): Promise<FontFile> => {
-    await yieldToEventLoop();
-    const file = parseFontFile(await readFont(name), name === 'symbols' ? SYMBOL_RANGE : TEXT_RANGE);
-    await yieldToEventLoop();
-    // A font's first layout parses its shaping tables. Page 1 would do that for every font without yielding.
-    file.font.layout('…', { ...FONT_FEATURES });
-    return file;
-  };
+  const loadFile = async (name: FontName): Promise<FontFile> =>
+    parseFontFile(await readFont(name), name === 'symbols' ? SYMBOL_RANGE : TEXT_RANGE);
   const files = {
     regular: await loadFile('regular'),
     bold: await loadFile('bold'),

@@ -142,7 +142,7 @@ export const moveDraft = (model, pointId) => {
   startPrefilledSurvey(model, pointId, template);
   Object.assign(model.draft.values, getEditedValues(draft));
   model.draft.newPhotoIds = draft.newPhotoIds;
-  for (const photo of newPhotos) photo.surveyKey = model.draft.surveyKey;
+  for (const photo of newPhotos) Object.assign(photo, { surveyKey: model.draft.surveyKey, replacedPhotoId: null });
 };
 
 /** `photos` are active photos of one survey. A null `pointId` unlinks them. */

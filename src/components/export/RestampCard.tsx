@@ -23,7 +23,7 @@ export const RestampCard: FC<RestampCardProps> = ({ source }) => {
     const title = t('exporting.restamp.title');
     const message = t('exporting.restamp.message', { count });
     if (!(await requestConfirmation({ title, message, confirmLabel: t('exporting.restamp.confirm') }))) return;
-    await runWithProgress(title, () => Promise.resolve(restampPhotos(services, source)));
+    await runWithProgress(title, () => restampPhotos(services, source));
     showToast({ message: t('exporting.restamp.done', { count }) });
   };
 

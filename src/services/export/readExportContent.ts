@@ -15,6 +15,7 @@ import { listResentPhotoIds } from './listResentPhotoIds';
 
 /** Each point brings its surveys and photos. */
 export const POINTS_PER_BATCH = 10;
+const LINKS_PER_BATCH = 500;
 
 type PhotoLink = [photoId: string, surveyId: string];
 
@@ -25,11 +26,17 @@ export const readTemplatesById = (database: Database): TemplatesById => {
   return new Map(rows.map((template) => [template.id, template]));
 };
 
-/** Oldest first. Selects one JSON value, since passing 10,000 rows to JavaScript takes longer than reading them. */
-export const listPhotoLinks = (database: Database, condition: SQL | undefined): PhotoLink[] => {
-  const json = sql<string>`json_group_array(json_array(id, surveyId) order by createdAt, id)`;
-  const [row] = database.select({ json }).from(photos).where(condition).all();
-  return JSON.parse(row?.json ?? '[]') as PhotoLink[];
+/** Oldest first. An index holds the rowids, whereas the ids need a read of each row. */
+export const listPhotoLinks = (
+  database: Database,
+  condition: SQL | undefined,
+  onBatchEnd: () => Promise<void>,
+): Promise<PhotoLink[]> => {
+  const rowIds = database.values<[number]>(sql`select rowid from photos where ${condition} order by createdAt`).flat();
+  const readLinks = (batch: number[]): PhotoLink[] =>
+    database.values(sql`
+      select photos.id, surveyId from json_each(${JSON.stringify(batch)}) cross join photos on photos.rowid = value`);
+  return mapInBatches(rowIds, readLinks, onBatchEnd, LINKS_PER_BATCH);
 };
 
 /** Leaves out a survey that is not saved and has no saved photo. */
@@ -114,8 +121,7 @@ export const readExportContent = async (
   const missions = listExportMissions(database, scope);
   const templatesById = readTemplatesById(database);
   const resentPhotoIds = await listResentPhotoIds(database, scope, missions, onBatchEnd);
-  const photoLinks = listPhotoLinks(database, buildExportCondition(scope, resentPhotoIds));
-  await onBatchEnd();
+  const photoLinks = await listPhotoLinks(database, buildExportCondition(scope, resentPhotoIds), onBatchEnd);
 
   const readPoints = (pointIds: string[]): PointRecord[] => readPointRecords(database, templatesById, pointIds);
   const pointsByMission: PointRecord[][] = [];

@@ -30,8 +30,8 @@ it('makes nothing new when a survey is saved unchanged under other stamp setting
   expect(isExportEmpty(await summarizeExport(services, { kind: 'notExported' }))).toBe(true);
 });
 
-it('leaves a current stamp alone', () => {
-  restampPhotos(services, LIBRARY);
+it('leaves a current stamp alone', async () => {
+  await restampPhotos(services, LIBRARY);
 
   expect(getPhoto(services.database, photo.id)).toEqual(photo);
 });
@@ -46,8 +46,8 @@ describe.each([
     expect(countOutdatedStamps(services.database, LIBRARY)).toBe(1);
   });
 
-  it('restamps the photo, which is then not yet exported', () => {
-    restampPhotos(services, LIBRARY);
+  it('restamps the photo, which is then not yet exported', async () => {
+    await restampPhotos(services, LIBRARY);
 
     expect(getPhoto(services.database, photo.id)).toMatchObject({
       ...expectedValues,

@@ -1,7 +1,7 @@
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import isDeepEqual from 'fast-deep-equal';
 import type { Services } from '@/services/createServices';
-import { commitWrite } from '@/services/database/commitWrite';
+import { commitBulkWrite } from '@/services/database/commitBulkWrite';
 import { photos } from '@/services/database/schema';
 import { findMission } from '@/services/missions/missionQueries';
 import { readStampOptions } from '@/services/settings/readStampOptions';
@@ -50,10 +50,14 @@ export const countOutdatedStamps = (database: Database, scope: ExportScope): num
   listOutdatedGroups(database, scope).reduce((sum, { photoCount }) => sum + photoCount, 0);
 
 /** Gives the current settings and mission name to the stamps that differ. Those photos are then not yet exported. */
-export const restampPhotos = (services: Services, scope: ExportScope): void =>
-  commitWrite(services, 'photos', (transaction) => {
-    for (const { condition, currentValues } of listOutdatedGroups(transaction, scope)) {
-      const values = { ...currentValues, stampRevision: nextStampRevision, editedAt: Date.now(), exportedAt: null };
-      transaction.update(photos).set(values).where(condition).run();
-    }
-  });
+export const restampPhotos = (services: Services, scope: ExportScope): Promise<void> => {
+  const { database } = services;
+  const editValues = { stampRevision: nextStampRevision, editedAt: Date.now(), exportedAt: null };
+  const statements = listOutdatedGroups(database, scope).map(({ condition, currentValues }) =>
+    database
+      .update(photos)
+      .set({ ...currentValues, ...editValues })
+      .where(condition),
+  );
+  return commitBulkWrite(services, 'photos', statements);
+};

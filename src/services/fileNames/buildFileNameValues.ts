@@ -2,7 +2,7 @@ import { formatTemplateValue } from '@/i18n/localizedFormats';
 import { formatCaptureDateTime } from '@/utils/captureTime';
 import { padTwoDigits } from '@/utils/numbers';
 import { extractScanReferences } from '@/utils/scanReference';
-import { FALLBACK_NAME, type FileNameValues } from './fileNamePattern';
+import { FALLBACK_NAME, hasPatternToken, type FileNameValues } from './fileNamePattern';
 import type { NamingRow } from './listNamingRows';
 
 export interface PhotoNumbers {
@@ -29,7 +29,10 @@ export const buildFileNameValues = (row: NamingRow, numbers: PhotoNumbers | null
   };
   for (const [name, value] of Object.entries(row.importedAttributes ?? {})) values[`column:${name}`] = value;
   for (const { id, label } of row.template?.fields ?? []) {
-    values[`field:${label}`] = formatTemplateValue(row.templateValues[id] ?? '');
+    const token = `field:${label}` as const;
+    // Formatting an answer can translate it, which is slow.
+    if (hasPatternToken(row.settings.fileNamePattern, token))
+      values[token] = formatTemplateValue(row.templateValues[id] ?? '');
   }
   return values;
 };

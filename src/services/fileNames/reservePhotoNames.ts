@@ -12,7 +12,7 @@ import { formatBaseName, hasPatternToken } from './fileNamePattern';
 import { listNamingRows, type NamingRow } from './listNamingRows';
 
 // Each photo brings the other photos of its point.
-const PHOTOS_PER_BATCH = 20;
+const PHOTOS_PER_BATCH = 12;
 
 // formatBaseName never outputs two consecutive separators, so a suffixed name cannot equal an unsuffixed one.
 const SUFFIX_SEPARATOR = '--';

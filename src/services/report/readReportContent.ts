@@ -70,7 +70,7 @@ const readOutlines = async (
   scope: ExportScope,
   onBatchEnd: () => Promise<void>,
 ): Promise<Pick<ReportContent, 'missions' | 'outlines' | 'surveyorNames' | 'readEntries'> & { photoIds: string[] }> => {
-  const photoLinks = listPhotoLinks(database, buildExportCondition(scope));
+  const photoLinks = await listPhotoLinks(database, buildExportCondition(scope), onBatchEnd);
   const scopePhotoIds = new Set(photoLinks.map(([photoId]) => photoId));
   // The survey of each point is deleted from it once read.
   const unassignedLinks = groupByKey(photoLinks, ([, surveyId]) => surveyId);

@@ -49,7 +49,7 @@ it('keeps the surveyor who took the photo when it is restamped', async () => {
   const { id } = await createMissionPhoto(['surveyorName', 'companyName']);
   writeSurveyorProfile(services, { surveyorName: 'Marc', companyName: 'Fibre Sud', logoUri: '' });
 
-  restampPhotos(services, { kind: 'library' });
+  await restampPhotos(services, { kind: 'library' });
 
   expect(buildStampLines(getPhoto(services.database, id)).at(-1)).toBe('Léa Roux · Fibre Sud');
 });

@@ -6,9 +6,12 @@ import { CheckboxTile } from '@/components/shared/CheckboxTile';
 import { NavigationCard } from '@/components/shared/NavigationCard';
 import { ScrollContent } from '@/components/shared/ScrollContent';
 import { Section } from '@/components/shared/Section';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { useExampleFileName } from '@/hooks/export/useExampleFileName';
-import { useUpdateDeliverySettings } from '@/hooks/export/useUpdateDeliverySettings';
-import type { DeliveryForm } from '@/services/export/deliverySettings';
+import { updateDeliverySettings, type DeliveryForm, type DeliveryValues } from '@/services/export/deliverySettings';
+import { replaceSettings } from '@/store/settingsSlice';
+import { useAppDispatch } from '@/store/storeHooks';
 import { spacing } from '@/theme/dimensions';
 import { STAMP_EXTRAS, type StampExtra } from '@/types/delivery.types';
 import { FileNameDialog } from './FileNameDialog';
@@ -27,11 +30,19 @@ interface DeliverySettingsFormProps {
 
 export const DeliverySettingsForm: FC<DeliverySettingsFormProps> = ({ missionId, form }) => {
   const { t } = useTranslation();
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const { runAction } = useFeedback();
   const { values } = form;
   const [openDialog, setOpenDialog] = useState<'orderReference' | 'fileNames' | null>(null);
-  const updateSettings = useUpdateDeliverySettings(missionId);
   const exampleFileName = useExampleFileName(values.fileNamePattern, form.exampleValues);
   const closeDialog = (): void => setOpenDialog(null);
+
+  const updateSettings = (changedValues: Partial<DeliveryValues>): void =>
+    runAction(() => {
+      dispatch(replaceSettings(updateDeliverySettings(services, missionId, changedValues)));
+      closeDialog();
+    });
 
   const setStampExtra = (changedExtra: StampExtra, isShown: boolean): void =>
     updateSettings({
@@ -122,14 +133,14 @@ export const DeliverySettingsForm: FC<DeliverySettingsFormProps> = ({ missionId,
       {openDialog === 'orderReference' && (
         <OrderReferenceDialog
           savedReference={values.orderReference}
-          onSave={(orderReference) => updateSettings({ orderReference }, closeDialog)}
+          onSave={(orderReference) => updateSettings({ orderReference })}
           onClose={closeDialog}
         />
       )}
       {openDialog === 'fileNames' && (
         <FileNameDialog
           form={form}
-          onSave={(fileNamePattern) => updateSettings({ fileNamePattern }, closeDialog)}
+          onSave={(fileNamePattern) => updateSettings({ fileNamePattern })}
           onClose={closeDialog}
         />
       )}

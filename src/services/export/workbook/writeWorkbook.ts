@@ -1,10 +1,10 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip } from 'fflate';
 import { i18n } from '@/i18n/i18n';
 import type { Table } from '@/types/export.types';
-import { getZipTime } from '../archive/zipRecords';
 import { concatenateBlocks, encodeBlocks } from '../formats/encodeText';
 import type { SheetTables } from '../tables/buildSheetTables';
 import { createSheet, type Sheet } from './createSheet';
+import { DeflatedEntry } from './DeflatedEntry';
 import {
   formatContentTypes,
   formatRelationships,
@@ -51,7 +51,7 @@ export const writeWorkbook = async (sheets: Sheet[], yieldIfBusy: () => Promise<
   });
 
   const addPart = async (path: string, partBlocks: Uint8Array[]): Promise<void> => {
-    const entry = Object.assign(new ZipDeflate(path, { level: 1 }), { mtime: getZipTime() });
+    const entry = new DeflatedEntry(path);
     zip.add(entry);
     for (const [index, block] of partBlocks.entries()) {
       entry.push(block, index === partBlocks.length - 1);

@@ -10,7 +10,9 @@ import { deliverScope, exportScope } from './office';
 import { findDraftSurveyId } from './surveyCommands';
 import { runUserCommand } from './userCommands';
 
-const { SEQUENCE_COUNT = 20, SEQUENCE_LENGTH = 16, SEQUENCE_SEED = 1 } = process.env;
+const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 20);
+const SEQUENCE_LENGTH = Number(process.env.SEQUENCE_LENGTH ?? 16);
+const SEQUENCE_SEED = Number(process.env.SEQUENCE_SEED ?? 1);
 const getSystemTime = Date.now;
 const FIELD_LABELS = ['Height', 'Height (cm)', 'Pruning needed'];
 const CELL_TEXTS = { true: 'Yes', false: 'No', done: 'Done', inaccessible: 'Inaccessible' };
@@ -27,7 +29,7 @@ const sequenceArbitrary = fc.noBias(
     hasSteps: fc.boolean(),
     fileNamePattern: fc.constantFrom('{pointName}_{photoIndex}_{date}', '{pointName}_{stepNumber}'),
     writesZip: fc.nat(11).map((value) => value === 0),
-    commands: fc.array(commandArbitrary, { minLength: Number(SEQUENCE_LENGTH), maxLength: Number(SEQUENCE_LENGTH) }),
+    commands: fc.array(commandArbitrary, { minLength: SEQUENCE_LENGTH, maxLength: SEQUENCE_LENGTH }),
   }),
 );
 
@@ -109,6 +111,8 @@ const formatCsvTables = ({ points, surveys = [], photos }) => {
   });
 };
 
+const listPhotoPaths = ({ photos }) => photos.map((record) => [record['Photo ID'], record.File]).sort();
+
 const createJob = async ({ hasSteps, fileNamePattern, writesZip }, clock) => {
   const job = await createSurveyJob(hasSteps ? POLE_TEMPLATE : { ...POLE_TEMPLATE, photoSteps: [] });
   updateDeliverySettings(job.services, null, { fileNamePattern });
@@ -130,14 +134,16 @@ it('export agrees with the screens', async () => {
       await runUserCommand(job, command, (description) => context.log(description));
     }
     await deliverScope(job, { kind: 'notExported' });
+    const fullExport = await exportScope(job, { kind: 'library' });
 
     const expectedTables = buildExpectedTables(job.model);
     expect(readFormValues(job)).toEqual(formatRow([], job.model.draft?.values));
     expect(await readScreenTables(job)).toEqual(expectedTables);
     expect(formatCsvTables(job.office)).toEqual({ ...expectedTables, surveys: [] });
-    expect(formatCsvTables(await exportScope(job, { kind: 'library' }))).toEqual(expectedTables);
+    expect(formatCsvTables(fullExport)).toEqual(expectedTables);
+    expect(listPhotoPaths(job.office)).toEqual(listPhotoPaths(fullExport));
   });
 
   // Shrinking would take minutes.
-  await fc.assert(property, { numRuns: Number(SEQUENCE_COUNT), seed: Number(SEQUENCE_SEED), endOnFailure: true });
+  await fc.assert(property, { numRuns: SEQUENCE_COUNT, seed: SEQUENCE_SEED, endOnFailure: true });
 });

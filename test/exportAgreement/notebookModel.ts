@@ -28,7 +28,7 @@ const hasValues = (survey) => Object.keys(survey.values).length > 0;
 const getEditedValues = ({ values, initialValues }) =>
   Object.fromEntries(Object.entries(values).filter(([label, value]) => value !== initialValues[label]));
 
-const hasEditedValues = (draft) => hasValues({ values: getEditedValues(draft) });
+const hasEditedValues = (draft) => Object.keys(getEditedValues(draft)).length > 0;
 
 const listSavedSurveys = (model, pointId) =>
   model.surveys
@@ -167,6 +167,12 @@ export const movePhotos = (model, photos, pointId) => {
   } else {
     addSurvey(model, { ...source, pointId }, photos).values = pointId === null ? { ...source.values } : {};
   }
+};
+
+export const moveVisit = (model, sourceId, targetId) => {
+  const [source, target] = [findPoint(model, sourceId), findPoint(model, targetId)];
+  if (target.outcome !== 'done') target.outcome = source.outcome;
+  source.outcome = null;
 };
 
 export const deleteSurvey = (model, survey) => {

@@ -7,6 +7,7 @@ import { deleteSurvey } from '@/services/surveys/deleteSurvey';
 import { findCapturingDraft, findInterruptedDraft } from '@/services/surveys/draftQueries';
 import { autosaveForm } from '@/services/surveys/editDraft';
 import { movePhotosToPoint } from '@/services/surveys/movePhotos';
+import { applyVisitMove, planVisitMove } from '@/services/surveys/moveVisit';
 import { openPointForm, openSurveyForm } from '@/services/surveys/openDraft';
 import { readPointDetail } from '@/services/surveys/readPointDetail';
 import { findPhotoView, findSurveyFormView } from '@/services/surveys/surveyViews';
@@ -33,10 +34,14 @@ const typeInForm = ({ services, model }, valuesByLabel, notes = {}) => {
   Object.assign(model.draft.notes, notes);
 };
 
-const movePhotos = async ({ services, model }, photos, pointId) => {
-  notebook.movePhotos(model, photos, pointId);
+const movePhotos = async ({ services, model }, photos, pointId, acceptsVisitMove = false) => {
   const photoIds = photos.map(({ id }) => id);
-  return (await movePhotosToPoint(services, photoIds, pointId)).revertChange;
+  const visitMove = acceptsVisitMove && planVisitMove(services, photoIds, pointId);
+  const { revertChange } = await movePhotosToPoint(services, photoIds, pointId);
+  notebook.movePhotos(model, photos, pointId);
+  if (!visitMove) return revertChange;
+  applyVisitMove(services, visitMove);
+  notebook.moveVisit(model, visitMove.source.id, pointId);
 };
 
 export const COMMANDS_WITHOUT_DRAFT = {
@@ -65,10 +70,10 @@ export const COMMANDS_WITHOUT_DRAFT = {
   },
   movePhoto: (job, { point, photo }) => photo && movePhotos(job, [photo], point.id),
   unlinkPhoto: (job, { photo }) => photo && movePhotos(job, [photo], null),
-  moveSurvey: (job, { point, photo }) => {
+  moveSurvey: (job, { point, photo, index }) => {
     if (!photo) return;
     const survey = notebook.getSurvey(job.model, photo.surveyKey);
-    return movePhotos(job, notebook.listActivePhotos(job.model, survey), point.id);
+    return movePhotos(job, notebook.listActivePhotos(job.model, survey), point.id, index % 2 === 0);
   },
   deleteSurvey: ({ services, model }, { point }) => {
     const survey = notebook.findCurrentSurvey(model, point.id);

@@ -1,4 +1,4 @@
-import { and, eq, getTableName, sql, type Column, type SQL, type Table } from 'drizzle-orm';
+import { and, getTableName, sql, type Column, type SQL, type Table } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { invalidateReversals } from '@/services/database/createReversal';

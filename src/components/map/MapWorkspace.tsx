@@ -103,7 +103,7 @@ export const MapWorkspace: FC<MapWorkspaceProps> = ({ storedChoices, allMissions
             onSelectionChange={setSelection}
           />
         )}
-        <OverlayColumn side="left">
+        <OverlayColumn>
           <IconButton variant="overlay" icon="layers" label={t('map.layers')} onPress={() => setIsDialogOpen(true)} />
           <IconButton
             variant="overlay"

@@ -47,7 +47,7 @@ export const ScannerModal: FC<ScannerModalProps> = ({ onScan, onClose }) => {
             <View style={styles.camera}>
               <ScannerView isTorchOn={isTorchOn} onDetect={handleDetect} onError={handleError} />
               <AimingFrame />
-              <OverlayColumn side="left">
+              <OverlayColumn>
                 <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
               </OverlayColumn>
             </View>

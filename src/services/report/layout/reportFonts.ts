@@ -1,6 +1,7 @@
 import fontkit, { type Font, type Glyph, type GlyphRun } from '@cantoo/fontkit';
 import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 import type { ServiceAdapters } from '@/types/adapters.types';
+import { yieldToEventLoop } from '@/utils/scheduling';
 import type { FontWeight } from './pageStyles';
 
 /** U+FFFF terminates the cmap table and has no glyph. */
@@ -114,8 +115,14 @@ const embedFontFiles = async (document: PDFDocument, files: Record<FontName, Fon
 
 /** Parses the fonts once for all the files of a report. */
 export const loadReportFonts = async (readFont: ServiceAdapters['readFont']): Promise<ReportFonts> => {
-  const loadFile = async (name: FontName): Promise<FontFile> =>
-    parseFontFile(await readFont(name), name === 'symbols' ? SYMBOL_RANGE : TEXT_RANGE);
+  const loadFile = async (name: FontName): Promise<FontFile> => {
+    const file = parseFontFile(await readFont(name), name === 'symbols' ? SYMBOL_RANGE : TEXT_RANGE);
+    await yieldToEventLoop();
+    // This getter parses every glyph's name, which would otherwise double the time of the font's first embedding.
+    void file.font.italicAngle;
+    await yieldToEventLoop();
+    return file;
+  };
   const files = {
     regular: await loadFile('regular'),
     bold: await loadFile('bold'),

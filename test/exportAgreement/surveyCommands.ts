@@ -50,6 +50,11 @@ export const COMMANDS_WITHOUT_DRAFT = {
     notebook.openPointInCapture(job.model, point.id);
     return pressShutter(job, { pointId: point.id, templateId: null });
   },
+  shootTypeAndSave: async (job, targets) => {
+    await COMMANDS_WITHOUT_DRAFT.shootAtPoint(job, targets);
+    COMMANDS_WITH_DRAFT.typeValue(job, targets);
+    COMMANDS_WITH_DRAFT.saveSurvey(job);
+  },
   shootWithoutPoint: (job, { index }) => {
     const templateId = pickItem([job.template.id, null], index);
     notebook.startSurvey(job.model, null, templateId && job.model.template);

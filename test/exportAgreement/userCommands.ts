@@ -14,9 +14,10 @@ import { COMMANDS_WITH_DRAFT, COMMANDS_WITHOUT_DRAFT, pickItem } from './surveyC
 
 /** These are picked more often, so that a short sequence has saved photos and values for the others to work on. */
 const COMMAND_WEIGHTS = {
-  shootAtPoint: 12,
+  shootTypeAndSave: 10,
+  shootAtPoint: 4,
   takeNextPhoto: 3,
-  typeValue: 7,
+  typeValue: 5,
   saveSurvey: 7,
   discardDraft: 2,
   movePhoto: 3,

@@ -52,14 +52,24 @@ export const splitShapes = (geojson: string, maxFeatureCount: number): string[] 
   );
 };
 
-/** Lists the features of a serialized layer, which has at least one, without parsing their coordinates. */
-export const indexShapes = (geojson: string): { boundingBox: BoundingBox; parseGeometry: () => ShapeGeometry }[] =>
-  splitFeatures(geojson).map((featureText) => ({
-    boundingBox: JSON.parse(featureText.slice(featureText.indexOf('['), featureText.indexOf(']') + 1)) as BoundingBox,
-    parseGeometry: () => (JSON.parse(featureText) as Feature<ShapeGeometry>).geometry,
-  }));
+/** Parses the bounding boxes in one call, and none of the coordinates. */
+const parseBoundingBoxes = (featureTexts: string[]): BoundingBox[] => {
+  const boxTexts = featureTexts.map((text) => text.slice(text.indexOf('['), text.indexOf(']') + 1));
+  return JSON.parse(`[${boxTexts.join()}]`) as BoundingBox[];
+};
+
+/** Returns the features of a serialized layer whose bounding box intersects the given one. */
+export const listShapesInBox = (
+  geojson: string,
+  [west, south, east, north]: BoundingBox,
+): { featureIndex: number; geometry: ShapeGeometry }[] => {
+  const featureTexts = splitFeatures(geojson);
+  return parseBoundingBoxes(featureTexts).flatMap((box, featureIndex) => {
+    if (box[0] > east || box[1] > north || box[2] < west || box[3] < south) return [];
+    const { geometry } = JSON.parse(featureTexts[featureIndex] ?? '') as Feature<ShapeGeometry>;
+    return { featureIndex, geometry };
+  });
+};
 
 export const computeShapesExtent = (geojson: string): BoundingBox =>
-  computeBoundingBox(
-    indexShapes(geojson).flatMap(({ boundingBox }) => [boundingBox.slice(0, 2), boundingBox.slice(2)]),
-  );
+  computeBoundingBox(parseBoundingBoxes(splitFeatures(geojson)).flatMap((box) => [box.slice(0, 2), box.slice(2)]));

@@ -5,7 +5,7 @@ import type { ShapeLayerProps } from '@/types/mapView.types';
 import { computeMetresPerDp, computeViewOffset, panRegion } from '@/utils/mapRegion';
 import { unprojectFromMercator } from '@/utils/mercator';
 import { measureProximity, type ShapeGeometry } from '@/utils/shapeGeometry';
-import { indexShapes } from '@/utils/shapeText';
+import { listShapesInBox } from '@/utils/shapeText';
 
 const TOUCH_RADIUS_DP = sizes.touchTarget / 2;
 /** Lines that are this close hide each other. */
@@ -40,15 +40,16 @@ export const findPressedShapes = (
   const origin = unprojectFromMercator(position);
   const region = { ...position, zoom };
   const metresPerDp = computeMetresPerDp(region);
-  const southWest = unprojectFromMercator(panRegion(region, { x: -TOUCH_RADIUS_DP, y: TOUCH_RADIUS_DP }));
-  const northEast = unprojectFromMercator(panRegion(region, { x: TOUCH_RADIUS_DP, y: -TOUCH_RADIUS_DP }));
+  const { lat: south, lon: west } = unprojectFromMercator(
+    panRegion(region, { x: -TOUCH_RADIUS_DP, y: TOUCH_RADIUS_DP }),
+  );
+  const { lat: north, lon: east } = unprojectFromMercator(
+    panRegion(region, { x: TOUCH_RADIUS_DP, y: -TOUCH_RADIUS_DP }),
+  );
   const candidates: { shape: ShapeReference; distanceDp: number }[] = [];
 
   for (const layer of layers) {
-    for (const [featureIndex, { boundingBox, parseGeometry }] of indexShapes(layer.geojson).entries()) {
-      const [west, south, east, north] = boundingBox;
-      if (west > northEast.lon || east < southWest.lon || south > northEast.lat || north < southWest.lat) continue;
-      const geometry = parseGeometry();
+    for (const { featureIndex, geometry } of listShapesInBox(layer.geojson, [west, south, east, north])) {
       const { distanceM, isInside } = measureProximity(geometry, origin);
       const distanceDp = distanceM / metresPerDp;
       if (isInside || distanceDp <= TOUCH_RADIUS_DP) {

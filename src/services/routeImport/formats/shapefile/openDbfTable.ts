@@ -23,7 +23,6 @@ const HEADER = { recordCountOffset: 4, headerSizeOffset: 8, recordSizeOffset: 10
 const FIELD_DESCRIPTOR = { typeOffset: 11, fieldSizeOffset: 16, sizeBytes: 32 };
 const FIELD_LIST_TERMINATOR = 0x0d;
 const DELETED_MARKER = 0x2a;
-const SPACE = 0x20;
 
 /** A `.cpg` file holds a label such as `UTF-8`, `1252`, `ANSI 1252` or `88591`. */
 const createTextReader = (codePage: string): TextReader => {
@@ -88,19 +87,20 @@ export const openDbfTable = (bytes: Uint8Array, codePage: string): DbfTable => {
   const fields = readFields(bytes.subarray(0, headerSizeBytes), readText);
   if (fields.some(({ offset, sizeBytes }) => offset + sizeBytes > recordSizeBytes)) throw createMalformedFileError();
 
-  const readValue = (recordOffset: number, { type, offset, sizeBytes }: DbfField): string => {
-    const startOffset = recordOffset + offset;
-    let endOffset = startOffset + sizeBytes;
-    while (endOffset > startOffset && (bytes[endOffset - 1] ?? 0) <= SPACE) endOffset -= 1;
-    return endOffset === startOffset ? '' : formatFieldValue(readText(bytes.subarray(startOffset, endOffset)), type);
-  };
-
   return {
     recordCount,
     readRecord: (index) => {
       const recordOffset = headerSizeBytes + index * recordSizeBytes;
       if (bytes[recordOffset] === DELETED_MARKER) return null;
-      return fields.map((field) => ({ name: field.name, text: readValue(recordOffset, field) }));
+      const record = bytes.subarray(recordOffset, recordOffset + recordSizeBytes);
+      const recordText = readText(record);
+      // Offsets count bytes, so a record with a multibyte character is decoded again by field.
+      const isSingleByte = recordText.length === record.length;
+      return fields.map(({ name, type, offset, sizeBytes }) => {
+        const endOffset = offset + sizeBytes;
+        const text = isSingleByte ? recordText.slice(offset, endOffset) : readText(record.subarray(offset, endOffset));
+        return { name, text: formatFieldValue(text.replaceAll('\0', '').trim(), type) };
+      });
     },
   };
 };

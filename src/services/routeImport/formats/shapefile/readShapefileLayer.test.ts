@@ -49,6 +49,14 @@ it('reads the points of a delivery that also has a table past the limits', async
   expect((await parseRouteContent(archive)).points).toMatchObject(EXPECTED_POINTS);
 });
 
+it('reads the fields after a multibyte character', async () => {
+  const dbf = Buffer.from(PARTS['poles.dbf']);
+  dbf.write('Tête n°1', dbf.indexOf('0747699'));
+  const { points } = await parseParts(['shp', 'dbf', 'prj', 'cpg'], { dbf, cpg: Buffer.from('UTF-8') });
+
+  expect(points[0]).toMatchObject({ name: 'Tête n°1', importedAttributes: { pose: '1998-05-04' } });
+});
+
 it('leaves out a deleted record', async () => {
   const dbf = Buffer.from(PARTS['poles.dbf']);
   const firstRecordOffset = dbf.readUInt16LE(8);

@@ -4,7 +4,7 @@ import type { Services } from '@/services/createServices';
 import type { BackupSource, FoundBackup, IndexFile, ValidBackup } from '@/types/backup.types';
 import type { ExternalDirectory } from '@/types/externalStorage.types';
 import type { TaskControl } from '@/types/task.types';
-import { createProgressReporter } from '@/utils/createProgressReporter';
+import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
 import { UserFacingError } from '@/utils/errors';
 import { groupByKey } from '@/utils/groupByKey';
 import { runDriveTask } from './runDriveTask';
@@ -67,7 +67,7 @@ export const findBackups = (
       throw new UserFacingError(`No backup found: directory=${pickedDirectory.name}`, 'backup.errors.notFound');
     }
 
-    const reportProgress = createProgressReporter(control);
+    const reportProgress = createProgressReporter(control, SHORT_YIELD_INTERVAL_MS);
     const backups: FoundBackup[] = [];
     try {
       for (const [index, { source, indexFiles }] of sources.entries()) {

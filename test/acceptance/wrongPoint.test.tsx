@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { expectText, launchApp, pressButton, pressMenuAction, selectOption } from '@test/support/app';
 import { pressPointRow } from '@test/support/checklist';
 import { completePoint, createPhoneWithMission, openMission } from '@test/support/missionFlow';

@@ -21,7 +21,8 @@ interface PointMenuProps {
   detail: PointDetail;
 }
 
-export const PointMenu: FC<PointMenuProps> = ({ detail: { point, missionTemplate, latestVisit, currentRecords } }) => {
+export const PointMenu: FC<PointMenuProps> = ({ detail }) => {
+  const { point, mission, missionTemplate, latestVisit, currentRecords } = detail;
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useNavigation();
@@ -54,6 +55,8 @@ export const PointMenu: FC<PointMenuProps> = ({ detail: { point, missionTemplate
     onPress: () => setOpenDialog('template'),
   };
   const photoIds = currentRecords.flatMap(({ photos }) => photos.map(({ id }) => id));
+  // The point picker does not list archived missions.
+  const canMovePhotos = photoIds.length > 0 && !mission.isArchived;
   const movePhotosAction: MenuAction = {
     icon: 'flag',
     label: t('point.movePhotos'),
@@ -81,7 +84,7 @@ export const PointMenu: FC<PointMenuProps> = ({ detail: { point, missionTemplate
     },
     { icon: 'post-add', label: t('point.newSurvey'), onPress: () => startSurveyAt(pointId) },
     ...(canChooseTemplate ? [chooseTemplateAction] : []),
-    ...(photoIds.length > 0 ? [movePhotosAction] : []),
+    ...(canMovePhotos ? [movePhotosAction] : []),
     { icon: 'drive-file-rename-outline', label: t('point.rename'), onPress: () => setOpenDialog('rename') },
     ...deleteSurveyActions,
     { icon: 'wrong-location', label: t('point.deletePoint'), isDestructive: true, onPress: confirmAndDelete },

@@ -2,12 +2,10 @@ import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { DialogFrame } from '@/components/shared/DialogFrame';
-import { ModalView } from '@/components/shared/ModalView';
+import { FormDialog } from '@/components/shared/FormDialog';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
-import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import { reportProblem, type ProblemReport } from '@/services/surveys/closeDraft';
 import { pointStatusStyles } from '@/theme/pointStatusStyles';
 import type { PointSummary } from '@/types/mission.types';
@@ -28,7 +26,6 @@ export const ProblemDialog: FC<ProblemDialogProps> = ({ point, initialComment = 
   const { runAction } = useFeedback();
   const services = useServices();
   const { advanceFromPoint } = useVisitActions();
-  const confirmDiscard = useDiscardConfirmation();
   const [comment, setComment] = useState(initialComment);
 
   const reportOutcome = (outcome: ProblemReport['outcome']): void => {
@@ -39,23 +36,22 @@ export const ProblemDialog: FC<ProblemDialogProps> = ({ point, initialComment = 
     onReported?.();
   };
 
-  const handleCancel = (): void => (comment === initialComment ? onClose() : confirmDiscard(onClose));
-
   return (
-    <ModalView onClose={handleCancel}>
-      <DialogFrame title={t('capture.problemTitle', { name: point.name })}>
-        <AppText color="caption">{t('capture.problemMessage')}</AppText>
-        <VisitCommentField value={comment} onChange={setComment} />
-        {PROBLEM_OUTCOMES.map((outcome) => (
-          <Button
-            key={outcome}
-            icon={pointStatusStyles[outcome].icon}
-            label={t(`missions.pointStatus.${outcome}`)}
-            onPress={() => runAction(() => reportOutcome(outcome))}
-          />
-        ))}
-        <Button variant="secondary" label={t('common.cancel')} onPress={handleCancel} />
-      </DialogFrame>
-    </ModalView>
+    <FormDialog
+      title={t('capture.problemTitle', { name: point.name })}
+      isDirty={comment !== initialComment}
+      onClose={onClose}
+    >
+      <AppText color="caption">{t('capture.problemMessage')}</AppText>
+      <VisitCommentField value={comment} onChange={setComment} />
+      {PROBLEM_OUTCOMES.map((outcome) => (
+        <Button
+          key={outcome}
+          icon={pointStatusStyles[outcome].icon}
+          label={t(`missions.pointStatus.${outcome}`)}
+          onPress={() => runAction(() => reportOutcome(outcome))}
+        />
+      ))}
+    </FormDialog>
   );
 };

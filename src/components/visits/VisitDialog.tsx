@@ -1,13 +1,11 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
-import { DialogFrame } from '@/components/shared/DialogFrame';
-import { ModalView } from '@/components/shared/ModalView';
+import { FormDialog } from '@/components/shared/FormDialog';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useVisitActions } from '@/hooks/missions/useVisitActions';
-import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import { editVisitComment } from '@/services/missions/pointVisits';
 import type { MissionPoint, PointVisit, VisitOutcome } from '@/types/mission.types';
 import { VisitCommentField } from './VisitCommentField';
@@ -28,7 +26,6 @@ export const VisitDialog: FC<VisitDialogProps> = ({ point, latestVisit, onClose 
   const services = useServices();
   const { runAction } = useFeedback();
   const { markVisited, markUnvisited } = useVisitActions();
-  const confirmDiscard = useDiscardConfirmation();
   const [status, setStatus] = useState<PointStatus>(point.visitOutcome ?? 'done');
   const [comment, setComment] = useState(point.visitComment);
   const statuses: PointStatus[] = point.visited ? [...VISIT_OUTCOMES, 'pending'] : VISIT_OUTCOMES;
@@ -40,21 +37,20 @@ export const VisitDialog: FC<VisitDialogProps> = ({ point, latestVisit, onClose 
     onClose();
   };
 
-  const handleCancel = (): void => (comment === point.visitComment ? onClose() : confirmDiscard(onClose));
-
   return (
-    <ModalView onClose={handleCancel}>
-      <DialogFrame title={t('point.visitTitle', { name: point.name })}>
-        <OptionTiles
-          label={t('point.outcome')}
-          options={statuses.map((value) => ({ value, label: t(`missions.pointStatus.${value}`) }))}
-          value={status}
-          onChange={setStatus}
-        />
-        {status !== 'pending' && <VisitCommentField value={comment} onChange={setComment} />}
-        <Button label={t('common.save')} onPress={() => runAction(saveVisit)} />
-        <Button variant="secondary" label={t('common.cancel')} onPress={handleCancel} />
-      </DialogFrame>
-    </ModalView>
+    <FormDialog
+      title={t('point.visitTitle', { name: point.name })}
+      isDirty={comment !== point.visitComment}
+      onClose={onClose}
+    >
+      <OptionTiles
+        label={t('point.outcome')}
+        options={statuses.map((value) => ({ value, label: t(`missions.pointStatus.${value}`) }))}
+        value={status}
+        onChange={setStatus}
+      />
+      {status !== 'pending' && <VisitCommentField value={comment} onChange={setComment} />}
+      <Button label={t('common.save')} onPress={() => runAction(saveVisit)} />
+    </FormDialog>
   );
 };

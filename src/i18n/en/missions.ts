@@ -122,7 +122,7 @@ export const missions = {
 
   visitMove: {
     title: 'Move the visit too?',
-    message: '{{targetName}} will be marked as visited, and {{sourceName}} will be to visit again.',
+    message: '{{targetName}} will be marked as visited, and {{sourceName}} will be unticked.',
     prefilledValues: 'Check what the list had filled in for {{sourceName}}: {{labels}}.',
     confirm: 'Move the visit',
     decline: 'Only the photos',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type FC, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/shared/IconButton';
 import { useViewAdapters } from '@/contexts/ViewAdaptersContext';
@@ -30,7 +30,10 @@ interface ViewfinderProps extends PropsWithChildren {
   onReadyChange: (isReady: boolean) => void;
 }
 
-/** The camera and the controls over it. Its children go along the bottom edge. */
+/**
+ * The camera and the controls over it. Its children go along the bottom edge. When banners or a toast leave too little
+ * height, the left column and the prompts scroll, so that no control lies over another.
+ */
 export const Viewfinder: FC<ViewfinderProps> = ({
   cameraRef,
   guidePath,
@@ -59,52 +62,58 @@ export const Viewfinder: FC<ViewfinderProps> = ({
   );
 
   return (
-    <View testID="viewfinder" style={styles.container} onLayout={handleLayout}>
+    <View testID="viewfinder" style={[styles.container, !hasCamera && styles.message]} onLayout={handleLayout}>
       <CameraGate>
         {(handleError) => (
-          <>
-            <GestureDetector gesture={pinchGesture}>
-              <View collapsable={false} style={[styles.preview, previewSize]}>
-                <CameraPreview
-                  ref={attachCamera}
-                  isTorchOn={isTorchOn}
-                  zoom={zoom}
-                  onReady={() => onReadyChange(true)}
-                  onError={handleError}
-                />
-                {isGuideOn && guidePath !== null && (
-                  <GuideImage key={guidePath} path={guidePath} previewSize={previewSize} />
-                )}
-              </View>
-            </GestureDetector>
-            <View style={[styles.overlay, styles.bottomControls]}>
-              <View style={styles.corners}>
-                <View>{cornerControl}</View>
-                <ZoomButtons zoom={zoom} onChange={changeZoom} />
-              </View>
-              {children}
+          <GestureDetector gesture={pinchGesture}>
+            <View collapsable={false} style={[styles.preview, previewSize]}>
+              <CameraPreview
+                ref={attachCamera}
+                isTorchOn={isTorchOn}
+                zoom={zoom}
+                onReady={() => onReadyChange(true)}
+                onError={handleError}
+              />
+              {isGuideOn && guidePath !== null && (
+                <GuideImage key={guidePath} path={guidePath} previewSize={previewSize} />
+              )}
             </View>
-          </>
+          </GestureDetector>
         )}
       </CameraGate>
-      <View style={[styles.overlay, styles.prompts, !hasCamera && styles.hidden]}>{prompts}</View>
-      <View style={[styles.overlay, styles.viewOptions]}>
-        <IconButton
-          variant="overlay"
-          icon="explore"
-          label={t('compass.title')}
-          onPress={() => navigation.navigate('Compass')}
-        />
-        {hasCamera && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
-        {hasCamera && guidePath !== null && (
-          <IconButton
-            variant="overlay"
-            icon="compare"
-            label={t('capture.guide')}
-            isOn={isGuideOn}
-            onPress={() => setIsGuideOn(!isGuideOn)}
-          />
-        )}
+      <View style={styles.overlay}>
+        <View style={styles.columns}>
+          <ScrollView alwaysBounceVertical={false} style={styles.scrollArea} contentContainerStyle={styles.leftColumn}>
+            <IconButton
+              variant="overlay"
+              icon="explore"
+              label={t('compass.title')}
+              onPress={() => navigation.navigate('Compass')}
+            />
+            {hasCamera && (
+              <>
+                <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
+                {guidePath !== null && (
+                  <IconButton
+                    variant="overlay"
+                    icon="compare"
+                    label={t('capture.guide')}
+                    isOn={isGuideOn}
+                    onPress={() => setIsGuideOn(!isGuideOn)}
+                  />
+                )}
+                <View style={styles.corner}>{cornerControl}</View>
+              </>
+            )}
+          </ScrollView>
+          <View style={[styles.rightColumn, !hasCamera && styles.hidden]}>
+            <ScrollView alwaysBounceVertical={false} style={styles.scrollArea} contentContainerStyle={styles.prompts}>
+              {prompts}
+            </ScrollView>
+            <ZoomButtons zoom={zoom} onChange={changeZoom} />
+          </View>
+        </View>
+        <View style={!hasCamera && styles.hidden}>{children}</View>
       </View>
     </View>
   );
@@ -112,11 +121,15 @@ export const Viewfinder: FC<ViewfinderProps> = ({
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'center', backgroundColor: palette.deepNavy },
+  // Keeps the message of `CameraGate` clear of the compass button.
+  message: { paddingLeft: sizes.touchTarget - spacing.sm },
   preview: { position: 'absolute', alignSelf: 'center', overflow: 'hidden' },
-  overlay: { position: 'absolute', gap: spacing.sm, padding: spacing.sm, pointerEvents: 'box-none' },
-  viewOptions: { top: 0, left: 0 },
-  prompts: { top: 0, left: sizes.touchTarget + spacing.sm, right: 0 },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  columns: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  scrollArea: { flexGrow: 0 },
+  leftColumn: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm },
+  corner: { marginTop: 'auto' },
+  rightColumn: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  prompts: { gap: spacing.sm, padding: spacing.sm, paddingLeft: 0 },
   hidden: { display: 'none' },
-  bottomControls: { bottom: 0, left: 0, right: 0 },
-  corners: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none' },
 });

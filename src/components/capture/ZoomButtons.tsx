@@ -37,5 +37,5 @@ export const ZoomButtons: FC<ZoomButtonsProps> = ({ zoom, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.sm },
+  column: { alignSelf: 'flex-end', gap: spacing.sm, margin: spacing.sm, marginTop: spacing.xs },
 });

@@ -63,7 +63,7 @@ export const StepBar: FC<StepBarProps> = ({ view: { steps, currentStep }, disabl
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: spacing.xs },
+  bar: { flexDirection: 'row', gap: spacing.xs, margin: spacing.sm, marginTop: 0 },
   steps: { flexGrow: 1, gap: spacing.xs },
   selected: { borderWidth: 2, borderColor: palette.white },
   unselected: { backgroundColor: palette.navy },

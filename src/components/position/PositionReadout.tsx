@@ -32,9 +32,9 @@ export const PositionReadout: FC<PositionReadoutProps> = ({ locationProblem }) =
         <StatusBadge icon="history" text={t('capture.fixAge', { ageSec: staleAgeSec })} color={palette.fair} />
       )}
       {fix?.isMocked && <AppText variant="small">{t('position.externalGps')}</AppText>}
-      <AppText variant="small">
-        {fix ? formatCoordinates(fix, coordFormat) : t(isOff ? 'position.unavailable' : 'position.searching')}
-      </AppText>
+      {!isOff && (
+        <AppText variant="small">{fix ? formatCoordinates(fix, coordFormat) : t('position.searching')}</AppText>
+      )}
       <View style={styles.row}>
         {altitude !== null && (
           <AppText variant="small" aria-label={t('position.altitude', { altitude })}>

@@ -20,7 +20,7 @@ export const SurveyHeader: FC<SurveyHeaderProps> = ({ view, onReportProblem, onD
   const { link, template, entries, closablePoint } = view;
   const title = link.pointName ?? t('note.title');
   const hasNewPhoto = entries.some(({ draft }) => draft.isNewPhoto);
-  const discardAction = { icon: 'delete', label: t('note.discardAction'), onPress: onDiscard } as const;
+  const discardAction = { icon: 'delete', label: t('common.discard'), onPress: onDiscard } as const;
 
   return (
     <ScreenHeader

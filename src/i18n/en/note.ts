@@ -2,7 +2,6 @@ export const note = {
   title: 'Note',
   label: 'Note',
   placeholder: 'What does this photo show?',
-  discardAction: 'Discard',
   retakePhoto: 'Retake this photo',
   retake: 'Retake',
   doneNext: 'Done, next',

@@ -6,7 +6,6 @@ export const position = {
   externalGps: 'External GPS',
   altitude: 'Altitude {{altitude}}',
   searching: 'Searching for GPS…',
-  unavailable: 'No position',
   noFixYet: 'No position yet. Check that location is on, and move into the open.',
   locationOff: "Location off – photos won't be geotagged",
   turnOnLocation: 'Turn on location',

@@ -4,7 +4,6 @@ export const note: typeof english.note = {
   title: 'Note',
   label: 'Note',
   placeholder: 'Que montre cette photo ?',
-  discardAction: 'Jeter',
   retakePhoto: 'Refaire cette photo',
   retake: 'Refaire',
   doneNext: 'Fait, suivant',

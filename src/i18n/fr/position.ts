@@ -8,7 +8,6 @@ export const position: typeof english.position = {
   externalGps: 'GPS externe',
   altitude: 'Altitude {{altitude}}',
   searching: 'Recherche du GPS…',
-  unavailable: 'Aucune position',
   noFixYet: 'Pas encore de position. Vérifiez que la localisation est activée et placez-vous à découvert.',
   locationOff: 'Localisation désactivée – les photos ne seront pas géolocalisées',
   turnOnLocation: 'Activer la localisation',

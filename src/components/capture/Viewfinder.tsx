@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   message: { paddingLeft: sizes.touchTarget - spacing.sm },
   preview: { position: 'absolute', alignSelf: 'center', overflow: 'hidden' },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  columns: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  columns: { flex: 1, flexDirection: 'row', overflow: 'hidden', pointerEvents: 'box-none' },
   scrollArea: { flexGrow: 0 },
   leftColumn: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm },
   corner: { marginTop: 'auto' },

@@ -14,7 +14,7 @@ export const capture = {
   keepPhoto: 'Keep',
   stepNotTaken: 'No photo yet',
   retakeHint: 'Taken. Tap to retake',
-  lowStorage: 'Storage is low: {{freeSize}} left. Move photos to a USB drive or an SD card.',
+  lowStorage: 'Storage is low: {{freeSize}} left.',
   fixAge: '{{ageSec}} s old',
   stepSkipped: 'Skipped',
   addPhoto: 'Add a photo',

@@ -17,7 +17,7 @@ export const capture: typeof english.capture = {
   keepPhoto: 'Garder',
   stepNotTaken: 'Pas encore de photo',
   retakeHint: 'Toucher pour refaire',
-  lowStorage: 'Stockage presque plein : il reste {{freeSize}}. Déplacez des photos sur une clé USB ou une carte SD.',
+  lowStorage: 'Stockage presque plein : il reste {{freeSize}}.',
   fixAge: 'Il y a {{ageSec}} s',
   stepSkipped: 'Étape passée',
   addPhoto: 'Ajouter une photo',
@@ -25,8 +25,7 @@ export const capture: typeof english.capture = {
   newSurvey: 'Nouveau relevé',
   finishSurveyFirst: 'Enregistrez ou abandonnez d’abord le relevé en cours.',
 
-  welcome:
-    'Plusieurs points à relever ? Importez leur liste, et choisissez ci-dessus un modèle de photos et de champs.',
+  welcome: 'Plusieurs points ? Importez leur liste et choisissez un modèle ci-dessus.',
   importList: 'Importer une liste',
   dismissWelcome: 'Compris',
 

@@ -9,7 +9,7 @@ export const position: typeof english.position = {
   altitude: 'Altitude {{altitude}}',
   searching: 'Recherche du GPS…',
   noFixYet: 'Pas encore de position. Vérifiez que la localisation est activée et placez-vous à découvert.',
-  locationOff: 'Localisation désactivée – les photos ne seront pas géolocalisées',
+  locationOff: 'Localisation désactivée – photos sans position',
   turnOnLocation: 'Activer la localisation',
   approximate: 'La position est approximative. Autorisez la position exacte pour Jalon.',
 };

@@ -18,7 +18,7 @@ export const spans: typeof english.spans = {
   distance: { label: 'Longueur', computed: 'D’après les positions', measured: 'Mesurée' },
   azimuth: { label: 'Azimut', computed: 'D’après les positions', measured: 'Mesuré' },
   north: { label: 'Nord', true: 'Nord géo.', magnetic: 'Nord magn.' },
-  useCompass: 'Visez, puis touchez',
+  useCompass: 'Visez, touchez',
   magneticHint: 'Avec le nord magnétique, cette portée garde ses valeurs mais n’est pas tracée sur les cartes.',
   confirmAdd: 'Ajouter la portée',
   confirmEdit: 'Modifier la portée',

@@ -142,7 +142,9 @@ export const moveDraft = (model, pointId) => {
   startPrefilledSurvey(model, pointId, template);
   Object.assign(model.draft.values, getEditedValues(draft));
   model.draft.newPhotoIds = draft.newPhotoIds;
-  for (const photo of newPhotos) Object.assign(photo, { surveyKey: model.draft.surveyKey, replacedPhotoId: null });
+  for (const photo of newPhotos) {
+    Object.assign(photo, { surveyKey: model.draft.surveyKey, replacedPhotoId: null, deletedPointName: null });
+  }
 };
 
 /** `photos` are active photos of one survey. A null `pointId` unlinks them. */

@@ -130,6 +130,7 @@ export const readExportContent = async (
   }
   const points = pointsByMission.flat();
   const pointSurveys = points.flatMap((record) => record.surveys);
+  await onBatchEnd();
 
   const otherSurveyIds = new Set(photoLinks.map(([, surveyId]) => surveyId));
   for (const { survey } of pointSurveys) otherSurveyIds.delete(survey.id);
@@ -141,7 +142,9 @@ export const readExportContent = async (
     database.select().from(missionPoints).where(isInList(missionPoints.id, pointIds)).all();
   const spanTargets = await mapInBatches([...new Set(targetIds)], readTargets, onBatchEnd);
 
+  await onBatchEnd();
   const photosById = new Map(allSurveys.flatMap((record) => record.photos).map((photo) => [photo.id, photo]));
+  await onBatchEnd();
   const scopePhotos = photoLinks.flatMap(([photoId]) => photosById.get(photoId) ?? []);
   return { revision, missions, points, surveys: allSurveys, spanTargets, photos: scopePhotos };
 };

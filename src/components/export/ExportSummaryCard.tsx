@@ -33,25 +33,22 @@ export const ExportSummaryCard: FC<ExportSummaryCardProps> = ({ scopeKind, summa
     pointCount > 0 && t('common.pointCount', { count: pointCount }),
     voiceNoteCount > 0 && t('exporting.voiceNoteCount', { count: voiceNoteCount }),
   ]);
+  const captions = [
+    resentPhotoCount > 0 && t('exporting.resent', { count: resentPhotoCount }),
+    t(photoCount === 0 ? 'exporting.pointsOnly' : 'exporting.contents'),
+    withdrawnFileCount > 0 && t('exporting.withdrawn', { count: withdrawnFileCount }),
+  ].filter((caption) => caption !== false);
   return (
     <Card aria-live="polite" style={styles.card}>
       <AppText variant="title">
         {joinLabels([t('common.photoCount', { count: photoCount }), formatByteSize(sizeBytes)])}
       </AppText>
       {details !== '' && <AppText color="accent">{details}</AppText>}
-      <AppText variant="caption" color="caption">
-        {t(photoCount === 0 ? 'exporting.pointsOnly' : 'exporting.contents')}
-      </AppText>
-      {resentPhotoCount > 0 && (
-        <AppText variant="caption" color="caption">
-          {t('exporting.resent', { count: resentPhotoCount })}
+      {captions.map((caption) => (
+        <AppText key={caption} variant="caption" color="caption">
+          {caption}
         </AppText>
-      )}
-      {withdrawnFileCount > 0 && (
-        <AppText variant="caption" color="caption">
-          {t('exporting.withdrawn', { count: withdrawnFileCount })}
-        </AppText>
-      )}
+      ))}
     </Card>
   );
 };

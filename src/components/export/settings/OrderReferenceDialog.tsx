@@ -1,9 +1,9 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
-import { Section } from '@/components/shared/Section';
+import { Button } from '@/components/shared/Button';
+import { FormDialog } from '@/components/shared/FormDialog';
 import { TextField } from '@/components/shared/TextField';
-import { SettingDialog } from './SettingDialog';
 
 const MAX_REFERENCE_LENGTH = 60;
 
@@ -19,28 +19,22 @@ export const OrderReferenceDialog: FC<OrderReferenceDialogProps> = ({ savedRefer
   const label = t('delivery.orderReference');
 
   return (
-    <SettingDialog
-      title={t('delivery.tokens.orderReference')}
-      isDirty={reference !== savedReference}
-      onSave={() => onSave(reference)}
-      onClose={onClose}
-    >
-      <Section title={label}>
-        <TextField
-          autoFocus
-          label={label}
-          value={reference}
-          maxLength={MAX_REFERENCE_LENGTH}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-          onChangeText={setReference}
-          onSubmitEditing={() => onSave(reference)}
-        />
-        <AppText variant="caption" color="caption">
-          {t('delivery.orderReferenceHint')}
-        </AppText>
-      </Section>
-    </SettingDialog>
+    <FormDialog title={label} isDirty={reference !== savedReference} onClose={onClose}>
+      <TextField
+        autoFocus
+        label={label}
+        value={reference}
+        maxLength={MAX_REFERENCE_LENGTH}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={setReference}
+        onSubmitEditing={() => onSave(reference)}
+      />
+      <AppText variant="caption" color="caption">
+        {t('delivery.orderReferenceHint')}
+      </AppText>
+      <Button label={t('common.save')} onPress={() => onSave(reference)} />
+    </FormDialog>
   );
 };

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type CSSProperties, type FC } from 'react';
-import type { ScannerViewProps } from '@/types/scanner.types';
+import type { ScannerViewProps } from '@/types/camera.types';
 import { useSimulatorState } from '../simulator/simulatorState';
 
 const DETECTION_DELAY_MS = 1500;

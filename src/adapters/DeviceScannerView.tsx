@@ -1,7 +1,7 @@
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ScannerViewProps } from '@/types/scanner.types';
+import type { ScannerViewProps } from '@/types/camera.types';
 import { useCameraStartup } from './useCameraStartup';
 
 const EAN13_LENGTH = 13;

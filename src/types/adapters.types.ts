@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AudioAdapter } from './audio.types';
-import type { CameraPreviewProps } from './camera.types';
+import type { CameraPreviewProps, ScannerViewProps } from './camera.types';
 import type { CompassSensors } from './compass.types';
 import type { DatePickerProps } from './datePicker.types';
 import type { DictationAdapter } from './dictation.types';
@@ -11,7 +11,6 @@ import type { MapFileAccess } from './mapFile.types';
 import type { MapViewProps } from './mapView.types';
 import type { PermissionAdapter } from './permission.types';
 import type { LocationAdapter } from './position.types';
-import type { ScannerViewProps } from './scanner.types';
 import type {
   Database,
   DatabaseFile,

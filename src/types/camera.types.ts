@@ -13,3 +13,8 @@ export interface CameraPreviewProps {
   onReady: () => void;
   onError: () => void;
 }
+
+export interface ScannerViewProps extends Pick<CameraPreviewProps, 'isTorchOn' | 'onError'> {
+  /** Called with the payload for every frame that shows a QR, EAN-13, Code 128 or Data Matrix code. */
+  onDetect: (payload: string) => void;
+}

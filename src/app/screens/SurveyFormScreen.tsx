@@ -6,7 +6,7 @@ import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { SurveyEditor } from '@/components/survey/SurveyEditor';
 import type { SurveyFormView } from '@/services/surveys/surveyViews';
-import { useGetSurveyFormViewQuery } from '@/store/draftEndpoints';
+import { useGetSurveyFormViewQuery } from '@/store/surveyEndpoints';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const SurveyFormScreen: FC<RootScreenProps<'SurveyForm'>> = ({ navigation, route }) => {

@@ -1,8 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
-import { DialogFrame } from '@/components/shared/DialogFrame';
-import { ModalView } from '@/components/shared/ModalView';
+import { FormDialog } from '@/components/shared/FormDialog';
 import { useMeasurement } from '@/hooks/measurement/useMeasurement';
 import type { MeasuredPosition } from '@/types/survey.types';
 import { MeasurementReadout } from './MeasurementReadout';
@@ -18,17 +17,14 @@ export const MeasurementDialog: FC<MeasurementDialogProps> = ({ onMeasured, onCl
   const measurement = useMeasurement(onMeasured);
   const { position } = measurement;
   return (
-    <ModalView onClose={onClose}>
-      <DialogFrame title={t('measurement.title')}>
-        <MeasurementReadout measurement={measurement} />
-        <Button
-          icon="check"
-          label={t('measurement.finish')}
-          disabled={!position}
-          onPress={() => position && onMeasured(position)}
-        />
-        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-      </DialogFrame>
-    </ModalView>
+    <FormDialog title={t('measurement.title')} isDirty={false} onClose={onClose}>
+      <MeasurementReadout measurement={measurement} />
+      <Button
+        icon="check"
+        label={t('measurement.finish')}
+        disabled={!position}
+        onPress={() => position && onMeasured(position)}
+      />
+    </FormDialog>
   );
 };

@@ -1,14 +1,12 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '@/components/shared/ButtonRow';
-import { DialogFrame } from '@/components/shared/DialogFrame';
-import { ModalView } from '@/components/shared/ModalView';
+import { Button } from '@/components/shared/Button';
+import { FormDialog } from '@/components/shared/FormDialog';
 import { OptionTiles } from '@/components/shared/OptionTiles';
 import { Section } from '@/components/shared/Section';
 import { TextField } from '@/components/shared/TextField';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useDiscardConfirmation } from '@/hooks/feedback/useDiscardConfirmation';
 import { updatePhotoDraft } from '@/services/surveys/editDraft';
 import type { Photo } from '@/types/photo.types';
 
@@ -25,7 +23,6 @@ export const PhotoLabelDialog: FC<PhotoLabelDialogProps> = ({ photo, onClose }) 
   const { t } = useTranslation();
   const services = useServices();
   const { runAction } = useFeedback();
-  const confirmDiscard = useDiscardConfirmation();
   const initialText = photo.photoStep ?? '';
   const [text, setText] = useState(initialText);
   const suggestions = SUGGESTED_LABELS.map((key) => t(`note.suggestedNames.${key}`));
@@ -36,34 +33,25 @@ export const PhotoLabelDialog: FC<PhotoLabelDialogProps> = ({ photo, onClose }) 
       onClose();
     });
 
-  const handleCancel = (): void => (text === initialText ? onClose() : confirmDiscard(onClose));
-
   return (
-    <ModalView onClose={handleCancel}>
-      <DialogFrame title={t('note.nameThisPhoto')}>
-        <OptionTiles<string>
-          label={t('note.suggestions')}
-          options={suggestions.map((label) => ({ value: label, label }))}
+    <FormDialog title={t('note.nameThisPhoto')} isDirty={text !== initialText} onClose={onClose}>
+      <OptionTiles<string>
+        label={t('note.suggestions')}
+        options={suggestions.map((label) => ({ value: label, label }))}
+        value={text}
+        onChange={applyLabel}
+      />
+      <Section title={t('note.photoName')}>
+        <TextField
+          label={t('note.photoName')}
           value={text}
-          onChange={applyLabel}
+          maxLength={MAX_PHOTO_LABEL_LENGTH}
+          enterKeyHint="done"
+          onChangeText={setText}
+          onSubmitEditing={() => applyLabel(text)}
         />
-        <Section title={t('note.photoName')}>
-          <TextField
-            label={t('note.photoName')}
-            value={text}
-            maxLength={MAX_PHOTO_LABEL_LENGTH}
-            enterKeyHint="done"
-            onChangeText={setText}
-            onSubmitEditing={() => applyLabel(text)}
-          />
-        </Section>
-        <ButtonRow
-          buttons={[
-            { variant: 'secondary', label: t('common.cancel'), onPress: handleCancel },
-            { label: t('note.applyName'), onPress: () => applyLabel(text) },
-          ]}
-        />
-      </DialogFrame>
-    </ModalView>
+      </Section>
+      <Button label={t('note.applyName')} onPress={() => applyLabel(text)} />
+    </FormDialog>
   );
 };

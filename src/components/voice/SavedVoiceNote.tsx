@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { QueryView } from '@/components/shared/QueryView';
 import { useAudioSession } from '@/hooks/voice/useAudioSession';
-import { useGetVoiceNoteQuery } from '@/store/voiceEndpoints';
+import { useGetVoiceNoteQuery } from '@/store/surveyEndpoints';
 import { VoicePlayer } from './VoicePlayer';
 
 interface SavedVoiceNoteProps {

@@ -31,7 +31,7 @@ export const capture: typeof english.capture = {
 
   youAreAt: 'Vous êtes à {{name}}',
   youAreAtOther: 'Vous êtes à {{name}},\npas à {{selectedName}}',
-  savedAt: 'Relevé de {{name}} enregistré',
+  savedAt: '{{name}} enregistré',
   leftUnvisited: 'Vous êtes à {{name}}. {{selectedName}} n’est pas marqué fait.',
   switch: 'Changer',
   switchTo: 'Changer pour {{name}}',

@@ -46,6 +46,20 @@ test.describe('with a saved photo', () => {
     expect(downloadCount).toBe(1);
   });
 
+  test('does not enlarge the last photo for one tap too many on Next', async ({ page }) => {
+    await pressButton(page, 'Take photo');
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Last photo');
+    await pressButton(page, 'Next photo');
+    await expect(page.getByRole('button', { name: 'Previous photo' })).toBeEnabled();
+
+    await page.mouse.down();
+    await page.mouse.up();
+
+    await pressButton(page, 'Back');
+    await expect(page.getByRole('button', { name: 'Take photo' })).toBeVisible();
+  });
+
   test('presses nothing on Photo Detail for two taps on Save, 0.4 s apart', async ({ page }) => {
     await page.clock.install();
     await pressButton(page, 'Last photo');

@@ -52,7 +52,7 @@ export const PhotoDetailScreen: FC<RootScreenProps<'PhotoDetail'>> = ({ navigati
                 photoIds={photoIds}
                 onPhotoChange={(nextPhotoId) => navigation.setParams({ photoId: nextPhotoId })}
               />
-              <PhotoActions photo={view.photo} />
+              <PhotoActions photo={view.photo} hasDraft={view.hasDraft} />
             </>
           ) : (
             <PhotoNotFoundView />

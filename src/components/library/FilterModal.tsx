@@ -9,12 +9,11 @@ import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { Section } from '@/components/shared/Section';
 import { clearFilters, selectLibraryCriteria, updateFilters } from '@/store/filtersSlice';
-import { useGetLibraryCountsQuery } from '@/store/libraryEndpoints';
+import { useGetLibraryCountsQuery, useHasAnyDefectQuery } from '@/store/libraryEndpoints';
 import { useAppDispatch, useAppSelector } from '@/store/storeHooks';
 import type { LibraryFilters } from '@/types/library.types';
 import { AccuracyFilter } from './AccuracyFilter';
 import { CheckboxTile } from '@/components/shared/CheckboxTile';
-import { DefectFilter } from './DefectFilter';
 import { NamedGroupFilter } from './NamedGroupFilter';
 
 interface FilterModalProps {
@@ -27,6 +26,7 @@ export const FilterModal: FC<FilterModalProps> = ({ onClose }) => {
   const dispatch = useAppDispatch();
   const criteria = useAppSelector(selectLibraryCriteria);
   const { data: counts } = useGetLibraryCountsQuery({ criteria });
+  const { data: hasAnyDefect } = useHasAnyDefectQuery();
   const { filters } = criteria;
 
   const handleChange = (changes: Partial<LibraryFilters>): void => void dispatch(updateFilters(changes));
@@ -51,9 +51,17 @@ export const FilterModal: FC<FilterModalProps> = ({ onClose }) => {
     <ModalView onClose={onClose}>
       <Screen header={<ScreenHeader title={t('library.filters')} onBack={onClose} />}>
         <FormLayout actions={actions}>
-          <DefectFilter
-            isChecked={filters.requiresDefect}
-            onChange={(requiresDefect) => handleChange({ requiresDefect })}
+          {(hasAnyDefect || filters.requiresDefect) && (
+            <CheckboxTile
+              label={t('library.hasDefect')}
+              isChecked={filters.requiresDefect}
+              onChange={(requiresDefect) => handleChange({ requiresDefect })}
+            />
+          )}
+          <CheckboxTile
+            label={t('library.hasVoice')}
+            isChecked={filters.requiresVoiceNote}
+            onChange={(requiresVoiceNote) => handleChange({ requiresVoiceNote })}
           />
           <Section title={t('dates.title')}>
             <DateRangeField range={filters.dateRange} onChange={(dateRange) => handleChange({ dateRange })} />
@@ -62,13 +70,6 @@ export const FilterModal: FC<FilterModalProps> = ({ onClose }) => {
             selectedClasses={filters.accuracyClasses}
             onChange={(accuracyClasses) => handleChange({ accuracyClasses })}
           />
-          <Section title={t('library.voiceNote')}>
-            <CheckboxTile
-              label={t('library.hasVoice')}
-              isChecked={filters.requiresVoiceNote}
-              onChange={(requiresVoiceNote) => handleChange({ requiresVoiceNote })}
-            />
-          </Section>
           <NamedGroupFilter
             grouping="template"
             selectedKey={filters.templateId}

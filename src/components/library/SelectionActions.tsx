@@ -43,7 +43,7 @@ export const SelectionActions: FC<SelectionActionsProps> = ({ selection }) => {
         },
         {
           icon: 'flag',
-          label: t('library.move'),
+          label: t('photo.move'),
           accessibilityLabel: t('photo.moveToPoint'),
           onPress: () => navigation.navigate('PointPicker', { photoIds }),
         },

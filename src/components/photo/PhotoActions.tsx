@@ -11,10 +11,11 @@ import type { Photo } from '@/types/photo.types';
 
 interface PhotoActionsProps {
   photo: Photo;
+  hasDraft: boolean;
 }
 
-/** A trashed photo can only be restored. */
-export const PhotoActions: FC<PhotoActionsProps> = ({ photo: { id: photoId, surveyId, status } }) => {
+/** A trashed photo can only be restored, and one with a draft cannot be moved. */
+export const PhotoActions: FC<PhotoActionsProps> = ({ photo: { id: photoId, surveyId, status }, hasDraft }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
@@ -32,11 +33,19 @@ export const PhotoActions: FC<PhotoActionsProps> = ({ photo: { id: photoId, surv
   if (status !== 'active') {
     return <ActionBar actions={[{ icon: 'restore-from-trash', label: t('trash.restore'), onPress: handleRestore }]} />;
   }
+  const moveAction = {
+    icon: 'flag',
+    label: t('photo.move'),
+    accessibilityLabel: t('photo.moveToPoint'),
+    onPress: () => navigation.navigate('PointPicker', { photoIds: [photoId] }),
+  } as const;
+
   return (
     <ActionBar
       actions={[
         { icon: 'edit-note', label: t('photo.editNote'), onPress: handleEdit },
         { icon: 'draw', label: t('photo.annotate'), onPress: () => navigation.navigate('Annotation', { photoId }) },
+        ...(hasDraft ? [] : [moveAction]),
         { icon: 'share', label: t('common.share'), onPress: () => sharePhotos([photoId]) },
       ]}
     />

@@ -49,17 +49,19 @@ export const PhotoPager: FC<PhotoPagerProps> = ({ photoIds, currentPhotoId, onPh
       <GestureDetector gesture={swipeGesture}>
         <Animated.View style={animatedStyle}>{children}</Animated.View>
       </GestureDetector>
-      {buttons.map(({ photoId, ...buttonProps }) =>
-        photoId ? (
-          <IconButton
-            key={buttonProps.icon}
-            {...buttonProps}
-            variant="overlay"
-            isRepeatable
-            onPress={() => onPhotoChange(photoId)}
-          />
-        ) : null,
-      )}
+      {photoIds.length > 1 &&
+        buttons.map(({ photoId, style, ...buttonProps }) => (
+          // The button stays at the end of the list, or one tap too many would enlarge the photo beneath it.
+          <View key={buttonProps.icon} style={style}>
+            <IconButton
+              {...buttonProps}
+              variant="overlay"
+              isRepeatable
+              disabled={!photoId}
+              onPress={() => photoId && onPhotoChange(photoId)}
+            />
+          </View>
+        ))}
     </View>
   );
 };

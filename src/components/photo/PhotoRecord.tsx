@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
-import { Button } from '@/components/shared/Button';
 import { SurveyValueRows } from '@/components/survey/SurveyValueRows';
 import { TemplateValueDetails } from '@/components/templates/TemplateValueDetails';
 import { SavedVoiceNote } from '@/components/voice/SavedVoiceNote';
@@ -27,11 +25,14 @@ interface PhotoRecordProps {
 export const PhotoRecord: FC<PhotoRecordProps> = ({ view, photoIds, onPhotoChange }) => {
   const { photo, survey, template, hasDraft } = view;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { stampedPath, errorMessage, retryRender } = useStampedFile(photo);
   const isTrashed = photo.status !== 'active';
   return (
     <ScrollView>
+      <PhotoPager photoIds={photoIds} currentPhotoId={photo.id} onPhotoChange={onPhotoChange}>
+        <StampedImage photo={photo} stampedPath={hasDraft ? null : stampedPath} style={styles.image} />
+      </PhotoPager>
+      {/* Above the pager, a banner would move its buttons between two taps. */}
       {errorMessage !== null && (
         <Banner
           icon="error-outline"
@@ -42,9 +43,6 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ view, photoIds, onPhotoChang
       <OriginalStateBanner photo={photo} />
       {isTrashed && <Banner icon="delete" message={t('photo.inTrash')} />}
       {hasDraft && !isTrashed && <Banner icon="burst-mode" message={t('photo.seriesInProgress')} />}
-      <PhotoPager photoIds={photoIds} currentPhotoId={photo.id} onPhotoChange={onPhotoChange}>
-        <StampedImage photo={photo} stampedPath={hasDraft ? null : stampedPath} style={styles.image} />
-      </PhotoPager>
       <View style={styles.details}>
         {photo.note !== '' && <AppText selectable>{photo.note}</AppText>}
         {photo.voiceNoteId !== null && !hasDraft && <SavedVoiceNote photoId={photo.id} />}
@@ -52,14 +50,6 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ view, photoIds, onPhotoChang
         {!template && survey.measuredPosition && <SurveyValueRows survey={survey} template={null} showsBlankFields />}
         <PositionDetails photo={photo} />
         <CaptureDetails photo={photo} />
-        {!hasDraft && !isTrashed && (
-          <Button
-            variant="secondary"
-            icon="flag"
-            label={t('photo.moveToPoint')}
-            onPress={() => navigation.navigate('PointPicker', { photoIds: [photo.id] })}
-          />
-        )}
       </View>
     </ScrollView>
   );

@@ -36,7 +36,7 @@ export const useAnnotationStorage = (photoId: string, strokes: Stroke[], hasChan
 
   const exitScreen = useExitGuard(hasChanges, (exit) =>
     promptToSave({
-      message: t('note.unsavedEditMessage'),
+      message: t('annotation.unsavedMessage'),
       onSave: () => saveAndExit(exit),
       onDiscard: () => discardAndExit(exit),
     }),

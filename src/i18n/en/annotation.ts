@@ -9,4 +9,5 @@ export const annotation = {
   widths: { thin: 'Thin', medium: 'Medium', thick: 'Thick' },
   undo: 'Undo',
   clear: 'Clear',
+  unsavedMessage: 'If you discard, your changes to the drawing will be lost.',
 };

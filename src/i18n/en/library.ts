@@ -37,5 +37,4 @@ export const library = {
   trashHiddenMessage_one: '{{count}} selected photo is hidden by your search or filters.',
   trashHiddenMessage_other: '{{count}} selected photos are hidden by your search or filters.',
   export: 'Export',
-  move: 'Move',
 };

@@ -7,6 +7,7 @@ export const photo = {
   annotate: 'Annotate',
   trash: 'Trash',
   moveToTrash: 'Move to trash',
+  move: 'Move',
   moveToPoint: 'Move to a point',
   trashed_one: 'Photo moved to the trash',
   trashed_other: '{{count}} photos moved to the trash',

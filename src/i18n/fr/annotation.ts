@@ -11,4 +11,5 @@ export const annotation: typeof english.annotation = {
   widths: { thin: 'Fin', medium: 'Moyen', thick: 'Épais' },
   undo: 'Annuler la dernière action',
   clear: 'Tout effacer',
+  unsavedMessage: 'Si vous abandonnez, vos modifications du dessin seront perdues.',
 };

@@ -39,5 +39,4 @@ export const library: typeof english.library = {
   trashHiddenMessage_one: '{{count}} photo sélectionnée est masquée par la recherche ou les filtres.',
   trashHiddenMessage_other: '{{count}} photos sélectionnées sont masquées par la recherche ou les filtres.',
   export: 'Exporter',
-  move: 'Rattacher',
 };

@@ -9,6 +9,7 @@ export const photo: typeof english.photo = {
   annotate: 'Annoter',
   trash: 'Corbeille',
   moveToTrash: 'Mettre à la corbeille',
+  move: 'Rattacher',
   moveToPoint: 'Rattacher à un point',
   trashed_one: 'Photo mise à la corbeille',
   trashed_other: '{{count}} photos mises à la corbeille',

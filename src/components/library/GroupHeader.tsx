@@ -7,6 +7,7 @@ import type { LibrarySelection } from '@/hooks/library/useLibrarySelection';
 import { formatGroupLabel } from '@/services/library/libraryLabels';
 import { sizes, spacing } from '@/theme/dimensions';
 import type { LibraryPage } from '@/types/library.types';
+import { joinLabels } from '@/utils/photoLabels';
 import { SelectionMark } from './SelectionMark';
 
 interface GroupHeaderProps {
@@ -21,12 +22,20 @@ interface GroupHeaderProps {
 export const GroupHeader: FC<GroupHeaderProps> = ({ page, groupKey, photoCount, selection }) => {
   const { t } = useTranslation();
   const label = formatGroupLabel(page.criteria.grouping, groupKey, page.namedGroups);
+  const missionName = page.namedGroups.find((group) => group.groupKey === groupKey)?.missionName;
   const countText = photoCount === undefined ? undefined : t('common.photoCount', { count: photoCount });
   const texts = (
     <>
-      <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-        {label}
-      </AppText>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="heading" numberOfLines={3}>
+          {label}
+        </AppText>
+        {Boolean(missionName) && (
+          <AppText variant="caption" color="caption" numberOfLines={1} ellipsizeMode="middle">
+            {missionName}
+          </AppText>
+        )}
+      </View>
       <AppText variant="caption" color="accent">
         {countText}
       </AppText>
@@ -42,7 +51,7 @@ export const GroupHeader: FC<GroupHeaderProps> = ({ page, groupKey, photoCount, 
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      label={label}
+      label={joinLabels([label, missionName])}
       accessibilityHint={countText}
       style={styles.header}
       onPress={() => selection.toggleGroup(groupKey)}
@@ -61,5 +70,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
-  title: { flex: 1 },
+  titles: { flex: 1 },
 });

@@ -3,7 +3,6 @@ import { isInList } from '@/services/database/conditions';
 import { missionPoints, missions, photos } from '@/services/database/schema';
 import type { LibraryFilters, LibraryPhoto, NamedGroup } from '@/types/library.types';
 import type { Database } from '@/types/storage.types';
-import { joinLabels } from '@/utils/photoLabels';
 import { buildFilterCondition } from './libraryFilters';
 import { buildGroupKey } from './libraryGroups';
 
@@ -36,7 +35,8 @@ export const listPointGroups = (database: Database, libraryPhotos: LibraryPhoto[
     .all()
     .map(({ groupKey, pointName, copiedMissionName, missionName }) => ({
       groupKey,
-      name: joinLabels([pointName, missionName ?? copiedMissionName]),
+      name: pointName,
+      missionName: missionName ?? copiedMissionName,
       isDeleted: missionName === null,
     }));
 };

@@ -84,7 +84,7 @@ describe('grouping by point', () => {
     insertPhotoRows(services, [{ pointId: points[0].id, pointName: 'P-001', missionName: 'North' }]);
 
     expect(readPage({ grouping: 'point' }).namedGroups).toEqual([
-      { groupKey: points[0].id, name: 'P-001 · Renamed', isDeleted: false },
+      { groupKey: points[0].id, name: 'P-001', missionName: 'Renamed', isDeleted: false },
     ]);
   });
 
@@ -92,7 +92,7 @@ describe('grouping by point', () => {
     insertPhotoRows(services, [{ pointId: 'a', pointName: 'P-001', missionName: 'North' }]);
 
     expect(readPage({ grouping: 'point' }).namedGroups).toEqual([
-      { groupKey: 'a', name: 'P-001 · North', isDeleted: true },
+      { groupKey: 'a', name: 'P-001', missionName: 'North', isDeleted: true },
     ]);
   });
 });

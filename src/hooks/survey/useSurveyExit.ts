@@ -63,12 +63,12 @@ export const useSurveyExit = (
   };
 
   const discardForm = (closeForm: () => void): void => {
-    const { surveyId, trashedPhotoIds, canRevert, revertChange } = discardDraft(services, survey.id, form.getValues());
+    const { trashedPhotoIds, canRevert, revertChange } = discardDraft(services, survey.id, form.getValues());
     closeForm();
     if (trashedPhotoIds.length === 0) return;
     const reopenForm = (): void => {
       revertChange();
-      navigation.navigate('SurveyForm', { surveyId });
+      navigation.navigate('SurveyForm', { surveyId: survey.id });
     };
     showToast({
       message: t('photo.trashed', { count: trashedPhotoIds.length }),

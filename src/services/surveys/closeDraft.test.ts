@@ -112,6 +112,21 @@ it('brings back the edited note of a saved photo when Discard is undone', async 
   expect(findSurveyForm(services.database, photo.surveyId).entries[0].draft.note).toBe('Edited');
 });
 
+it('brings back the whole form of a template without steps when Discard is undone', async () => {
+  const job = await createSurveyJob({ fields: [{ label: 'Type' }] });
+  const [pointId] = job.pointIds;
+  const { surveyId, photoIds } = await surveyPoint(job.services, pointId, { Type: 'K2C' });
+  const newPhoto = await captureDraftPhoto(job.services, { pointId });
+  const formValues = buildFormValues(job.services, surveyId, { Type: 'L2T' }, { [photoIds[0]]: 'Edited' });
+
+  discardDraft(job.services, surveyId, formValues).revertChange();
+
+  expect(findSurveyForm(job.database, surveyId)).toMatchObject({
+    draft: { templateInputs: formValues.templateInputs },
+    entries: [{ draft: { note: 'Edited' } }, { draft: { photoId: newPhoto.id, isNewPhoto: true } }],
+  });
+});
+
 describe('saving the form of a photo restored from a discarded survey', () => {
   let pointId;
 

@@ -3,7 +3,7 @@ import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { isInList } from '@/services/database/conditions';
 import { createReversal } from '@/services/database/createReversal';
-import { photoDrafts, surveyDrafts, surveys } from '@/services/database/schema';
+import { photoDrafts, photos, surveyDrafts, surveys } from '@/services/database/schema';
 import { insertVisit, recordVisit } from '@/services/missions/pointVisits';
 import { completeCleanup, scheduleCleanup } from '@/services/photos/fileCleanup';
 import { listRevisionPaths } from '@/services/photos/photoFiles';
@@ -24,6 +24,7 @@ import {
 } from './applyDraft';
 import { findSurveyDraft, hasUnsavedChanges, isNewActivePhoto, listStoredEntries } from './draftQueries';
 import { writeFormValues, writePhotoDraft } from './editDraft';
+import { assignPhotos } from './photoAssignments';
 import { isProofOnly, listSurveysAtPoint } from './surveyQueries';
 
 export interface ProblemReport {
@@ -33,8 +34,6 @@ export interface ProblemReport {
 }
 
 export interface DiscardedDraft extends Reversal {
-  /** The survey that has the draft again after `revertChange`. */
-  surveyId: string;
   trashedPhotoIds: string[];
 }
 
@@ -114,7 +113,7 @@ export const completeSurvey = (services: Services, surveyId: string, formValues?
 
 /** Drops the draft, and trashes the photos that it has added. These keep their notes, and an open survey its values. */
 export const discardDraft = (services: Services, surveyId: string, formValues?: SurveyFormValues): DiscardedDraft => {
-  const { survey, draft, entries } = closeDraft(services, surveyId, formValues, (transaction, content) => {
+  const { survey, draft, entries, discardedId } = closeDraft(services, surveyId, formValues, (transaction, content) => {
     const discardedSurvey = describesAnotherAsset(content) ? separateNewPhotos(transaction, content) : content.survey;
     if (discardedSurvey.state === 'open') {
       applySurveyDraft(transaction, { ...content, survey: discardedSurvey }, { state: 'discarded', hasProblem: false });
@@ -122,24 +121,25 @@ export const discardDraft = (services: Services, surveyId: string, formValues?: 
     const newEntries = content.entries.filter((entry) => entry.draft.isNewPhoto);
     newEntries.forEach((entry) => applyPhotoDraft(transaction, entry));
     markPhotosTrashed(transaction, listPhotoIds(newEntries));
-    return { ...content, survey: discardedSurvey };
+    return { ...content, discardedId: discardedSurvey.id };
   });
 
   const trashedPhotoIds = listPhotoIds(entries.filter(isNewActivePhoto));
   const restoreDraft = (transaction: Database): void => {
-    transaction.update(surveys).set({ state: survey.state }).where(eq(surveys.id, survey.id)).run();
+    if (discardedId !== surveyId) {
+      assignPhotos(transaction, survey, eq(photos.surveyId, discardedId));
+      transaction.delete(surveys).where(eq(surveys.id, discardedId)).run();
+    }
+    transaction.update(surveys).set({ state: survey.state }).where(eq(surveys.id, surveyId)).run();
     markPhotosActive(transaction, trashedPhotoIds);
-    transaction
-      .insert(surveyDrafts)
-      .values({ ...draft, surveyId: survey.id })
-      .run();
+    transaction.insert(surveyDrafts).values(draft).run();
     for (const entry of entries) {
       // An unsaved recording of a saved photo has been deleted with the draft.
       writePhotoDraft(transaction, { ...entry.draft, voiceNote: findVoiceNote(transaction, entry.photo.id) });
     }
   };
   const reversal = createReversal(services.database, () => commitWrite(services, 'photos', restoreDraft));
-  return { ...reversal, surveyId: survey.id, trashedPhotoIds };
+  return { ...reversal, trashedPhotoIds };
 };
 
 /**

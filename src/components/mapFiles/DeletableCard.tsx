@@ -27,9 +27,7 @@ export const DeletableCard: FC<DeletableCardProps> = ({ name, confirmation, onDe
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={2}>
-          {name}
-        </AppText>
+        <AppText variant="label">{name}</AppText>
         {children}
       </View>
       <IconButton icon="delete-outline" label={t('mapFiles.delete', { name })} onPress={handleDelete} />

@@ -40,7 +40,15 @@ export const FilterValuePicker: FC<FilterValuePickerProps> = ({ layer, initialFi
     setValues((current) => (isChecked ? [...current, value] : current.filter((other) => other !== value)));
 
   return (
-    <Screen header={<ScreenHeader title={layer.headers[columnIndex] ?? ''} onBack={onBack} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={layer.headers[columnIndex] ?? ''}
+          subtitle={t('routeImport.filter.valueQuestion')}
+          onBack={onBack}
+        />
+      }
+    >
       <SearchField label={t('common.search')} value={searchText} style={styles.search} onChangeText={setSearchText} />
       <CardList
         key={searchText}
@@ -58,11 +66,7 @@ export const FilterValuePicker: FC<FilterValuePickerProps> = ({ layer, initialFi
       />
       <FooterBar style={styles.footer}>
         <Button
-          label={
-            keptRowCount > 0
-              ? t('routeImport.filter.keep', { count: keptRowCount })
-              : t('routeImport.filter.valueQuestion')
-          }
+          label={t('routeImport.filter.keep', { count: keptRowCount })}
           disabled={keptRowCount === 0}
           onPress={() => onApply({ columnIndex, values })}
         />

@@ -40,7 +40,7 @@ export const map: typeof english.map = {
   untitledPhoto: 'Photo',
   openPhoto: 'Ouvrir la photo {{photo}}',
   openPoint: 'Ouvrir le point {{pointName}}',
-  empty: 'La carte est encore vide. Les photos géolocalisées et les points des missions s’afficheront ici.',
+  empty: 'Vos photos géolocalisées et vos points s’afficheront ici.',
   emptyLayers: 'Rien à afficher pour la mission et les couches choisies.',
   markersFailed: 'Impossible d’afficher les repères.',
 };

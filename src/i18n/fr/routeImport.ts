@@ -27,8 +27,8 @@ export const routeImport: typeof english.routeImport = {
   layerQuestion: 'Quelle feuille ou couche importer ?',
   noCoordinatesFound: 'Aucune coordonnée trouvée',
   filter: {
-    title: 'Lignes à garder',
-    allRows: 'Toutes les lignes',
+    title: 'Points à garder',
+    allRows: 'Tous les points',
     hint: 'Ou une commune, un technicien, un dossier',
     columnQuestion: 'Filtrer par colonne',
     valueQuestion: 'Cochez les valeurs à garder',
@@ -96,7 +96,7 @@ export const routeImport: typeof english.routeImport = {
     only_shapes:
       'Ce fichier ne contient que des traces, des lignes ou des zones. Demandez un fichier qui liste les points à visiter.',
     too_many_points:
-      'Cette liste compte {{pointCount, number}} points, pour {{maxPointCount, number}} au plus par mission. Choisissez ci-dessous les lignes à garder.',
+      'Cette liste compte {{pointCount, number}} points, pour {{maxPointCount, number}} au plus par mission. Choisissez ci-dessous les points à garder.',
     too_many_vertices:
       'Les tracés de ce fichier comptent plus de {{maxCount, number}} sommets. Demandez un fichier réduit ou simplifié.',
     inflated_size_too_large:

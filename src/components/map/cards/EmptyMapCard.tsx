@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { MARKER_LAYERS } from '@/services/map/layerChoices';
@@ -25,21 +25,23 @@ export const EmptyMapCard: FC<EmptyMapCardProps> = ({ filter, onShowAll }) => {
 
   const isFiltered = filter.markerLayers.length < MARKER_LAYERS.length || filter.missionId !== null;
   return (
-    <FloatingCard style={styles.card}>
-      <AppText variant="caption">{t(isFiltered ? 'map.emptyLayers' : 'map.empty')}</AppText>
-      {isFiltered ? (
-        <Button label={t('map.showAllLayers')} onPress={onShowAll} />
-      ) : (
-        <Button
-          icon="photo-camera"
-          label={t('common.openCamera')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Capture' })}
-        />
-      )}
+    <FloatingCard>
+      <ScrollView contentContainerStyle={styles.content}>
+        <AppText variant="caption">{t(isFiltered ? 'map.emptyLayers' : 'map.empty')}</AppText>
+        {isFiltered ? (
+          <Button label={t('map.showAllLayers')} onPress={onShowAll} />
+        ) : (
+          <Button
+            icon="photo-camera"
+            label={t('common.openCamera')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Capture' })}
+          />
+        )}
+      </ScrollView>
     </FloatingCard>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.md },
 });

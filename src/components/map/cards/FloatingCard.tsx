@@ -1,20 +1,20 @@
-import type { FC, ReactNode } from 'react';
+import type { FC, PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
 import { overlayShadow, radii, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 
-interface FloatingCardProps extends Pick<ViewProps, 'style' | 'children'> {
+interface FloatingCardProps extends PropsWithChildren {
   /** Adds a header with a Close button. */
   header?: { title: string; accessory?: ReactNode; onClose: () => void };
 }
 
-export const FloatingCard: FC<FloatingCardProps> = ({ header, style, children }) => {
+export const FloatingCard: FC<FloatingCardProps> = ({ header, children }) => {
   const { t } = useTranslation();
   return (
-    <View style={[styles.card, style]}>
+    <View style={styles.card}>
       {header && (
         <View style={styles.header}>
           <AppText role="heading" variant="label" numberOfLines={2} style={styles.title}>

@@ -55,9 +55,15 @@ export const LayersDialog: FC<LayersDialogProps> = ({ choices, missionId, onChan
     onChange({ markerLayers: markerLayers.includes(layer) ? otherLayers : [...otherLayers, layer] });
   };
 
-  const importButton: RowButton = { variant: 'secondary', label: t('mapFiles.import'), onPress: importMapFile };
+  const importButton: RowButton = {
+    variant: 'secondary',
+    icon: 'file-open',
+    label: t('mapFiles.import'),
+    onPress: importMapFile,
+  };
   const manageButton: RowButton = {
     variant: 'secondary',
+    icon: 'map',
     label: t('mapFiles.manage'),
     onPress: () => {
       onClose();

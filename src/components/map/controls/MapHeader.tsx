@@ -97,7 +97,13 @@ export const MapHeader: FC<MapHeaderProps> = ({ choices, missions, base, onMissi
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1, justifyContent: 'center', paddingLeft: spacing.lg, paddingVertical: spacing.xs },
+  titles: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   warning: { color: palette.fair },

@@ -4,6 +4,7 @@ it.each([
   [{ rejectionReason: 'no_valid_points', hasOnlyShapes: true, skippedRows: [] }, 'only tracks'],
   [{ rejectionReason: 'no_valid_points', hasOnlyShapes: false, skippedRows: [] }, 'no valid point'],
   [{ rejectionReason: 'too_many_points', pointCount: 2345, maxPointCount: 2000 }, /2,345 points.*at most 2,000/],
+  [{ rejectionReason: 'file_too_large', sizeBytes: 25e6, maxSizeBytes: 20e6 }, '25 MB, and the limit is 20 MB'],
   [{ rejectionReason: 'inflated_size_too_large', sizeBytes: 61e6, maxSizeBytes: 50e6 }, /61 MB.*50 MB/],
   [{ rejectionReason: 'unsupported_crs', crs: 'EPSG:31467' }, 'EPSG:31467'],
   [{ rejectionReason: 'malformed_file', lineNumber: 12 }, 'line 12'],

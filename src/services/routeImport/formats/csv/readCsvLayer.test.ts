@@ -73,9 +73,7 @@ describe('ambiguous columns', () => {
   });
 
   it.each(AMBIGUOUS_FILES)('imports a file with %s once the suggestion is confirmed', async (_description, text) => {
-    const { columnMapping } = await parseRouteContent(text);
-
-    expect(await parseRouteContent(text, { columnMapping })).toMatchObject({ points: [POINT], skippedRows: [] });
+    expect(await parseAndConfirm(text)).toMatchObject({ points: [POINT], skippedRows: [] });
   });
 
   it('offers the first three values of each column', async () => {

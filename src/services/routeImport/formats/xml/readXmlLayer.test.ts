@@ -10,6 +10,7 @@ describe('a KML description', () => {
   it.each([
     ['a header row', '<table><tr><th>Type<th>Height<tr><td>Wood<td>8</table>', { Type: 'Wood', Height: '8' }],
     ['a Field, Value header', '<table><tr><th>Field<th>Value<tr><td>A<td>x<tr><td>B<td>y</table>', { A: 'x', B: 'y' }],
+    ['HTML entities', 'l&#39;appui &gt; 8 m', { description: "l'appui > 8 m" }],
     ['plain text in angle brackets', 'Rack <A3>', { description: 'Rack <A3>' }],
   ])('can have %s', async (_description, html, expected) => {
     const { points } = await parseRouteContent(`

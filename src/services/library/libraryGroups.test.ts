@@ -82,8 +82,8 @@ describe('listSelectedPhotos', () => {
     const rows = insertPhotoRows(services, [{ missionId: mission.id, pointId: points[0].id }, {}]);
 
     expect(listSelectedPhotos(services, buildCriteria({ searchQuery }), listIds(rows))).toMatchObject([
-      { id: rows[1].id, isHidden: true },
       { id: rows[0].id, isHidden: false },
+      { id: rows[1].id, isHidden: true },
     ]);
   });
 });

@@ -1,7 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingDialog } from '@/components/export/settings/SettingDialog';
 import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { FormDialog } from '@/components/shared/FormDialog';
 import { Section } from '@/components/shared/Section';
 import { TextField } from '@/components/shared/TextField';
 import { useSurveyorProfile } from '@/hooks/settings/useSurveyorProfile';
@@ -22,7 +23,7 @@ export const SurveyorDialog: FC<SurveyorDialogProps> = ({ onClose }) => {
   const { profile, isDirty, editProfile, chooseLogo, saveProfile } = useSurveyorProfile(onClose);
 
   return (
-    <SettingDialog title={t('settings.surveyor.title')} isDirty={isDirty} onSave={saveProfile} onClose={onClose}>
+    <FormDialog title={t('settings.surveyor.title')} isDirty={isDirty} onClose={onClose}>
       {NAME_FIELDS.map(({ key, hintKey }) => (
         <Section key={key} title={t(`settings.surveyor.${key}`)}>
           <TextField
@@ -40,6 +41,7 @@ export const SurveyorDialog: FC<SurveyorDialogProps> = ({ onClose }) => {
         </Section>
       ))}
       <LogoField logoUri={profile.logoUri} onChoose={chooseLogo} onRemove={() => editProfile({ logoUri: '' })} />
-    </SettingDialog>
+      <Button label={t('common.save')} onPress={saveProfile} />
+    </FormDialog>
   );
 };

@@ -3,13 +3,13 @@ import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { createMission } from '@/services/missions/editMission';
-import { listMissionPoints } from '@/services/missions/pointQueries';
 import { insertVisit } from '@/services/missions/pointVisits';
 import type { ImportedAttributes } from '@/types/mission.types';
 import type { RoutePoint } from '@/types/routeImport.types';
 import type { Template } from '@/types/template.types';
 import { toRadians } from '@/utils/geodesy';
 import { createRandom } from '../createRandom';
+import { listMissionPoints } from './listMissionPoints';
 import { SAMPLE_POSITION } from './samplePosition';
 
 interface SampleMission {

@@ -1,5 +1,4 @@
 import type { Services } from '@/services/createServices';
-import { listMissionPoints } from '@/services/missions/pointQueries';
 import { createSpan } from '@/services/spans/spanForm';
 import { updateSurveyDraft } from '@/services/surveys/editDraft';
 import { parseTemplateInputs } from '@/services/templates/templateValues';
@@ -8,6 +7,7 @@ import type { Span } from '@/types/survey.types';
 import type { TemplateField, TemplateInput, TemplateInputs } from '@/types/template.types';
 import { computeDestination } from '@/utils/geodesy';
 import { projectToMercator } from '@/utils/mercator';
+import { listMissionPoints } from './listMissionPoints';
 
 /** The point that differs from the list, has defects, a measured position and a span to a façade. */
 const SHOWCASE_ORDER = 2;

@@ -3,7 +3,7 @@ import { listClusterMembers, type ClusterMemberQuery, type ClusterMembers } from
 import { listClusters, type ClusterQuery } from '@/services/map/listClusters';
 import { hasMapContent } from '@/services/map/positionQueries';
 import { searchMapPoints, type MapPointSearch } from '@/services/map/searchMapPoints';
-import { listAllMissions } from '@/services/missions/missionScope';
+import { listAllMissions } from '@/services/missions/missionQueries';
 import type { MapCluster, MarkerFilter } from '@/types/mapCluster.types';
 import type { Mission } from '@/types/mission.types';
 import { serviceApi } from './serviceApi';

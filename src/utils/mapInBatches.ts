@@ -5,7 +5,7 @@ const DEFAULT_BATCH_SIZE = 50;
 
 /** Concatenates the results of `mapBatch` for consecutive slices of `items`, and awaits `onBatchEnd` after each. */
 export const mapInBatches = async <Item, Result>(
-  items: Item[],
+  items: readonly Item[],
   mapBatch: (batch: Item[]) => Result[],
   onBatchEnd: ProgressReporter,
   batchSize = DEFAULT_BATCH_SIZE,
@@ -16,4 +16,15 @@ export const mapInBatches = async <Item, Result>(
     await onBatchEnd(Math.min(1, (offset + batchSize) / items.length));
   }
   return results.flat();
+};
+
+/** Like `mapInBatches`, for one item at a time and with no result. It also awaits `reportProgress` before the first. */
+export const forEachInBatches = async <Item>(
+  items: readonly Item[],
+  reportProgress: ProgressReporter,
+  visitItem: (item: Item, index: number) => void,
+): Promise<void> => {
+  let index = 0;
+  await reportProgress(0);
+  await mapInBatches(items, (batch) => [batch.forEach((item) => visitItem(item, index++))], reportProgress);
 };

@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import { expectText, launchApp, pressButton, pressMenuAction, selectOption } from '@test/support/app';
 import { pressPointRow } from '@test/support/checklist';
 import { completePoint, createPhoneWithMission, openMission } from '@test/support/missionFlow';
 import { listPhotos } from '@test/support/records';
 import { captureDraftPhotos } from '@test/support/surveys';
-import { listMissionPoints } from '@/services/missions/pointQueries';
 
 let phone, mission, points;
 

@@ -1,6 +1,6 @@
 import '@/polyfills';
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import { findMission } from '@/services/missions/missionQueries';
-import { listMissionPoints } from '@/services/missions/pointQueries';
 import { applyMissionUpdate } from '@/services/missionUpdate/applyMissionUpdate';
 import { buildUpdateChoices } from '@/services/missionUpdate/buildUpdateChoices';
 import { listStoredPoints } from '@/services/missionUpdate/missionUpdateQueries';

@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import { renderStreetScene } from '@dev/sampleData/renderStreetScene';
 import { buildCaptureRecord, buildShutterReading } from '@/services/capture/captureRecord';
 import { resolveCaptureTarget } from '@/services/capture/captureState';
@@ -7,7 +8,6 @@ import { buildBulkInsert } from '@/services/database/jsonRows';
 import { refreshPointStates } from '@/services/database/refreshPointStates';
 import { missions, photos, templates } from '@/services/database/schema';
 import { findMission } from '@/services/missions/missionQueries';
-import { listMissionPoints } from '@/services/missions/pointQueries';
 import { buildPointRow } from '@/services/missions/pointRows';
 import { createRevisionPath } from '@/services/photos/photoFiles';
 import { getPhoto } from '@/services/photos/photoQueries';

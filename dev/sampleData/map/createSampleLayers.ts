@@ -1,7 +1,7 @@
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import type { Services } from '@/services/createServices';
 import { addMissionLayers, type NewMissionLayer } from '@/services/missionLayers/editMissionLayers';
 import { listMissionSummaries } from '@/services/missions/missionQueries';
-import { listMissionPoints } from '@/services/missions/pointQueries';
 import { buildSegment } from '@/utils/shapeGeometry';
 
 /** Gives each sample mission a cable from each point to the next. */

@@ -1,9 +1,10 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, type IconName } from '@/components/shared/Icon';
+import { Icon } from '@/components/shared/Icon';
 import { sizes } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { AnnotationTool } from '@/types/annotation.types';
+import type { IconName } from '@/types/icon.types';
 import { SymbolRadioGroup } from './SymbolRadioGroup';
 
 const TOOL_ICONS: Record<AnnotationTool, IconName> = {

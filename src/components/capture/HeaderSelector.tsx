@@ -1,10 +1,11 @@
 import type { FC, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Icon, type IconName } from '@/components/shared/Icon';
+import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { sizes, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
+import type { IconName } from '@/types/icon.types';
 
 // A longer value needs its whole line on a 360 dp screen.
 const MAX_SHORT_VALUE_LENGTH = 7;

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { CardList } from '@/components/shared/CardList';
-import type { IconName } from '@/components/shared/Icon';
 import { ModalView } from '@/components/shared/ModalView';
 import { NavigationCard } from '@/components/shared/NavigationCard';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { spacing } from '@/theme/dimensions';
+import type { IconName } from '@/types/icon.types';
 import { truncateText } from '@/utils/text';
 
 const MAX_CAPTION_LENGTH = 56;

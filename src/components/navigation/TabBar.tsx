@@ -3,10 +3,11 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Icon, type IconName } from '@/components/shared/Icon';
+import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { radii, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
+import type { IconName } from '@/types/icon.types';
 import type { TabParamList } from '@/types/navigation.types';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {

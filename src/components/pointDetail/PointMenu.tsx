@@ -12,7 +12,7 @@ import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useDeletionConfirmation } from '@/hooks/missions/useDeletionConfirmation';
 import { useSurveyActions } from '@/hooks/missions/useSurveyActions';
 import { deletePoint, renamePoint } from '@/services/missions/editPoints';
-import { isPointNameTaken } from '@/services/missions/isPointNameTaken';
+import { isPointNameTaken } from '@/services/missions/pointQueries';
 import { useListTemplatesQuery } from '@/store/templateEndpoints';
 import type { MenuAction } from '@/types/feedback.types';
 import type { PointDetail } from '@/types/pointDetail.types';

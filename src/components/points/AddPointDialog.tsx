@@ -5,7 +5,7 @@ import { NameDialog } from '@/components/missions/NameDialog';
 import { useServices } from '@/contexts/ServicesContext';
 import { useMeasurement } from '@/hooks/measurement/useMeasurement';
 import { appendPoint } from '@/services/missions/editPoints';
-import { isPointNameTaken } from '@/services/missions/isPointNameTaken';
+import { isPointNameTaken } from '@/services/missions/pointQueries';
 import type { MissionSummary } from '@/types/mission.types';
 
 interface AddPointDialogProps {

@@ -2,9 +2,10 @@ import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
+import type { IconName } from '@/types/icon.types';
 import { AppText } from './AppText';
 import { FooterBar } from './FooterBar';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface BarAction {

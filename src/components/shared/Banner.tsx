@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { ToneContext } from '@/contexts/ToneContext';
 import { spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
+import type { IconName } from '@/types/icon.types';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface BannerProps {

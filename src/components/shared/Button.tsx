@@ -4,8 +4,9 @@ import { useToneColors } from '@/contexts/ToneContext';
 import { radii, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
 import type { ButtonVariant } from '@/types/feedback.types';
+import type { IconName } from '@/types/icon.types';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ButtonProps extends TouchableProps {

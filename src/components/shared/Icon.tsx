@@ -4,8 +4,6 @@ import { useToneColors } from '@/contexts/ToneContext';
 import { sizes } from '@/theme/dimensions';
 import type { IconName } from '@/types/icon.types';
 
-export type { IconName };
-
 interface IconProps {
   name: IconName;
   size?: number;

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useToneColors } from '@/contexts/ToneContext';
 import { overlayShadow, radii, sizes } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '@/types/icon.types';
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends TouchableProps {

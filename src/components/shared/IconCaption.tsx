@@ -1,8 +1,9 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/dimensions';
+import type { IconName } from '@/types/icon.types';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 export interface IconCaptionProps {
   icon: IconName;

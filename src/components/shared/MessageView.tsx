@@ -2,8 +2,9 @@ import type { FC, PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useToneColors } from '@/contexts/ToneContext';
 import { spacing } from '@/theme/dimensions';
+import type { IconName } from '@/types/icon.types';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface MessageViewProps extends PropsWithChildren {
   icon: IconName;

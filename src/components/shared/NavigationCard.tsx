@@ -2,9 +2,10 @@ import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToneColors } from '@/contexts/ToneContext';
 import { spacing } from '@/theme/dimensions';
+import type { IconName } from '@/types/icon.types';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface NavigationCardProps extends TouchableProps {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from './Icon';
+import type { IconName } from '@/types/icon.types';
 import { NavigationCard } from './NavigationCard';
 import { SelectModal, type SelectOption } from './SelectModal';
 

@@ -2,8 +2,9 @@ import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@/theme/dimensions';
 import { palette } from '@/theme/palette';
+import type { IconName } from '@/types/icon.types';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface StatusBadgeProps {
   text: string;

@@ -3,7 +3,8 @@ import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type 
 import { useToneColors } from '@/contexts/ToneContext';
 import { radii, sizes, spacing } from '@/theme/dimensions';
 import { textVariants } from '@/theme/typography';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '@/types/icon.types';
+import { Icon } from './Icon';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessibility label. Wrap the field in a `Section` for a visible label and an error. */

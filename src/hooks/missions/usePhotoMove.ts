@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { readPointName } from '@/services/missions/nearbyPoints';
+import { readPointName } from '@/services/missions/pointQueries';
 import { movePhotosToPoint } from '@/services/surveys/movePhotos';
 import { planVisitMove, type VisitMove } from '@/services/surveys/moveVisit';
 import { endLibrarySelection } from '@/store/librarySelectionSlice';

@@ -1,6 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { missionPoints, missions } from '@/services/database/schema';
-import { isMissionInScope } from '@/services/missions/missionScope';
+import { isMissionInScope } from '@/services/missions/missionQueries';
 import { IS_VISITED_OR_LISTED } from '@/services/missions/pointQueries';
 import { listMatchingValues } from '@/services/missions/pointSearch';
 import type { MissionPoint } from '@/types/mission.types';

@@ -3,7 +3,7 @@ import type { LineString } from 'geojson';
 import { isInList } from '@/services/database/conditions';
 import { readRowsAsJson } from '@/services/database/readRowsAsJson';
 import { missionPoints, missions, spans, surveys } from '@/services/database/schema';
-import { isMissionInScope } from '@/services/missions/missionScope';
+import { isMissionInScope } from '@/services/missions/missionQueries';
 import { resolveSpan } from '@/services/spans/resolveSpan';
 import type { SpanPoint } from '@/types/span.types';
 import type { Database } from '@/types/storage.types';

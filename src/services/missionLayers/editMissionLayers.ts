@@ -14,7 +14,7 @@ import {
   type ProgressReporter,
 } from '@/utils/createProgressReporter';
 import { UserFacingError } from '@/utils/errors';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { listPaths, type ShapeGeometry } from '@/utils/shapeGeometry';
 import { joinFeatures, serializeFeature } from '@/utils/shapeText';
 
@@ -44,7 +44,7 @@ const serializeLayer = async (
   const featureTexts: string[] = [];
   const attributeTexts: string[] = [];
   let vertexCount = 0;
-  await forEachInSlices(features, reportProgress, ({ geometry, properties }) => {
+  await forEachInBatches(features, reportProgress, ({ geometry, properties }) => {
     featureTexts.push(serializeFeature(geometry));
     attributeTexts.push(JSON.stringify(properties));
     for (const path of listPaths(geometry)) vertexCount += path.length;

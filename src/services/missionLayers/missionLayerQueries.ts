@@ -1,6 +1,6 @@
 import { desc, eq, inArray, sql } from 'drizzle-orm';
 import { missionLayers, missions } from '@/services/database/schema';
-import { isMissionInScope } from '@/services/missions/missionScope';
+import { isMissionInScope } from '@/services/missions/missionQueries';
 import type { MercatorBounds } from '@/types/mapCluster.types';
 import type { Database } from '@/types/storage.types';
 import { projectBounds } from '@/utils/mercatorBounds';

@@ -1,11 +1,11 @@
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import { createTestServices } from '@test/support/createTestServices';
 import { createSavedPhoto, insertMission, listPhotos } from '@test/support/records';
 import { projectToMercator } from '@/utils/mercator';
 import { createMission, deleteMission, renameMission, updateMission } from './editMission';
 import { appendPoint, deletePoint } from './editPoints';
-import { isPointNameTaken } from './isPointNameTaken';
 import { findMissionSummary, listArchivedMissions, listMissionSummaries } from './missionQueries';
-import { getPoint, listMissionPoints } from './pointQueries';
+import { getPoint, isPointNameTaken } from './pointQueries';
 
 const POSITION = { lat: 45.7, lon: 3.1 };
 

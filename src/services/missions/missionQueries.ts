@@ -40,3 +40,11 @@ export const findMission = (database: Database, missionId: string | null): Missi
 
 export const findMissionSummary = (database: Database, missionId: string): MissionSummary | null =>
   selectSummaries(database, eq(missions.id, missionId))[0] ?? null;
+
+/** Matches one mission, even an archived one, or for a null `missionId` every mission that is not archived. */
+export const isMissionInScope = (missionId: string | null): SQL =>
+  missionId === null ? eq(missions.isArchived, false) : eq(missions.id, missionId);
+
+/** Includes the archived missions. Newest first. */
+export const listAllMissions = (database: Database): Mission[] =>
+  database.select().from(missions).orderBy(desc(missions.createdAt)).all();

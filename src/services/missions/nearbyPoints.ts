@@ -42,5 +42,3 @@ export const findNextPoint = ({ database, positionTracker }: Services, pointId: 
   const isToVisit = sql`not visited and not isRemovedFromList`;
   return findNearestPointToVisit(listNearestPoints(database, point.missionId, origin, isToVisit), origin);
 };
-
-export const readPointName = ({ database }: Services, pointId: string): string => getPoint(database, pointId).name;

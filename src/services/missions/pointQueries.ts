@@ -1,4 +1,5 @@
 import { and, between, eq, max, sql, type SQL } from 'drizzle-orm';
+import type { Services } from '@/services/createServices';
 import { readRowsAsJson, type SelectedRow, type Selection } from '@/services/database/readRowsAsJson';
 import { missionPoints, missions } from '@/services/database/schema';
 import type { Coordinates } from '@/types/geo.types';
@@ -46,6 +47,8 @@ export const getPoint = (database: Database, pointId: string): MissionPoint => {
   return point;
 };
 
+export const readPointName = ({ database }: Services, pointId: string): string => getPoint(database, pointId).name;
+
 /** Returns an empty link if `pointId` is null or unknown. */
 export const readPointLink = (database: Database, pointId: string | null): PointLink => {
   if (pointId === null) return EMPTY_POINT_LINK;
@@ -63,14 +66,19 @@ export const readPointLink = (database: Database, pointId: string | null): Point
   return link ?? EMPTY_POINT_LINK;
 };
 
-/** Returns the points in route order. */
-export const listMissionPoints = (database: Database, missionId: string): MissionPoint[] =>
+/** True if a point of the mission other than `ignoredPointId` has `name`, ignoring case. */
+export const isPointNameTaken = (
+  { database }: Services,
+  missionId: string,
+  name: string,
+  ignoredPointId?: string,
+): boolean =>
   database
-    .select()
+    .select({ id: missionPoints.id, name: missionPoints.name })
     .from(missionPoints)
     .where(eq(missionPoints.missionId, missionId))
-    .orderBy(missionPoints.order)
-    .all();
+    .all()
+    .some((point) => point.id !== ignoredPointId && point.name.toLowerCase() === name.toLowerCase());
 
 /** Returns the 20 points of the mission that match `condition` and are nearest to `origin` on the map, nearest first. */
 export const listNearestPoints = (

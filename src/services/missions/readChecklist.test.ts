@@ -1,10 +1,10 @@
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import { createTestServices } from '@test/support/createTestServices';
 import { createSavedPhoto, insertMission } from '@test/support/records';
 import { createSurveyJob, POLE_TEMPLATE, surveyPoint } from '@test/support/surveys';
 import { setMissionTemplate } from './editMission';
 import { getPointInstruction, listImportedColumns } from './pointColumns';
 import { countPointsByFilter } from './pointFilters';
-import { listMissionPoints } from './pointQueries';
 import { recordVisit } from './pointVisits';
 import { readChecklist } from './readChecklist';
 

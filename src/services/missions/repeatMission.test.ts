@@ -1,10 +1,10 @@
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import { insertMission } from '@test/support/records';
 import { createSurveyJob, surveyPoint } from '@test/support/surveys';
 import { missionLayers } from '@/services/database/schema';
 import { updateMission } from './editMission';
 import { renamePoint } from './editPoints';
 import { findMission } from './missionQueries';
-import { listMissionPoints } from './pointQueries';
 import { recordVisit } from './pointVisits';
 import { repeatMission, suggestRepeatName } from './repeatMission';
 

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import { renderStreetScene } from '@dev/sampleData/renderStreetScene';
 import { createTestServices } from '@test/support/createTestServices';
 import { createPickedFile } from '@test/support/files';
@@ -8,7 +9,6 @@ import { createSavedPhoto, getSmallJpeg, insertMission, insertTemplate } from '@
 import { captureDraftPhotos, surveyPoint } from '@test/support/surveys';
 import { i18n } from '@/i18n/i18n';
 import { missionPoints, photos, spans, templates } from '@/services/database/schema';
-import { listMissionPoints } from '@/services/missions/pointQueries';
 import { repeatMission } from '@/services/missions/repeatMission';
 import { writeSurveyorProfile } from '@/services/settings/surveyorProfile';
 import { encodeLogo } from '@/services/stamp/encodeLogo';

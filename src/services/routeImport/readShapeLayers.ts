@@ -8,7 +8,7 @@ import {
   SHORT_YIELD_INTERVAL_MS,
   type ProgressReporter,
 } from '@/utils/createProgressReporter';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { createPositionConverter, requireSupportedSystem } from './mapping/createPositionConverter';
 import { readSourceLayers } from './readSourceLayers';
 import { RouteRejectionError } from './routeRejectionError';
@@ -32,7 +32,7 @@ const convertLayer = async (layer: SourceLayer, reportProgress: ProgressReporter
     const convertedParts: Position[][] = [];
     for (const part of parts) {
       const vertices: Position[] = [];
-      await forEachInSlices(part, reportFeatureProgress, ([x = NaN, y = NaN]) => {
+      await forEachInBatches(part, reportFeatureProgress, ([x = NaN, y = NaN]) => {
         const coordinates = convertPosition({ x, y });
         if (typeof coordinates === 'string') hasInvalidVertex = true;
         else vertices.push([coordinates.lon, coordinates.lat]);

@@ -1,7 +1,7 @@
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import { buildFormValues, captureDraftPhotos, createSurveyJob, surveyPoint } from '@test/support/surveys';
 import { startNewSurvey } from '@/services/capture/captureCommands';
 import { deleteMission } from '@/services/missions/editMission';
-import { listMissionPoints } from '@/services/missions/pointQueries';
 import { recordVisit } from '@/services/missions/pointVisits';
 import { repeatMission } from '@/services/missions/repeatMission';
 import { reportProblem, saveSurvey } from './closeDraft';

@@ -1,8 +1,8 @@
+import { listMissionPoints } from '@dev/sampleData/listMissionPoints';
 import { insertMission } from '@test/support/records';
 import { captureDraftPhotos, createSurveyJob, POLE_TEMPLATE } from '@test/support/surveys';
 import { startNewSurvey } from '@/services/capture/captureCommands';
 import { moveCaptureToPoint } from '@/services/capture/moveCaptureToPoint';
-import { listMissionPoints } from '@/services/missions/pointQueries';
 import { repeatMission } from '@/services/missions/repeatMission';
 import { createSpan } from '@/services/spans/spanForm';
 import { listIncomingSpans, listSpanCandidates } from '@/services/spans/spanQueries';

@@ -1,9 +1,10 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Icon, type IconName } from '@/components/shared/Icon';
+import { Icon } from '@/components/shared/Icon';
 import { palette } from '@/theme/palette';
 import type { TextVariant } from '@/theme/typography';
+import type { IconName } from '@/types/icon.types';
 
 const MAX_UNABBREVIATED_COUNT = 9999;
 

@@ -4,7 +4,7 @@ import type { Coordinates } from '@/types/geo.types';
 import type { ImportedRoute, RouteLayout, RoutePoint, SkippedRow, SkipReason } from '@/types/routeImport.types';
 import { MAX_MISSION_POINT_COUNT } from '@/services/missions/missionInputs';
 import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { RouteRejectionError } from '../routeRejectionError';
 import { isSourcePosition, readAttributes, type RouteRow, type SourcePosition, swapAxes } from '../sourceLayer';
 import { createPositionConverter } from './createPositionConverter';
@@ -50,7 +50,7 @@ export const buildRoutePoints = async (
     return convertPosition(position);
   };
 
-  await forEachInSlices(rows, createStageReporter(reportProgress, 0, 2), (row) => {
+  await forEachInBatches(rows, createStageReporter(reportProgress, 0, 2), (row) => {
     const coordinates = locateRow(row);
     if (typeof coordinates === 'string') skipRow(row, coordinates);
     else locatedRows.push({ row, lat: coordinates.lat, lon: coordinates.lon });
@@ -65,7 +65,7 @@ export const buildRoutePoints = async (
   const distancesByRow = findDistantPoints(locatedRows);
   const points: RoutePoint[] = [];
   const distantPoints: ImportedRoute['distantPoints'] = [];
-  await forEachInSlices(locatedRows, createStageReporter(reportProgress, 1, 2), (locatedRow, index) => {
+  await forEachInBatches(locatedRows, createStageReporter(reportProgress, 1, 2), (locatedRow, index) => {
     const { row, lat, lon } = locatedRow;
     const listedName = readName(row);
     const name = listedName || `Point ${index + 1}`;

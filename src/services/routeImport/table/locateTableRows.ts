@@ -1,6 +1,6 @@
 import type { ColumnMapping } from '@/types/routeImport.types';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { findUtmZoneColumnIndex } from '../headerMatching';
 import { isSourcePosition, type RouteRow, type TableRow } from '../sourceLayer';
 import { createPositionReader } from './createPositionReader';
@@ -23,7 +23,7 @@ export const locateTableRows = async (
   const rows: RouteRow[] = [];
   let isAligned = true;
 
-  await forEachInSlices(dataRows, reportProgress, ({ rowNumber, cells, storedCells }) => {
+  await forEachInBatches(dataRows, reportProgress, ({ rowNumber, cells, storedCells }) => {
     const position = readPosition(storedCells ?? cells);
     if (!isSourcePosition(position) && isHeaderRow(cells)) {
       isAligned = coordinateIndexes.every((index) => cells[index] === headerCells[index]);

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
 import { assertTableSize, type TableRow } from '../../sourceLayer';
 import { STRUCTURE_SAMPLE_ROW_COUNT } from '../../table/detectTableStructure';
@@ -72,7 +72,7 @@ const parseInChunks = (text: string, delimiter: string, reportProgress: Progress
       parsedLength = Math.min(parsedLength + CHUNK_LENGTH, text.length);
       assertValidChunk(chunk, parsedLength, rowOffset);
       const reportChunkProgress = (): Promise<void> => reportProgress(chunk.meta.cursor / text.length);
-      await forEachInSlices(chunk.data, reportChunkProgress, (record, index) => {
+      await forEachInBatches(chunk.data, reportChunkProgress, (record, index) => {
         const row = buildRow(record, delimiter, rowOffset + index + 1);
         if (!hasValue(row)) return;
         assertTableSize(rows.length, row.cells.length);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { DeclaredCrs } from '@/services/projection/resolveDeclaredCrs';
 import { createStageReporter } from '@/utils/createProgressReporter';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import type { ReadContext, SourceLayer } from '../../sourceLayer';
 import { createFeatureLayerBuilder } from '../createFeatureLayerBuilder';
 import { isJsonObject, type JsonObject, parseJsonInSlices } from './parseJsonInSlices';
@@ -64,7 +64,7 @@ export const readJsonLayer = async (name: string, text: string, context: ReadCon
   // QGIS writes every feature of a multipoint layer as a MultiPoint, although each usually has one position.
   const acceptsMultiPoint = !features.some((feature) => getGeometryType(feature) === 'Point');
   const builder = createFeatureLayerBuilder(context);
-  await forEachInSlices(features, reportProgress, (feature) => {
+  await forEachInBatches(features, reportProgress, (feature) => {
     const { id, geometry, properties, attributes } = toObject(feature);
     const textProperties = Object.entries({ id, ...toObject(properties ?? attributes) }).map(([key, value]) => ({
       name: key,

@@ -1,5 +1,5 @@
 import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { RouteRejectionError } from '../../routeRejectionError';
 import { assertTableSize, type SourceLayer, type TableRow } from '../../sourceLayer';
 import { buildTableLayer } from '../../table/buildTableLayer';
@@ -23,7 +23,7 @@ export const readRecordLayer = async (
 ): Promise<SourceLayer> => {
   const columnIndexByHeader = new Map<string, number>();
   const rows: TableRow[] = [];
-  await forEachInSlices(records, createStageReporter(reportProgress, 0, 2), (record, index) => {
+  await forEachInBatches(records, createStageReporter(reportProgress, 0, 2), (record, index) => {
     const cells = Array<string>(columnIndexByHeader.size).fill('');
     for (const [header, text] of flattenRecord(record)) {
       const columnIndex = columnIndexByHeader.get(header) ?? columnIndexByHeader.size;

@@ -1,6 +1,6 @@
 import { ensureString } from 'ensure-string';
 import { createDataView } from '@/utils/createDataView';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
 import { getBaseName, type ReadContext, type SourceFile, type SourceLayer } from '../../sourceLayer';
 import { createFeatureLayerBuilder } from '../createFeatureLayerBuilder';
@@ -38,7 +38,7 @@ export const readShapefileLayer = async (
   const table = openDbfTable(dbfBytes, ensureString((await readPart('cpg')) ?? ''));
   if (table.recordCount !== recordOffsets.length) throw createMalformedFileError();
 
-  await forEachInSlices(recordOffsets, context.reportProgress, (offset, index) => {
+  await forEachInBatches(recordOffsets, context.reportProgress, (offset, index) => {
     const properties = table.readRecord(index);
     if (properties) builder.addFeature(properties, readRecordGeometry(view, offset));
   });

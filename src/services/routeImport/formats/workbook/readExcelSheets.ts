@@ -1,6 +1,6 @@
 import type { CellValue, Sheet, Workbook } from 'hucre';
 import { createStageReporter, type ProgressReporter } from '@/utils/createProgressReporter';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { createMalformedFileError, RouteRejectionError } from '../../routeRejectionError';
 import type { SourceFile } from '../../sourceLayer';
 import { loadWorkbookLibrary } from '../deferredLibraries';
@@ -79,7 +79,7 @@ export const readBinarySheets = async (bytes: Uint8Array, reportProgress: Progre
     const sheetRows: SheetRows = { name: sheet.name, rows: [], merges: sheet.merges ?? [] };
     const appendRow = createRowAppender(sheet, sheetRows);
     const reportSheetProgress = createStageReporter(reportProgress, index, sheets.length);
-    await forEachInSlices(sheet.rows, reportSheetProgress, (_, rowIndex) => appendRow(rowIndex + 1, rowIndex));
+    await forEachInBatches(sheet.rows, reportSheetProgress, (_, rowIndex) => appendRow(rowIndex + 1, rowIndex));
     allSheetRows.push(sheetRows);
   }
   return allSheetRows;

@@ -1,7 +1,7 @@
 import type { MergeRange } from 'hucre';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
-import { forEachInSlices } from '@/utils/forEachInSlices';
 import { groupByKey } from '@/utils/groupByKey';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { assertTableSize, type TableRow } from '../../sourceLayer';
 
 export interface SheetRows {
@@ -33,7 +33,7 @@ export const fillMergedCells = async (
   const filledRows: TableRow[] = [];
   let openMerges: { startCol: number; endRow: number; text: string }[] = [];
 
-  await forEachInSlices(rows, reportProgress, (row) => {
+  await forEachInBatches(rows, reportProgress, (row) => {
     const rowIndex = row.rowNumber - 1;
     const cells = [...row.cells];
     openMerges = openMerges.filter(({ endRow }) => endRow >= rowIndex);

@@ -2,7 +2,7 @@ import { ensureString } from 'ensure-string';
 import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import { concatenateBytes } from '@/utils/concatenateBytes';
 import type { ProgressReporter } from '@/utils/createProgressReporter';
-import { forEachInSlices } from '@/utils/forEachInSlices';
+import { forEachInBatches } from '@/utils/mapInBatches';
 import { createMalformedFileError } from '../../routeRejectionError';
 import type { SourceFile } from '../../sourceLayer';
 import { decodeText } from '../decodeText';
@@ -75,7 +75,7 @@ const listFilledRows = async (
   const rows: RowElement[] = [];
   let rowNumber = 0;
   const elements = await listElements(sheetXml, { parentName: 'sheetData', childName: 'row' }, reportProgress);
-  await forEachInSlices(
+  await forEachInBatches(
     elements,
     () => reportProgress(0),
     (xml) => {

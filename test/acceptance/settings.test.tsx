@@ -37,7 +37,7 @@ describe('Settings', () => {
     await fireEvent.changeText(screen.getByLabelText('Surveyor'), 'Léa Roux ');
     await fireEvent.changeText(screen.getByLabelText('Company'), 'Fibre 63');
     await pressButton('Choose a logo');
-    await screen.findByText('Remove logo');
+    await screen.findByText('Remove');
     await pressButton('Save');
 
     expect(await screen.findByText('Léa Roux · Fibre 63')).toBeOnTheScreen();

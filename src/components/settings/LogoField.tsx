@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Card } from '@/components/shared/Card';
 import { Section } from '@/components/shared/Section';
 
@@ -20,19 +21,25 @@ export const LogoField: FC<LogoFieldProps> = ({ logoUri, onChoose, onRemove }) =
   return (
     <Section title={label}>
       {logoUri === '' ? (
-        <Button label={t('settings.surveyor.chooseLogo')} icon="image" variant="secondary" onPress={onChoose} />
+        <>
+          <Button label={t('settings.surveyor.chooseLogo')} icon="image" variant="secondary" onPress={onChoose} />
+          <AppText variant="caption" color="caption">
+            {t('settings.surveyor.logoHint')}
+          </AppText>
+        </>
       ) : (
         <>
           <Card>
             <Image accessible aria-label={label} source={{ uri: logoUri }} resizeMode="contain" style={styles.logo} />
           </Card>
-          <Button label={t('settings.surveyor.replaceLogo')} icon="image" variant="secondary" onPress={onChoose} />
-          <Button label={t('settings.surveyor.removeLogo')} icon="delete" variant="danger" onPress={onRemove} />
+          <ButtonRow
+            buttons={[
+              { variant: 'secondary', label: t('settings.surveyor.replaceLogo'), onPress: onChoose },
+              { variant: 'danger', label: t('settings.surveyor.removeLogo'), onPress: onRemove },
+            ]}
+          />
         </>
       )}
-      <AppText variant="caption" color="caption">
-        {t('settings.surveyor.logoHint')}
-      </AppText>
     </Section>
   );
 };

@@ -54,5 +54,5 @@ export const errors = {
   crashTitle: 'Jalon ran into a problem',
   startupTitle: 'Jalon can’t open its notebook',
   startupMessage:
-    'Your photos have not been touched. Check that the phone has free space, then try again. Do not uninstall Jalon: that would erase them.',
+    'Your photos have not been touched. Check that the phone has free space and that Jalon is up to date, then try again. Do not uninstall Jalon: that would erase them.',
 };

@@ -58,5 +58,5 @@ export const errors: typeof english.errors = {
   crashTitle: 'Jalon a rencontré un problème',
   startupTitle: 'Jalon ne peut pas ouvrir son carnet',
   startupMessage:
-    'Vos photos sont intactes. Vérifiez qu’il reste de l’espace sur le téléphone, puis réessayez. Ne désinstallez pas Jalon : cela les effacerait.',
+    'Vos photos sont intactes. Vérifiez qu’il reste de l’espace sur le téléphone et que Jalon est à jour, puis réessayez. Ne désinstallez pas Jalon : cela les effacerait.',
 };

@@ -7,13 +7,12 @@ export const settings: typeof english.settings = {
     surveyorName: 'Opérateur',
     surveyorHint: 'Enregistré sur vos prochains relevés, visites et photos.',
     companyName: 'Entreprise',
-    companyHint:
-      'Les deux noms figurent dans les tableaux, les rapports et les métadonnées des photos. Les réglages de livraison peuvent les ajouter au bandeau.',
+    companyHint: 'Ces noms figurent dans les tableaux, rapports et métadonnées des photos.',
     logo: 'Logo',
-    logoHint: 'Un fichier PNG ou JPEG, imprimé sur les rapports.',
+    logoHint: 'PNG ou JPEG, imprimé sur les rapports.',
     chooseLogo: 'Choisir un logo',
-    replaceLogo: 'Remplacer le logo',
-    removeLogo: 'Retirer le logo',
+    replaceLogo: 'Remplacer',
+    removeLogo: 'Retirer',
     notAnImage: '« {{fileName}} » n’est pas une image que Jalon peut lire. Choisissez un fichier PNG ou JPEG.',
     logoTooLarge:
       '« {{fileName}} » est trop grand pour un logo. Choisissez une image de moins de {{size}} et {{megapixels}} mégapixels.',

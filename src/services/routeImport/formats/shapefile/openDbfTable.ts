@@ -94,11 +94,11 @@ export const openDbfTable = (bytes: Uint8Array, codePage: string): DbfTable => {
       if (bytes[recordOffset] === DELETED_MARKER) return null;
       const record = bytes.subarray(recordOffset, recordOffset + recordSizeBytes);
       const recordText = readText(record);
-      // Offsets count bytes, so a record with a multibyte character is decoded again by field.
-      const isSingleByte = recordText.length === record.length;
+      // A non-ASCII record is decoded again by field: offsets count bytes, and one field can end inside a character.
+      const isAscii = !/[\u0080-\uffff]/.test(recordText);
       return fields.map(({ name, type, offset, sizeBytes }) => {
         const endOffset = offset + sizeBytes;
-        const text = isSingleByte ? recordText.slice(offset, endOffset) : readText(record.subarray(offset, endOffset));
+        const text = isAscii ? recordText.slice(offset, endOffset) : readText(record.subarray(offset, endOffset));
         return { name, text: formatFieldValue(text.replaceAll('\0', '').trim(), type) };
       });
     },

@@ -57,6 +57,14 @@ it('reads the fields after a multibyte character', async () => {
   expect(points[0]).toMatchObject({ name: 'Tête n°1', importedAttributes: { pose: '1998-05-04' } });
 });
 
+it('reads UTF-8 without a code page when another field of the record is cut inside a character', async () => {
+  const dbf = Buffer.from(PARTS['poles.dbf']);
+  dbf.write('Tête n°1', dbf.indexOf('0747699'));
+  dbf.write('A remplac\xc3 ', dbf.indexOf('À remplacer', 0, 'latin1'), 'latin1');
+
+  expect((await parseParts(['shp', 'dbf', 'prj'], { dbf })).points[0].name).toBe('Tête n°1');
+});
+
 it('leaves out a deleted record', async () => {
   const dbf = Buffer.from(PARTS['poles.dbf']);
   const firstRecordOffset = dbf.readUInt16LE(8);

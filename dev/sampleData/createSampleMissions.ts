@@ -7,7 +7,7 @@ import { insertVisit } from '@/services/missions/pointVisits';
 import type { ImportedAttributes } from '@/types/mission.types';
 import type { RoutePoint } from '@/types/routeImport.types';
 import type { Template } from '@/types/template.types';
-import { toRadians } from '@/utils/geodesy';
+import { METRES_PER_DEGREE, toRadians } from '@/utils/geodesy';
 import { createRandom } from '../createRandom';
 import { listMissionPoints } from './listMissionPoints';
 import { SAMPLE_POSITION } from './samplePosition';
@@ -25,7 +25,6 @@ interface SampleMission {
   inaccessibleComment: string;
 }
 
-const METRES_PER_DEGREE = 111_195;
 const DONE_POINT_COUNT = 4;
 const VISITED_POINT_COUNT = DONE_POINT_COUNT + 1;
 

@@ -11,6 +11,7 @@ import { Platform } from 'react-native';
 import type { RecordedAudio, RecordingRequest } from '@/types/audio.types';
 import { clampNumber } from '@/utils/numbers';
 import { rejectOnTimeout } from '@/utils/scheduling';
+import { VOICE_BIT_RATE } from '@/utils/voiceBitRate';
 import { waitForAbort } from '@/utils/waitForAbort';
 
 const POLL_INTERVAL_MS = 100;
@@ -23,7 +24,7 @@ const METER_RANGE_DB = 60;
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
   numberOfChannels: 1,
-  bitRate: 64_000,
+  bitRate: VOICE_BIT_RATE,
   isMeteringEnabled: true,
 };
 

@@ -1,6 +1,8 @@
 import type { Coordinates } from '@/types/geo.types';
 
 const MEAN_EARTH_RADIUS_M = 6_371_008.8;
+/** Along a meridian. */
+export const METRES_PER_DEGREE = 111_195;
 
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 

@@ -1,9 +1,8 @@
 import type { LineString, MultiLineString, MultiPolygon, Polygon, Position } from 'geojson';
 import type { Coordinates } from '@/types/geo.types';
-import { computeDestination, toRadians } from './geodesy';
+import { computeDestination, METRES_PER_DEGREE, toRadians } from './geodesy';
 import { clampNumber } from './numbers';
 
-const METRES_PER_DEGREE = 111_195;
 const CIRCLE_SEGMENT_COUNT = 48;
 
 export type ShapeGeometry = LineString | MultiLineString | Polygon | MultiPolygon;

@@ -1,5 +1,6 @@
 import { gzipSync } from 'fflate';
 import { Compression, zxyToTileId, type Entry, type TileType } from 'pmtiles';
+import { concatenateBytes } from '@/utils/concatenateBytes';
 
 const HEADER_LENGTH = 127;
 
@@ -26,14 +27,12 @@ const encodeDirectory = (entries: Entry[]): Uint8Array => {
 };
 
 const concatenateChunks = (chunks: Uint8Array[]): { bytes: Uint8Array; ranges: Pick<Entry, 'offset' | 'length'>[] } => {
-  const bytes = new Uint8Array(chunks.reduce((total, { length }) => total + length, 0));
   let endOffset = 0;
   const ranges = chunks.map((chunk) => {
-    bytes.set(chunk, endOffset);
     endOffset += chunk.length;
     return { offset: endOffset - chunk.length, length: chunk.length };
   });
-  return { bytes, ranges };
+  return { bytes: concatenateBytes(chunks), ranges };
 };
 
 /** Returns a PMTiles 3 archive with uncompressed tiles, and one leaf directory for each zoom. */

@@ -6,6 +6,7 @@ import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
 import type { ExportScope, ExportSummary } from '@/types/export.types';
 import type { Database } from '@/types/storage.types';
 import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
+import { VOICE_BYTES_PER_SECOND } from '@/utils/voiceBitRate';
 import {
   buildExportCondition,
   buildWithdrawnCondition,
@@ -22,8 +23,6 @@ const TABLE_BYTES_PER_PHOTO = 8000;
 const TABLE_BYTES_PER_POINT = 2000;
 // For an original that has not been measured yet. The camera encodes at a higher quality than the stamp renderer.
 const ORIGINAL_TO_STAMPED_SIZE_RATIO = 1.25;
-// AAC at 64 kbit/s.
-const VOICE_BYTES_PER_SECOND = 8000;
 
 const hasImages = ne(photos.originalState, 'freed');
 

@@ -4,9 +4,7 @@ import { listRevisionPaths } from '@/services/photos/photoFiles';
 import { computeCrc32 } from '@/services/storage/computeCrc32';
 import type { Photo, VoiceNote } from '@/types/photo.types';
 import { isCompleteJpeg } from '@/utils/jpegSegments';
-
-/** The recorder's 64 kbit/s. */
-const VOICE_BYTES_PER_SEC = 8000;
+import { VOICE_BYTES_PER_SECOND } from '@/utils/voiceBitRate';
 
 /** Resolves to a voice note for the longest recording in the photo's directory. Its duration is estimated from its size. */
 export const findRecoverableVoiceNote = async (
@@ -19,7 +17,7 @@ export const findRecoverableVoiceNote = async (
   );
   if (path === undefined) return null;
 
-  const durationSec = Math.max(1, Math.round(getSize(path) / VOICE_BYTES_PER_SEC));
+  const durationSec = Math.max(1, Math.round(getSize(path) / VOICE_BYTES_PER_SECOND));
   return {
     id: createUuid(),
     photoId,

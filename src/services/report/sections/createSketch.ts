@@ -1,12 +1,10 @@
 import type { Coordinates } from '@/types/geo.types';
 import type { MissionPoint } from '@/types/mission.types';
-import { normalizeDegrees, toRadians } from '@/utils/geodesy';
+import { METRES_PER_DEGREE, normalizeDegrees, toRadians } from '@/utils/geodesy';
 import { METRES_PER_FOOT } from '@/utils/geoFormatting';
 import type { Bounds, Position } from '../layout/createPageCanvas';
 import { pageColors, statusStyles, textStyles, type TextStyle } from '../layout/pageStyles';
 import type { ReportContext } from './reportContext.types';
-
-export const METRES_PER_DEGREE = 111_195;
 
 /** Keeps markers clear of the north arrow and the scale bar. */
 const FRAME_PADDING = 26;

@@ -1,8 +1,9 @@
 import type { MissionPoint } from '@/types/mission.types';
 import type { PointEntry, ReportSpan } from '@/types/report.types';
+import { METRES_PER_DEGREE } from '@/utils/geodesy';
 import type { Bounds } from '../layout/createPageCanvas';
 import { pageColors, textStyles } from '../layout/pageStyles';
-import { createLocalProjection, createSketch, drawMarker, METRES_PER_DEGREE } from './createSketch';
+import { createLocalProjection, createSketch, drawMarker } from './createSketch';
 import type { ReportContext } from './reportContext.types';
 
 const MAX_NEIGHBOUR_COUNT = 4;

@@ -25,6 +25,10 @@ export const forEachInBatches = async <Item>(
   visitItem: (item: Item, index: number) => void,
 ): Promise<void> => {
   let index = 0;
+  const visitBatch = (batch: Item[]): never[] => {
+    for (const item of batch) visitItem(item, index++);
+    return [];
+  };
   await reportProgress(0);
-  await mapInBatches(items, (batch) => [batch.forEach((item) => visitItem(item, index++))], reportProgress);
+  await mapInBatches(items, visitBatch, reportProgress);
 };

@@ -16,7 +16,6 @@ import type { EntryOutline, ReportFormat } from '@/types/report.types';
 import type { TaskControl } from '@/types/task.types';
 import { createNameAllocator } from '@/utils/createNameAllocator';
 import { createProgressReporter, SHORT_YIELD_INTERVAL_MS } from '@/utils/createProgressReporter';
-import { createProgressTracker } from './createProgressTracker';
 import { loadReportFonts } from './layout/reportFonts';
 import { readReportContent } from './readReportContent';
 import { renderPointFile, renderVolume } from './renderReport';
@@ -25,6 +24,8 @@ import { MAX_VOLUME_FIGURE_COUNT, splitIntoVolumes } from './splitIntoVolumes';
 
 /** A point's own file also holds the fonts and the logo. */
 const TEXT_BYTES_PER_SHEET = { volumes: 10_000, pointFiles: 80_000, pointArchive: 80_000 };
+/** The serialization of the last file takes the rest. */
+const DRAWING_PROGRESS_FRACTION = 0.95;
 
 interface ReportRequest {
   scope: ExportScope;
@@ -120,6 +121,11 @@ export const createReport = async (services: Services, request: ReportRequest, c
   );
   await assertFreeSpace(fileStorage, reportBytes + estimatePendingRenderBytes(services, scope));
 
+  const totalItemCount = content.outlines.reduce(
+    (sum, outline) => sum + Number(outline.hasSheet) + outline.figureCount,
+    0,
+  );
+  let drawnItemCount = 0;
   const job: ReportJob = {
     services,
     content,
@@ -129,7 +135,10 @@ export const createReport = async (services: Services, request: ReportRequest, c
     projectedFormatters: new Map(
       content.missions.map(({ mission }) => [mission.id, createProjectedFormatter(mission.crs)]),
     ),
-    advanceProgress: createProgressTracker(reportProgress, content.outlines),
+    advanceProgress: (itemCount) => {
+      drawnItemCount += itemCount;
+      return reportProgress((DRAWING_PROGRESS_FRACTION * drawnItemCount) / Math.max(1, totalItemCount));
+    },
   };
   const reportName = buildExportName(database, scope, i18n.t('report.fileNamePrefix'));
   const listFiles = format === 'volumes' || sheetOutlines.length === 0 ? listVolumeFiles : listPointFiles;

@@ -6,7 +6,6 @@ import type { Photo } from '@/types/photo.types';
 import type { SharedFile, ShareRequest } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
 import { throwIfAborted, UserFacingError } from '@/utils/errors';
-import { estimateStampedSizes } from './estimateStampedSizes';
 import { populateShareDirectory } from './populateShareDirectory';
 
 export const MAX_SHARED_PHOTO_COUNT = 100;
@@ -54,7 +53,10 @@ export const prepareShareRequest = async (
     throw new UserFacingError(`Photo has a draft: photoId=${draftPhotoId}`, 'photo.finishSeriesToShare');
   }
   const activePhotos = photoIds.map((id) => getPhoto(database, id)).filter(({ status }) => status === 'active');
-  const { stampedBytes, pendingRenderBytes } = estimateStampedSizes(fileStorage, activePhotos);
-  await assertFreeSpace(fileStorage, stampedBytes + pendingRenderBytes);
+  // A photo that has never been rendered needs a stamped JPEG and its copy, each about the size of its original.
+  const requiredBytes = activePhotos
+    .map(({ stampedSize, originalPath }) => stampedSize ?? 2 * (fileStorage.getFileSize(originalPath) ?? 0))
+    .reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+  await assertFreeSpace(fileStorage, requiredBytes);
   return populateShareDirectory(services, (directory) => copyStampedFiles(services, activePhotos, directory, control));
 };

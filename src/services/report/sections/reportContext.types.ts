@@ -4,7 +4,6 @@ import type { Services } from '@/services/createServices';
 import type { ProjectedFormatter } from '@/services/projection/projectedFormat';
 import type { VisitOutcome } from '@/types/mission.types';
 import type { ReportContent } from '@/types/report.types';
-import type { ProgressTracker } from '../createProgressTracker';
 import type { Navigation } from '../layout/createNavigation';
 import type { PageCanvas } from '../layout/createPageCanvas';
 import type { PageFlow } from '../layout/createPageFlow';
@@ -20,7 +19,8 @@ export interface ReportJob {
   statusLabels: Record<VisitOutcome | 'pending', string>;
   /** By mission id. Null for a mission in WGS 84. */
   projectedFormatters: Map<string, ProjectedFormatter | null>;
-  advanceProgress: ProgressTracker;
+  /** Counts `itemCount` more drawn sheets or figures, and awaits the `ProgressReporter`. */
+  advanceProgress: (itemCount: number) => Promise<void>;
 }
 
 /** The first parameter of every function that draws a section of one file. */

@@ -9,7 +9,7 @@ import { trashPhotos } from '@/services/photos/trash';
 
 const NAVIGATOR_ROUTE_NAMES = ['Tabs', 'Missions'];
 
-const SERIES_STEPS = ['Choose a template', 'Pole survey'];
+const TEMPLATE_STEPS = ['Choose a template', 'Pole survey'];
 const EDITOR_STEPS = ['Last photo', 'Edit note'];
 const MAP_STEPS = ['Map', layOutMap];
 const MISSION_STEPS = ['Missions', 'Clermont nord'];
@@ -18,15 +18,15 @@ const IMPORT_STEPS = ['Missions', 'New mission', 'Choose a file'];
 /** Route name, state, the labels to press or functions to run, and a label that appears once the state has loaded. */
 const CASES = [
   ['Capture', 'problem dialog', ['Shoot here', 'Report a problem'], 'Comment'],
-  ['Capture', 'photo steps', [...SERIES_STEPS, 'Take photo'], 'Open the form'],
+  ['Capture', 'photo steps', [...TEMPLATE_STEPS, 'Take photo'], 'Open the form'],
   ['Compass', 'dial', ['Compass'], 'Back'],
   ['TemplatePicker', 'list', ['Choose a template'], 'Pole survey'],
   ['PointPicker', 'new point dialog', ['Shoot here', 'Choose a point', 'Add a point here'], 'Point name'],
-  ['SurveyForm', 'series', [...SERIES_STEPS, 'Take photo', 'Skip'], 'Note'],
+  ['SurveyForm', 'survey', [...TEMPLATE_STEPS, 'Take photo', 'Skip'], 'Note'],
   [
     'SurveyForm',
     'photo label',
-    [...SERIES_STEPS, 'Add a photo', 'Take photo', 'Open the form', 'Name this photo'],
+    [...TEMPLATE_STEPS, 'Add a photo', 'Take photo', 'Open the form', 'Name this photo'],
     'Defect',
   ],
   ['SurveyForm', 'voice note and scanner', [...EDITOR_STEPS, 'Scan'], 'Torch'],

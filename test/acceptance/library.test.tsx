@@ -102,7 +102,7 @@ describe('Library', () => {
     expect(await screen.findByText('Rusty base')).toBeOnTheScreen();
   });
 
-  it('names the step of a series photo on its tile', async () => {
+  it('names the step of a survey photo on its tile', async () => {
     insertPhotoRows(phone, [{ photoStep: 'Head' }]);
     await openLibrary();
 
@@ -214,6 +214,10 @@ describe('Library selection', () => {
       await enterText('Search', 'rust');
       await screen.findByText('1 is not in these results');
       await pressControl('checkbox', describePhoto(matchingPhoto));
+    });
+
+    it('keeps that photo selected', async () => {
+      expect(await screen.findByText('2 selected')).toBeOnTheScreen();
     });
 
     it('asks before trashing that photo', async () => {

@@ -101,8 +101,8 @@ describe('crash safety', () => {
     });
   });
 
-  it('saves either no photo or every photo of a series', async () => {
-    const { baseline, runs } = await getKillResult('series save');
+  it('saves either no photo or every photo of a survey', async () => {
+    const { baseline, runs } = await getKillResult('survey save');
 
     for (const { state } of runs) {
       expect([baseline.initialState.records, baseline.finalState.records]).toContainEqual(state.records);

@@ -41,7 +41,7 @@ const recordAudio = async (services, photoId, durationSec) => {
 const createCaptureOperation = (services, { record }) =>
   prepareCaptureStorage(services, record, services.fileStorage.createImportableFile(getSmallJpeg(services)));
 
-const prepareOpenSeries = async (services) => {
+const prepareOpenSurvey = async (services) => {
   const { id: templateId, fields } = insertTemplate(services, { photoSteps: ['Head', 'Base'] });
   const head = await captureDraftPhoto(services, { templateId, photoStepIndex: 0 });
   const base = await captureDraftPhoto(services, { templateId, photoStepIndex: 1 });
@@ -77,8 +77,8 @@ export const SCENARIOS = {
     },
     createOperation: createCaptureOperation,
   },
-  retake: { prepareStorage: prepareOpenSeries, createOperation: createCaptureOperation },
-  'series save': { prepareStorage: prepareOpenSeries, createOperation: createSaveOperation },
+  retake: { prepareStorage: prepareOpenSurvey, createOperation: createCaptureOperation },
+  'survey save': { prepareStorage: prepareOpenSurvey, createOperation: createSaveOperation },
   'edit save': { prepareStorage: prepareOpenEdit, createOperation: createSaveOperation },
   'edit discard': {
     prepareStorage: prepareOpenEdit,

@@ -42,7 +42,7 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ view, photoIds, onPhotoChang
       )}
       <OriginalStateBanner photo={photo} />
       {isTrashed && <Banner icon="delete" message={t('photo.inTrash')} />}
-      {hasDraft && !isTrashed && <Banner icon="burst-mode" message={t('photo.seriesInProgress')} />}
+      {hasDraft && !isTrashed && <Banner icon="burst-mode" message={t('photo.surveyInProgress')} />}
       <View style={styles.details}>
         {photo.note !== '' && <AppText selectable>{photo.note}</AppText>}
         {photo.voiceNoteId !== null && !hasDraft && <SavedVoiceNote photoId={photo.id} />}

@@ -41,12 +41,12 @@ it('omits a trashed photo', async () => {
   expect(request).toMatchObject({ files: [{ fileName: 'P-001_01_2027-01-07.jpg' }], message: 'Head' });
 });
 
-it('refuses a photo of the series in progress, whose note is still a draft', async () => {
+it('refuses a photo of the survey in progress, whose note is still a draft', async () => {
   const templateId = insertTemplate(services, { photoSteps: ['Head', 'Base'] }).id;
   const { id } = await captureDraftPhoto(services, { templateId });
 
   await expect(prepareShareRequest(services, [id], createTaskControl())).rejects.toMatchObject({
-    messageKey: 'photo.finishSeriesToShare',
+    messageKey: 'photo.finishSurveyToShare',
   });
 });
 

@@ -50,7 +50,7 @@ export const prepareShareRequest = async (
   // Photo Detail shows the note and the annotation of a draft, which the stamped JPEG would lack.
   const draftPhotoId = photoIds.find((photoId) => findPhotoDraft(database, photoId));
   if (draftPhotoId !== undefined) {
-    throw new UserFacingError(`Photo has a draft: photoId=${draftPhotoId}`, 'photo.finishSeriesToShare');
+    throw new UserFacingError(`Photo has a draft: photoId=${draftPhotoId}`, 'photo.finishSurveyToShare');
   }
   const activePhotos = photoIds.map((id) => getPhoto(database, id)).filter(({ status }) => status === 'active');
   // A photo that has never been rendered needs a stamped JPEG and its copy, each about the size of its original.

@@ -47,7 +47,7 @@ describe('survey record', () => {
     expect(readCaptureState(database, selection).template.name).toBe('Pole survey');
   });
 
-  it('owns the values and every photo of the series', async () => {
+  it('owns the values and every photo of the survey', async () => {
     const { photoIds } = await surveyPoint(services, pointId, { Height: '7,5' });
 
     expect(listPointRecords(database, pointId).map((record) => listIds(record.photos))).toEqual([photoIds]);

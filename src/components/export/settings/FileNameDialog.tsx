@@ -35,7 +35,13 @@ export const FileNameDialog: FC<FileNameDialogProps> = ({ form, onSave, onClose 
   const error = findPatternError(pattern, availableTokens);
 
   const handleCancel = (): void => (pattern === savedPattern ? onClose() : confirmDiscard(onClose));
-  const header = <ScreenHeader title={t('delivery.fileNames')} subtitle={exampleFileName} onBack={handleCancel} />;
+  const header = (
+    <ScreenHeader
+      title={t('delivery.fileNames')}
+      subtitle={error ? undefined : exampleFileName}
+      onBack={handleCancel}
+    />
+  );
   const actions = (
     <>
       <Button label={t('common.cancel')} variant="secondary" style={styles.action} onPress={handleCancel} />

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import bundle from '@/services/database/migrations/migrations';
 import { refreshPointStates } from '@/services/database/refreshPointStates';
+import { runYieldingTransaction } from '@/services/database/runYieldingTransaction';
 import { createTriggers, dropTriggers } from '@/services/database/triggers';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';
@@ -56,14 +57,6 @@ const applyPendingMigrations = async (database: Database, reportProgress: Progre
   if (violation) throw new Error(`Foreign key violation: table=${violation.table}, parent=${violation.parent}`);
 };
 
-const rollBackTransaction = (database: Database): void => {
-  try {
-    database.run(sql`rollback`);
-  } catch {
-    // SQLite has already rolled back after an error such as a full disk, and that error is the one to report.
-  }
-};
-
 /**
  * Applies the pending migrations and their checks in one transaction, so a failure or a kill leaves the database as it
  * was. Nothing else may use the connection meanwhile. `onProgress` is called only if there are rows to convert.
@@ -75,14 +68,7 @@ export const upgradeSchema = async (database: Database, control: Partial<TaskCon
 
   // Dropping a table would otherwise cascade to its children. This pragma has no effect inside a transaction.
   database.run(sql`PRAGMA foreign_keys = OFF`);
-  database.run(sql`begin`);
-  try {
-    await applyPendingMigrations(database, createProgressReporter(control));
-    database.run(sql`commit`);
-  } catch (error) {
-    rollBackTransaction(database);
-    throw error;
-  }
+  await runYieldingTransaction(database, () => applyPendingMigrations(database, createProgressReporter(control)));
 };
 
 /** Brings the app's database to the current version and configures its connection. */

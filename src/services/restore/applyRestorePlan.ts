@@ -8,6 +8,7 @@ import { mergeUnversionedRows } from '@/services/backupIndex/mergeUnversionedRow
 import { createDamageReport, isSourceFile, reportDamagedFiles } from '@/services/backupIndex/photoFileSets';
 import { CHANGE_TOPICS, type Services } from '@/services/createServices';
 import { refreshPointStates } from '@/services/database/refreshPointStates';
+import { runYieldingTransaction } from '@/services/database/runYieldingTransaction';
 import { readRevision, VERSIONED_TABLES } from '@/services/database/versionedTables';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import type { ValidBackup } from '@/types/backup.types';
@@ -21,7 +22,6 @@ import { computeRestoreSize, planRestore } from './planRestore';
 import { listNextPhotoBatch, restorePhotoBatch } from './restorePhotoBatch';
 import { restoreDeletedSurveys, restorePoints, restoreSpans, restoreSurveys, restoreTemplates } from './restoreRecords';
 import { restoreSettings } from './restoreSettings';
-import { runYieldingTransaction } from './runYieldingTransaction';
 import { writePlannedRows } from './writePlannedRows';
 
 const ROWS_PER_BATCH = 100;

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { DirectoryCache } from '@/services/backupIndex/backupLayout';
 import type { Services } from '@/services/createServices';
 import { refreshPointStates } from '@/services/database/refreshPointStates';
+import { runYieldingTransaction } from '@/services/database/runYieldingTransaction';
 import { runPhotoBatch } from '@/services/photos/photoBatchJournal';
 import { PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { ValidBackup } from '@/types/backup.types';
@@ -10,7 +11,6 @@ import { createProgressReporter, SHORT_YIELD_INTERVAL_MS, type ProgressReporter 
 import { mapInBatches } from '@/utils/mapInBatches';
 import { isAdded, listPlannedRows, listRowKeys, PLAN_LISTS, selectRowKeys, type PlannedRow } from './plannedRows';
 import { readFileSetPairs } from './readFileSetPairs';
-import { runYieldingTransaction } from './runYieldingTransaction';
 import { installPhotoFiles, stagePhotoFiles, type PhotoJob, type StagedPhoto } from './stagePhotoFiles';
 import { writePhotoRows } from './writePhotoRows';
 

@@ -63,7 +63,7 @@ export const openDeviceDatabase = (): Database => {
   return wrapConnection(connection);
 };
 
-/** `sqlite3_exec` holds the connection's mutex throughout, so no other statement runs inside the transaction. */
+/** `sqlite3_exec` holds the connection's mutex, so no other statement runs until the script commits or fails. */
 export const runDeviceTransaction = async (statements: string[]): Promise<void> => {
   const [connection] = appConnections;
   if (!connection) throw new Error(`Database is not open: name=${DATABASE_NAME}`);

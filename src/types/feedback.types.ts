@@ -63,6 +63,8 @@ export interface Feedback {
   runAction: (action: () => unknown) => void;
   /** Blocks the screen with a progress bar and Cancel until `task` settles. Call it inside `runAction`. */
   runWithProgress: <Result>(title: string, task: (control: TaskControl) => Result | Promise<Result>) => Promise<Result>;
+  /** Like `runWithProgress`, for a task that reports no progress and cannot be cancelled. */
+  runWithSpinner: <Result>(title: string, task: () => Promise<Result>) => Promise<Result>;
 }
 
 export interface PendingChoice extends ChoiceRequest<unknown> {
@@ -71,8 +73,10 @@ export interface PendingChoice extends ChoiceRequest<unknown> {
 
 export interface TaskProgress {
   title: string;
+  /** 0 while it is unknown. */
   fraction: number;
-  onCancel: () => void;
+  /** Absent while the task cannot be cancelled. */
+  onCancel?: () => void;
 }
 
 export interface FeedbackState {

@@ -3,6 +3,8 @@ export interface TaskControl {
   signal: AbortSignal;
   /** `fraction` is in [0, 1]. */
   onProgress: (fraction: number) => void;
+  /** Called before a final step that reports no progress and ignores `signal`. */
+  onCommitStart?: () => void;
 }
 
 /** Reverts one committed command. */

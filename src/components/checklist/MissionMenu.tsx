@@ -27,7 +27,7 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useNavigation();
-  const { runWithProgress } = useFeedback();
+  const { runWithSpinner } = useFeedback();
   const confirmDeletion = useDeletionConfirmation();
   const { archiveMission, unarchiveMission } = useMissionArchiving(mission);
   const [openDialog, setOpenDialog] = useState<'addPoint' | 'repeat' | null>(null);
@@ -35,7 +35,7 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
   const missionId = mission.id;
 
   const repeatAndOpen = async (name: string): Promise<void> =>
-    onRepeated(await runWithProgress(t('missions.creating'), () => repeatMission(services, missionId, name)));
+    onRepeated(await runWithSpinner(t('missions.creating'), () => repeatMission(services, missionId, name)));
 
   const archiveAndClose = (): void => {
     archiveMission();
@@ -44,7 +44,7 @@ export const MissionMenu: FC<MissionMenuProps> = ({ mission, order, onOrderChang
 
   const confirmAndDelete = async (): Promise<void> => {
     if (!(await confirmDeletion({ missionId }, mission.name))) return;
-    await runWithProgress(t('missions.deleting'), () => deleteMission(services, missionId));
+    await runWithSpinner(t('missions.deleting'), () => deleteMission(services, missionId));
     onRemoved();
   };
 

@@ -15,7 +15,7 @@ interface RestampCardProps {
 export const RestampCard: FC<RestampCardProps> = ({ source }) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { requestConfirmation, runAction, runWithProgress, showToast } = useFeedback();
+  const { requestConfirmation, runAction, runWithSpinner, showToast } = useFeedback();
   const { data: count } = useCountOutdatedStampsQuery(source);
   if (!count) return null;
 
@@ -23,7 +23,7 @@ export const RestampCard: FC<RestampCardProps> = ({ source }) => {
     const title = t('exporting.restamp.title');
     const message = t('exporting.restamp.message', { count });
     if (!(await requestConfirmation({ title, message, confirmLabel: t('exporting.restamp.confirm') }))) return;
-    await runWithProgress(title, () => restampPhotos(services, source));
+    await runWithSpinner(title, () => restampPhotos(services, source));
     showToast({ message: t('exporting.restamp.done', { count }) });
   };
 

@@ -17,12 +17,12 @@ interface TemplateSettingProps {
 export const TemplateSetting: FC<TemplateSettingProps> = ({ mission }) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { runAction, runWithProgress } = useFeedback();
+  const { runAction, runWithSpinner } = useFeedback();
   const query = useListTemplatesQuery();
   const isDeleted = mission.templateId !== null && query.data?.every(({ id }) => id !== mission.templateId);
   const handleChange = (templateId: string | null): void =>
     runAction(() =>
-      runWithProgress(t('missionUpdate.applying'), () => setMissionTemplate(services, mission.id, templateId)),
+      runWithSpinner(t('missionUpdate.applying'), () => setMissionTemplate(services, mission.id, templateId)),
     );
 
   return (

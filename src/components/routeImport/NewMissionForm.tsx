@@ -59,7 +59,9 @@ export const NewMissionForm: FC<NewMissionFormProps> = ({ fileListId, onCreated 
   const submitForm = form.handleSubmit(async ({ name }) => {
     const mission = { name, templateId };
     const missionId = await runWithProgress(t('missions.creating'), (control) =>
-      importedFile ? createImportedMission(services, mission, importedFile, control) : createMission(services, mission),
+      importedFile
+        ? createImportedMission(services, mission, importedFile, control)
+        : createMission(services, mission, control),
     );
     onCreated(missionId, importedFile?.result ?? null);
     // The mission stays if its lines are refused or cancelled.

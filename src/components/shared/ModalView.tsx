@@ -19,7 +19,7 @@ export const ModalView: FC<ModalViewProps> = ({ onClose, children }) => {
   // A modal receives Android's back button instead of the feedback dialog on top of it.
   const handleRequestClose = (): void => {
     if (choice) choice.onSelect(null);
-    else if (progress) progress.onCancel();
+    else if (progress) progress.onCancel?.();
     else if (menu) closeMenu();
     else onClose();
   };

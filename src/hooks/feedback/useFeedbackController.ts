@@ -56,6 +56,19 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
       }
     };
 
+    const runBehindDialog = async <Result>(
+      initialProgress: TaskProgress,
+      task: () => Result | Promise<Result>,
+    ): Promise<Result> => {
+      setProgress(initialProgress);
+      try {
+        await yieldToEventLoop();
+        return await task();
+      } finally {
+        setProgress(null);
+      }
+    };
+
     return {
       requestChoice,
       requestConfirmation: async ({ title, message, confirmLabel, isDestructive }) => {
@@ -69,18 +82,18 @@ export const useFeedbackController = (): { feedback: Feedback; state: FeedbackSt
       showToast: setToast,
       dismissToast: () => setToast(null),
       runAction: (action) => void runAndReportFailure(action),
-      runWithProgress: async (title, task) => {
+      runWithProgress: (title, task) => {
         const controller = new AbortController();
-        const showProgress = (fraction: number): void =>
-          setProgress({ title, fraction, onCancel: () => controller.abort() });
-        showProgress(0);
-        try {
-          await yieldToEventLoop();
-          return await task({ signal: controller.signal, onProgress: showProgress });
-        } finally {
-          setProgress(null);
-        }
+        const onCancel = (): void => controller.abort();
+        return runBehindDialog({ title, fraction: 0, onCancel }, () =>
+          task({
+            signal: controller.signal,
+            onProgress: (fraction) => setProgress({ title, fraction, onCancel }),
+            onCommitStart: () => setProgress({ title, fraction: 0 }),
+          }),
+        );
       },
+      runWithSpinner: (title, task) => runBehindDialog({ title, fraction: 0 }, task),
     };
   }, [services, setToast, dismissToastOnChange]);
 

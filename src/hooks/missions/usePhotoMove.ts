@@ -18,7 +18,7 @@ export const usePhotoMove = (): ((photoIds: string[], pointId: string | null) =>
   const services = useServices();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { requestChoice, runWithProgress, showToast } = useFeedback();
+  const { requestChoice, runWithProgress, runWithSpinner, showToast } = useFeedback();
   const { moveVisit } = useVisitActions();
 
   const confirmVisitMove = ({ source, target, prefilledLabels }: VisitMove): Promise<true | null> => {
@@ -53,7 +53,7 @@ export const usePhotoMove = (): ((photoIds: string[], pointId: string | null) =>
       message: name === null ? t('missions.unlinked', { count }) : t('missions.moved', { count, name }),
       action: {
         label: t('common.undo'),
-        onPress: () => runWithProgress(t('missions.undoingMove'), reversal.revertChange),
+        onPress: () => runWithSpinner(t('missions.undoingMove'), reversal.revertChange),
         isAvailable: reversal.canRevert,
       },
     });

@@ -18,10 +18,10 @@ const SYNCHRONOUS_COMMANDS = { trash: trashPhotos, restore: restorePhotos, delet
 export const useTrashCommand = (): ((command: TrashCommand, photoIds: string[]) => Promise<void>) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { runWithProgress } = useFeedback();
+  const { runWithSpinner } = useFeedback();
 
   return async (command, photoIds) => {
     if (photoIds.length <= MAX_SYNCHRONOUS_PHOTO_COUNT) SYNCHRONOUS_COMMANDS[command](services, photoIds);
-    else await runWithProgress(t(`trash.progress.${command}`), () => runBulkTrashCommand(services, command, photoIds));
+    else await runWithSpinner(t(`trash.progress.${command}`), () => runBulkTrashCommand(services, command, photoIds));
   };
 };

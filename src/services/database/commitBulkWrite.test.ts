@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { createTestServices } from '@test/support/createTestServices';
 import { insertMission } from '@test/support/records';
+import { CancellationError } from '@/utils/errors';
 import { yieldToEventLoop } from '@/utils/scheduling';
 import { commitBulkWrite } from './commitBulkWrite';
 import { buildBulkUpdate } from './jsonRows';
@@ -60,4 +61,29 @@ it('waits for a background job', async () => {
   await commitBulkWrite(services, 'missions', [buildRenaming('South')]);
 
   expect([await nameDuringJob, readName()]).toEqual(['North', 'South']);
+});
+
+it('writes nothing if it is cancelled while it waits for a background job', async () => {
+  const controller = new AbortController();
+  void services.photoFileLock.runExclusively(() => controller.abort());
+
+  await expect(
+    commitBulkWrite(services, 'missions', [buildRenaming('South')], { signal: controller.signal }),
+  ).rejects.toThrow(CancellationError);
+  expect(readName()).toBe('North');
+});
+
+it('calls onCommitStart before it writes', async () => {
+  const onCommitStart = jest.fn(readName);
+  await commitBulkWrite(services, 'missions', [buildRenaming('South')], { onCommitStart });
+
+  expect(onCommitStart).toHaveReturnedWith('North');
+});
+
+it('emits its topic after a rollback', async () => {
+  const topics = [];
+  services.changes.subscribe((topic) => topics.push(topic));
+
+  await expect(commitBulkWrite(services, 'missions', [buildRenaming(null)])).rejects.toThrow('NOT NULL');
+  expect(topics).toEqual(['missions']);
 });

@@ -1,6 +1,8 @@
 import type { SQLWrapper } from 'drizzle-orm';
 import { SQLiteSyncDialect } from 'drizzle-orm/sqlite-core';
 import type { ChangeTopic, CoreServices } from '@/services/createServices';
+import type { TaskControl } from '@/types/task.types';
+import { throwIfAborted } from '@/utils/errors';
 import { REFRESH_STATEMENTS } from './refreshPointStates';
 
 const dialect = new SQLiteSyncDialect();
@@ -13,11 +15,20 @@ export const commitBulkWrite = async (
   { runTransactionAsync, photoFileLock, changes }: CoreServices,
   topic: ChangeTopic,
   statements: SQLWrapper[],
+  { signal, onCommitStart }: Partial<TaskControl> = {},
 ): Promise<void> => {
   const sources = [...statements, ...REFRESH_STATEMENTS].map(
     (statement) => dialect.sqlToQuery(statement.getSQL().inlineParams()).sql,
   );
-  await photoFileLock.runExclusively(() => runTransactionAsync(sources));
-  changes.emit(topic);
-  if (topic !== 'missions') changes.emit('missions');
+  await photoFileLock.runExclusively(async () => {
+    if (signal) throwIfAborted(signal);
+    onCommitStart?.();
+    try {
+      await runTransactionAsync(sources);
+    } finally {
+      // After a failure, a query may have read uncommitted rows before the rollback.
+      changes.emit(topic);
+      if (topic !== 'missions') changes.emit('missions');
+    }
+  });
 };

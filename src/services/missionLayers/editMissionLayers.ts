@@ -102,7 +102,7 @@ export const addMissionLayers = async (
       .insert(missionLayers)
       .values({ ...layer, id: createUuid(), missionId, sourceFile, attributes: sql`${attributesJson}` }),
   );
-  await commitBulkWrite(services, 'missions', statements);
+  await commitBulkWrite(services, 'missions', statements, control);
   return { duplicateCount: layers.length - newLayers.length };
 };
 

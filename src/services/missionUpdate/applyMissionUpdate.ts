@@ -171,9 +171,6 @@ export const applyMissionUpdate = async (
     .set({ sourceFile: source.fileName, crs: route.crs ?? undefined, importSettings })
     .where(eq(missions.id, missionId));
 
-  await commitBulkWrite(services, 'photos', [
-    ...listChanges,
-    ...visitInserts,
-    ...(plan.isPointTable ? [] : [missionUpdate]),
-  ]);
+  const statements = [...listChanges, ...visitInserts, ...(plan.isPointTable ? [] : [missionUpdate])];
+  await commitBulkWrite(services, 'photos', statements, control);
 };

@@ -36,7 +36,8 @@ export const createMission = async (
     },
     createProgressReporter(control, SHORT_YIELD_INTERVAL_MS),
   );
-  await commitBulkWrite(services, 'missions', [services.database.insert(missions).values(row), ...pointInserts]);
+  const missionInsert = services.database.insert(missions).values(row);
+  await commitBulkWrite(services, 'missions', [missionInsert, ...pointInserts], control);
   return missionId;
 };
 

@@ -42,5 +42,5 @@ export const importListShapes = async (
   control: TaskControl,
 ): Promise<void> => {
   const layers = await readShapeLayers(services, source.files, { ...control, maxVertexCount: MAX_VERTEX_COUNT });
-  await addMissionLayers(services, missionId, source.fileName, layers, { signal: control.signal });
+  await addMissionLayers(services, missionId, source.fileName, layers, { ...control, onProgress: undefined });
 };

@@ -86,14 +86,15 @@ export const movePhotosToPoint = async (
   const spanMove =
     pointId === null ? null : await planSpanMove(database, movedSurveys, pointId, () => reportProgress(1));
 
-  await commitBulkWrite(services, 'photos', [
+  const statements = [
     ...buildAssignmentSnapshot(plan.assignments),
     buildBulkInsert('surveys', newSurveys),
     buildBulkUpdate('surveys', plan.changedSurveys),
     buildAssignmentUpdate(database, plan.assignments, readPointLink(database, pointId)),
     buildPointChangeMark(sourceSurveys.map((survey) => survey.pointId)),
     ...(spanMove?.statements ?? []),
-  ]);
+  ];
+  await commitBulkWrite(services, 'photos', statements, control);
 
   const newSurveyIds = plan.newSurveys.map(({ survey }) => survey.id);
   return createReversal(database, () =>

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { createDirectoryCache, getPhotoSegments } from '@/services/backupIndex/backupLayout';
-import { countRows, forEachRowBatch } from '@/services/backupIndex/mergeSql';
+import { forEachRowBatch } from '@/services/backupIndex/mergeSql';
 import {
   createDamageReport,
   isSourceFile,
@@ -9,6 +9,7 @@ import {
 } from '@/services/backupIndex/photoFileSets';
 import { getDriveExpectation } from '@/services/backupIndex/verifyFiles';
 import type { Services } from '@/services/createServices';
+import { countRows } from '@/services/database/selectValues';
 import { readIntactOriginal } from '@/services/photos/originalIntegrity';
 import { getPhotoDirectory, ORIGINAL_FILE_NAME } from '@/services/photos/photoFiles';
 import { getPhoto } from '@/services/photos/photoQueries';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { createDirectoryCache, getPhotoSegments } from '@/services/backupIndex/backupLayout';
 import { withAttachedIndex } from '@/services/backupIndex/indexDatabase';
-import { countRows, forEachRowBatch, selectValues } from '@/services/backupIndex/mergeSql';
+import { forEachRowBatch } from '@/services/backupIndex/mergeSql';
 import {
   createDamageReport,
   isSourceFile,
@@ -9,6 +9,7 @@ import {
   reportDamagedFiles,
 } from '@/services/backupIndex/photoFileSets';
 import type { Services } from '@/services/createServices';
+import { countRows, selectValues } from '@/services/database/selectValues';
 import type { CheckResult, PhotoFile, PhotoFileSet, ValidBackup } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
 import type { TaskControl } from '@/types/task.types';

@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { selectJsonValues } from '@/services/backupIndex/mergeSql';
+import { selectJsonValues } from '@/services/database/selectValues';
 import { CAPTURE_FILE_NAME, ORIGINAL_FILE_NAME, PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { OriginalState } from '@/types/photo.types';
 import type { Database } from '@/types/storage.types';

@@ -6,12 +6,12 @@ import {
   buildRowRelation,
   copyRows,
   forEachRowBatch,
-  selectValues,
   type BatchCallback,
   type RowRelation,
 } from '@/services/backupIndex/mergeSql';
 import { mergeUnversionedRows } from '@/services/backupIndex/mergeUnversionedRows';
 import { assertRowsValid } from '@/services/backupIndex/validateIndex';
+import { selectValues } from '@/services/database/selectValues';
 import { VERSIONED_TABLES, type VersionedTable } from '@/services/database/versionedTables';
 import type { Database } from '@/types/storage.types';
 

@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
+import { countRows, selectValues } from '@/services/database/selectValues';
 import { dropTriggers } from '@/services/database/triggers';
 import { upgradeSchema } from '@/services/migration/migrateDatabase';
 import type { StagedIndex } from '@/types/backup.types';
 import type { Database, DatabaseFile } from '@/types/storage.types';
 import { yieldToEventLoop } from '@/utils/scheduling';
-import { countRows, selectValues } from './mergeSql';
 
 export type IndexSummary = Omit<StagedIndex, 'stagingPath'>;
 

@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
+import { selectJsonValues } from '@/services/database/selectValues';
 import { CAPTURE_FILE_NAME, getPhotoDirectory } from '@/services/photos/photoFiles';
 import { getPhoto } from '@/services/photos/photoQueries';
 import { getFileName } from '@/services/storage/getFileName';
 import type { DamageReport, FileDigest, PhotoFile, PhotoFileSet } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
 import { describePhoto } from '@/utils/photoLabels';
-import { selectJsonValues, type SchemaName } from './mergeSql';
+import type { SchemaName } from './mergeSql';
 
 const MAX_LISTED_FILES = 10;
 /** The ids are stored in one preference. */

@@ -1,8 +1,9 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { countRows } from '@/services/database/selectValues';
 import { ORIGINAL_FILE_NAME, PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { Database, DatabaseFile } from '@/types/storage.types';
 import { BACKED_UP_TABLE_NAMES, getTableShape, type ColumnShape } from './backupTables';
-import { countRows, forEachRowBatch, type BatchCallback } from './mergeSql';
+import { forEachRowBatch, type BatchCallback } from './mergeSql';
 
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
 const MAX_UTC_OFFSET_MINUTES = 24 * 60;

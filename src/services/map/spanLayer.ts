@@ -3,6 +3,7 @@ import type { LineString } from 'geojson';
 import { isInList } from '@/services/database/conditions';
 import { readRowsAsJson } from '@/services/database/readRowsAsJson';
 import { missionPoints, missions, spans, surveys } from '@/services/database/schema';
+import { selectValues } from '@/services/database/selectValues';
 import { isMissionInScope } from '@/services/missions/missionQueries';
 import { resolveSpan } from '@/services/spans/resolveSpan';
 import type { SpanPoint } from '@/types/span.types';
@@ -53,17 +54,17 @@ const readMapSpans = (database: Database, spanIds: string[]): MapSpan[] =>
 export const findMapSpan = (database: Database, spanId: string): MapSpan | null =>
   readMapSpans(database, [spanId])[0] ?? null;
 
-/** Oldest first, so that a new span changes only the end of the layer. One JSON value is much faster than its rows. */
+/** Oldest first, so that a new span changes only the end of the layer. */
 const listCurrentSpanIds = (database: Database, missionId: string | null): string[] => {
-  const [row] = database
-    .select({ idsJson: sql<string>`json_group_array(${spans.id} order by ${spans}.rowid)` })
+  const query = database
+    .select({ value: sql`${spans.id}`.as('value') })
     .from(spans)
     .innerJoin(surveys, eq(surveys.id, spans.surveyId))
     .innerJoin(missionPoints, eq(missionPoints.id, surveys.pointId))
     .innerJoin(missions, eq(missions.id, missionPoints.missionId))
     .where(and(eq(surveys.isCurrent, true), isMissionInScope(missionId)))
-    .all();
-  return JSON.parse(row?.idsJson ?? '[]') as string[];
+    .orderBy(sql`+${spans}.rowid`);
+  return selectValues(database, query.getSQL());
 };
 
 /** Serializes the spans of the current surveys, and yields to the event loop between batches. */

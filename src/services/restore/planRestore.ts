@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { runDriveTask } from '@/services/backup/runDriveTask';
 import { withAttachedIndex } from '@/services/backupIndex/indexDatabase';
-import { countRows, forEachRowBatch, selectValues, type BatchCallback } from '@/services/backupIndex/mergeSql';
+import { forEachRowBatch, type BatchCallback } from '@/services/backupIndex/mergeSql';
 import { isFullSizeImage } from '@/services/backupIndex/photoFileSets';
 import { verifyPhoneFile } from '@/services/backupIndex/verifyFiles';
 import type { Services } from '@/services/createServices';
+import { countRows, selectValues } from '@/services/database/selectValues';
 import { readRevision } from '@/services/database/versionedTables';
 import { removeDeletedPhotos } from '@/services/photos/removeDeletedPhotos';
 import type { PhotoFileSet, ValidBackup } from '@/types/backup.types';

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { buildRowPairs, selectJsonValues } from '@/services/backupIndex/mergeSql';
+import { buildRowPairs } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
+import { selectJsonValues } from '@/services/database/selectValues';
 import type { RestoreChoices } from '@/types/restore.types';
 import type { Database } from '@/types/storage.types';
 

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { selectValues } from '@/services/backupIndex/mergeSql';
 import { readPhotoFileSets } from '@/services/backupIndex/photoFileSets';
 import { getDriveExpectation } from '@/services/backupIndex/verifyFiles';
 import { isInList } from '@/services/database/conditions';
+import { selectValues } from '@/services/database/selectValues';
 import type { PhotoFileSet } from '@/types/backup.types';
 import type { Database } from '@/types/storage.types';
 

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { selectValues } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
+import { selectValues } from '@/services/database/selectValues';
 import { readPointLink } from '@/services/missions/pointQueries';
 import { buildSearchText } from '@/services/photos/buildSearchText';
 import { editPhoto } from '@/services/photos/editPhoto';

@@ -1,7 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
-import { copyRows, selectValues } from '@/services/backupIndex/mergeSql';
+import { copyRows } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
 import { photoDrafts, templates } from '@/services/database/schema';
+import { selectValues } from '@/services/database/selectValues';
 import { applyPhotoDraft } from '@/services/surveys/applyDraft';
 import { listStoredEntries } from '@/services/surveys/draftQueries';
 import { findUnusedName } from '@/services/templates/templateNames';

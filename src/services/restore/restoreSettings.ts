@@ -1,8 +1,9 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { getVersionedTable } from '@/services/backupIndex/backupTables';
-import { buildRowPairs, buildRowRelation, copyRows, selectValues } from '@/services/backupIndex/mergeSql';
+import { buildRowPairs, buildRowRelation, copyRows } from '@/services/backupIndex/mergeSql';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
+import { selectValues } from '@/services/database/selectValues';
 import { DEFAULT_SETTINGS, LOGO_KEY, readSettings } from '@/services/settings/storedSettings';
 import type { AppSettings } from '@/types/appSettings.types';
 import type { Database } from '@/types/storage.types';

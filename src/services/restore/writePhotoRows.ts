@@ -1,9 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import { OWNED_TABLES } from '@/services/backupIndex/backupTables';
-import { copyRows, selectValues, type BatchCallback, type SchemaName } from '@/services/backupIndex/mergeSql';
+import { copyRows, type BatchCallback, type SchemaName } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
 import { surveys } from '@/services/database/schema';
+import { selectValues } from '@/services/database/selectValues';
 import { hasNoPhoto, isSurveyUnreachable } from '@/services/photos/deletePhotoRow';
 import { getPhoto } from '@/services/photos/photoQueries';
 import { computeExpiryTime } from '@/services/photos/trash';

@@ -1,7 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { getVersionedTable } from '@/services/backupIndex/backupTables';
-import { buildEqualityTest, buildRowPairs, copyRows, selectValues } from '@/services/backupIndex/mergeSql';
+import { buildEqualityTest, buildRowPairs, copyRows } from '@/services/backupIndex/mergeSql';
 import { isInList } from '@/services/database/conditions';
+import { selectValues } from '@/services/database/selectValues';
 import type { Database } from '@/types/storage.types';
 import { isCopied, isResolvedConflict, listRowKeys, selectRowKeys, type PlannedRow } from './plannedRows';
 

@@ -4,18 +4,12 @@ import { withNewBackup } from '@/services/backup/createBackup';
 import { runDriveTask } from '@/services/backup/runDriveTask';
 import { createDirectoryCache, getPhotoSegments } from '@/services/backupIndex/backupLayout';
 import { withAttachedIndex } from '@/services/backupIndex/indexDatabase';
-import {
-  buildEqualityTest,
-  buildRowPairs,
-  countRows,
-  forEachRowBatch,
-  selectValues,
-  type BatchCallback,
-} from '@/services/backupIndex/mergeSql';
+import { buildEqualityTest, buildRowPairs, forEachRowBatch, type BatchCallback } from '@/services/backupIndex/mergeSql';
 import { isFullSizeImage, readPhotoFileSets } from '@/services/backupIndex/photoFileSets';
 import type { Services } from '@/services/createServices';
 import { isInList } from '@/services/database/conditions';
 import { photos } from '@/services/database/schema';
+import { countRows, selectValues } from '@/services/database/selectValues';
 import { readRevision } from '@/services/database/versionedTables';
 import { readIntactOriginal } from '@/services/photos/originalIntegrity';
 import { runPhotoBatch } from '@/services/photos/photoBatchJournal';

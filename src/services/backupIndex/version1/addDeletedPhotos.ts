@@ -1,12 +1,13 @@
 import { sql } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
+import { selectValues } from '@/services/database/selectValues';
 import { PHOTOS_DIRECTORY } from '@/services/photos/photoFiles';
 import type { IndexFile } from '@/types/backup.types';
 import type { ExternalDirectory } from '@/types/externalStorage.types';
 import type { Database } from '@/types/storage.types';
 import { listIndexFiles } from '../backupLayout';
 import { withAttachedIndex, withDatabaseFile } from '../indexDatabase';
-import { copyRows, selectValues, type BatchCallback } from '../mergeSql';
+import { copyRows, type BatchCallback } from '../mergeSql';
 import { rethrowLocalFailure } from '../rethrowLocalFailure';
 import { assertIndexRowsValid } from '../validateIndex';
 import { loadManifest } from './loadManifest';

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
+import { selectValues } from '@/services/database/selectValues';
 import { applyMigrationSql } from '@/services/migration/migrateDatabase';
 import type { Database } from '@/types/storage.types';
 import { initializeIndex, writeIndexInfo } from '../indexDatabase';
-import { selectValues, type BatchCallback } from '../mergeSql';
+import type { BatchCallback } from '../mergeSql';
 import { readManifest, type ManifestRow } from './readManifest';
 
 const HEADER_TABLE_NAMES = ['templates', 'missions', 'missionPoints', 'photoSequences'] as const;

@@ -109,15 +109,22 @@ describe('missions', () => {
     await waitFor(() => expect(phone.map.markers.map(({ label }) => label)).toEqual(['Chambre été · To visit']));
   });
 
-  it('finds a point by its name, and draws a line to it', async () => {
-    await pressButton('Find a point');
-    await enterText('Name or address', 'ETE');
-    await waitUntilAbsent('To visit · Clermont nord');
-    await pressButton('Chambre été');
+  describe('a point that is found by its name', () => {
+    beforeEach(async () => {
+      await pressButton('Find a point');
+      await enterText('Name or address', 'ETE');
+      await waitUntilAbsent('To visit · Clermont nord');
+      await pressButton('Chambre été');
+    });
 
-    expect(await screen.findByRole('button', { name: 'Open point Chambre été' })).toBeVisible();
-    const [{ coordinates }] = phone.map.geometriesByLayerId.course;
-    expect(coordinates.map(([, lat]) => lat)).toEqual([GOOD_FIX.lat, expect.closeTo(45.9, 6)]);
+    it('has its card open', async () => {
+      expect(await screen.findByRole('button', { name: 'Open point Chambre été' })).toBeVisible();
+    });
+
+    it('has a line from the own position', () => {
+      const [{ coordinates }] = phone.map.geometriesByLayerId.course;
+      expect(coordinates.map(([, lat]) => lat)).toEqual([GOOD_FIX.lat, expect.closeTo(45.9, 6)]);
+    });
   });
 });
 

@@ -1,13 +1,13 @@
-import { desc, eq, isNull, not, or } from 'drizzle-orm';
+import { eq, isNull, not, or } from 'drizzle-orm';
 import isDeepEqual from 'fast-deep-equal';
 import type { Services } from '@/services/createServices';
 import { commitWrite } from '@/services/database/commitWrite';
 import { isInList } from '@/services/database/conditions';
 import { missionPoints, missions, photos } from '@/services/database/schema';
 import type { FileNameValues } from '@/services/fileNames/fileNamePattern';
-import { findMission } from '@/services/missions/missionQueries';
+import { findMission, listAllMissions } from '@/services/missions/missionQueries';
 import { listImportedColumns } from '@/services/missions/pointColumns';
-import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
+import { readDeliverySettings, readSizeLimits } from '@/services/settings/readDeliverySettings';
 import { readSettings, writeSetting } from '@/services/settings/storedSettings';
 import { listTemplates } from '@/services/templates/templateQueries';
 import type { AppSettings } from '@/types/appSettings.types';
@@ -42,12 +42,9 @@ export interface DeliveryForm {
 /** A brace would end the token. */
 const listTokenNames = (names: string[]): string[] => [...new Set(names)].filter((name) => !/[{}]/.test(name));
 
-const findNewestMission = (database: Database): { id: string } | undefined =>
-  database.select({ id: missions.id }).from(missions).orderBy(desc(missions.createdAt)).limit(1).all()[0];
-
 export const readDeliveryForm = (database: Database, missionId: string | null): DeliveryForm => {
   const mission = findMission(database, missionId);
-  const columnSource = mission ?? findNewestMission(database);
+  const columnSource = mission ?? listAllMissions(database)[0];
   const columns = columnSource ? listImportedColumns(database, columnSource.id) : [];
   const templates = listTemplates(database);
   const fields =
@@ -77,29 +74,14 @@ export const readDeliveryForm = (database: Database, missionId: string | null): 
   };
 };
 
-/** Returns the size limits by mission id, with the app's under null. */
-const readSizeLimits = (database: Database): Map<string | null, string> => {
-  const missionIds = database
-    .select({ id: missions.id })
-    .from(missions)
-    .all()
-    .map(({ id }) => id);
-  return new Map(
-    [null, ...missionIds].map((missionId) => {
-      const { maxLongSidePx, maxFileSizeBytes } = readDeliverySettings(database, missionId);
-      return [missionId, `${maxLongSidePx}/${maxFileSizeBytes}`];
-    }),
-  );
-};
-
 /** Runs `write`, then queues a render of each photo whose size limits it has changed. */
 const applySizeLimits = (transaction: Database, write: () => void): void => {
-  const previousLimits = readSizeLimits(transaction);
+  const missionIds = listAllMissions(transaction).map(({ id }) => id);
+  const previousLimits = new Map([null, ...missionIds].map((id) => [id, readSizeLimits(transaction, id)]));
   write();
-  const missionIds = [...previousLimits.keys()].filter((missionId) => missionId !== null);
   const hasNoMission = or(isNull(photos.missionId), not(isInList(photos.missionId, missionIds)));
-  for (const [missionId, limits] of readSizeLimits(transaction)) {
-    if (limits === previousLimits.get(missionId)) continue;
+  for (const [missionId, limits] of previousLimits) {
+    if (isDeepEqual(limits, readSizeLimits(transaction, missionId))) continue;
     invalidateStamps(transaction, missionId === null ? hasNoMission : eq(photos.missionId, missionId));
   }
 };

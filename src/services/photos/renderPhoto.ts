@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { CoreServices } from '@/services/createServices';
 import { photos } from '@/services/database/schema';
-import { readDeliverySettings } from '@/services/settings/readDeliverySettings';
+import { readSizeLimits } from '@/services/settings/readDeliverySettings';
 import { NO_SIZE_LIMITS, renderStampedJpeg } from '@/services/stamp/renderStampedJpeg';
 import { computeCrc32 } from '@/services/storage/computeCrc32';
 import type { SizeLimits } from '@/types/delivery.types';
@@ -21,11 +21,6 @@ export const hasCurrentRender = (fileStorage: FileStorage, photo: Photo): photo 
   hasStampedFile(fileStorage, photo) &&
   Boolean(fileStorage.getFileSize(photo.thumbnailPath));
 
-const readSizeLimits = (database: Database, { missionId }: Photo): SizeLimits => {
-  const { maxLongSidePx, maxFileSizeBytes } = readDeliverySettings(database, missionId);
-  return { maxLongSidePx, maxFileSizeBytes };
-};
-
 export const isRenderedWithLimits = (photo: Photo, limits: SizeLimits): boolean => {
   const { maxLongSidePx, maxFileSizeBytes } = photo.renderedLimits ?? NO_SIZE_LIMITS;
   return maxLongSidePx === limits.maxLongSidePx && maxFileSizeBytes === limits.maxFileSizeBytes;
@@ -33,7 +28,7 @@ export const isRenderedWithLimits = (photo: Photo, limits: SizeLimits): boolean 
 
 /** A restore or the deletion of a mission changes a photo's limits without changing its `stampRevision`. */
 export const hasCurrentLimits = (database: Database, photo: Photo): boolean =>
-  isRenderedWithLimits(photo, readSizeLimits(database, photo));
+  isRenderedWithLimits(photo, readSizeLimits(database, photo.missionId));
 
 /**
  * The render job. It commits the revision that it started from, so an edit made meanwhile is rendered next. Resolves to
@@ -44,7 +39,7 @@ export const renderPhoto = async (services: CoreServices, photo: Photo): Promise
   const originalBytes = await readIntactOriginal(services, photo);
   if (!originalBytes) return false;
 
-  const limits = readSizeLimits(database, photo);
+  const limits = readSizeLimits(database, photo.missionId);
   const { jpeg, thumbnail } = await renderStampedJpeg(graphics, originalBytes, photo, limits);
 
   const output = {

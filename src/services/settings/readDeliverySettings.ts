@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { missions } from '@/services/database/schema';
-import type { DeliverySettings } from '@/types/delivery.types';
+import type { DeliverySettings, SizeLimits } from '@/types/delivery.types';
 import type { Database } from '@/types/storage.types';
 import { readSettings } from './storedSettings';
 
@@ -12,4 +12,9 @@ export const readDeliverySettings = (database: Database, missionId: string | nul
     .where(eq(missions.id, missionId ?? ''))
     .all();
   return { ...readSettings(database), ...mission?.overrides };
+};
+
+export const readSizeLimits = (database: Database, missionId: string | null): SizeLimits => {
+  const { maxLongSidePx, maxFileSizeBytes } = readDeliverySettings(database, missionId);
+  return { maxLongSidePx, maxFileSizeBytes };
 };

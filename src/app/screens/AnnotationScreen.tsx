@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnnotationEditor } from '@/components/annotation/AnnotationEditor';
-import { PhotoNotFoundView } from '@/components/photo/PhotoNotFoundView';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -18,7 +18,7 @@ export const AnnotationScreen: FC<RootScreenProps<'Annotation'>> = ({ navigation
   }
   return (
     <Screen header={<ScreenHeader title={t('annotation.title')} onBack={handleBack} />}>
-      <QueryView query={query}>{() => <PhotoNotFoundView />}</QueryView>
+      <QueryView query={query}>{() => <NotFoundView recordType="photo" />}</QueryView>
     </Screen>
   );
 };

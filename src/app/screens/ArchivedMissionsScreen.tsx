@@ -16,10 +16,17 @@ export const ArchivedMissionsScreen: FC<NativeStackScreenProps<MissionStackParam
 }) => {
   const { t } = useTranslation();
   const query = useListArchivedMissionsQuery(useIsFocused() ? undefined : skipToken);
-  const emptyView = <MessageView icon="archive" title={t('missions.noArchivedMissions')} />;
   return (
     <Screen header={<ScreenHeader title={t('missions.archivedMissions')} onBack={() => navigation.goBack()} />}>
-      <QueryView query={query}>{(missions) => <MissionCardList missions={missions} emptyView={emptyView} />}</QueryView>
+      <QueryView query={query}>
+        {(missions) =>
+          missions.length > 0 ? (
+            <MissionCardList missions={missions} />
+          ) : (
+            <MessageView icon="archive" title={t('missions.noArchivedMissions')} message={t('missions.archiveHint')} />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 };

@@ -5,7 +5,7 @@ import { GuidanceActions } from '@/components/guidance/GuidanceActions';
 import { GuidancePanel } from '@/components/guidance/GuidancePanel';
 import { LocationBanner } from '@/components/position/LocationBanner';
 import { Banner } from '@/components/shared/Banner';
-import { MessageView } from '@/components/shared/MessageView';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -42,7 +42,7 @@ export const GuidanceScreen: FC<RootScreenProps<'Guidance'>> = ({ navigation, ro
               <GuidanceActions pointId={point.id} target={point} />
             </>
           ) : (
-            <MessageView icon="wrong-location" title={t('missions.pointNotFoundTitle')} />
+            <NotFoundView recordType="point" />
           )
         }
       </QueryView>

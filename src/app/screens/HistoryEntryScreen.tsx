@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SurveySection } from '@/components/pointDetail/SurveySection';
 import { VisitSummary } from '@/components/pointDetail/VisitSummary';
 import { IconButton } from '@/components/shared/IconButton';
-import { MessageView } from '@/components/shared/MessageView';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -58,7 +58,7 @@ export const HistoryEntryScreen: FC<RootScreenProps<'HistoryEntry'>> = ({ naviga
               <SurveySection record={record} hasTitle />
             </ScrollContent>
           ) : (
-            <MessageView icon="history" title={t('point.surveyNotFoundTitle')} />
+            <NotFoundView recordType="survey" />
           )
         }
       </QueryView>

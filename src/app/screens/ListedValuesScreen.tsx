@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldColumnList } from '@/components/listedValues/FieldColumnList';
-import { MissionNotFoundView } from '@/components/missions/MissionNotFoundView';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -18,7 +18,7 @@ export const ListedValuesScreen: FC<RootScreenProps<'ListedValues'>> = ({ naviga
   return (
     <Screen header={header}>
       <QueryView query={query}>
-        {(mission) => (mission ? <FieldColumnList mission={mission} /> : <MissionNotFoundView />)}
+        {(mission) => (mission ? <FieldColumnList mission={mission} /> : <NotFoundView recordType="mission" />)}
       </QueryView>
     </Screen>
   );

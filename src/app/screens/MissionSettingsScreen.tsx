@@ -5,8 +5,8 @@ import { ListedValuesCard } from '@/components/listedValues/ListedValuesCard';
 import { ColumnSettings } from '@/components/missionSettings/ColumnSettings';
 import { NameSetting } from '@/components/missionSettings/NameSetting';
 import { TemplateSetting } from '@/components/missionSettings/TemplateSetting';
-import { MissionNotFoundView } from '@/components/missions/MissionNotFoundView';
 import { NavigationCard } from '@/components/shared/NavigationCard';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -39,7 +39,7 @@ export const MissionSettingsScreen: FC<RootScreenProps<'MissionSettings'>> = ({ 
               />
             </ScrollContent>
           ) : (
-            <MissionNotFoundView />
+            <NotFoundView recordType="mission" />
           )
         }
       </QueryView>

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MissionNotFoundView } from '@/components/missions/MissionNotFoundView';
 import { MissionUpdateForm } from '@/components/missionUpdate/MissionUpdateForm';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -30,7 +30,7 @@ export const MissionUpdateScreen: FC<RootScreenProps<'MissionUpdate'>> = ({ navi
           mission ? (
             <MissionUpdateForm mission={mission} storedPoints={storedPoints} fileListId={params.fileListId} />
           ) : (
-            <MissionNotFoundView />
+            <NotFoundView recordType="mission" />
           )
         }
       </QueryView>

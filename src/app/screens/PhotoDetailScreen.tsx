@@ -1,9 +1,9 @@
 import { useEffect, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoActions } from '@/components/photo/PhotoActions';
-import { PhotoNotFoundView } from '@/components/photo/PhotoNotFoundView';
 import { PhotoRecord } from '@/components/photo/PhotoRecord';
 import { IconButton } from '@/components/shared/IconButton';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -55,7 +55,7 @@ export const PhotoDetailScreen: FC<RootScreenProps<'PhotoDetail'>> = ({ navigati
               <PhotoActions photo={view.photo} hasDraft={view.hasDraft} />
             </>
           ) : (
-            <PhotoNotFoundView />
+            <NotFoundView recordType="photo" />
           )
         }
       </QueryView>

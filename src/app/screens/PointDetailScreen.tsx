@@ -6,7 +6,7 @@ import { PointMenu } from '@/components/pointDetail/PointMenu';
 import { PointSections } from '@/components/pointDetail/PointSections';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { FooterBar } from '@/components/shared/FooterBar';
-import { MessageView } from '@/components/shared/MessageView';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -44,7 +44,7 @@ export const PointDetailScreen: FC<RootScreenProps<'PointDetail'>> = ({ navigati
               </FooterBar>
             </>
           ) : (
-            <MessageView icon="wrong-location" title={t('missions.pointNotFoundTitle')} />
+            <NotFoundView recordType="point" />
           )
         }
       </QueryView>

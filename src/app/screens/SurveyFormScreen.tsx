@@ -1,6 +1,6 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageView } from '@/components/shared/MessageView';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -20,7 +20,7 @@ export const SurveyFormScreen: FC<RootScreenProps<'SurveyForm'>> = ({ navigation
   if (view) return <SurveyEditor key={view.survey.id} view={view} startsAtNote={startsAtNote} />;
   return (
     <Screen tone="light" header={<ScreenHeader title="" onBack={() => navigation.goBack()} />}>
-      <QueryView query={query}>{() => <MessageView icon="assignment" title={t('note.formClosed')} />}</QueryView>
+      <QueryView query={query}>{() => <NotFoundView recordType="surveyDraft" />}</QueryView>
     </Screen>
   );
 };

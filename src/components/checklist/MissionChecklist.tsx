@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MissionNotFoundView } from '@/components/missions/MissionNotFoundView';
 import { AddPointButton } from '@/components/points/AddPointButton';
 import { LocationBanner } from '@/components/position/LocationBanner';
 import { MessageView } from '@/components/shared/MessageView';
+import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -50,7 +50,7 @@ export const MissionChecklist: FC<MissionChecklistProps> = ({ missionId, onClose
       {query.data?.mission.isArchived && <ArchivedBanner mission={query.data.mission} />}
       <QueryView query={query}>
         {(checklist) => {
-          if (!checklist) return <MissionNotFoundView />;
+          if (!checklist) return <NotFoundView recordType="mission" />;
           if (checklist.points.length > 0) return <PointChecklist checklist={checklist} sortedPoints={sortedPoints} />;
           return (
             <MessageView icon="flag" title={t('missions.noPointsTitle')} message={t('missions.noPointsMessage')}>

@@ -5,7 +5,7 @@ import type { MissionSummary } from '@/types/mission.types';
 import type { MissionStackParamList } from '@/types/navigation.types';
 import { MissionCard } from './MissionCard';
 
-interface MissionCardListProps extends Pick<ComponentProps<typeof CardList>, 'header' | 'footer' | 'emptyView'> {
+interface MissionCardListProps extends Pick<ComponentProps<typeof CardList>, 'header' | 'footer'> {
   missions: MissionSummary[];
 }
 

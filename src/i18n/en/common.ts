@@ -51,6 +51,13 @@ export const errors = {
   notEnoughSpace: 'This needs {{requiredSize}}, and the phone has {{freeSize}} free. Free some space, then try again.',
   unreadableImage: 'The image of photo {{photo}} can’t be read. Its file and note are kept. Take it again if you can.',
   loadFailedTitle: 'This can’t be shown',
+  notFound: {
+    mission: 'This mission has been deleted',
+    point: 'This point has been deleted',
+    survey: 'This survey has been moved or deleted',
+    surveyDraft: 'This form is already closed',
+    photo: 'This photo is no longer in the library',
+  },
   crashTitle: 'Jalon ran into a problem',
   startupTitle: 'Jalon can’t open its notebook',
   startupMessage:

@@ -6,7 +6,6 @@ export const missions = {
 
   emptyTitle: 'No missions yet',
   emptyMessage: 'Import the office’s list of points, or start without a file and add points on site.',
-  notFoundTitle: 'This mission has been deleted',
   withoutFile: 'Created without a file',
   exportMission: 'Export mission',
   export: 'Export',
@@ -57,6 +56,7 @@ export const missions = {
   archivedBanner: 'Archived: hidden from the list, the map and the camera.',
   archivedMissions: 'Archived missions',
   noArchivedMissions: 'No archived missions',
+  archiveHint: 'To put a finished mission away, choose “Archive mission” in its menu.',
   missionCount_one: '{{count}} mission',
   missionCount_other: '{{count}} missions',
 
@@ -99,7 +99,6 @@ export const missions = {
   numberedPointName: 'Point {{number}}',
   pointLimitReached: 'A mission holds at most {{maxPointCount}} points. Add this one to a new mission.',
 
-  pointNotFoundTitle: 'This point has been deleted',
   comment: 'Comment',
   optional: 'Optional',
   commentPlaceholder: 'What the office should know',

@@ -5,7 +5,6 @@ export const note = {
   retakePhoto: 'Retake this photo',
   retake: 'Retake',
   doneNext: 'Done, next',
-  formClosed: 'This form is already closed',
   photoRequiredTitle: 'Add a photo first',
   photoRequiredMessage: 'This survey has no point, so it needs at least one photo.',
   discardSurveyTitle: 'Discard this survey?',

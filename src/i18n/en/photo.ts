@@ -2,7 +2,6 @@ export const photo = {
   title: 'Photo',
   enlarge: 'Enlarge photo',
   unreadable: 'This image can’t be displayed',
-  notFoundTitle: 'This photo is no longer in the library',
   editNote: 'Edit note',
   annotate: 'Annotate',
   trash: 'Trash',

@@ -16,7 +16,6 @@ export const point = {
   continueSurvey: 'Continue',
   surveyTitle: { proof: 'Proof of the problem', discarded: 'Discarded survey', withoutTemplate: 'Photos' },
   earlierSurvey: 'Earlier survey',
-  surveyNotFoundTitle: 'This survey has been moved or deleted',
   unticked: 'Unticked',
 
   visitTitle: 'Visit to {{name}}',

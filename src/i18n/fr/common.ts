@@ -55,6 +55,13 @@ export const errors: typeof english.errors = {
   unreadableImage:
     'L’image de la photo {{photo}} est illisible. Son fichier et sa note sont conservés. Refaites la photo si possible.',
   loadFailedTitle: 'Affichage impossible',
+  notFound: {
+    mission: 'Cette mission a été supprimée',
+    point: 'Ce point a été supprimé',
+    survey: 'Ce relevé a été déplacé ou supprimé',
+    surveyDraft: 'Cette fiche est déjà fermée',
+    photo: 'Cette photo n’est plus dans la galerie',
+  },
   crashTitle: 'Jalon a rencontré un problème',
   startupTitle: 'Jalon ne peut pas ouvrir son carnet',
   startupMessage:

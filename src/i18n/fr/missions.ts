@@ -8,7 +8,6 @@ export const missions: typeof english.missions = {
 
   emptyTitle: 'Aucune mission',
   emptyMessage: 'Importez la liste de points du bureau, ou partez sans fichier et ajoutez les points sur place.',
-  notFoundTitle: 'Cette mission a été supprimée',
   withoutFile: 'Créée sans fichier',
   exportMission: 'Exporter la mission',
   export: 'Exporter',
@@ -59,6 +58,7 @@ export const missions: typeof english.missions = {
   archivedBanner: 'Archivée : masquée dans la liste, sur la carte et à la prise de vue.',
   archivedMissions: 'Missions archivées',
   noArchivedMissions: 'Aucune mission archivée',
+  archiveHint: 'Pour ranger une mission terminée, choisissez « Archiver la mission » dans son menu.',
   missionCount_one: '{{count}} mission',
   missionCount_other: '{{count}} missions',
 
@@ -105,7 +105,6 @@ export const missions: typeof english.missions = {
   numberedPointName: 'Point {{number}}',
   pointLimitReached: 'Une mission compte {{maxPointCount}} points au plus. Ajoutez celui-ci à une nouvelle mission.',
 
-  pointNotFoundTitle: 'Ce point a été supprimé',
   comment: 'Commentaire',
   optional: 'Facultatif',
   commentPlaceholder: 'Ce que le bureau doit savoir',

@@ -7,7 +7,6 @@ export const note: typeof english.note = {
   retakePhoto: 'Refaire cette photo',
   retake: 'Refaire',
   doneNext: 'Fait, suivant',
-  formClosed: 'Cette fiche est déjà fermée',
   photoRequiredTitle: 'Ajoutez d’abord une photo',
   photoRequiredMessage: 'Ce relevé n’a pas de point, il lui faut donc au moins une photo.',
   discardSurveyTitle: 'Abandonner ce relevé ?',

@@ -4,7 +4,6 @@ export const photo: typeof english.photo = {
   title: 'Photo',
   enlarge: 'Agrandir la photo',
   unreadable: 'Impossible d’afficher cette image',
-  notFoundTitle: 'Cette photo n’est plus dans la galerie',
   editNote: 'Modifier',
   annotate: 'Annoter',
   trash: 'Corbeille',

@@ -18,7 +18,6 @@ export const point: typeof english.point = {
   continueSurvey: 'Reprendre',
   surveyTitle: { proof: 'Preuve du problème', discarded: 'Relevé abandonné', withoutTemplate: 'Photos' },
   earlierSurvey: 'Relevé précédent',
-  surveyNotFoundTitle: 'Ce relevé a été déplacé ou supprimé',
   unticked: 'Décoché',
 
   visitTitle: 'Visite de {{name}}',

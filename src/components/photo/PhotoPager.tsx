@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { IconButton } from '@/components/shared/IconButton';
-import { spacing } from '@/theme/dimensions';
+import { ToneContext } from '@/contexts/ToneContext';
 import { palette } from '@/theme/palette';
 
 const SWIPE_SLOP_DP = 16;
@@ -49,25 +49,27 @@ export const PhotoPager: FC<PhotoPagerProps> = ({ photoIds, currentPhotoId, onPh
       <GestureDetector gesture={swipeGesture}>
         <Animated.View style={animatedStyle}>{children}</Animated.View>
       </GestureDetector>
-      {photoIds.length > 1 &&
-        buttons.map(({ photoId, style, ...buttonProps }) => (
-          // The button stays at the end of the list, or one tap too many would enlarge the photo beneath it.
-          <View key={buttonProps.icon} style={style}>
-            <IconButton
-              {...buttonProps}
-              variant="overlay"
-              isRepeatable
-              disabled={!photoId}
-              onPress={() => photoId && onPhotoChange(photoId)}
-            />
-          </View>
-        ))}
+      <ToneContext value="dark">
+        {photoIds.length > 1 &&
+          buttons.map(({ photoId, style, ...buttonProps }) => (
+            // The button stays at the end of the list, or one tap too many would enlarge the photo beneath it.
+            <View key={buttonProps.icon} style={style}>
+              <IconButton
+                {...buttonProps}
+                isRepeatable
+                disabled={!photoId}
+                onPress={() => photoId && onPhotoChange(photoId)}
+              />
+            </View>
+          ))}
+      </ToneContext>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   pager: { justifyContent: 'center', overflow: 'hidden', backgroundColor: palette.deepNavy },
-  previous: { position: 'absolute', left: spacing.xs },
-  next: { position: 'absolute', right: spacing.xs },
+  // A 4:3 or 3:4 photo leaves the corners of a square empty.
+  previous: { position: 'absolute', bottom: 0, left: 0 },
+  next: { position: 'absolute', bottom: 0, right: 0 },
 });

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { chooseRouteCsv, doubleTapControl, openPreview, openTab, pressButton } from './support/preview';
 
 // Both points are within 25 m of the simulator's position.
-const ROUTE_CSV = 'name,lat,lon\nA,45.777222,3.087025\nB,45.7773,3.087025\n';
+const ROUTE_CSV = 'name,lat,lon,instruction\nA,45.777222,3.087025,Guard dog\nB,45.7773,3.087025,\n';
 
 test.beforeEach(async ({ page }) => {
   await openPreview(page, 'none');
@@ -33,5 +33,17 @@ test.describe('Mission Detail', () => {
     await doubleTapControl(page, 'checkbox', 'A visited');
 
     await expect(page.getByRole('checkbox', { name: 'A visited' })).toBeChecked();
+  });
+
+  test('does not shift the rows when the last point is ticked', async ({ page }) => {
+    const lastCheckbox = page.getByRole('checkbox', { name: 'B visited' });
+    await page.getByRole('checkbox', { name: 'A visited' }).click();
+    await expect(page.getByText('No instruction')).toBeVisible();
+    const expectedBox = await lastCheckbox.boundingBox();
+
+    await lastCheckbox.click();
+
+    await expect(page.getByRole('button', { name: 'Export', exact: true })).toBeVisible();
+    expect(await lastCheckbox.boundingBox()).toEqual(expectedBox);
   });
 });

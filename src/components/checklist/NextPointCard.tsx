@@ -8,13 +8,13 @@ import { SuggestedPointCard } from './SuggestedPointCard';
 interface NextPointCardProps {
   /** In route order. */
   points: ChecklistPoint[];
+  hasInstructionLine: boolean;
 }
 
 /** Suggests the nearest point to visit, or the first without a fix. */
-export const NextPointCard: FC<NextPointCardProps> = ({ points }) => {
+export const NextPointCard: FC<NextPointCardProps> = ({ points, hasInstructionLine }) => {
   const fix = useCurrentFix();
   const point = fix ? findNearestPointToVisit(points, fix) : points.find(needsVisit);
-  const hasInstructionLine = points.some(({ instruction }) => instruction !== null);
   return (
     point && (
       <SuggestedPointCard point={point} isReached={isAtPoint(fix, point)} hasInstructionLine={hasInstructionLine} />

@@ -30,16 +30,18 @@ export const PointChecklist: FC<PointChecklistProps> = ({ checklist, sortedPoint
 
   const filters = POINT_FILTERS.filter((option) => option !== 'defects' || usesDefects || option === filter);
 
-  // One of the two cards is always present, so reaching or ticking a point does not shift the rows.
+  const hasInstructionLine = points.some(({ instruction }) => instruction !== null);
+  // One of two cards of equal height is always present, so reaching or ticking a point does not shift the rows.
   const overviewCard =
     counts.toVisit === 0 ? (
       <CompletionCard
         missionId={mission.id}
         incompleteCount={counts.incomplete}
+        hasDetailLine={hasInstructionLine}
         onReview={() => setFilter('incomplete')}
       />
     ) : (
-      <NextPointCard points={points} />
+      <NextPointCard points={points} hasInstructionLine={hasInstructionLine} />
     );
 
   return (

@@ -36,7 +36,7 @@ export const PhotoRecord: FC<PhotoRecordProps> = ({ view, photoIds, onPhotoChang
       {errorMessage !== null && (
         <Banner
           icon="error-outline"
-          message={errorMessage}
+          message={t('photo.renderFailedWithCause', { cause: errorMessage })}
           action={{ label: t('common.retry'), onPress: retryRender }}
         />
       )}

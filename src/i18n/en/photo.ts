@@ -12,6 +12,7 @@ export const photo = {
   trashed_other: '{{count}} photos moved to the trash',
   preparingShare: 'Preparing to share',
   renderFailed: 'Photo {{photo}} couldn’t be stamped.',
+  renderFailedWithCause: 'This photo couldn’t be stamped. {{cause}}',
   positionSection: 'Position',
   captureSection: 'Capture',
   coordinates: 'Coordinates',

@@ -14,6 +14,7 @@ export const photo: typeof english.photo = {
   trashed_other: '{{count}} photos mises à la corbeille',
   preparingShare: 'Préparation du partage',
   renderFailed: 'Le bandeau de la photo {{photo}} n’a pas pu être incrusté.',
+  renderFailedWithCause: 'Le bandeau n’a pas pu être incrusté. {{cause}}',
   positionSection: 'Position',
   captureSection: 'Prise de vue',
   coordinates: 'Coordonnées',

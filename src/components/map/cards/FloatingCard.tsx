@@ -32,7 +32,6 @@ export const FloatingCard: FC<FloatingCardProps> = ({ header, children }) => {
 const styles = StyleSheet.create({
   card: {
     flexShrink: 1,
-    marginTop: spacing.sm,
     borderRadius: radii.dialog,
     backgroundColor: palette.offWhite,
     boxShadow: overlayShadow,

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   buttons: { gap: spacing.sm },
-  card: { flexShrink: 1, maxHeight: '48%' },
+  card: { flexShrink: 1, maxHeight: '48%', paddingTop: spacing.sm },
   credit: { height: CREDIT_HEIGHT_DP, alignItems: 'flex-end', justifyContent: 'center', pointerEvents: 'none' },
   attribution: { paddingHorizontal: spacing.xs, backgroundColor: mapCaptionFill },
 });

@@ -13,18 +13,23 @@ interface ScreenHeaderProps extends PropsWithChildren {
   onBack?: () => void;
 }
 
-/** Its children are the actions at the right. */
+/** Its children are the actions at the right. Long texts keep their end, where the names of points differ. */
 export const ScreenHeader: FC<ScreenHeaderProps> = ({ title, subtitle, onBack, children }) => {
   const { t } = useTranslation();
   return (
     <View style={[styles.header, !onBack && styles.withoutBack]}>
       {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onBack()} />}
       <View style={styles.titles}>
-        <AppText role="heading" variant={onBack || subtitle ? 'title' : 'display'} numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant={onBack || subtitle ? 'title' : 'display'}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="accent" numberOfLines={1}>
+          <AppText variant="caption" color="accent" numberOfLines={1} ellipsizeMode="middle">
             {subtitle}
           </AppText>
         )}

@@ -7,6 +7,7 @@ import { movePhotosToPoint } from '@/services/surveys/movePhotos';
 import { planVisitMove, type VisitMove } from '@/services/surveys/moveVisit';
 import { endLibrarySelection } from '@/store/librarySelectionSlice';
 import { useAppDispatch } from '@/store/storeHooks';
+import { abbreviatePointName } from '@/utils/abbreviatePointName';
 import { useVisitActions } from './useVisitActions';
 
 /**
@@ -48,7 +49,7 @@ export const usePhotoMove = (): ((photoIds: string[], pointId: string | null) =>
     // Adding visits ends `reversal`, so that toast reports and undoes only the visits.
     if (visitMove && (await confirmVisitMove(visitMove))) return moveVisit(visitMove);
 
-    const name = pointId === null ? null : readPointName(services, pointId);
+    const name = pointId === null ? null : abbreviatePointName(readPointName(services, pointId));
     showToast({
       message: name === null ? t('missions.unlinked', { count }) : t('missions.moved', { count, name }),
       action: {

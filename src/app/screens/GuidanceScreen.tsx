@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GuidanceActions } from '@/components/guidance/GuidanceActions';
 import { GuidancePanel } from '@/components/guidance/GuidancePanel';
 import { LocationBanner } from '@/components/position/LocationBanner';
@@ -15,7 +14,6 @@ import { useGetMissionPointQuery, useGetMissionSummaryQuery } from '@/store/miss
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const GuidanceScreen: FC<RootScreenProps<'Guidance'>> = ({ navigation, route }) => {
-  const { t } = useTranslation();
   const query = useGetMissionPointQuery(route.params.pointId);
   const { data: mission } = useGetMissionSummaryQuery(query.data?.missionId ?? skipToken);
   const caption = mission && query.data && getPointCaption(mission, query.data);

@@ -1,5 +1,4 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PointBanners } from '@/components/pointDetail/PointBanners';
 import { PointMenu } from '@/components/pointDetail/PointMenu';
@@ -17,7 +16,6 @@ import { spacing } from '@/theme/dimensions';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const PointDetailScreen: FC<RootScreenProps<'PointDetail'>> = ({ navigation, route }) => {
-  const { t } = useTranslation();
   const query = useGetPointDetailQuery(route.params.pointId);
   const { guideButton, shootButton } = usePointButtons(route.params.pointId);
   usePositionTracking();

@@ -1,5 +1,4 @@
 import { useState, type FC } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotFoundView } from '@/components/shared/NotFoundView';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
@@ -10,7 +9,6 @@ import { useGetSurveyFormViewQuery } from '@/store/surveyEndpoints';
 import type { RootScreenProps } from '@/types/navigation.types';
 
 export const SurveyFormScreen: FC<RootScreenProps<'SurveyForm'>> = ({ navigation, route }) => {
-  const { t } = useTranslation();
   const { surveyId, startsAtNote = false } = route.params;
   const query = useGetSurveyFormViewQuery(surveyId);
   // Save deletes the draft. The last view keeps the form on screen during the closing transition.

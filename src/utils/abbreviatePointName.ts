@@ -1,11 +1,13 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-const NAME_PREFIX_LENGTH = 5;
-const NAME_SUFFIX_LENGTH = 10;
+const DEFAULT_MAX_LENGTH = 16;
 
 /** Removes the middle of a long name, since the names of a mission's points usually differ at the end. */
-export const abbreviatePointName = (name: string): string => {
+export const abbreviatePointName = (name: string, maxLength = DEFAULT_MAX_LENGTH): string => {
   const graphemes = [...splitGraphemes(name)];
-  if (graphemes.length <= NAME_PREFIX_LENGTH + NAME_SUFFIX_LENGTH + 1) return name;
-  return [...graphemes.slice(0, NAME_PREFIX_LENGTH), '…', ...graphemes.slice(-NAME_SUFFIX_LENGTH)].join('');
+  if (graphemes.length <= maxLength) return name;
+
+  const prefixLength = Math.floor(maxLength / 3);
+  const suffixLength = maxLength - prefixLength - 1;
+  return [...graphemes.slice(0, prefixLength), '…', ...graphemes.slice(-suffixLength)].join('');
 };

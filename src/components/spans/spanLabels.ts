@@ -4,6 +4,7 @@ import { toLengthInput } from '@/services/spans/spanForm';
 import type { LengthUnit } from '@/types/appSettings.types';
 import type { Span } from '@/types/survey.types';
 import type { TemplateField } from '@/types/template.types';
+import { abbreviatePointName } from '@/utils/abbreviatePointName';
 import { formatDirection } from '@/utils/geoFormatting';
 import { joinLabels } from '@/utils/photoLabels';
 
@@ -19,7 +20,7 @@ export const formatSpanGeometry = (span: Span, units: LengthUnit): string => {
 /** Returns "Cables: Fibre, Copper · Clearance: 5 m", preceded for an incoming span by where it was entered. */
 export const formatSpanDetails = (span: Span, fields: TemplateField[], isIncoming: boolean): string =>
   joinLabels([
-    isIncoming && i18n.t('spans.enteredAt', { name: span.targetLabel }),
+    isIncoming && i18n.t('spans.enteredAt', { name: abbreviatePointName(span.targetLabel) }),
     ...fields.map((field) => {
       const value = span.templateValues[field.id];
       return (

@@ -92,6 +92,14 @@ describe('point sheet', () => {
     expect((await renderFirstSheet()).text).toContain(expected);
   });
 
+  it('keeps the end of a long name in the sketch', async () => {
+    const name = 'Shared pole, Acacia estate, E000757/63041';
+    services.database.update(missionPoints).set({ name }).where(eq(missionPoints.id, pointIds[1])).run();
+    await surveyPoint(services, pointIds[0], {}, 1);
+
+    expect((await renderFirstSheet()).lines).toContain('Share…0757/63041');
+  });
+
   it('gives the listed value of an answer that differs', async () => {
     await surveyPoint(services, pointIds[0], { Height: '9' }, 1);
 

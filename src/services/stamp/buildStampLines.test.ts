@@ -35,6 +35,14 @@ it.each([
   expect(buildLines(overrides)[0]).toBe(expected);
 });
 
+it('keeps the end of a point name of over 40 characters', () => {
+  const pointName = 'Shared pole at the corner of Mill Road, E000757/63041';
+
+  expect(buildLines({ pointName, missionName: null, photoStep: null })).toContain(
+    'Shared pole a…f Mill Road, E000757/63041',
+  );
+});
+
 it('truncates the note to 120 characters', () => {
   expect(buildLines({ note: 'é'.repeat(121) }).at(-1)).toBe(`${'é'.repeat(120)}…`);
 });

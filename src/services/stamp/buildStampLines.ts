@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { i18n } from '@/i18n/i18n';
 import type { CaptureRecord, Photo } from '@/types/photo.types';
+import { abbreviatePointName } from '@/utils/abbreviatePointName';
 import { formatCaptureDateTime } from '@/utils/captureTime';
 import { formatAccuracy, formatAzimuth, formatCoordinates, formatLength } from '@/utils/geoFormatting';
 import { joinLabels } from '@/utils/photoLabels';
@@ -59,7 +60,11 @@ export const buildStampLines = (content: StampContent): string[] => {
     buildPositionLine(content, t),
     buildProjectedLine(content),
     buildTimeLine(content, t),
-    joinNames([content.pointName, content.missionName, content.photoStep]),
+    joinNames([
+      abbreviatePointName(content.pointName ?? '', STAMPED_NAME_LENGTH),
+      content.missionName,
+      content.photoStep,
+    ]),
     buildCreditLine(content),
     truncateStampText(collapseWhitespace(content.note), STAMPED_NOTE_LENGTH),
   ].filter((line) => line !== '');

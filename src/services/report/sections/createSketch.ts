@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/types/geo.types';
 import type { MissionPoint } from '@/types/mission.types';
+import { abbreviatePointName } from '@/utils/abbreviatePointName';
 import { METRES_PER_DEGREE, normalizeDegrees, toRadians } from '@/utils/geodesy';
 import { METRES_PER_FOOT } from '@/utils/geoFormatting';
 import type { Bounds, Position } from '../layout/createPageCanvas';
@@ -10,7 +11,6 @@ import type { ReportContext } from './reportContext.types';
 const FRAME_PADDING = 26;
 const MIN_EXTENT_M = 20;
 const MAX_SCALE_BAR_WIDTH = 60;
-const MAX_LABEL_WIDTH = 70;
 const LABEL_OFFSET = 6;
 
 type MarkerState = Pick<MissionPoint, 'visitOutcome' | 'defectCount'>;
@@ -19,8 +19,8 @@ interface Sketch {
   locatePosition: (coordinates: Coordinates) => Position;
   /** Keeps later labels off a marker. */
   reserveMarker: (center: Position) => void;
-  /** Draws `text` beside `anchor`, and returns its bounds, unless every side is outside the frame or taken. */
-  drawLabel: (text: string, anchor: Position, style: TextStyle) => Bounds | undefined;
+  /** Draws `pointName` beside `anchor`, and returns its bounds, unless every side is outside the frame or taken. */
+  drawLabel: (pointName: string, anchor: Position, style: TextStyle) => Bounds | undefined;
 }
 
 /** Returns the function that gives metres east and south of `origin`, in an equirectangular projection. */
@@ -129,8 +129,8 @@ export const createSketch = (
       };
     },
     reserveMarker: ({ x, y }) => void reservedBounds.push({ x: x - 3, y: y - 3, width: 6, height: 6 }),
-    drawLabel: (text, { x, y }, style) => {
-      const lines = canvas.layOutText(text, style, MAX_LABEL_WIDTH, 1);
+    drawLabel: (pointName, { x, y }, style) => {
+      const lines = canvas.layOutText(abbreviatePointName(pointName), style, frame.width, 1);
       const width = lines[0]?.width ?? 0;
       const height = style.lineHeight;
       const bounds = [

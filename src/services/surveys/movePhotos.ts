@@ -16,7 +16,7 @@ import { mapInBatches } from '@/utils/mapInBatches';
 import { listSourceIds, listTargetSurveys, readMoveSources } from './moveQueries';
 import { releaseDrafts } from './releaseDrafts';
 import { buildAssignmentSnapshot, buildAssignmentUpdate, RESTORE_ASSIGNMENT_SNAPSHOT } from './photoAssignments';
-import { planPhotoMove, type MovePlan, type SurveyPlacement } from './planPhotoMove';
+import { planPhotoMove, type MovePlan } from './planPhotoMove';
 import { listSurveysAtPoint } from './surveyQueries';
 import { buildValueColumns } from './surveyRows';
 

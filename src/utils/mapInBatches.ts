@@ -6,13 +6,13 @@ const DEFAULT_BATCH_SIZE = 50;
 /** Concatenates the results of `mapBatch` for consecutive slices of `items`, and awaits `onBatchEnd` after each. */
 export const mapInBatches = async <Item, Result>(
   items: readonly Item[],
-  mapBatch: (batch: Item[]) => Result[],
+  mapBatch: (batch: Item[], offset: number) => Result[],
   onBatchEnd: ProgressReporter,
   batchSize = DEFAULT_BATCH_SIZE,
 ): Promise<Result[]> => {
   const results: Result[][] = [];
   for (let offset = 0; offset < items.length; offset += batchSize) {
-    results.push(mapBatch(items.slice(offset, offset + batchSize)));
+    results.push(mapBatch(items.slice(offset, offset + batchSize), offset));
     await onBatchEnd(Math.min(1, (offset + batchSize) / items.length));
   }
   return results.flat();
@@ -24,9 +24,8 @@ export const forEachInBatches = async <Item>(
   reportProgress: ProgressReporter,
   visitItem: (item: Item, index: number) => void,
 ): Promise<void> => {
-  let index = 0;
-  const visitBatch = (batch: Item[]): never[] => {
-    for (const item of batch) visitItem(item, index++);
+  const visitBatch = (batch: Item[], offset: number): never[] => {
+    batch.forEach((item, index) => visitItem(item, offset + index));
     return [];
   };
   await reportProgress(0);

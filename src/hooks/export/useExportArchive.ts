@@ -21,7 +21,7 @@ const formatPointList = (photos: Photo[]): string => {
 export const useExportArchive = (scope: ExportScope): ((destination: DeliveryDestination) => void) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { requestChoice, requestConfirmation, showToast } = useFeedback();
+  const { requestChoice, requestConfirmation, runWithSpinner, showToast } = useFeedback();
   const { runSingleFlight } = useSingleFlight();
   const deliverFiles = useFileDelivery();
 
@@ -61,7 +61,7 @@ export const useExportArchive = (scope: ExportScope): ((destination: DeliveryDes
     if (!delivery || delivery.outcome === 'dismissed') return;
     if (delivery.outcome === 'unknown' && !(await confirmSent())) return;
 
-    const markedCount = await markExported(services, delivery.result);
+    const markedCount = await runWithSpinner(t('exporting.marking'), () => markExported(services, delivery.result));
     if (delivery.outcome === 'saved') return;
     showToast({
       message: markedCount === 0 ? t('exporting.pointsMarked') : t('exporting.marked', { count: markedCount }),

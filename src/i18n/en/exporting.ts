@@ -38,6 +38,7 @@ export const exporting = {
     'This export needs {{requiredSize}}, and the phone has {{freeSize}} free. Choose smaller parts in “Delivery settings”, then save them to a USB drive or an SD card: that needs space for one part only. Settings > Storage can also free up space.',
   tooManyToShare:
     'You can share up to {{maxCount}} photos at a time, and {{photoCount}} are selected. Select fewer, or export them as a ZIP file.',
+  marking: 'Marking as exported',
   pointsMarked: 'Points marked as exported',
   resent_one: 'This includes {{count}} photo that you already sent, whose file name has changed.',
   resent_other: 'This includes {{count}} photos that you already sent, whose file names have changed.',

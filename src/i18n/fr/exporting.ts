@@ -40,6 +40,7 @@ export const exporting: typeof english.exporting = {
     'Cet export demande {{requiredSize}} et il ne reste que {{freeSize}}. Choisissez des parties plus petites dans « Réglages de livraison », puis enregistrez-les sur une clé USB ou une carte SD : la place d’une partie suffit. Réglages > Stockage permet aussi de libérer de l’espace.',
   tooManyToShare:
     'Vous pouvez partager jusqu’à {{maxCount}} photos à la fois, et {{photoCount}} sont sélectionnées. Sélectionnez-en moins, ou exportez-les dans un fichier ZIP.',
+  marking: 'Enregistrement de l’envoi',
   pointsMarked: 'Points marqués comme exportés',
   resent_one: 'Dont {{count}} photo déjà envoyée, qui a changé de nom.',
   resent_other: 'Dont {{count}} photos déjà envoyées, qui ont changé de nom.',

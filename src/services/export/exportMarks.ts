@@ -1,5 +1,6 @@
-import { and, getTableName, sql, type Column, type SQL, type Table } from 'drizzle-orm';
+import { and, count, getTableName, sql, type Column, type SQL, type SQLWrapper, type Table } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
+import { commitBulkWrite } from '@/services/database/commitBulkWrite';
 import { isInList } from '@/services/database/conditions';
 import { invalidateReversals } from '@/services/database/createReversal';
 import { buildBulkInsert } from '@/services/database/jsonRows';
@@ -13,8 +14,7 @@ import { mapInBatches } from '@/utils/mapInBatches';
 import { getArchivePath } from './archive/photoEntries';
 import { buildRecipientCondition } from './exportQueries';
 
-// Each row changes a different page of several indexes.
-const ROWS_PER_BATCH = 20;
+const ROWS_PER_BATCH = 500;
 
 // The unary plus makes the query planner use the range of revisions, which is nearly always empty.
 const selectChangedIds = (table: Table, revision: number): SQL =>
@@ -30,35 +30,34 @@ const isTableUnchanged = (table: Table, revision: number): SQL => sql`not exists
 const isFullyDelivered = ({ problems }: PhotoEntry): boolean =>
   problems.every(({ reason }) => reason === 'lastGoodCopy');
 
-const isAnyFile = (files: DeliveredFile[]): SQL =>
-  sql`(missionId, path) in (select value ->> 'missionId', value ->> 'path' from json_each(${JSON.stringify(files)}))`;
-
-/** A trashed photo also loses its mark, so that it is sent again if it is restored. */
-const deleteChangedFileRecords = (
-  transaction: Database,
-  { scope, content }: WrittenArchive,
-  changes: FileChange[],
-): void => {
-  const files = changes.map(({ file }) => file);
-  const photoIds = files.map(({ photoId }) => photoId);
-  transaction
-    .delete(deliveredFiles)
-    .where(and(isAnyFile(files), buildRecipientCondition(scope, content.missions)))
-    .run();
-  transaction
-    .update(photos)
-    .set({ exportedAt: null })
-    .where(and(isInList(photos.id, photoIds), isPhotoTrashed))
-    .run();
+const isAnyFile = (files: DeliveredFile[]): SQL => {
+  const keys = files.map(({ missionId, path }) => [missionId, path]);
+  return sql`(missionId, path) in (select value ->> 0, value ->> 1 from json_each(${JSON.stringify(keys)}))`;
 };
 
-/** Returns the photos that it has marked. */
-const markPhotos = (
-  transaction: Database,
+/** A trashed photo also loses its mark, so that it is sent again if it is restored. */
+const buildFileWithdrawal = (
+  database: Database,
+  { scope, content }: WrittenArchive,
+  changes: FileChange[],
+): SQLWrapper[] => {
+  const files = changes.map(({ file }) => file);
+  const photoIds = files.map(({ photoId }) => photoId);
+  return [
+    database.delete(deliveredFiles).where(and(isAnyFile(files), buildRecipientCondition(scope, content.missions))),
+    database
+      .update(photos)
+      .set({ exportedAt: null })
+      .where(and(isInList(photos.id, photoIds), isPhotoTrashed)),
+  ];
+};
+
+const buildPhotoMarks = (
+  database: Database,
   archive: WrittenArchive,
   entries: PhotoEntry[],
   exportedAt: number,
-): unknown[] => {
+): { statements: SQLWrapper[]; markedCount: number } => {
   const files = entries.flatMap((entry) =>
     entry.includedKinds.map((kind): DeliveredFile => {
       const path = getArchivePath(entry, kind);
@@ -73,84 +72,74 @@ const markPhotos = (
       };
     }),
   );
-  transaction.delete(deliveredFiles).where(isAnyFile(files)).run();
-  transaction.run(buildBulkInsert('deliveredFiles', files));
-
   const { revision } = archive.content;
-  const isDelivered = isInList(
-    photos.id,
-    entries.filter(isFullyDelivered).map(({ photo }) => photo.id),
+  const photoIds = entries.filter(isFullyDelivered).map(({ photo }) => photo.id);
+  const isMarked = and(
+    isInList(photos.id, photoIds),
+    isRowUnchanged(photos, photos.id, revision),
+    isRowUnchanged(surveys, photos.surveyId, revision),
   );
-  return transaction
-    .update(photos)
-    .set({ exportedAt })
-    .where(
-      and(isDelivered, isRowUnchanged(photos, photos.id, revision), isRowUnchanged(surveys, photos.surveyId, revision)),
-    )
-    .returning({ id: photos.id })
-    .all();
+  return {
+    statements: [
+      database.delete(deliveredFiles).where(isAnyFile(files)),
+      buildBulkInsert('deliveredFiles', files),
+      database.update(photos).set({ exportedAt }).where(isMarked),
+    ],
+    markedCount: database.select({ value: count() }).from(photos).where(isMarked).all()[0]?.value ?? 0,
+  };
 };
 
-/**
- * Records that the office has received `archive`, and resolves to the number of photos marked. A row
- * edited since it was read stays unmarked. Each batch commits alone: what a kill leaves unmarked is only sent again.
- */
-export const markExported = async (services: Services, archive: ExportResult): Promise<number> => {
-  const { database } = services;
-  const { revision, points, surveys: surveyRecords } = archive.content;
-  const exportedAt = Date.now();
-  const reportProgress = createProgressReporter({}, SHORT_YIELD_INTERVAL_MS);
-  const runBatches = <Item>(items: Item[], writeBatch: (batch: Item[]) => unknown): Promise<unknown[]> =>
-    mapInBatches(
-      items,
-      (batch) => [writeBatch(batch)],
-      () => reportProgress(0),
-      ROWS_PER_BATCH,
-    );
-
-  // Undo would restore export marks that no longer describe the office's files.
-  invalidateReversals(database);
-  await runBatches(archive.changes, (changes) =>
-    database.transaction((transaction) => deleteChangedFileRecords(transaction, archive, changes)),
+const buildPointMarks = (database: Database, { content }: WrittenArchive, exportedAt: number): SQLWrapper[] => {
+  const { revision, points } = content;
+  const surveyIds = content.surveys.flatMap(({ survey }) => (survey.exportedAt === null ? survey.id : []));
+  const visitIds = points.flatMap(({ visits }) =>
+    visits.flatMap((visit) => (visit.exportedAt === null ? visit.id : [])),
   );
-  const markedPhotos = await runBatches(archive.entries, (entries) =>
-    database.transaction((transaction) => markPhotos(transaction, archive, entries, exportedAt)),
-  );
-
-  const surveyIds = surveyRecords.flatMap(({ survey }) => (survey.exportedAt === null ? survey.id : []));
-  const isSurveyUnchanged = and(isRowUnchanged(surveys, surveys.id, revision), isTableUnchanged(spans, revision));
-  await runBatches(surveyIds, (ids) =>
+  const pointIds = points.flatMap(({ point }) => (point.hasUnexportedChange ? point.id : []));
+  const isUnchangedIn = (
+    table: typeof surveys | typeof pointVisits | typeof missionPoints,
+    ids: string[],
+  ): SQL | undefined => and(isInList(table.id, ids), isRowUnchanged(table, table.id, revision));
+  return [
     database
       .update(surveys)
       .set({ exportedAt })
-      .where(and(isInList(surveys.id, ids), isSurveyUnchanged))
-      .run(),
-  );
-
-  const visitIds = points.flatMap(({ visits }) =>
-    visits.filter((visit) => visit.exportedAt === null).map(({ id }) => id),
-  );
-  const isVisitUnchanged = isRowUnchanged(pointVisits, pointVisits.id, revision);
-  await runBatches(visitIds, (ids) =>
-    database
-      .update(pointVisits)
-      .set({ exportedAt })
-      .where(and(isInList(pointVisits.id, ids), isVisitUnchanged))
-      .run(),
-  );
-
-  const pointIds = points.flatMap(({ point }) => (point.hasUnexportedChange ? point.id : []));
-  const isPointUnchanged = and(
-    isRowUnchanged(missionPoints, missionPoints.id, revision),
-    isTableUnchanged(surveys, revision),
-  );
-  await runBatches(pointIds, (ids) =>
+      .where(and(isUnchangedIn(surveys, surveyIds), isTableUnchanged(spans, revision))),
+    database.update(pointVisits).set({ exportedAt }).where(isUnchangedIn(pointVisits, visitIds)),
     database
       .update(missionPoints)
       .set({ hasUnexportedChange: false })
-      .where(and(isInList(missionPoints.id, ids), isPointUnchanged))
-      .run(),
+      .where(and(isUnchangedIn(missionPoints, pointIds), isTableUnchanged(surveys, revision))),
+  ];
+};
+
+/**
+ * Records in one transaction that the office has received `archive`, and resolves to the number of photos marked. A row
+ * edited since it was read stays unmarked.
+ */
+export const markExported = async (services: Services, archive: ExportResult): Promise<number> => {
+  const { database } = services;
+  const exportedAt = Date.now();
+  const reportProgress = createProgressReporter({}, SHORT_YIELD_INTERVAL_MS);
+  const withdrawals = await mapInBatches(
+    archive.changes,
+    (changes) => buildFileWithdrawal(database, archive, changes),
+    reportProgress,
+    ROWS_PER_BATCH,
   );
-  services.changes.emit('photos');
-  return markedPhotos.flat().length;
+  const photoMarks = await mapInBatches(
+    archive.entries,
+    (entries) => [buildPhotoMarks(database, archive, entries, exportedAt)],
+    reportProgress,
+    ROWS_PER_BATCH,
+  );
+
+  // Undo would restore export marks that no longer describe the office's files.
+  invalidateReversals(database);
+  await commitBulkWrite(services, 'photos', [
+    ...withdrawals,
+    ...photoMarks.flatMap(({ statements }) => statements),
+    ...buildPointMarks(database, archive, exportedAt),
+  ]);
+  return photoMarks.reduce((total, { markedCount }) => total + markedCount, 0);
 };

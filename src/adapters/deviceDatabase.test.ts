@@ -106,6 +106,17 @@ describe('an asynchronous transaction', () => {
     expect(execAsync.mock.calls).toEqual([['begin;\nselect 1;\nselect 2;\ncommit']]);
   });
 
+  it('follows a synchronous transaction during which it starts', async () => {
+    let pendingTransaction;
+    database.transaction((transaction) => {
+      pendingTransaction = runDeviceTransaction([buildInsert('Second')]);
+      transaction.run(buildInsert('First'));
+    });
+    await pendingTransaction;
+
+    expect(listContents()).toEqual(['First', 'Second']);
+  });
+
   it('rolls back when a statement fails', async () => {
     await expect(runDeviceTransaction([buildInsert('First'), buildInsert('First')])).rejects.toThrow('UNIQUE');
 

@@ -9,6 +9,7 @@ import {
   type SQLiteStatement,
 } from 'expo-sqlite';
 import type { Database, DatabaseFile, SqlRow } from '@/types/storage.types';
+import { matchesErrorChain } from '@/utils/errors';
 import { createParentDirectory, resolveFile } from './deviceFileStorage';
 
 type ExecuteMethod = 'executeSync' | 'executeForRawResultSync';
@@ -70,6 +71,8 @@ export const runDeviceTransaction = async (statements: string[]): Promise<void> 
   try {
     await connection.execAsync(removeNulCharacters(['begin', ...statements, 'commit'].join(';\n')));
   } catch (error) {
+    // The other thread started during a synchronous transaction. Its `begin` failed, so nothing has run.
+    if (matchesErrorChain(error, /transaction within a transaction/)) return runDeviceTransaction(statements);
     if (connection.isInTransactionSync()) connection.execSync('rollback');
     throw error;
   }

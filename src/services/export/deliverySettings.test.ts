@@ -42,10 +42,10 @@ it('queues a render of only the photos whose size limit has changed', async () =
   ]);
 });
 
-it('offers the imported columns that a token can name', () => {
-  expect(readDeliveryForm(services.database, missionId).columnNames).toEqual(['INSEE']);
+it('offers the imported columns that a token can name', async () => {
+  expect((await readDeliveryForm(services.database, missionId)).columnNames).toEqual(['INSEE']);
 });
 
-it("offers the newest mission's columns for the app's pattern", () => {
-  expect(readDeliveryForm(services.database, null).columnNames).toEqual(['INSEE']);
+it("offers the newest mission's columns for the app's pattern", async () => {
+  expect((await readDeliveryForm(services.database, null)).columnNames).toEqual(['INSEE']);
 });

@@ -42,10 +42,10 @@ export interface DeliveryForm {
 /** A brace would end the token. */
 const listTokenNames = (names: string[]): string[] => [...new Set(names)].filter((name) => !/[{}]/.test(name));
 
-export const readDeliveryForm = (database: Database, missionId: string | null): DeliveryForm => {
+export const readDeliveryForm = async (database: Database, missionId: string | null): Promise<DeliveryForm> => {
   const mission = findMission(database, missionId);
   const columnSource = mission ?? listAllMissions(database)[0];
-  const columns = columnSource ? listImportedColumns(database, columnSource.id) : [];
+  const columns = columnSource ? await listImportedColumns(database, columnSource.id) : [];
   const templates = listTemplates(database);
   const fields =
     templates.find(({ id }) => id === mission?.templateId)?.fields ?? templates.flatMap((template) => template.fields);

@@ -1,6 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { missionPoints } from '@/services/database/schema';
 import type { ImportedAttributes, Mission, MissionPoint } from '@/types/mission.types';
 import type { Database } from '@/types/storage.types';
+import { readPointsInBatches } from './pointQueries';
 
 type ListedPoint = Pick<MissionPoint, 'importedAttributes'>;
 
@@ -21,15 +22,15 @@ export const getPointCaption = (mission: Pick<Mission, 'captionColumn'>, point: 
 export const getPointInstruction = (mission: Pick<Mission, 'instructionColumn'>, point: ListedPoint): string | null =>
   getColumnValue(point.importedAttributes, mission.instructionColumn);
 
-/** Returns the columns that have a value at one of the mission's points, in order of first appearance. */
-export const listImportedColumns = (database: Database, missionId: string): ImportedColumn[] =>
-  // With a single min(), SQLite takes the other columns from the row that has the minimum.
-  database.all<ImportedColumn>(sql`
-    select name, sampleValue from (
-      select attribute.key as name, attribute.value as sampleValue, attribute.id as keyOrder, min("order") as pointOrder
-      from missionPoints cross join json_each(importedAttributes) attribute
-      where missionId = ${missionId} and attribute.value <> ''
-      group by attribute.key
-    )
-    order by pointOrder, keyOrder
-  `);
+/** Resolves to the columns that have a value at one of the mission's points, in order of first appearance. */
+export const listImportedColumns = async (database: Database, missionId: string): Promise<ImportedColumn[]> => {
+  const points = await readPointsInBatches(database, missionId, { attributes: missionPoints.importedAttributes });
+  const columnsByName = new Map<string, ImportedColumn>();
+  for (const { attributes } of points) {
+    for (const name of Object.keys(attributes)) {
+      const sampleValue = attributes[name];
+      if (sampleValue && !columnsByName.has(name)) columnsByName.set(name, { name, sampleValue });
+    }
+  }
+  return [...columnsByName.values()];
+};

@@ -14,7 +14,7 @@ describe('searchPoints', () => {
         { name: 'P-012', importedAttributes: { Address: '4 rue Blatin', Material: 'Wood' } },
       ],
     }));
-    index = readPointSearchIndex(services.database, points[0].missionId);
+    index = await readPointSearchIndex(services.database, points[0].missionId);
   });
 
   it.each([

@@ -1,22 +1,20 @@
-import { eq } from 'drizzle-orm';
 import { missionPoints } from '@/services/database/schema';
 import type { Database } from '@/types/storage.types';
 import type { ImportedAttributes, PointSummary } from '@/types/mission.types';
 import { filterByName } from '@/utils/filterByName';
 import { normalizeSearchText, splitSearchTerms } from '@/utils/text';
+import { readPointsInBatches } from './pointQueries';
 
 /** Each point's normalized name and attribute values, by point id. */
 export type PointSearchIndex = Record<string, string>;
 
-export const readPointSearchIndex = (database: Database, missionId: string): PointSearchIndex =>
-  Object.fromEntries(
-    database
-      .select({ id: missionPoints.id, searchText: missionPoints.searchText })
-      .from(missionPoints)
-      .where(eq(missionPoints.missionId, missionId))
-      .all()
-      .map(({ id, searchText }) => [id, searchText]),
-  );
+export const readPointSearchIndex = async (database: Database, missionId: string): Promise<PointSearchIndex> => {
+  const points = await readPointsInBatches(database, missionId, {
+    id: missionPoints.id,
+    searchText: missionPoints.searchText,
+  });
+  return Object.fromEntries(points.map(({ id, searchText }) => [id, searchText]));
+};
 
 /** Returns the points that contain every term of `searchText`. Those that match by name alone come first. */
 export const searchPoints = <Point extends PointSummary>(

@@ -105,8 +105,8 @@ describe('imported columns', () => {
     expect(points.map((point) => getPointInstruction(mission, point))).toEqual([null, 'Do not climb']);
   });
 
-  it('offers the columns that have a value, with their first one', () => {
-    expect(listImportedColumns(database, mission.id)).toEqual([
+  it('offers the columns that have a value, with their first one', async () => {
+    expect(await listImportedColumns(database, mission.id)).toEqual([
       { name: 'Street', sampleValue: 'Rue Blatin' },
       { name: 'Material', sampleValue: 'Wood' },
       { name: instructionColumn, sampleValue: 'Do not climb' },

@@ -11,6 +11,8 @@ import { mapInBatches } from '@/utils/mapInBatches';
 import { recomputeSpan } from './resolveSpan';
 import { listIncomingSpans } from './spanQueries';
 
+const SURVEYS_PER_BATCH = 200;
+
 /** Returns `point` if it is in `missionId`, or else the point of that mission that has its name. */
 const findCounterpart = (database: Database, point: MissionPoint | null, missionId: string): MissionPoint | null => {
   if (!point || point.missionId === missionId) return point;
@@ -67,6 +69,7 @@ export const planSpanMove = async (
     [...previousPointIds.keys()],
     (surveyIds) => database.select(contentColumns).from(spans).where(isInList(spans.surveyId, surveyIds)).all(),
     reportProgress,
+    SURVEYS_PER_BATCH,
   );
   const movedSpanIds = new Set(rows.map(({ id }) => id));
   const updatedSpans: Span[] = [];

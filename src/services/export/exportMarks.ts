@@ -1,4 +1,4 @@
-import { and, count, getTableName, sql, type Column, type SQL, type SQLWrapper, type Table } from 'drizzle-orm';
+import { and, getTableName, sql, type Column, type SQL, type SQLWrapper, type Table } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
 import { commitBulkWrite } from '@/services/database/commitBulkWrite';
 import { isInList } from '@/services/database/conditions';
@@ -6,6 +6,7 @@ import { invalidateReversals } from '@/services/database/createReversal';
 import { buildBulkInsert } from '@/services/database/jsonRows';
 import { deliveredFiles, missionPoints, photos, pointVisits, spans, surveys } from '@/services/database/schema';
 import { isPhotoTrashed } from '@/services/photos/photoConditions';
+import { countPhotos } from '@/services/photos/photoQueries';
 import type { DeliveredFile } from '@/types/delivery.types';
 import type { ExportResult, FileChange, PhotoEntry, WrittenArchive } from '@/types/export.types';
 import type { Database } from '@/types/storage.types';
@@ -85,7 +86,7 @@ const buildPhotoMarks = (
       buildBulkInsert('deliveredFiles', files),
       database.update(photos).set({ exportedAt }).where(isMarked),
     ],
-    markedCount: database.select({ value: count() }).from(photos).where(isMarked).all()[0]?.value ?? 0,
+    markedCount: countPhotos(database, isMarked),
   };
 };
 

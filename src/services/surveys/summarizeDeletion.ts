@@ -1,9 +1,10 @@
-import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Services } from '@/services/createServices';
-import { missionLayers, missionPoints, photos, pointVisits, surveys } from '@/services/database/schema';
+import { missionPoints, photos } from '@/services/database/schema';
+import { countRows } from '@/services/database/selectValues';
 import { hasNoPhoto } from '@/services/photos/deletePhotoRow';
 import { isPhotoActive } from '@/services/photos/photoConditions';
+import { countPhotos } from '@/services/photos/photoQueries';
 
 export type DeletionScope = { missionId: string } | { pointId: string };
 
@@ -15,19 +16,16 @@ export interface DeletionSummary {
 
 /** Counts what `deleteMission` or `deletePoint` would delete and keep. */
 export const summarizeDeletion = ({ database }: Services, scope: DeletionScope): DeletionSummary => {
-  const countRows = (table: SQLiteTable, condition: SQL | undefined): number =>
-    database.select({ rowCount: count() }).from(table).where(condition).all()[0]?.rowCount ?? 0;
-
   const isMission = 'missionId' in scope;
   const isInScope = isMission ? eq(missionPoints.missionId, scope.missionId) : eq(missionPoints.id, scope.pointId);
   const pointIds = database.select({ id: missionPoints.id }).from(missionPoints).where(isInScope);
   return {
     deletedCounts: {
-      points: isMission ? countRows(missionPoints, isInScope) : 0,
-      visits: countRows(pointVisits, and(inArray(pointVisits.pointId, pointIds), isNotNull(pointVisits.outcome))),
-      surveys: countRows(surveys, and(inArray(surveys.pointId, pointIds), sql`+state = 'saved'`, hasNoPhoto)),
-      layers: isMission ? countRows(missionLayers, eq(missionLayers.missionId, scope.missionId)) : 0,
+      points: isMission ? countRows(database, sql`missionPoints where ${isInScope}`) : 0,
+      visits: countRows(database, sql`pointVisits where pointId in ${pointIds} and outcome is not null`),
+      surveys: countRows(database, sql`surveys where pointId in ${pointIds} and +state = 'saved' and ${hasNoPhoto}`),
+      layers: isMission ? countRows(database, sql`missionLayers where missionId = ${scope.missionId}`) : 0,
     },
-    keptPhotoCount: countRows(photos, and(inArray(photos.pointId, pointIds), isPhotoActive)),
+    keptPhotoCount: countPhotos(database, and(inArray(photos.pointId, pointIds), isPhotoActive)),
   };
 };
